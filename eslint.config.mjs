@@ -1,0 +1,87 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import importX from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import { readdirSync } from 'node:fs';
+import ts from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'native-tests/**'];
+
+const MAY_IMPORT = {
+  core: [],
+  locales: [],
+  device: ['core/ports.ts'],
+  ui: ['locales'],
+  state: ['core/index.ts', 'device', 'locales'],
+  parts: ['core/index.ts', 'device', 'locales', 'state', 'ui'],
+};
+const SCREENS_MAY_IMPORT = [...MAY_IMPORT.parts, 'parts'];
+
+const zone = (folder, allowed) => ({ target: `src/${folder}`, from: 'src', except: [folder, ...allowed] });
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => zone(folder, allowed)),
+  ...readdirSync(new URL('src/screens', import.meta.url)).map((name) => zone(`screens/${name}`, SCREENS_MAY_IMPORT)),
+  { target: 'src', from: ['stand-in', 'preview', 'bench', 'e2e'] },
+  { target: 'stand-in', from: 'src' },
+];
+
+const PORT_ONLY = 'The core gets this through a port.';
+const DEVICE_GLOBALS =
+  'fetch setTimeout setInterval setImmediate performance crypto window document navigator process Buffer';
+
+export default ts.config(
+  { ignores: ['dist', 'android', 'ios', 'public/sql', '.cache', '.expo'] },
+  js.configs.recommended,
+  ts.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }] },
+  },
+  { files: ['**/*.{js,cjs}', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['{src,stand-in,preview,plugins}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      'import-x/no-restricted-paths': ['error', { zones }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'no-console': 'error', 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['src/core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', '@react*', 'expo*', '@expo/*', '@lingui/*', 'node:*'] },
+      ],
+      'no-restricted-globals': ['error', ...DEVICE_GLOBALS.split(' ').map((name) => ({ name, message: PORT_ONLY }))],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: PORT_ONLY },
+        { object: 'Math', property: 'random', message: PORT_ONLY },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: PORT_ONLY },
+      ],
+    },
+  },
+);

@@ -1,0 +1,144 @@
+import type { Unsubscribe } from '../ports';
+import type { Topic } from '../storage/database';
+import type {
+  Bookmark,
+  BookmarkContent,
+  BookmarkId,
+  BookmarkQuery,
+  Folder,
+  FolderId,
+  Notice,
+  Page,
+  PageRequest,
+  Selection,
+  Tag,
+} from './model';
+import type { QueuedOp } from './ops';
+
+export interface Library {
+  bookmarks: BookmarkQueries;
+  tags: TagQueries;
+  folders: FolderQueries;
+  trash: TrashQueries;
+  edit: Edits;
+  pending: PendingChanges;
+  notices: Notices;
+  subscribe(listener: (topics: ReadonlySet<Topic>) => void): Unsubscribe;
+}
+
+export interface BookmarkQueries {
+  get(id: BookmarkId): Promise<Bookmark | null>;
+  /** In the order asked for; missing ones are left out. */
+  getMany(ids: readonly BookmarkId[]): Promise<Bookmark[]>;
+  /** By the duplicate rule, preferring the exact URL. */
+  findByUrl(url: string): Promise<Bookmark | null>;
+  page(query: BookmarkQuery, request: PageRequest): Promise<Page>;
+  /** Instant without a search; with one it visits every hit. */
+  count(query: BookmarkQuery): Promise<number>;
+  ids(selection: Selection): Promise<BookmarkId[]>;
+  /** The tags and the folder that recent bookmarks of this link's site use most. */
+  usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
+  /** Editable bookmarks that are one link by the duplicate rule, oldest first in each group. */
+  duplicateGroups(limit: number): Promise<Bookmark[][]>;
+}
+
+export interface TagQueries {
+  /** Most used first. */
+  list(options: { containing?: string; limit: number }): Promise<Tag[]>;
+  /** At most 8 that start with the prefix, most used first. */
+  suggest(prefix: string, except?: readonly string[]): Promise<Tag[]>;
+  /** The tag with this name in any case. */
+  find(name: string): Promise<Tag | null>;
+}
+
+export interface FolderQueries {
+  /** Every live folder: each parent before its children, siblings by name. */
+  tree(): Promise<Folder[]>;
+}
+
+export interface TrashedBookmark extends BookmarkContent {
+  id: BookmarkId;
+}
+
+export interface TrashQueries {
+  /** Newest first. None of these is alive in any folder. */
+  bookmarks(limit: number): Promise<TrashedBookmark[]>;
+  folders(): Promise<{ id: FolderId; title: string }[]>;
+}
+
+export interface Undoable {
+  /** How many bookmarks changed. */
+  changed: number;
+  /** Read-only bookmarks, and those that would have crossed into or out of a shared folder. */
+  skipped: number;
+  /** Resolves to false when a later undoable change has taken its place. */
+  undo(): Promise<boolean>;
+}
+
+export interface ImportedLink extends Omit<BookmarkContent, 'folderIds'> {
+  /** Folder names from the top level down; an empty path is the top level. */
+  folderPaths: string[][];
+  addedAt?: number;
+}
+
+export type ImportOutcome = 'added' | 'merged' | 'unchanged';
+
+export type EditRefusal = 'readOnly' | 'crossesShare' | 'folderInsideItself' | 'urlTaken';
+
+export class EditRefused extends Error {
+  constructor(readonly reason: EditRefusal) {
+    super(reason);
+  }
+}
+
+/** Each edit is one transaction. Fields have passed the rules in `links/` before they come here. */
+export interface Edits {
+  /** A link that is already saved is merged into that bookmark. A blank title becomes the URL. */
+  add(content: BookmarkContent, options: { titleTyped: boolean }): Promise<BookmarkId>;
+  /** Saves the difference from what the form opened with, so that a pull in between is not undone. */
+  update(id: BookmarkId, opened: BookmarkContent, edited: BookmarkContent): Promise<void>;
+  /** A page title that arrived after Save. It replaces only a title that is still the URL. */
+  supplyTitle(id: BookmarkId, title: string): Promise<void>;
+  changeTags(selection: Selection, change: { add?: string[]; remove?: string[] }): Promise<Undoable>;
+  move(selection: Selection, folderId: FolderId): Promise<Undoable>;
+  remove(selection: Selection): Promise<Undoable>;
+  restore(ids: readonly BookmarkId[]): Promise<void>;
+  purge(ids: readonly BookmarkId[]): Promise<void>;
+  /** `keep` gains the others' tags and folders and this title and description; the others go to the trash. */
+  mergeDuplicates(
+    keep: BookmarkId,
+    others: readonly BookmarkId[],
+    text: { title: string; description: string },
+  ): Promise<Undoable>;
+  /** Answers with the existing folder when the parent has one of that name. */
+  createFolder(title: string, parentId: FolderId): Promise<FolderId>;
+  updateFolder(id: FolderId, change: { title?: string; parentId?: FolderId }): Promise<void>;
+  deleteFolder(id: FolderId): Promise<Undoable>;
+  restoreFolder(id: FolderId): Promise<void>;
+  /** Renaming onto an existing tag merges the two. */
+  renameTag(from: string, to: string): Promise<Undoable>;
+  deleteTag(name: string): Promise<Undoable>;
+  /** Give it a few hundred at a time. Known links gain tags and folders, and text only where they have none. */
+  importLinks(links: readonly ImportedLink[]): Promise<ImportOutcome[]>;
+}
+
+export interface PendingChange extends QueuedOp {
+  /** The title of its bookmark or folder, or the tag's name. */
+  subject: string;
+  /** An earlier change that it needs is parked. */
+  blocked: boolean;
+}
+
+export interface PendingChanges {
+  count(): Promise<{ total: number; parked: number }>;
+  /** Parked changes first, then in the order in which they were made. */
+  list(limit: number): Promise<PendingChange[]>;
+  retry(seq: number): Promise<void>;
+  /** Discarding a new bookmark also discards its later edits. */
+  discard(seq: number): Promise<void>;
+}
+
+export interface Notices {
+  list(limit: number): Promise<(Notice & { id: number; bookmarkId: BookmarkId | null })[]>;
+  dismiss(ids: readonly number[]): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export function ConnectScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoldersScreen(): null {
+  return null;
+}

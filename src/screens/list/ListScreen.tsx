@@ -1,0 +1,3 @@
+export function ListScreen(): null {
+  return null;
+}

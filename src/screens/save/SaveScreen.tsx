@@ -1,0 +1,3 @@
+export function SaveScreen(): null {
+  return null;
+}

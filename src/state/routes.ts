@@ -1,0 +1,25 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BookmarkId, Selection } from '../core';
+
+export interface SharedText {
+  text: string;
+  subject?: string;
+}
+
+export type Routes = {
+  Connect: { reconnect: true } | undefined;
+  List: undefined;
+  Save: { bookmarkId: BookmarkId } | { share: SharedText } | undefined;
+  Reader: { bookmarkId: BookmarkId };
+  Settings: undefined;
+  Pending: undefined;
+  Licences: undefined;
+  Folders: undefined;
+  Tags: undefined;
+  Duplicates: undefined;
+  Trash: undefined;
+  Import: undefined;
+  Export: { selection: Selection } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
