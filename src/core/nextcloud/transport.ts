@@ -1,0 +1,83 @@
+import type { Http, HttpResponse } from '../ports';
+import { exchange, isRedirect, jsonOf } from './exchange';
+import { BOOKMARKS_API, Outage, type OutageKind, type Server, type ServerReply, type ServerRequest } from './server';
+
+export interface Credentials {
+  /** Without a trailing slash. */
+  serverUrl: string;
+  loginName: string;
+  appPassword: string;
+  /** Extra headers for an access proxy. */
+  headers: Record<string, string>;
+}
+
+/** Refusals of one request that come as a page or with no body. Any other such reply is a proxy's. */
+const REFUSALS_WITHOUT_JSON = new Set([405, 413, 414, 500]);
+
+export function createServer(http: Http, credentials: () => Credentials): Server {
+  // A dozen requests with a dead password make Nextcloud throttle the user's whole address.
+  const refused = new Set<string>();
+
+  async function send(request: ServerRequest, accept: string): Promise<HttpResponse> {
+    const { serverUrl, loginName, appPassword, headers } = credentials();
+    const authorization = basicAuthorization(loginName, appPassword);
+    if (refused.has(authorization)) throw new Outage('revoked');
+    const { method, path, json, timeoutMs, maxBytes, signal } = request;
+    const content = json === undefined ? request.raw : { contentType: 'application/json', body: JSON.stringify(json) };
+    const response = await exchange(http, {
+      method,
+      url: serverUrl + path,
+      headers: {
+        ...headers,
+        Accept: accept,
+        Authorization: authorization,
+        ...(content && { 'Content-Type': content.contentType }),
+        ...(path.startsWith('/ocs/') && { 'OCS-APIRequest': 'true' }),
+      },
+      body: content?.body,
+      timeoutMs,
+      maxBytes,
+      signal,
+    });
+    if (response.status === 401) {
+      refused.add(authorization);
+      throw new Outage('revoked');
+    }
+    // A browser reports a redirect that it did not follow as status 0.
+    if (response.status < 200 || isRedirect(response)) throw new Outage('notNextcloud');
+    if (response.truncated) throw new Outage('tooLarge');
+    return response;
+  }
+
+  return {
+    async request(request) {
+      const response = await send(request, 'application/json');
+      const json = withoutTicket(jsonOf(response));
+      if (json === undefined && !REFUSALS_WITHOUT_JSON.has(response.status)) {
+        throw new Outage(strangerOf(request, response));
+      }
+      return replyOf(response, json);
+    },
+    download: async (request) => replyOf(await send(request, '*/*'), undefined),
+  };
+}
+
+const basicAuthorization = (loginName: string, password: string): string =>
+  `Basic ${btoa(String.fromCharCode(...new TextEncoder().encode(`${loginName}:${password}`)))}`;
+
+/** Replies carry a `ticket` that works as a password and outlives its revocation. */
+function withoutTicket(json: unknown): unknown {
+  if (typeof json === 'object' && json !== null && 'ticket' in json) delete json.ticket;
+  return json;
+}
+
+/** Nextcloud's own 404 is empty or HTML; a proxy with nothing behind it answers in plain text. */
+function strangerOf({ path }: ServerRequest, { status, headers, body }: HttpResponse): OutageKind {
+  const fromNextcloud = body.length === 0 || headers['content-type']?.startsWith('text/html');
+  return status === 404 && fromNextcloud && path.startsWith(BOOKMARKS_API) ? 'addonMissing' : 'notNextcloud';
+}
+
+function replyOf({ status, headers, body }: HttpResponse, json: unknown): ServerReply {
+  const date = Date.parse(headers.date ?? '');
+  return { status, json, body, headers, serverTime: Number.isNaN(date) ? null : Math.floor(date / 1000) };
+}
