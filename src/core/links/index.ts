@@ -1,1 +1,15 @@
-export {};
+export type { Checked } from './checked';
+export { duplicateKey, siteOf } from './duplicateKey';
+export { parseLink, type LinkProblem } from './link';
+export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
+export { MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
+export {
+  excessCharacters,
+  MAX_TEXT_BYTES,
+  parseFolderName,
+  parseText,
+  type FolderNameProblem,
+  type TextProblem,
+} from './text';
+export { removeTracking } from './tracking';
+export { isWebLink, MAX_URL_LENGTH } from './webAddress';

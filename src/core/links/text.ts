@@ -1,0 +1,75 @@
+import { accepted, refused, type Checked } from './checked';
+
+/** The server silently cuts a title or description that is longer than this in UTF-8. */
+export const MAX_TEXT_BYTES = 1024;
+
+export type TextProblem = 'tooLong' | 'brokenCharacter';
+export type FolderNameProblem = TextProblem | 'empty';
+
+const ELLIPSIS = '…';
+
+// PostgreSQL ends text at a NUL, and half a surrogate pair makes the server ignore the whole request.
+const BROKEN_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+// Zero-width spaces and direction marks come along when text is copied, and cannot be seen to be removed.
+const BLANK = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/;
+
+const utf8 = new TextEncoder();
+
+export const byteLength = (text: string): number => utf8.encode(text).length;
+
+export const withoutBrokenCharacters = (text: string): string => text.replace(BROKEN_CHARACTERS, '');
+
+export const hasBrokenCharacter = (text: string): boolean => text.search(BROKEN_CHARACTERS) >= 0;
+
+/** Drops the characters that match from both ends. A pattern anchored at the end would take quadratic time. */
+export function trimMatching(text: string, atStart: RegExp, atEnd = atStart): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && atStart.test(text.charAt(start))) start++;
+  while (end > start && atEnd.test(text.charAt(end - 1))) end--;
+  return text.slice(start, end);
+}
+
+export const trimBlanks = (text: string): string => trimMatching(text, BLANK);
+
+export const oneLine = (text: string): string => trimBlanks(text.replace(/\s+/g, ' '));
+
+/** For text that nobody typed: makes it storable, and ends it with an ellipsis where it had to be cut. */
+export function shortenToBytes(text: string, bytes: number): string {
+  const whole = withoutBrokenCharacters(text);
+  // No UTF-16 unit takes more than three bytes, or less than one.
+  if (whole.length * 3 <= bytes || (whole.length <= bytes && byteLength(whole) <= bytes)) return whole;
+
+  let room = bytes - byteLength(ELLIPSIS);
+  let end = 0;
+  for (const character of whole) {
+    room -= byteLength(character);
+    if (room < 0) break;
+    end += character.length;
+  }
+  return end === 0 ? '' : whole.slice(0, end).trimEnd() + ELLIPSIS;
+}
+
+/** A typed title or description. It is refused, never shortened. */
+export function parseText(typed: string): Checked<TextProblem> {
+  const text = typed.trim();
+  if (hasBrokenCharacter(text)) return refused('brokenCharacter');
+  return byteLength(text) > MAX_TEXT_BYTES ? refused('tooLong') : accepted(text);
+}
+
+/** How many characters must go from the end of typed text for it to fit. */
+export function excessCharacters(typed: string): number {
+  let room = MAX_TEXT_BYTES;
+  let excess = 0;
+  for (const character of typed.trim()) {
+    if (room >= 0) room -= byteLength(character);
+    if (room < 0) excess++;
+  }
+  return excess;
+}
+
+export function parseFolderName(typed: string): Checked<FolderNameProblem> {
+  const name = trimBlanks(typed);
+  return name === '' ? refused('empty') : parseText(name);
+}
