@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useColors, type Colors } from './theme';
+
+const VARIANTS = StyleSheet.create({
+  display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
+  title: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  detail: { fontSize: 13, lineHeight: 18 },
+  section: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0.9, textTransform: 'uppercase' },
+});
+
+export type Tone = Exclude<keyof Colors, 'monograms'>;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone, style, ...props }: TextProps): ReactNode {
+  const quiet = variant === 'detail' || variant === 'section';
+  const color = useColors()[tone ?? (quiet ? 'secondaryText' : 'text')];
+  return <NativeText {...props} style={[VARIANTS[variant], { color }, style]} />;
+}

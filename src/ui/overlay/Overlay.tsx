@@ -1,0 +1,100 @@
+import { use, useEffect, useId, useLayoutEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Animated, Easing, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { unreachableIf } from '../accessibility';
+import { ActiveScreen } from '../activeScreen';
+import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
+import { useOverlayStack, useStackEntry } from './stack';
+import { releaseFocus, useModalBehaviour } from './useModalBehaviour';
+
+interface OverlayProps {
+  label: string;
+  shape: 'sheet' | 'tallSheet' | 'dialog';
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+/** A portal and not a native modal, whose separate window would show above the lock screen. */
+export function Overlay(props: OverlayProps): ReactNode {
+  return use(ActiveScreen) && <OpenOverlay {...props} />;
+}
+
+function OpenOverlay(props: OverlayProps): ReactNode {
+  const id = useId();
+  useLayoutEffect(releaseFocus, []);
+  useStackEntry(id);
+  return (
+    <Portal>
+      <Panel {...props} id={id} />
+    </Portal>
+  );
+}
+
+function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: string }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const panel = useRef<ComponentRef<typeof View>>(null);
+  const onTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
+  const rise = useRise();
+  const dialog = shape === 'dialog';
+  useModalBehaviour(panel, onTop, onDismiss);
+  return (
+    <View style={styles.scrim} {...unreachableIf(!onTop)} onAccessibilityEscape={onDismiss}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <View style={[styles.passThrough, dialog ? styles.centre : styles.bottom, { paddingTop: insets.top + 24 }]}>
+          <Animated.View
+            ref={panel}
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            tabIndex={-1}
+            style={[
+              styles.panel,
+              dialog ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom + 8 }],
+              shape === 'tallSheet' && styles.tall,
+              { transform: [{ translateY: rise }] },
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function useRise(): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(24));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const animation = Animated.timing(offset, {
+      toValue: 0,
+      duration: 140,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [offset]);
+  return offset;
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  centre: { alignItems: 'center', justifyContent: 'center', padding: 24 },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  dialog: { maxWidth: 420, borderRadius: RADIUS.sheet },
+  sheet: { maxWidth: 560, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  tall: { height: 680 },
+}));

@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { heading } from '../accessibility';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+
+export interface SheetProps {
+  /** Defaults to true, for a sheet that is rendered only while it is open. */
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onDismiss(): void;
+  /** A fixed height and no scrolling of its own, for a child that is a virtualised list. */
+  tall?: boolean;
+  /** For a form. Rows bring their own padding. */
+  padded?: boolean;
+  /** Stays below the content, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  visible = true,
+  title,
+  subtitle,
+  onDismiss,
+  tall,
+  padded,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useLingui();
+  if (!visible) return null;
+  return (
+    <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          <Text variant="title" numberOfLines={2} {...heading(2)}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="detail" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" label={t`Close`} onPress={onDismiss} />
+      </View>
+      {tall ? (
+        <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+          {children}
+        </ScrollView>
+      )}
+      {!!footer && <View style={styles.padded}>{footer}</View>}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 16,
+    paddingEnd: 4,
+    paddingTop: 8,
+    paddingBottom: 4,
+  },
+  fill: { flex: 1 },
+  padded: { paddingHorizontal: 16, paddingVertical: 8, gap: 12 },
+});
