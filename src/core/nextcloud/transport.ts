@@ -9,19 +9,24 @@ export interface Credentials {
   appPassword: string;
   /** Extra headers for an access proxy. */
   headers: Record<string, string>;
+  /** The password got a 401 in an earlier run of the app. */
+  refused?: boolean;
 }
 
 /** Refusals of one request that come as a page or with no body. Any other such reply is a proxy's. */
 const REFUSALS_WITHOUT_JSON = new Set([405, 413, 414, 500]);
 
-export function createServer(http: Http, credentials: () => Credentials): Server {
-  // A dozen requests with a dead password make Nextcloud throttle the user's whole address.
-  const refused = new Set<string>();
+/** A password that got a 401 is never sent again: a dozen tries make Nextcloud throttle the user's whole address. */
+export function createServer(
+  http: Http,
+  credentials: () => Credentials,
+  onRefused?: (appPassword: string) => void,
+): Server {
+  let refusedPassword: string | undefined;
 
   async function send(request: ServerRequest, accept: string): Promise<HttpResponse> {
-    const { serverUrl, loginName, appPassword, headers } = credentials();
-    const authorization = basicAuthorization(loginName, appPassword);
-    if (refused.has(authorization)) throw new Outage('revoked');
+    const { serverUrl, loginName, appPassword, headers, refused } = credentials();
+    if (refused || appPassword === refusedPassword) throw new Outage('revoked');
     const { method, path, json, timeoutMs, maxBytes, signal } = request;
     const content = json === undefined ? request.raw : { contentType: 'application/json', body: JSON.stringify(json) };
     const response = await exchange(http, {
@@ -30,7 +35,7 @@ export function createServer(http: Http, credentials: () => Credentials): Server
       headers: {
         ...headers,
         Accept: accept,
-        Authorization: authorization,
+        Authorization: basicAuthorization(loginName, appPassword),
         ...(content && { 'Content-Type': content.contentType }),
         ...(path.startsWith('/ocs/') && { 'OCS-APIRequest': 'true' }),
       },
@@ -40,7 +45,10 @@ export function createServer(http: Http, credentials: () => Credentials): Server
       signal,
     });
     if (response.status === 401) {
-      refused.add(authorization);
+      // A late reply to a password that has since been replaced says nothing about the new one.
+      if (appPassword !== credentials().appPassword) throw new Outage('aborted');
+      refusedPassword = appPassword;
+      onRefused?.(appPassword);
       throw new Outage('revoked');
     }
     // A browser reports a redirect that it did not follow as status 0.
