@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { parseServerAddress } from '../links/serverAddress';
+import { toUrl } from '../links/webAddress';
 import type { Http, HttpResponse } from '../ports';
 import { exchange, isRedirect, jsonOf } from './exchange';
 import { Outage } from './server';
@@ -28,7 +30,6 @@ const MAX_PAGE_BYTES = 200_000;
 /** Nextcloud lists the app password under this name. */
 const APP_NAME = 'Tassel';
 const APPROVAL_PATH = /(?:\/index\.php)?\/login\/v2\/flow\/[\w-]+(?:\?.*)?$/;
-const INSIDE_NEXTCLOUD = /(?:\/index\.php(?:\/.*)?|\/login(?:\/v2)?|\/apps\/.*)?\/*$/;
 
 const Started = v.object({ poll: v.object({ token: v.string() }), login: v.pipe(v.string(), v.regex(APPROVAL_PATH)) });
 const UntrustedDomain = v.object({ code: v.literal(15) });
@@ -74,12 +75,14 @@ export async function startLogin(http: Http, typed: Address, signal: AbortSignal
 
 function redirected({ serverUrl, headers }: Address, path: string, location: string): Address {
   const from = new URL(serverUrl + path);
-  const to = urlOf(location, from);
+  const to = toUrl(location, from.href);
+  const root = parseServerAddress(to?.href ?? '');
+  if (!to || !root.ok) throw new Outage('notNextcloud');
   // A sign-in portal names the address that it will send the browser back to.
   if ([...to.searchParams.values()].some((value) => value.includes(from.hostname) || value === from.pathname)) {
     throw new LoginRefused('accessDenied');
   }
-  const folder = to.pathname.replace(INSIDE_NEXTCLOUD, '');
+  const folder = root.value.slice(to.origin.length);
   const sameHost = to.hostname === from.hostname;
   if (from.protocol === 'https:' && to.protocol === 'http:') {
     // Behind a proxy that ends TLS, a server takes itself for http.
@@ -87,11 +90,5 @@ function redirected({ serverUrl, headers }: Address, path: string, location: str
     throw new LoginRefused('insecureRedirect');
   }
   const sameServer = to.origin === from.origin || (sameHost && to.protocol !== from.protocol);
-  return { serverUrl: to.origin + folder, headers: sameServer ? headers : {} };
-}
-
-function urlOf(location: string, base: URL): URL {
-  const url = URL.canParse(location, base.href) ? new URL(location, base) : null;
-  if (url?.protocol !== 'https:' && url?.protocol !== 'http:') throw new Outage('notNextcloud');
-  return url;
+  return { serverUrl: root.value, headers: sameServer ? headers : {} };
 }
