@@ -14,7 +14,9 @@ const SERVER_STATE = `
     folders TEXT NOT NULL,
     added INTEGER NOT NULL,
     modified INTEGER NOT NULL,
-    broken INTEGER NOT NULL
+    broken INTEGER NOT NULL,
+    -- A listing lacked it. It stays alive and visible until its absence is confirmed another way.
+    missing INTEGER NOT NULL DEFAULT 0
   );
 
   -- Rows outlive their folder, so that what was bound for one can find the nearest surviving parent.

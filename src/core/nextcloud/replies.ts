@@ -1,0 +1,117 @@
+import * as v from 'valibot';
+import type { ServerReply } from './server';
+
+/** The server's name for the top level. */
+export const REMOTE_ROOT = -1;
+
+/** Holds only these fields, so the `ticket` credential in each reply goes no further. */
+export interface RemoteBookmark {
+  id: number;
+  owner: string;
+  url: string;
+  title: string;
+  description: string;
+  tags: string[];
+  /** May name trashed folders, and the private folders of whoever shared the bookmark. */
+  folders: number[];
+  /** Seconds, by the server's clock. */
+  added: number;
+  modified: number;
+  broken: boolean;
+  /** The article as the server archived it, or blank. */
+  html: string;
+}
+
+export interface RemoteFolder {
+  id: number;
+  owner: string;
+  title: string;
+  parentId: number;
+}
+
+/** Nextcloud answered, but with a refusal or in a shape that it is not known to use. */
+export class UnexpectedReply extends Error {
+  constructor(readonly status: number) {
+    super(`Unexpected reply with status ${status}`);
+  }
+}
+
+export const Integer = v.pipe(v.number(), v.safeInteger());
+export const Id = v.pipe(Integer, v.minValue(1));
+const Text = v.pipe(
+  v.nullable(v.string()),
+  v.transform((text) => text ?? ''),
+);
+
+export const BookmarkRow: v.GenericSchema<unknown, RemoteBookmark> = v.pipe(
+  v.object({
+    id: Id,
+    userId: v.string(),
+    url: v.string(),
+    // The real address: `url` is blank for a script.
+    target: v.nullish(v.string()),
+    title: Text,
+    description: Text,
+    tags: v.array(v.string()),
+    folders: v.array(Integer),
+    added: Integer,
+    lastmodified: Integer,
+    available: v.nullish(v.boolean()),
+    htmlContent: v.nullish(v.string()),
+  }),
+  v.transform((row) => ({
+    id: row.id,
+    owner: row.userId,
+    url: row.target || row.url,
+    title: row.title,
+    description: row.description,
+    tags: row.tags,
+    folders: row.folders,
+    added: row.added,
+    modified: row.lastmodified,
+    broken: row.available === false,
+    html: row.htmlContent ?? '',
+  })),
+);
+
+const folderFields = { id: Id, userId: v.string(), title: Text };
+
+export const FolderItem: v.GenericSchema<unknown, RemoteFolder> = v.pipe(
+  v.object({ ...folderFields, parent_folder: Integer }),
+  v.transform((row) => ({ id: row.id, owner: row.userId, title: row.title, parentId: row.parent_folder })),
+);
+
+/** Children stay unchecked until they are visited, so that no depth of nesting can overflow the stack. */
+export const FolderNode = v.object({ ...folderFields, children: v.optional(v.array(v.unknown()), []) });
+
+export const List = v.object({ status: v.literal('success'), data: v.array(v.unknown()) });
+
+export function parseAs<T>(schema: v.GenericSchema<unknown, T>, value: unknown): T {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (!result.success) throw new UnexpectedReply(200);
+  return result.output;
+}
+
+/** The body of a 200 reply. Anything else throws `UnexpectedReply`. */
+export function parseReply<T>(schema: v.GenericSchema<unknown, T>, reply: ServerReply): T {
+  if (reply.status !== 200) throw new UnexpectedReply(reply.status);
+  return parseAs(schema, reply.json);
+}
+
+export interface CheckedRows {
+  bookmarks: RemoteBookmark[];
+  /** One entry for each row that made no sense: its id, if it has one. */
+  unreadable: (number | null)[];
+}
+
+const Identified = v.object({ id: Id });
+
+export function checkRows(rows: readonly unknown[]): CheckedRows {
+  const checked: CheckedRows = { bookmarks: [], unreadable: [] };
+  for (const row of rows) {
+    const result = v.safeParse(BookmarkRow, row, { abortEarly: true });
+    if (result.success) checked.bookmarks.push(result.output);
+    else checked.unreadable.push(v.is(Identified, row) ? row.id : null);
+  }
+  return checked;
+}

@@ -1,0 +1,82 @@
+import { storeArchivedPages } from '../../articles/archive';
+import type { BookmarkId } from '../../library/model';
+import { refreshBookmarks } from '../../library/projection';
+import type { RemoteBookmark } from '../../nextcloud/replies';
+import type { Transaction } from '../../storage/database';
+import { toLocalFolders } from './placements';
+import { idsOf, IN_LIST } from './rows';
+
+export interface IdentifiedBookmark {
+  id: BookmarkId;
+  remote: RemoteBookmark;
+}
+
+const COLUMNS = [
+  'remote_id',
+  'state',
+  'owner',
+  'url',
+  'title',
+  'description',
+  'tags',
+  'folders',
+  'added',
+  'modified',
+  'broken',
+  'missing',
+];
+const INCOMING = COLUMNS.map((column) => `excluded.${column}`);
+const UPSERT = `
+  INSERT INTO server_bookmarks (id, ${COLUMNS})
+  SELECT value ->> 0, ${COLUMNS.map((_, index) => `value ->> ${index + 1}`)} FROM json_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (${INCOMING}) WHERE (${COLUMNS}) IS NOT (${INCOMING})
+  RETURNING id`;
+
+/** Writes only the rows that differ, and returns their ids. The caller refreshes their visible rows. */
+export async function writeBookmarks(
+  tx: Transaction,
+  rows: readonly IdentifiedBookmark[],
+  state: 'alive' | 'trashed',
+): Promise<BookmarkId[]> {
+  const folders = await toLocalFolders(
+    tx,
+    rows.map(({ remote }) => remote.folders),
+  );
+  const values = rows.map(({ id, remote }, index) => [
+    id,
+    remote.id,
+    state,
+    remote.owner,
+    remote.url,
+    remote.title,
+    remote.description,
+    // The server's order differs from reply to reply.
+    [...new Set(remote.tags)].sort(),
+    folders[index],
+    remote.added,
+    remote.modified,
+    Number(remote.broken),
+    0,
+  ]);
+  const changed = idsOf(await tx.all(UPSERT, [JSON.stringify(values)]));
+  const archived = rows.filter(({ remote }) => state === 'alive' && remote.html !== '');
+  if (archived.length > 0) {
+    await storeArchivedPages(
+      tx,
+      archived.map(({ id, remote }) => ({ bookmarkId: id, html: remote.html })),
+    );
+  }
+  return changed;
+}
+
+/** The server no longer has these. One that an op waits on stays as `gone`, so that the op can bring it back. */
+export async function forgetBookmarks(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
+  if (ids.length === 0) return;
+  const list = [JSON.stringify(ids)];
+  await tx.run(
+    `DELETE FROM server_bookmarks AS b WHERE id ${IN_LIST} AND NOT EXISTS (SELECT 1 FROM outbox WHERE target = b.id)`,
+    list,
+  );
+  await tx.run(`UPDATE server_bookmarks SET state = 'gone', missing = 0 WHERE id ${IN_LIST} AND state <> 'gone'`, list);
+  await refreshBookmarks(tx, ids);
+}
