@@ -1,0 +1,94 @@
+import type { Bookmark, BookmarkId, BookmarkQuery, Selection } from '../library/model';
+import type { Unsubscribe } from '../ports';
+
+/** A copy of a page, ready to show. */
+export interface Article {
+  /** Blank when the page, or the server's archive, gave none. */
+  title: string;
+  byline: string;
+  language: string;
+  direction: 'ltr' | 'rtl';
+  /** Sanitised, with its pictures inline: showing it runs nothing and requests nothing. */
+  html: string;
+  minutes: number;
+  /** How far down the user got, from 0 to 1. */
+  position: number;
+}
+
+/** `kept` was asked for and is never evicted; `cached` came from the server's archive or from reading. */
+export type CopyState = 'kept' | 'cached' | 'queued';
+
+/** Why a page gave no copy. */
+export type CopyProblem =
+  'unreachable' | 'errorPage' | 'loginWall' | 'noArticle' | 'pdf' | 'media' | 'notAPage' | 'tooLarge';
+
+/** A page as the web view rendered it. */
+export interface PageSnapshot {
+  url: string;
+  html: string;
+}
+
+export interface ArticleHit {
+  bookmark: Bookmark;
+  /** Plain text around the first match. */
+  excerpt: string;
+}
+
+export interface ArticleSettings {
+  limitBytes: number;
+  /** Downloads of more than one page wait for a network that is not metered. */
+  wifiOnly: boolean;
+}
+
+export interface StorageUse extends ArticleSettings {
+  bytes: number;
+  copies: number;
+  kept: number;
+}
+
+export interface DownloadStatus {
+  /** Of the pages asked for since the queue was last empty. */
+  total: number;
+  saved: number;
+  failed: number;
+  waitingFor: 'network' | 'wifi' | 'space' | null;
+}
+
+export interface FailedDownload {
+  bookmarkId: BookmarkId;
+  title: string;
+  problem: CopyProblem;
+}
+
+export interface Downloads {
+  /** The same object until something changes. */
+  status(): DownloadStatus;
+  subscribe(listener: () => void): Unsubscribe;
+  /** Queues the web links of a selection, and resolves to how many of them are not yet kept. */
+  keep(selection: Selection): Promise<number>;
+  failures(limit: number): Promise<FailedDownload[]>;
+  retryFailed(): Promise<void>;
+  /** Empties the queue and forgets its failures. Finished copies stay. */
+  cancel(): Promise<void>;
+}
+
+/** Every change touches the `articles` topic. */
+export interface Articles {
+  open(id: BookmarkId): Promise<Article | null>;
+  /** Bookmarks with neither a copy nor a queued download are left out. */
+  states(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>>;
+  /** Bookmarks that pass the query's filter and operators, and have its words only in their article. */
+  search(query: BookmarkQuery, limit: number): Promise<{ hits: ArticleHit[]; more: boolean }>;
+  /** Copies a page that the user opened. Without a snapshot, it fetches the page. */
+  capture(id: BookmarkId, snapshot?: PageSnapshot): Promise<CopyProblem | null>;
+  rememberPosition(id: BookmarkId, position: number): Promise<void>;
+  remove(id: BookmarkId): Promise<void>;
+  clear(which: 'cached' | 'all'): Promise<void>;
+  storage(): Promise<StorageUse>;
+  configure(change: Partial<ArticleSettings>): Promise<void>;
+  downloads: Downloads;
+  /** Resumes downloads, and from then on indexes new copies and removes those of deleted bookmarks. */
+  start(): void;
+  /** Aborts requests. Once it resolves, nothing more is fetched or written. */
+  stop(): Promise<void>;
+}

@@ -1,0 +1,105 @@
+import type { BookmarkId } from '../library/model';
+import type { Reader, Transaction } from '../storage/database';
+import type { Article, CopyState, StorageUse } from './api';
+import { sanitise } from './sanitise';
+import { articleSettings, roomLeft } from './settings';
+import { directionOf, readingMinutes, textOf } from './text';
+
+export interface Body {
+  url: string;
+  title: string;
+  byline: string;
+  language: string;
+  html: string;
+}
+
+/** Data URLs by the picture's address. */
+export type Pictures = Map<string, string>;
+
+/** A deleted bookmark's copy is out of sight at once, and on disk only while the delete can be undone. */
+const OF_LIVE_BOOKMARKS = 'articles JOIN bookmarks ON bookmarks.id = articles.bookmark_id';
+
+export async function readCopy(
+  db: Reader,
+  id: BookmarkId,
+): Promise<(Body & { position: number; pictures: Pictures }) | null> {
+  const [body] = await db.all<Body & { position: number }>(
+    `SELECT body.url, body.title, byline, language, html, position
+     FROM ${OF_LIVE_BOOKMARKS} JOIN article_bodies body USING (bookmark_id) WHERE bookmark_id = ?`,
+    [id],
+  );
+  if (!body) return null;
+  const pictures = await db.all<{ url: string; data_url: string }>(
+    'SELECT url, data_url FROM article_pictures WHERE bookmark_id = ?',
+    [id],
+  );
+  return { ...body, pictures: new Map(pictures.map((picture) => [picture.url, picture.data_url])) };
+}
+
+export async function readArticle(db: Reader, id: BookmarkId): Promise<Article | null> {
+  const copy = await readCopy(db, id);
+  if (!copy) return null;
+  const { url, html, pictures, ...details } = copy;
+  const text = textOf(html);
+  return {
+    ...details,
+    html: sanitise(html, url, (picture) => pictures.get(picture)),
+    direction: directionOf(text),
+    minutes: readingMinutes(text),
+  };
+}
+
+export async function writeCopy(tx: Transaction, id: BookmarkId, body: Body, pictures: Pictures): Promise<void> {
+  await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?, ?)', [
+    id,
+    body.url,
+    body.title,
+    body.byline,
+    body.language,
+    body.html,
+  ]);
+  await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [id]);
+  for (const [url, data] of pictures) await tx.run('INSERT INTO article_pictures VALUES (?, ?, ?)', [id, url, data]);
+  await tx.run(
+    `INSERT INTO articles (bookmark_id, source, bytes) VALUES (?1, 'page',
+       (SELECT octet_length(html) FROM article_bodies WHERE bookmark_id = ?1) +
+       (SELECT total(octet_length(data_url)) FROM article_pictures WHERE bookmark_id = ?1))
+     ON CONFLICT DO UPDATE SET source = 'page', bytes = excluded.bytes, indexed = 0`,
+    [id],
+  );
+  tx.touch('articles');
+}
+
+/** Removes the copies that nobody asked for, least recently used first, until the limit holds. */
+export async function evict(tx: Transaction): Promise<void> {
+  const excess = -(await roomLeft(tx, 'all'));
+  if (excess <= 0) return;
+  await tx.run(
+    `DELETE FROM articles WHERE bookmark_id IN (
+       SELECT bookmark_id FROM (
+         SELECT bookmark_id, sum(bytes) OVER (ORDER BY used, bookmark_id) - bytes AS freed_before
+         FROM articles WHERE NOT kept
+       ) WHERE freed_before < ?)`,
+    [excess],
+  );
+  tx.touch('articles');
+}
+
+export async function readStates(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>> {
+  const rows = await db.all<{ id: BookmarkId; state: CopyState }>(
+    `SELECT value AS id, CASE kept WHEN 1 THEN 'kept' WHEN 0 THEN 'cached' ELSE 'queued' END AS state
+     FROM json_each(?)
+     LEFT JOIN articles ON articles.bookmark_id = value
+     LEFT JOIN article_downloads download ON download.bookmark_id = value
+     WHERE kept IS NOT NULL OR download.state = 'queued'`,
+    [JSON.stringify(ids)],
+  );
+  return Object.fromEntries(rows.map((row) => [row.id, row.state]));
+}
+
+export async function readStorageUse(db: Reader): Promise<StorageUse> {
+  const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
+    `SELECT total(bytes) AS bytes, count(*) AS copies, total(kept) AS kept FROM ${OF_LIVE_BOOKMARKS}`,
+  );
+  return { bytes: 0, copies: 0, kept: 0, ...totals, ...(await articleSettings.get(db)) };
+}

@@ -1,0 +1,77 @@
+import type { BookmarkId } from '../library/model';
+import type { Transaction } from '../storage/database';
+import type { Downloads, DownloadStatus } from './api';
+import { capturePage } from './capture';
+import { createChore, type Chore } from './chore';
+import type { Context } from './context';
+import { countQueue, enqueue, finish, nextInQueue, readFailures } from './downloadQueue';
+import { articleSettings, roomLeft } from './settings';
+
+const PAGES_AT_ONCE = 3;
+
+export function createDownloads(context: Context): { downloads: Downloads; chore: Chore } {
+  const { db, library, network, signal } = context;
+  const listeners = new Set<() => void>();
+  let status: DownloadStatus = { total: 0, saved: 0, failed: 0, waitingFor: null };
+  let batch = new AbortController();
+  const abandon = (): void => batch.abort();
+  signal.addEventListener('abort', abandon);
+
+  async function publish(waitingFor: DownloadStatus['waitingFor']): Promise<void> {
+    const next = { ...(await db.read(countQueue)), waitingFor };
+    if (JSON.stringify(next) === JSON.stringify(status)) return;
+    status = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function obstacleTo(bulk: number): Promise<DownloadStatus['waitingFor']> {
+    const { online, metered } = await network.current();
+    if (!online) return 'network';
+    if (bulk && metered && (await db.read(articleSettings.get)).wifiOnly) return 'wifi';
+    return (await db.read((reader) => roomLeft(reader, 'kept'))) > 0 ? null : 'space';
+  }
+
+  async function download(id: BookmarkId, signal: AbortSignal): Promise<void> {
+    const problem = await capturePage({ ...context, signal }, id, { keep: true });
+    if (signal.aborted || (problem === 'unreachable' && !(await network.current()).online)) return;
+    await db.write((tx) => finish(tx, id, problem));
+  }
+
+  const chore = createChore(context, async () => {
+    batch = new AbortController();
+    const next = await db.read((reader) => nextInQueue(reader, PAGES_AT_ONCE));
+    const obstacle = next[0] ? await obstacleTo(next[0].bulk) : null;
+    await publish(obstacle);
+    if (obstacle || next.length === 0) return false;
+    const turn = next.filter((entry) => entry.bulk === next[0]?.bulk);
+    const outcomes = await Promise.allSettled(turn.map((entry) => download(entry.id, batch.signal)));
+    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+    return true;
+  });
+
+  async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+    const result = await db.write((tx) => (tx.touch('articles'), job(tx)));
+    await publish(null);
+    chore.schedule();
+    return result;
+  }
+
+  const downloads: Downloads = {
+    status: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async keep(selection) {
+      const ids = await library.bookmarks.ids(selection);
+      return change((tx) => enqueue(tx, ids));
+    },
+    failures: (limit) => db.read((reader) => readFailures(reader, limit)),
+    retryFailed: () => change((tx) => tx.exec("UPDATE article_downloads SET state = 'queued' WHERE state = 'failed'")),
+    async cancel() {
+      await change((tx) => tx.exec('DELETE FROM article_downloads'));
+      abandon();
+    },
+  };
+  return { downloads, chore };
+}

@@ -1,0 +1,69 @@
+import { Readability } from '@mozilla/readability';
+import { parseHTML } from 'linkedom';
+import { toUrl } from '../links/webAddress';
+import type { CopyProblem, PageSnapshot } from './api';
+import type { Body } from './copies';
+import { collapseSpaces, textOf, wordsOf } from './text';
+
+export type Extraction = { ok: true; body: Body } | { ok: false; problem: CopyProblem };
+
+/** Readability's time grows with the number of elements, and with their depth. */
+const MAX_ELEMENTS = 60_000;
+const MAX_DEPTH = 200;
+const MIN_WORDS = 15;
+/** A password field or an error title counts against a page only when it has less than this to say. */
+const NOTICE_WORDS = 150;
+const ERROR_TITLE = /\b(?:40[134]|50[023]|not found|access denied|forbidden|just a moment)\b/i;
+const NEVER_SHOWN = 'svg, template, iframe, object, video, audio';
+
+export function extractArticle({ url, html }: PageSnapshot): Extraction {
+  const document = parseDocument(html);
+  if (isTooComplex(document.documentElement)) return { ok: false, problem: 'tooLarge' };
+  // Readability resolves links against these, and linkedom has no address of its own.
+  const base = document.querySelector('base[href]')?.getAttribute('href') ?? '';
+  Object.defineProperties(document, {
+    documentURI: { value: url },
+    baseURI: { value: toUrl(base, url)?.href ?? url },
+  });
+  const asksForPassword = document.querySelector('input[type=password]') !== null;
+  const pageTitle = document.title;
+
+  const article = new Readability(document, { serializer: (node) => node as Element }).parse();
+  article?.content?.querySelectorAll(NEVER_SHOWN).forEach((element) => element.remove());
+  const content = article?.content?.innerHTML ?? '';
+
+  const words = wordsOf(textOf(content)).length;
+  if (words < NOTICE_WORDS && asksForPassword) return { ok: false, problem: 'loginWall' };
+  if (words < NOTICE_WORDS && ERROR_TITLE.test(pageTitle)) return { ok: false, problem: 'errorPage' };
+  if (!article || words < MIN_WORDS) return { ok: false, problem: 'noArticle' };
+  return {
+    ok: true,
+    body: {
+      url,
+      title: collapseSpaces(article.title ?? ''),
+      byline: collapseSpaces(article.byline ?? ''),
+      language: article.lang ?? '',
+      html: content,
+    },
+  };
+}
+
+/** HTML lets a page leave out `html`, `head` and `body`. Browsers supply them; linkedom does not. */
+function parseDocument(html: string): Document {
+  const { document } = parseHTML(html);
+  if (document.querySelector('html > body')?.firstElementChild) return document;
+  const content = html.replace(/<!doctype[^<>]*>|<\/?(?:html|head|body)(?:\s[^<>]*)?>/gi, '');
+  const whole = parseHTML(`<html><head></head><body>${content}</body></html>`).document;
+  whole.querySelectorAll('title').forEach((title) => whole.head.append(title));
+  return whole;
+}
+
+function isTooComplex(root: Element): boolean {
+  let level = [root];
+  for (let depth = 0, elements = 0; level.length > 0; depth++) {
+    elements += level.length;
+    if (depth > MAX_DEPTH || elements > MAX_ELEMENTS) return true;
+    level = level.flatMap((element) => [...element.children]);
+  }
+  return false;
+}

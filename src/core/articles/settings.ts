@@ -1,0 +1,14 @@
+import type { Reader } from '../storage/database';
+import { storedValue } from '../storage/values';
+import type { ArticleSettings } from './api';
+
+export const articleSettings = storedValue<ArticleSettings>('articleSettings', { limitBytes: 500e6, wifiOnly: true });
+
+/** Bytes left under the limit, counting all copies or only those that eviction cannot free. */
+export async function roomLeft(db: Reader, counting: 'all' | 'kept'): Promise<number> {
+  const { limitBytes } = await articleSettings.get(db);
+  const [row] = await db.all<{ bytes: number }>(
+    `SELECT total(bytes) AS bytes FROM articles ${counting === 'kept' ? 'WHERE kept' : ''}`,
+  );
+  return limitBytes - (row?.bytes ?? 0);
+}
