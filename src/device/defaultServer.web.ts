@@ -1,0 +1,1 @@
+export const defaultServer: string = `${location.origin}/nextcloud`;

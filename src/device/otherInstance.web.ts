@@ -1,0 +1,3 @@
+import { turn } from './browserSql/client';
+
+export const isOpenElsewhere = async (): Promise<boolean> => (await turn) === 'anotherTab';

@@ -1,0 +1,22 @@
+import { getRandomValues } from 'expo-crypto';
+import type { Clock, Ports, Random } from '../core/ports';
+import { http } from './http';
+import { network } from './network';
+import { secrets } from './secrets';
+import { sqlStorage } from './sqlStorage';
+
+/** Android holds timers back while the app is in the background. Promises and requests go on. */
+const clock: Clock = {
+  now: () => Date.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+const random: Random = {
+  hex: (bytes) =>
+    Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+};
+
+export const devicePorts: Ports = { storage: sqlStorage, http, secrets, clock, random, network };

@@ -1,0 +1,50 @@
+import { getRandomValues } from 'expo-crypto';
+import { Directory, Paths } from 'expo-file-system';
+import { getItem, setItem } from 'expo-secure-store';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { KEYCHAIN_OPTIONS } from './keychain';
+import type { Preferences } from './types';
+
+const KEY_NAME = 'preferencesKey';
+
+let opened: MMKV | undefined;
+
+function storedKey(): string | null {
+  try {
+    return getItem(KEY_NAME, KEYCHAIN_OPTIONS);
+  } catch {
+    // Settings can be made again, whereas an app that cannot start strands its unsent changes.
+    return null;
+  }
+}
+
+function newKey(): string {
+  // 24 bytes are 32 characters, where MMKV would silently cut a longer key.
+  const key = btoa(String.fromCharCode(...getRandomValues(new Uint8Array(24))));
+  setItem(KEY_NAME, key, KEYCHAIN_OPTIONS);
+  return key;
+}
+
+function open(): MMKV {
+  const key = storedKey();
+  const store = createMMKV({
+    id: 'preferences',
+    // Without a path, iOS would put the file in the share extension's folder.
+    path: decodeURIComponent(new URL(new Directory(Paths.document, 'mmkv').uri).pathname),
+    encryptionKey: key ?? newKey(),
+    encryptionType: 'AES-256',
+    recoveryStrategy: 'recover-on-error',
+  });
+  // What another key wrote reads as noise.
+  if (key === null) store.clearAll();
+  return store;
+}
+
+const store = () => (opened ??= open());
+
+export const preferences: Preferences = {
+  get: (name) => store().getString(name) ?? null,
+  set: (name, value) => store().set(name, value),
+  remove: (name) => void store().remove(name),
+  clear: () => store().clearAll(),
+};
