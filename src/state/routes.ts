@@ -10,7 +10,7 @@ export type Routes = {
   Connect: { reconnect: true } | undefined;
   List: undefined;
   Save: { bookmarkId: BookmarkId } | { share: SharedText } | undefined;
-  Reader: { bookmarkId: BookmarkId };
+  Reader: { bookmarkId: BookmarkId; view?: 'article' };
   Settings: undefined;
   Pending: undefined;
   Licences: undefined;
