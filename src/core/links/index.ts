@@ -2,6 +2,8 @@ export type { Checked } from './checked';
 export { duplicateKey, siteOf } from './duplicateKey';
 export { parseLink, type LinkProblem } from './link';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
+export { enterTags, type TagDraft } from './tagDraft';
+export { MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './sharedText';
 export { MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
 export {
   excessCharacters,

@@ -1,5 +1,5 @@
 import { accepted, refused, type Checked } from './checked';
-import { trimBlanks } from './text';
+import { trimBlanks, trimEnd } from './text';
 import { hasScheme, MAX_URL_LENGTH, readWebAddress, type AddressProblem } from './webAddress';
 
 export type LinkProblem = AddressProblem | 'severalLinks';
@@ -16,6 +16,6 @@ export function parseLink(typed: string): Checked<LinkProblem> {
   if (typeof url === 'string') return refused(url);
   if (!hasScheme(text) && !BARE_HOST.test(text)) return refused('notAnAddress');
 
-  const link = url.href.replace(/#+$/, '');
+  const link = trimEnd(url.href, /#/);
   return link.length > MAX_URL_LENGTH ? refused('tooLong') : accepted(link);
 }

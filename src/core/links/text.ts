@@ -22,16 +22,20 @@ export const withoutBrokenCharacters = (text: string): string => text.replace(BR
 
 export const hasBrokenCharacter = (text: string): boolean => text.search(BROKEN_CHARACTERS) >= 0;
 
-/** Drops the characters that match from both ends. A pattern anchored at the end would take quadratic time. */
-export function trimMatching(text: string, atStart: RegExp, atEnd = atStart): string {
-  let start = 0;
+/** Drops matching characters from the end. A pattern anchored there would take quadratic time. */
+export function trimEnd(text: string, character: RegExp): string {
   let end = text.length;
-  while (start < end && atStart.test(text.charAt(start))) start++;
-  while (end > start && atEnd.test(text.charAt(end - 1))) end--;
-  return text.slice(start, end);
+  while (end > 0 && character.test(text.charAt(end - 1))) end--;
+  return text.slice(0, end);
 }
 
-export const trimBlanks = (text: string): string => trimMatching(text, BLANK);
+export function trimEnds(text: string, character: RegExp): string {
+  let start = 0;
+  while (start < text.length && character.test(text.charAt(start))) start++;
+  return trimEnd(text.slice(start), character);
+}
+
+export const trimBlanks = (text: string): string => trimEnds(text, BLANK);
 
 export const oneLine = (text: string): string => trimBlanks(text.replace(/\s+/g, ' '));
 
