@@ -1,10 +1,17 @@
 import { File, Paths } from 'expo-file-system';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import type { SqlStorage, SqlValue } from '../core/ports';
 
 const NAME = 'tassel.db';
 
 const exists = async () => new File(Paths.document, 'SQLite', NAME).exists;
+
+/** iOS binds every number as a float, which SQL would print as `1.0`. Only a bigint binds as an integer there. */
+const bindable = (params: readonly SqlValue[]) =>
+  params.map((value) =>
+    Platform.OS === 'ios' && Number.isInteger(value) ? BigInt(value as number) : value,
+  ) as SQLiteBindValue[];
 
 export const sqlStorage: SqlStorage = {
   exists,
@@ -14,8 +21,8 @@ export const sqlStorage: SqlStorage = {
     await db.execAsync(`PRAGMA key = "x'${key}'"`);
     return {
       exec: (script) => db.execAsync(script),
-      run: async (sql, params = []) => ({ changes: (await db.runAsync(sql, params as SqlValue[])).changes }),
-      all: (sql, params = []) => db.getAllAsync(sql, params as SqlValue[]),
+      run: async (sql, params = []) => ({ changes: (await db.runAsync(sql, bindable(params))).changes }),
+      all: (sql, params = []) => db.getAllAsync(sql, bindable(params)),
       close: () => db.closeAsync(),
     };
   },

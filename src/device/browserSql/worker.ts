@@ -12,13 +12,8 @@ const tell = (message: WorkerMessage) => postMessage(message);
 /** The lock is held for the worker's life: starting the pool beside another one fails. */
 function takeTurn(): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(async () => {
-      const { pending = [] } = await navigator.locks.query();
-      if (!granted && pending.length > 0) tell({ turn: 'anotherTab' });
-    }, RELOAD_GRACE_MS);
-    let granted = false;
+    const timer = setTimeout(() => tell({ turn: 'anotherTab' }), RELOAD_GRACE_MS);
     void navigator.locks.request(FILE, () => {
-      granted = true;
       clearTimeout(timer);
       tell({ turn: 'ours' });
       resolve();
@@ -76,8 +71,7 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
 
 const ready = Promise.all([initSqlite(), takeTurn()]).then(async ([sqlite]) => {
   // By default a failed start deletes the database.
-  const options = { name: 'tassel', preserveOnInitFailure: true };
-  return callsOn(await sqlite.installOpfsSAHPoolVfs(options));
+  return callsOn(await sqlite.installOpfsSAHPoolVfs({ name: 'tassel', preserveOnInitFailure: true }));
 });
 
 addEventListener('message', async ({ data: { id, method, args } }: MessageEvent<Call>) => {

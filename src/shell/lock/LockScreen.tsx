@@ -1,0 +1,51 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Image, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import icon from '../../../assets/icon.png';
+import { unlock, useLock } from '../../state/lock';
+import { useShares } from '../../state/shares';
+import { Button, heading, Screen, showToast, Text } from '../../ui';
+
+export function LockScreen(): ReactNode {
+  const { t } = useLingui();
+  const isPromptDue = useLock(({ promptDue, presence }) => promptDue && presence === 'active');
+  const hasShare = useShares(({ shares }) => shares.length > 0);
+
+  async function ask() {
+    if ((await unlock(t`Unlock Tassel`)) !== 'unprotected') return;
+    showToast(t`The app lock is off, because this device no longer has a PIN or biometrics`);
+  }
+  const askUnprompted = useEffectEvent(ask);
+  useEffect(() => {
+    if (isPromptDue) void askUnprompted();
+  }, [isPromptDue]);
+
+  useEffect(() => {
+    // The keyboard would go on typing into a hidden field, and Back would close hidden screens.
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Screen scroll footer={<Button label={t`Unlock`} icon="fingerprint" onPress={() => void ask()} />}>
+        <View style={styles.centre}>
+          <Image source={icon} aria-hidden alt="" style={styles.icon} />
+          <Text variant="heading" {...heading(1)} style={styles.text}>{t`Tassel is locked`}</Text>
+          {hasShare && <Text tone="secondaryText" style={styles.text}>{t`What you shared is waiting.`}</Text>}
+        </View>
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  icon: { width: 96, height: 96, borderRadius: 22, marginBottom: 16 },
+  text: { textAlign: 'center' },
+});
