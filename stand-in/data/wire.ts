@@ -1,0 +1,72 @@
+import { targetOf } from './folders';
+import { parentsOf } from './rows';
+import type { Bookmark, Folder, Share, Store } from './store';
+
+export interface BookmarkRow {
+  id: number;
+  url: string;
+  target: string;
+  title: string;
+  description: string;
+  lastmodified: number;
+  added: number;
+  clickcount: number;
+  lastPreview: number;
+  available: boolean;
+  archivedFile: null;
+  userId: string;
+  tags: string[];
+  folders: number[];
+  textContent: string | null;
+  htmlContent: string | null;
+}
+
+export interface FolderRow {
+  id: number;
+  title: string;
+  userId: string;
+  parent_folder: number;
+  userDisplayName: string;
+}
+
+export function bookmarkItem(store: Store, user: string, bookmark: Bookmark, trashed = false): BookmarkRow {
+  const html = typeof bookmark.html === 'function' ? bookmark.html() : (bookmark.html ?? '');
+  return {
+    id: bookmark.id,
+    url: /^javascript:/i.test(bookmark.url) ? '' : bookmark.url,
+    target: bookmark.url,
+    title: bookmark.title,
+    description: bookmark.description,
+    lastmodified: bookmark.lastmodified,
+    added: bookmark.added,
+    clickcount: bookmark.clickcount,
+    lastPreview: 0,
+    available: bookmark.available,
+    archivedFile: null,
+    userId: bookmark.owner,
+    tags: [...bookmark.tags],
+    folders: parentsOf(bookmark, trashed).map((folder) => store.externalId(user, folder)),
+    textContent: html && html.replace(/<[^>]*>/g, ''),
+    htmlContent: html,
+  };
+}
+
+/** In a list the tags have been joined with commas and split again, and missing text is null. */
+export function bookmarkListRow(store: Store, user: string, bookmark: Bookmark, trashed = false): BookmarkRow {
+  const row = bookmarkItem(store, user, bookmark, trashed);
+  if (row.tags.some((tag) => tag.includes(','))) row.tags = [...new Set(row.tags.join().split(','))];
+  row.textContent ||= null;
+  row.htmlContent ||= null;
+  return row;
+}
+
+export function folderRow(store: Store, user: string, entry: Folder | Share): FolderRow {
+  const { id, owner } = targetOf(entry);
+  const parent = store.externalId(user, entry.parent ?? targetOf(entry));
+  return { id, title: entry.title, userId: owner, parent_folder: parent, userDisplayName: owner };
+}
+
+export function shareRow({ id, folder, participant, canWrite, createdAt }: Share): object {
+  const terms = { type: 0, canWrite, canShare: false, createdAt };
+  return { id, folderId: folder.id, owner: folder.owner, participant, ...terms, participantDisplayName: participant };
+}

@@ -1,0 +1,20 @@
+import { createHash } from 'node:crypto';
+import { reply, type Reply } from './protocol';
+import { encodePng } from './png';
+
+const CELLS = 7;
+const CELL_PIXELS = 6;
+
+/** A mirrored pattern in a colour of the site's own. One site in four has no icon. */
+export function iconFor(url: string): Reply | undefined {
+  if (!URL.canParse(url)) return undefined;
+  const digest = createHash('sha256').update(new URL(url).hostname).digest();
+  if (digest.readUInt8(31) % 4 === 0) return undefined;
+  const colour = [...digest.subarray(0, 3)].map((value) => 40 + (value >> 1));
+  const body = encodePng(CELLS * CELL_PIXELS, (x, y) => {
+    const [column, row] = [Math.abs(Math.floor(x / CELL_PIXELS) - 3), Math.floor(y / CELL_PIXELS)];
+    const isMargin = column === 3 || row === 0 || row === CELLS - 1;
+    return !isMargin && digest.readUInt8(row * 3 + column) % 2 ? [255, 255, 255] : colour;
+  });
+  return { ...reply(200, 'image/png', ''), body };
+}

@@ -1,0 +1,11 @@
+export type { BookmarkRow, FolderRow } from './data/wire';
+export { faults, type Interceptor } from './faults';
+export { generateLibrary } from './generate/generateLibrary';
+export { listenOnLoopback, serveNextcloud, startStandIn, type Listening, type StandIn } from './http';
+export type { Library, LibraryBookmark, LibraryFolder } from './library';
+export { createNextcloud, DEMO, type Nextcloud, type NextcloudOptions } from './nextcloud';
+export type { Call, Reply, Request } from './protocol';
+export { TICKET } from './routes/route';
+export type { Switches } from './switches';
+export type { LogEntry } from './traffic';
+export type { WebUser } from './webUser';

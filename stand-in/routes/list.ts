@@ -1,0 +1,87 @@
+import { mayUseFolder } from '../data/access';
+import { bookmarksUnder, isListed, isReachable, liveBookmarks, sortBookmarks, trashedBookmarks } from '../data/listing';
+import type { Bookmark } from '../data/store';
+import { normaliseUrl } from '../data/values';
+import { bookmarkListRow, type BookmarkRow } from '../data/wire';
+import { page, type Reply } from '../protocol';
+import { COST } from '../switches';
+import { refuse, success, type Context, type Route } from './route';
+
+/** PHP runs out of memory somewhere below the 199 MB at which the real server failed. */
+const MAX_ARCHIVED_BYTES = 128 * 2 ** 20;
+
+function candidates({ store, user, params }: Context): Bookmark[] {
+  const [sortBy, folderId, sentUrl] = [params.text('sortby'), params.number('folder'), params.text('url')];
+  const trashed = params.flag('deleted');
+  const url = sentUrl === undefined ? undefined : normaliseUrl(sentUrl);
+  if (folderId === undefined && !trashed) {
+    if (url === undefined) return liveBookmarks(store, user, sortBy);
+    const owners = new Set([user, ...[...store.shares.values()].map(({ folder }) => folder.owner)]);
+    const holders = [...owners].flatMap((owner) => store.byUrl(owner).get(url) ?? []);
+    return sortBookmarks(holders, sortBy).filter((bookmark) => isListed(bookmark, user));
+  }
+  const folder = folderId === undefined ? store.root(user) : store.folder(user, folderId);
+  if (!trashed && !isReachable(folder, folder.owner)) return [];
+  const recursive = folderId === undefined || params.flag('recursive');
+  const inside = bookmarksUnder(store, folder, { trashed, intoTrashedFolders: trashed, recursive });
+  return sortBookmarks(inside, sortBy).filter((bookmark) => url === undefined || bookmark.url === url);
+}
+
+function filters({ params }: Context): ((bookmark: Bookmark) => boolean)[] {
+  const [tags, words] = [params.list('tags'), params.list('search')];
+  const matchesWords = (bookmark: Bookmark) => {
+    const text = [bookmark.url, bookmark.title, bookmark.description, bookmark.tags].join('\n').toLowerCase();
+    const isFound = (word: string) => text.includes(word.toLowerCase());
+    return Boolean(params.text('conjunction') === 'and' ? words?.every(isFound) : words?.some(isFound));
+  };
+  return [
+    ...(tags ?? []).map((tag) => (bookmark: Bookmark) => bookmark.tags.includes(tag)),
+    ...(words ? [matchesWords] : []),
+    ...(params.flag('untagged') ? [(bookmark: Bookmark) => bookmark.tags.length === 0] : []),
+    ...(params.flag('unavailable') ? [(bookmark: Bookmark) => !bookmark.available] : []),
+  ];
+}
+
+function listReply({ store, user, spend }: Context, bookmarks: Bookmark[], trashed: boolean): Reply {
+  spend(store.byUrl(user).size * COST.listPerStoredBookmark + bookmarks.length * COST.listPerRow);
+  const data: BookmarkRow[] = [];
+  let archivedBytes = 0;
+  for (const bookmark of bookmarks) {
+    const row = bookmarkListRow(store, user, bookmark, trashed);
+    archivedBytes += (row.htmlContent?.length ?? 0) + (row.textContent?.length ?? 0);
+    if (archivedBytes > MAX_ARCHIVED_BYTES) return page(500, 'Internal Server Error');
+    data.push(row);
+  }
+  return success({ data });
+}
+
+export const listRoutes: Route[] = [
+  {
+    name: 'GET bookmark',
+    failures: { badUrl: [400, 'Failed to parse URL'] },
+    run(context) {
+      const { store, user, params } = context;
+      const [pageNumber, limit, folderId] = [
+        params.number('page') ?? 0,
+        params.number('limit') ?? 10,
+        params.number('folder'),
+      ];
+      if (
+        folderId !== undefined &&
+        !(store.findFolder(user, folderId) && mayUseFolder(store, user, folderId, 'read'))
+      ) {
+        return context.suspicious(refuse(400, 'Not found'));
+      }
+      if (pageNumber < -1) return page(500, 'Internal Server Error');
+      const matching = filters(context).reduce((rest, keeps) => rest.filter(keeps), candidates(context));
+      const isAll = pageNumber === -1 || limit === -1;
+      const shown = isAll ? matching : matching.slice(pageNumber * limit, (pageNumber + 1) * limit);
+      return listReply(context, shown, params.flag('deleted'));
+    },
+  },
+  {
+    name: 'GET bookmark/deleted',
+    needsTrash: true,
+    run: (context) => listReply(context, trashedBookmarks(context.store, context.user), true),
+  },
+];
