@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { parseFolderName, ROOT_FOLDER, type FolderId } from '../../core';
+import { useFolders } from '../../state/folders';
+import { useWorkspace } from '../../state/workspace';
+import { Card, ListRow, Sheet } from '../../ui';
+import { NameForm } from '../NameForm';
+import { folderNameProblemText } from '../problemText';
+import { runEdit } from '../runEdit';
+import { useSheetText } from '../useSheetText';
+import { FolderChoices } from './FolderChoices';
+import { folderPath } from './folderNames';
+
+interface NewFolderSheetProps {
+  name?: string;
+  parentId?: FolderId;
+  onCreated(id: FolderId): void;
+  onDismiss(): void;
+}
+
+export function NewFolderSheet({ name = '', onCreated, onDismiss, ...props }: NewFolderSheetProps): ReactNode {
+  const { t } = useLingui();
+  const { library } = useWorkspace();
+  const folders = useFolders();
+  const [parentId, setParentId] = useState(props.parentId ?? ROOT_FOLDER);
+  const [choosingParent, setChoosingParent] = useState(false);
+  const text = useSheetText(name, onDismiss);
+
+  async function create(title: string): Promise<void> {
+    await runEdit(async () => onCreated(await library.edit.createFolder(title, parentId)));
+  }
+
+  if (choosingParent) {
+    return (
+      <Sheet key="parent" title={t`Create it inside`} tall onDismiss={() => setChoosingParent(false)}>
+        <FolderChoices
+          chosen={[parentId]}
+          onChoose={(id) => {
+            setParentId(id);
+            setChoosingParent(false);
+          }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={t`New folder`} padded onDismiss={text.dismiss}>
+      <NameForm
+        text={text}
+        label={t`Folder name`}
+        submitLabel={t`Create`}
+        parse={parseFolderName}
+        problemText={folderNameProblemText}
+        onSubmit={create}
+      >
+        <Card>
+          <ListRow
+            title={t`Inside`}
+            detail={folders && folderPath(folders, parentId)}
+            icon="file-tree-outline"
+            kind="link"
+            onPress={() => setChoosingParent(true)}
+          />
+        </Card>
+      </NameForm>
+    </Sheet>
+  );
+}
