@@ -1,10 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BookmarkId, Selection } from '../core';
+import type { SharedText } from '../device/types';
 
-export interface SharedText {
-  text: string;
-  subject?: string;
-}
+export type { SharedText };
 
 export type Routes = {
   Connect: { reconnect: true } | undefined;

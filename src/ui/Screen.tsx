@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { heading } from './accessibility';
@@ -49,13 +49,14 @@ export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps
 export interface ScreenFrameProps extends Partial<TopBarProps> {
   /** Puts the children in a padded, scrolling column of readable width. Leave it out for a list. */
   scroll?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Without a title there is no top bar, and the screen supplies its own `heading(1)`. */
-export function Screen({ title, scroll, footer, children, ...bar }: ScreenFrameProps): ReactNode {
+export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -69,7 +70,11 @@ export function Screen({ title, scroll, footer, children, ...bar }: ScreenFrameP
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <TopBar title={title} {...bar} />}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.scrolling]}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.scrolling]}
+          >
             {children}
           </ScrollView>
         ) : (

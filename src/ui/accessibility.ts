@@ -15,9 +15,17 @@ export function heading(level: 1 | 2): object {
   return { role: 'heading', 'aria-level': level };
 }
 
+let muted = false;
+
+/** The screens stay mounted under the lock, and must not speak there. */
+export function setAnnouncementsMuted(value: boolean): void {
+  muted = value;
+}
+
 /** Speaks a text when it appears or changes. Android and browsers do so by `aria-live`, which iOS lacks. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    if (text && !muted && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }

@@ -1,0 +1,49 @@
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { onPresenceChange } from '../device/appState';
+import { deviceLanguages } from '../device/locale';
+import { activateLanguage } from '../locales/activate';
+import { usePreferences } from '../state/preferences';
+import { session, useSession } from '../state/session';
+import { WorkspaceProvider } from '../state/workspace';
+import { OverlayHost, ThemeRoot } from '../ui';
+import { LockGate } from './lock/LockGate';
+import { Navigation } from './Navigation';
+
+activateLanguage(deviceLanguages());
+
+export function App(): ReactNode {
+  const theme = usePreferences((preferences) => preferences.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    void session.start();
+    // Android keeps the app running when the system's language changes.
+    return onPresenceChange(() => activateLanguage(deviceLanguages()));
+  }, []);
+  return (
+    <I18nProvider i18n={i18n}>
+      <ThemeRoot scheme={theme === 'system' ? system : theme}>
+        <LockGate>
+          <Content />
+        </LockGate>
+      </ThemeRoot>
+    </I18nProvider>
+  );
+}
+
+function Content(): ReactNode {
+  const state = useSession();
+  if (state.kind === 'opening') return null;
+  const workspace = state.kind === 'connected' ? state.workspace : null;
+  // Another account starts from a fresh tree, with nothing left open from the last one.
+  const key = workspace ? `${workspace.account.serverUrl} ${workspace.account.userId}` : state.kind;
+  return (
+    <WorkspaceProvider key={key} workspace={workspace}>
+      <OverlayHost>
+        <Navigation connected={workspace !== null} />
+      </OverlayHost>
+    </WorkspaceProvider>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { Routes } from '../state/routes';
+import { ActiveScreen, useColors, useIsDark } from '../ui';
+import { useShareIntake } from './share/useShareIntake';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is evaluated when it is first opened. */
+const CONNECT = () => require('../screens/connect/ConnectScreen').ConnectScreen;
+const CONNECTED: Record<keyof Routes, () => () => ReactNode> = {
+  List: () => require('../screens/list/ListScreen').ListScreen,
+  Save: () => require('../screens/save/SaveScreen').SaveScreen,
+  Reader: () => require('../screens/reader/ReaderScreen').ReaderScreen,
+  Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
+  Pending: () => require('../screens/pending/PendingScreen').PendingScreen,
+  Licences: () => require('../screens/licences/LicencesScreen').LicencesScreen,
+  Folders: () => require('../screens/folders/FoldersScreen').FoldersScreen,
+  Tags: () => require('../screens/tags/TagsScreen').TagsScreen,
+  Duplicates: () => require('../screens/duplicates/DuplicatesScreen').DuplicatesScreen,
+  Trash: () => require('../screens/trash/TrashScreen').TrashScreen,
+  Import: () => require('../screens/import/ImportScreen').ImportScreen,
+  Export: () => require('../screens/export/ExportScreen').ExportScreen,
+  Connect: CONNECT,
+};
+
+// In a browser the stack takes covered screens out of the layout, where a list loses its measurements and its place.
+// So there they stay laid out, and are made invisible instead.
+const IN_BROWSER = Platform.OS === 'web';
+const SCREEN_OPTIONS = { headerShown: false, presentation: IN_BROWSER ? 'transparentModal' : 'card' } as const;
+const INVISIBLE: object = { visibility: 'hidden' };
+
+function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  return (
+    <ActiveScreen value={focused}>
+      <View style={[styles.fill, IN_BROWSER && !focused && INVISIBLE]}>{children}</View>
+    </ActiveScreen>
+  );
+}
+
+export function Navigation({ connected }: { connected: boolean }): ReactNode {
+  const navigation = useNavigationContainerRef<Routes>();
+  useShareIntake(navigation, connected);
+  const dark = useIsDark();
+  const { background } = useColors();
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background } };
+  }, [background, dark]);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+      >
+        {Object.entries(connected ? CONNECTED : { Connect: CONNECT }).map(([name, load]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} getComponent={load} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
