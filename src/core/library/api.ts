@@ -24,6 +24,8 @@ export interface Library {
   pending: PendingChanges;
   notices: Notices;
   subscribe(listener: (topics: ReadonlySet<Topic>) => void): Unsubscribe;
+  /** Resolves once every row shows the bulk changes made so far. */
+  caughtUp(): Promise<void>;
 }
 
 export interface BookmarkQueries {

@@ -41,7 +41,7 @@ export interface Folder {
   access: FolderAccess;
   /** 0 for a folder at the top level. */
   depth: number;
-  /** Placements in this folder and its subfolders. */
+  /** Bookmarks in this folder and its subfolders. */
   count: number;
 }
 

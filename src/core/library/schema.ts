@@ -1,3 +1,5 @@
+import { VISIBLE_SCHEMA } from './projection/schema';
+
 /** The server's last known state. Only sync writes it. Ids are local; `remote_id` is the server's. */
 const SERVER_STATE = `
   CREATE TABLE server_bookmarks (
@@ -60,37 +62,4 @@ const OUTBOX = `
   CREATE INDEX notices_by_bookmark ON notices (bookmark_id);
 `;
 
-/** What the user sees: the server's state with the outbox applied. Only `projection/` writes it. */
-const VISIBLE = `
-  CREATE TABLE bookmarks (
-    -- Grows with the modified time, so that rowid order, in which search hits come, is the list's order.
-    rank INTEGER PRIMARY KEY,
-    id INTEGER NOT NULL UNIQUE,
-    url TEXT NOT NULL,
-    title TEXT NOT NULL,
-    description TEXT NOT NULL,
-    tags TEXT NOT NULL,
-    folders TEXT NOT NULL,
-    added INTEGER NOT NULL,
-    modified INTEGER NOT NULL,
-    broken INTEGER NOT NULL,
-    site TEXT NOT NULL,
-    duplicate_key TEXT NOT NULL,
-    title_key TEXT NOT NULL
-  );
-
-  CREATE TABLE folders (
-    id INTEGER PRIMARY KEY,
-    title TEXT NOT NULL,
-    parent_id INTEGER NOT NULL,
-    access TEXT NOT NULL,
-    state TEXT NOT NULL CHECK (state IN ('alive', 'deleting', 'trashed', 'gone'))
-  );
-
-  CREATE TABLE trash (id INTEGER PRIMARY KEY, modified INTEGER NOT NULL, content TEXT NOT NULL);
-
-  -- Bookmarks whose visible row has yet to catch up with a bulk change.
-  CREATE TABLE stale_bookmarks (id INTEGER PRIMARY KEY, rank INTEGER NOT NULL);
-`;
-
-export const LIBRARY_SCHEMA = SERVER_STATE + OUTBOX + VISIBLE;
+export const LIBRARY_SCHEMA = SERVER_STATE + OUTBOX + VISIBLE_SCHEMA;

@@ -1,0 +1,53 @@
+import { applyUpdate, changeTags, hasTag } from '../applyOps';
+import type { BookmarkContent } from '../model';
+import type { CreateBookmark, UpdateBookmark } from '../ops';
+
+const TEXT_FIELDS = ['url', 'title', 'description'] as const;
+
+const without = <T>(items: readonly T[] = [], unwanted: readonly T[] = []): T[] =>
+  items.filter((item) => !unwanted.includes(item));
+
+function withLists(op: UpdateBookmark, lists: Partial<UpdateBookmark>): UpdateBookmark {
+  return { ...op, ...Object.fromEntries(Object.entries(lists).filter(([, list]) => (list as unknown[]).length > 0)) };
+}
+
+/** The op that turns one content into the other, or null when they are the same. */
+export function difference(before: BookmarkContent, after: BookmarkContent): UpdateBookmark | null {
+  const text: UpdateBookmark = { kind: 'updateBookmark' };
+  for (const field of TEXT_FIELDS) {
+    if (before[field] !== after[field]) text[field] = { from: before[field], to: after[field] };
+  }
+  const op = withLists(text, {
+    addTags: changeTags([], after.tags, []).filter((tag) => !hasTag(before.tags, tag)),
+    removeTags: before.tags.filter((tag) => !hasTag(after.tags, tag)),
+    addFolders: without(after.folderIds, before.folderIds),
+    removeFolders: without(before.folderIds, after.folderIds),
+  });
+  return Object.keys(op).length > 1 ? op : null;
+}
+
+/** One op that does what the two do in turn. */
+export function coalesce(first: CreateBookmark | UpdateBookmark, second: UpdateBookmark): typeof first {
+  if (first.kind === 'createBookmark') {
+    const typed = (['title', 'description'] as const).filter((field) => first.typed.includes(field) || second[field]);
+    return { ...first, content: applyUpdate(first.content, second), typed };
+  }
+  const text: UpdateBookmark = { kind: 'updateBookmark' };
+  for (const field of TEXT_FIELDS) {
+    const from = (first[field] ?? second[field])?.from;
+    const to = (second[field] ?? first[field])?.to;
+    if (from !== undefined && to !== undefined) text[field] = { from, to };
+  }
+  return withLists(text, {
+    addTags: changeTags(first.addTags ?? [], second.addTags ?? [], second.removeTags ?? []),
+    removeTags: changeTags(first.removeTags ?? [], second.removeTags ?? [], second.addTags ?? []),
+    addFolders: [
+      ...without(without(first.addFolders, second.removeFolders), second.addFolders),
+      ...(second.addFolders ?? []),
+    ],
+    removeFolders: [
+      ...without(without(first.removeFolders, second.addFolders), second.removeFolders),
+      ...(second.removeFolders ?? []),
+    ],
+  });
+}

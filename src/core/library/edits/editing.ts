@@ -1,0 +1,47 @@
+import type { Transaction } from '../../storage/database';
+import { EditRefused } from '../api';
+import type { FolderId } from '../model';
+import type { Op } from '../ops';
+import { nearestAlive, readLineage } from '../projection/placement';
+
+/** One edit in progress. */
+export interface Editing {
+  tx: Transaction;
+  /** Milliseconds, and later than every bookmark's modified time however wrong the phone's clock is. */
+  now: number;
+}
+
+export async function beginEditing(tx: Transaction, clockTime: number): Promise<Editing> {
+  const [newest] = await tx.all<{ modified: number }>('SELECT modified FROM bookmarks ORDER BY rank DESC LIMIT 1');
+  return { tx, now: Math.max(Math.floor(clockTime), ((newest?.modified ?? 0) + 1) * 1000) };
+}
+
+export interface NewOp {
+  target: number | null;
+  op: Op;
+}
+
+export async function appendOps({ tx, now }: Editing, ops: NewOp[], bulk = false): Promise<void> {
+  if (ops.length === 0) return;
+  await tx.run(
+    `INSERT INTO outbox (kind, target, op, created, bulk)
+     SELECT value ->> '$.op.kind', value ->> 'target', value -> 'op', ?, ? FROM jsonb_each(?)`,
+    [now, Number(bulk), JSON.stringify(ops)],
+  );
+  tx.touch('outbox');
+}
+
+export interface Destination {
+  folderIds: FolderId[];
+  owner: string;
+}
+
+/** Checks the folders that something is to be put in. One that has gone since it was chosen gives way to its parent. */
+export async function destination(tx: Transaction, chosen: readonly FolderId[]): Promise<Destination> {
+  const folders = await readLineage(tx, chosen);
+  const folderIds = [...new Set(chosen.map((id) => nearestAlive(folders, id)))];
+  if (folderIds.some((id) => folders.get(id)?.access === 'sharedReadOnly')) throw new EditRefused('readOnly');
+  const [owner = '', ...others] = new Set(folderIds.map((id) => folders.get(id)?.owner ?? ''));
+  if (others.length > 0) throw new EditRefused('crossesShare');
+  return { folderIds, owner };
+}

@@ -1,0 +1,69 @@
+import type { Transaction } from '../../storage/database';
+import { EditRefused } from '../api';
+import { reserveIds } from '../ids';
+import { folderLabel } from '../labels';
+import { ROOT_FOLDER, type FolderId } from '../model';
+import type { FolderOp } from '../ops';
+import { refreshFolders } from '../projection';
+import { readLineage, type FolderRow } from '../projection/placement';
+import { appendOps, destination, type Editing } from './editing';
+import { queueWithInverse, type Change } from './undo';
+
+async function queue(editing: Editing, target: FolderId, op: FolderOp): Promise<void> {
+  await appendOps(editing, [{ target, op }]);
+  await refreshFolders(editing.tx);
+}
+
+async function writableFolder(tx: Transaction, id: FolderId): Promise<FolderRow | undefined> {
+  const folder = (await readLineage(tx, [id])).get(id);
+  if (folder?.access === 'sharedReadOnly') throw new EditRefused('readOnly');
+  return folder;
+}
+
+export async function createFolder(editing: Editing, title: string, chosenParent: FolderId): Promise<FolderId> {
+  const { tx } = editing;
+  const [parentId = ROOT_FOLDER] = (await destination(tx, [chosenParent])).folderIds;
+  const [existing] = await tx.all<{ id: FolderId }>(
+    `SELECT id FROM folders WHERE parent_id = ? AND title = ? AND state = 'alive' AND access <> 'sharedReadOnly'`,
+    [parentId, title],
+  );
+  if (existing) return existing.id;
+  const id = await reserveIds(tx, 1);
+  await queue(editing, id, { kind: 'createFolder', title, parentId });
+  return id;
+}
+
+export async function updateFolder(
+  editing: Editing,
+  id: FolderId,
+  change: { title?: string; parentId?: FolderId },
+): Promise<void> {
+  const { tx } = editing;
+  const folder = await writableFolder(tx, id);
+  if (!folder) return;
+  const op: FolderOp = { kind: 'updateFolder' };
+  if (change.title !== undefined && change.title !== folder.title) op.title = change.title;
+  if (change.parentId !== undefined && change.parentId !== folder.parentId) {
+    if ((await readLineage(tx, [change.parentId])).has(id)) throw new EditRefused('folderInsideItself');
+    const { folderIds, owner } = await destination(tx, [change.parentId]);
+    if (owner !== folder.owner) throw new EditRefused('crossesShare');
+    op.parentId = folderIds[0];
+  }
+  if (Object.keys(op).length > 1) await queue(editing, id, op);
+}
+
+export async function deleteFolder(editing: Editing, id: FolderId): Promise<Change> {
+  const { tx } = editing;
+  if ((await writableFolder(tx, id))?.state !== 'alive') return { changed: 0, skipped: 0 };
+  const [inside] = await tx.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [folderLabel(id)]);
+  const inverse: FolderOp = { kind: 'restoreFolder' };
+  await queueWithInverse(editing, { target: id, op: { kind: 'deleteFolder' } }, 'SELECT ?, ?', [
+    id,
+    JSON.stringify(inverse),
+  ]);
+  await refreshFolders(tx);
+  return { changed: inside?.count ?? 0, skipped: 0 };
+}
+
+export const restoreFolder = (editing: Editing, id: FolderId): Promise<void> =>
+  queue(editing, id, { kind: 'restoreFolder' });

@@ -1,0 +1,96 @@
+import { duplicateKey } from '../../links/duplicateKey';
+import type { ImportedLink, ImportOutcome } from '../api';
+import { applyCreate } from '../applyOps';
+import { reserveIds } from '../ids';
+import { ROOT_FOLDER, type BookmarkContent, type BookmarkId, type FolderId } from '../model';
+import type { CreateBookmark } from '../ops';
+import { refreshBookmarks, refreshFolders } from '../projection';
+import { BOOKMARK_COLUMNS, toBookmark, type BookmarkRow } from '../queries/bookmarkRows';
+import { difference } from './difference';
+import { appendOps, type Editing, type NewOp } from './editing';
+import { completed } from './single';
+
+interface Entry {
+  id: BookmarkId;
+  /** Null for a link that this call adds. */
+  stored: BookmarkContent | null;
+  content: BookmarkContent;
+  addedAt?: number;
+}
+
+export async function importLinks(editing: Editing, links: readonly ImportedLink[]): Promise<ImportOutcome[]> {
+  const { tx } = editing;
+  const folderIdsOf = await importFolders(editing, links);
+  const keys = links.map((link) => duplicateKey(link.url));
+  const rows = await tx.all<BookmarkRow & { key: string }>(
+    `SELECT ${BOOKMARK_COLUMNS}, duplicate_key AS key FROM bookmarks b
+     WHERE duplicate_key IN (SELECT value FROM json_each(?)) AND owner = '' ORDER BY b.id DESC`,
+    [JSON.stringify(keys)],
+  );
+  const entries = new Map<string, Entry>(
+    rows.map((row) => [row.key, { id: row.id, stored: toBookmark(row), content: toBookmark(row) }]),
+  );
+  let nextId = await reserveIds(tx, new Set(keys.filter((key) => !entries.has(key))).size);
+
+  const outcomes = links.map((link, index): ImportOutcome => {
+    const key = keys[index] ?? '';
+    const content = completed({ ...link, folderIds: folderIdsOf(link) });
+    const entry = entries.get(key);
+    if (!entry) {
+      entries.set(key, { id: nextId++, stored: null, content, addedAt: link.addedAt });
+      return 'added';
+    }
+    const before = entry.content;
+    entry.content = applyCreate({ content: before, state: 'alive' }, creation(content));
+    return difference(before, entry.content) ? 'merged' : 'unchanged';
+  });
+
+  const ops = [...entries.values()].flatMap(({ id, stored, content, addedAt }): NewOp[] => {
+    const op = stored ? difference(stored, content) : creation(content, addedAt);
+    return op ? [{ target: id, op }] : [];
+  });
+  await appendOps(editing, ops, true);
+  await refreshBookmarks(
+    tx,
+    ops.flatMap((entry) => entry.target ?? []),
+  );
+  return outcomes;
+}
+
+const creation = (content: BookmarkContent, addedAt?: number): CreateBookmark => ({
+  kind: 'createBookmark',
+  content,
+  typed: [],
+  addedAt,
+});
+
+/** Finds or makes each path among the user's own folders. */
+async function importFolders(
+  editing: Editing,
+  links: readonly ImportedLink[],
+): Promise<(link: ImportedLink) => FolderId[]> {
+  const { tx } = editing;
+  const paths = links.flatMap((link) => link.folderPaths);
+  const known = await tx.all<{ id: FolderId; place: string }>(
+    `SELECT id, parent_id || '/' || title AS place FROM folders
+     WHERE state = 'alive' AND access = 'own' AND title IN (SELECT value FROM json_each(?)) ORDER BY id DESC`,
+    [JSON.stringify([...new Set(paths.flat())])],
+  );
+  const folders = new Map(known.map(({ id, place }) => [place, id]));
+  const created: NewOp[] = [];
+  const idOfPath = new Map<string[], FolderId>();
+  for (const path of paths) {
+    let parentId = ROOT_FOLDER;
+    for (const title of path) {
+      const place = `${parentId}/${title}`;
+      const id = folders.get(place) ?? (await reserveIds(tx, 1));
+      if (!folders.has(place)) created.push({ target: id, op: { kind: 'createFolder', title, parentId } });
+      folders.set(place, id);
+      parentId = id;
+    }
+    idOfPath.set(path, parentId);
+  }
+  await appendOps(editing, created, true);
+  if (created.length > 0) await refreshFolders(tx);
+  return (link) => [...new Set(link.folderPaths.map((path) => idOfPath.get(path) ?? ROOT_FOLDER))];
+}

@@ -1,0 +1,53 @@
+import type { Clock } from '../../ports';
+import type { Database } from '../../storage/database';
+import type { Edits, Undoable } from '../api';
+import type { BookmarkId, Selection } from '../model';
+import { selectedIds } from '../queries/bookmarkRows';
+import * as bulk from './bulk';
+import { beginEditing, type Editing } from './editing';
+import * as folders from './folders';
+import { importLinks } from './importLinks';
+import { mergeDuplicates } from './mergeDuplicates';
+import { addBookmark, supplyTitle, updateBookmark } from './single';
+import { changeTag } from './tags';
+import { beginUndoable, undo, type Change } from './undo';
+
+type Edit<T> = (editing: Editing) => Promise<T>;
+
+export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<void>): Edits {
+  const edit = <T>(run: Edit<T>): Promise<T> => db.write(async (tx) => run(await beginEditing(tx, clock.now())));
+
+  /** For edits that choose their bookmarks by the visible rows, which an earlier bulk change may still be updating. */
+  async function editCaughtUp<T>(run: Edit<T>): Promise<T> {
+    await catchUp();
+    return edit(run);
+  }
+
+  const undoable = (run: Edit<Change>): Promise<Undoable> =>
+    editCaughtUp(async (editing) => {
+      const token = await beginUndoable(editing.tx);
+      return { ...(await run(editing)), undo: () => edit((later) => undo(later, token)) };
+    });
+
+  const onSelection = (selection: Selection, run: (editing: Editing, ids: BookmarkId[]) => Promise<Change>) =>
+    undoable(async (editing) => run(editing, await selectedIds(editing.tx, selection)));
+
+  return {
+    add: (content, { titleTyped }) => edit((editing) => addBookmark(editing, content, titleTyped)),
+    update: (id, opened, edited) => edit((editing) => updateBookmark(editing, id, opened, edited)),
+    supplyTitle: (id, title) => edit((editing) => supplyTitle(editing, id, title)),
+    changeTags: (selection, change) => onSelection(selection, (editing, ids) => bulk.changeTags(editing, ids, change)),
+    move: (selection, folderId) => onSelection(selection, (editing, ids) => bulk.move(editing, ids, folderId)),
+    remove: (selection) => onSelection(selection, bulk.remove),
+    restore: (ids) => editCaughtUp((editing) => bulk.restore(editing, ids)),
+    purge: (ids) => editCaughtUp((editing) => bulk.purge(editing, ids)),
+    mergeDuplicates: (keep, others, text) => undoable((editing) => mergeDuplicates(editing, keep, others, text)),
+    createFolder: (title, parentId) => edit((editing) => folders.createFolder(editing, title, parentId)),
+    updateFolder: (id, change) => edit((editing) => folders.updateFolder(editing, id, change)),
+    deleteFolder: (id) => undoable((editing) => folders.deleteFolder(editing, id)),
+    restoreFolder: (id) => edit((editing) => folders.restoreFolder(editing, id)),
+    renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
+    deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
+    importLinks: (links) => editCaughtUp((editing) => importLinks(editing, links)),
+  };
+}

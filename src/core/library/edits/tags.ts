@@ -1,0 +1,36 @@
+import { tagLabel } from '../labels';
+import type { TagOp } from '../ops';
+import { markStale } from '../projection';
+import { listChanges } from './bulk';
+import type { Editing } from './editing';
+import { queueForEach, queueWithInverse, type Change } from './undo';
+
+const TAGGED = 'labels tagged CROSS JOIN bookmarks b USING (rank) WHERE tagged.label = ?1';
+
+/** One op covers all of the user's own bookmarks. Those in writable shares need one each. */
+export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
+  const { tx } = editing;
+  const [name, newName] = op.kind === 'renameTag' ? [op.from, op.to] : [op.name, null];
+  if (name === newName) return { changed: 0, skipped: 0 };
+  const params = [tagLabel(name), name, newName, newName === null ? null : tagLabel(newName)];
+  const changes = (condition: string): string =>
+    listChanges(
+      'Tags',
+      `SELECT b.id, json_array(?2) AS loses, iif(?3 ISNULL OR (?4 <> ?1 AND EXISTS (
+         SELECT 1 FROM labels l WHERE l.label = ?4 AND l.rank = b.rank)), '[]', json_array(?3)) AS gains
+       FROM ${TAGGED} AND ${condition}`,
+    );
+
+  const [readOnly] = await tx.all<{ count: number }>(`SELECT count(*) AS count FROM ${TAGGED} AND b.read_only`, [
+    tagLabel(name),
+  ]);
+  const own = await queueWithInverse(
+    editing,
+    { target: null, op },
+    `WITH own (id, op, inverse) AS (${changes(`b.owner = ''`)}) SELECT id, inverse FROM own`,
+    params,
+  );
+  const shared = await queueForEach(editing, changes(`b.owner <> '' AND NOT b.read_only`), params);
+  await markStale(tx, 'SELECT target FROM undo UNION ALL SELECT id FROM trash');
+  return { changed: own + shared, skipped: readOnly?.count ?? 0 };
+}

@@ -1,0 +1,26 @@
+import type { Clock } from '../ports';
+import type { Database } from '../storage/database';
+import type { Library } from './api';
+import { createEdits } from './edits';
+import { createNotices } from './notices';
+import { createPendingChanges } from './pending';
+import { keepCaughtUp } from './projection/stale';
+import { bookmarkQueries } from './queries/bookmarks';
+import { folderQueries } from './queries/folders';
+import { tagQueries } from './queries/tags';
+import { trashQueries } from './queries/trash';
+
+export function createLibrary(db: Database, clock: Clock): Library {
+  const caughtUp = keepCaughtUp(db);
+  return {
+    bookmarks: bookmarkQueries(db),
+    tags: tagQueries(db),
+    folders: folderQueries(db),
+    trash: trashQueries(db),
+    edit: createEdits(db, clock, caughtUp),
+    pending: createPendingChanges(db),
+    notices: createNotices(db),
+    subscribe: db.subscribe,
+    caughtUp,
+  };
+}

@@ -1,0 +1,88 @@
+import type { Reader } from '../../storage/database';
+import { applyOps, type BookmarkState } from '../applyOps';
+import type { BookmarkContent, BookmarkId, FolderId } from '../model';
+import type { BookmarkOp, QueuedOp, TagOp } from '../ops';
+import { IS_TAG_OP, readOps } from '../outbox';
+import { placeBookmark, readLineage } from './placement';
+import { ownerOf, visibleRow, type BookmarkFacts, type VisibleRow } from './visibleRow';
+
+export interface Projected {
+  alive: VisibleRow[];
+  trashed: { id: BookmarkId; modified: number; content: BookmarkContent }[];
+}
+
+type ServerRow = BookmarkFacts &
+  Pick<BookmarkState, 'state'> &
+  Pick<VisibleRow, 'url' | 'title' | 'description' | 'tags' | 'folders'>;
+
+/** Works out how these bookmarks look once the outbox is applied to the server's state. */
+export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): Promise<Projected> {
+  const idList = JSON.stringify(ids);
+  const serverRows = await db.all<ServerRow>(
+    `SELECT id, state, url, title, description, tags, folders, added, modified, broken
+     FROM server_bookmarks WHERE id IN (SELECT value FROM json_each(?))`,
+    [idList],
+  );
+  const queued = await readOps<BookmarkOp | TagOp>(db, `target IN (SELECT value FROM json_each(?)) OR ${IS_TAG_OP}`, [
+    idList,
+  ]);
+  const serverRowOf = new Map(serverRows.map((row) => [row.id, row]));
+  const opsOf = new Map<BookmarkId | null, typeof queued>();
+  for (const entry of queued) opsOf.set(entry.target, [...(opsOf.get(entry.target) ?? []), entry]);
+  const tagOps = opsOf.get(null) ?? [];
+
+  const folderIds = new Set<FolderId>();
+  const results = ids.flatMap((id) => {
+    const row = serverRowOf.get(id);
+    const ops = opsOf.get(id) ?? [];
+    const base = row ? baseState(row) : null;
+    const result = apply(base, ops);
+    result?.content.folderIds.forEach((folderId) => folderIds.add(folderId));
+    return result && result.state !== 'gone' ? [{ facts: factsOf(id, row, ops), base, ops, result }] : [];
+  });
+  const folders = await readLineage(db, folderIds);
+
+  const projected: Projected = { alive: [], trashed: [] };
+  for (const { facts, base, ops, result } of results) {
+    // The server renames a tag only on the user's own bookmarks.
+    const retagged = tagOps.length > 0 && ownerOf(folders, result.content) === '';
+    const { content } = (retagged && apply(base, [...ops, ...tagOps])) || result;
+    if (result.state === 'trashed') {
+      projected.trashed.push({ id: facts.id, modified: facts.modified, content });
+    } else {
+      const placed = placeBookmark(folders, content.folderIds, ops.length > 0 ? ops.flatMap(boundFor) : null);
+      if (placed.length > 0) projected.alive.push(visibleRow(facts, { ...content, folderIds: placed }, folders));
+    }
+  }
+  return projected;
+}
+
+const apply = (base: BookmarkState | null, ops: QueuedOp<BookmarkOp | TagOp>[]): BookmarkState | null =>
+  applyOps(
+    base,
+    ops.sort((a, b) => a.seq - b.seq).map((entry) => entry.op),
+  );
+
+const baseState = ({ state, url, title, description, tags, folders }: ServerRow): BookmarkState => ({
+  state,
+  content: { url, title, description, tags: JSON.parse(tags) as string[], folderIds: JSON.parse(folders) as number[] },
+});
+
+function boundFor({ op }: QueuedOp): FolderId[] {
+  if (op.kind === 'updateBookmark') return op.addFolders ?? [];
+  return 'content' in op ? op.content.folderIds : [];
+}
+
+/** A single edit moves a bookmark to the top at once. A bulk change leaves the list's order alone. */
+function factsOf(id: BookmarkId, row: ServerRow | undefined, ops: QueuedOp[]): BookmarkFacts {
+  const seconds = ({ op, createdAt }: QueuedOp): number =>
+    (op.kind === 'createBookmark' ? op.addedAt : undefined) ?? Math.floor(createdAt / 1000);
+  const added = row?.added ?? (ops[0] ? seconds(ops[0]) : 0);
+  const edits = ops.filter(({ op, bulk }) => !bulk && (op.kind === 'createBookmark' || op.kind === 'updateBookmark'));
+  return {
+    id,
+    added,
+    modified: Math.max(row?.modified ?? added, ...edits.map(seconds)),
+    broken: ops.some(({ op }) => 'url' in op) ? 0 : (row?.broken ?? 0),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Transaction } from '../../storage/database';
+import type { BookmarkId } from '../model';
+import { projectBookmarks, type Projected } from './projectBookmarks';
+import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
+import { writeRows } from './writeRows';
+
+const WITH_ID = 'id IN (SELECT value FROM json_each(?1))';
+
+/** Brings these bookmarks' visible rows up to date. Call it in the transaction that changed their ops or server state. */
+export async function refreshBookmarks(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
+  if (ids.length === 0) return;
+  const idList = JSON.stringify(ids);
+  const { alive, trashed } = await projectBookmarks(tx, [...new Set(ids)]);
+  const stored = await tx.all<VisibleRow>(`SELECT ${VISIBLE_COLUMNS.join()} FROM bookmarks WHERE ${WITH_ID}`, [idList]);
+
+  const outdated = new Map(stored.map((row) => [row.id, row]));
+  const fresh = alive.filter((row) => {
+    const old = outdated.get(row.id);
+    return !(old && VISIBLE_COLUMNS.every((column) => old[column] === row[column]) && outdated.delete(row.id));
+  });
+  if (outdated.size > 0 || fresh.length > 0) await writeRows(tx, [...outdated.values()], fresh);
+  await writeTrash(tx, idList, trashed);
+  await tx.run(`DELETE FROM stale_bookmarks WHERE ${WITH_ID}`, [idList]);
+  // A row's sync state is read from the outbox, so its card can change where the row has not.
+  if (stored.length > 0) tx.touch('bookmarks');
+}
+
+async function writeTrash(tx: Transaction, idList: string, trashed: Projected['trashed']): Promise<void> {
+  const { changes } = await tx.run(`DELETE FROM trash WHERE ${WITH_ID}`, [idList]);
+  if (trashed.length > 0) {
+    await tx.run(
+      `INSERT INTO trash SELECT value ->> 'id', value ->> 'modified', value -> 'content' FROM json_each(?)`,
+      [JSON.stringify(trashed)],
+    );
+  }
+  if (changes > 0 || trashed.length > 0) tx.touch('trash');
+}

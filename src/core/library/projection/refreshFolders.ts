@@ -1,0 +1,62 @@
+import type { Transaction } from '../../storage/database';
+import { fold } from '../fold';
+import { folderLabel } from '../labels';
+import type { FolderId } from '../model';
+import type { FolderOp } from '../ops';
+import { IS_FOLDER_OP, readOps } from '../outbox';
+import { FOLDER_COLUMNS, type FolderRow } from './placement';
+import { projectFolders } from './projectFolders';
+import { markStale } from './stale';
+
+/** Brings the visible tree up to date. Call it in the transaction that changed a folder's ops or server state. */
+export async function refreshFolders(tx: Transaction): Promise<void> {
+  const server = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM server_folders`);
+  const projected = projectFolders(server, await readOps<FolderOp>(tx, IS_FOLDER_OP));
+  const stored = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM folders`);
+  const remaining = new Map(stored.map((row) => [row.id, row]));
+
+  const changed: FolderRow[] = [];
+  const rearranged: FolderId[] = [];
+  const wasDead: FolderId[] = [];
+  for (const row of projected) {
+    const old = remaining.get(row.id);
+    remaining.delete(row.id);
+    if (old && !samePlace(old, row)) (old.state === 'alive' ? rearranged : wasDead).push(row.id);
+    if (!old || !samePlace(old, row) || old.title !== row.title) changed.push(row);
+  }
+  if (changed.length === 0 && remaining.size === 0) return;
+
+  await tx.run('DELETE FROM folders WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify([...remaining.keys()]),
+  ]);
+  await tx.run(
+    `INSERT OR REPLACE INTO folders (id, title, title_key, parent_id, access, owner, state)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6 FROM jsonb_each(?)`,
+    [JSON.stringify(changed.map((f) => [f.id, f.title, fold(f.title), f.parentId, f.access, f.owner, f.state]))],
+  );
+  tx.touch('folders', 'trash');
+  await refreshContents(tx, [...rearranged, ...remaining.keys()], wasDead);
+}
+
+const samePlace = (a: FolderRow, b: FolderRow): boolean =>
+  a.parentId === b.parentId && a.state === b.state && a.access === b.access && a.owner === b.owner;
+
+async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: FolderId[]): Promise<void> {
+  if (wasAlive.length > 0) {
+    await markStale(
+      tx,
+      'SELECT b.id FROM labels l CROSS JOIN bookmarks b USING (rank) WHERE l.label IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(wasAlive.map(folderLabel))],
+    );
+  }
+  // Nothing carries the label of a folder that was not showing, so its bookmarks have to be looked for.
+  if (wasDead.length > 0) {
+    await markStale(
+      tx,
+      `SELECT s.id FROM server_bookmarks s, json_each(s.folders) f WHERE f.value IN (SELECT value FROM json_each(?1))
+       UNION SELECT o.target FROM outbox o, json_each(coalesce(o.op -> '$.content.folderIds', o.op -> 'addFolders')) f
+       WHERE f.value IN (SELECT value FROM json_each(?1))`,
+      [JSON.stringify(wasDead)],
+    );
+  }
+}

@@ -1,0 +1,58 @@
+import type { SqlValue } from '../../ports';
+import type { Database, Transaction } from '../../storage/database';
+import { refreshBookmarks } from './refreshBookmarks';
+
+const ROWS_PER_TURN = 200;
+
+/**
+ * For a change to any number of bookmarks. The newest catch up in this transaction, and the rest in short ones
+ * afterwards, so that the list shows the change at once and other work gets its turn.
+ */
+export async function markStale(tx: Transaction, selectIds: string, params: readonly SqlValue[] = []): Promise<void> {
+  const { changes } = await tx.run(
+    `WITH changed (id) AS (${selectIds})
+     INSERT OR IGNORE INTO stale_bookmarks
+     SELECT id, coalesce((SELECT rank FROM bookmarks b WHERE b.id = changed.id), (1 << 53) - id)
+     FROM changed WHERE id IS NOT NULL`,
+    params,
+  );
+  if (changes > 0 && (await refreshNewestStale(tx))) tx.touch('stale');
+}
+
+/** Resolves to whether more may be left. */
+async function refreshNewestStale(tx: Transaction): Promise<boolean> {
+  const rows = await tx.all<{ id: number }>(`SELECT id FROM stale_bookmarks ORDER BY rank DESC LIMIT ${ROWS_PER_TURN}`);
+  await refreshBookmarks(
+    tx,
+    rows.map((row) => row.id),
+  );
+  return rows.length === ROWS_PER_TURN;
+}
+
+/** Works off stale rows, also those that the last run left. The function returned resolves when none are left. */
+export function keepCaughtUp(db: Database): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  const anyStale = async (): Promise<boolean> =>
+    (await db.read((reader) => reader.all('SELECT 1 FROM stale_bookmarks LIMIT 1'))).length > 0;
+
+  async function drain(): Promise<void> {
+    try {
+      while (await anyStale()) await db.write(refreshNewestStale);
+    } finally {
+      running = undefined;
+    }
+  }
+  const catchUp = (): Promise<void> => (running ??= drain());
+
+  // After a failure, such as a full disk, the rows stay marked and the next commit tries again.
+  let failed = false;
+  function catchUpUnasked(): void {
+    failed = false;
+    catchUp().catch(() => (failed = true));
+  }
+  db.subscribe((topics) => {
+    if (failed || topics.has('stale')) catchUpUnasked();
+  });
+  catchUpUnasked();
+  return catchUp;
+}

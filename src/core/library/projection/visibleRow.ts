@@ -1,0 +1,74 @@
+import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
+import type { BookmarkContent, BookmarkId } from '../model';
+import { ancestry, type FolderMap } from './placement';
+
+/** The columns that decide whether a stored row is out of date. The rest follow from them. */
+export interface VisibleRow {
+  id: BookmarkId;
+  rank: number;
+  added: number;
+  modified: number;
+  broken: number;
+  read_only: number;
+  owner: string;
+  url: string;
+  title: string;
+  description: string;
+  tags: string;
+  folders: string;
+  labels: string;
+}
+
+export const VISIBLE_COLUMNS = [
+  'id',
+  'rank',
+  'added',
+  'modified',
+  'broken',
+  'read_only',
+  'owner',
+  'url',
+  'title',
+  'description',
+  'tags',
+  'folders',
+  'labels',
+] as const satisfies (keyof VisibleRow)[];
+
+// 32 bits of seconds and 21 of the id make the largest integer that JavaScript holds exactly.
+const RANKS_PER_SECOND = 2 ** 21;
+const LAST_SECOND = 2 ** 32 - 1;
+
+export const rankOf = (modified: number, id: BookmarkId): number =>
+  Math.min(Math.max(Math.floor(modified), 0), LAST_SECOND) * RANKS_PER_SECOND + (id % RANKS_PER_SECOND);
+
+export interface BookmarkFacts {
+  id: BookmarkId;
+  added: number;
+  modified: number;
+  broken: number;
+}
+
+export function visibleRow(facts: BookmarkFacts, content: BookmarkContent, folders: FolderMap): VisibleRow {
+  const labels = new Set(content.tags.length > 0 ? content.tags.map(tagLabel) : [UNTAGGED]);
+  if (facts.broken) labels.add(BROKEN);
+  for (const id of content.folderIds) for (const folder of ancestry(folders, id)) labels.add(folderLabel(folder.id));
+  return {
+    id: facts.id,
+    rank: rankOf(facts.modified, facts.id),
+    added: facts.added,
+    modified: facts.modified,
+    broken: facts.broken,
+    read_only: Number(content.folderIds.every((id) => folders.get(id)?.access === 'sharedReadOnly')),
+    owner: ownerOf(folders, content),
+    url: content.url,
+    title: content.title,
+    description: content.description,
+    tags: JSON.stringify(content.tags),
+    folders: JSON.stringify(content.folderIds),
+    labels: JSON.stringify([...labels]),
+  };
+}
+
+export const ownerOf = (folders: FolderMap, { folderIds }: BookmarkContent): string =>
+  folderIds.map((id) => folders.get(id)?.owner).find(Boolean) ?? '';

@@ -1,0 +1,73 @@
+import { siteOf } from '../../links/duplicateKey';
+import type { Database, Reader } from '../../storage/database';
+import type { BookmarkQueries } from '../api';
+import { ROOT_FOLDER, type Bookmark, type BookmarkQuery, type Cursor, type Page, type PageRequest } from '../model';
+import { criteriaOf } from '../search/criteria';
+import { planQuery } from '../search/plan';
+import { librarySize, sourcesOf } from '../search/sources';
+import { BOOKMARK_COLUMNS, readBookmarks, readByUrl, selectedIds, toBookmark, type BookmarkRow } from './bookmarkRows';
+
+export function bookmarkQueries(db: Database): BookmarkQueries {
+  return {
+    get: (id) => db.read(async (reader) => (await readBookmarks(reader, [id]))[0] ?? null),
+    getMany: (ids) => db.read((reader) => readBookmarks(reader, ids)),
+    findByUrl: (url) => db.read(async (reader) => (await readByUrl(reader, url))[0] ?? null),
+    page: (query, request) => db.read((reader) => readPage(reader, query, request)),
+    count: (query) => db.read((reader) => countMatches(reader, query)),
+    ids: (selection) => db.read((reader) => selectedIds(reader, selection)),
+    usedForSite: (url) => db.read((reader) => usedForSite(reader, siteOf(url))),
+    duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
+  };
+}
+
+async function readPage(db: Reader, query: BookmarkQuery, request: PageRequest): Promise<Page> {
+  const { clauses, params, cursor } = await planQuery(db, query, { ...request, limit: request.limit + 1 });
+  const rows = await db.all<BookmarkRow & { cursor: string }>(
+    `SELECT ${BOOKMARK_COLUMNS}, ${cursor} AS cursor ${clauses}`,
+    params,
+  );
+  const shown = rows.slice(0, request.limit);
+  const last = shown.at(-1);
+  return {
+    bookmarks: shown.map(({ cursor, ...row }) => toBookmark(row)),
+    end: last ? (JSON.parse(last.cursor) as Cursor) : null,
+    more: rows.length > shown.length,
+  };
+}
+
+async function countMatches(db: Reader, { search, filter }: BookmarkQuery): Promise<number> {
+  if (!search?.trim()) {
+    const [label] = await sourcesOf(db, await criteriaOf(db, { filter }), false);
+    return label?.size ?? librarySize(db);
+  }
+  const { clauses, params } = await planQuery(db, { search, filter });
+  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM (SELECT 1 ${clauses})`, params);
+  return row?.count ?? 0;
+}
+
+const RECENT_OF_SITE = '(SELECT tags, folders FROM bookmarks WHERE site = ? AND NOT read_only ORDER BY age LIMIT 50) b';
+
+async function usedForSite(db: Reader, site: string): ReturnType<BookmarkQueries['usedForSite']> {
+  const mostUsed = async <T>(column: string, limit: number): Promise<T[]> => {
+    const rows = await db.all<{ value: T }>(
+      `SELECT value FROM ${RECENT_OF_SITE}, json_each(b.${column}) WHERE value IS NOT ${ROOT_FOLDER}
+       GROUP BY value COLLATE NOCASE ORDER BY count(*) DESC, value LIMIT ${limit}`,
+      [site],
+    );
+    return rows.map((row) => row.value);
+  };
+  if (site === '') return { tags: [], folderId: null };
+  return { tags: await mostUsed('tags', 5), folderId: (await mostUsed<number>('folders', 1))[0] ?? null };
+}
+
+/** The user's copy of a link and a colleague's in a shared folder are not duplicates: neither can take the other's place. */
+async function duplicateGroups(db: Reader, limit: number): Promise<Bookmark[][]> {
+  const groups = await db.all<{ ids: string }>(
+    `SELECT json_group_array(id ORDER BY added, id) AS ids FROM duplicated_keys CROSS JOIN bookmarks USING (duplicate_key)
+     WHERE NOT read_only GROUP BY duplicated_keys.duplicate_key, owner HAVING count(*) > 1 LIMIT ?`,
+    [limit],
+  );
+  const idGroups = groups.map((group) => JSON.parse(group.ids) as number[]);
+  const bookmarks = await readBookmarks(db, idGroups.flat());
+  return idGroups.map((ids) => bookmarks.splice(0, ids.length));
+}

@@ -1,0 +1,41 @@
+import type { Database } from '../../storage/database';
+import type { FolderQueries } from '../api';
+import { FOLDER_LABELS } from '../labels';
+import { ROOT_FOLDER, type Folder, type FolderId } from '../model';
+
+export function folderQueries(db: Database): FolderQueries {
+  return {
+    async tree() {
+      // One JSON value crosses from SQLite far more cheaply than thousands of rows.
+      const [row] = await db.read((reader) =>
+        reader.all<{ folders: string }>(
+          `SELECT json_group_array(json_object(
+             'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'depth', 0, 'count', coalesce(count, 0)
+           ) ORDER BY title_key DESC, id DESC) AS folders
+           FROM folders LEFT JOIN label_counts ON label = '${FOLDER_LABELS}' || id WHERE state = 'alive'`,
+        ),
+      );
+      return parentsFirst(JSON.parse(row?.folders ?? '[]') as Folder[]);
+    },
+  };
+}
+
+/** Takes siblings in reverse order, since they pass through a stack. */
+function parentsFirst(folders: Folder[]): Folder[] {
+  const children = new Map<FolderId, Folder[]>();
+  for (const folder of folders) {
+    const siblings = children.get(folder.parentId);
+    if (siblings) siblings.push(folder);
+    else children.set(folder.parentId, [folder]);
+  }
+  const ordered: Folder[] = [];
+  const stack = children.get(ROOT_FOLDER) ?? [];
+  for (let folder = stack.pop(); folder; folder = stack.pop()) {
+    ordered.push(folder);
+    for (const child of children.get(folder.id) ?? []) {
+      child.depth = folder.depth + 1;
+      stack.push(child);
+    }
+  }
+  return ordered;
+}

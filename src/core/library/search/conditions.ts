@@ -1,0 +1,34 @@
+import type { SqlValue } from '../../ports';
+import type { Criterion } from './criteria';
+
+/** Adds a parameter to the statement being built, and returns its placeholder. */
+export type Bind = (value: SqlValue) => string;
+
+export function statementParams(): { params: SqlValue[]; bind: Bind } {
+  const params: SqlValue[] = [];
+  return { params, bind: (value) => `?${params.push(value)}` };
+}
+
+export const labelIsOneOf = (labels: string[], bind: Bind): string =>
+  labels.length === 1 && labels[0] !== undefined
+    ? `label = ${bind(labels[0])}`
+    : `label IN (SELECT value FROM json_each(${bind(JSON.stringify(labels))}))`;
+
+/** The criterion as a condition on the bookmark `b`. Labels need only its rank, which may come from elsewhere. */
+export function condition(criterion: Criterion, bind: Bind, rank = 'b.rank'): string {
+  return `${criterion.negated ? 'NOT ' : ''}(${holds(criterion, bind, rank)})`;
+}
+
+function holds(criterion: Criterion, bind: Bind, rank: string): string {
+  switch (criterion.kind) {
+    case 'labels':
+      // Not EXISTS, which SQLite turns into a join that runs only after the whole row has been read.
+      return `(SELECT 1 FROM labels l WHERE ${labelIsOneOf(criterion.anyOf, bind)} AND l.rank = ${rank}) NOTNULL`;
+    case 'text':
+      return `instr(b.search_text, ${bind(criterion.text)}) > 0`;
+    case 'site':
+      return `instr('.' || b.site || '.', ${bind(`.${criterion.site}.`)}) > 0`;
+    case 'duplicate':
+      return '+b.duplicate_key IN duplicated_keys';
+  }
+}

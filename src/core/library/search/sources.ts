@@ -1,0 +1,78 @@
+import type { Reader } from '../../storage/database';
+import { fold } from '../fold';
+import { END_OF_PREFIX, EVERYTHING } from '../labels';
+import { labelIsOneOf, statementParams, type Bind } from './conditions';
+import type { Criterion } from './criteria';
+
+/** A way to list the ranks of all possible matches without reading their rows. */
+export interface Source {
+  /** A SELECT of one column, named `position`. */
+  select(bind: Bind): string;
+  /** Infinity when it was too large to count. */
+  size: number;
+  /** It can be read in rank order, each rank once, and left early. */
+  ordered: boolean;
+  /** The criteria that everything in it meets. */
+  proves: Criterion[];
+}
+
+// A set with more than this share of the library fills a page after a short scan, so it is not worth counting.
+const COMMON_SHARE = 1 / 20;
+const MIN_COUNTED = 400;
+
+export async function librarySize(db: Reader): Promise<number> {
+  const [row] = await db.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [EVERYTHING]);
+  return row?.count ?? 0;
+}
+
+export async function sourcesOf(db: Reader, criteria: Criterion[], countHits: boolean): Promise<Source[]> {
+  const sources: Source[] = [];
+  const phrases: string[] = [];
+  const indexed: Criterion[] = [];
+  let cap: number | undefined;
+  const counted = async (source: Omit<Source, 'size'>): Promise<Source> => {
+    cap ??= Math.max(MIN_COUNTED, Math.ceil((await librarySize(db)) * COMMON_SHARE));
+    const { params, bind } = statementParams();
+    const sql = `SELECT count(*) AS size FROM (${source.select(bind)} LIMIT ${bind(cap)})`;
+    const size = (await db.all<{ size: number }>(sql, params))[0]?.size ?? 0;
+    return { ...source, size: size < cap ? size : Infinity };
+  };
+
+  for (const criterion of criteria.filter(({ negated }) => !negated)) {
+    const text = criterion.kind === 'text' ? criterion.text : criterion.kind === 'site' ? fold(criterion.site) : '';
+    const proves = criterion.kind === 'site' ? [] : [criterion];
+    if (criterion.kind === 'labels') sources.push(await labelled(db, criterion));
+    else if (criterion.kind === 'duplicate')
+      sources.push(await counted({ select: duplicated, ordered: false, proves }));
+    else if ([...text].length < 3) sources.push(await counted({ select: startsTrigram(text), ordered: false, proves }));
+    else {
+      phrases.push(`"${text.replace(/"/g, '""')}"`);
+      indexed.push(...proves);
+    }
+  }
+  if (phrases.length > 0) {
+    const select = (bind: Bind): string =>
+      `SELECT rowid AS position FROM search WHERE search MATCH ${bind(phrases.join(' '))}`;
+    const hits = { select, ordered: true, proves: indexed };
+    sources.unshift(countHits ? await counted(hits) : { ...hits, size: Infinity });
+  }
+  return sources;
+}
+
+async function labelled(db: Reader, criterion: Criterion & { kind: 'labels' }): Promise<Source> {
+  const { params, bind } = statementParams();
+  const sql = `SELECT total(count) AS size FROM label_counts WHERE ${labelIsOneOf(criterion.anyOf, bind)}`;
+  return {
+    select: (bind) => `SELECT rank AS position FROM labels WHERE ${labelIsOneOf(criterion.anyOf, bind)}`,
+    size: (await db.all<{ size: number }>(sql, params))[0]?.size ?? 0,
+    ordered: criterion.anyOf.length === 1,
+    proves: [criterion],
+  };
+}
+
+const duplicated = (): string =>
+  'SELECT rank AS position FROM duplicated_keys CROSS JOIN bookmarks USING (duplicate_key)';
+
+/** The index holds nothing shorter than three letters, but it can list the trigrams that start with fewer. */
+const startsTrigram = (text: string) => (bind: Bind) =>
+  `SELECT doc AS position FROM search_trigrams WHERE term >= ${bind(text)} AND term <= ${bind(text + END_OF_PREFIX.repeat(2))}`;

@@ -1,0 +1,46 @@
+import { fold } from './fold';
+
+export type SearchTerm = { negated: boolean } & (
+  | { kind: 'text'; value: string }
+  | { kind: 'tag' | 'folder' | 'site'; value: string }
+  | { kind: 'is'; value: (typeof FLAGS)[number] }
+);
+
+export interface ParsedSearch {
+  terms: SearchTerm[];
+  /** The folded words and phrases that a match must contain. */
+  words: string[];
+}
+
+const FLAGS = ['untagged', 'duplicate', 'broken'] as const;
+
+/** Far more than anyone types; the rest of a pasted page is ignored. */
+export const MAX_SEARCH_LENGTH = 4096;
+export const MAX_SEARCH_TERMS = 32;
+
+// Phone keyboards type curly quotes. A quote that is not closed at the end of a word is ordinary text.
+const TOKEN = /(-(?=\S))?(?:(tag|folder|site|is):(?=\S))?(?:["“„«]([^"“”«»]*)["”“»](?=\s|$)|(\S+))/gi;
+const UNFINISHED_OPERATOR = /^(tag|folder|site|is):$/i;
+
+export function parseSearch(text: string): ParsedSearch {
+  const terms: SearchTerm[] = [];
+  for (const [token, minus, operator, quoted, bare] of text.slice(0, MAX_SEARCH_LENGTH).matchAll(TOKEN)) {
+    if (terms.length === MAX_SEARCH_TERMS) break;
+    const value = (quoted ?? bare ?? '').replace(/\s+/g, ' ').trim();
+    const term = toTerm(token, minus !== undefined, operator?.toLowerCase(), value);
+    // An operator whose value has yet to be typed must not empty the list.
+    if (term.value !== '' && !UNFINISHED_OPERATOR.test(bare ?? '')) terms.push(term);
+  }
+  return { terms, words: terms.flatMap((term) => (term.kind === 'text' && !term.negated ? [term.value] : [])) };
+}
+
+function toTerm(token: string, negated: boolean, operator: string | undefined, value: string): SearchTerm {
+  if (operator === 'tag' || operator === 'folder' || operator === 'site') return { kind: operator, value, negated };
+  if (operator === 'is') {
+    const flag = FLAGS.find((name) => name === value.toLowerCase());
+    return flag ? { kind: 'is', value: flag, negated } : { kind: 'text', value: fold(token), negated: false };
+  }
+  // `--force` is a word that people look for, not the exclusion of `-force`.
+  if (token.startsWith('--')) return { kind: 'text', value: fold(token), negated: false };
+  return { kind: 'text', value: fold(value), negated };
+}
