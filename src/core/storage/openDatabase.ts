@@ -26,6 +26,8 @@ export async function openDatabase(storage: SqlStorage, key: string, migrations 
   try {
     const version = await formatVersion(connection);
     if (version > migrations.length) throw new DatabaseUnusable('newerFormat');
+    // Can be set only on an empty file. It lets clearing offline copies give the space back.
+    if (version === 0) await connection.exec('PRAGMA auto_vacuum = INCREMENTAL');
     await connection.exec(SETTINGS);
     const db = createDatabase(connection);
     for (const [index, script] of migrations.entries()) {

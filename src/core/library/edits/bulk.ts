@@ -1,5 +1,5 @@
+import { uniqueTags } from '../../links/tags';
 import { tagLabel } from '../labels';
-import { changeTags as withTags } from '../applyOps';
 import type { BookmarkId, FolderId } from '../model';
 import { markStale } from '../projection';
 import { destination, type Editing } from './editing';
@@ -31,7 +31,7 @@ export async function changeTags(
   { add = [], remove = [] }: { add?: string[]; remove?: string[] },
 ): Promise<Change> {
   const idList = JSON.stringify(ids);
-  const named = (tags: string[]): string => JSON.stringify(withTags([], tags, []).map((tag) => [tagLabel(tag), tag]));
+  const named = (tags: string[]): string => JSON.stringify(uniqueTags(tags).map((tag) => [tagLabel(tag), tag]));
   const among = (tags: string, test: string): string =>
     `(SELECT json_group_array(value ->> 1) FROM json_each(${tags}) tag
       WHERE ${test} (SELECT 1 FROM labels l WHERE l.label = tag.value ->> 0 AND l.rank = b.rank))`;

@@ -1,3 +1,4 @@
+import { uniqueTags } from '../../links/tags';
 import { applyUpdate, changeTags, hasTag } from '../applyOps';
 import type { BookmarkContent } from '../model';
 import type { CreateBookmark, UpdateBookmark } from '../ops';
@@ -18,7 +19,7 @@ export function difference(before: BookmarkContent, after: BookmarkContent): Upd
     if (before[field] !== after[field]) text[field] = { from: before[field], to: after[field] };
   }
   const op = withLists(text, {
-    addTags: changeTags([], after.tags, []).filter((tag) => !hasTag(before.tags, tag)),
+    addTags: uniqueTags(after.tags).filter((tag) => !hasTag(before.tags, tag)),
     removeTags: before.tags.filter((tag) => !hasTag(after.tags, tag)),
     addFolders: without(after.folderIds, before.folderIds),
     removeFolders: without(before.folderIds, after.folderIds),

@@ -1,7 +1,8 @@
+import { uniqueTags } from '../../links/tags';
 import { MAX_TEXT_BYTES, shortenToBytes } from '../../links/text';
 import type { Transaction } from '../../storage/database';
 import { EditRefused } from '../api';
-import { applyCreate, changeTags } from '../applyOps';
+import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '../model';
 import { addNotice } from '../notices';
@@ -18,7 +19,7 @@ export const completed = ({ url, title, description, tags, folderIds }: Bookmark
   url,
   title: title.trim() === '' ? fallbackTitle(url) : title,
   description,
-  tags: changeTags([], tags, []),
+  tags: uniqueTags(tags),
   folderIds: folderIds.length > 0 ? folderIds : [ROOT_FOLDER],
 });
 
@@ -84,13 +85,12 @@ export async function supplyTitle(editing: Editing, id: BookmarkId, title: strin
   if (!current || current.readOnly || current.title !== fallbackTitle(current.url)) return;
   const queued = await readOps(tx, 'target = ?', [id]);
   if (queued.at(-1)?.op.kind === 'deleteBookmark') return;
-  // As a create with nothing typed, it fills the title in and can never replace one that the server has.
-  const { url, description, tags, folderIds } = current;
   const [first] = queued;
   if (queued.length === 1 && first?.op.kind === 'createBookmark' && !first.attempted) {
+    // It does not count as typed, so it cannot replace a title that the server has.
     await replaceOp(editing, first, { ...first.op, content: { ...first.op.content, title } });
   } else {
-    await queueUpdate(editing, id, difference(current, { url, title, description, tags, folderIds }));
+    await queueUpdate(editing, id, difference(current, { ...current, title }));
   }
   await refreshBookmarks(tx, [id]);
 }

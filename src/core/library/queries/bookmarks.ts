@@ -37,7 +37,7 @@ async function readPage(db: Reader, query: BookmarkQuery, request: PageRequest):
 
 async function countMatches(db: Reader, { search, filter }: BookmarkQuery): Promise<number> {
   if (!search?.trim()) {
-    const [label] = await sourcesOf(db, await criteriaOf(db, { filter }), false);
+    const [label] = await sourcesOf(db, await criteriaOf(db, [], filter), false);
     return label?.size ?? librarySize(db);
   }
   const { clauses, params } = await planQuery(db, { search, filter });

@@ -1,8 +1,8 @@
 import type { Reader } from '../../storage/database';
 import { fold } from '../fold';
 import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
-import { ROOT_FOLDER, type BookmarkQuery, type FolderId } from '../model';
-import { parseSearch, type SearchTerm } from '../searchQuery';
+import { ROOT_FOLDER, type Filter, type FolderId } from '../model';
+import type { SearchTerm } from '../searchQuery';
 
 /** One thing that a bookmark must have or, when negated, must not have. */
 export type Criterion = { negated: boolean } & (
@@ -12,13 +12,13 @@ export type Criterion = { negated: boolean } & (
   | { kind: 'duplicate' }
 );
 
-export async function criteriaOf(db: Reader, { search = '', filter }: BookmarkQuery): Promise<Criterion[]> {
+export async function criteriaOf(db: Reader, terms: readonly SearchTerm[], filter?: Filter): Promise<Criterion[]> {
   const criteria: Criterion[] = [];
   if (filter?.type === 'tag') criteria.push({ kind: 'labels', anyOf: [tagLabel(filter.name)], negated: false });
   if (filter?.type === 'folder' && filter.id !== ROOT_FOLDER) {
     criteria.push({ kind: 'labels', anyOf: [folderLabel(filter.id)], negated: false });
   }
-  for (const term of parseSearch(search).terms) criteria.push(await criterionOf(db, term));
+  for (const term of terms) criteria.push(await criterionOf(db, term));
   return criteria;
 }
 

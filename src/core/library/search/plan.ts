@@ -1,6 +1,7 @@
 import type { SqlValue } from '../../ports';
 import type { Reader } from '../../storage/database';
 import type { BookmarkQuery, Cursor, PageRequest, Sort } from '../model';
+import { parseSearch } from '../searchQuery';
 import { condition, statementParams, type Bind } from './conditions';
 import { criteriaOf } from './criteria';
 import { sourcesOf, type Source } from './sources';
@@ -36,7 +37,7 @@ export interface Plan {
 export async function planQuery(db: Reader, query: BookmarkQuery, page?: PageRequest): Promise<Plan> {
   const order = ORDERS[query.sort ?? 'modified'];
   const byRank = order === ORDERS.modified;
-  const criteria = await criteriaOf(db, query);
+  const criteria = await criteriaOf(db, parseSearch(query.search ?? '').terms, query.filter);
   const sources = await sourcesOf(db, criteria, !byRank);
   const start = startingSource(sources, byRank);
   const { params, bind } = statementParams();

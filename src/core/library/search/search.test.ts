@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { fold } from '../fold';
+import { matchRanges } from '../highlight';
+import { parseSearch } from '../searchQuery';
+import { content, testLibrary } from '../testing/testLibrary';
+
+describe('text as people type it', () => {
+  test.each([
+    ['SOURDOUGH', { description: 'sourdough' }],
+    ['OURDOU', { description: 'sourdough' }],
+    ['КНИГ', { title: 'Моя книга' }],
+    ['cafe', { title: 'Café list' }],
+    ['café', { title: 'Cafe\u0301 list' }],
+    ['strasse', { title: 'Hauptstraße' }],
+    ['ΟΔΟΣ', { title: 'οδοσήμανση' }],
+    ['料理', { title: '日本の料理' }],
+    ['理', { tags: ['料理'] }],
+    ['🍞', { title: 'Fresh 🍞' }, { title: 'Fresh 🍕' }],
+    ['が', { title: 'がっこう' }, { title: 'かっこう' }],
+    ['käse', { url: 'https://example.org/k%C3%A4se' }],
+    ['k%c3%a4', { url: 'https://example.org/k%C3%A4se' }],
+    ['100%', { url: 'https://example.org/100%' }],
+    ['c++', { tags: ['c++'] }, { tags: ['css'] }],
+    ['50%', { title: '50% rye' }, { title: '500 loaves' }],
+    ['a_b', { title: 'a_b' }, { title: 'a-b' }],
+    ['12" pan', { title: 'A 12" pan' }],
+    ['bread rye', { title: 'Rye', tags: ['bread'] }],
+    ['"rye bread"', { description: 'dark rye\n bread' }, { title: 'Rye', description: 'bread' }],
+    ['“rye bread”', { title: 'Rye bread' }, { title: 'Bread, rye' }],
+    ['bread -rye', { title: 'Wheat bread' }, { title: 'Rye bread' }],
+    ['push --force', { title: 'git push --force' }, { title: 'git push' }],
+    ['AND OR NOT*', { title: 'and or not*' }],
+    ['is:that', { title: 'what is:that' }],
+    ['Tag:"Slow Food"', { tags: ['slow food'] }, { title: 'slow food' }],
+    ['site:python.org', { url: 'https://docs.python.org/3' }, { url: 'https://notpython.org/python.org' }],
+    ['site:https://www.lwn.net/', { url: 'https://lwn.net/a' }],
+    ['is:broken', { broken: 1 }],
+    ['is:untagged', {}, { tags: ['a'] }],
+  ])('%s', async (search, finds, misses = { title: 'zzz' }) => {
+    const library = await testLibrary();
+    const [found] = await library.pulled([finds, misses]);
+    expect(await library.bookmarks.ids({ query: { search } })).toEqual([found]);
+  });
+
+  test('an operator without its value yet filters nothing', () => {
+    expect(parseSearch('tag: -site:').terms).toEqual([]);
+  });
+
+  test('highlights cover the letters as they are written', () => {
+    const text = 'Große Cafe\u0301s';
+    expect(matchRanges(text, 'oss cafe -gr').map(({ start, end }) => text.slice(start, end))).toEqual([
+      'oß',
+      'Cafe\u0301',
+    ]);
+  });
+
+  test('no query fails', async () => {
+    const library = await testLibrary();
+    await library.pulled([{ title: 'nul\0 "quoted" \ud83d' }]);
+    const piece = fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 4 }),
+      fc.constantFrom('"', '-', ' ', '*', '\0', '\ud83d', 'tag:', 'site:', 'folder:', 'is:', '^', '\u0301'),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(piece, { maxLength: 12 }), async (pieces) => {
+        expect((await library.titles({ search: pieces.join('') })).length).toBeLessThan(2);
+      }),
+      { seed: 1, numRuns: 1500 },
+    );
+    expect(await library.titles({ search: 'quoted '.repeat(100_000) })).toHaveLength(1);
+  });
+});
+
+test('indexed search returns exactly what a plain scan does, in every order and page size', async () => {
+  const library = await testLibrary();
+  const top = await library.pulledFolder('Top');
+  const folderIds = [0, top, await library.pulledFolder('Sub', top), await library.pulledFolder('Sub')];
+  const inside = { [top]: [top, folderIds[2]] };
+  // Repeats make some words and tags common and others rare, so that every kind of plan is used.
+  const word = fc.constantFrom(...'the the the the the the ab ab abc Éa 料理 理 ß x q7 bread rye 🍞 ing'.split(' '));
+  const rare = fc.string({ unit: fc.constantFrom(...'abcxé料理'), minLength: 1, maxLength: 4 });
+  const text = fc
+    .array(fc.oneof({ arbitrary: word, weight: 4 }, rare), { maxLength: 4 })
+    .map((words) => words.join(' '));
+  const tag = fc.constantFrom(...'news news news News news work work work c++ ci/cd'.split(' '));
+  const host = fc.constantFrom('a.org', 'a.org', 'docs.a.org', 'b.net');
+  const row = fc.record({
+    url: fc.tuple(host, fc.nat(3000)).map(([site, n]) => `https://${site}/${n}`),
+    title: text,
+    description: text,
+    tags: fc.uniqueArray(tag, { maxLength: 2 }),
+    folderIds: fc.uniqueArray(fc.constantFrom(...folderIds), { minLength: 1, maxLength: 2 }),
+    added: fc.nat(500),
+    modified: fc.nat(500),
+    broken: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 0, 0, 1),
+  });
+  const ids = await library.pulled(fc.sample(row, { seed: 2, numRuns: 1800 }));
+  await library.edit.changeTags({ ids: ids.slice(0, 250) }, { add: ['bread'], remove: ['work'] });
+  await library.edit.remove({ ids: ids.slice(200, 330) });
+  await library.caughtUp();
+  const all = await library.bookmarks.getMany(ids);
+  const copies = new Map();
+  for (const { url } of all) copies.set(url, (copies.get(url) ?? 0) + 1);
+  const fields = new Map(all.map((b) => [b, [b.title, b.url, b.description, ...b.tags].map(fold)]));
+
+  const hasTag = (name) => (b) => b.tags.some((own) => own.toLowerCase() === name.toLowerCase());
+  const isIn = (wanted) => (b) => b.folderIds.some((id) => wanted.includes(id));
+  const contains = (part) => (b) => fields.get(b).some((field) => field.includes(fold(part)));
+  const term = fc.oneof(
+    { weight: 5, arbitrary: fc.oneof(word, rare).map((part) => [part, contains(part)]) },
+    fc.tuple(word, word).map((pair) => [`"${pair.join(' ')}"`, contains(pair.join(' '))]),
+    tag.map((name) => [`tag:${name}`, hasTag(name)]),
+    host.map((site) => [`site:${site}`, (b) => b.site.endsWith(site)]),
+    fc.constantFrom(
+      ['folder:sub', isIn(folderIds.slice(2))],
+      ['is:untagged', (b) => b.tags.length === 0],
+      ['is:broken', (b) => b.broken],
+      ['is:duplicate', (b) => copies.get(b.url) > 1],
+    ),
+  );
+  const signed = fc.oneof(
+    { weight: 4, arbitrary: term },
+    term.map(([typed, holds]) => [`-${typed}`, (b) => !holds(b)]),
+  );
+  const filter = fc.oneof(
+    fc.constant([{ type: 'none' }, () => true]),
+    tag.map((name) => [{ type: 'tag', name }, hasTag(name)]),
+    fc.constantFrom(...folderIds.slice(1)).map((id) => [{ type: 'folder', id }, isIn(inside[id] ?? [id])]),
+  );
+  const newer = (a, b) => b.modifiedAt - a.modifiedAt || b.id - a.id;
+  const byText = (a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b));
+  const orders = {
+    modified: newer,
+    added: (a, b) => b.addedAt - a.addedAt || newer(a, b),
+    title: (a, b) => byText(fold(a.title || a.site), fold(b.title || b.site)) || newer(b, a),
+    site: (a, b) => byText(a.site, b.site) || newer(a, b),
+  };
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(signed, { maxLength: 3 }),
+      filter,
+      fc.constantFrom(...Object.keys(orders)),
+      fc.integer({ min: 100, max: 900 }),
+      async (terms, [filter, passes], sort, limit) => {
+        const query = { search: terms.map(([typed]) => typed).join(' '), filter, sort };
+        const expected = all.filter((b) => passes(b) && terms.every(([, holds]) => holds(b))).sort(orders[sort]);
+        const found = [];
+        for (let after, more = true; more;) {
+          const page = await library.bookmarks.page(query, { after, limit });
+          const again = await library.bookmarks.page(query, { after, through: page.end ?? undefined, limit: 5000 });
+          expect(again.bookmarks.length).toBe(page.bookmarks.length);
+          found.push(...page.bookmarks.map((b) => b.id));
+          ({ end: after, more } = page);
+        }
+        expect(found.join()).toBe(expected.map((b) => b.id).join());
+        expect(await library.bookmarks.count(query)).toBe(expected.length);
+      },
+    ),
+    { seed: 3, numRuns: 500 },
+  );
+});
+
+test('tags are one whatever their case, and are suggested by use, at most 8', async () => {
+  const library = await testLibrary();
+  const others = Array.from({ length: 9 }, (_, n) => `rest${n}`);
+  await library.pulled([
+    { tags: ['Recipes', 'reading', ...others] },
+    { tags: ['recipes', 'reading'] },
+    { tags: ['recipes', 'bread'] },
+  ]);
+  const suggested = await library.tags.suggest('RE');
+  expect(suggested.slice(0, 2)).toEqual([
+    { name: 'recipes', count: 3 },
+    { name: 'reading', count: 2 },
+  ]);
+  expect(suggested).toHaveLength(8);
+  expect((await library.tags.suggest('re', ['RECIPES']))[0].name).toBe('reading');
+  expect((await library.tags.list({ containing: 'EAD', limit: 9 })).map((tag) => tag.name)).toEqual([
+    'reading',
+    'bread',
+  ]);
+  expect(await library.tags.find('READING')).toEqual({ name: 'reading', count: 2 });
+});
+
+test('a site offers the tags and folder that its bookmarks use', async () => {
+  const library = await testLibrary();
+  const folderId = await library.pulledFolder('Linux');
+  await library.edit.add(
+    content({ url: 'https://www.lwn.net/1', tags: ['kernel', 'news'], folderIds: [folderId] }),
+    {},
+  );
+  await library.pulled([{ url: 'https://lwn.net/2', tags: ['news'] }, { tags: ['other'] }]);
+  expect(await library.bookmarks.usedForSite('https://lwn.net/3')).toEqual({ tags: ['news', 'kernel'], folderId });
+});
