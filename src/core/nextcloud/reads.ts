@@ -131,3 +131,9 @@ export async function mayWriteToShare(server: Server, folderId: number, userId: 
   const own = shares.output.data.filter((share) => share.participant === userId);
   return (own.length > 0 ? own : shares.output.data).some((share) => share.canWrite);
 }
+
+/** Only an estimate of the library's size: it counts a bookmark once for each folder, and leaves out shares. */
+export async function placementCount(server: Server): Promise<number | null> {
+  const count = v.safeParse(v.object({ item: Count }), (await get(server, `folder/${REMOTE_ROOT}/count`)).json);
+  return count.success ? count.output.item : null;
+}

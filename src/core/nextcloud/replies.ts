@@ -115,3 +115,12 @@ export function checkRows(rows: readonly unknown[]): CheckedRows {
   }
   return checked;
 }
+
+const SortKey = v.object({ id: Id, lastmodified: Integer });
+export type SortKey = v.InferOutput<typeof SortKey>;
+
+/** Where the first of these unchecked rows that makes sense stands in a list's order. */
+export function firstSortKey(rows: readonly unknown[]): SortKey | null {
+  const row = rows.find((candidate) => v.is(SortKey, candidate));
+  return row === undefined ? null : v.parse(SortKey, row);
+}

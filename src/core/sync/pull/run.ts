@@ -1,0 +1,38 @@
+import type { Server } from '../../nextcloud/server';
+import type { Clock, Network } from '../../ports';
+import type { Database } from '../../storage/database';
+import type { SyncProgress } from '../api';
+import type { Meter } from './meter';
+
+export interface PullContext {
+  db: Database;
+  server: Server;
+  clock: Clock;
+  network: Network;
+  userId: string;
+  onProgress(progress: SyncProgress): void;
+}
+
+/** One pull, from its first request to its last. */
+export interface Run extends PullContext {
+  meter: Meter;
+  /** As seen in the latest page. A row is some 500 bytes, or 40 times that where the server archives pages. */
+  bytesPerRow: number;
+}
+
+/** Few enough rows that checking and storing them holds up neither the screen nor its queries. */
+const CHUNK_ROWS = 200;
+
+export function chunksOf<T>(items: readonly T[], size = CHUNK_ROWS): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Like `Promise.all`, but nothing is still running once it has rejected. */
+export async function together<T extends readonly unknown[] | []>(
+  jobs: T,
+): Promise<{ -readonly [K in keyof T]: Awaited<T[K]> }> {
+  await Promise.allSettled(jobs);
+  return Promise.all(jobs);
+}

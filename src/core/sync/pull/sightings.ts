@@ -1,0 +1,39 @@
+import type { Database } from '../../storage/database';
+import { storedValue } from '../../storage/values';
+
+/** Once could be an edit made between two requests. */
+const SIGHTINGS_TO_BELIEVE = 2;
+
+const stored = storedValue<[string, number][]>('pull.sightings', []);
+
+/**
+ * Differences from the server's summaries that reading the rows did not mend, as when its cache is out of date.
+ * Remembering them spares every later pull the same requests. One that stops showing is forgotten.
+ */
+export class Sightings {
+  private readonly current = new Map<string, number>();
+
+  private constructor(private readonly earlier: ReadonlyMap<string, number>) {}
+
+  static async load(db: Database): Promise<Sightings> {
+    return new Sightings(new Map(await db.read(stored.get)));
+  }
+
+  wasSeen(difference: string): boolean {
+    return this.earlier.has(difference);
+  }
+
+  isLasting(difference: string): boolean {
+    return (this.earlier.get(difference) ?? 0) >= SIGHTINGS_TO_BELIEVE;
+  }
+
+  note(difference: string): void {
+    this.current.set(difference, Math.min(SIGHTINGS_TO_BELIEVE, (this.earlier.get(difference) ?? 0) + 1));
+  }
+
+  async save(db: Database): Promise<void> {
+    const { current, earlier } = this;
+    if (current.size === earlier.size && [...current].every(([key, count]) => earlier.get(key) === count)) return;
+    await db.write((tx) => stored.set(tx, [...current]));
+  }
+}

@@ -1,0 +1,58 @@
+import { refreshBookmarks } from '../../library/projection';
+import { checkRows, type RemoteBookmark } from '../../nextcloud/replies';
+import type { Transaction } from '../../storage/database';
+import { writeBookmarks } from '../serverState/bookmarks';
+import { fenced, type Mark } from '../serverState/fence';
+import { identify } from './identify';
+import type { ListedPage } from './listing';
+import { chunksOf, type Run } from './run';
+
+const CHUNK_BYTES = 400_000;
+
+/** What the pages of one or more listings held. */
+export class Findings {
+  /** Remote ids, of unreadable rows too. */
+  readonly seen = new Set<number>();
+  unreadable = 0;
+  /** Rows without so much as an id, which could be any bookmark. */
+  nameless = 0;
+  rewound = false;
+}
+
+export async function storePage(
+  run: Run,
+  page: ListedPage,
+  findings: Findings,
+  onStored?: (rows: number) => void,
+): Promise<void> {
+  const heavy = page.bytes > page.rows.length * 2000;
+  const chunkRows = heavy ? Math.ceil((CHUNK_BYTES * page.rows.length) / page.bytes) : undefined;
+  let stored = 0;
+  for (const chunk of chunksOf(page.rows, chunkRows)) {
+    const { bookmarks, unreadable } = checkRows(chunk);
+    const { rewound } = await run.db.write((tx) => storeRows(tx, bookmarks, page.mark, run.userId, 'alive'));
+    findings.rewound ||= rewound;
+    findings.unreadable += unreadable.length;
+    for (const { id } of bookmarks) findings.seen.add(id);
+    for (const id of unreadable) {
+      if (id === null) findings.nameless++;
+      else findings.seen.add(id);
+    }
+    onStored?.((stored += chunk.length));
+  }
+}
+
+export async function storeRows(
+  tx: Transaction,
+  remotes: readonly RemoteBookmark[],
+  mark: Mark,
+  userId: string,
+  state: 'alive' | 'trashed',
+): Promise<{ rewound: boolean }> {
+  const written = await fenced(tx, 'bookmark', mark);
+  const current = new Map(remotes.filter(({ id }) => !written.has(id)).map((remote) => [remote.id, remote]));
+  const { rows, rewound } = await identify(tx, [...current.values()], userId);
+  const changed = await writeBookmarks(tx, rows, state);
+  if (changed.length > 0) await refreshBookmarks(tx, changed);
+  return { rewound };
+}
