@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Browser } from 'playwright-core';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { launchChromium } from './browser';
+import { createPhone, type Phone, type PhoneOptions } from './phone';
+
+export { EMPTY_LIBRARY, VIEWPORTS, type Phone } from './phone';
+
+let chromium: Promise<Browser> | undefined;
+afterAll(async () => (await chromium)?.close());
+
+/** The app as freshly installed. It closes with the test, which fails if a page threw, and leaves a picture if it fails. */
+export async function openPhone(options?: PhoneOptions): Promise<Phone> {
+  const phone = await createPhone(await (chromium ??= launchChromium()), options);
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail')
+      await phone.screenshot(`failed-${task.name.replace(/\W+/g, '-')}`).catch(() => {});
+    await phone.close();
+    expect(phone.errors).toEqual([]);
+  });
+  await phone.page.goto('/');
+  return phone;
+}
+
+export async function connectedPhone(options?: PhoneOptions): Promise<Phone> {
+  const phone = await openPhone(options);
+  await phone.connect();
+  return phone;
+}
+
+export async function expectAccessible({ page }: Phone) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual([]);
+}

@@ -1,0 +1,85 @@
+import { fileURLToPath } from 'node:url';
+import type { Browser, BrowserContextOptions } from 'playwright-core';
+import { startPreview, type PreviewOptions } from '../../preview/server';
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  smallPhone: { width: 320, height: 568 },
+  tablet: { width: 1180, height: 820 },
+};
+
+export const EMPTY_LIBRARY = { folders: [], bookmarks: [] };
+
+export type PhoneOptions = PreviewOptions & { browser?: BrowserContextOptions };
+
+/** A preview of its own and a fresh browser profile, with the app not yet opened. */
+export async function createPhone(chromium: Browser, { browser, ...previewOptions }: PhoneOptions = {}) {
+  const preview = await startPreview(previewOptions);
+  const screen = { viewport: VIEWPORTS.phone, hasTouch: true, colorScheme: 'light', locale: 'en-US' } as const;
+  const context = await chromium.newContext({ ...screen, baseURL: preview.origin, ...browser });
+  context.setDefaultTimeout(30_000);
+  const errors: Error[] = [];
+  const requests: string[] = [];
+  context.on('weberror', (failure) => errors.push(failure.error()));
+  context.on('request', (request) => requests.push(request.url()));
+  const page = await context.newPage();
+
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+  const setVisibility = (state: DocumentVisibilityState) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      Object.defineProperty(document, 'hidden', { value: value === 'hidden', configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+
+  /** Presses a button that starts the login flow, and grants access in the tab that it opens. */
+  async function approveLogin(buttonName: string | RegExp = 'Connect') {
+    const [tab] = await Promise.all([context.waitForEvent('page'), button(buttonName).click()]);
+    await tab.getByRole('button', { name: 'Grant access' }).click({ noWaitAfter: true });
+    await page.bringToFront();
+  }
+
+  return {
+    page,
+    context,
+    origin: preview.origin,
+    nextcloud: preview.nextcloud,
+    /** Exceptions that no code in a page caught. */
+    errors,
+    /** The address of every request from any tab or frame. */
+    requests,
+    cards: page.getByTestId('bookmark-card'),
+    button,
+    field: (name: string) =>
+      page.getByLabel(name, { exact: true }).and(page.locator('input, textarea')).filter({ visible: true }),
+    /** Waits until the text is on the screen. */
+    see: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    approveLogin,
+    /** Signs in from the Connect screen, and waits for the first sync to end. */
+    async connect() {
+      await approveLogin();
+      await this.synced();
+    },
+    synced: () =>
+      page
+        .getByTestId('sync-status')
+        .filter({ hasText: /synced/i })
+        .waitFor({ timeout: 90_000 }),
+    share: (text: string, subject = '') => page.goto(`/share?${new URLSearchParams({ text, subject })}`),
+    setOffline: (offline: boolean) => context.setOffline(offline),
+    toBackground: () => setVisibility('hidden'),
+    toForeground: () => setVisibility('visible'),
+    screenshot: (name: string) =>
+      page.screenshot({
+        path: fileURLToPath(new URL(`../output/${name}.png`, import.meta.url)),
+        animations: 'disabled',
+      }),
+    async close() {
+      await context.close();
+      await preview.close();
+    },
+  };
+}
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import {
+  request as plainRequest,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
+import { request as secureRequest } from 'node:https';
+import { pipeline } from 'node:stream/promises';
+import { sendText } from './files';
+
+const BROWSER_ONLY = /^(host|connection|cookie|origin|referer|sec-.*)$/;
+const SERVER_ONLY = /^(connection|transfer-encoding|set-cookie|www-authenticate|access-control-.*)$/;
+const APPROVAL_PAGE = /^(\/index\.php)?\/login\/v2\/flow\//;
+
+const without = (names: RegExp, headers: IncomingHttpHeaders) =>
+  Object.fromEntries(Object.entries(headers).filter(([name]) => !names.test(name)));
+
+function fail(response: ServerResponse, message: string) {
+  console.error(message);
+  sendText(response, 502, message);
+}
+
+/** Passes a request of the app's to the real server, which a browser would not let it reach. `path` starts with a slash. */
+export async function forward(
+  server: string,
+  path: string,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
+  // The user signs in on the server's own pages, never through the preview.
+  if (request.method === 'GET' && APPROVAL_PAGE.test(path))
+    return void response.writeHead(303, { location: server + path }).end();
+  if (request.headers['sec-fetch-site'] !== 'same-origin' || request.headers['sec-fetch-dest'] !== 'empty') {
+    return sendText(response, 403, 'The preview forwards requests only for its own page.');
+  }
+  const send = server.startsWith('https:') ? secureRequest : plainRequest;
+  const outgoing = send(server + path, { method: request.method, headers: without(BROWSER_ONLY, request.headers) });
+  response.on('close', () => outgoing.destroy());
+  outgoing.on('error', (error) => {
+    if (!response.headersSent && !response.destroyed)
+      fail(response, `Cannot reach ${server}: ${error.message || error}`);
+  });
+  const [reply] = (await once(request.pipe(outgoing), 'response').catch(() => [])) as [IncomingMessage?];
+  if (!reply) return;
+  if (reply.headers.location) {
+    return fail(
+      response,
+      `${server} redirects to ${reply.headers.location}. Give --server the address that it ends up at.`,
+    );
+  }
+  response.writeHead(reply.statusCode ?? 502, without(SERVER_ONLY, reply.headers));
+  // A reply that breaks off reaches the app as one that broke off.
+  await pipeline(reply, response).catch(() => {});
+}

@@ -1,0 +1,48 @@
+import {
+  createNextcloud,
+  listenOnLoopback,
+  serveNextcloud,
+  type Listening,
+  type Nextcloud,
+  type NextcloudOptions,
+} from '../stand-in';
+import { PAGES, sendFile, sendText, WEB_BUILD } from './files';
+import { forward } from './forward';
+import { sampleLibrary } from './sampleLibrary';
+
+const NEXTCLOUD = '/nextcloud';
+const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/;
+
+export interface PreviewOptions extends Omit<NextcloudOptions, 'basePath'> {
+  port?: number;
+  /** A real Nextcloud, which then answers in the stand-in's place. */
+  server?: string;
+}
+
+export interface Preview extends Listening {
+  nextcloud: Nextcloud;
+}
+
+/** Serves the web build, the sample articles and a Nextcloud from one origin. Without a `library`, it has the sample one. */
+export async function startPreview({ port = 0, server, ...options }: PreviewOptions = {}): Promise<Preview> {
+  const nextcloud = createNextcloud({ ...options, basePath: NEXTCLOUD });
+  const listening = await listenOnLoopback(port, async (request, response) => {
+    // A site whose name is made to point at this machine would otherwise count as the preview's own page.
+    if (!LOOPBACK_HOST.test(request.headers.host ?? ''))
+      return sendText(response, 403, 'Open the preview at 127.0.0.1.');
+    const { pathname, search } = new URL(`http://preview${request.url}`);
+    if (pathname.startsWith(`${NEXTCLOUD}/`)) {
+      // The server names the app password after this, and a page cannot set it.
+      request.headers['user-agent'] = 'Tassel (preview)';
+      if (server) return forward(server, pathname.slice(NEXTCLOUD.length) + search, request, response);
+      return serveNextcloud(nextcloud, request, response);
+    }
+    if (pathname.startsWith('/pages/')) {
+      const name = pathname.slice('/pages/'.length);
+      return sendFile(response, PAGES, name.includes('.') ? name : `${name}.html`);
+    }
+    return sendFile(response, WEB_BUILD, pathname === '/' || pathname === '/share' ? 'index.html' : pathname);
+  });
+  if (!options.library) nextcloud.web.load(sampleLibrary(listening.origin));
+  return { ...listening, nextcloud };
+}
