@@ -8,6 +8,8 @@ export class Throttle {
   private readonly failures = new Map<string, number[]>();
   /** How many requests were answered with 429. */
   refusals = 0;
+  /** How many requests were counted as failed attempts. */
+  strikes = 0;
 
   constructor(
     private readonly now: () => number,
@@ -15,6 +17,7 @@ export class Throttle {
   ) {}
 
   countFailure(ip: string, action: string): void {
+    this.strikes += 1;
     this.failures.set(`${ip} ${action}`, [...this.recent(ip, action), this.now()]);
   }
 
