@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { PickedFile, TextFile } from './types';
 
 const sharedFiles = () => new Directory(Paths.cache, 'shared');
@@ -27,8 +28,15 @@ export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<
     if (/CANCELLED$/.test((error as { code?: string }).code ?? '')) return false;
     throw error;
   }
-  await folder.createFile(name, mimeType).write(text);
+  await folder.createFile(Platform.OS === 'ios' ? freeName(folder, name) : name, mimeType).write(text);
   return true;
+}
+
+/** Android numbers a name that is taken, and iOS refuses it. */
+function freeName(folder: Directory, name: string): string {
+  let free = name;
+  for (let copy = 2; new File(folder, free).exists; copy++) free = name.replace(/(\.\w+)?$/, ` ${copy}$&`);
+  return free;
 }
 
 /** The other app may read the file after this resolves, so it stays until `forgetSharedFiles`. */

@@ -4,7 +4,7 @@ import { BackHandler, Image, Keyboard, Platform, StyleSheet, View } from 'react-
 import icon from '../../../assets/icon.png';
 import { unlock, useLock } from '../../state/lock';
 import { useShares } from '../../state/shares';
-import { Button, heading, Screen, showToast, Text } from '../../ui';
+import { Button, heading, Screen, setAnnouncementsMuted, showToast, Text } from '../../ui';
 
 export function LockScreen(): ReactNode {
   const { t } = useLingui();
@@ -19,6 +19,11 @@ export function LockScreen(): ReactNode {
   useEffect(() => {
     if (isPromptDue) void askUnprompted();
   }, [isPromptDue]);
+
+  useEffect(() => {
+    setAnnouncementsMuted(true);
+    return () => setAnnouncementsMuted(false);
+  }, []);
 
   useEffect(() => {
     // The keyboard would go on typing into a hidden field, and Back would close hidden screens.

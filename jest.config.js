@@ -1,0 +1,25 @@
+const project = (platform) => {
+  const { watchPlugins: _forTheRootOnly, passWithNoTests: _never, maxWorkers: _setBelow, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const babel = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['<rootDir>/src/core/'],
+    setupFilesAfterEnv: ['<rootDir>/src/device/testing/setup.ts'],
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs', 'node'],
+    transform: { ...preset.transform, '\\.mjs$': babel, '\\.po$': '<rootDir>/src/device/testing/poTransformer.js' },
+    // Most packages that the app uses ship only ES modules, so name those that need no transforming.
+    transformIgnorePatterns: [
+      '/node_modules/(@babel|@jest|@react-native/babel-preset|@testing-library|better-sqlite3|jest-(?!expo)|react/|react-reconciler|test-renderer)',
+    ],
+  };
+};
+
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
+};

@@ -1,0 +1,69 @@
+import { AppState, BackHandler, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
+import { device, inProcess, isAndroid, record } from './device';
+
+function listen(event, listener) {
+  const { events } = device.process;
+  events.on(event, listener);
+  return { remove: () => events.off(event, listener) };
+}
+
+function netInfoState() {
+  const { isConnected, isConnectionExpensive } = device.network;
+  const type = isConnectionExpensive ? 'cellular' : 'wifi';
+  return isConnected ? { type, isConnected, details: { isConnectionExpensive } } : { type: 'none', isConnected };
+}
+
+/** React Native's own native modules, which its Jest preset leaves as empty stubs, and NetInfo's. */
+export function fakeReactNative() {
+  Object.defineProperty(AppState, 'currentState', { get: () => device.presence, configurable: true });
+  AppState.addEventListener = (event, listener) => listen(event === 'change' ? 'presence' : event, listener);
+
+  Linking.addEventListener = listen;
+  Linking.getInitialURL = async () => device.launchUrl;
+  Linking.openURL = async (url) => {
+    if (!device.installedApps.has(url.startsWith('market:') ? 'store' : 'browser')) throw new Error('No activity');
+    record('openURL', url);
+  };
+
+  BackHandler.exitApp = () => {
+    record('moveTaskToBack');
+    setImmediate(device.leaveApp);
+  };
+  const share = async (content) => (record('share', content), { action: 'sharedAction' });
+  NativeModules.Networking.clearCookies = (done) => done(true, record('clearCookies'));
+  const modules = {
+    ShareModule: { share },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions: (content, _fail, succeed) => share(content).then(() => succeed(true)),
+    },
+    ToastAndroid: { getConstants: () => ({ SHORT: 0 }), show: (text) => record('systemToast', text) },
+    RNCNetInfo: {
+      ...(!isAndroid && { configure() {} }),
+      getCurrentState: () => inProcess(device.process, netInfoState)(),
+      addListener() {},
+      removeListeners() {},
+    },
+  };
+  for (const [name, value] of Object.entries(modules)) Object.defineProperty(NativeModules, name, { value });
+}
+
+export function reportNetworkChanges(process) {
+  const event = 'netInfo.networkStatusDidChange';
+  process.events.on('network', () => DeviceEventEmitter.emit(event, netInfoState()));
+  process.events.on('exit', () => DeviceEventEmitter.removeAllListeners(event));
+}
+
+export const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');
+
+/** MMKV keeps only as much of a key as its cipher takes, and reads what another key wrote as noise. */
+export function createMMKV(options) {
+  record('createMMKV', options);
+  const key = options.encryptionKey?.slice(0, options.encryptionType === 'AES-256' ? 32 : 16);
+  return {
+    getString: (name) =>
+      device.mmkv.get(name) && (device.mmkv.get(name).key === key ? device.mmkv.get(name).value : '\ufffd'),
+    set: (name, value) => void device.mmkv.set(name, { key, value }),
+    remove: (name) => device.mmkv.delete(name),
+    clearAll: () => device.mmkv.clear(),
+  };
+}
