@@ -9,7 +9,7 @@ import { tagProblemText } from './problemText';
 
 const MAX_SUGGESTIONS = 8;
 
-interface TagInputProps extends Pick<TextFieldProps, 'autoFocus' | 'onFocus' | 'ref'> {
+interface TagInputProps extends Pick<TextFieldProps, 'autoFocus' | 'onFocus' | 'onBlur' | 'ref'> {
   value: TagDraft;
   onChange(value: TagDraft): void;
   /** Suggested ahead of the most used tags while nothing is typed. */

@@ -1,15 +1,18 @@
 export type { Checked } from './checked';
 export { duplicateKey, siteOf } from './duplicateKey';
+export { checkDraft, draftLink, draftOf, type Draft, type DraftProblems } from './draft';
+export { joinNotes, proposeMerge } from './merge';
 export { parseLink, type LinkProblem } from './link';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
 export { enterTags, type TagDraft } from './tagDraft';
 export { MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './sharedText';
-export { MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
+export { addTags, MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
 export {
   excessCharacters,
   MAX_TEXT_BYTES,
   parseFolderName,
   parseText,
+  shortenToBytes,
   type FolderNameProblem,
   type TextProblem,
 } from './text';

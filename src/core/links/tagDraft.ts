@@ -1,4 +1,4 @@
-import { parseTag, splitTags, uniqueTags, type TagProblem } from './tags';
+import { addTags, parseTag, splitTags, type TagProblem } from './tags';
 
 /** A tags field: its chips, and the text that is not a chip yet. */
 export interface TagDraft {
@@ -20,8 +20,5 @@ export function enterTags({ tags, typed }: TagDraft, most = Infinity): TagDraft 
     }
     entered.push(tag.value);
   }
-  // Case variants that another client stored stay as they are.
-  const known = uniqueTags(tags);
-  const added = uniqueTags([...known, ...entered]).slice(known.length);
-  return { tags: [...tags, ...added], typed: names.slice(entered.length).join(', '), problem };
+  return { tags: addTags(tags, entered), typed: names.slice(entered.length).join(', '), problem };
 }

@@ -32,3 +32,9 @@ export function uniqueTags(names: readonly string[]): string[] {
   }
   return [...byKey.values()];
 }
+
+/** Adds the names that are new. Case variants that another client stored stay as they are. */
+export function addTags(tags: readonly string[], names: readonly string[]): string[] {
+  const known = uniqueTags(tags);
+  return [...tags, ...uniqueTags([...known, ...names]).slice(known.length)];
+}

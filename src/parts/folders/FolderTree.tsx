@@ -4,7 +4,8 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fold, type Folder, type FolderId } from '../../core';
 import type { Folders } from '../../state/folders';
-import { EmptyState, GUTTER, IconButton, ListRow, TextField, type ListRowProps } from '../../ui';
+import { EmptyState, IconButton, ListRow, type ListRowProps } from '../../ui';
+import { FindField } from '../FindField';
 import { accessText, ancestry, folderIcon, folderPath, folderTitle } from './folderNames';
 
 const SEARCHABLE_FROM = 8;
@@ -62,16 +63,7 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
   return (
     <>
       {(folders.tree.length >= SEARCHABLE_FROM || !!typed) && (
-        <View style={styles.search}>
-          <TextField
-            label={t`Find a folder`}
-            hideLabel
-            icon="magnify"
-            value={typed}
-            onChangeText={setTyped}
-            autoCorrect={false}
-          />
-        </View>
+        <FindField label={t`Find a folder`} value={typed} onChange={setTyped} />
       )}
       <FlashList
         key={search}
@@ -129,6 +121,5 @@ function useBranches(folders: Folders, reveal: readonly FolderId[]): Branches {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingBottom: 8, paddingTop: 2 },
   branch: { width: 48 },
 });

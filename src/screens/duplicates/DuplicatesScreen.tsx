@@ -1,3 +1,96 @@
-export function DuplicatesScreen(): null {
-  return null;
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BookmarkSummary } from '../../parts/BookmarkSummary';
+import { ReadFailed } from '../../parts/ReadFailed';
+import type { ScreenProps } from '../../state/routes';
+import { useLibraryQuery } from '../../state/useLibraryQuery';
+import { Button, Card, Divider, EmptyState, GUTTER, Screen, Spinner, Text } from '../../ui';
+import { MergeSheet, type Copies } from './MergeSheet';
+
+const FIRST_PAGE = 40;
+const COPIES_SHOWN = 4;
+
+export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): ReactNode {
+  const { t } = useLingui();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const [merging, setMerging] = useState<Copies>();
+  const {
+    data: groups,
+    isError,
+    refetch,
+  } = useLibraryQuery(
+    ['bookmarks'],
+    ['duplicates', limit],
+    ({ library }) => library.bookmarks.duplicateGroups(limit) as Promise<Copies[]>,
+    { keepPrevious: true },
+  );
+
+  return (
+    <Screen title={t`Duplicates`} onBack={navigation.goBack}>
+      {isError ? (
+        <ReadFailed onRetry={refetch} />
+      ) : !groups ? (
+        <Spinner label={t`Looking for duplicates`} />
+      ) : groups.length === 0 ? (
+        <EmptyState
+          icon="check-all"
+          title={t`No duplicates`}
+          message={t`Links that differ only by a final slash or by tracking would show here.`}
+        />
+      ) : (
+        <FlashList
+          data={groups}
+          keyExtractor={([first]) => String(first.id)}
+          renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
+          onEndReached={() => groups.length === limit && setLimit(limit * 2)}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+      {merging && <MergeSheet copies={merging} onDismiss={() => setMerging(undefined)} />}
+    </Screen>
+  );
 }
+
+function Group({ copies, onReview }: { copies: Copies; onReview(): void }): ReactNode {
+  const { t } = useLingui();
+  const count = copies.length;
+  const name = copies[0].title || copies[0].url;
+  return (
+    <View style={styles.column}>
+      <Card testID="duplicate-group">
+        {copies.slice(0, COPIES_SHOWN).map((copy) => (
+          <Fragment key={copy.id}>
+            <BookmarkSummary bookmark={copy} />
+            <Divider />
+          </Fragment>
+        ))}
+        <View style={styles.footer}>
+          <Text variant="label" tone="secondaryText">
+            {plural(count, { one: '# copy', other: '# copies' })}
+          </Text>
+          <Button
+            label={t`Review`}
+            accessibleName={t`Review ${name}`}
+            icon="call-merge"
+            mode="text"
+            onPress={onReview}
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: GUTTER,
+  },
+});

@@ -1,3 +1,60 @@
-export function FoldersScreen(): null {
-  return null;
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { folderTitle } from '../../parts/folders/folderNames';
+import { FolderTree } from '../../parts/folders/FolderTree';
+import { NewFolderSheet } from '../../parts/folders/NewFolderSheet';
+import { useShowFiltered } from '../../parts/useShowFiltered';
+import { useFolders } from '../../state/folders';
+import type { ScreenProps } from '../../state/routes';
+import { Button, EmptyState, IconButton, Screen, Spinner } from '../../ui';
+import { FolderActions, type FolderTask } from './FolderActions';
+
+export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode {
+  const { t, i18n } = useLingui();
+  const folders = useFolders();
+  const showFiltered = useShowFiltered();
+  const [creating, setCreating] = useState(false);
+  const [task, setTask] = useState<FolderTask>();
+  const stopCreating = (): void => setCreating(false);
+
+  return (
+    <Screen
+      title={t`Folders`}
+      onBack={navigation.goBack}
+      footer={
+        <Button label={t`New folder`} icon="folder-plus-outline" mode="tonal" onPress={() => setCreating(true)} />
+      }
+    >
+      {!folders ? (
+        <Spinner label={t`Loading folders`} />
+      ) : folders.tree.length === 0 ? (
+        <EmptyState
+          icon="folder-outline"
+          title={t`No folders yet`}
+          message={t`Create one here, or while you save a link.`}
+        />
+      ) : (
+        <FolderTree
+          folders={folders}
+          row={(folder) => {
+            const name = folderTitle(folder);
+            return {
+              value: folder.count.toLocaleString(i18n.locale),
+              testID: 'folder-row',
+              onPress: () => showFiltered({ type: 'folder', id: folder.id }),
+              trailing: (
+                <IconButton
+                  icon="dots-vertical"
+                  label={t`Actions for ${name}`}
+                  onPress={() => setTask({ folder, step: 'menu' })}
+                />
+              ),
+            };
+          }}
+        />
+      )}
+      {creating && <NewFolderSheet onCreated={stopCreating} onDismiss={stopCreating} />}
+      {task && <FolderActions {...task} onChange={setTask} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,33 @@
-export function TagsScreen(): null {
-  return null;
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { useShowFiltered } from '../../parts/useShowFiltered';
+import type { ScreenProps } from '../../state/routes';
+import { IconButton, Screen } from '../../ui';
+import { TagActions, type TagTask } from './TagActions';
+import { TagList } from './TagList';
+
+export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
+  const { t } = useLingui();
+  const showFiltered = useShowFiltered();
+  const [task, setTask] = useState<TagTask>();
+  return (
+    <Screen title={t`Tags`} onBack={navigation.goBack}>
+      <TagList
+        row={(tag) => {
+          const { name } = tag;
+          return {
+            onPress: () => showFiltered({ type: 'tag', name }),
+            trailing: (
+              <IconButton
+                icon="dots-vertical"
+                label={t`Actions for ${name}`}
+                onPress={() => setTask({ tag, step: 'menu' })}
+              />
+            ),
+          };
+        }}
+      />
+      {task && <TagActions {...task} onChange={setTask} />}
+    </Screen>
+  );
 }

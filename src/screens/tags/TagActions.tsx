@@ -1,0 +1,105 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { parseTag, tagKey, type Tag } from '../../core';
+import { RenameSheet } from '../../parts/NameForm';
+import { tagProblemText } from '../../parts/problemText';
+import { runEdit, runUndoable } from '../../parts/runEdit';
+import { useWorkspace } from '../../state/workspace';
+import { ActionMenu, confirm, Sheet } from '../../ui';
+import { TagList } from './TagList';
+
+export interface TagTask {
+  tag: Tag;
+  step: 'menu' | 'rename' | 'merge';
+}
+
+/** A tag's menu, and the sheets that it leads to. */
+export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: TagTask): void }): ReactNode {
+  const { t } = useLingui();
+  const { edit, tags } = useWorkspace().library;
+  const { name, count } = tag;
+  const close = (): void => onChange(undefined);
+
+  async function merge(target: string): Promise<void> {
+    const agreed = await confirm({
+      title: t`Merge “${name}” into “${target}”?`,
+      message: plural(count, {
+        one: `# bookmark will be tagged “${target}” instead.`,
+        other: `# bookmarks will be tagged “${target}” instead.`,
+      }),
+      confirmLabel: t`Merge`,
+    });
+    if (
+      agreed &&
+      (await runUndoable(
+        () => edit.renameTag(name, target),
+        () => t`Tags merged`,
+      ))
+    )
+      close();
+  }
+
+  async function rename(to: string): Promise<void> {
+    const taken = tagKey(to) === tagKey(name) ? null : await tags.find(to);
+    if (taken) await merge(taken.name);
+    else if (
+      await runUndoable(
+        () => edit.renameTag(name, to),
+        () => t`Tag renamed`,
+      )
+    )
+      close();
+  }
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t`Delete “${name}”?`,
+      message: plural(count, {
+        one: 'The tag comes off # bookmark. The bookmark stays.',
+        other: 'The tag comes off # bookmarks. The bookmarks stay.',
+      }),
+      confirmLabel: t`Delete`,
+      destructive: true,
+    });
+    if (agreed)
+      await runUndoable(
+        () => edit.deleteTag(name),
+        () => t`Tag deleted`,
+      );
+  }
+
+  switch (step) {
+    case 'rename':
+      return (
+        <RenameSheet
+          name={name}
+          label={t`Tag name`}
+          lowerCase
+          parse={parseTag}
+          problemText={tagProblemText}
+          onSubmit={async (to) => void (await runEdit(() => rename(to)))}
+          onDismiss={close}
+        />
+      );
+    case 'merge':
+      return (
+        <Sheet title={t`Merge “${name}” into`} tall onDismiss={close}>
+          <TagList row={(other) => ({ disabled: other.name === name, onPress: () => void merge(other.name) })} />
+        </Sheet>
+      );
+    case 'menu':
+      return (
+        <ActionMenu
+          title={name}
+          subtitle={plural(count, { one: '# bookmark', other: '# bookmarks' })}
+          onDismiss={close}
+          items={[
+            { label: t`Rename`, icon: 'pencil-outline', onPress: () => onChange({ tag, step: 'rename' }) },
+            { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
+            { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
+          ]}
+        />
+      );
+  }
+}

@@ -1,0 +1,55 @@
+import { useLingui } from '@lingui/react/macro';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import type { Tag } from '../../core';
+import { FindField } from '../../parts/FindField';
+import { ReadFailed } from '../../parts/ReadFailed';
+import { useLibraryQuery } from '../../state/useLibraryQuery';
+import { EmptyState, ListRow, Spinner, type ListRowProps } from '../../ui';
+
+const FIRST_PAGE = 200;
+
+/** Every tag, most used first, under a search field. */
+export function TagList({ row }: { row(tag: Tag): Partial<ListRowProps> }): ReactNode {
+  const { t, i18n } = useLingui();
+  const [typed, setTyped] = useState('');
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const containing = typed.trim();
+  const { data, isError, refetch } = useLibraryQuery(
+    ['tags'],
+    ['tagList', containing, limit],
+    async ({ library }) => ({ containing, tags: await library.tags.list({ containing, limit }) }),
+    { keepPrevious: true },
+  );
+
+  if (isError) return <ReadFailed onRetry={refetch} />;
+  if (!data) return <Spinner label={t`Loading tags`} />;
+  if (data.tags.length === 0 && !data.containing) {
+    return (
+      <EmptyState icon="tag-outline" title={t`No tags yet`} message={t`Add tags when you save or edit a bookmark.`} />
+    );
+  }
+  return (
+    <>
+      <FindField label={t`Find a tag`} value={typed} onChange={setTyped} />
+      <FlashList
+        key={data.containing}
+        data={data.tags}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            icon="pound"
+            value={item.count.toLocaleString(i18n.locale)}
+            testID="tag-row"
+            {...row(item)}
+          />
+        )}
+        onEndReached={() => data.tags.length === limit && setLimit(limit * 2)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<EmptyState icon="tag-search-outline" title={t`Nothing matches`} />}
+      />
+    </>
+  );
+}

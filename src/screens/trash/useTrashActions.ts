@@ -1,0 +1,38 @@
+import { plural, t } from '@lingui/core/macro';
+import type { BookmarkId, FolderId } from '../../core';
+import { runEdit } from '../../parts/runEdit';
+import { useWorkspace } from '../../state/workspace';
+import { confirm, showToast } from '../../ui';
+
+export interface TrashActions {
+  restore(id: BookmarkId): void;
+  restoreFolder(id: FolderId): void;
+  purge(id: BookmarkId, name: string): void;
+  empty(): void;
+}
+
+export function useTrashActions(): TrashActions {
+  const { edit, trash } = useWorkspace().library;
+
+  async function purge(ids: BookmarkId[], title: string): Promise<void> {
+    const message = t`This can't be undone, here or on your server.`;
+    if (!(await confirm({ title, message, confirmLabel: t`Delete for ever`, destructive: true }))) return;
+    await edit.purge(ids);
+    showToast(t`Deleted for ever`);
+  }
+
+  async function empty(): Promise<void> {
+    const ids = (await trash.bookmarks(Number.MAX_SAFE_INTEGER)).map(({ id }) => id);
+    const count = ids.length;
+    await purge(ids, plural(count, { one: 'Delete # bookmark for ever?', other: 'Delete # bookmarks for ever?' }));
+  }
+
+  const restoring = (work: () => Promise<void>): void =>
+    void runEdit(work).then((done) => done && showToast(t`Restored`));
+  return {
+    restore: (id) => restoring(() => edit.restore([id])),
+    restoreFolder: (id) => restoring(() => edit.restoreFolder(id)),
+    purge: (id, name) => void runEdit(() => purge([id], t`Delete “${name}” for ever?`)),
+    empty: () => void runEdit(empty),
+  };
+}
