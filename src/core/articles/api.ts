@@ -20,7 +20,7 @@ export type CopyState = 'kept' | 'cached' | 'queued';
 
 /** Why a page gave no copy. */
 export type CopyProblem =
-  'unreachable' | 'errorPage' | 'loginWall' | 'noArticle' | 'pdf' | 'media' | 'notAPage' | 'tooLarge';
+  'unreachable' | 'errorPage' | 'loginWall' | 'noArticle' | 'pdf' | 'media' | 'notAPage' | 'tooLarge' | 'notStored';
 
 /** A page as the web view rendered it. */
 export interface PageSnapshot {
@@ -64,8 +64,12 @@ export interface Downloads {
   /** The same object until something changes. */
   status(): DownloadStatus;
   subscribe(listener: () => void): Unsubscribe;
-  /** Queues the web links of a selection, and resolves to how many of them are not yet kept. */
-  keep(selection: Selection): Promise<number>;
+  /** Queues the web links of a selection, and resolves to those that are not yet kept. */
+  keep(selection: Selection): Promise<BookmarkId[]>;
+  /** Resolves when a queued page is done or has to wait; to null if it was taken off the queue. */
+  outcomeOf(id: BookmarkId): Promise<'saved' | CopyProblem | DownloadStatus['waitingFor']>;
+  /** Lets what is queued now go ahead on a metered network. */
+  allowMetered(): Promise<void>;
   failures(limit: number): Promise<FailedDownload[]>;
   retryFailed(): Promise<void>;
   /** Empties the queue and forgets its failures. Finished copies stay. */
@@ -75,6 +79,8 @@ export interface Downloads {
 /** Every change touches the `articles` topic. */
 export interface Articles {
   open(id: BookmarkId): Promise<Article | null>;
+  /** In bytes, or null without a copy. */
+  sizeOf(id: BookmarkId): Promise<number | null>;
   /** Bookmarks with neither a copy nor a queued download are left out. */
   states(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>>;
   /** Bookmarks that pass the query's filter and operators, and have its words only in their article. */

@@ -49,25 +49,48 @@ export async function readArticle(db: Reader, id: BookmarkId): Promise<Article |
   };
 }
 
-export async function writeCopy(tx: Transaction, id: BookmarkId, body: Body, pictures: Pictures): Promise<void> {
-  await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?, ?)', [
-    id,
-    body.url,
-    body.title,
-    body.byline,
-    body.language,
-    body.html,
-  ]);
-  await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [id]);
-  for (const [url, data] of pictures) await tx.run('INSERT INTO article_pictures VALUES (?, ?, ?)', [id, url, data]);
+export async function writeBody(tx: Transaction, id: BookmarkId, body: Body): Promise<void> {
+  const { url, title, byline, language, html } = body;
+  const values = [id, url, title, byline, language, html];
+  await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?, ?)', values);
   await tx.run(
-    `INSERT INTO articles (bookmark_id, source, bytes) VALUES (?1, 'page',
+    `INSERT INTO articles (bookmark_id, source, bytes) VALUES (?, 'page', 0)
+     ON CONFLICT DO UPDATE SET source = 'page', indexed = 0`,
+    [id],
+  );
+  await measure(tx, id);
+}
+
+/** Does nothing when the copy was removed while its pictures were on their way. */
+export async function writePictures(tx: Transaction, id: BookmarkId, pictures: Pictures): Promise<void> {
+  await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [id]);
+  for (const picture of pictures) {
+    await tx.run('INSERT INTO article_pictures SELECT bookmark_id, ?, ? FROM articles WHERE bookmark_id = ?', [
+      ...picture,
+      id,
+    ]);
+  }
+  await measure(tx, id);
+}
+
+async function measure(tx: Transaction, id: BookmarkId): Promise<void> {
+  await tx.run(
+    `UPDATE articles SET bytes =
        (SELECT octet_length(html) FROM article_bodies WHERE bookmark_id = ?1) +
-       (SELECT total(octet_length(data_url)) FROM article_pictures WHERE bookmark_id = ?1))
-     ON CONFLICT DO UPDATE SET source = 'page', bytes = excluded.bytes, indexed = 0`,
+       (SELECT total(octet_length(data_url)) FROM article_pictures WHERE bookmark_id = ?1)
+     WHERE bookmark_id = ?1`,
     [id],
   );
   tx.touch('articles');
+}
+
+export async function markUsed(tx: Transaction, id: BookmarkId, now: number): Promise<void> {
+  await tx.run('UPDATE articles SET used = ? WHERE bookmark_id = ?', [now, id]);
+}
+
+export async function readSize(db: Reader, id: BookmarkId): Promise<number | null> {
+  const [row] = await db.all<{ bytes: number }>(`SELECT bytes FROM ${OF_LIVE_BOOKMARKS} WHERE bookmark_id = ?`, [id]);
+  return row?.bytes ?? null;
 }
 
 /** Removes the copies that nobody asked for, least recently used first, until the limit holds. */

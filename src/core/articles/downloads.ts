@@ -4,7 +4,7 @@ import type { Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';
 import type { Context } from './context';
-import { countQueue, enqueue, finish, nextInQueue, readFailures } from './downloadQueue';
+import { countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
 import { articleSettings, roomLeft } from './settings';
 
 const PAGES_AT_ONCE = 3;
@@ -66,6 +66,18 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
       const ids = await library.bookmarks.ids(selection);
       return change((tx) => enqueue(tx, ids));
     },
+    outcomeOf: (id) =>
+      new Promise((resolve, reject) => {
+        const unsubscribe = downloads.subscribe(() => void check().catch(reject));
+        async function check(): Promise<void> {
+          const outcome = await db.read((reader) => readOutcome(reader, id));
+          if (outcome === 'queued' && (status.waitingFor ?? 'wifi') === 'wifi') return;
+          unsubscribe();
+          resolve(outcome === 'queued' ? status.waitingFor : outcome);
+        }
+        check().catch(reject);
+      }),
+    allowMetered: () => change((tx) => tx.exec('UPDATE article_downloads SET bulk = 0')),
     failures: (limit) => db.read((reader) => readFailures(reader, limit)),
     retryFailed: () => change((tx) => tx.exec("UPDATE article_downloads SET state = 'queued' WHERE state = 'failed'")),
     async cancel() {

@@ -16,7 +16,16 @@ const NOTICE_WORDS = 150;
 const ERROR_TITLE = /\b(?:40[134]|50[023]|not found|access denied|forbidden|just a moment)\b/i;
 const NEVER_SHOWN = 'svg, template, iframe, object, video, audio';
 
-export function extractArticle({ url, html }: PageSnapshot): Extraction {
+export function extractArticle(page: PageSnapshot): Extraction {
+  try {
+    return extract(page);
+  } catch {
+    // Readability throws on some broken markup, and one such page must not stop a queue of downloads.
+    return { ok: false, problem: 'noArticle' };
+  }
+}
+
+function extract({ url, html }: PageSnapshot): Extraction {
   const document = parseDocument(html);
   if (isTooComplex(document.documentElement)) return { ok: false, problem: 'tooLarge' };
   // Readability resolves links against these, and linkedom has no address of its own.

@@ -13,7 +13,7 @@ const PICTURES_AT_ONCE = 4;
 const WITHIN_MS = 45_000;
 const PICTURE_TYPE = /^image\/[\w.+-]+/i;
 
-export function problemOfType(contentType: string): CopyProblem | null {
+function problemOfType(contentType: string): CopyProblem | null {
   if (isHtml({ contentType })) return null;
   if (/^application\/(?:x-)?pdf/i.test(contentType)) return 'pdf';
   return /^(?:video|audio|image)\//i.test(contentType) ? 'media' : 'notAPage';

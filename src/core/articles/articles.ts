@@ -1,0 +1,83 @@
+import type { Unsubscribe } from '../ports';
+import type { Transaction } from '../storage/database';
+import type { Articles } from './api';
+import { capturePage } from './capture';
+import { createChore } from './chore';
+import type { ArticlesOptions, Context } from './context';
+import { evict, markUsed, readArticle, readSize, readStates, readStorageUse } from './copies';
+import { createDownloads } from './downloads';
+import { indexSome } from './indexing';
+import { searchArticles } from './search';
+import { articleSettings } from './settings';
+import { sweep, SWEEP_AFTER_MS } from './sweep';
+
+/** Lets the first cards, and the next page of a pull, go first. */
+const INDEX_AFTER_MS = 300;
+/** No Undo survives a restart, so the first sweep only has to stay clear of start-up. */
+const FIRST_SWEEP_AFTER_MS = 10_000;
+
+export function createArticles(options: ArticlesOptions): Articles {
+  const { db, clock, network } = options;
+  const lifetime = new AbortController();
+  const context: Context = { ...options, signal: lifetime.signal };
+  const { downloads, chore: downloading } = createDownloads(context);
+  const indexing = createChore(context, () => indexSome(db));
+  const sweeping = createChore(context, () => db.write(sweep).then(() => false));
+  let subscriptions: Unsubscribe[] = [];
+
+  /** Less stored, or other settings, may be what the downloads were waiting for. */
+  async function makeRoom(job: (tx: Transaction) => Promise<unknown>): Promise<void> {
+    await db.write(async (tx) => {
+      await job(tx);
+      await tx.exec('PRAGMA incremental_vacuum');
+      tx.touch('articles');
+    });
+    downloading.schedule();
+  }
+
+  return {
+    downloads,
+    open: (id) => db.read((reader) => readArticle(reader, id)),
+    sizeOf: (id) => db.read((reader) => readSize(reader, id)),
+    states: (ids) => db.read((reader) => readStates(reader, ids)),
+    search: (query, limit) => searchArticles(context, query, limit),
+    capture: (id, snapshot) => capturePage(context, id, { keep: false, snapshot }),
+    rememberPosition: (id, position) =>
+      db.write(async (tx) => {
+        await tx.run('UPDATE articles SET position = ? WHERE bookmark_id = ?', [position, id]);
+        await markUsed(tx, id, clock.now());
+      }),
+    remove: (id) => makeRoom((tx) => tx.run('DELETE FROM articles WHERE bookmark_id = ?', [id])),
+    async clear(which) {
+      if (which === 'all') await downloads.cancel();
+      await makeRoom(async (tx) => {
+        await tx.run('DELETE FROM articles WHERE ? OR NOT kept', [Number(which === 'all')]);
+        // Deleting only marks a copy's words; this takes them out.
+        await tx.run("INSERT INTO article_words (article_words) VALUES ('optimize')");
+      });
+    },
+    storage: () => db.read(readStorageUse),
+    configure: (change) =>
+      makeRoom(async (tx) => {
+        await articleSettings.set(tx, { ...(await articleSettings.get(tx)), ...change });
+        await evict(tx);
+      }),
+    start() {
+      subscriptions = [
+        network.subscribe(() => downloading.schedule()),
+        db.subscribe((topics) => {
+          if (topics.has('articles')) indexing.schedule(INDEX_AFTER_MS);
+          if (topics.has('bookmarks')) sweeping.schedule(SWEEP_AFTER_MS);
+        }),
+      ];
+      downloading.schedule(INDEX_AFTER_MS);
+      indexing.schedule(INDEX_AFTER_MS);
+      sweeping.schedule(FIRST_SWEEP_AFTER_MS);
+    },
+    async stop() {
+      lifetime.abort();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await Promise.all([downloading, indexing, sweeping].map((chore) => chore.settled()));
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { onTestFinished, vi } from 'vitest';
+import { testLibrary } from '../../library/testing/testLibrary';
+import { html, serve, type Answer } from '../../testing/loopback';
+import { nodeHttp, switchableNetwork } from '../../testing/nodePorts';
+import { storeArchivedPages } from '../archive';
+import { createArticles } from '../articles';
+
+/** Paragraphs that Readability takes for an article, and that share no pair of words with another topic's. */
+export const prose = (topic: string, paragraphs = 6) =>
+  Array.from(
+    { length: paragraphs },
+    (_, at) => `<p>${Array.from({ length: 25 }, (_, word) => `${topic}${at}x${word}`).join(', ')}.</p>`,
+  ).join('');
+
+export const page = (title: string, body: string) =>
+  `<!doctype html><html lang="en"><head><title>${title}</title></head><body><nav><a href="/">Home</a></nav><article>${body}</article></body></html>`;
+
+export const PICTURE = { status: 200, headers: { 'content-type': 'image/png' }, body: new Uint8Array([137, 80, 78]) };
+
+export const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
+
+/** Short waits pass at once. Those of ten seconds or more pass when the test says so. */
+function hastyClock() {
+  const long = new Set<() => void>();
+  let time = 0;
+  return {
+    now: () => ++time,
+    after(ms: number, run: () => void) {
+      if (ms >= 10_000) return (long.add(run), () => void long.delete(run));
+      const timer = setTimeout(run);
+      return () => clearTimeout(timer);
+    },
+    passLongWaits: () => [...long].forEach((run) => (long.delete(run), run())),
+  };
+}
+
+/** Articles over a real library, and a site on loopback that answers from `routes`. */
+export async function shelf(path?: string) {
+  const routes: Record<string, Answer | (() => Promise<Answer | null> | null)> = {};
+  const site = await serve(({ path }) => {
+    const route = routes[path] ?? html(404);
+    return typeof route === 'function' ? route() : route;
+  });
+  const library = await testLibrary(path);
+  const { db } = library;
+  const network = switchableNetwork();
+  const clock = hastyClock();
+
+  function started() {
+    const articles = createArticles({ db, library, network, clock, http: nodeHttp() });
+    articles.start();
+    onTestFinished(articles.stop);
+    return articles;
+  }
+  const count = async (from: string) => (await db.read((r) => r.all(`SELECT count(*) AS n FROM ${from}`)))[0].n;
+  const archive = (bookmarkId: number, html: string) =>
+    db.write((tx) => storeArchivedPages(tx, [{ bookmarkId, html }]));
+
+  return {
+    articles: started(),
+    started,
+    library,
+    network,
+    clock,
+    site,
+    routes,
+    count,
+    archive,
+    /** A bookmark of a page of the site. */
+    async saved(path: string, body?: string, fields = {}) {
+      if (body !== undefined) routes[path] = html(200, page(`The page at ${path}`, body));
+      return (await library.pulled([{ url: site.url + path, ...fields }]))[0];
+    },
+    /** A bookmark whose page only the server has archived. */
+    async archived(html: string, fields = {}) {
+      const [id] = await library.pulled([{ url: `${site.url}/archived/${await count('bookmarks')}`, ...fields }]);
+      await archive(id, html);
+      return id;
+    },
+    indexed: () => eventually(async () => (await count('articles WHERE NOT indexed')) === 0 || Promise.reject()),
+  };
+}

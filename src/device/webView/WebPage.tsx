@@ -1,0 +1,102 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
+import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
+import { isWebLink } from '../webLink';
+import { LOCKED_DOWN } from './lockedDown';
+import { snapshotScript } from './scripts';
+import type { WebPageProps } from './types';
+
+/** Time for a page's scripts to fill in its text. */
+export const SETTLE_MS = 1000;
+
+const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
+/** iOS asks about the frames in a page too, and those start out blank. */
+const mayLoad = (url: string): boolean => isWebLink(url) || url === 'about:blank' || url === 'about:srcdoc';
+
+export function WebPage({ ref, url, label, focused, ...on }: WebPageProps): ReactNode {
+  const view = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const visit = useRef({ first: url, atFirst: true, token: '', skipped: new Set<string>() }).current;
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useImperativeHandle(ref, () => ({
+    goBack: () => view.current?.goBack(),
+    goForward: () => view.current?.goForward(),
+  }));
+  useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(() => {
+    if (!focused || !canGoBack) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => (view.current?.goBack(), true));
+    return () => listener.remove();
+  }, [focused, canGoBack]);
+
+  function navigated(to: WebViewNavigation): void {
+    // iOS reports a tapped link before history has grown, so only a finished load tells where a redirect led.
+    if (!to.canGoBack && !to.loading) visit.first = to.url;
+    visit.atFirst = !to.canGoBack || withoutFragment(to.url) === withoutFragment(visit.first);
+    setCanGoBack(to.canGoBack);
+    on.onHistory({
+      elsewhere: visit.atFirst || !isWebLink(to.url) ? null : { url: to.url, title: to.title },
+      canGoBack: to.canGoBack,
+      canGoForward: to.canGoForward,
+    });
+  }
+
+  /** Android reports a failed load as finished just before it reports the failure, which the wait also covers. */
+  function loaded(): void {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => {
+      if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
+      visit.skipped.add(withoutFragment(visit.first));
+      visit.token = randomUUID();
+      view.current?.injectJavaScript(snapshotScript(visit.token));
+    }, SETTLE_MS);
+  }
+
+  /** The one thing that a page can say to the app: its own text, once, when asked. */
+  function received({ nativeEvent: { data } }: WebViewMessageEvent): void {
+    const [token, address = ''] = data.split('\n', 2);
+    if (!visit.token || token !== visit.token) return;
+    visit.token = '';
+    const html = data.slice(token.length + address.length + 2);
+    // Android gives a PDF to the download manager, and stays on a blank page.
+    if (!isWebLink(address)) on.onFailure('file');
+    else if (html) on.onReadable({ url: address, html });
+  }
+
+  function failed(): void {
+    clearTimeout(timer.current);
+    on.onFailure('unreachable');
+  }
+
+  return (
+    <WebView
+      {...LOCKED_DOWN}
+      ref={view}
+      source={{ uri: isWebLink(url) ? url : 'about:blank' }}
+      aria-label={label}
+      testID="web-page"
+      // iOS then keeps nothing on disk. Android clears its cookies and cache each time that a page is opened.
+      incognito
+      cacheEnabled={false}
+      allowsBackForwardNavigationGestures={canGoBack}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      onShouldStartLoadWithRequest={(request) => mayLoad(request.url)}
+      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
+        if (isWebLink(targetUrl))
+          view.current?.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)}); true;`);
+      }}
+      onLoadProgress={({ nativeEvent }) => on.onProgress(nativeEvent.progress)}
+      onNavigationStateChange={navigated}
+      onLoad={loaded}
+      onMessage={received}
+      onHttpError={({ nativeEvent }) => visit.skipped.add(withoutFragment(nativeEvent.url))}
+      onError={failed}
+      onFileDownload={() => on.onFailure('file')}
+      onRenderProcessGone={failed}
+      onContentProcessDidTerminate={() => view.current?.reload()}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WebPageHandle } from '../../device/webView/types';
+import { WebPage } from '../../device/webView/WebPage';
+import { ProgressBar } from '../../ui';
+import type { Reading } from './useReading';
+
+/** The bar starts with something to show, so that a silent server does not look like a dead tap. */
+const FIRST_PROGRESS = 0.1;
+
+export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: string; reading: Reading }): ReactNode {
+  const { t } = useLingui();
+  const focused = useIsFocused();
+  const [progress, setProgress] = useState(0);
+  return (
+    <>
+      <WebPage
+        ref={ref}
+        url={url}
+        label={t`Web page`}
+        focused={focused}
+        onProgress={setProgress}
+        onHistory={(history) => reading.updateVisit({ history })}
+        onFailure={(status) => reading.updateVisit({ status })}
+        onReadable={(snapshot) => reading.visit.link === null && reading.copyPage(snapshot)}
+      />
+      {progress < 1 && (
+        <View style={styles.progress}>
+          <ProgressBar label={t`Loading the page`} fraction={Math.max(progress, FIRST_PROGRESS)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { position: 'absolute', top: 0, left: 0, right: 0 } });

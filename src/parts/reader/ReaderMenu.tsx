@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { isWebLink, type Bookmark, type CopyState } from '../../core';
+import type { Routes } from '../../state/routes';
+import { useWorkspace } from '../../state/workspace';
+import { MenuButton, showToast } from '../../ui';
+import { runEdit } from '../runEdit';
+import { useKeepOffline } from '../useKeepOffline';
+import { useLinkActions } from '../useLinkActions';
+import type { Reading } from './useReading';
+
+interface ReaderMenuProps {
+  bookmark: Bookmark;
+  copy: CopyState | undefined;
+  link: { url: string; title: string };
+  reading: Reading;
+}
+
+export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): ReactNode {
+  const { t } = useLingui();
+  const { articles } = useWorkspace();
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const keepOffline = useKeepOffline();
+  const actions = useLinkActions();
+  const { id } = bookmark;
+
+  async function removeCopy(): Promise<void> {
+    if (await runEdit(() => articles.remove(id))) showToast(t`Offline copy removed`);
+  }
+
+  return (
+    <MenuButton
+      label={t`More actions`}
+      title={bookmark.title || bookmark.url}
+      items={[
+        isWebLink(bookmark.url) &&
+          copy !== 'kept' && {
+            label: t`Keep offline`,
+            icon: 'download-outline',
+            onPress: () => keepOffline({ ids: [id] }),
+          },
+        (copy === 'kept' || copy === 'cached') && {
+          label: t`Remove offline copy`,
+          icon: 'download-off-outline',
+          onPress: () => void removeCopy(),
+        },
+        reading.view === 'page' && {
+          label: t`Reload`,
+          icon: 'refresh',
+          onPress: () => reading.showPage(link.url === bookmark.url ? null : link.url),
+        },
+        { label: t`Copy link`, icon: 'content-copy', onPress: () => actions.copy(link) },
+        !bookmark.readOnly && {
+          label: t`Edit`,
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('Save', { bookmarkId: id }),
+        },
+      ]}
+    />
+  );
+}
