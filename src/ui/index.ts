@@ -23,3 +23,4 @@ export * from './TextField';
 export * from './theme';
 export * from './ThemeRoot';
 export * from './Touchable';
+export * from './useBackButton';

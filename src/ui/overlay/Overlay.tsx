@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unreachableIf } from '../accessibility';
 import { ActiveScreen } from '../activeScreen';
 import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
+import { useBackButton } from '../useBackButton';
+import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
-import { releaseFocus, useModalBehaviour } from './useModalBehaviour';
 
 interface OverlayProps {
   label: string;
@@ -38,7 +39,10 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
   const onTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
   const rise = useRise();
   const dialog = shape === 'dialog';
-  useModalBehaviour(panel, onTop, onDismiss);
+  useBackButton(onDismiss, onTop);
+  useEffect(() => {
+    if (onTop && panel.current) focusPanel(panel.current);
+  }, [onTop]);
   return (
     <View style={styles.scrim} {...unreachableIf(!onTop)} onAccessibilityEscape={onDismiss}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
