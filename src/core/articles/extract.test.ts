@@ -24,7 +24,7 @@ describe('public sample pages', () => {
   if (!existsSync(SAMPLES)) return void it.skip('need ../shared/inputs/articles, which is absent');
   const names = readdirSync(SAMPLES).filter((name) => !name.includes('.'));
 
-  it.each(names)('%s gives its title, 95%% of its words and at most 10%% more', (name) => {
+  it.each(names)('%s gives its title, nearly all of its words and few others', (name) => {
     const read = (file) => readFileSync(new URL(`${name}/${file}`, SAMPLES), 'utf8');
     const { body } = extractArticle({ url, html: read('source.html') });
     const expected = wordCounts(read('expected.html'));

@@ -35,7 +35,7 @@ function extract({ url, html }: PageSnapshot): Extraction {
     baseURI: { value: toUrl(base, url)?.href ?? url },
   });
   const asksForPassword = document.querySelector('input[type=password]') !== null;
-  const pageTitle = document.title;
+  const pageTitle = collapseSpaces(document.title);
 
   const article = new Readability(document, { serializer: (node) => node as Element }).parse();
   article?.content?.querySelectorAll(NEVER_SHOWN).forEach((element) => element.remove());
@@ -49,12 +49,17 @@ function extract({ url, html }: PageSnapshot): Extraction {
     ok: true,
     body: {
       url,
-      title: collapseSpaces(article.title ?? ''),
+      title: wholeTitle(collapseSpaces(article.title ?? ''), pageTitle),
       byline: collapseSpaces(article.byline ?? ''),
       language: article.lang ?? '',
       html: content,
     },
   };
+}
+
+/** Readability takes what stands before a colon for the site's name, even when that name follows a dash. */
+function wholeTitle(found: string, pageTitle: string): string {
+  return pageTitle.endsWith(`: ${found}`) && / [–—] /.test(found) ? pageTitle : found;
 }
 
 /** HTML lets a page leave out `html`, `head` and `body`. Browsers supply them; linkedom does not. */

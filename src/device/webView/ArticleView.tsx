@@ -7,7 +7,7 @@ import { articleScript, variablesScript } from './scripts';
 import type { ArticleViewProps } from './types';
 
 export function ArticleView(props: ArticleViewProps): ReactNode {
-  const view = useRef<WebView>(null);
+  const view = useRef<WebView<object>>(null);
   const position = useRef(props.initialPosition);
   // A new source reloads the view, so new colours and sizes go in by script.
   const [shown, setShown] = useState(() => ({ of: props.html, source: { html: articlePage(props) }, crashes: 0 }));
@@ -24,7 +24,7 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
   }
 
   return (
-    <WebView
+    <WebView<object>
       {...LOCKED_DOWN}
       key={shown.crashes}
       ref={view}

@@ -15,7 +15,7 @@ const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
 const mayLoad = (url: string): boolean => isWebLink(url) || url === 'about:blank' || url === 'about:srcdoc';
 
 export function WebPage({ ref, url, label, focused, ...on }: WebPageProps): ReactNode {
-  const view = useRef<WebView>(null);
+  const view = useRef<WebView<object>>(null);
   const [canGoBack, setCanGoBack] = useState(false);
   const visit = useRef({ first: url, atFirst: true, token: '', skipped: new Set<string>() }).current;
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -71,7 +71,7 @@ export function WebPage({ ref, url, label, focused, ...on }: WebPageProps): Reac
   }
 
   return (
-    <WebView
+    <WebView<object>
       {...LOCKED_DOWN}
       ref={view}
       source={{ uri: isWebLink(url) ? url : 'about:blank' }}
