@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 const LIGHT = {
@@ -87,7 +87,7 @@ export function useColors(): Colors {
 }
 
 /** Returns a hook. The styles of each theme are built once, when first used. */
-export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
   const built = new Map<Colors, Styles>();

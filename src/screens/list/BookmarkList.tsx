@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { BookmarkId } from '../../core';
+import { useWorkspace } from '../../state/workspace';
+import { GUTTER, useColors } from '../../ui';
+import { ADD_BUTTON_SPACE } from './AddButton';
+import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
+import { NothingToShow } from './NothingToShow';
+import type { Pager } from './paging/pager';
+import type { Row } from './paging/usePager';
+import { useViewport } from './paging/useViewport';
+import { ArticleHits, useArticleHits } from './search/ArticleHits';
+
+interface Props {
+  pager: Pager<Row>;
+  onClearSearch(): void;
+}
+
+export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }: Props): ReactNode {
+  const { sync } = useWorkspace();
+  const colors = useColors();
+  const { query, ids, complete, failed } = useStore(pager.results);
+  const { list, key, report } = useViewport(pager);
+  const inArticles = useArticleHits(complete ? query : null);
+  const [refreshing, setRefreshing] = useState(false);
+  const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
+
+  const shared = {
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={() => {
+          setRefreshing(true);
+          void sync.syncNow().then(() => setRefreshing(false));
+        }}
+        colors={[colors.primary]}
+        tintColor={colors.primary}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+  } as const;
+
+  if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
+    return (
+      <ScrollView {...shared} contentContainerStyle={styles.empty}>
+        {(failed || !inArticles.searching) && (
+          <NothingToShow
+            query={query}
+            failed={failed}
+            onRetry={() => void pager.refresh()}
+            onClearSearch={onClearSearch}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      {...shared}
+      key={key}
+      ref={list}
+      testID="bookmark-list"
+      data={ids}
+      keyExtractor={String}
+      renderItem={renderItem}
+      onScroll={report}
+      onCommitLayoutEffect={report}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ArticleHits {...inArticles} />
+        </View>
+      }
+    />
+  );
+});
+
+function PagedCell({ pager, id }: { pager: Pager<Row>; id: BookmarkId }): ReactNode {
+  const row = useStore(pager.results, ({ rows }) => rows.get(id));
+  const search = useStore(pager.results, ({ query }) => query?.search ?? '');
+  return row ? <BookmarkCell bookmark={row.bookmark} copy={row.copy} search={search} /> : <PlaceholderCard />;
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingBottom: ADD_BUTTON_SPACE },
+  // Room for the add button, also when the search hints have lifted it.
+  footer: { paddingBottom: ADD_BUTTON_SPACE + 48 + GUTTER },
+});

@@ -1,0 +1,122 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { matchRanges, type Bookmark, type CopyState } from '../../../core';
+import { useLinkActions } from '../../../parts/useLinkActions';
+import {
+  Card,
+  GUTTER,
+  Highlighted,
+  Icon,
+  IconButton,
+  makeStyles,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+  type TextProps,
+} from '../../../ui';
+import type { CardActions } from './CardContext';
+import { cardText } from './cardText';
+import { marksOf } from './marks';
+import { PickMark, SiteIcon } from './SiteIcon';
+
+export interface BookmarkCardProps {
+  bookmark: Bookmark;
+  copy?: CopyState;
+  search: string;
+  /** Set for a hit in the text of the bookmark's article. */
+  articleExcerpt?: string;
+  folder: string;
+  /** Undefined while nothing is being selected. */
+  picked: boolean | undefined;
+  open: boolean;
+  actions: CardActions;
+}
+
+export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
+  const { bookmark, search, articleExcerpt, folder, picked, actions } = props;
+  const { t } = useLingui();
+  const styles = useStyles();
+  const links = useLinkActions();
+  const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
+  const excerpt = articleExcerpt ?? text.excerpt;
+  const marks = marksOf(bookmark, props.copy);
+  const selecting = picked !== undefined;
+  const toggle = () => actions.toggle(bookmark.id);
+  const marked = (words: string, look: TextProps) => (
+    <Highlighted numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
+  );
+
+  return (
+    <Card
+      style={[props.open && styles.open, picked && styles.picked]}
+      testID={articleExcerpt ? 'article-hit' : 'bookmark-card'}
+    >
+      <Touchable
+        label={title}
+        accessibilityHint={[excerpt, address, folder, ...tags, ...marks.map((mark) => mark.meaning)]
+          .filter(Boolean)
+          .join(', ')}
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={picked}
+        onPress={selecting ? toggle : () => actions.open(bookmark, articleExcerpt ? 'article' : undefined)}
+        onLongPress={toggle}
+      >
+        <View style={styles.content}>
+          {selecting ? <PickMark picked={picked} /> : <SiteIcon bookmark={bookmark} />}
+          <View style={styles.words}>
+            {marked(title, { variant: 'title', numberOfLines: 2, style: styles.inset })}
+            {!!excerpt && marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: 2, style: styles.inset })}
+            <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
+              {marks.map(({ testID, icon, tone }) => (
+                <View key={testID} testID={testID}>
+                  <Icon name={icon} size={15} tone={tone} />
+                </View>
+              ))}
+              {marked(address, { variant: 'detail', style: styles.shrinks })}
+              {!!folder && (
+                <View style={styles.folder}>
+                  <Icon name="folder-outline" size={14} />
+                  <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
+                    {folder}
+                  </Text>
+                </View>
+              )}
+            </View>
+            {tags.length > 0 && (
+              <View style={[styles.line, styles.lastLine]}>
+                {tags.map((tag, index) => (
+                  <View key={index} style={styles.tag}>
+                    {marked(tag, { tone: 'primary', style: styles.tagText })}
+                  </View>
+                ))}
+                {moreTags > 0 && <Text variant="detail">+{moreTags}</Text>}
+              </View>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {!selecting && (
+        <View style={styles.buttons}>
+          <IconButton icon="alarm" label={t`Add task`} onPress={() => links.addTask(bookmark)} />
+          <IconButton icon="dots-vertical" label={t`More actions`} onPress={() => actions.showMenu(bookmark)} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  open: { borderColor: colors.primary },
+  picked: { borderColor: colors.primary, backgroundColor: colors.tonal },
+  content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
+  words: { flex: 1, gap: 1 },
+  inset: { paddingEnd: GUTTER },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  lastLine: { minHeight: 28, marginEnd: 2 * TOUCH_TARGET - 8 },
+  shrinks: { flexShrink: 1 },
+  folder: { flexShrink: 2, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 3, marginStart: 4 },
+  tag: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
+  tagText: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' },
+}));

@@ -1,0 +1,110 @@
+import { useLingui } from '@lingui/react/macro';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fold, type Filter } from '../../../core';
+import type { Folders } from '../../../state/folders';
+import { useLibraryQuery } from '../../../state/useLibraryQuery';
+import { Chip, EmptyState, ListRow, Sheet, TextField } from '../../../ui';
+import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
+import { filterKey } from './useFilter';
+
+const TAGS_AT_ONCE = 200;
+
+interface Props {
+  /** The key of the filter in use. */
+  active: string;
+  folders: Folders;
+  onChoose(filter: Filter): void;
+}
+
+type Entry = Choice & { indent?: number; parent?: string };
+
+export function FilterSheet({ onDismiss, ...props }: Props & { onDismiss(): void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Sheet tall title={t`Tags and folders`} onDismiss={onDismiss}>
+      <Browser {...props} />
+    </Sheet>
+  );
+}
+
+function Browser({ active, folders, onChoose }: Props): ReactNode {
+  const { t, i18n } = useLingui();
+  const [typed, setTyped] = useState('');
+  const [kind, setKind] = useState(active.startsWith('folder') ? 'folder' : 'tag');
+  const [limit, setLimit] = useState(TAGS_AT_ONCE);
+  const containing = typed.trim();
+  const { data: tags } = useLibraryQuery(
+    ['tags', 'bookmarks'],
+    ['tags to filter by', containing, limit],
+    ({ library }) => library.tags.list({ containing, limit }),
+    { keepPrevious: true },
+  );
+  const folded = useMemo(() => folders.tree.map((folder) => fold(folder.title)), [folders]);
+  const entries = useMemo((): Entry[] => {
+    const tagEntries = (tags ?? []).map(tagChoice);
+    if (!containing)
+      return kind === 'tag'
+        ? tagEntries
+        : folders.tree.map((folder) => ({ ...folderChoice(folder), indent: folder.depth }));
+    const wanted = fold(containing);
+    const folderEntries = folders.tree
+      .filter((_, index) => folded[index]?.includes(wanted))
+      .map((folder) => ({ ...folderChoice(folder), parent: folders.byId.get(folder.parentId)?.title }));
+    return [...folderEntries, ...tagEntries].sort(mostUsedFirst);
+  }, [containing, folded, folders, kind, tags]);
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <TextField
+          hideLabel
+          label={t`Find a tag or folder`}
+          icon="magnify"
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {!containing && (
+          <View style={styles.kinds}>
+            <Chip label={t`Tags`} selected={kind === 'tag'} onPress={() => setKind('tag')} />
+            <Chip label={t`Folders`} selected={kind === 'folder'} onPress={() => setKind('folder')} />
+          </View>
+        )}
+      </View>
+      {tags && entries.length === 0 ? (
+        <EmptyState
+          icon={kind === 'tag' ? 'tag-outline' : 'folder-outline'}
+          title={containing ? t`Nothing matches` : t`None yet`}
+        />
+      ) : (
+        <FlashList
+          key={`${kind} ${containing}`}
+          data={entries}
+          keyExtractor={(entry) => filterKey(entry.filter)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() => tags?.length === limit && setLimit(2 * limit)}
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.label}
+              detail={item.parent}
+              icon={filterKey(item.filter) === active ? 'check' : (item.icon ?? 'tag-outline')}
+              indent={item.indent}
+              value={i18n.number(item.count)}
+              onPress={() => onChoose(item.filter)}
+              testID="filter-option"
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: 16, paddingVertical: 4, gap: 4 },
+  kinds: { flexDirection: 'row', gap: 6 },
+});

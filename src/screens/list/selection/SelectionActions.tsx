@@ -1,0 +1,91 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { FolderId } from '../../../core';
+import { FolderPicker } from '../../../parts/folders/FolderPicker';
+import { runUndoable } from '../../../parts/runEdit';
+import { useDeleteBookmarks } from '../../../parts/useDeleteBookmarks';
+import { useKeepOffline } from '../../../parts/useKeepOffline';
+import { useWorkspace } from '../../../state/workspace';
+import { ActionMenu, Icon, makeStyles, RADIUS, Text, Touchable, useToastClearance, type MenuItem } from '../../../ui';
+import { useListNavigation } from '../useListNavigation';
+import { shareSelection } from './shareSelection';
+import { TagSelectionSheet } from './TagSelectionSheet';
+import { selectionOf, type Picks } from './useSelection';
+
+const BAR_HEIGHT = 60;
+
+export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): void }): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { library } = useWorkspace();
+  const navigation = useListNavigation();
+  const deleteBookmarks = useDeleteBookmarks();
+  const keepOffline = useKeepOffline();
+  const [sheet, setSheet] = useState<'add' | 'remove' | 'move' | 'more' | null>(null);
+  const selection = selectionOf(picks);
+  const close = () => setSheet(null);
+  const doneIf = (worked: boolean) => worked && onDone();
+  useToastClearance(BAR_HEIGHT);
+
+  const move = (folderId: FolderId) =>
+    runUndoable(
+      () => library.edit.move(selection, folderId),
+      (changed) => plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' }),
+    ).then(doneIf);
+
+  const buttons: MenuItem[] = [
+    { label: t`Add tags`, icon: 'tag-plus-outline', onPress: () => setSheet('add') },
+    { label: t`Move`, icon: 'folder-move-outline', onPress: () => setSheet('move') },
+    { label: t`Delete`, icon: 'trash-can-outline', onPress: () => void deleteBookmarks(selection).then(doneIf) },
+    { label: t`More`, icon: 'dots-horizontal', onPress: () => setSheet('more') },
+  ];
+  const more: MenuItem[] = [
+    { label: t`Remove tags`, icon: 'tag-minus-outline', onPress: () => setSheet('remove') },
+    { label: t`Share`, icon: 'share-variant-outline', onPress: () => void shareSelection(library, selection) },
+    { label: t`Export`, icon: 'export', onPress: () => navigation.navigate('Export', { selection }) },
+    {
+      label: t`Keep offline`,
+      icon: 'arrow-down-circle-outline',
+      onPress: () => {
+        keepOffline(selection);
+        onDone();
+      },
+    },
+  ];
+
+  return (
+    <View style={styles.bar}>
+      {buttons.map(({ label, icon, onPress }) => (
+        <Touchable key={label} label={label} onPress={onPress} style={styles.button}>
+          <View style={styles.content}>
+            <Icon name={icon} tone="primary" />
+            <Text variant="detail" tone="text" style={styles.label}>
+              {label}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+      {(sheet === 'add' || sheet === 'remove') && (
+        <TagSelectionSheet change={sheet} selection={selection} onDone={onDone} onDismiss={close} />
+      )}
+      {sheet === 'move' && <FolderPicker title={t`Move to`} onChoose={(id) => void move(id)} onDismiss={close} />}
+      {sheet === 'more' && <ActionMenu title={t`Selected bookmarks`} items={more} onDismiss={close} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    minHeight: BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: 4,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.background,
+  },
+  button: { flex: 1, borderRadius: RADIUS.button },
+  content: { alignItems: 'center', gap: 2, paddingVertical: 4 },
+  label: { textAlign: 'center' },
+}));

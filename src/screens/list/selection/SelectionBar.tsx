@@ -1,0 +1,39 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton, makeStyles, Text, useAnnouncement, useBackButton } from '../../../ui';
+import { useMatchCount } from '../useMatchCount';
+import type { Picks } from './useSelection';
+
+interface Props {
+  picks: Picks;
+  onPickAll(): void;
+  onClose(): void;
+}
+
+export function SelectionBar({ picks: { query, all, ids }, onPickAll, onClose }: Props): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const matches = useMatchCount(query, all);
+  const count = Math.max(0, all ? (matches ?? 0) - ids.size : ids.size);
+  const summary =
+    all && matches === undefined ? t`Counting…` : plural(count, { one: '# selected', other: '# selected' });
+  useAnnouncement(summary);
+  useBackButton(onClose);
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="close" label={t`Cancel selection`} tone="text" onPress={onClose} />
+      <Text variant="title" aria-live="polite" style={styles.summary}>
+        {summary}
+      </Text>
+      {(!all || ids.size > 0) && <Button mode="text" label={t`Select all`} onPress={onPickAll} style={styles.all} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingTop: 8 },
+  summary: { flex: 1, paddingHorizontal: 4, fontSize: 18, lineHeight: 24 },
+  all: { maxWidth: '45%' },
+}));

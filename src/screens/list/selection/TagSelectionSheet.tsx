@@ -1,0 +1,82 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { enterTags, uniqueTags, type Selection, type TagDraft } from '../../../core';
+import { confirmDiscard } from '../../../parts/confirmDiscard';
+import { runUndoable } from '../../../parts/runEdit';
+import { TagInput } from '../../../parts/TagInput';
+import { useLibraryQuery } from '../../../state/useLibraryQuery';
+import { useWorkspace } from '../../../state/workspace';
+import { Button, Sheet } from '../../../ui';
+
+/** The tags offered for removal come from this many of the selected bookmarks. Any other can be typed. */
+const SAMPLE = 200;
+
+interface Props {
+  change: 'add' | 'remove';
+  selection: Selection;
+  onDone(): void;
+}
+
+export function TagSelectionSheet({ onDismiss, ...props }: Props & { onDismiss(): void }): ReactNode {
+  const { t } = useLingui();
+  const hasText = useRef(false);
+  async function dismiss(): Promise<void> {
+    if (!hasText.current || (await confirmDiscard())) onDismiss();
+  }
+  return (
+    <Sheet padded title={props.change === 'add' ? t`Add tags` : t`Remove tags`} onDismiss={() => void dismiss()}>
+      <TagForm {...props} hasText={hasText} />
+    </Sheet>
+  );
+}
+
+function TagForm({ change, selection, onDone, hasText }: Props & { hasText: RefObject<boolean> }): ReactNode {
+  const { t } = useLingui();
+  const { library } = useWorkspace();
+  const [draft, setDraft] = useState<TagDraft>({ tags: [], typed: '' });
+  const [busy, setBusy] = useState(false);
+  const adding = change === 'add';
+  const { data: inUse } = useLibraryQuery(
+    [],
+    ['tags of selection', selection],
+    async ({ library: { bookmarks } }) => {
+      const sample = await bookmarks.getMany((await bookmarks.ids(selection)).slice(0, SAMPLE));
+      return uniqueTags(sample.flatMap(({ tags }) => tags));
+    },
+    { enabled: !adding },
+  );
+
+  function edit(next: TagDraft): void {
+    hasText.current = next.tags.length > 0 || next.typed.trim() !== '';
+    setDraft(next);
+  }
+
+  async function apply(): Promise<void> {
+    const entered = enterTags(draft);
+    edit(entered);
+    if (entered.problem) return;
+    setBusy(true);
+    const saved = await runUndoable(
+      () => library.edit.changeTags(selection, { [change]: entered.tags }),
+      (changed) =>
+        adding
+          ? plural(changed, { one: '# bookmark tagged', other: '# bookmarks tagged' })
+          : plural(changed, { one: 'Tags removed from # bookmark', other: 'Tags removed from # bookmarks' }),
+    );
+    setBusy(false);
+    if (saved) onDone();
+  }
+
+  return (
+    <>
+      <TagInput value={draft} onChange={edit} preferred={inUse} autoFocus />
+      <Button
+        label={adding ? t`Add` : t`Remove`}
+        onPress={() => void apply()}
+        busy={busy}
+        disabled={draft.tags.length === 0 && draft.typed.trim() === ''}
+      />
+    </>
+  );
+}
