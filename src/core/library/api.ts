@@ -120,6 +120,8 @@ export interface Edits {
   /** Renaming onto an existing tag merges the two. */
   renameTag(from: string, to: string): Promise<Undoable>;
   deleteTag(name: string): Promise<Undoable>;
+  /** Makes the missing folders of a whole import at once, which is quicker than as its links need them. */
+  importFolders(paths: readonly string[][]): Promise<void>;
   /** Give it a few hundred at a time. Known links gain tags and folders, and text only where they have none. */
   importLinks(links: readonly ImportedLink[]): Promise<ImportOutcome[]>;
 }

@@ -51,7 +51,7 @@ export function applyUpdate(content: BookmarkContent, op: UpdateBookmark): Bookm
   const folderIds = [...new Set([...kept, ...(op.addFolders ?? [])])];
   return {
     url: op.url?.to ?? content.url,
-    title: op.title?.to ?? content.title,
+    title: op.title && (!op.title.fetched || op.title.from === content.title) ? op.title.to : content.title,
     description: op.description?.to ?? content.description,
     tags: changeTags(content.tags, op.addTags ?? [], op.removeTags ?? []),
     folderIds: folderIds.length > 0 ? folderIds : [ROOT_FOLDER],

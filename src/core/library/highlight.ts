@@ -26,7 +26,7 @@ function foldWithSources(text: string): { folded: string; sources?: MatchRange[]
   if (!/[^\n -~]/.test(text)) return { folded: fold(text).replace(/\n/g, ' ') };
   let folded = '';
   const sources: MatchRange[] = [];
-  for (const { 0: letter, index: start } of text.matchAll(/[^]\p{M}*/gu)) {
+  for (const { 0: letter, index: start } of text.matchAll(/[^][\p{M}\uff9e\uff9f]*/gu)) {
     folded += fold(letter).replace(/\s/g, ' ');
     while (sources.length < folded.length) sources.push({ start, end: start + letter.length });
   }

@@ -17,7 +17,8 @@ export interface CreateBookmark {
 export interface UpdateBookmark {
   kind: 'updateBookmark';
   url?: TextChange;
-  title?: TextChange;
+  /** A fetched title applies only while the title is still `from`. */
+  title?: TextChange & { fetched?: true };
   description?: TextChange;
   /** Tags are added and removed whatever their case. */
   addTags?: string[];

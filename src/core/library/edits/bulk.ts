@@ -2,7 +2,7 @@ import { uniqueTags } from '../../links/tags';
 import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '../model';
 import { markStale } from '../projection';
-import { destination, type Editing } from './editing';
+import { destination, spelledAsKnown, type Editing } from './editing';
 import { queueForEach, type Change } from './undo';
 
 const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = picked.value';
@@ -40,7 +40,11 @@ export async function changeTags(
   const skipped = await countSkipped(editing, idList);
   return {
     skipped,
-    changed: await queueForEach(editing, listChanges('Tags', select), [idList, named(add), named(remove)]),
+    changed: await queueForEach(editing, listChanges('Tags', select), [
+      idList,
+      named(await spelledAsKnown(editing.tx, add)),
+      named(remove),
+    ]),
   };
 }
 

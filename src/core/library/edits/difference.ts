@@ -27,10 +27,15 @@ export function difference(before: BookmarkContent, after: BookmarkContent): Upd
   return Object.keys(op).length > 1 ? op : null;
 }
 
+const typedIn = (op: UpdateBookmark, field: 'title' | 'description'): boolean =>
+  op[field] !== undefined && !(field === 'title' && op.title?.fetched);
+
 /** One op that does what the two do in turn. */
 export function coalesce(first: CreateBookmark | UpdateBookmark, second: UpdateBookmark): typeof first {
   if (first.kind === 'createBookmark') {
-    const typed = (['title', 'description'] as const).filter((field) => first.typed.includes(field) || second[field]);
+    const typed = (['title', 'description'] as const).filter(
+      (field) => first.typed.includes(field) || typedIn(second, field),
+    );
     return { ...first, content: applyUpdate(first.content, second), typed };
   }
   const text: UpdateBookmark = { kind: 'updateBookmark' };
@@ -39,6 +44,7 @@ export function coalesce(first: CreateBookmark | UpdateBookmark, second: UpdateB
     const to = (second[field] ?? first[field])?.to;
     if (from !== undefined && to !== undefined) text[field] = { from, to };
   }
+  if (text.title && !typedIn(first, 'title') && !typedIn(second, 'title')) text.title.fetched = true;
   return withLists(text, {
     addTags: changeTags(first.addTags ?? [], second.addTags ?? [], second.removeTags ?? []),
     removeTags: changeTags(first.removeTags ?? [], second.removeTags ?? [], second.addTags ?? []),

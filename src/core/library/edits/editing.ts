@@ -1,5 +1,6 @@
 import type { Transaction } from '../../storage/database';
 import { EditRefused } from '../api';
+import { tagLabel } from '../labels';
 import type { FolderId } from '../model';
 import type { Op } from '../ops';
 import { nearestAlive, readLineage } from '../projection/placement';
@@ -44,4 +45,14 @@ export async function destination(tx: Transaction, chosen: readonly FolderId[]):
   const [owner = '', ...others] = new Set(folderIds.map((id) => folders.get(id)?.owner ?? ''));
   if (others.length > 0) throw new EditRefused('crossesShare');
   return { folderIds, owner };
+}
+
+/** The server tells "News" from "news", so a tag that the library has keeps its spelling. */
+export async function spelledAsKnown(tx: Transaction, tags: readonly string[]): Promise<string[]> {
+  if (tags.length === 0) return [];
+  const rows = await tx.all<{ name: string }>(
+    'SELECT coalesce((SELECT name FROM label_counts WHERE label = value ->> 0), value ->> 1) AS name FROM json_each(?)',
+    [JSON.stringify(tags.map((tag) => [tagLabel(tag), tag]))],
+  );
+  return rows.map((row) => row.name);
 }

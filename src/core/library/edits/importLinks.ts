@@ -1,4 +1,5 @@
 import { duplicateKey } from '../../links/duplicateKey';
+import { tagKey, uniqueTags } from '../../links/tags';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
@@ -7,7 +8,7 @@ import type { CreateBookmark } from '../ops';
 import { refreshBookmarks, refreshFolders } from '../projection';
 import { BOOKMARK_COLUMNS, toBookmark, type BookmarkRow } from '../queries/bookmarkRows';
 import { difference } from './difference';
-import { appendOps, type Editing, type NewOp } from './editing';
+import { appendOps, spelledAsKnown, type Editing, type NewOp } from './editing';
 import { completed } from './single';
 
 interface Entry {
@@ -19,8 +20,13 @@ interface Entry {
 }
 
 export async function importLinks(editing: Editing, links: readonly ImportedLink[]): Promise<ImportOutcome[]> {
-  const { tx } = editing;
-  const folderIdsOf = await importFolders(editing, links);
+  const { tx, now } = editing;
+  const idOfPath = await importFolders(
+    editing,
+    links.flatMap((link) => link.folderPaths),
+  );
+  const tags = uniqueTags(links.flatMap((link) => link.tags));
+  const spellings = new Map((await spelledAsKnown(tx, tags)).map((tag) => [tagKey(tag), tag]));
   const keys = links.map((link) => duplicateKey(link.url));
   const rows = await tx.all<BookmarkRow & { key: string }>(
     `SELECT ${BOOKMARK_COLUMNS}, duplicate_key AS key FROM bookmarks b
@@ -34,10 +40,19 @@ export async function importLinks(editing: Editing, links: readonly ImportedLink
 
   const outcomes = links.map((link, index): ImportOutcome => {
     const key = keys[index] ?? '';
-    const content = completed({ ...link, folderIds: folderIdsOf(link) });
+    const content = completed({
+      ...link,
+      tags: link.tags.map((tag) => spellings.get(tagKey(tag)) ?? tag),
+      folderIds: [...new Set(link.folderPaths.map((path) => idOfPath.get(path) ?? ROOT_FOLDER))],
+    });
     const entry = entries.get(key);
     if (!entry) {
-      entries.set(key, { id: nextId++, stored: null, content, addedAt: link.addedAt });
+      entries.set(key, {
+        id: nextId++,
+        stored: null,
+        content,
+        addedAt: link.addedAt && Math.min(link.addedAt, Math.floor(now / 1000)),
+      });
       return 'added';
     }
     const before = entry.content;
@@ -65,12 +80,8 @@ const creation = (content: BookmarkContent, addedAt?: number): CreateBookmark =>
 });
 
 /** Finds or makes each path among the user's own folders. */
-async function importFolders(
-  editing: Editing,
-  links: readonly ImportedLink[],
-): Promise<(link: ImportedLink) => FolderId[]> {
+export async function importFolders(editing: Editing, paths: readonly string[][]): Promise<Map<string[], FolderId>> {
   const { tx } = editing;
-  const paths = links.flatMap((link) => link.folderPaths);
   const known = await tx.all<{ id: FolderId; place: string }>(
     `SELECT id, parent_id || '/' || title AS place FROM folders
      WHERE state = 'alive' AND access = 'own' AND title IN (SELECT value FROM json_each(?)) ORDER BY id DESC`,
@@ -92,5 +103,5 @@ async function importFolders(
   }
   await appendOps(editing, created, true);
   if (created.length > 0) await refreshFolders(tx);
-  return (link) => [...new Set(link.folderPaths.map((path) => idOfPath.get(path) ?? ROOT_FOLDER))];
+  return idOfPath;
 }

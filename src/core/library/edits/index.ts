@@ -6,7 +6,7 @@ import { selectedIds } from '../queries/bookmarkRows';
 import * as bulk from './bulk';
 import { beginEditing, type Editing } from './editing';
 import * as folders from './folders';
-import { importLinks } from './importLinks';
+import { importFolders, importLinks } from './importLinks';
 import { mergeDuplicates } from './mergeDuplicates';
 import { addBookmark, supplyTitle, updateBookmark } from './single';
 import { changeTag } from './tags';
@@ -48,6 +48,7 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     restoreFolder: (id) => edit((editing) => folders.restoreFolder(editing, id)),
     renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
     deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
+    importFolders: (paths) => edit(async (editing) => void (await importFolders(editing, paths))),
     importLinks: (links) => editCaughtUp((editing) => importLinks(editing, links)),
   };
 }

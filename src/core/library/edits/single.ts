@@ -11,7 +11,7 @@ import { IS_TAG_OP, readOps } from '../outbox';
 import { refreshBookmarks } from '../projection';
 import { readBookmarks, readByUrl } from '../queries/bookmarkRows';
 import { coalesce, difference } from './difference';
-import { appendOps, destination, type Editing } from './editing';
+import { appendOps, destination, spelledAsKnown, type Editing } from './editing';
 
 const fallbackTitle = (url: string): string => shortenToBytes(url, MAX_TEXT_BYTES);
 
@@ -26,10 +26,11 @@ export const completed = ({ url, title, description, tags, folderIds }: Bookmark
 export async function addBookmark(editing: Editing, draft: BookmarkContent, titleTyped: boolean): Promise<BookmarkId> {
   const { tx } = editing;
   const { folderIds, owner } = await destination(tx, draft.folderIds);
+  const tags = await spelledAsKnown(tx, draft.tags);
   const typed = (['title', 'description'] as const).filter(
     (field) => draft[field].trim() !== '' && (titleTyped || field !== 'title'),
   );
-  const op: CreateBookmark = { kind: 'createBookmark', content: completed({ ...draft, folderIds }), typed };
+  const op: CreateBookmark = { kind: 'createBookmark', content: completed({ ...draft, folderIds, tags }), typed };
 
   await refreshBookmarks(tx, await staleAmong(tx, await readByUrl(tx, draft.url)));
   const known = (await readByUrl(tx, draft.url)).find((match) => match.owner === owner && !match.readOnly);
@@ -58,6 +59,7 @@ export async function updateBookmark(
     [id],
   );
   if (current?.readOnly) throw new EditRefused('readOnly');
+  if (op.addTags) op.addTags = await spelledAsKnown(tx, op.addTags);
   if (op.addFolders) {
     const { folderIds, owner } = await destination(tx, op.addFolders);
     if (current && owner !== current.owner) throw new EditRefused('crossesShare');
@@ -83,15 +85,7 @@ export async function supplyTitle(editing: Editing, id: BookmarkId, title: strin
   const { tx } = editing;
   const [current] = await readBookmarks(tx, [id]);
   if (!current || current.readOnly || current.title !== fallbackTitle(current.url)) return;
-  const queued = await readOps(tx, 'target = ?', [id]);
-  if (queued.at(-1)?.op.kind === 'deleteBookmark') return;
-  const [first] = queued;
-  if (queued.length === 1 && first?.op.kind === 'createBookmark' && !first.attempted) {
-    // It does not count as typed, so it cannot replace a title that the server has.
-    await replaceOp(editing, first, { ...first.op, content: { ...first.op.content, title } });
-  } else {
-    await queueUpdate(editing, id, difference(current, { ...current, title }));
-  }
+  await queueUpdate(editing, id, { kind: 'updateBookmark', title: { from: current.title, to: title, fetched: true } });
   await refreshBookmarks(tx, [id]);
 }
 
@@ -110,9 +104,10 @@ async function queueUpdate(editing: Editing, id: BookmarkId, op: UpdateBookmark 
   const [last] = await readOps(tx, 'target = ? ORDER BY seq DESC LIMIT 1', [id]);
   if (last && (last.op.kind === 'createBookmark' || last.op.kind === 'updateBookmark')) {
     const wasRefused = last.parked && last.problem?.kind !== 'timeout' && last.problem?.kind !== 'serverError';
-    const [barrier] = await tx.all(`SELECT 1 FROM outbox WHERE (${IS_TAG_OP} OR kind = 'deleteFolder') AND seq > ?`, [
-      last.seq,
-    ]);
+    const [barrier] = await tx.all(
+      `SELECT 1 FROM outbox WHERE (${IS_TAG_OP} OR kind IN ('deleteFolder', 'restoreFolder')) AND seq > ?`,
+      [last.seq],
+    );
     if (!barrier && (wasRefused || !(last.attempted || last.bulk)))
       return replaceOp(editing, last, coalesce(last.op, op));
   }
