@@ -3,6 +3,7 @@ import { memo, useCallback, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BookmarkId } from '../../core';
+import { ReadFailed } from '../../parts/ReadFailed';
 import { useWorkspace } from '../../state/workspace';
 import { GUTTER, useColors } from '../../ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
@@ -46,13 +47,10 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
   if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
     return (
       <ScrollView {...shared} contentContainerStyle={styles.empty}>
-        {(failed || !inArticles.searching) && (
-          <NothingToShow
-            query={query}
-            failed={failed}
-            onRetry={() => void pager.refresh()}
-            onClearSearch={onClearSearch}
-          />
+        {failed ? (
+          <ReadFailed onRetry={pager.refresh} />
+        ) : (
+          !inArticles.searching && <NothingToShow query={query} onClearSearch={onClearSearch} />
         )}
       </ScrollView>
     );

@@ -4,6 +4,7 @@ import type { Bookmark, BookmarkId } from '../../core';
 import { DownloadProgress } from '../../parts/DownloadProgress';
 import { useFolders } from '../../state/folders';
 import { usePreferences } from '../../state/preferences';
+import { GUTTER } from '../../ui';
 import { AddButton } from './AddButton';
 import { BookmarkList } from './BookmarkList';
 import { CardContext, type CardActions } from './card/CardContext';
@@ -45,7 +46,7 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
       <FilterChips filter={filter} folders={folders} />
       <StatusRow query={query} pager={pager} onPickAll={pickAll} />
       <SyncBanners />
-      <DownloadProgress />
+      <DownloadProgress style={styles.downloads} />
       <CardContext value={cards}>
         <BookmarkList pager={pager} onClearSearch={search.clear} />
       </CardContext>
@@ -64,6 +65,7 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  downloads: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   pane: { flex: 1 },
   floating: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });

@@ -7,27 +7,15 @@ import { clearFilter } from './filter/useFilter';
 
 interface Props {
   query: BookmarkQuery | null;
-  failed: boolean;
-  onRetry(): void;
   onClearSearch(): void;
 }
 
-export function NothingToShow({ query, failed, onRetry, onClearSearch }: Props): ReactNode {
+export function NothingToShow({ query, onClearSearch }: Props): ReactNode {
   const { t } = useLingui();
   const { sync } = useWorkspace();
   const { activity, trouble, lastSyncAt } = useSyncStatus();
   const filtered = !!query?.filter && query.filter.type !== 'none';
 
-  if (failed) {
-    return (
-      <EmptyState
-        icon="database-alert-outline"
-        title={t`Couldn't read your bookmarks`}
-        message={t`If this keeps happening, restart the app.`}
-        action={{ label: t`Try again`, onPress: onRetry }}
-      />
-    );
-  }
   if (query?.search || filtered) {
     const widen = query?.search ? t`Look everywhere` : t`Show everything`;
     return (

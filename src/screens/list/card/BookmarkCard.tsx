@@ -63,7 +63,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         onLongPress={toggle}
       >
         <View style={styles.content}>
-          {selecting ? <PickMark picked={picked} /> : <SiteIcon bookmark={bookmark} />}
+          {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} />}
           <View style={styles.words}>
             {marked(title, { variant: 'title', numberOfLines: 2, style: styles.inset })}
             {!!excerpt && marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: 2, style: styles.inset })}

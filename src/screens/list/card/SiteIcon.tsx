@@ -1,10 +1,32 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { Bookmark } from '../../../core';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import { useWorkspace } from '../../../state/workspace';
 import { Icon, makeStyles, RADIUS, Text, useColors } from '../../../ui';
 
-export function SiteIcon({ bookmark }: { bookmark: Bookmark }): ReactNode {
-  return <Monogram site={bookmark.site} />;
+/** A card that flies past in a scroll asks for nothing. */
+const SETTLE_MS = 120;
+const REMEMBER_MS = 60_000;
+
+export function SiteIcon({ site }: { site: string }): ReactNode {
+  const styles = useStyles();
+  const { icons } = useWorkspace();
+  const [undrawable, setUndrawable] = useState<string>();
+  const { data: uri } = useQuery({
+    queryKey: ['site icon', site],
+    async queryFn({ signal }) {
+      await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+      return signal.aborted ? null : icons.forSite(site);
+    },
+    enabled: site !== '',
+    gcTime: REMEMBER_MS,
+  });
+  if (!uri || uri === undrawable) return <Monogram site={site} />;
+  return (
+    <View aria-hidden style={[styles.square, styles.plate]} testID="site-icon">
+      <Image source={{ uri }} alt="" onError={() => setUndrawable(uri)} fadeDuration={0} style={styles.picture} />
+    </View>
+  );
 }
 
 function Monogram({ site }: { site: string }): ReactNode {
@@ -49,6 +71,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  plate: { backgroundColor: colors.iconPlate },
+  picture: { width: 22, height: 22, borderRadius: 3 },
   picked: { backgroundColor: colors.primary },
   unpicked: { borderWidth: 1.5, borderColor: colors.outline },
 }));

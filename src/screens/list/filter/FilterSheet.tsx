@@ -3,9 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fold, type Filter } from '../../../core';
+import { FindField } from '../../../parts/FindField';
 import type { Folders } from '../../../state/folders';
 import { useLibraryQuery } from '../../../state/useLibraryQuery';
-import { Chip, EmptyState, ListRow, Sheet, TextField } from '../../../ui';
+import { Chip, EmptyState, GUTTER, ListRow, Sheet } from '../../../ui';
 import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { filterKey } from './useFilter';
 
@@ -57,23 +58,13 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
 
   return (
     <>
-      <View style={styles.controls}>
-        <TextField
-          hideLabel
-          label={t`Find a tag or folder`}
-          icon="magnify"
-          value={typed}
-          onChangeText={setTyped}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        {!containing && (
-          <View style={styles.kinds}>
-            <Chip label={t`Tags`} selected={kind === 'tag'} onPress={() => setKind('tag')} />
-            <Chip label={t`Folders`} selected={kind === 'folder'} onPress={() => setKind('folder')} />
-          </View>
-        )}
-      </View>
+      <FindField label={t`Find a tag or folder`} value={typed} onChange={setTyped} />
+      {!containing && (
+        <View style={styles.kinds}>
+          <Chip label={t`Tags`} selected={kind === 'tag'} onPress={() => setKind('tag')} />
+          <Chip label={t`Folders`} selected={kind === 'folder'} onPress={() => setKind('folder')} />
+        </View>
+      )}
       {tags && entries.length === 0 ? (
         <EmptyState
           icon={kind === 'tag' ? 'tag-outline' : 'folder-outline'}
@@ -105,6 +96,5 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: 16, paddingVertical: 4, gap: 4 },
-  kinds: { flexDirection: 'row', gap: 6 },
+  kinds: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER },
 });

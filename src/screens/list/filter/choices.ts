@@ -1,4 +1,5 @@
 import type { Filter, Folder, Tag } from '../../../core';
+import { folderIcon, folderTitle } from '../../../parts/folders/folderNames';
 import type { IconName } from '../../../ui';
 
 /** A tag or folder that the list can be narrowed to. */
@@ -13,13 +14,13 @@ export function tagChoice({ name, count }: Tag): Choice {
   return { filter: { type: 'tag', name }, label: name, count };
 }
 
-export function folderChoice({ id, title, count, access }: Folder): Choice {
-  const icons = {
-    own: 'folder-outline',
-    sharedWritable: 'folder-account-outline',
-    sharedReadOnly: 'folder-lock-outline',
-  } as const;
-  return { filter: { type: 'folder', id }, label: title, count, icon: icons[access] };
+export function folderChoice(folder: Folder): Choice {
+  return {
+    filter: { type: 'folder', id: folder.id },
+    label: folderTitle(folder),
+    count: folder.count,
+    icon: folderIcon(folder),
+  };
 }
 
 export const mostUsedFirst = (a: { count: number }, b: { count: number }): number => b.count - a.count;

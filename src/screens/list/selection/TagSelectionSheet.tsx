@@ -1,10 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useState, type ReactNode } from 'react';
 import { enterTags, uniqueTags, type Selection, type TagDraft } from '../../../core';
-import { confirmDiscard } from '../../../parts/confirmDiscard';
 import { runUndoable } from '../../../parts/runEdit';
 import { TagInput } from '../../../parts/TagInput';
+import { useSheetText, type SheetText } from '../../../parts/useSheetText';
 import { useLibraryQuery } from '../../../state/useLibraryQuery';
 import { useWorkspace } from '../../../state/workspace';
 import { Button, Sheet } from '../../../ui';
@@ -20,21 +20,18 @@ interface Props {
 
 export function TagSelectionSheet({ onDismiss, ...props }: Props & { onDismiss(): void }): ReactNode {
   const { t } = useLingui();
-  const hasText = useRef(false);
-  async function dismiss(): Promise<void> {
-    if (!hasText.current || (await confirmDiscard())) onDismiss();
-  }
+  const text = useSheetText<TagDraft>({ tags: [], typed: '' }, onDismiss);
   return (
-    <Sheet padded title={props.change === 'add' ? t`Add tags` : t`Remove tags`} onDismiss={() => void dismiss()}>
-      <TagForm {...props} hasText={hasText} />
+    <Sheet padded title={props.change === 'add' ? t`Add tags` : t`Remove tags`} onDismiss={text.dismiss}>
+      <TagForm {...props} text={text} />
     </Sheet>
   );
 }
 
-function TagForm({ change, selection, onDone, hasText }: Props & { hasText: RefObject<boolean> }): ReactNode {
+function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<TagDraft> }): ReactNode {
   const { t } = useLingui();
   const { library } = useWorkspace();
-  const [draft, setDraft] = useState<TagDraft>({ tags: [], typed: '' });
+  const [draft, setDraft] = useState(text.read);
   const [busy, setBusy] = useState(false);
   const adding = change === 'add';
   const { data: inUse } = useLibraryQuery(
@@ -48,7 +45,7 @@ function TagForm({ change, selection, onDone, hasText }: Props & { hasText: RefO
   );
 
   function edit(next: TagDraft): void {
-    hasText.current = next.tags.length > 0 || next.typed.trim() !== '';
+    text.write(next);
     setDraft(next);
   }
 
