@@ -1,5 +1,6 @@
 export * from './account';
 export * from './articles';
+export * from './icons';
 export * from './library';
 export * from './links';
 export * from './ports';
