@@ -5,7 +5,7 @@ import type { Bookmark } from '../data/store';
 import { normaliseUrl, shorten } from '../data/values';
 import { bookmarkItem } from '../data/wire';
 import { iconFor } from '../icons';
-import { page } from '../protocol';
+import { page, type Reply } from '../protocol';
 import { idAt, refuse, success, type Context, type Route } from './route';
 
 function sentFields({ params }: Context): BookmarkFields {
@@ -37,7 +37,7 @@ function written({ store, user }: Context, bookmark: Bookmark | null, { title, d
 export const bookmarkRoutes: Route[] = [
   {
     name: 'GET bookmark/{digits}',
-    run(context) {
+    run(context: Context): Reply {
       const bookmark = permitted(context, 'read');
       if (!bookmark) return context.suspicious(refuse(404, 'Not found'));
       return success({ item: bookmarkItem(context.store, context.user, bookmark) });
@@ -50,7 +50,7 @@ export const bookmarkRoutes: Route[] = [
       missing: [400, 'Could not add bookmark'],
       database: [400, 'Could not add bookmark'],
     },
-    run(context) {
+    run(context: Context): Reply {
       const fields = sentFields(context);
       if (!mayWriteAll(context, fields.folders)) return context.suspicious(refuse(400, 'Could not add bookmark'));
       const lastId = context.store.lastId.bookmark;
@@ -66,7 +66,7 @@ export const bookmarkRoutes: Route[] = [
       missing: [404, 'Could not edit bookmark'],
       database: [400, 'Could not edit bookmark'],
     },
-    run(context) {
+    run(context: Context): Reply {
       const { store, user } = context;
       const fields = sentFields(context);
       if (!mayUseBookmark(store.bookmarks.get(idAt(context)), user, 'edit')) {
@@ -78,7 +78,7 @@ export const bookmarkRoutes: Route[] = [
   },
   {
     name: 'DELETE bookmark/{id}',
-    run(context) {
+    run(context: Context): Reply {
       const bookmark = permitted(context, 'edit');
       if (!bookmark) return context.suspicious(success());
       destroyBookmark(context.store, bookmark);
@@ -88,7 +88,7 @@ export const bookmarkRoutes: Route[] = [
   {
     name: 'POST bookmark/click',
     failures: { badUrl: [400, 'Failed to parse URL'] },
-    run({ store, user, params, suspicious }) {
+    run({ store, user, params, suspicious }: Context): Reply {
       const bookmark = store.byUrl(user).get(normaliseUrl(params.text('url') ?? ''));
       if (!bookmark) return suspicious(refuse(400, 'Not found'));
       clickBookmark(store, bookmark);
@@ -97,7 +97,7 @@ export const bookmarkRoutes: Route[] = [
   },
   {
     name: 'GET bookmark/{id}/favicon',
-    run(context) {
+    run(context: Context): Reply {
       const bookmark = context.store.bookmarks.get(idAt(context));
       if (!mayUseBookmark(bookmark, context.user, 'read')) return context.suspicious(page(404, 'Page not found'));
       return (bookmark && context.store.switches.icons && iconFor(bookmark.url)) || page(404, 'Page not found');

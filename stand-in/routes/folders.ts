@@ -24,7 +24,7 @@ function folderRoute(
     name,
     failures: { missing: refusal ?? undefined, unsupported: [400, 'Unsupported operation'] },
     needsTrash: name.endsWith('undelete'),
-    run(context) {
+    run(context: Context): Reply {
       if (!mayUseFolder(context.store, context.user, idAt(context), right)) return context.suspicious(refused());
       const folder = context.store.findFolder(context.user, idAt(context));
       return folder ? run(context, folder) : refused();
@@ -45,7 +45,7 @@ function importRoute({ store, user, params, spend, suspicious }: Context, folder
 export const folderRoutes: Route[] = [
   {
     name: 'GET folder',
-    run({ store, user, params, suspicious }) {
+    run({ store, user, params, suspicious }: Context): Reply {
       const id = params.number('root') ?? ROOT;
       if (!mayUseFolder(store, user, id, 'read')) return suspicious(refuse(...NOT_FOUND));
       const top = store.findFolder(user, id);
@@ -55,7 +55,7 @@ export const folderRoutes: Route[] = [
   {
     name: 'POST folder',
     failures: { missing: NO_PARENT },
-    run({ store, user, params, suspicious }) {
+    run({ store, user, params, suspicious }: Context): Reply {
       const parentId = params.number('parent_folder') ?? ROOT;
       if (!mayUseFolder(store, user, parentId, 'write')) return suspicious(refuse(...NO_PARENT));
       const parent = store.folder(user, parentId);
@@ -67,7 +67,7 @@ export const folderRoutes: Route[] = [
   {
     name: 'GET folder/deleted',
     needsTrash: true,
-    run({ store, user }) {
+    run({ store, user }: Context): Reply {
       const tops = [...store.folders.values()].filter(
         ({ owner, trashed, parent }) => owner === user && trashed && !parent?.trashed,
       );

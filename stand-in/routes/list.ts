@@ -59,7 +59,7 @@ export const listRoutes: Route[] = [
   {
     name: 'GET bookmark',
     failures: { badUrl: [400, 'Failed to parse URL'] },
-    run(context) {
+    run(context: Context): Reply {
       const { store, user, params } = context;
       const [pageNumber, limit, folderId] = [
         params.number('page') ?? 0,

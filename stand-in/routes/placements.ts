@@ -9,7 +9,7 @@ function placementRoute(name: string, denied: Refusal, missing: Refusal, act: (c
     name,
     failures: { missing },
     needsTrash: name.endsWith('undelete'),
-    run(context) {
+    run(context: Context): Reply {
       const { store, user } = context;
       const bookmark = store.bookmarks.get(idAt(context, 1));
       if (!mayUseFolder(store, user, idAt(context), 'write') || !mayUseBookmark(bookmark, user, 'edit')) {

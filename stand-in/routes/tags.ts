@@ -23,7 +23,7 @@ function remove(context: Context): Reply {
 export const tagRoutes: Route[] = [
   {
     name: 'GET tag',
-    run({ store, user, params, spend }) {
+    run({ store, user, params, spend }: Context): Reply {
       const bookmarks = liveBookmarks(store, user);
       spend(bookmarks.length * COST.tagsPerStoredBookmark);
       const counts = countTags(bookmarks);

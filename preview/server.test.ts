@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { faults, startStandIn } from '../stand-in';
+import { basic, REST } from '../stand-in/testing/client';
+import { startPreview } from './server';
+
+const OWN_PAGE = { 'sec-fetch-site': 'same-origin', 'sec-fetch-dest': 'empty', authorization: basic() };
+const TAGS = `/nextcloud${REST}tag`;
+
+async function start(options?) {
+  const preview = await startPreview(options);
+  onTestFinished(preview.close);
+  // Unlike fetch, this sends the path and every header exactly as given.
+  const read = async (path, headers = {}) => {
+    const [reply] = await once(get(preview.origin, { path, headers }), 'response');
+    return { status: reply.statusCode, headers: reply.headers, body: await text(reply) };
+  };
+  return { preview, read };
+}
+
+test('the demo login reads the sample library, whose articles and pictures are all served', async () => {
+  const { preview, read } = await start();
+  const { data } = JSON.parse((await read(`/nextcloud${REST}bookmark?page=-1`, { authorization: basic() })).body);
+  const articles = data.filter(({ url }) => url.startsWith(preview.origin));
+  expect(articles.map(({ htmlContent }) => htmlContent !== null).sort()).toEqual([
+    false,
+    false,
+    false,
+    true,
+    true,
+    true,
+  ]);
+
+  for (const { url, title } of articles) {
+    const { body } = await read(new URL(url).pathname);
+    expect(body).toContain(`<title>${title}</title>`);
+    for (const [, path] of body.matchAll(/(?:src|href)="(\/.*?)"/g)) expect((await read(path)).status, path).toBe(200);
+  }
+});
+
+test.for(['/pages/..%2fsample.json', '/..%2f..%2fpackage.json', '/../../package.json', '/pages/%00', '/pages/%', '//'])(
+  'serves nothing at %s',
+  async (path) => {
+    const { read } = await start();
+    expect((await read(path)).status).toBe(404);
+  },
+);
+
+describe('with a real server', () => {
+  async function startForwarding() {
+    const server = await startStandIn({ basePath: '/cloud' });
+    onTestFinished(server.close);
+    return { server, ...(await start({ server: server.url })) };
+  }
+
+  test('forwards its own page’s requests, with no cookies either way', async () => {
+    const { server, read } = await startForwarding();
+    server.web.add({ url: 'https://example.org/', tags: ['real'] });
+
+    const reply = await read(TAGS, { ...OWN_PAGE, cookie: 'other=1' });
+
+    expect([reply.body, reply.headers['set-cookie'], server.log[0].headers.cookie]).toEqual([
+      '["real"]',
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test.for([
+    ['another site', { ...OWN_PAGE, 'sec-fetch-site': 'cross-site' }],
+    ['another port', { ...OWN_PAGE, 'sec-fetch-site': 'same-site' }],
+    ['a name that points here', { ...OWN_PAGE, host: 'rebound.example' }],
+    ['a frame', { ...OWN_PAGE, 'sec-fetch-dest': 'iframe' }],
+    ['a program', { authorization: basic() }],
+  ])('forwards nothing for %s', async ([, headers]) => {
+    const { server, read } = await startForwarding();
+    expect([(await read(TAGS, headers)).status, server.log]).toEqual([403, []]);
+  });
+
+  test('says so when the server redirects or is gone', async () => {
+    const { server, read } = await startForwarding();
+    onTestFinished(vi.spyOn(console, 'error').mockReturnValue().mockRestore);
+    server.intercept(faults.redirect(`${server.origin}/moved`));
+    expect(await read(TAGS, OWN_PAGE)).toMatchObject({ status: 502, body: expect.stringContaining('redirects to') });
+    expect(server.log).toHaveLength(1);
+
+    await server.close();
+    expect(await read(TAGS, OWN_PAGE)).toMatchObject({ status: 502, body: expect.stringContaining('Cannot reach') });
+  });
+});

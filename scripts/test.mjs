@@ -1,0 +1,66 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { installPackages, installSqlite, stop } from './install.mjs';
+import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
+import { summarise, tally } from './tally.mjs';
+
+const OUTPUT = join(ROOT, '.cache/test');
+const reportOf = (name) => join(OUTPUT, `${name}.json`);
+
+const vitest = (name) => [
+  ...['vitest/vitest.mjs', 'run', '--project', name],
+  ...['--reporter=default', '--reporter=json', `--outputFile=${reportOf(name)}`],
+];
+
+/** Each is a script in node_modules with its arguments. */
+const STEPS = {
+  lint: ['eslint/bin/eslint.js', '--cache', '--cache-location', '.cache/eslint/', '.'],
+  types: ['typescript/bin/tsc'],
+  core: vitest('core'),
+  screens: ['jest/bin/jest.js', '--json', `--outputFile=${reportOf('screens')}`],
+  browser: vitest('browser'),
+  // Hermes's compiler is shipped for x86-64 only on Linux.
+  bundles: [
+    ...[
+      'expo/bin/cli',
+      'export',
+      '--platform',
+      'android',
+      '--platform',
+      'ios',
+      '--output-dir',
+      join(OUTPUT, 'bundles'),
+    ],
+    ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
+  ],
+};
+
+async function runStep(name) {
+  const [script, ...args] = STEPS[name];
+  const startedAt = Date.now();
+  console.log(`\n── ${name}`);
+  const child = spawn(process.execPath, [join(ROOT, 'node_modules', script), ...args], {
+    cwd: ROOT,
+    env: ENVIRONMENT,
+    stdio: ['ignore', 1, 1],
+  });
+  const [status] = await once(child, 'close');
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  return { name, seconds, ...tally(status === 0, JSON.parse(readIfPresent(reportOf(name)))) };
+}
+
+const asked = process.argv.slice(2);
+const unknown = asked.find((name) => !Object.hasOwn(STEPS, name));
+if (unknown) stop(`There is no step "${unknown}". The steps are ${Object.keys(STEPS).join(', ')}.`);
+
+installPackages();
+installSqlite();
+rmSync(OUTPUT, { recursive: true, force: true });
+mkdirSync(OUTPUT, { recursive: true });
+
+const results = [];
+for (const name of asked.length ? asked : Object.keys(STEPS)) results.push(await runStep(name));
+console.log(`\n${summarise(results)}`);
+process.exitCode = results.some(({ failed }) => failed) ? 1 : 0;
