@@ -54,12 +54,12 @@ export function BookmarkForm({
           detail={reason === 'carriedOver' ? t`What you entered has been added below.` : undefined}
         />
       )}
-      <UrlField control={control} stored={stored} onEntered={form.linkEntered} onEditKnown={form.editKnown} />
+      <UrlField control={control} stored={stored} onEntered={form.pageTitle.lookUp} onEditKnown={form.editKnown} />
       <DraftText
         control={control}
         name="title"
         label={t`Title`}
-        placeholder={form.fetchingTitle ? t`Reading the page…` : undefined}
+        placeholder={form.pageTitle.fetching ? t`Reading the page…` : undefined}
       />
       {otherLinks.length > 0 && (
         <OtherLinks control={control} links={otherLinks} ticked={alsoSave} onChange={setAlsoSave} />

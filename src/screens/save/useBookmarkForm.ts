@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import {
   checkDraft,
-  draftLink,
   EditRefused,
   enterTags,
   type Bookmark,
@@ -21,7 +20,7 @@ import { draftResolver } from './draftResolver';
 import { carryOver, type Opening } from './opening';
 import { saveOtherLinks, supplyTitleLater } from './saveLinks';
 import { useLeaving } from './useLeaving';
-import { usePageTitle } from './usePageTitle';
+import { usePageTitle, type PageTitle } from './usePageTitle';
 
 export type DraftControl = Control<Draft, unknown, BookmarkContent>;
 
@@ -35,9 +34,7 @@ export interface FormOptions {
 export interface BookmarkFormState {
   control: DraftControl;
   failure: string | null;
-  fetchingTitle: boolean;
-  /** The user has finished entering the link. */
-  linkEntered(): void;
+  pageTitle: PageTitle;
   editKnown(bookmark: Bookmark): void;
   save(): void;
   leave(): void;
@@ -54,33 +51,10 @@ export function useBookmarkForm(
   const { isDirty } = form.formState;
   const leave = useLeaving(isDirty || opening.reason === 'carriedOver' || alsoSave.length > 0);
   const [failure, setFailure] = useState<string | null>(null);
+  const pageTitle = usePageTitle(form, opening);
   const saving = useRef(false);
 
   const entered = (field: keyof Draft): boolean => form.getFieldState(field).isDirty;
-  // A fetched title becomes the field's default, so that it doesn't count as typed.
-  const offerTitle = (defaultValue: string): void => form.resetField('title', { defaultValue });
-  const titledLink = useRef(opening.draft.title ? currentLink() : null);
-  const pageTitle = usePageTitle((title, url) => {
-    if (entered('title') || url !== currentLink()) return;
-    titledLink.current = url;
-    offerTitle(title);
-  });
-
-  function currentLink(): string | null {
-    const link = draftLink({ url: form.getValues('url'), keepTracking: false });
-    return link.ok ? link.value : null;
-  }
-
-  function linkEntered(): void {
-    const url = currentLink();
-    if (stored || !url || entered('title') || url === titledLink.current) return;
-    titledLink.current = null;
-    offerTitle('');
-    pageTitle.lookUp(url);
-  }
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- only for the link that the form opens with
-  useEffect(linkEntered, []);
-
   const carriedOver = (known: Bookmark): Draft =>
     carryOver(known, form.getValues(), { title: entered('title'), folders: entered('folderIds') });
 
@@ -102,8 +76,7 @@ export function useBookmarkForm(
     }
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     setPreferences({ lastFolderId: content.folderIds[0] });
-    if (!content.title && !entered('title'))
-      void supplyTitleLater(workspace, id, pageTitle.handOver(currentLink() ?? content.url));
+    if (!content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
     return true;
   }
 
@@ -129,10 +102,10 @@ export function useBookmarkForm(
 
   function save(): void {
     setFailure(null);
-    linkEntered();
+    pageTitle.lookUp();
     form.setValue('tags', enterTags(form.getValues('tags')), { shouldDirty: true });
     void form.handleSubmit(submit)();
   }
 
-  return { control: form.control, failure, fetchingTitle: pageTitle.fetching, linkEntered, editKnown, save, leave };
+  return { control: form.control, failure, pageTitle, editKnown, save, leave };
 }

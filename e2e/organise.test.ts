@@ -1,0 +1,152 @@
+import { expect, test } from 'vitest';
+import { connectedPhone, expectAccessible, openPhone } from './testing';
+import { foldersOnServer, libraryOf, onServer } from './testing/libraries';
+
+const [RYE, SPELT, OATS] = ['rye', 'spelt', 'oats'].map((name) => `https://example.org/${name}`);
+
+async function open(phone, screen) {
+  await phone.button('Settings').click();
+  await phone.button(screen).click();
+}
+
+async function act(phone, name, action) {
+  await phone.button(`Actions for ${name}`).click();
+  await phone.page.getByRole('menuitem', { name: action, exact: true }).click();
+}
+
+const inDialog = (phone, name) => phone.page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+const KITCHEN = libraryOf(
+  ['Kitchen', 'Kitchen/Baking', 'Garden'],
+  [
+    { url: RYE, title: 'Rye', tags: ['Bread'], folders: ['Kitchen/Baking'] },
+    { url: SPELT, title: 'Spelt', tags: ['bread', 'grain'], folders: ['Kitchen'] },
+    { url: OATS, title: 'Oats', tags: ['grain', 'ci/cd'], folders: ['Garden'] },
+  ],
+);
+
+test('folders show their counts, and open as a filter that includes subfolders', async () => {
+  const phone = await connectedPhone({ library: KITCHEN });
+  await open(phone, 'Folders');
+  await expect.poll(() => phone.button('Kitchen').innerText()).toMatch(/Kitchen\s+2/);
+  await expectAccessible(phone);
+  await phone.button('Kitchen').click();
+  await phone.button('Add bookmark').waitFor();
+  await expect.poll(() => phone.cards.filter({ visible: true }).count()).toBe(2);
+});
+
+test('a folder is created, renamed, moved, deleted and brought back', async () => {
+  const phone = await connectedPhone({ library: KITCHEN });
+  await open(phone, 'Folders');
+  await act(phone, 'Garden', 'New folder inside');
+  await phone.field('Folder name').fill('Herbs');
+  await phone.button('Create').click();
+  await act(phone, 'Kitchen', 'Rename');
+  await phone.field('Folder name').fill('Food');
+  await phone.button('Rename').click();
+  await act(phone, 'Food', 'Move');
+  expect(await inDialog(phone, 'Baking').isDisabled()).toBe(true);
+  await inDialog(phone, 'Garden').click();
+  await expect
+    .poll(() => foldersOnServer(phone))
+    .toEqual(['Garden', 'Garden/Food', 'Garden/Food/Baking', 'Garden/Herbs']);
+
+  await act(phone, 'Baking', 'Delete');
+  await inDialog(phone, 'Delete').click();
+  await expect.poll(() => onServer(phone, RYE)).toBeUndefined();
+  await phone.button('Undo').click();
+  await expect.poll(() => onServer(phone, RYE)?.folders).toEqual(['Garden/Food/Baking']);
+});
+
+test('a read-only shared folder says so, and takes no edits or bookmarks', async () => {
+  const phone = await openPhone({ library: KITCHEN });
+  const owner = phone.nextcloud.user('other');
+  owner.share(owner.addFolder('Club'), phone.nextcloud.web.id);
+  await phone.connect();
+  await phone.button('Add bookmark').click();
+  await phone.button('Folder').click();
+  expect(await inDialog(phone, 'Club').isDisabled()).toBe(true);
+  await inDialog(phone, 'Close').click();
+  await phone.button('Close').click();
+
+  await open(phone, 'Folders');
+  await phone.see('Shared, read-only');
+  await phone.button('Actions for Club').click();
+  await expect
+    .poll(() => phone.page.getByRole('menuitem').allInnerTexts())
+    .toEqual([expect.stringContaining('Keep offline')]);
+});
+
+test('tags are renamed across case variants, merged and deleted', async () => {
+  const phone = await connectedPhone({ library: KITCHEN });
+  const tags = () => [RYE, SPELT, OATS].map((url) => onServer(phone, url).tags);
+  await open(phone, 'Tags');
+  await phone.field('Find a tag').fill('REA');
+  await expect.poll(() => phone.page.getByTestId('tag-row').filter({ visible: true }).count()).toBe(1);
+  await expectAccessible(phone);
+  await phone.button(/^Actions for bread$/i).click();
+  await phone.page.getByRole('menuitem', { name: 'Rename' }).click();
+  await phone.field('Tag name').fill('a,b');
+  await phone.button('Rename').click();
+  await phone.see("A tag can't hold a comma");
+  await phone.field('Tag name').fill('loaves');
+  await phone.button('Rename').click();
+  await expect.poll(tags).toEqual([['loaves'], ['grain', 'loaves'], ['ci/cd', 'grain']]);
+
+  await phone.field('Find a tag').fill('');
+  await act(phone, 'grain', 'Merge');
+  await inDialog(phone, 'loaves').click();
+  await inDialog(phone, 'Merge').click();
+  await act(phone, 'ci/cd', 'Delete');
+  await inDialog(phone, 'Delete').click();
+  await expect.poll(tags).toEqual([['loaves'], ['loaves'], ['loaves']]);
+});
+
+test('duplicates merge with every tag, folder and note, once the notes fit', async () => {
+  const [one, two] = ['a', 'b'].map((letter) => letter.repeat(600));
+  const phone = await connectedPhone({
+    library: libraryOf(
+      ['A', 'B'],
+      [
+        { url: `${RYE}?utm_source=mail`, title: 'Rye', description: one, tags: ['x'], folders: ['A'] },
+        { url: `${RYE}/`, description: two, tags: ['y'], folders: ['B'] },
+      ],
+    ),
+  });
+  await open(phone, 'Duplicates');
+  await phone.button('Review Rye').click();
+  await phone.see('Remove 178 characters');
+  expect(await phone.field('Description').inputValue()).toBe(`${one}\n\n${two}`);
+  expect(await phone.button('Merge').isDisabled()).toBe(true);
+  await expectAccessible(phone);
+  await phone.field('Description').fill('a and b');
+  await phone.button('Merge').click();
+  await phone.see('No duplicates');
+  await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(1);
+  await expect
+    .poll(() => onServer(phone, `${RYE}/`))
+    .toMatchObject({ title: 'Rye', description: 'a and b', tags: ['x', 'y'], folders: ['A', 'B'] });
+});
+
+test('the trash restores and deletes for ever, and leaves out what is alive elsewhere', async () => {
+  const phone = await openPhone({ library: KITCHEN });
+  const { web } = phone.nextcloud;
+  const [rye, spelt, oats] = [RYE, SPELT, OATS].map((url) => web.find(url));
+  web.trash(rye.id);
+  web.trash(spelt.id);
+  web.addToFolder(oats.id, rye.folders[0]);
+  web.trash(oats.id, oats.folders[0]);
+  await phone.connect();
+  await open(phone, 'Trash');
+  await phone.button('Restore Rye').waitFor();
+  expect(await phone.page.getByTestId('trash-item').count()).toBe(2);
+  await expectAccessible(phone);
+
+  await phone.button('Restore Rye').click();
+  await expect.poll(() => onServer(phone, RYE)?.folders).toEqual(['Kitchen/Baking']);
+  await phone.button('Delete for ever: Spelt').click();
+  await inDialog(phone, 'Delete for ever').click();
+  await phone.see('The trash is empty');
+  await expect.poll(() => web.trashed().map(({ url }) => url)).toEqual([OATS]);
+  expect(onServer(phone, OATS)).toBeDefined();
+});

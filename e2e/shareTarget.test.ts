@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { connectedPhone, EMPTY_LIBRARY, expectAccessible } from './testing';
+import { libraryOf, onServer } from './testing/libraries';
+
+const LINK = 'https://example.org/kettle';
+
+test('acceptance check 3: a shared article opens filled in, and Save puts it on the server', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.share(LINK, 'Descaling a kettle 🍞');
+  expect(await phone.field('URL').inputValue()).toBe(LINK);
+  expect(await phone.field('Title').inputValue()).toBe('Descaling a kettle 🍞');
+  await phone.button('Save').click();
+  await phone.see(/^Saved$/);
+  await expect.poll(() => onServer(phone, LINK)?.title, { timeout: 5000 }).toBe('Descaling a kettle 🍞');
+  expect(phone.requests).not.toContain(LINK);
+});
+
+test("a bare link gets its page's title, and the next share is offered the last folder", async () => {
+  const phone = await connectedPhone({ library: libraryOf(['Later']) });
+  await phone.share(`${phone.origin}/pages/sourdough`);
+  await expect.poll(() => phone.field('Title').inputValue()).toMatch(/sourdough loaf/);
+  await phone.button('Folder').click();
+  await phone.button('Later').click();
+  await phone.button('Save').click();
+  await phone.see(/^Saved$/);
+
+  await phone.share(`Descaling ${LINK}`);
+  await phone.button('Save').click();
+  await expect.poll(() => onServer(phone, LINK)).toMatchObject({ title: 'Descaling', folders: ['Later'] });
+});
+
+test('a link that is saved opens for editing', async () => {
+  const phone = await connectedPhone({ library: libraryOf([], [{ url: LINK, title: 'My title' }]) });
+  await phone.share('https://Example.org/kettle/?utm_source=app', 'Their title');
+  await phone.see('Already saved');
+  expect(await phone.field('Title').inputValue()).toBe('My title');
+  await phone.field('Description').fill('vinegar');
+  await phone.button('Save').click();
+  await expect.poll(() => phone.nextcloud.web.bookmarks()).toMatchObject([{ url: LINK, description: 'vinegar' }]);
+});
+
+test('text with no link says so, and a link can be typed instead', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.share('buy flour');
+  await phone.see('No link found in shared text');
+  await expectAccessible(phone);
+  await phone.button('Type a link').click();
+  expect(await phone.field('URL').inputValue()).toBe('');
+});
+
+test('the other links of a share are offered, and get the same tags', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  const [first, second, third] = [101, 102, 103].map((item) => `https://example.org/item,${item}.html`);
+  await phone.share(`${first}\nKettle: ${second}\n${third}`);
+  expect(await phone.field('URL').inputValue()).toBe(first);
+  await phone.see('2 more links were shared');
+  await phone.page.getByRole('checkbox', { name: 'Kettle' }).click();
+  await phone.field('Tags').fill('shop');
+  await expectAccessible(phone);
+  await phone.button('Save').click();
+  await phone.see(/^Saved$/);
+  await expect
+    .poll(() => [first, second].map((url) => onServer(phone, url)))
+    .toMatchObject([{ tags: ['shop'] }, { title: 'Kettle', tags: ['shop'] }]);
+  await phone.synced();
+  expect(onServer(phone, third)).toBeUndefined();
+});

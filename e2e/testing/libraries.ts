@@ -1,0 +1,42 @@
+import type { Library, LibraryBookmark } from '../../stand-in';
+import type { Phone } from './phone';
+
+type Entry = Partial<Omit<LibraryBookmark, 'folders'>> & { url: string; folders?: string[] };
+
+/** A small library, oldest bookmark first. Folders are paths such as "Kitchen/Baking", each after its parent. */
+export function libraryOf(paths: string[], entries: Entry[] = []): Library {
+  return {
+    folders: paths.map((path) => {
+      const names = path.split('/');
+      return { title: names.pop()!, parent: names.length > 0 ? paths.indexOf(names.join('/')) : null };
+    }),
+    bookmarks: entries.map(({ folders = [], ...entry }, at) => ({
+      title: entry.url,
+      description: '',
+      tags: [],
+      added: 1_700_000_000 + at,
+      lastmodified: 1_700_000_000 + at,
+      ...entry,
+      folders: folders.map((path) => paths.indexOf(path)),
+    })),
+  };
+}
+
+function pathOnServer(phone: Phone, id: number): string {
+  const folder = phone.nextcloud.web.folders().find((row) => row.id === id);
+  return folder ? [pathOnServer(phone, folder.parent_folder), folder.title].filter(Boolean).join('/') : '';
+}
+
+export const foldersOnServer = (phone: Phone) =>
+  phone.nextcloud.web
+    .folders()
+    .map(({ id }) => pathOnServer(phone, id))
+    .sort();
+
+/** A bookmark as the server has it, with its tags and folder paths sorted. The top level is "". */
+export function onServer(phone: Phone, url: string) {
+  const row = phone.nextcloud.web.find(url);
+  return (
+    row && { ...row, tags: [...row.tags].sort(), folders: row.folders.map((id) => pathOnServer(phone, id)).sort() }
+  );
+}
