@@ -60,7 +60,7 @@ test('a folder is created, renamed, moved, deleted and brought back', async () =
 
 test('a read-only shared folder says so, and takes no edits or bookmarks', async () => {
   const phone = await openPhone({ library: KITCHEN });
-  const owner = phone.nextcloud.user('other');
+  const owner = phone.nextcloud.addUser('other');
   owner.share(owner.addFolder('Club'), phone.nextcloud.web.id);
   await phone.connect();
   await phone.button('Add bookmark').click();

@@ -8,6 +8,7 @@ import { NewFolderSheet } from '../../parts/folders/NewFolderSheet';
 import { RenameSheet } from '../../parts/NameForm';
 import { folderNameProblemText } from '../../parts/problemText';
 import { runEdit, runUndoable } from '../../parts/runEdit';
+import { useKeepOffline } from '../../parts/useKeepOffline';
 import { useWorkspace } from '../../state/workspace';
 import { ActionMenu, confirm, showToast } from '../../ui';
 
@@ -24,6 +25,7 @@ export function FolderActions({
 }: FolderTask & { onChange(task?: FolderTask): void }): ReactNode {
   const { t } = useLingui();
   const { library, sync } = useWorkspace();
+  const keepOffline = useKeepOffline();
   const { id, count } = folder;
   const name = folderTitle(folder);
   const close = (): void => onChange(undefined);
@@ -94,6 +96,11 @@ export function FolderActions({
             editable && { label: t`New folder inside`, icon: 'folder-plus-outline', onPress: goTo('create') },
             editable && { label: t`Rename`, icon: 'pencil-outline', onPress: goTo('rename') },
             editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
+            {
+              label: t`Keep offline`,
+              icon: 'download-outline',
+              onPress: () => void keepOffline({ query: { filter: { type: 'folder', id } } }),
+            },
             editable && {
               label: t`Delete`,
               icon: 'trash-can-outline',

@@ -5,6 +5,7 @@ import { parseTag, tagKey, type Tag } from '../../core';
 import { RenameSheet } from '../../parts/NameForm';
 import { tagProblemText } from '../../parts/problemText';
 import { runEdit, runUndoable } from '../../parts/runEdit';
+import { useKeepOffline } from '../../parts/useKeepOffline';
 import { useWorkspace } from '../../state/workspace';
 import { ActionMenu, confirm, Sheet } from '../../ui';
 import { TagList } from './TagList';
@@ -18,6 +19,7 @@ export interface TagTask {
 export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: TagTask): void }): ReactNode {
   const { t } = useLingui();
   const { edit, tags } = useWorkspace().library;
+  const keepOffline = useKeepOffline();
   const { name, count } = tag;
   const close = (): void => onChange(undefined);
 
@@ -97,6 +99,11 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
           items={[
             { label: t`Rename`, icon: 'pencil-outline', onPress: () => onChange({ tag, step: 'rename' }) },
             { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
+            {
+              label: t`Keep offline`,
+              icon: 'download-outline',
+              onPress: () => void keepOffline({ query: { filter: { type: 'tag', name } } }),
+            },
             { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
           ]}
         />
