@@ -123,13 +123,11 @@ test('a slow title holds up nothing, arrives after Save, and never replaces a ty
   await phone.context.route('https://example.org/**', (route) => held.push(route));
   async function answer(title) {
     await expect.poll(() => held.length).toBe(1);
-    await held
-      .pop()
-      .fulfill({
-        contentType: 'text/html',
-        body: `<title>${title}</title>`,
-        headers: { 'Access-Control-Allow-Origin': '*' },
-      });
+    await held.pop().fulfill({
+      contentType: 'text/html',
+      body: `<title>${title}</title>`,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    });
   }
 
   await phone.button('Add bookmark').click();

@@ -9,7 +9,8 @@ export type FolderNameProblem = TextProblem | 'empty';
 const ELLIPSIS = '…';
 
 // PostgreSQL ends text at a NUL, and half a surrogate pair makes the server ignore the whole request.
-const BROKEN_CHARACTERS = /[\0\ud800-\udfff]/gu;
+// Written without the `u` flag: Babel's rewrite of it for phones also takes the character before a lone half.
+const PAIR_OR_BROKEN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 // Zero-width spaces and direction marks come along when text is copied, and cannot be seen to be removed.
 const BLANK = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/;
@@ -18,9 +19,9 @@ const utf8 = new TextEncoder();
 
 export const byteLength = (text: string): number => utf8.encode(text).length;
 
-export const withoutBrokenCharacters = (text: string): string => text.replace(BROKEN_CHARACTERS, '');
+export const withoutBrokenCharacters = (text: string): string => text.replace(PAIR_OR_BROKEN, '$1');
 
-export const hasBrokenCharacter = (text: string): boolean => text.search(BROKEN_CHARACTERS) >= 0;
+export const hasBrokenCharacter = (text: string): boolean => withoutBrokenCharacters(text) !== text;
 
 /** Drops matching characters from the end. A pattern anchored there would take quadratic time. */
 export function trimEnd(text: string, character: RegExp): string {
