@@ -5,6 +5,7 @@ import { writeBookmarks } from '../serverState/bookmarks';
 import { fenced, type Mark } from '../serverState/fence';
 import { identify } from './identify';
 import type { ListedPage } from './listing';
+import { lastSweep } from './memory';
 import { chunksOf, type Run } from './run';
 
 const CHUNK_BYTES = 400_000;
@@ -52,6 +53,8 @@ export async function storeRows(
   const written = await fenced(tx, 'bookmark', mark);
   const current = new Map(remotes.filter(({ id }) => !written.has(id)).map((remote) => [remote.id, remote]));
   const { rows, rewound } = await identify(tx, [...current.values()], userId);
+  // The evidence is about to be overwritten, so a sweep falls due even if this pull gets no further.
+  if (rewound) await lastSweep.set(tx, { ...(await lastSweep.get(tx)), at: 0 });
   const changed = await writeBookmarks(tx, rows, state);
   if (changed.length > 0) await refreshBookmarks(tx, changed);
   return { rewound };

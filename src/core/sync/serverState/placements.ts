@@ -1,5 +1,6 @@
 import { reserveIds } from '../../library/ids';
 import { ROOT_FOLDER, type FolderId } from '../../library/model';
+import { refreshFolders } from '../../library/projection';
 import { REMOTE_ROOT } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
 import { IN_LIST } from './rows';
@@ -20,11 +21,12 @@ export async function toLocalFolders(tx: Transaction, lists: readonly (readonly 
     const existing = list.filter((remoteId) => known.get(remoteId)?.gone === 0);
     return existing.length > 0 ? existing : list.length > 0 ? list : [REMOTE_ROOT];
   });
-  for (const remoteId of new Set(kept.flat())) {
-    if (known.has(remoteId)) continue;
+  const unknown = [...new Set(kept.flat())].filter((remoteId) => !known.has(remoteId));
+  for (const remoteId of unknown) {
     const id = await reserveIds(tx, 1);
     await tx.run(`INSERT INTO server_folders VALUES (?, ?, 'gone', '', '', ?, 'own')`, [id, remoteId, ROOT_FOLDER]);
     known.set(remoteId, { remote_id: remoteId, id, gone: 1 });
   }
+  if (unknown.length > 0) await refreshFolders(tx);
   return kept.map((list) => [...new Set(list.map((remoteId) => known.get(remoteId)!.id))].sort((a, b) => a - b));
 }
