@@ -9,5 +9,6 @@ export const SYNC_SCHEMA = `
 
   CREATE INDEX server_bookmarks_missing ON server_bookmarks (id) WHERE missing;
   CREATE INDEX server_bookmarks_adrift ON server_bookmarks (url) WHERE state <> 'alive' OR remote_id IS NULL;
+  CREATE INDEX outbox_by_retry ON outbox (retry_at) WHERE retry_at IS NOT NULL;
   CREATE INDEX outbox_by_url ON outbox (op ->> '$.content.url') WHERE kind IN ('createBookmark', 'restoreBookmark');
 `;

@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { toUrl } from '../links/webAddress';
+import { BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
+import { BOOKMARKS_API, type Server, type ServerReply } from './server';
+
+// The reads that come before a write. The server has no conditional writes.
+
+/** nginx and Apache refuse a request line of about 8,000 bytes. */
+const MAX_ENCODED_URL = 6000;
+const SEARCHED_PREFIX = 1000;
+const TRASH_PAGE = 1000;
+
+const get = (server: Server, path: string): Promise<ServerReply> =>
+  server.request({ method: 'GET', path: `${BOOKMARKS_API}/${path}` });
+
+/**
+ * Never throttled. There can be several: the user's own, and those in shared folders.
+ * The trash includes what is in trashed folders, and a row of it may be alive in another folder.
+ */
+export async function findByUrl(server: Server, url: string, among: 'alive' | 'trashed'): Promise<RemoteBookmark[]> {
+  const encoded = encodeURIComponent(url);
+  const exact = encoded.length <= MAX_ENCODED_URL;
+  const filter = exact ? `url=${encoded}` : `search%5B%5D=${encodeURIComponent(url.slice(0, SEARCHED_PREFIX))}`;
+  const reply = await get(server, `bookmark?page=-1&${filter}${among === 'trashed' ? '&deleted=true' : ''}`);
+  // Other clients can store addresses that the server's own parser refuses.
+  if (reply.status === 400) return [];
+  const rows = parseReply(List, reply).data.map((row) => parseAs(BookmarkRow, row));
+  return exact ? rows : rows.filter((row) => row.url === url || row.url === toUrl(url)?.href);
+}
+
+const Item = v.object({ item: BookmarkRow });
+
+/** A miss counts towards throttling. A trashed bookmark comes with no folders. */
+export async function findById(server: Server, id: number): Promise<RemoteBookmark | null> {
+  const reply = await get(server, `bookmark/${id}`);
+  return reply.status === 404 ? null : parseReply(Item, reply).item;
+}
+
+export async function trashedUrls(server: Server): Promise<Set<string>> {
+  const urls = new Set<string>();
+  for (let page = 0; ; page++) {
+    const reply = await get(server, `bookmark?deleted=true&sortby=id&page=${page}&limit=${TRASH_PAGE}`);
+    const rows = parseReply(List, reply).data;
+    for (const { url } of checkRows(rows).bookmarks) urls.add(url);
+    if (rows.length < TRASH_PAGE) return urls;
+  }
+}

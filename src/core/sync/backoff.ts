@@ -1,0 +1,6 @@
+const DELAYS_MS = [5_000, 30_000, 120_000];
+
+export const LONGEST_DELAY_MS = 600_000;
+
+/** How long to wait after this many failures in a row. */
+export const backoffMs = (failures: number): number => DELAYS_MS[failures - 1] ?? LONGEST_DELAY_MS;

@@ -1,0 +1,48 @@
+import { findByUrl } from '../../nextcloud/lookups';
+import { destroyBookmark, trashBookmark } from '../../nextcloud/writes';
+import { hasTrash } from '../pull/puller';
+import type { Attempt, Result } from './attempt';
+import { findInTrash, isSame, lastKnown, locate, readById } from './locate';
+import { aliveAmong } from './places';
+import { aliveAs, gone, trashedAs } from './record';
+import { requirePermission, writeTo } from './sharing';
+
+export async function deleteBookmark(attempt: Attempt): Promise<Result> {
+  const { db, server, target, userId } = attempt;
+  const known = await lastKnown(attempt);
+  const found = known && (await locate(attempt, known));
+  if (found?.state === 'trashed') return trashedAs(target, found.row);
+  // Whatever has its URL now was saved by someone who had not deleted it.
+  if (found?.state !== 'alive') return gone(target);
+
+  const { row } = found;
+  const folders = row.owner === userId ? row.folders : await aliveAmong(attempt, row.folders);
+  await attempt.claim();
+  for (const folder of folders) {
+    await writeTo(attempt, { ...row, folders: [folder] }, () => trashBookmark(server, row.id, folder));
+  }
+  return (await db.read(hasTrash.get)) ? trashedAs(target, row) : gone(target);
+}
+
+export async function purgeBookmark(attempt: Attempt): Promise<Result> {
+  const { server, target, userId } = attempt;
+  const known = await lastKnown(attempt);
+  if (!known) return gone(target);
+  const trashed = (await findInTrash(attempt, known.url)).find((row) => isSame(known, row));
+  if (!trashed) {
+    const alive = (await findByUrl(server, known.url, 'alive')).find((row) => isSame(known, row));
+    return alive ? aliveAs(target, alive) : gone(target);
+  }
+
+  // Only this read names every folder in which it is alive, those that another user keeps private included.
+  const row = await readById(attempt, known);
+  if (!row) return gone(target);
+  if (row.folders.length > 0) {
+    return (await aliveAmong(attempt, row.folders)).length > 0 ? aliveAs(target, row) : gone(target);
+  }
+  // Without permission the server answers 200 and deletes nothing.
+  if (row.owner !== userId) await requirePermission(attempt, trashed.folders);
+  await attempt.claim();
+  await destroyBookmark(server, row.id);
+  return gone(target);
+}

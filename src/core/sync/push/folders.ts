@@ -1,0 +1,132 @@
+import type { BookmarkId } from '../../library/model';
+import type { FolderOp } from '../../library/ops';
+import { markStale, refreshFolders } from '../../library/projection';
+import { trashedFolders } from '../../nextcloud/reads';
+import { REMOTE_ROOT, type RemoteFolder } from '../../nextcloud/replies';
+import { postFolder, putFolder, trashFolder, untrashFolder } from '../../nextcloud/writes';
+import type { Transaction } from '../../storage/database';
+import { hasTrash } from '../pull/puller';
+import { setFolderState, storeFolder, type ServerFolder } from '../serverState';
+import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
+import { folderGoneNotices, placeFor, readFolder, type Place } from './places';
+import { requirePermission, shareOf, writeTo } from './sharing';
+import type { Tree } from './survey';
+
+type FolderAttempt<Kind> = Attempt<Extract<FolderOp, { kind: Kind }>>;
+
+async function refresh(tx: Transaction, bookmarkIds: BookmarkId[]): Promise<void> {
+  await refreshFolders(tx);
+  if (bookmarkIds.length > 0) await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(bookmarkIds)]);
+}
+
+const stored =
+  ({ target }: Attempt, folder: Omit<ServerFolder, 'id' | 'state'>): Result =>
+  async (tx) =>
+    refresh(tx, await storeFolder(tx, target, folder));
+
+async function writablePlace(attempt: Attempt, id: number): Promise<Place> {
+  const place = await placeFor(attempt, id);
+  if (place.access === 'sharedReadOnly') throw noPermission();
+  return place;
+}
+
+export async function createFolder(attempt: FolderAttempt<'createFolder'>): Promise<Result> {
+  const { server, survey, queued } = attempt;
+  const { title } = queued.op;
+  const parent = await writablePlace(attempt, queued.op.parentId);
+  let folder = await namesake(attempt, parent, title);
+  if (!folder) {
+    await attempt.claim(folderGoneNotices([parent], title));
+    folder = await writeTo(attempt, { owner: parent.owner, folders: [parent.remoteId] }, () =>
+      postFolder(server, title, parent.remoteId),
+    );
+    (await survey.tree()).set(folder.id, folder);
+  }
+  const { id: remoteId, owner } = folder;
+  return stored(attempt, { remoteId, owner, title: folder.title, parentId: parent.id, access: parent.access });
+}
+
+/** The folder that a lost reply or another device made. One that is about to be renamed or deleted is not it. */
+async function namesake({ db, survey, target }: Attempt, parent: Place, title: string): Promise<RemoteFolder | null> {
+  for (const folder of (await survey.tree()).values()) {
+    if (folder.parentId !== parent.remoteId || folder.title !== title || folder.owner !== parent.owner) continue;
+    const ops = await db.read((reader) =>
+      reader.all(
+        'SELECT 1 FROM server_folders f JOIN outbox o ON o.target = f.id WHERE f.remote_id = ? AND f.id <> ? LIMIT 1',
+        [folder.id, target],
+      ),
+    );
+    if (ops.length === 0) return folder;
+  }
+  return null;
+}
+
+export async function updateFolder(attempt: FolderAttempt<'updateFolder'>): Promise<Result> {
+  const { server, survey, queued, target } = attempt;
+  const known = await readFolder(attempt, target);
+  const folder = known?.remoteId == null ? undefined : await survey.folder(known.remoteId);
+  if (!known || !folder) throw notFound();
+
+  const tree = await survey.tree();
+  const parent = queued.op.parentId === undefined ? undefined : await writablePlace(attempt, queued.op.parentId);
+  const title = queued.op.title ?? folder.title;
+  const moves = parent !== undefined && parent.remoteId !== folder.parentId;
+  if (moves && isInside(tree, parent.remoteId, folder.id)) {
+    throw new Hopeless({ kind: 'refused', status: 400, detail: 'Unsupported operation' });
+  }
+  // A share's name and place are the recipient's own. Any other folder would change hands with all that is in it.
+  const owner = shareOf(tree, folder.id) === folder.id ? attempt.userId : folder.owner;
+  if (moves && parent.owner !== owner) throw noPermission();
+
+  await attempt.claim(folderGoneNotices(parent ? [parent] : [], title));
+  await writeTo(attempt, { owner, folders: [folder.id] }, () =>
+    putFolder(server, folder.id, { title: queued.op.title, parentId: moves ? parent.remoteId : undefined }),
+  );
+  survey.forgetTree();
+  return stored(attempt, { ...known, owner: folder.owner, title, parentId: parent?.id ?? known.parentId });
+}
+
+function isInside(tree: Tree, id: number, ancestor: number): boolean {
+  while (id !== ancestor && id !== REMOTE_ROOT) id = tree.get(id)?.parentId ?? REMOTE_ROOT;
+  return id === ancestor;
+}
+
+export async function deleteFolder(attempt: Attempt): Promise<Result> {
+  const { db, server, survey, target, userId } = attempt;
+  const remoteId = (await readFolder(attempt, target))?.remoteId ?? null;
+  const folder = remoteId === null ? undefined : await survey.folder(remoteId);
+  if (folder) {
+    // Without permission the server answers 200 and deletes nothing.
+    const isInShare = folder.owner !== userId && shareOf(await survey.tree(), folder.id) !== folder.id;
+    if (isInShare) await requirePermission(attempt, [folder.id]);
+    await attempt.claim();
+    await trashFolder(server, folder.id);
+  }
+  const state = remoteId !== null && (await db.read(hasTrash.get)) ? 'trashed' : 'gone';
+  return async (tx) => refresh(tx, await setFolderState(tx, target, state));
+}
+
+export async function restoreFolder(attempt: Attempt): Promise<Result> {
+  const { server, survey, target } = attempt;
+  const known = await readFolder(attempt, target);
+  if (known?.remoteId == null) throw notFound();
+  const { remoteId } = known;
+  let { parentId } = known;
+
+  let folder = await survey.folder(remoteId);
+  if (!folder) {
+    const parent = await placeFor(attempt, parentId);
+    folder = (await trashedFolders(server))?.find(({ id }) => id === remoteId);
+    if (!folder) throw notFound();
+    await attempt.claim(folderGoneNotices([parent], known.title));
+    // Restored inside a trashed parent, it would be in neither the tree nor the trash.
+    if (parent.id !== parentId) await putFolder(server, remoteId, { parentId: parent.remoteId });
+    await untrashFolder(server, remoteId);
+    parentId = parent.id;
+  }
+  const { owner } = folder;
+  return async (tx) => {
+    await storeFolder(tx, target, { ...known, owner, parentId });
+    await refresh(tx, await setFolderState(tx, target, 'alive'));
+  };
+}

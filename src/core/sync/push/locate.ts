@@ -1,0 +1,72 @@
+import { findById, findByUrl } from '../../nextcloud/lookups';
+import type { RemoteBookmark } from '../../nextcloud/replies';
+import { hasTrash } from '../pull/puller';
+import { readServerBookmarks, type ServerBookmark } from '../serverState';
+import { MustWait, Postponed, type Attempt, type PushContext } from './attempt';
+import { aliveAmong } from './places';
+import { STRIKE_BUDGET } from './strikes';
+
+export type Whereabouts =
+  /** `replaced`: the bookmark is gone, and `row` is another one with its URL. */
+  { state: 'alive' | 'trashed' | 'replaced'; row: RemoteBookmark } | { state: 'gone'; row?: undefined };
+
+export const lastKnown = async ({ db, target }: Attempt): Promise<ServerBookmark | undefined> =>
+  (await db.read((reader) => readServerBookmarks(reader, [target])))[0];
+
+export const findInTrash = async ({ db, server }: PushContext, url: string): Promise<RemoteBookmark[]> =>
+  (await db.read(hasTrash.get)) ? findByUrl(server, url, 'trashed') : [];
+
+/** A server restored from a backup gives old ids to new bookmarks, so the id alone proves nothing. */
+export const isSame = (known: ServerBookmark, row: RemoteBookmark): boolean =>
+  row.id === known.remoteId && (row.added === known.added || row.url === known.url);
+
+/** Reads what the server holds now. It asks by id only for a bookmark that the server has just listed. */
+export async function locate(context: PushContext, known: ServerBookmark): Promise<Whereabouts> {
+  const { server, survey, strikes } = context;
+  const mayAskById = async (): Promise<boolean> => (await strikes.recent()) < STRIKE_BUDGET;
+  const isListed = async (): Promise<boolean> =>
+    known.state === 'alive' && known.remoteId !== null && survey.lists(known.remoteId);
+
+  // A read by id costs the server a sixth of one by URL, which repays the list once many ops share it.
+  const byIdFirst = survey.shared && (await mayAskById()) && (await isListed());
+  const quick = byIdFirst ? await readById(context, known) : null;
+  if (quick && (await aliveAmong(context, quick.folders)).length > 0) return { state: 'alive', row: quick };
+
+  const atUrl = await findByUrl(server, known.url, 'alive');
+  const alive = atUrl.find((row) => isSame(known, row));
+  if (alive) return { state: 'alive', row: alive };
+  const trashed = (await findInTrash(context, known.url)).find((row) => isSame(known, row));
+  if (trashed) return { state: 'trashed', row: trashed };
+
+  // Its URL may have been changed.
+  if (!byIdFirst && (await isListed())) {
+    if (!(await mayAskById())) throw new Postponed();
+    const row = await readById(context, known);
+    if (row) return { state: row.folders.length > 0 ? 'alive' : 'trashed', row };
+  }
+  if (quick) return { state: 'trashed', row: quick };
+  const successor = atUrl.find((row) => row.owner === known.owner);
+  return successor ? { state: 'replaced', row: successor } : { state: 'gone' };
+}
+
+export async function readById(
+  { server, strikes }: PushContext,
+  known: ServerBookmark,
+): Promise<RemoteBookmark | null> {
+  if (known.remoteId === null) return null;
+  const row = await findById(server, known.remoteId);
+  if (!row) await strikes.add();
+  return row && isSame(known, row) ? row : null;
+}
+
+/** The URL that an op needs is held by another bookmark. If that one is about to be deleted or changed, it goes first. */
+export async function waitForHolder({ db, queued, target }: Attempt, holder: RemoteBookmark): Promise<void> {
+  const [earlier] = await db.read((reader) =>
+    reader.all<{ seq: number }>(
+      `SELECT o.seq FROM server_bookmarks b JOIN outbox o ON o.target = b.id
+       WHERE b.remote_id = ? AND b.id <> ? AND o.seq < ? LIMIT 1`,
+      [holder.id, target, queued.seq],
+    ),
+  );
+  if (earlier) throw new MustWait(earlier.seq);
+}

@@ -1,0 +1,39 @@
+import { WriteRefused } from '../../nextcloud/writes';
+import { noPermission, Postponed, type PushContext } from './attempt';
+import { STRIKE_BUDGET } from './strikes';
+import type { Tree } from './survey';
+
+/** The topmost folder of the share that holds this folder. Only that one has permissions. */
+export function shareOf(tree: Tree, folderId: number): number {
+  let top = tree.get(folderId);
+  while (top && tree.get(top.parentId)?.owner === top.owner) top = tree.get(top.parentId);
+  return top?.id ?? folderId;
+}
+
+export async function requirePermission({ survey }: PushContext, folderIds: readonly number[]): Promise<void> {
+  const tree = await survey.tree();
+  const shares = folderIds.filter((id) => tree.has(id)).map((id) => shareOf(tree, id));
+  if (!(await Promise.all(shares.map(survey.mayWrite))).includes(true)) throw noPermission();
+}
+
+/**
+ * For a write to something that may be another user's. A share can turn read-only at any time, and each refusal
+ * counts towards throttling, so after one the permission is asked for first.
+ */
+export async function writeTo<T>(
+  context: PushContext,
+  { owner, folders }: { owner: string; folders: readonly number[] },
+  write: () => Promise<T>,
+): Promise<T> {
+  if (owner === context.userId) return write();
+  const strikes = await context.strikes.recent();
+  if (strikes > 0) await requirePermission(context, folders);
+  if (strikes > STRIKE_BUDGET) throw new Postponed();
+  try {
+    return await write();
+  } catch (error) {
+    if (!(error instanceof WriteRefused) || error.status >= 500) throw error;
+    await context.strikes.add();
+    throw noPermission();
+  }
+}

@@ -1,0 +1,99 @@
+import { applyUpdate } from '../../library/applyOps';
+import type { FolderId } from '../../library/model';
+import type { UpdateBookmark } from '../../library/ops';
+import { findByUrl } from '../../nextcloud/lookups';
+import type { RemoteBookmark } from '../../nextcloud/replies';
+import { putBookmark, WriteRefused, type BookmarkFields } from '../../nextcloud/writes';
+import type { ServerBookmark } from '../serverState';
+import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
+import { isSame, lastKnown, locate, waitForHolder } from './locate';
+import {
+  asFolderId,
+  asFolderList,
+  contentOf,
+  replacedTextNotices,
+  sameItems,
+  sendableTags,
+  sendableText,
+} from './merge';
+import { aliveAmong, folderGoneNotices, placeFor, placesFor, readFolder } from './places';
+import { aliveAs } from './record';
+import { bringBack } from './saveBookmark';
+import { writeTo } from './sharing';
+
+export async function updateBookmark(attempt: Attempt<UpdateBookmark>): Promise<Result> {
+  const { op } = attempt.queued;
+  const known = await lastKnown(attempt);
+  if (!known) throw notFound();
+
+  const alreadyMoved = op.url && (await claimUrl(attempt, known, op.url.to));
+  const found = alreadyMoved ? ({ state: 'alive', row: alreadyMoved } as const) : await locate(attempt, known);
+  if (found.state === 'replaced') await waitForHolder(attempt, found.row);
+  const { title, folderIds } = applyUpdate(known, op);
+  const row =
+    found.state === 'alive' || found.state === 'replaced'
+      ? found.row
+      : await bringBack(attempt, { ...known, folderIds }, found.row, [{ kind: 'broughtBack', title }]);
+  return aliveAs(attempt.target, await edit(attempt, row, alreadyMoved ? { ...op, url: undefined } : op));
+}
+
+/** Returns the bookmark if it has this URL already. The server would refuse a taken one after writing the tags. */
+async function claimUrl(attempt: Attempt, known: ServerBookmark, url: string): Promise<RemoteBookmark | undefined> {
+  const rows = await findByUrl(attempt.server, url, 'alive');
+  const holder = rows.find((row) => !isSame(known, row) && [known.owner, attempt.userId].includes(row.owner));
+  if (!holder) return rows.find((row) => isSame(known, row));
+  await waitForHolder(attempt, holder);
+  throw new Hopeless({ kind: 'urlTaken' });
+}
+
+/** Applies the op to the row that was just read, and sends only the fields that then differ. */
+async function edit(attempt: Attempt, row: RemoteBookmark, op: UpdateBookmark): Promise<RemoteBookmark> {
+  const places = await placesFor(attempt, op.addFolders ?? []);
+  const theirs = contentOf(row);
+  const merged = applyUpdate(theirs, op);
+  const changes: Partial<BookmarkFields> = {};
+  if (merged.url !== theirs.url) changes.url = merged.url;
+  if (merged.title !== theirs.title) changes.title = sendableText(merged.title, merged.title !== merged.url);
+  if (merged.description !== theirs.description) changes.description = sendableText(merged.description, true);
+  if (!sameItems(merged.tags, theirs.tags)) changes.tags = sendableTags(merged.tags);
+
+  if (op.addFolders?.length || op.removeFolders?.length) {
+    // The server would copy it to the other owner, under a new id and without its tags.
+    if (places.some(({ owner, access }) => owner !== row.owner || access === 'sharedReadOnly')) throw noPermission();
+    const added = places.map(({ remoteId }) => remoteId);
+    const folders = await foldersAfterMove(attempt, row, added, op.removeFolders ?? []);
+    if (folders) changes.folders = asFolderList(folders.map(asFolderId));
+  }
+
+  const seen = { url: op.url?.from, title: op.title?.from, description: op.description?.from };
+  const notices = [...replacedTextNotices(theirs, merged, seen), ...folderGoneNotices(places, merged.title)];
+  const unchanged = Object.keys(changes).length === 0;
+  if (!unchanged || notices.length > 0) await attempt.claim(notices);
+  if (unchanged) return row;
+
+  const result = await writeTo(attempt, row, () => putBookmark(attempt.server, row.id, changes));
+  if (result) return result;
+  // Its folder vanished after it was read, and the bookmark with it. The next attempt brings it back.
+  attempt.survey.forgetTree();
+  throw new WriteRefused(404, 'Could not find folder');
+}
+
+/** The whole list, since a PUT drops every folder that it doesn't name. Null when the move changes nothing. */
+async function foldersAfterMove(
+  attempt: Attempt,
+  row: RemoteBookmark,
+  added: number[],
+  removedIds: FolderId[],
+): Promise<number[] | null> {
+  const removed = await Promise.all(
+    removedIds.map(async (id) => (await readFolder(attempt, id))?.remoteId ?? (await placeFor(attempt, id)).remoteId),
+  );
+  const isOwn = row.owner === attempt.userId;
+  // The server keeps an owner's private folders by itself, and refuses a request that names them.
+  const current = isOwn ? row.folders : await aliveAmong(attempt, row.folders);
+  const folders = [...new Set([...current.filter((id) => !removed.includes(id)), ...added])];
+  if (sameItems(folders, current)) return null;
+  if ((await aliveAmong(attempt, folders)).length > 0) return folders;
+  if (!isOwn) throw noPermission();
+  return [...folders, ...asFolderList([])];
+}
