@@ -48,7 +48,7 @@ it('never replaces a copy made from the page itself', async () => {
 
 it('stops at the limit, and takes the rest from a later pull once there is room', async () => {
   const { articles, archived, archive } = await shelf();
-  await articles.configure({ limitBytes: prose('one').length + 10 });
+  await articles.configure({ limitBytes: prose('one').length * 2 });
   const [one, two] = [await archived(prose('one')), await archived(prose('two'))];
   expect(await articles.states([one, two])).toEqual({ [one]: 'cached' });
   await articles.configure({ limitBytes: 1e6 });

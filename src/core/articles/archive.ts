@@ -1,7 +1,7 @@
 import type { BookmarkId } from '../library/model';
 import type { Transaction } from '../storage/database';
 import { hasText, mayReplace } from './quality';
-import { roomLeft } from './settings';
+import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 
 export interface ArchivedPage {
   bookmarkId: BookmarkId;
@@ -34,7 +34,7 @@ export async function storeArchivedPages(tx: Transaction, pages: readonly Archiv
     if (known[index]?.fingerprint === fingerprint) continue;
     room ??= await roomLeft(tx, 'all');
     // Left unseen, so that a later pull stores it if there is room by then.
-    if (page.html.length > room) continue;
+    if (page.html.length * SPACE_PER_TEXT_BYTE > room) continue;
     seen.push([page.bookmarkId, fingerprint]);
     if (!(await isWanted(tx, page, known[index]?.source ?? null))) continue;
     const bytes = await storeBody(tx, page);
@@ -67,7 +67,7 @@ async function storeBody(tx: Transaction, { bookmarkId, html }: ArchivedPage): P
   const [row] = await tx.all<{ bytes: number }>(
     `INSERT OR REPLACE INTO article_bodies (bookmark_id, url, html)
      VALUES (?1, coalesce((SELECT url FROM server_bookmarks WHERE id = ?1), ''), ?2)
-     RETURNING octet_length(html) AS bytes`,
+     RETURNING round(octet_length(html) * ${SPACE_PER_TEXT_BYTE}) AS bytes`,
     [bookmarkId, html],
   );
   return row?.bytes ?? 0;

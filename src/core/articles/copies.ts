@@ -2,7 +2,7 @@ import type { BookmarkId } from '../library/model';
 import type { Reader, Transaction } from '../storage/database';
 import type { Article, CopyState, StorageUse } from './api';
 import { sanitise } from './sanitise';
-import { articleSettings, roomLeft } from './settings';
+import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 import { directionOf, readingMinutes, textOf } from './text';
 
 export interface Body {
@@ -76,7 +76,7 @@ export async function writePictures(tx: Transaction, id: BookmarkId, pictures: P
 async function measure(tx: Transaction, id: BookmarkId): Promise<void> {
   await tx.run(
     `UPDATE articles SET bytes =
-       (SELECT octet_length(html) FROM article_bodies WHERE bookmark_id = ?1) +
+       (SELECT round(octet_length(html) * ${SPACE_PER_TEXT_BYTE}) FROM article_bodies WHERE bookmark_id = ?1) +
        (SELECT total(octet_length(data_url)) FROM article_pictures WHERE bookmark_id = ?1)
      WHERE bookmark_id = ?1`,
     [id],

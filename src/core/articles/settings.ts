@@ -4,6 +4,9 @@ import type { ArticleSettings } from './api';
 
 export const articleSettings = storedValue<ArticleSettings>('articleSettings', { limitBytes: 500e6, wifiOnly: true });
 
+/** With its words in the index and its part-filled pages, a text takes about half as much again. */
+export const SPACE_PER_TEXT_BYTE = 1.5;
+
 /** Bytes left under the limit, counting all copies or only those that eviction cannot free. */
 export async function roomLeft(db: Reader, counting: 'all' | 'kept'): Promise<number> {
   const { limitBytes } = await articleSettings.get(db);

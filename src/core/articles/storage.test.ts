@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import { eventually, PICTURE, prose, shelf } from './testing/shelf';
 
-it('counts bytes, not characters, and pictures too', async () => {
+it('counts the bytes of a text, its share of the index, and its pictures', async () => {
   const { articles, archived, saved, routes } = await shelf();
   await archived('<p>猫</p>');
-  expect(await articles.storage()).toEqual({ bytes: 10, copies: 1, kept: 0, limitBytes: 500e6, wifiOnly: true });
+  expect(await articles.storage()).toEqual({ bytes: 15, copies: 1, kept: 0, limitBytes: 500e6, wifiOnly: true });
   routes['/big.png'] = { ...PICTURE, body: new Uint8Array(300_000) };
   await articles.capture(await saved('/rye', `${prose('rye')}<p><img src="/big.png"></p>`));
   expect((await articles.storage()).bytes).toBeGreaterThan(400_000);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
 import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
 import { isWebLink } from '../webLink';
 import { LOCKED_DOWN } from './lockedDown';
@@ -14,7 +13,7 @@ const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
 /** iOS asks about the frames in a page too, and those start out blank. */
 const mayLoad = (url: string): boolean => isWebLink(url) || url === 'about:blank' || url === 'about:srcdoc';
 
-export function WebPage({ ref, url, label, focused, ...on }: WebPageProps): ReactNode {
+export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   const view = useRef<WebView<object>>(null);
   const [canGoBack, setCanGoBack] = useState(false);
   const visit = useRef({ first: url, atFirst: true, token: '', skipped: new Set<string>() }).current;
@@ -25,11 +24,6 @@ export function WebPage({ ref, url, label, focused, ...on }: WebPageProps): Reac
     goForward: () => view.current?.goForward(),
   }));
   useEffect(() => () => clearTimeout(timer.current), []);
-  useEffect(() => {
-    if (!focused || !canGoBack) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => (view.current?.goBack(), true));
-    return () => listener.remove();
-  }, [focused, canGoBack]);
 
   function navigated(to: WebViewNavigation): void {
     // iOS reports a tapped link before history has grown, so only a finished load tells where a redirect led.

@@ -19,8 +19,6 @@ export interface WebPageProps {
   ref?: Ref<WebPageHandle>;
   url: string;
   label: string;
-  /** Android's back button goes back through the page's history only while this is true. */
-  focused: boolean;
   onProgress(fraction: number): void;
   onHistory(history: PageHistory): void;
   onFailure(failure: PageFailure): void;

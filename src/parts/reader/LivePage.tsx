@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebPageHandle } from '../../device/webView/types';
@@ -12,7 +11,6 @@ const FIRST_PROGRESS = 0.1;
 
 export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: string; reading: Reading }): ReactNode {
   const { t } = useLingui();
-  const focused = useIsFocused();
   const [progress, setProgress] = useState(0);
   return (
     <>
@@ -20,7 +18,6 @@ export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: 
         ref={ref}
         url={url}
         label={t`Web page`}
-        focused={focused}
         onProgress={setProgress}
         onHistory={(history) => reading.updateVisit({ history })}
         onFailure={(status) => reading.updateVisit({ status })}

@@ -3,7 +3,7 @@ import type { ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import type { WebPageHandle } from '../../device/webView/types';
 import { setPreferences, usePreferences } from '../../state/preferences';
-import { IconButton, makeStyles, useToastClearance } from '../../ui';
+import { IconButton, makeStyles, useBackButton, useToastClearance } from '../../ui';
 import { useLinkActions } from '../useLinkActions';
 import { TEXT_SIZES } from './articleStyle';
 import type { Reading } from './useReading';
@@ -45,15 +45,14 @@ export function ReaderToolbar({ link, reading, page, onShowPage }: ReaderToolbar
 function HistoryButtons({ reading, page }: Pick<ReaderToolbarProps, 'reading' | 'page'>): ReactNode {
   const { t } = useLingui();
   const { status, history, link } = reading.visit;
-  const canGoBack = status === 'live' && history.canGoBack;
+  const inHistory = status === 'live' && history.canGoBack;
+  // A link that was followed from the article leads back to it.
+  const canGoBack = inHistory || link !== null;
+  const goBack = (): void => (inHistory ? page.current?.goBack() : reading.showArticle());
+  useBackButton(goBack, canGoBack);
   return (
     <>
-      <IconButton
-        icon="chevron-left"
-        label={t`Previous page`}
-        disabled={!canGoBack && link === null}
-        onPress={() => (canGoBack ? page.current?.goBack() : reading.showArticle())}
-      />
+      <IconButton icon="chevron-left" label={t`Previous page`} disabled={!canGoBack} onPress={goBack} />
       <IconButton
         icon="chevron-right"
         label={t`Next page`}
