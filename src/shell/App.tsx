@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { onPresenceChange } from '../device/appState';
 import { deviceLanguages } from '../device/locale';
 import { activateLanguage } from '../locales/activate';
+import { BlockedScreen } from '../screens/blocked/BlockedScreen';
 import { usePreferences } from '../state/preferences';
 import { session, useSession } from '../state/session';
 import { WorkspaceProvider } from '../state/workspace';
@@ -42,7 +43,11 @@ function Content(): ReactNode {
   return (
     <WorkspaceProvider key={key} workspace={workspace}>
       <OverlayHost>
-        <Navigation connected={workspace !== null} />
+        {state.kind === 'blocked' ? (
+          <BlockedScreen reason={state.reason} />
+        ) : (
+          <Navigation connected={workspace !== null} />
+        )}
       </OverlayHost>
     </WorkspaceProvider>
   );

@@ -1,3 +1,5 @@
+import type { Articles } from '../articles/api';
+import type { Icons } from '../icons';
 import type { Library } from '../library/api';
 import type { OutageKind } from '../nextcloud/server';
 import type { Unsubscribe } from '../ports';
@@ -18,6 +20,8 @@ export interface Workspace {
   account: Account;
   library: Library;
   sync: Sync;
+  articles: Articles;
+  icons: Icons;
   /** The title of a page that is being saved, or null. */
   fetchTitle(url: string, signal?: AbortSignal): Promise<string | null>;
 }

@@ -1,3 +1,89 @@
-export function ConnectScreen(): null {
-  return null;
+import { Trans, useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { headerProblem, headersOf, parseServerAddress, type HeaderRow } from '../../core';
+import { defaultServer } from '../../device/defaultServer';
+import { accountName, serverName } from '../../parts/accountName';
+import type { ScreenProps } from '../../state/routes';
+import { session, useSession } from '../../state/session';
+import { Banner, Button, Screen, Text, TextField } from '../../ui';
+import { Assurances } from './Assurances';
+import { Hero } from './Hero';
+import { Progress } from './Progress';
+import { ProxyHeaders } from './ProxyHeaders';
+import { UnrevokedNotice } from './UnrevokedNotice';
+import { useConnect } from './useConnect';
+import { ADDRESS_PROBLEMS, CONNECT_PROBLEMS } from './wording';
+
+const storedHeaders = (): HeaderRow[] => Object.entries(session.headers()).map(([name, value]) => ({ name, value }));
+
+export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
+  const { t } = useLingui();
+  const state = useSession();
+  const [account] = useState(state.kind === 'connected' ? state.workspace.account : null);
+  const [typed, setTyped] = useState(account?.serverUrl ?? defaultServer);
+  const [headers, setHeaders] = useState(storedHeaders);
+  const [submitted, setSubmitted] = useState(false);
+  const { step, connect, cancel } = useConnect(() => account && navigation.goBack());
+  const address = parseServerAddress(typed);
+  const editing = step.kind === 'editing';
+  const failure = editing && step.problem && CONNECT_PROBLEMS[step.problem];
+  const name = account && accountName(account);
+
+  function submit(): void {
+    setSubmitted(true);
+    if (!address.ok || headers.some((_, index) => headerProblem(headers, index))) return;
+    Keyboard.dismiss();
+    void connect(address.value, headersOf(headers));
+  }
+
+  return (
+    <Screen
+      scroll
+      {...(account && { title: t`Reconnect`, onBack: navigation.goBack })}
+      footer={
+        editing ? (
+          <Button label={t`Connect`} onPress={submit} />
+        ) : (
+          <Button mode="outlined" label={t`Cancel`} onPress={cancel} />
+        )
+      }
+    >
+      {name ? (
+        <Text tone="secondaryText">
+          <Trans>Sign in again as {name}. Your bookmarks and pending changes stay on this phone.</Trans>
+        </Text>
+      ) : (
+        <Hero />
+      )}
+      {editing ? (
+        <>
+          {state.kind === 'signedOut' && state.unrevokedAt && <UnrevokedNotice serverUrl={state.unrevokedAt} />}
+          <TextField
+            label={t`Server address`}
+            icon="server-outline"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={submit}
+            error={submitted && !address.ok ? t(ADDRESS_PROBLEMS[address.problem]) : null}
+            hint={
+              address.ok && address.value.startsWith('http:')
+                ? t`Plain http is not encrypted. Use it only on a network that you trust.`
+                : t`Where you open Nextcloud, such as cloud.example.org`
+            }
+            inputMode="url"
+            textContentType="URL"
+            enterKeyHint="go"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          {failure && <Banner tone="error" text={t(failure.title)} detail={t(failure.cause)} />}
+          <ProxyHeaders rows={headers} onChange={setHeaders} showProblems={submitted} />
+        </>
+      ) : (
+        <Progress step={step} server={address.ok ? serverName(address.value) : typed} />
+      )}
+      <Assurances />
+    </Screen>
+  );
 }

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { Notice } from '../core';
+import type { Notice } from '../../core';
 
 export function describeNotice(notice: Notice): string {
   const { title } = notice;

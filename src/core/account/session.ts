@@ -1,0 +1,142 @@
+import { countPending } from '../library/pending';
+import { createServer } from '../nextcloud/transport';
+import { revokePassword } from '../nextcloud/user';
+import type { Ports } from '../ports';
+import type { Database } from '../storage/database';
+import type { ConnectRequest, Session, SessionState } from './api';
+import { accountOf, claimDatabase } from './owner';
+import { signIn } from './signIn';
+import { blockedReason, createVault, type Login } from './vault';
+import { createWorkspace, type RunningWorkspace } from './workspace';
+
+type Current = RunningWorkspace & { login: Login };
+
+/** `eraseDevice` removes what the app keeps outside the core: preferences, caches and cookies. */
+export function createSession(ports: Ports, eraseDevice: () => Promise<void>): Session {
+  const vault = createVault(ports, eraseDevice);
+  const listeners = new Set<() => void>();
+  let state: SessionState = { kind: 'opening' };
+  let db: Database | null = null;
+  let current: Current | null = null;
+  let onScreen = false;
+  let revoking: Promise<void> | undefined;
+  let tail: Promise<unknown> = Promise.resolve();
+
+  /** Opening, adopting an account and signing out never overlap. */
+  function inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const result = tail.then(job);
+    tail = result.catch(() => undefined);
+    return result;
+  }
+
+  function show(next: SessionState): void {
+    state = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function close(): Promise<void> {
+    const [running, database] = [current, db];
+    current = db = null;
+    await running?.stop();
+    await database?.close();
+  }
+
+  async function block(error: unknown): Promise<void> {
+    await close().catch(() => undefined);
+    show({ kind: 'blocked', reason: blockedReason(error) });
+  }
+
+  function assemble(database: Database, login: Login): Current {
+    const server = createServer(ports.http, () => assembled.login, rememberRefusal);
+    const assembled: Current = { ...createWorkspace(ports, database, server, accountOf(login)), login };
+    return assembled;
+  }
+
+  function enter(entered: Current): void {
+    current = entered;
+    show({ kind: 'connected', workspace: { ...entered.workspace, account: accountOf(entered.login) } });
+    if (onScreen) entered.start();
+  }
+
+  function rememberRefusal(appPassword: string): void {
+    // If this cannot be saved, the sync engine's own record of the 401 still holds.
+    inTurn(async () => {
+      if (current?.login.appPassword !== appPassword) return;
+      current.login = { ...current.login, refused: true };
+      await vault.saveLogin(current.login);
+    }).catch(() => undefined);
+  }
+
+  async function open(): Promise<void> {
+    if (state.kind !== 'opening' && state.kind !== 'blocked') return;
+    if (await vault.isErasing()) return signOut();
+    const login = await vault.readLogin();
+    if (login || (await vault.hasDatabase())) db = await vault.openDatabase();
+    if (db && login && !(await claimDatabase(db, login))) enter(assemble(db, login));
+    else show({ kind: 'signedOut' });
+  }
+
+  /** Resolves once the phone is clean. The server's answer is left to `revoking`. */
+  async function erase(): Promise<void> {
+    const login = current?.login ?? (await vault.readLogin().catch(() => null));
+    show({ kind: 'opening' });
+    await vault.beginErasing();
+    await close();
+    if (login) revoking = revoke(login);
+    await vault.erase();
+  }
+
+  async function revoke(login: Login): Promise<void> {
+    if (await revokePassword(ports.http, login)) return;
+    await inTurn(async () => state.kind === 'signedOut' && show({ ...state, unrevokedAt: login.serverUrl }));
+  }
+
+  async function signOut(): Promise<void> {
+    await erase();
+    show({ kind: 'signedOut' });
+  }
+
+  async function adopt(login: Login, request: ConnectRequest): Promise<boolean> {
+    db ??= await vault.openDatabase();
+    const owner = await claimDatabase(db, login);
+    if (owner) {
+      const { total: unsent } = await db.read(countPending);
+      if (unsent > 0 && !(await request.confirmSwitch({ from: owner, to: accountOf(login), unsent }))) return false;
+      return erase()
+        .then(() => adopt(login, request))
+        .catch((error: unknown) => block(error).then(() => false));
+    }
+    await vault.saveLogin(login);
+    if (current) void revokePassword(ports.http, current.login);
+    const adopted = current ?? assemble(db, login);
+    adopted.login = login;
+    await adopted.workspace.sync.reconnected();
+    enter(adopted);
+    return true;
+  }
+
+  const opened = (): Promise<void> => inTurn(() => open().catch(block));
+
+  return {
+    state: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async start() {
+      onScreen = true;
+      await opened();
+      current?.start();
+    },
+    async sendPending() {
+      await opened();
+      await current?.workspace.sync.sendPending();
+    },
+    connect: (request) => signIn(ports, request, (login) => inTurn(() => adopt(login, request))),
+    headers: () => current?.login.headers ?? {},
+    async signOut() {
+      await inTurn(() => signOut().catch(block));
+      await revoking;
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { clearTraces } from '../device/traces';
+import { disableLock } from './lock';
+import { resetPreferences } from './preferences';
+
+/** The part of a sign-out that lies outside the core. */
+export async function eraseDevice(): Promise<void> {
+  resetPreferences();
+  await clearTraces();
+  await disableLock();
+}
