@@ -9,7 +9,6 @@ export type FolderNameProblem = TextProblem | 'empty';
 const ELLIPSIS = '…';
 
 // PostgreSQL ends text at a NUL, and half a surrogate pair makes the server ignore the whole request.
-// Written without the `u` flag: Babel's rewrite of it for phones also takes the character before a lone half.
 const PAIR_OR_BROKEN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 // Zero-width spaces and direction marks come along when text is copied, and cannot be seen to be removed.
