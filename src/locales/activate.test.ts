@@ -1,0 +1,19 @@
+import { i18n } from '@lingui/core';
+import { plural } from '@lingui/core/macro';
+import { activateLanguage } from './activate';
+
+test('the first system language that has a catalogue is used, and else English', () => {
+  activateLanguage(['nl-BE', 'de-AT', 'en']);
+  expect(i18n.locale).toBe('de');
+  activateLanguage(['ja']);
+  expect(i18n.locale).toBe('en');
+});
+
+test('plurals follow the language on an engine without Intl.Locale, as Hermes is', () => {
+  jest.replaceProperty(globalThis, 'Intl', Object.create(Intl, { Locale: { value: undefined } }));
+  const none = () => plural(0, { one: '# singular', other: '# plural' });
+  activateLanguage(['fr-CA']);
+  expect(none()).toBe('0 singular');
+  activateLanguage(['en-GB']);
+  expect(none()).toBe('0 plural');
+});
