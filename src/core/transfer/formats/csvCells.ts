@@ -1,0 +1,25 @@
+/** How Tassel's own CSV spells what a cell cannot hold as it is. Each writer here has its reader. */
+
+export const CSV_COLUMNS = ['url', 'title', 'note', 'tags', 'folders', 'created'];
+
+// A spreadsheet runs a cell that starts with one of these; a leading apostrophe makes it text.
+const FORMULA = /^'*\s*[=+\-@＝＋－＠]/;
+
+export const guardFormula = (cell: string): string => (FORMULA.test(cell) ? `'${cell}` : cell);
+
+export const unguardFormula = (cell: string): string =>
+  cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+
+/** One path a line, as `Food / Bread`. A lone slash is the top level. */
+export function writeFolderPaths(paths: string[][]): string {
+  const line = (path: string[]): string =>
+    path.map((name) => name.replace(/[\\/]/g, '\\$&').replace(/\n/g, ' ')).join(' / ');
+  return paths.map((path) => line(path) || (paths.length > 1 ? '/' : '')).join('\n');
+}
+
+export function readFolderPaths(cell: string): string[][] {
+  return cell.split('\n').map((line) => {
+    const names = line.replace(/\\([\\/])|\//g, (_, escaped?: string) => escaped ?? '\n').split('\n');
+    return names.map((name) => name.trim()).filter(Boolean);
+  });
+}
