@@ -60,7 +60,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tonal,
   },
   failed: { backgroundColor: colors.errorTonal },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: 10, padding: GUTTER },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', gap: 10, padding: GUTTER },
   words: { flex: 1, gap: 2 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', paddingHorizontal: 4 },
 }));

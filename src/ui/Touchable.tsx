@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { TOUCH_TARGET } from './theme';
+import { TOUCH_TARGET, useColors } from './theme';
 
 export interface TouchableProps extends Pick<
   PressableProps,
@@ -18,10 +18,12 @@ export interface TouchableProps extends Pick<
 
 /** What every control is built on, so that each has a name, a thumb-sized target and a ripple. */
 export function Touchable({ label, role = 'button', onPress, style, ...props }: TouchableProps): ReactNode {
+  const { ripple } = useColors();
   return (
     <TouchableRipple
       {...props}
       borderless
+      rippleColor={ripple}
       role={role}
       aria-label={label}
       onPress={() => onPress()}

@@ -22,6 +22,7 @@ const LIGHT = {
   inversePrimary: '#9CCBFA',
   /** Light in both themes, because most site icons are drawn for a light tab bar. */
   iconPlate: '#F3F6FA',
+  ripple: 'rgba(60, 130, 200, 0.16)',
   scrim: 'rgba(8, 24, 43, 0.5)',
   monograms: ['#D8E7F7', '#CFEBEE', '#DDE1FA', '#C6E2F7', '#D2EEE4', '#DFE6EF'],
 };
@@ -47,6 +48,7 @@ const DARK: Colors = {
   onInverse: '#0D2238',
   inversePrimary: '#0B4A80',
   iconPlate: '#E6EEF8',
+  ripple: 'rgba(110, 165, 220, 0.18)',
   scrim: 'rgba(0, 5, 12, 0.66)',
   monograms: ['#1B4068', '#14474F', '#2C3873', '#134A70', '#164A41', '#2E4259'],
 };

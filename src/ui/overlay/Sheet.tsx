@@ -36,7 +36,7 @@ export function Sheet({
   return (
     <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
       <View style={styles.header}>
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <Text variant="title" numberOfLines={2} {...heading(2)}>
             {title}
           </Text>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 4,
   },
+  titles: { flex: 1, paddingVertical: 6 },
   fill: { flex: 1 },
   padded: { paddingHorizontal: 16, paddingVertical: 8, gap: 12 },
 });

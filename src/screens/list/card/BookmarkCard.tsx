@@ -63,7 +63,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         onLongPress={toggle}
       >
         <View style={styles.content}>
-          {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} />}
+          {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
           <View style={styles.words}>
             {marked(title, { variant: 'title', numberOfLines: 2, style: styles.inset })}
             {!!excerpt && marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: 2, style: styles.inset })}
@@ -86,7 +86,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
             {tags.length > 0 && (
               <View style={[styles.line, styles.lastLine]}>
                 {tags.map((tag, index) => (
-                  <View key={index} style={styles.tag}>
+                  <View key={index} style={[styles.tag, picked && styles.tagOnPicked]}>
                     {marked(tag, { tone: 'primary', style: styles.tagText })}
                   </View>
                 ))}
@@ -117,6 +117,7 @@ const useStyles = makeStyles((colors) => ({
   shrinks: { flexShrink: 1 },
   folder: { flexShrink: 2, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 3, marginStart: 4 },
   tag: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
+  tagOnPicked: { backgroundColor: colors.surface },
   tagText: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
   buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' },
 }));

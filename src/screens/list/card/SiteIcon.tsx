@@ -1,14 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Image, View } from 'react-native';
+import type { Bookmark } from '../../../core';
 import { useWorkspace } from '../../../state/workspace';
 import { Icon, makeStyles, RADIUS, Text, useColors } from '../../../ui';
+import { initialOf } from './cardText';
+
+type Named = Pick<Bookmark, 'site' | 'title'>;
 
 /** A card that flies past in a scroll asks for nothing. */
 const SETTLE_MS = 120;
 const REMEMBER_MS = 60_000;
 
-export function SiteIcon({ site }: { site: string }): ReactNode {
+export function SiteIcon({ site, title }: Named): ReactNode {
   const styles = useStyles();
   const { icons } = useWorkspace();
   const [undrawable, setUndrawable] = useState<string>();
@@ -21,7 +25,7 @@ export function SiteIcon({ site }: { site: string }): ReactNode {
     enabled: site !== '',
     gcTime: REMEMBER_MS,
   });
-  if (!uri || uri === undrawable) return <Monogram site={site} />;
+  if (!uri || uri === undrawable) return <Monogram site={site} title={title} />;
   return (
     <View aria-hidden style={[styles.square, styles.plate]} testID="site-icon">
       <Image source={{ uri }} alt="" onError={() => setUndrawable(uri)} fadeDuration={0} style={styles.picture} />
@@ -29,7 +33,7 @@ export function SiteIcon({ site }: { site: string }): ReactNode {
   );
 }
 
-function Monogram({ site }: { site: string }): ReactNode {
+function Monogram({ site, title }: Named): ReactNode {
   const styles = useStyles();
   const { monograms } = useColors();
   const tint = [...site].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % monograms.length;
@@ -37,20 +41,13 @@ function Monogram({ site }: { site: string }): ReactNode {
     <View aria-hidden style={[styles.square, { backgroundColor: monograms[tint] }]}>
       {site ? (
         <Text variant="title" allowFontScaling={false}>
-          {initialOf(site)}
+          {initialOf(site, title)}
         </Text>
       ) : (
         <Icon name="code-tags" size={18} tone="text" />
       )}
     </View>
   );
-}
-
-/** The W of en.wikipedia.org: short leading labels name a language or a device, not the site. */
-function initialOf(site: string): string {
-  const labels = site.split('.').slice(0, -1);
-  const [letter = ''] = labels.find((label) => label.length > 2) ?? site;
-  return letter.toUpperCase();
 }
 
 export function PickMark({ picked }: { picked: boolean }): ReactNode {

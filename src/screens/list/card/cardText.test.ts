@@ -1,4 +1,4 @@
-import { cardText } from './cardText';
+import { cardText, initialOf } from './cardText';
 
 const bookmark = {
   title: 'Bread',
@@ -26,4 +26,14 @@ test('a tag that matches is among the three shown', () => {
 test('a blank title or site gives way to the URL', () => {
   const url = 'javascript:void(0)';
   expect(cardText({ ...bookmark, title: ' ', site: '', url }, '')).toMatchObject({ title: url, address: url });
+});
+
+test.each([
+  ['docs.nextcloud.com', 'N'],
+  ['news.bbc.co.uk', 'B'],
+  ['nas', 'N'],
+  ['192.168.1.4', 'R'],
+  ['[::1]', 'R'],
+])('the monogram of %s is %s', (site, letter) => {
+  expect(initialOf(site, '“router”')).toBe(letter);
 });

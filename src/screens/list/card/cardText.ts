@@ -38,3 +38,12 @@ function excerptAround(source: string, word: string): string | null {
   const leadIn = text.slice(match.start - LEAD_IN, match.start).replace(/^\S* |^[\udc00-\udfff]/, '');
   return `…${leadIn}${text.slice(match.start, match.start + EXCERPT_LENGTH)}`;
 }
+
+const NUMERIC_HOST = /^[\d.]+$|^\[/;
+const COUNTRY_ENDING = /\.(ac|co|com|edu|gov|net|org)\.[a-z]{2}$|\.[^.]+$/;
+
+/** For a monogram: the N of docs.nextcloud.com and the B of bbc.co.uk. An IP address has no name, so the title lends one. */
+export function initialOf(site: string, title: string): string {
+  const name = NUMERIC_HOST.test(site) ? title : site.replace(COUNTRY_ENDING, '').split('.').at(-1);
+  return /[\p{L}\p{N}]/u.exec(name ?? '')?.[0].toUpperCase() ?? '#';
+}
