@@ -12,13 +12,25 @@ import {
   type RemoteBookmark,
   type RemoteFolder,
 } from './replies';
-import { BOOKMARKS_API, type Server, type ServerReply } from './server';
+import { BOOKMARKS_API, type Server, type ServerReply, type ServerRequest } from './server';
 
 /** No reply is read past this, so that a wrong server cannot use up the phone's memory. */
-export const MAX_REPLY_BYTES = 64_000_000;
+const MAX_REPLY_BYTES = 64_000_000;
 
-const get = (server: Server, path: string, maxBytes = MAX_REPLY_BYTES): Promise<ServerReply> =>
-  server.request({ method: 'GET', path: `${BOOKMARKS_API}/${path}`, maxBytes });
+/** The server goes through the whole library for each of these, which takes a small machine a while. */
+const WHOLE_LIBRARY = { timeoutMs: 60_000 };
+
+const get = (
+  server: Server,
+  path: string,
+  limits: Pick<ServerRequest, 'maxBytes' | 'timeoutMs'> = {},
+): Promise<ServerReply> =>
+  server.request({
+    method: 'GET',
+    path: `${BOOKMARKS_API}/${path}`,
+    ...limits,
+    maxBytes: limits.maxBytes ?? MAX_REPLY_BYTES,
+  });
 
 export interface ListFilter {
   /** Only a folder that is known to exist: a missing one counts towards throttling. */
@@ -45,14 +57,14 @@ export async function listBookmarks(server: Server, request: ListRequest): Promi
   const { sortBy, page, limit, folder, tag, maxBytes } = request;
   let query = `page=${page}&limit=${limit}&sortby=${sortBy}`;
   if (folder !== undefined) query += `&folder=${folder}`;
-  if (tag !== undefined) query += `&tags%5B%5D=${encodeURIComponent(tag)}`;
-  const reply = await get(server, `bookmark?${query}`, maxBytes);
+  if (tag !== undefined) query += `&${new URLSearchParams({ 'tags[]': tag })}`;
+  const reply = await get(server, `bookmark?${query}`, { ...WHOLE_LIBRARY, maxBytes });
   return { rows: parseReply(List, reply).data, bytes: reply.body.length, serverTime: reply.serverTime };
 }
 
 /** Never throttled, and blind to the trash. There can be several: the user's own, and those in shared folders. */
 export async function findByUrl(server: Server, url: string): Promise<RemoteBookmark[]> {
-  const reply = await get(server, `bookmark?page=-1&url=${encodeURIComponent(url)}`);
+  const reply = await get(server, `bookmark?page=-1&${new URLSearchParams({ url })}`);
   return parseReply(List, reply).data.map((row) => parseAs(BookmarkRow, row));
 }
 
@@ -90,7 +102,7 @@ export type FolderContents = Map<number, Set<number>>;
 
 export async function folderContents(server: Server): Promise<FolderContents> {
   const contents: FolderContents = new Map();
-  const reply = await get(server, `folder/${REMOTE_ROOT}/childorder?layers=-1`);
+  const reply = await get(server, `folder/${REMOTE_ROOT}/childorder?layers=-1`, WHOLE_LIBRARY);
   const queue = [{ id: REMOTE_ROOT, children: parseReply(v.object({ data: AnyArray }), reply).data }];
   for (const folder of queue) {
     const ids = new Set<number>();
@@ -118,7 +130,7 @@ const Count = v.pipe(v.union([v.number(), v.pipe(v.string(), v.digits(), v.trans
 const TagCounts = v.array(v.object({ name: v.string(), count: Count }));
 
 export async function tagCounts(server: Server): Promise<TagCount[]> {
-  return parseReply(TagCounts, await get(server, 'tag?count=true'));
+  return parseReply(TagCounts, await get(server, 'tag?count=true', WHOLE_LIBRARY));
 }
 
 const Shares = v.object({ data: v.array(v.object({ participant: v.string(), canWrite: v.boolean() })) });

@@ -11,6 +11,9 @@ const junk = fc.oneof(
 );
 const damage = fc.record({ request: fc.nat(9), path: fc.array(fc.nat(), { maxLength: 4 }), junk });
 
+/** Half an emoji as a tag's name, whichever of the summaries comes first. */
+const examples = [1, 2, 3].map((request) => [[{ request, path: [0, 0], junk: '\ud83d' }], false]);
+
 function replaced(value, [step, ...rest]: number[], replacement) {
   const keys = typeof value === 'object' && value !== null ? Object.keys(value) : [];
   if (step === undefined || keys.length === 0) return replacement;
@@ -59,7 +62,7 @@ test('damaged replies crash nothing, lose no edit, and are mended by later pulls
       await phone.expectSameAsServer();
     },
   );
-  await fc.assert(property, { seed: 3, numRuns: Number(process.env.FUZZ_RUNS ?? 80), endOnFailure: true });
+  await fc.assert(property, { seed: 3, numRuns: Number(process.env.FUZZ_RUNS ?? 80), endOnFailure: true, examples });
 }, 120_000);
 
 test('gives up on a server that answers every page with the same rows', async () => {
