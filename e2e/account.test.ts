@@ -1,0 +1,92 @@
+import { expect, it } from 'vitest';
+import { connectedPhone, EMPTY_LIBRARY, expectAccessible } from './testing';
+import { addBookmark, openFromSettings, pressInDialog } from './testing/steps';
+
+const UNSENT = { URL: 'https://example.org/unsent', Title: 'Not sent yet' };
+
+async function revokedWithUnsentChange() {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  phone.nextcloud.revoke();
+  await addBookmark(phone, UNSENT);
+  await phone.see('Session revoked — reconnect');
+  return phone;
+}
+
+const storedNames = ({ page }) => page.evaluate(() => Object.keys(localStorage));
+
+it('a 401 stops sync until the user reconnects, which sends what was pending', async () => {
+  const phone = await revokedWithUnsentChange();
+  phone.nextcloud.log.length = 0;
+  await phone.page.reload();
+  await phone.see('Session revoked — reconnect');
+  await phone.see('pending 1');
+  expect(phone.nextcloud.log).toEqual([]);
+
+  await phone.button('Reconnect').click();
+  await phone.see('Sign in again as demo');
+  await expectAccessible(phone);
+  await phone.connect();
+  expect(phone.nextcloud.web.find(UNSENT.URL).title).toBe(UNSENT.Title);
+  expect(await phone.page.getByText('Session revoked').count()).toBe(0);
+});
+
+it('reconnecting as someone else asks before it drops a pending change, and never sends it', async () => {
+  const phone = await revokedWithUnsentChange();
+  const bob = phone.nextcloud.addUser('bob');
+  bob.add({ url: 'https://example.org/bob', title: 'Belongs to Bob' });
+  phone.nextcloud.logins.browserUser = 'bob';
+  await phone.button('Reconnect').click();
+  await phone.approveLogin();
+  await phone.see('1 change has not reached demo');
+  await pressInDialog(phone, 'Discard and switch');
+  await phone.see('Belongs to Bob');
+  await phone.synced();
+  expect([await phone.cards.count(), bob.bookmarks().length]).toEqual([1, 1]);
+});
+
+it('signing out asks first, then revokes the password and erases the library and settings', async () => {
+  const phone = await connectedPhone();
+  await phone.button('Settings').click();
+  await phone.see(`demo @ ${phone.origin}/nextcloud`);
+  await phone.page.getByRole('radio', { name: 'Dark' }).click();
+  await expectAccessible(phone);
+  await phone.button('Sign out').click();
+  await pressInDialog(phone, 'Cancel');
+  await phone.button('Sign out').click();
+  await pressInDialog(phone, 'Sign out');
+
+  await phone.field('Server address').waitFor();
+  await expect.poll(() => phone.nextcloud.accounts.appPasswords.map(({ password }) => password)).toEqual(['demo']);
+  expect(await storedNames(phone)).toEqual([]);
+  // A database without its key would block this start.
+  await phone.page.reload();
+  await phone.field('Server address').waitFor();
+});
+
+it('signing out offline warns of unsent changes, still erases, and says how to revoke', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.setOffline(true);
+  await addBookmark(phone, UNSENT);
+  await openFromSettings(phone, 'Sign out');
+  await phone.see('1 unsynced change will be lost');
+  await pressInDialog(phone, 'Sign out');
+  await phone.see('revoke “Tassel” under Devices & sessions');
+  expect(await storedNames(phone)).toEqual([]);
+
+  await phone.setOffline(false);
+  await phone.connect();
+  expect([await phone.cards.count(), phone.nextcloud.web.bookmarks().length]).toEqual([0, 0]);
+});
+
+it('a lost key blocks the app, and only the user can erase what it guarded', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));
+  await phone.page.reload();
+  await phone.see('The key to your bookmarks is gone');
+  await expectAccessible(phone);
+  await phone.button('Try again').click();
+  await phone.see("That didn't help");
+  await phone.button('Start over').click();
+  await pressInDialog(phone, 'Erase');
+  await phone.connect();
+});
