@@ -1,14 +1,9 @@
 // Runs before anything is installed, so it imports only what Node brings.
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { attempt, readIfPresent, ROOT } from './project.mjs';
+import { attempt, readIfPresent, ROOT, stop } from './project.mjs';
 
 const SQLITE = 'better-sqlite3-multiple-ciphers';
-
-export function stop(message) {
-  console.error(message);
-  process.exit(1);
-}
 
 function hasLockedPackages() {
   const { packages } = JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8'));
@@ -21,8 +16,11 @@ function hasLockedPackages() {
 export function installPackages() {
   if (hasLockedPackages()) return;
   console.error('Installing packages…');
+  // An outer `npm install --global` or `npm pack --dry-run` hands its flags down.
+  const here = ['--global=false', '--dry-run=false'];
   const quietly = ['--no-audit', '--no-fund', '--loglevel=error'];
-  if (!attempt('npm', ['ci', '--include=dev', '--ignore-scripts', ...quietly])) stop('Could not install the packages.');
+  if (!attempt('npm', ['ci', '--include=dev', '--ignore-scripts', ...here, ...quietly]))
+    stop('Could not install the packages.');
 }
 
 export function installSqlite() {

@@ -16,3 +16,8 @@ export function attempt(command, args, options = {}) {
     spawnSync(command, args, { cwd: ROOT, env: ENVIRONMENT, stdio: ['ignore', 2, 2], shell, ...options }).status === 0
   );
 }
+
+export function stop(message) {
+  console.error(message);
+  process.exit(1);
+}

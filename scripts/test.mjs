@@ -2,46 +2,32 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { installPackages, installSqlite, stop } from './install.mjs';
-import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
+import { installPackages, installSqlite } from './install.mjs';
+import { ENVIRONMENT, readIfPresent, ROOT, stop } from './project.mjs';
 import { summarise, tally } from './tally.mjs';
 
 const OUTPUT = join(ROOT, '.cache/test');
 const reportOf = (name) => join(OUTPUT, `${name}.json`);
 
 const vitest = (name) => [
-  ...['vitest/vitest.mjs', 'run', '--project', name],
+  ...['node_modules/vitest/vitest.mjs', 'run', '--project', name],
   ...['--reporter=default', '--reporter=json', `--outputFile=${reportOf(name)}`],
 ];
 
-/** Each is a script in node_modules with its arguments. */
+/** Each is a script for Node, with its arguments. */
 const STEPS = {
-  lint: ['eslint/bin/eslint.js', '--cache', '--cache-location', '.cache/eslint/', '.'],
-  types: ['typescript/bin/tsc'],
+  lint: ['node_modules/eslint/bin/eslint.js', '--cache', '--cache-location', '.cache/eslint/', '.'],
+  types: ['node_modules/typescript/bin/tsc'],
   core: vitest('core'),
-  screens: ['jest/bin/jest.js', '--json', `--outputFile=${reportOf('screens')}`],
+  screens: ['node_modules/jest/bin/jest.js', '--json', `--outputFile=${reportOf('screens')}`],
   browser: vitest('browser'),
-  // Hermes's compiler is shipped for x86-64 only on Linux.
-  bundles: [
-    ...[
-      'expo/bin/cli',
-      'export',
-      '--platform',
-      'android',
-      '--platform',
-      'ios',
-      '--output-dir',
-      join(OUTPUT, 'bundles'),
-    ],
-    ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
-  ],
+  bundles: ['scripts/bundles.mjs'],
 };
 
 async function runStep(name) {
-  const [script, ...args] = STEPS[name];
   const startedAt = Date.now();
   console.log(`\n── ${name}`);
-  const child = spawn(process.execPath, [join(ROOT, 'node_modules', script), ...args], {
+  const child = spawn(process.execPath, STEPS[name], {
     cwd: ROOT,
     env: ENVIRONMENT,
     stdio: ['ignore', 1, 1],
