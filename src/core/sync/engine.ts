@@ -82,7 +82,8 @@ export function createSync(parts: SyncParts): Sync {
   async function catchUp(): Promise<boolean> {
     if (board.facts().question) return false;
     pullOwed = true;
-    return (await pullLane()) && !board.facts().question && (await db.read(isComplete.get));
+    await pullLane();
+    return !pullOwed && !board.facts().question && (await db.read(isComplete.get));
   }
 
   /** What one lane sends can free ops in the other, so they go round until a round changes nothing. */

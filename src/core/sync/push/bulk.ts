@@ -21,40 +21,49 @@ const OPS_PER_TREE = 100;
 /** So many failures with no success between them are the server's fault, and going on would only load it. */
 const FAILURES_IN_A_ROW = 20;
 
+interface Batch {
+  links: QueuedLink[];
+  others: QueuedOp[];
+}
+
 /** Sends bulk ops a few at a time, and links that are new to the server by the file. */
 export async function sendBulk(desk: Desk, catchUp: CatchUp): Promise<void> {
-  for (let last = 0; ;) {
-    const batch: QueuedOp[] = [];
-    for (let more = true; more && batch.length < BATCH;) {
+  let canCatchUp = true;
+  for (let last = 0, more = true; more;) {
+    const batch: Batch = { links: [], others: [] };
+    while (more && batch.links.length + batch.others.length < BATCH) {
       const page = await desk.db.read((reader) => opsAfter(reader, true, last, OPS_PER_READ));
-      batch.push(...page.filter((queued) => isDue(queued, desk.clock.now())));
+      for (const queued of page.filter((entry) => isDue(entry, desk.clock.now()))) {
+        if (suitsImport(queued)) batch.links.push(queued);
+        else batch.others.push(queued);
+      }
       last = page[page.length - 1]?.seq ?? last;
       more = page.length > 0;
     }
-    if (batch.length === 0) return;
-    await sendBatch(desk, batch, catchUp);
+    await sendBatch(desk, batch, async () => (canCatchUp &&= await catchUp()));
   }
 }
 
 /** Goes in rounds, since sending a folder frees what is bound for it. Links come last, to fill the largest files. */
-async function sendBatch(desk: Desk, batch: QueuedOp[], catchUp: CatchUp): Promise<void> {
+async function sendBatch(desk: Desk, { links, others }: Batch, catchUp: CatchUp): Promise<void> {
   const survey = desk.newSurvey('bulk');
-  for (let left = batch; left.length > 0;) {
-    const others = left.filter((queued) => !suitsImport(queued));
-    const ready = await unblocked(desk, others);
-    const round = new Set(ready.length > 0 ? ready : await unblocked(desk, left.filter(suitsImport)));
-    if (round.size === 0) return;
-    left = left.filter((queued) => !round.has(queued));
-    const oneByOne = ready.length > 0 ? ready : await importLinks(desk, [...round] as QueuedLink[], survey, catchUp);
+  for (;;) {
+    let oneByOne = await takeUnblocked(desk, others);
+    if (oneByOne.length === 0) {
+      const ready = await takeUnblocked(desk, links);
+      if (ready.length === 0) return;
+      oneByOne = await importLinks(desk, ready, survey, catchUp);
+    }
     await sendEach(desk, oneByOne, survey);
   }
 }
 
-async function unblocked<Q extends QueuedOp>({ db }: Desk, ops: Q[]): Promise<Q[]> {
+/** Leaves the others in `ops`. */
+async function takeUnblocked<Q extends QueuedOp>({ db }: Desk, ops: Q[]): Promise<Q[]> {
   const ready: Q[] = [];
-  for (const part of chunks(ops, OPS_PER_READ)) {
-    const blockers = await db.read((reader) => findBlockers(reader, part));
-    ready.push(...part.filter(({ seq }) => !blockers.has(seq)));
+  for (const part of chunks(ops.splice(0), OPS_PER_READ)) {
+    const blockers = await findBlockers(db, part);
+    for (const queued of part) (blockers.has(queued.seq) ? ops : ready).push(queued);
   }
   return ready;
 }

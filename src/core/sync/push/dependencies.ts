@@ -1,9 +1,9 @@
 import type { FolderId } from '../../library/model';
 import type { Op, QueuedOp } from '../../library/ops';
 import { readOps } from '../../library/outbox';
-import type { Reader } from '../../storage/database';
+import type { Database, Reader } from '../../storage/database';
 import { IN_LIST } from '../serverState/rows';
-import { foldersNamedBy, isSweeping, SWEEPING, sweptBy } from './sweeping';
+import { foldersNamedBy, isSweeping, maybeSweptBy, SWEEPING, sweptBy } from './sweeping';
 
 const SCAN_PAGE = 500;
 
@@ -11,10 +11,12 @@ const urlNeededBy = (op: Op): string | undefined =>
   'content' in op ? op.content.url : op.kind === 'updateBookmark' ? op.url?.to : undefined;
 
 /**
- * For each of these ops that cannot go yet, the seq of one that it waits for. Every query is on an index,
- * so the cost does not grow with the outbox.
+ * For each of these ops that cannot go yet, the seq of one that it waits for. Except for a sweeping op,
+ * the cost does not grow with the outbox.
  */
-export async function findBlockers(db: Reader, ops: readonly QueuedOp[]): Promise<Map<number, number>> {
+export async function findBlockers(database: Database, ops: readonly QueuedOp[]): Promise<Map<number, number>> {
+  // Screens get their turn between the queries. Meanwhile an earlier op can only leave, never arrive.
+  const db: Reader = { all: (sql, params) => database.read((reader) => reader.all(sql, params)) };
   const firstBy = async <Key>(sql: string, keys: (Key | null | undefined)[]): Promise<Map<Key, number>> => {
     const list = [...new Set(keys)].filter((key) => key != null);
     const rows = list.length > 0 ? await db.all<{ key: Key; seq: number }>(sql, [JSON.stringify(list)]) : [];
@@ -58,8 +60,13 @@ export async function findBlockers(db: Reader, ops: readonly QueuedOp[]): Promis
 
 /** The one search that no index serves. Newest first, so that it need not be repeated while those ops go out. */
 async function lastSwept(db: Reader, sweep: QueuedOp): Promise<number | undefined> {
+  const { condition, params } = maybeSweptBy(sweep.op);
   for (let before = sweep.seq; ;) {
-    const page = await readOps(db, 'seq < ? ORDER BY seq DESC LIMIT ?', [before, SCAN_PAGE]);
+    const page = await readOps(db, `${condition} AND seq < ? ORDER BY seq DESC LIMIT ?`, [
+      ...params,
+      before,
+      SCAN_PAGE,
+    ]);
     const [swept] = await sweptBy(db, sweep, page);
     if (swept || page.length < SCAN_PAGE) return swept?.seq;
     before = page[page.length - 1]!.seq;

@@ -21,7 +21,7 @@ export async function sendSingles(desk: Desk, waitingFor: Map<number, number>, s
     const remembered = waitingFor.get(queued.seq);
     if (remembered !== undefined && (await read(remembered))) return remembered;
     waitingFor.delete(queued.seq);
-    const blocker = (await db.read((reader) => findBlockers(reader, [queued]))).get(queued.seq);
+    const blocker = (await findBlockers(db, [queued])).get(queued.seq);
     if (blocker !== undefined && isSweeping(queued.op)) waitingFor.set(queued.seq, blocker);
     return blocker;
   }

@@ -1,6 +1,8 @@
 import { hasTag } from '../../library/applyOps';
 import type { FolderId } from '../../library/model';
 import type { Op, QueuedOp, TagOp } from '../../library/ops';
+import { IS_FOLDER_OP } from '../../library/outbox';
+import { tagKey } from '../../links/tags';
 import type { Reader } from '../../storage/database';
 import { readServerBookmarks } from '../serverState';
 import { idsOf } from '../serverState/rows';
@@ -9,7 +11,8 @@ import { idsOf } from '../serverState/rows';
 
 export const SWEEPING = `kind IN ('renameTag', 'deleteTag', 'deleteFolder', 'restoreFolder', 'updateFolder')`;
 
-export const isSweeping = ({ kind }: Op): boolean => !kind.endsWith('Bookmark') && kind !== 'createFolder';
+export const isSweeping = (op: Op): boolean =>
+  movesFolder(op) || ['renameTag', 'deleteTag', 'deleteFolder', 'restoreFolder'].includes(op.kind);
 
 export function foldersNamedBy(op: Op): FolderId[] {
   if ('content' in op) return op.content.folderIds;
@@ -42,6 +45,14 @@ export async function sweptBy(db: Reader, sweep: QueuedOp, ops: readonly QueuedO
       (other.target !== null && (subtree.has(other.target) || inside.has(other.target))) ||
       foldersNamedBy(other.op).some((id) => subtree.has(id)),
   );
+}
+
+/** Lets SQLite pass over most of the ops that `sweptBy` would reject. LIKE knows the case of ASCII letters only. */
+export function maybeSweptBy(op: Op): { condition: string; params: string[] } {
+  if (op.kind === 'updateFolder') return { condition: IS_FOLDER_OP, params: [] };
+  if (op.kind !== 'renameTag' && op.kind !== 'deleteTag') return { condition: 'true', params: [] };
+  const params = namesIn(op).map((name) => `%"${tagKey(name).replace(/[^a-z\d]+/g, '%')}"%`);
+  return { condition: `(${params.map(() => 'op LIKE ?').join(' OR ')})`, params };
 }
 
 const SUBTREE = `

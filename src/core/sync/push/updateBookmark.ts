@@ -6,7 +6,7 @@ import type { RemoteBookmark } from '../../nextcloud/replies';
 import { putBookmark, WriteRefused, type BookmarkFields } from '../../nextcloud/writes';
 import type { ServerBookmark } from '../serverState';
 import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
-import { isSame, lastKnown, locate, waitForHolder } from './locate';
+import { isSame, lastKnown, locate, waitForHolder, type Whereabouts } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -28,13 +28,24 @@ export async function updateBookmark(attempt: Attempt<UpdateBookmark>): Promise<
 
   const alreadyMoved = op.url && (await claimUrl(attempt, known, op.url.to));
   const found = alreadyMoved ? ({ state: 'alive', row: alreadyMoved } as const) : await locate(attempt, known);
+  const row = found.state === 'alive' ? found.row : await revive(attempt, known, found);
+  return aliveAs(attempt.target, await edit(attempt, row, alreadyMoved ? { ...op, url: undefined } : op));
+}
+
+async function revive(
+  attempt: Attempt<UpdateBookmark>,
+  known: ServerBookmark,
+  found: Whereabouts,
+): Promise<RemoteBookmark> {
+  const { title, folderIds } = applyUpdate(known, attempt.queued.op);
   if (found.state === 'replaced') await waitForHolder(attempt, found.row);
-  const { title, folderIds } = applyUpdate(known, op);
   const row =
-    found.state === 'alive' || found.state === 'replaced'
+    found.state === 'replaced'
       ? found.row
       : await bringBack(attempt, { ...known, folderIds }, found.row, [{ kind: 'broughtBack', title }]);
-  return aliveAs(attempt.target, await edit(attempt, row, alreadyMoved ? { ...op, url: undefined } : op));
+  // It may have a new id, by which a repeated attempt must know it.
+  await attempt.db.write(aliveAs(attempt.target, row));
+  return row;
 }
 
 /** Returns the bookmark if it has this URL already. The server would refuse a taken one after writing the tags. */
