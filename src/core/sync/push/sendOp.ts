@@ -24,7 +24,7 @@ const SENDERS: { [Kind in Op['kind']]: (attempt: Attempt<Extract<Op, { kind: Kin
   deleteTag: changeTag,
 };
 
-export type Outcome = 'sent' | 'failed' | 'superseded' | 'postponed' | { waitsFor: number };
+export type Outcome = 'sent' | 'failed' | 'parked' | 'superseded' | 'postponed' | { waitsFor: number };
 
 /** Rejects when the fault is not this op's: an outage, or the phone's storage. That costs no attempt. */
 export async function sendOp(context: PushContext, queued: QueuedOp): Promise<Outcome> {
@@ -61,7 +61,7 @@ export async function sendOp(context: PushContext, queued: QueuedOp): Promise<Ou
     const failure = failureOf(error, claimed);
     if (!failure) throw error;
     await db.write((tx) => fail(tx, [queued], failure, clock.now()));
-    return 'failed';
+    return failure.hopeless ? 'parked' : 'failed';
   }
 }
 
