@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { faults } from '../stand-in';
 import { expectAccessible, openPhone } from './testing';
+import { openFromSettings } from './testing/steps';
 
 const issuedPasswords = ({ nextcloud }) =>
   nextcloud.accounts.appPasswords.map(({ password }) => password).filter((password) => password !== 'demo');
@@ -66,7 +67,7 @@ it('names what is wrong with the address or the server, and keeps what was typed
   await phone.connect();
 });
 
-it("sends an access proxy's header, after checking it", async () => {
+it("sends an access proxy's header to its own server only, after checking it", async () => {
   const phone = await openPhone();
   await phone.button('Add a header for an access proxy').click();
   await phone.field('Header 1 name').fill('X Token');
@@ -79,4 +80,9 @@ it("sends an access proxy's header, after checking it", async () => {
   await phone.connect();
   const calls = phone.nextcloud.log.filter(({ route }) => !route.startsWith('login/v2/flow'));
   expect(new Set(calls.map(({ headers }) => headers['x-token']))).toEqual(new Set(['let-me-in']));
+
+  await openFromSettings(phone, 'Sign in again');
+  expect(await phone.field('Header 1 value').inputValue()).toBe('let-me-in');
+  await phone.field('Server address').fill('other.example.org');
+  await phone.field('Header 1 value').waitFor({ state: 'detached' });
 });

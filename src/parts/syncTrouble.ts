@@ -2,12 +2,12 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { SyncStatus } from '../core';
 
-const OUT_OF_REACH = msg`The server is out of reach. Tassel syncs as soon as it is back.`;
+const OUT_OF_REACH = msg`The server is out of reach. Tassel keeps trying.`;
 
 const TROUBLES: Record<NonNullable<SyncStatus['trouble']>, MessageDescriptor> = {
   unreachable: OUT_OF_REACH,
   aborted: OUT_OF_REACH,
-  unknownHost: msg`The server's name can't be found on this network. Tassel syncs as soon as it can.`,
+  unknownHost: msg`The server's name can't be found on this network. Tassel keeps trying.`,
   timeout: msg`The server isn't answering. Tassel keeps trying.`,
   untrustedCertificate: msg`This phone doesn't trust the server's certificate. It may have expired, or this network may want you to sign in.`,
   revoked: msg`The server no longer accepts this phone's app password. Reconnect to sync again.`,

@@ -1,3 +1,4 @@
+import { preferences } from '../device/preferences';
 import { clearTraces } from '../device/traces';
 import { disableLock } from './lock';
 import { resetPreferences } from './preferences';
@@ -5,6 +6,7 @@ import { resetPreferences } from './preferences';
 /** The part of a sign-out that lies outside the core. */
 export async function eraseDevice(): Promise<void> {
   resetPreferences();
+  preferences.clear();
   await clearTraces();
   await disableLock();
 }

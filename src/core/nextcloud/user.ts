@@ -17,8 +17,8 @@ export async function fetchUserId(server: Server, signal: AbortSignal): Promise<
 
 export async function requireAddon(server: Server, signal: AbortSignal): Promise<void> {
   const { status } = await server.request({ method: 'GET', path: `${BOOKMARKS_API}/folder`, signal });
-  // 403 and 412 are how Nextcloud refuses an app that is enabled only for other groups.
-  if ([403, 404, 412].includes(status)) throw new Outage('addonMissing');
+  // 412 is how Nextcloud refuses an app that is not enabled for this user.
+  if (status === 404 || status === 412) throw new Outage('addonMissing');
   if (status !== 200) throw new LoginRefused('serverError');
 }
 

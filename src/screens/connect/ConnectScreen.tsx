@@ -6,6 +6,7 @@ import { defaultServer } from '../../device/defaultServer';
 import { accountName, serverName } from '../../parts/accountName';
 import type { ScreenProps } from '../../state/routes';
 import { session, useSession } from '../../state/session';
+import { useShares } from '../../state/shares';
 import { Banner, Button, Screen, Text, TextField } from '../../ui';
 import { Assurances } from './Assurances';
 import { Hero } from './Hero';
@@ -22,10 +23,13 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
   const state = useSession();
   const [account] = useState(state.kind === 'connected' ? state.workspace.account : null);
   const [typed, setTyped] = useState(account?.serverUrl ?? defaultServer);
-  const [headers, setHeaders] = useState(storedHeaders);
+  const [editedHeaders, setHeaders] = useState<HeaderRow[]>();
   const [submitted, setSubmitted] = useState(false);
   const { step, connect, cancel } = useConnect(() => account && navigation.goBack());
   const address = parseServerAddress(typed);
+  // The stored headers are secrets of one server, and are not offered to another.
+  const headers = editedHeaders ?? (address.ok && address.value === account?.serverUrl ? storedHeaders() : []);
+  const sharing = useShares(({ shares }) => shares.length > 0) && !account;
   const editing = step.kind === 'editing';
   const failure = editing && step.problem && CONNECT_PROBLEMS[step.problem];
   const name = account && accountName(account);
@@ -56,6 +60,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
       ) : (
         <Hero />
       )}
+      {sharing && <Banner icon="share-variant-outline" text={t`What you shared will open once you have signed in`} />}
       {editing ? (
         <>
           {state.kind === 'signedOut' && state.unrevokedAt && <UnrevokedNotice serverUrl={state.unrevokedAt} />}

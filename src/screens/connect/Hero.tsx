@@ -1,44 +1,19 @@
 import { Trans } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { heading, makeStyles, RADIUS, Text } from '../../ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { heading, RADIUS, Text } from '../../ui';
+import { INKS } from './inks';
+import { Ribbon } from './Ribbon';
 
-// The panel is a cyanotype in both themes, so its inks are fixed.
-const PRUSSIAN = '#0B3A66';
-const PAPER = '#FFFFFF';
-const FADED = '#C9E0F7';
-const CORAL = '#FF9A82';
-const RIBBON_WIDTH = 52;
-const STRAND_ANGLES = [-16, -8, 0, 8, 16];
 const SKETCH_LINES = ['78%', '56%', '68%'] as const;
+const ROOMY_HEIGHT = 680;
 
+/** Shrinks where the whole picture would push the address field or its error out of sight. */
 export function Hero(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.panel}>
-      <View aria-hidden style={styles.drawing}>
-        <View style={styles.sketches}>
-          {SKETCH_LINES.map((width, index) => (
-            <View key={width} style={[styles.sketch, { opacity: 0.2 + 0.2 * index }]}>
-              <View style={styles.monogram} />
-              <View style={styles.lines}>
-                <View style={[styles.line, { width }]} />
-                <View style={[styles.line, styles.shortLine]} />
-              </View>
-            </View>
-          ))}
-        </View>
-        <View style={styles.bookmark}>
-          <View style={styles.ribbon} />
-          <View style={styles.tails} />
-          <View style={styles.eyelet} />
-          <View style={styles.cord} />
-          <View style={styles.knot} />
-          {STRAND_ANGLES.map((angle) => (
-            <View key={angle} style={[styles.strand, { transform: [{ rotate: `${angle}deg` }] }]} />
-          ))}
-        </View>
-      </View>
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = !useKeyboardShown() && height / fontScale >= ROOMY_HEIGHT;
+  const words = (
+    <View style={styles.words}>
       <Text variant="display" style={styles.name} {...heading(1)}>
         Tassel
       </Text>
@@ -47,51 +22,73 @@ export function Hero(): ReactNode {
       </Text>
     </View>
   );
+  return (
+    <View style={styles.panel}>
+      <View style={styles.drawing}>
+        <View style={styles.beside}>{roomy ? <Sketches /> : words}</View>
+        <Ribbon />
+      </View>
+      {roomy && words}
+    </View>
+  );
 }
 
-const centred = (width: number, top: number) =>
-  ({ position: 'absolute', top, left: (RIBBON_WIDTH - width) / 2, width }) as const;
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
 
-const useStyles = makeStyles(() => ({
+function Sketches(): ReactNode {
+  return (
+    <View aria-hidden style={styles.sketches}>
+      {SKETCH_LINES.map((width, index) => (
+        <View key={width} style={[styles.sketch, { opacity: 0.2 + 0.2 * index }]}>
+          <View style={styles.monogram} />
+          <View style={styles.lines}>
+            <View style={[styles.line, { width }]} />
+            <View style={[styles.line, styles.shortLine]} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const outline = { borderWidth: 1, borderColor: INKS.paper };
+
+const styles = StyleSheet.create({
   panel: {
     marginTop: 8,
     paddingHorizontal: 20,
-    paddingBottom: 20,
-    gap: 4,
+    paddingBottom: 16,
     borderRadius: RADIUS.sheet,
-    backgroundColor: PRUSSIAN,
+    backgroundColor: INKS.prussian,
     overflow: 'hidden',
   },
-  drawing: { height: 150, flexDirection: 'row', gap: 24, paddingEnd: 8 },
-  sketches: { flex: 1, gap: 8, marginTop: -12 },
+  drawing: { flexDirection: 'row', gap: 24 },
+  beside: { flex: 1, justifyContent: 'center' },
+  sketches: { gap: 8, marginTop: -26 },
   sketch: {
+    ...outline,
     height: 44,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 10,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: PAPER,
   },
-  monogram: { width: 22, height: 22, borderRadius: 4, borderWidth: 1, borderColor: PAPER },
+  monogram: { ...outline, width: 22, height: 22, borderRadius: 4 },
   lines: { flex: 1, gap: 6 },
-  line: { height: 4, borderRadius: 2, backgroundColor: PAPER },
+  line: { height: 4, borderRadius: 2, backgroundColor: INKS.paper },
   shortLine: { width: '30%', height: 2 },
-  bookmark: { width: RIBBON_WIDTH },
-  ribbon: { height: 78, backgroundColor: PAPER },
-  tails: {
-    marginTop: -1,
-    borderLeftWidth: RIBBON_WIDTH / 2,
-    borderRightWidth: RIBBON_WIDTH / 2,
-    borderBottomWidth: 20,
-    borderColor: PAPER,
-    borderBottomColor: 'transparent',
-  },
-  eyelet: { ...centred(10, 52), height: 10, borderRadius: 5, backgroundColor: PRUSSIAN },
-  cord: { ...centred(3, 56), height: 54, borderRadius: 2, backgroundColor: CORAL },
-  knot: { ...centred(13, 104), height: 13, borderRadius: 7, backgroundColor: CORAL },
-  strand: { ...centred(3, 114), height: 36, borderRadius: 2, backgroundColor: CORAL, transformOrigin: 'top' },
-  name: { color: PAPER, marginTop: 8 },
-  promise: { color: FADED },
-}));
+  words: { gap: 4, paddingTop: 12, paddingBottom: 4 },
+  name: { color: INKS.paper },
+  promise: { color: INKS.faded },
+});

@@ -40,7 +40,7 @@ export function ItemCard({ icon, tone, caption, subject, keptText, actions, test
       <View style={styles.body}>
         <View style={styles.caption}>
           <Icon name={icon} size={18} tone={tone} />
-          <Text variant="label" tone={tone} style={styles.grow}>
+          <Text variant="label" tone="secondaryText" style={styles.grow}>
             {caption}
           </Text>
         </View>

@@ -36,7 +36,7 @@ export function AccountCard({ onPending, onReconnect }: Props): ReactNode {
           </View>
         </View>
         {trouble && (
-          <Text variant="detail" tone="accent" aria-live="polite">
+          <Text variant="detail" tone="text" aria-live="polite">
             {t(trouble)}
           </Text>
         )}
