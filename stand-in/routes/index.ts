@@ -2,7 +2,7 @@ import { unescape } from 'node:querystring';
 import { Failure, type Store } from '../data/store';
 import { Params } from '../platform/params';
 import type { Throttle } from '../platform/throttle';
-import { empty, page, type Call, type Reply } from '../protocol';
+import { empty, page, withHeaders, type Call, type Reply } from '../protocol';
 import { bookmarkRoutes } from './bookmarks';
 import { folderRoutes } from './folders';
 import { listRoutes } from './list';
@@ -49,7 +49,7 @@ export function handleBookmarks(call: Call, user: string, store: Store, throttle
     spend: (ms) => void (costMs += ms),
     suspicious(reply) {
       throttle.countFailure(call.ip, route.name);
-      return tooMany() ?? reply;
+      return tooMany() ?? withHeaders(reply, { 'x-nextcloud-bruteforce-throttled': '200ms' });
     },
   };
   const reply = tooMany() ?? run(route, context);
