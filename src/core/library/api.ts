@@ -122,7 +122,7 @@ export interface Edits {
   deleteTag(name: string): Promise<Undoable>;
   /** Makes the missing folders of a whole import at once, which is quicker than as its links need them. */
   importFolders(paths: readonly string[][]): Promise<void>;
-  /** Give it a few hundred at a time. Known links gain tags and folders, and text only where they have none. */
+  /** Give it a few thousand at a time. Known links gain tags and folders, and text only where they have none. */
   importLinks(links: readonly ImportedLink[]): Promise<ImportOutcome[]>;
 }
 

@@ -6,17 +6,26 @@ export type Topic = 'bookmarks' | 'folders' | 'tags' | 'trash' | 'outbox' | 'not
 export type Reader = Pick<SqlConnection, 'all'>;
 
 export interface Transaction extends Pick<SqlConnection, 'all' | 'run' | 'exec'> {
-  /** Listeners hear of these topics once the transaction has committed. */
+  /** Listeners hear of these topics once the job has finished. */
   touch(...topics: Topic[]): void;
 }
 
+export type Write = <T>(job: (tx: Transaction) => Promise<T>) => Promise<T>;
+
 /**
- * One connection behind a queue, so that no query runs inside somebody else's transaction.
+ * One connection behind a queue, so that no query runs in the middle of somebody else's job.
  * A job must use the handle that it is given: calling the `Database` from inside one waits for ever.
  */
 export interface Database {
   read<T>(job: (db: Reader) => Promise<T>): Promise<T>;
-  write<T>(job: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** One transaction, on disk by the time it resolves. */
+  write: Write;
+  /**
+   * For storing thousands of rows. A commit encrypts every index page that was touched, so the steps share one,
+   * while other jobs still get their turn between them. Steps are on disk once the batch resolves; if it rejects,
+   * its latest steps may have been undone, each of them whole.
+   */
+  batch<T>(steps: (write: Write) => Promise<T>): Promise<T>;
   subscribe(listener: (topics: ReadonlySet<Topic>) => void): Unsubscribe;
   /** Lets queued jobs finish. Later jobs reject with `DatabaseClosed`. */
   close(): Promise<void>;
@@ -24,10 +33,20 @@ export interface Database {
 
 export class DatabaseClosed extends Error {}
 
+export const CACHE_KILOBYTES = 12_000;
+// Room for all of a batch's changed pages, which would otherwise be written out and read back many times.
+const BATCH_CACHE_KILOBYTES = 64_000;
+
+interface Batch {
+  undoneBy?: { error: unknown };
+}
+
 export function createDatabase(connection: SqlConnection): Database {
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   let tail: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
+  /** The transaction in progress, and the batch that is holding it open. */
+  let open: { batch?: Batch; shown: Set<Topic> } | undefined;
 
   function enqueue<T>(job: () => Promise<T>): Promise<T> {
     if (closing) return Promise.reject(new DatabaseClosed());
@@ -36,34 +55,71 @@ export function createDatabase(connection: SqlConnection): Database {
     return result;
   }
 
-  async function transact<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
-    const touched = new Set<Topic>();
-    let result: T;
-    await connection.exec('BEGIN IMMEDIATE');
+  function announce(topics: Set<Topic>): void {
+    if (topics.size > 0) listeners.forEach((listener) => listener(topics));
+  }
+
+  async function end(statement: 'COMMIT' | 'ROLLBACK'): Promise<void> {
+    await connection.exec(open?.batch ? `${statement}; PRAGMA cache_size = -${CACHE_KILOBYTES}` : statement);
+    open = undefined;
+  }
+
+  async function orRollBack<T>(work: () => Promise<T>): Promise<T> {
     try {
-      result = await job({
+      return await work();
+    } catch (error) {
+      const { batch, shown = new Set<Topic>() } = open ?? {};
+      if (batch) batch.undoneBy = { error };
+      // After a full disk SQLite has already rolled back, and refuses to do it again.
+      await end('ROLLBACK').catch(() => (open = undefined));
+      announce(shown);
+      throw error;
+    }
+  }
+
+  /** A failure is reported to the batch whose steps it undoes, not to whoever needs the connection next. */
+  async function commitBatch(): Promise<void> {
+    if (open) await orRollBack(() => end('COMMIT')).catch(() => undefined);
+  }
+
+  async function transact<T>(job: (tx: Transaction) => Promise<T>, batch?: Batch): Promise<T> {
+    if (batch?.undoneBy) throw batch.undoneBy.error;
+    if (open?.batch !== batch) await commitBatch();
+    const touched = new Set<Topic>();
+    const result = await orRollBack(async () => {
+      if (!open) {
+        open = { batch, shown: new Set() };
+        await connection.exec(
+          batch ? `PRAGMA cache_size = -${BATCH_CACHE_KILOBYTES}; BEGIN IMMEDIATE` : 'BEGIN IMMEDIATE',
+        );
+      }
+      const value = await job({
         all: (sql, params) => connection.all(sql, params),
         run: (sql, params) => connection.run(sql, params),
         exec: (script) => connection.exec(script),
         touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
       });
-      await connection.exec('COMMIT');
-    } catch (error) {
-      // After a full disk SQLite has already rolled back, and refuses to do it again.
-      await connection.exec('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
-    if (touched.size > 0) listeners.forEach((listener) => listener(touched));
+      if (!batch) await end('COMMIT');
+      return value;
+    });
+    touched.forEach((topic) => open?.shown.add(topic));
+    announce(touched);
     return result;
   }
 
   return {
     read: (job) => enqueue(() => job(connection)),
     write: (job) => enqueue(() => transact(job)),
+    async batch(steps) {
+      const batch: Batch = {};
+      const result = await steps((job) => enqueue(() => transact(job, batch))).finally(() => enqueue(commitBatch));
+      if (batch.undoneBy) throw batch.undoneBy.error;
+      return result;
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= enqueue(() => connection.close())),
+    close: () => (closing ??= enqueue(() => commitBatch().then(() => connection.close()))),
   };
 }

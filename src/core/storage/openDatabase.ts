@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlStorage } from '../ports';
-import { createDatabase, type Database } from './database';
+import { CACHE_KILOBYTES, createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
 /** The file is left exactly as it was found. */
@@ -17,7 +17,7 @@ const SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -12000;
+  PRAGMA cache_size = -${CACHE_KILOBYTES};
   PRAGMA journal_size_limit = 8000000;
 `;
 

@@ -1,7 +1,7 @@
 import type { ImportedLink, ImportOutcome, Library } from '../library';
 
-// Small enough that the list and a save get their turn in between.
-const LINKS_PER_STEP = 500;
+// Each step ends in a commit, whose cost grows with the library, so the steps grow with the import.
+const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);
 
 export type ImportTally = Record<ImportOutcome, number>;
 
@@ -16,9 +16,9 @@ export async function runImport(
   // The search index grows fastest in the order of dates.
   const ordered = [...links].sort((a, b) => (a.addedAt ?? 2 ** 32) - (b.addedAt ?? 2 ** 32));
   await library.edit.importFolders([...new Set(links.flatMap((link) => link.folderPaths))]);
-  for (let start = 0; start < ordered.length && !signal.aborted; start += LINKS_PER_STEP) {
-    for (const outcome of await library.edit.importLinks(ordered.slice(start, start + LINKS_PER_STEP)))
-      tally[outcome]++;
+  const step = linksPerStep(links.length);
+  for (let start = 0; start < ordered.length && !signal.aborted; start += step) {
+    for (const outcome of await library.edit.importLinks(ordered.slice(start, start + step))) tally[outcome]++;
     onProgress({ ...tally });
   }
   return tally;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../ports';
 import type { Database } from '../../storage/database';
-import type { Edits, Undoable } from '../api';
+import type { Edits, ImportOutcome, Undoable } from '../api';
 import type { BookmarkId, Selection } from '../model';
 import { selectedIds } from '../queries/bookmarkRows';
 import * as bulk from './bulk';
@@ -14,8 +14,11 @@ import { beginUndoable, undo, type Change } from './undo';
 
 type Edit<T> = (editing: Editing) => Promise<T>;
 
+const LINKS_PER_TURN = 250;
+
 export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<void>): Edits {
-  const edit = <T>(run: Edit<T>): Promise<T> => db.write(async (tx) => run(await beginEditing(tx, clock.now())));
+  const edit = <T>(run: Edit<T>, write = db.write): Promise<T> =>
+    write(async (tx) => run(await beginEditing(tx, clock.now())));
 
   /** For edits that choose their bookmarks by the visible rows, which an earlier bulk change may still be updating. */
   async function editCaughtUp<T>(run: Edit<T>): Promise<T> {
@@ -49,6 +52,17 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
     deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
     importFolders: (paths) => edit(async (editing) => void (await importFolders(editing, paths))),
-    importLinks: (links) => editCaughtUp((editing) => importLinks(editing, links)),
+    async importLinks(links) {
+      await catchUp();
+      return db.batch(async (write) => {
+        const outcomes: ImportOutcome[] = [];
+        for (let start = 0; start < links.length; start += LINKS_PER_TURN) {
+          outcomes.push(
+            ...(await edit((editing) => importLinks(editing, links.slice(start, start + LINKS_PER_TURN)), write)),
+          );
+        }
+        return outcomes;
+      });
+    },
   };
 }

@@ -30,6 +30,8 @@ export const VISIBLE_SCHEMA = `
   CREATE VIRTUAL TABLE search USING fts5 (
     search_text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1'
   );
+  -- A leaf that fits an encrypted page is one read, not two. Merging eight at a time rewrites the index less often.
+  INSERT INTO search (search, rank) VALUES ('pgsz', 3960), ('automerge', 8);
   CREATE VIRTUAL TABLE search_trigrams USING fts5vocab (search, instance);
 
   CREATE TABLE labels (label TEXT, rank INTEGER, PRIMARY KEY (label, rank)) WITHOUT ROWID;

@@ -3,6 +3,7 @@ import type { Database, Transaction } from '../../storage/database';
 import { refreshBookmarks } from './refreshBookmarks';
 
 const ROWS_PER_TURN = 200;
+const TURNS_PER_COMMIT = 10;
 
 /**
  * For a change to any number of bookmarks. The newest catch up in this transaction, and the rest in short ones
@@ -37,7 +38,11 @@ export function keepCaughtUp(db: Database): () => Promise<void> {
 
   async function drain(): Promise<void> {
     try {
-      while (await anyStale()) await db.write(refreshNewestStale);
+      while (await anyStale()) {
+        await db.batch(async (write) => {
+          for (let turn = 0; turn < TURNS_PER_COMMIT && (await write(refreshNewestStale)); turn++);
+        });
+      }
     } finally {
       running = undefined;
     }
