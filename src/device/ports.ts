@@ -1,7 +1,7 @@
-import { getRandomValues } from 'expo-crypto';
 import type { Clock, Ports, Random } from '../core/ports';
 import { http } from './http';
 import { network } from './network';
+import { getRandomValues } from './random';
 import { secrets } from './secrets';
 import { sqlStorage } from './sqlStorage';
 

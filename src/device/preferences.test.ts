@@ -24,3 +24,13 @@ test('an unreadable key costs the settings, and not the start of the app', () =>
   device.unreadableSecrets.add('preferencesKey');
   expect(afterRestart().get('theme')).toBeNull();
 });
+
+test('clearing replaces the key, and what is set afterwards lasts', () => {
+  const preferences = afterRestart();
+  preferences.set('filter', 'private');
+  const before = device.keychain.get('preferencesKey').value;
+  preferences.clear();
+  preferences.set('theme', 'dark');
+  expect(device.keychain.get('preferencesKey').value).not.toBe(before);
+  expect(['filter', 'theme'].map(afterRestart().get)).toEqual([null, 'dark']);
+});

@@ -1,11 +1,12 @@
-import { getRandomValues } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import { getItem, setItem } from 'expo-secure-store';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { KEYCHAIN_OPTIONS } from './keychain';
+import { getRandomValues } from './random';
 import type { Preferences } from './types';
 
 const KEY_NAME = 'preferencesKey';
+const CIPHER = 'AES-256';
 
 let opened: MMKV | undefined;
 
@@ -32,7 +33,7 @@ function open(): MMKV {
     // Without a path, iOS would put the file in the share extension's folder.
     path: decodeURIComponent(new URL(new Directory(Paths.document, 'mmkv').uri).pathname),
     encryptionKey: key ?? newKey(),
-    encryptionType: 'AES-256',
+    encryptionType: CIPHER,
     recoveryStrategy: 'recover-on-error',
   });
   // What another key wrote reads as noise.
@@ -46,5 +47,9 @@ export const preferences: Preferences = {
   get: (name) => store().getString(name) ?? null,
   set: (name, value) => store().set(name, value),
   remove: (name) => void store().remove(name),
-  clear: () => store().clearAll(),
+  clear() {
+    store().clearAll();
+    // A new key makes whatever is left on the disk unreadable. Deleting the file would free it under MMKV's own listeners.
+    store().encrypt(newKey(), CIPHER);
+  },
 };

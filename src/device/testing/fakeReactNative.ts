@@ -1,4 +1,4 @@
-import { AppState, BackHandler, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
+import { AppRegistry, AppState, BackHandler, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 import { device, inProcess, isAndroid, record } from './device';
 
 function listen(event, listener) {
@@ -17,6 +17,8 @@ function netInfoState() {
 export function fakeReactNative() {
   Object.defineProperty(AppState, 'currentState', { get: () => device.presence, configurable: true });
   AppState.addEventListener = (event, listener) => listen(event === 'change' ? 'presence' : event, listener);
+
+  AppRegistry.registerComponent = AppRegistry.registerHeadlessTask = () => undefined;
 
   Linking.addEventListener = listen;
   Linking.getInitialURL = async () => device.launchUrl;
@@ -45,6 +47,10 @@ export function fakeReactNative() {
     },
   };
   for (const [name, value] of Object.entries(modules)) Object.defineProperty(NativeModules, name, { value });
+  // Each of these binds to its native module as it is first loaded.
+  for (const name of ['DeviceEventEmitter', 'NativeEventEmitter', 'Networking', 'Share', 'ToastAndroid']) {
+    void require('react-native')[name];
+  }
 }
 
 export function reportNetworkChanges(process) {
@@ -58,12 +64,14 @@ export const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');
 /** MMKV keeps only as much of a key as its cipher takes, and reads what another key wrote as noise. */
 export function createMMKV(options) {
   record('createMMKV', options);
-  const key = options.encryptionKey?.slice(0, options.encryptionType === 'AES-256' ? 32 : 16);
+  const cut = (whole, cipher) => whole?.slice(0, cipher === 'AES-256' ? 32 : 16);
+  let key = cut(options.encryptionKey, options.encryptionType);
   return {
     getString: (name) =>
       device.mmkv.get(name) && (device.mmkv.get(name).key === key ? device.mmkv.get(name).value : '\ufffd'),
     set: (name, value) => void device.mmkv.set(name, { key, value }),
     remove: (name) => device.mmkv.delete(name),
+    encrypt: (whole, cipher) => void (key = cut(whole, cipher)),
     clearAll: () => device.mmkv.clear(),
   };
 }

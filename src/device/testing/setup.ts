@@ -1,14 +1,12 @@
 import '@shopify/flash-list/jestSetup';
 import { device } from './device';
 import { fakeExpoModules } from './fakeExpoModules';
-import { createMMKV, fakeReactNative, reportNetworkChanges } from './fakeReactNative';
 
 /** Restarting the app loads its modules afresh. These are slow to load and hold nothing of the app's. */
 const LOADED_ONCE = [
   'react',
   'react/jsx-runtime',
   'react/jsx-dev-runtime',
-  'react-native',
   'react-native-paper',
   'react-native-screens',
   '@react-navigation/native',
@@ -20,8 +18,15 @@ function mockOnce(name, load) {
   let module;
   jest.doMock(name, () => (module ??= load()));
 }
+// Its exports are getters, which would load a second copy after a restart.
+mockOnce('react-native', () => {
+  const loaded = {};
+  return new Proxy(jest.requireActual('react-native'), { get: (exports, name) => (loaded[name] ??= exports[name]) });
+});
 for (const name of LOADED_ONCE) mockOnce(name, () => jest.requireActual(name));
 mockOnce('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+const { createMMKV, fakeReactNative, reportNetworkChanges } = require('./fakeReactNative');
 
 const modulesByProcess = new WeakMap();
 function nativeModules() {
@@ -35,12 +40,16 @@ function nativeModules() {
 const core = require('expo-modules-core');
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const stub = core[lookUp];
-  core[lookUp] = (name) => nativeModules()[name] ?? stub(name);
+  core[lookUp] = (name) => (name === 'ExpoGo' ? null : (nativeModules()[name] ?? stub(name)));
 }
 jest.doMock('expo-modules-core', () => core);
 jest.doMock('react-native-mmkv', () => ({ createMMKV }));
-jest.doMock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
+jest.doMock('react-native-webview', () => require('../webView/testing/fakeWebView'));
 fakeReactNative();
 
 beforeEach(() => device.reset());
 afterAll(() => device.remove());
+
+// An ended process leaves its timers behind, and they must not keep Jest waiting.
+const startTimer = setTimeout;
+globalThis.setTimeout = Object.assign((...values) => startTimer(...values).unref(), startTimer);

@@ -4,7 +4,7 @@ import { device } from '../../device/testing/device';
 
 export { device };
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 let running;
 const servers = [];
@@ -35,10 +35,7 @@ export async function startServer(options) {
 /** Loads the bundle in a new process and draws nothing, as the system does for a background task. */
 export function loadApp() {
   jest.resetModules();
-  const { AppRegistry } = require('react-native');
-  const registered = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation(() => 'main');
   require('../../../index');
-  registered.mockRestore();
   running = { session: require('../../state/session').session };
   return running;
 }

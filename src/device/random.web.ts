@@ -1,0 +1,2 @@
+export const getRandomValues = <Bytes extends Uint8Array<ArrayBuffer>>(bytes: Bytes): Bytes =>
+  crypto.getRandomValues(bytes);
