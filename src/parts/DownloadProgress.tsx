@@ -38,7 +38,7 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
           {/* Its own quiet region, or a screen reader would count every page aloud. */}
           <View aria-live="off" style={styles.progress}>
             <Text variant="detail" tone="text">{t`${done} of ${total}`}</Text>
-            <ProgressBar label={t`Pages downloaded`} fraction={done / total} />
+            {done > 0 && <ProgressBar label={t`Pages downloaded`} fraction={done / total} />}
           </View>
         </Banner>
       </View>

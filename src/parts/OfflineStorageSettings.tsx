@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ArticleSettings } from '../core';
 import { useLibraryQuery } from '../state/useLibraryQuery';
 import { useWorkspace } from '../state/workspace';
-import { Card, Dialog, Divider, ListRow, ProgressBar, SectionLabel, Sheet, showToast, Text } from '../ui';
+import { Card, ConfirmDialog, Divider, ListRow, ProgressBar, SectionLabel, Sheet, showToast, Text } from '../ui';
 import { DownloadProgress } from './DownloadProgress';
 import { runEdit } from './runEdit';
 
@@ -32,10 +32,6 @@ export function OfflineStorageSettings(): ReactNode {
   const [used, limit] = [size(bytes), size(limitBytes)];
   const close = (): void => setOpen(null);
   const configure = (change: Partial<ArticleSettings>): void => void runEdit(() => articles.configure(change));
-  async function clear(which: 'cached' | 'all'): Promise<void> {
-    close();
-    if (await runEdit(() => articles.clear(which))) showToast(t`Offline copies cleared`);
-  }
 
   return (
     <>
@@ -86,18 +82,38 @@ export function OfflineStorageSettings(): ReactNode {
           ))}
         </View>
       </Sheet>
-      <Dialog
-        visible={open === 'clear'}
-        title={t`Clear offline copies?`}
-        message={t`Your bookmarks stay. A copy comes back when you open or keep its page.`}
-        onDismiss={close}
-        actions={[
-          { label: t`Cancel`, onPress: close },
-          ...(kept > 0 && kept < copies ? [{ label: t`Spare kept pages`, onPress: () => void clear('cached') }] : []),
-          { label: t`Clear all`, mode: 'filled', destructive: true, onPress: () => void clear('all') },
-        ]}
-      />
+      {open === 'clear' && <ClearDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
     </>
+  );
+}
+
+function ClearDialog({ kept, onDismiss }: { kept: number; onDismiss(): void }): ReactNode {
+  const { t } = useLingui();
+  const { articles } = useWorkspace();
+  const [spare, setSpare] = useState(false);
+
+  async function clear(): Promise<void> {
+    onDismiss();
+    if (await runEdit(() => articles.clear(spare ? 'cached' : 'all'))) showToast(t`Offline copies cleared`);
+  }
+  return (
+    <ConfirmDialog
+      title={t`Clear offline copies?`}
+      message={t`Your bookmarks stay. A copy comes back when you open or keep its page.`}
+      confirmLabel={t`Clear`}
+      destructive
+      onConfirm={() => void clear()}
+      onDismiss={onDismiss}
+    >
+      {kept > 0 && (
+        <ListRow
+          title={t`${plural(kept, { one: 'Leave the # page that I kept', other: 'Leave the # pages that I kept' })}`}
+          kind="checkbox"
+          checked={spare}
+          onPress={() => setSpare(!spare)}
+        />
+      )}
+    </ConfirmDialog>
   );
 }
 

@@ -23,6 +23,7 @@ const DROPPED_WITH_THEIR_TEXT = ['script', 'style', 'svg', 'template', 'iframe',
 
 /** Keeps an article's ids apart from those of the document that shows it. */
 const ID_PREFIX = 'in-article-';
+const prefixed = (id: string): string => (id.startsWith(ID_PREFIX) ? id : ID_PREFIX + id);
 const INLINE_PICTURE = /^data:image\/[\w.+-]+[;,]/;
 
 function webAddress(reference: string, base: string): string | null {
@@ -36,8 +37,8 @@ function webAddress(reference: string, base: string): string | null {
  */
 export function sanitise(html: string, pageUrl: string, sourceFor: (url: string) => string | undefined): string {
   function rewrite(name: string, value: string): string | null | undefined {
-    if (name === 'id') return ID_PREFIX + value;
-    if (name === 'href') return value.startsWith('#') ? `#${ID_PREFIX}${value.slice(1)}` : webAddress(value, pageUrl);
+    if (name === 'id') return prefixed(value);
+    if (name === 'href') return value.startsWith('#') ? `#${prefixed(value.slice(1))}` : webAddress(value, pageUrl);
     if (name !== 'src' || INLINE_PICTURE.test(value)) return value;
     const url = webAddress(value, pageUrl);
     return url && sourceFor(url);

@@ -7,7 +7,7 @@ import { snapshotScript } from './scripts';
 import type { WebPageProps } from './types';
 
 /** Time for a page's scripts to fill in its text. */
-export const SETTLE_MS = 1000;
+const SETTLE_MS = 1000;
 
 const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
 /** iOS asks about the frames in a page too, and those start out blank. */
@@ -26,8 +26,6 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   useEffect(() => () => clearTimeout(timer.current), []);
 
   function navigated(to: WebViewNavigation): void {
-    // iOS reports a tapped link before history has grown, so only a finished load tells where a redirect led.
-    if (!to.canGoBack && !to.loading) visit.first = to.url;
     visit.atFirst = !to.canGoBack || withoutFragment(to.url) === withoutFragment(visit.first);
     setCanGoBack(to.canGoBack);
     on.onHistory({
@@ -38,7 +36,9 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   }
 
   /** Android reports a failed load as finished just before it reports the failure, which the wait also covers. */
-  function loaded(): void {
+  function loaded(page: WebViewNavigation): void {
+    // iOS reports a tapped link before history has grown, so only a finished load tells where a redirect led.
+    if (!page.canGoBack) visit.first = page.url;
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
       if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
@@ -84,7 +84,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
       }}
       onLoadProgress={({ nativeEvent }) => on.onProgress(nativeEvent.progress)}
       onNavigationStateChange={navigated}
-      onLoad={loaded}
+      onLoad={({ nativeEvent }) => loaded(nativeEvent)}
       onMessage={received}
       onHttpError={({ nativeEvent }) => visit.skipped.add(withoutFragment(nativeEvent.url))}
       onError={failed}

@@ -3,17 +3,27 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebPageHandle } from '../../device/webView/types';
 import { WebPage } from '../../device/webView/WebPage';
-import { ProgressBar } from '../../ui';
+import { Banner, ProgressBar } from '../../ui';
+import { COPY_PROBLEMS } from '../copyProblems';
 import type { Reading } from './useReading';
 
 /** The bar starts with something to show, so that a silent server does not look like a dead tap. */
 const FIRST_PROGRESS = 0.1;
 
+/** A page without an article is nothing to remark on. These are, since the user may count on a copy. */
+const WORTH_SAYING = ['pdf', 'media', 'notAPage', 'tooLarge', 'notStored'] as const;
+
 export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: string; reading: Reading }): ReactNode {
   const { t } = useLingui();
   const [progress, setProgress] = useState(0);
+  const problem = WORTH_SAYING.find((each) => each === reading.copyProblem);
   return (
     <>
+      {problem && reading.visit.link === null && (
+        <View style={styles.notice}>
+          <Banner text={t`No offline copy`} detail={t(COPY_PROBLEMS[problem])} />
+        </View>
+      )}
       <WebPage
         ref={ref}
         url={url}
@@ -32,4 +42,7 @@ export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: 
   );
 }
 
-const styles = StyleSheet.create({ progress: { position: 'absolute', top: 0, left: 0, right: 0 } });
+const styles = StyleSheet.create({
+  notice: { padding: 8 },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

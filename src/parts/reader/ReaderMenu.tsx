@@ -37,12 +37,12 @@ export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): 
         isWebLink(bookmark.url) &&
           copy !== 'kept' && {
             label: t`Keep offline`,
-            icon: 'download-outline',
+            icon: 'arrow-down-circle-outline',
             onPress: () => keepOffline({ ids: [id] }),
           },
         (copy === 'kept' || copy === 'cached') && {
           label: t`Remove offline copy`,
-          icon: 'download-off-outline',
+          icon: 'close-circle-outline',
           onPress: () => void removeCopy(),
         },
         reading.view === 'page' && {

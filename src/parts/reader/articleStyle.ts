@@ -16,7 +16,7 @@ export function articleVariables(colors: Colors, textSize: number): Record<`--${
 }
 
 const SERIF = "Charter, 'Iowan Old Style', 'Noto Serif', Georgia, serif";
-const SANS = "system-ui, -apple-system, Roboto, 'Segoe UI', sans-serif";
+const SANS = "-apple-system, Roboto, 'Segoe UI', system-ui, sans-serif";
 const MONO = "ui-monospace, Menlo, 'Roboto Mono', monospace";
 
 /** Logical properties throughout, so that right-to-left text mirrors. No nesting, which older web views lack. */
@@ -41,11 +41,10 @@ const RULES: Record<string, string> = {
   mark: 'background: var(--mark); color: inherit',
   'sub, sup': 'line-height: 0',
   // Diagrams are often black on nothing, which the dark theme would swallow.
-  'img[src]': 'max-width: 100%; height: auto; border-radius: 4px; background: white; vertical-align: middle',
-  'figure img[src]': 'display: block; margin: 0 auto',
-  'img:not([src])': `display: block; padding: 0.7em; border: 1px dashed var(--line); border-radius: 6px;
+  img: 'max-width: 100%; height: auto; border-radius: 4px; background: white; vertical-align: middle',
+  'figure img': 'display: block; margin: 0 auto',
+  '.absent-picture': `display: block; padding: 0.7em; border: 1px dashed var(--line); border-radius: 6px;
     color: var(--quiet); font: 0.74em / 1.45 ${SANS}`,
-  'img:not([src])[alt=""]': 'display: none',
   'figcaption, caption': `margin: 0.6em 0; color: var(--quiet); font: 0.74em / 1.45 ${SANS}; text-align: start`,
   'code, kbd, samp, tt': `padding: 0.1em 0.3em; border-radius: 4px; background: var(--tint); font: 0.82em ${MONO}`,
   pre: `overflow-x: auto; padding: 0.9em 1em; border: 1px solid var(--line); border-radius: 6px;
