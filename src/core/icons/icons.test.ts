@@ -50,9 +50,15 @@ test('fetches two at a time', async () => {
   expect(phone.nc.log.filter(({ route }) => route.endsWith('favicon'))).toHaveLength(10);
 });
 
-test('is never throttled over bookmarks that have been deleted elsewhere', async () => {
+test('is never throttled over bookmarks of a share that has been withdrawn', async () => {
   const phone = await withSites(true);
-  for (const { id } of phone.web.bookmarks()) phone.web.destroy(id);
+  const bob = phone.nc.addUser('bob');
+  const folder = bob.addFolder('Shared');
+  for (const name of sites(40)) bob.add({ url: `https://${name}/his`, folders: [folder] });
+  bob.share(folder, 'demo');
+  await phone.pull();
+  phone.nc.log.length = 0;
+  bob.unshare(folder);
   await Promise.all(sites(40).map(phone.icons.forSite));
   phone.wait(20);
   await Promise.all(sites(40).map(createIcons(phone).forSite));

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import {
-  BookmarkRow,
   checkRows,
   FolderNode,
   Integer,
@@ -9,7 +8,6 @@ import {
   parseReply,
   REMOTE_ROOT,
   type CheckedRows,
-  type RemoteBookmark,
   type RemoteFolder,
 } from './replies';
 import { BOOKMARKS_API, type Server, type ServerReply, type ServerRequest } from './server';
@@ -20,7 +18,7 @@ const MAX_REPLY_BYTES = 64_000_000;
 /** The server goes through the whole library for each of these, which takes a small machine a while. */
 const WHOLE_LIBRARY = { timeoutMs: 60_000 };
 
-const get = (
+export const get = (
   server: Server,
   path: string,
   limits: Pick<ServerRequest, 'maxBytes' | 'timeoutMs'> = {},
@@ -60,12 +58,6 @@ export async function listBookmarks(server: Server, request: ListRequest): Promi
   if (tag !== undefined) query += `&${new URLSearchParams({ 'tags[]': tag })}`;
   const reply = await get(server, `bookmark?${query}`, { ...WHOLE_LIBRARY, maxBytes });
   return { rows: parseReply(List, reply).data, bytes: reply.body.length, serverTime: reply.serverTime };
-}
-
-/** Never throttled, and blind to the trash. There can be several: the user's own, and those in shared folders. */
-export async function findByUrl(server: Server, url: string): Promise<RemoteBookmark[]> {
-  const reply = await get(server, `bookmark?page=-1&${new URLSearchParams({ url })}`);
-  return parseReply(List, reply).data.map((row) => parseAs(BookmarkRow, row));
 }
 
 /** The live folders, each after its parent. */

@@ -4,7 +4,7 @@ import type { Run } from './run';
 import { storePage, type Findings } from './storeRows';
 
 const FIRST_EVER_ROWS = 100;
-const USUAL = { maxRows: 20, minRows: 3, bytes: 40_000 };
+const USUAL = { maxRows: 10, minRows: 3, bytes: 40_000 };
 /** An edit gets its time before it is committed, and the `Date` header may come from a proxy with a clock of its own. */
 const CLOCK_MARGIN_SECONDS = 60;
 

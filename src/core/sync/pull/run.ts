@@ -21,7 +21,7 @@ export interface Run extends PullContext {
 }
 
 /** Few enough rows that checking and storing them holds up neither the screen nor its queries. */
-const CHUNK_ROWS = 200;
+export const CHUNK_ROWS = 200;
 
 export function chunksOf<T>(items: readonly T[], size = CHUNK_ROWS): T[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>

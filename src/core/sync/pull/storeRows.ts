@@ -6,7 +6,7 @@ import { fenced, type Mark } from '../serverState/fence';
 import { identify } from './identify';
 import type { ListedPage } from './listing';
 import { lastSweep } from './memory';
-import { chunksOf, type Run } from './run';
+import { CHUNK_ROWS, chunksOf, type Run } from './run';
 
 const CHUNK_BYTES = 400_000;
 
@@ -26,21 +26,22 @@ export async function storePage(
   findings: Findings,
   onStored?: (rows: number) => void,
 ): Promise<void> {
-  const heavy = page.bytes > page.rows.length * 2000;
-  const chunkRows = heavy ? Math.ceil((CHUNK_BYTES * page.rows.length) / page.bytes) : undefined;
+  const chunkRows = Math.min(CHUNK_ROWS, Math.ceil((CHUNK_BYTES * page.rows.length) / page.bytes));
   let stored = 0;
-  for (const chunk of chunksOf(page.rows, chunkRows)) {
-    const { bookmarks, unreadable } = checkRows(chunk);
-    const { rewound } = await run.db.write((tx) => storeRows(tx, bookmarks, page.mark, run.userId, 'alive'));
-    findings.rewound ||= rewound;
-    findings.unreadable += unreadable.length;
-    for (const { id } of bookmarks) findings.seen.add(id);
-    for (const id of unreadable) {
-      if (id === null) findings.nameless++;
-      else findings.seen.add(id);
+  await run.db.batch(async (write) => {
+    for (const chunk of chunksOf(page.rows, chunkRows)) {
+      const { bookmarks, unreadable } = checkRows(chunk);
+      const { rewound } = await write((tx) => storeRows(tx, bookmarks, page.mark, run.userId, 'alive'));
+      findings.rewound ||= rewound;
+      findings.unreadable += unreadable.length;
+      for (const { id } of bookmarks) findings.seen.add(id);
+      for (const id of unreadable) {
+        if (id === null) findings.nameless++;
+        else findings.seen.add(id);
+      }
+      onStored?.((stored += chunk.length));
     }
-    onStored?.((stored += chunk.length));
-  }
+  });
 }
 
 export async function storeRows(

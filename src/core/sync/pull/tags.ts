@@ -1,6 +1,7 @@
 import type { BookmarkId } from '../../library/model';
 import { refreshBookmarks } from '../../library/projection';
-import { findByUrl, type TagCount } from '../../nextcloud/reads';
+import { findByUrl } from '../../nextcloud/lookups';
+import type { TagCount } from '../../nextcloud/reads';
 import { fenced } from '../serverState/fence';
 import { idsOf, IN_LIST, IS_LISTED } from '../serverState/rows';
 import { readListing } from './listing';
@@ -67,9 +68,8 @@ async function removeFromUnseen({ run, mark, findings }: Round, name: string): P
   if (unseen.length === 0) return true;
 
   // Counts can't tell a deleted tag from one renamed to a name that was freed for it. One of its bookmarks can.
-  const sample = unseen.find((holder) => holder.url.startsWith('http'));
-  if (!sample) return false;
-  const remote = (await findByUrl(run.server, sample.url)).find(({ id }) => id === sample.remote_id);
+  const sample = unseen[0]!;
+  const remote = (await findByUrl(run.server, sample.url, 'alive')).find(({ id }) => id === sample.remote_id);
   const storedTags = JSON.parse(sample.tags) as string[];
   if (!remote?.tags.every((tag) => tag !== name && storedTags.includes(tag))) return false;
 

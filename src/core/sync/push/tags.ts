@@ -21,7 +21,7 @@ export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
     await remove(attempt, spellings);
   }
   return async (tx) => {
-    const ids = await replaceTag(tx, spellings, op.kind === 'renameTag' ? op.to : null);
+    const ids = await replaceTag(tx, attempt.userId, spellings, op.kind === 'renameTag' ? op.to : null);
     await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
   };
 }

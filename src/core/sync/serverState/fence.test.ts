@@ -1,8 +1,14 @@
 import { expect, test, vi } from 'vitest';
 import { refreshBookmarks, refreshFolders } from '../../library/projection';
-import { findByUrl } from '../../nextcloud/reads';
+import { findByUrl } from '../../nextcloud/lookups';
 import { link, oldLibrary, pulling, type Pulling } from '../pull/testing/pulling';
-import { dropBookmark, replaceTag, setBookmarkState, setFolderState, storeBookmark, storeFolder } from '.';
+import { dropBookmark, replaceTag, setBookmarkState, setFolderState, noteWritten, storeFolder } from '.';
+import { writeBookmarks } from './bookmarks';
+
+async function storeBookmark(tx, id, remote) {
+  await writeBookmarks(tx, [{ id, remote }], 'alive');
+  await noteWritten(tx, 'bookmark', [remote.id]);
+}
 
 const folderNamed = async (phone: Pulling, title) =>
   (await phone.library.folders.tree()).find((folder) => folder.title === title)!.id;
@@ -11,12 +17,12 @@ const folderNamed = async (phone: Pulling, title) =>
 const WRITES: Record<string, (phone: Pulling, id: number) => Promise<(tx) => Promise<number[] | void>>> = {
   async 'an edit'(phone, id) {
     phone.web.edit(phone.idOf(39), { title: 'Edited', tags: [], folders: [-1] });
-    const [remote] = await findByUrl(phone.server, link(39));
+    const [remote] = await findByUrl(phone.server, link(39), 'alive');
     return (tx) => storeBookmark(tx, id, remote!);
   },
   async 'a new bookmark'(phone) {
     phone.web.add({ url: link('new') });
-    const [remote] = await findByUrl(phone.server, link('new'));
+    const [remote] = await findByUrl(phone.server, link('new'), 'alive');
     return (tx) => storeBookmark(tx, 9000, remote!).then(() => [9000]);
   },
   async 'a deletion'(phone, id) {
@@ -29,7 +35,7 @@ const WRITES: Record<string, (phone: Pulling, id: number) => Promise<(tx) => Pro
   },
   async 'a renamed tag'(phone) {
     phone.web.renameTag('old', 'new');
-    return (tx) => replaceTag(tx, ['old'], 'new');
+    return (tx) => replaceTag(tx, 'demo', ['old'], 'new');
   },
   async 'a new folder'(phone) {
     const remoteId = phone.web.addFolder('New');

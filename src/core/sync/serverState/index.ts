@@ -1,3 +1,3 @@
-export { noteManyWritten, noteWritten } from './fence';
-export { dropBookmark, replaceTag, setBookmarkState, setFolderState, storeBookmark, storeFolder } from './results';
+export { noteWritten } from './fence';
+export { dropBookmark, replaceTag, setBookmarkState, setFolderState, storeFolder } from './results';
 export { readServerBookmarks, readServerFolders, type ServerBookmark, type ServerFolder } from './rows';

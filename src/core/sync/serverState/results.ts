@@ -1,17 +1,9 @@
 import type { BookmarkId, FolderId } from '../../library/model';
-import type { RemoteBookmark } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
-import { writeBookmarks } from './bookmarks';
 import { noteManyWritten, noteWritten } from './fence';
 import { idsOf, IN_LIST, type ServerFolder, type ServerRowState } from './rows';
 
 // What a push learned from the server. Each call fences off older replies; the caller refreshes the visible rows.
-
-/** No other local row may hold the same remote id. */
-export async function storeBookmark(tx: Transaction, id: BookmarkId, remote: RemoteBookmark): Promise<void> {
-  await writeBookmarks(tx, [{ id, remote }], 'alive');
-  await noteWritten(tx, 'bookmark', [remote.id]);
-}
 
 async function changeBookmarks(tx: Transaction, statement: string, ids: readonly BookmarkId[]): Promise<void> {
   const rows = await tx.all<{ id: number }>(`${statement} WHERE id ${IN_LIST} RETURNING remote_id AS id`, [
@@ -94,14 +86,15 @@ export async function emptyFolders(tx: Transaction, folderIds: readonly FolderId
   return idsOf(rows);
 }
 
-/** Replaces these exact names, or removes them when `name` is null. Returns the bookmarks that had one. */
+/** Replaces these exact names, or removes them when `name` is null. As on the server, only the user's own bookmarks change; they are returned. */
 export async function replaceTag(
   tx: Transaction,
+  userId: string,
   names: readonly string[],
   name: string | null,
 ): Promise<BookmarkId[]> {
   await noteManyWritten(tx);
-  return replaceInColumn(tx, 'tags', names, name);
+  return replaceInColumn(tx, 'tags', names, name, userId);
 }
 
 async function replaceInColumn<Value extends string | number>(
@@ -109,14 +102,15 @@ async function replaceInColumn<Value extends string | number>(
   column: 'tags' | 'folders',
   values: readonly Value[],
   replacement: Value | null,
+  owner: string | null = null,
 ): Promise<BookmarkId[]> {
   const rows = await tx.all<{ id: BookmarkId }>(
     `UPDATE server_bookmarks AS b SET ${column} = (
        SELECT json_group_array(item) FROM (
          SELECT DISTINCT iif(value ${IN_LIST}, ?2 ->> 0, value) AS item FROM json_each(b.${column}) ORDER BY 1)
        WHERE item IS NOT NULL)
-     WHERE ${holdsAny(column)} RETURNING id`,
-    [JSON.stringify(values), JSON.stringify([replacement])],
+     WHERE owner = coalesce(?3, owner) AND ${holdsAny(column)} RETURNING id`,
+    [JSON.stringify(values), JSON.stringify([replacement]), owner],
   );
   return idsOf(rows);
 }
