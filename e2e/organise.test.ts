@@ -1,20 +1,14 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, expectAccessible, openPhone } from './testing';
 import { foldersOnServer, libraryOf, onServer } from './testing/libraries';
+import { openFromSettings, pressInDialog } from './testing/steps';
 
 const [RYE, SPELT, OATS] = ['rye', 'spelt', 'oats'].map((name) => `https://example.org/${name}`);
-
-async function open(phone, screen) {
-  await phone.button('Settings').click();
-  await phone.button(screen).click();
-}
 
 async function act(phone, name, action) {
   await phone.button(`Actions for ${name}`).click();
   await phone.page.getByRole('menuitem', { name: action, exact: true }).click();
 }
-
-const inDialog = (phone, name) => phone.page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 const KITCHEN = libraryOf(
   ['Kitchen', 'Kitchen/Baking', 'Garden'],
@@ -27,7 +21,7 @@ const KITCHEN = libraryOf(
 
 test('folders show their counts, and open as a filter that includes subfolders', async () => {
   const phone = await connectedPhone({ library: KITCHEN });
-  await open(phone, 'Folders');
+  await openFromSettings(phone, 'Folders');
   await expect.poll(() => phone.button('Kitchen').innerText()).toMatch(/Kitchen\s+2/);
   await expectAccessible(phone);
   await phone.button('Kitchen').click();
@@ -37,7 +31,7 @@ test('folders show their counts, and open as a filter that includes subfolders',
 
 test('a folder is created, renamed, moved, deleted and brought back', async () => {
   const phone = await connectedPhone({ library: KITCHEN });
-  await open(phone, 'Folders');
+  await openFromSettings(phone, 'Folders');
   await act(phone, 'Garden', 'New folder inside');
   await phone.field('Folder name').fill('Herbs');
   await phone.button('Create').click();
@@ -45,14 +39,14 @@ test('a folder is created, renamed, moved, deleted and brought back', async () =
   await phone.field('Folder name').fill('Food');
   await phone.button('Rename').click();
   await act(phone, 'Food', 'Move');
-  expect(await inDialog(phone, 'Baking').isDisabled()).toBe(true);
-  await inDialog(phone, 'Garden').click();
+  expect(await phone.button('Baking').isDisabled()).toBe(true);
+  await pressInDialog(phone, 'Garden');
   await expect
     .poll(() => foldersOnServer(phone))
     .toEqual(['Garden', 'Garden/Food', 'Garden/Food/Baking', 'Garden/Herbs']);
 
   await act(phone, 'Baking', 'Delete');
-  await inDialog(phone, 'Delete').click();
+  await pressInDialog(phone, 'Delete');
   await expect.poll(() => onServer(phone, RYE)).toBeUndefined();
   await phone.button('Undo').click();
   await expect.poll(() => onServer(phone, RYE)?.folders).toEqual(['Garden/Food/Baking']);
@@ -65,11 +59,11 @@ test('a read-only shared folder says so, and takes no edits or bookmarks', async
   await phone.connect();
   await phone.button('Add bookmark').click();
   await phone.button('Folder').click();
-  expect(await inDialog(phone, 'Club').isDisabled()).toBe(true);
-  await inDialog(phone, 'Close').click();
+  expect(await phone.button('Club').isDisabled()).toBe(true);
+  await pressInDialog(phone, 'Close');
   await phone.button('Close').click();
 
-  await open(phone, 'Folders');
+  await openFromSettings(phone, 'Folders');
   await phone.see('Shared, read-only');
   await phone.button('Actions for Club').click();
   await expect
@@ -80,7 +74,7 @@ test('a read-only shared folder says so, and takes no edits or bookmarks', async
 test('tags are renamed across case variants, merged and deleted', async () => {
   const phone = await connectedPhone({ library: KITCHEN });
   const tags = () => [RYE, SPELT, OATS].map((url) => onServer(phone, url).tags);
-  await open(phone, 'Tags');
+  await openFromSettings(phone, 'Tags');
   await phone.field('Find a tag').fill('REA');
   await expect.poll(() => phone.page.getByTestId('tag-row').filter({ visible: true }).count()).toBe(1);
   await expectAccessible(phone);
@@ -95,10 +89,10 @@ test('tags are renamed across case variants, merged and deleted', async () => {
 
   await phone.field('Find a tag').fill('');
   await act(phone, 'grain', 'Merge');
-  await inDialog(phone, 'loaves').click();
-  await inDialog(phone, 'Merge').click();
+  await pressInDialog(phone, 'loaves');
+  await pressInDialog(phone, 'Merge');
   await act(phone, 'ci/cd', 'Delete');
-  await inDialog(phone, 'Delete').click();
+  await pressInDialog(phone, 'Delete');
   await expect.poll(tags).toEqual([['loaves'], ['loaves'], ['loaves']]);
 });
 
@@ -113,19 +107,26 @@ test('duplicates merge with every tag, folder and note, once the notes fit', asy
       ],
     ),
   });
-  await open(phone, 'Duplicates');
+  await openFromSettings(phone, 'Duplicates');
   await phone.button('Review Rye').click();
   await phone.see('Remove 178 characters');
   expect(await phone.field('Description').inputValue()).toBe(`${one}\n\n${two}`);
   expect(await phone.button('Merge').isDisabled()).toBe(true);
   await expectAccessible(phone);
   await phone.field('Description').fill('a and b');
+
+  phone.nextcloud.web.edit(onServer(phone, `${RYE}/`).id, { description: 'late' });
+  await phone.toBackground();
+  await phone.toForeground();
+  await phone.see(/^late$/);
+  await phone.button('Merge').click();
+  await phone.see('A note changed on the server');
   await phone.button('Merge').click();
   await phone.see('No duplicates');
   await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(1);
   await expect
     .poll(() => onServer(phone, `${RYE}/`))
-    .toMatchObject({ title: 'Rye', description: 'a and b', tags: ['x', 'y'], folders: ['A', 'B'] });
+    .toMatchObject({ title: 'Rye', description: 'a and b\n\nlate', tags: ['x', 'y'], folders: ['A', 'B'] });
 });
 
 test('the trash restores and deletes for ever, and leaves out what is alive elsewhere', async () => {
@@ -137,7 +138,7 @@ test('the trash restores and deletes for ever, and leaves out what is alive else
   web.addToFolder(oats.id, rye.folders[0]);
   web.trash(oats.id, oats.folders[0]);
   await phone.connect();
-  await open(phone, 'Trash');
+  await openFromSettings(phone, 'Trash');
   await phone.button('Restore Rye').waitFor();
   expect(await phone.page.getByTestId('trash-item').count()).toBe(2);
   await expectAccessible(phone);
@@ -145,7 +146,7 @@ test('the trash restores and deletes for ever, and leaves out what is alive else
   await phone.button('Restore Rye').click();
   await expect.poll(() => onServer(phone, RYE)?.folders).toEqual(['Kitchen/Baking']);
   await phone.button('Delete for ever: Spelt').click();
-  await inDialog(phone, 'Delete for ever').click();
+  await pressInDialog(phone, 'Delete for ever');
   await phone.see('The trash is empty');
   await expect.poll(() => web.trashed().map(({ url }) => url)).toEqual([OATS]);
   expect(onServer(phone, OATS)).toBeDefined();

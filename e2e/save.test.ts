@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, EMPTY_LIBRARY, expectAccessible } from './testing';
 import { foldersOnServer, libraryOf, onServer } from './testing/libraries';
+import { pressInDialog } from './testing/steps';
 
 const LINK = 'https://example.org/rye';
 
@@ -212,7 +213,7 @@ test("editing refuses another bookmark's link, and Delete asks first", async () 
   await phone.see('Another bookmark already has this URL');
 
   await phone.button('Delete').click();
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await pressInDialog(phone, 'Delete');
   await expect.poll(() => phone.nextcloud.web.trashed().map(({ url }) => url)).toEqual([LINK]);
   await expect.poll(() => phone.cards.filter({ visible: true }).count()).toBe(1);
 });

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { enterTags, splitTags, tagKey, uniqueTags, type TagDraft } from '../core';
 import { useLibraryQuery } from '../state/useLibraryQuery';
 import { useWorkspace } from '../state/workspace';
-import { Chip, TextField, type TextFieldProps } from '../ui';
+import { Chip, TextField, TOUCH_TARGET, type TextFieldProps } from '../ui';
 import { tagProblemText } from './problemText';
 
 const MAX_SUGGESTIONS = 8;
@@ -64,7 +64,7 @@ export function TagInput({ value, onChange, preferred = [], ...field }: TagInput
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.suggestions}
+        contentContainerStyle={[styles.suggestions, !!word && styles.steady]}
       >
         {suggestions.map((name) => (
           <Chip
@@ -109,4 +109,6 @@ function useKnownSpelling(value: TagDraft, onChange: (value: TagDraft) => void):
 const styles = StyleSheet.create({
   chosen: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   suggestions: { columnGap: 8 },
+  // What is below must not jump as suggestions come and go.
+  steady: { minHeight: TOUCH_TARGET },
 });

@@ -1,7 +1,7 @@
 export type { Checked } from './checked';
 export { duplicateKey, siteOf } from './duplicateKey';
 export { checkDraft, draftLink, draftOf, type Draft, type DraftProblems } from './draft';
-export { joinNotes, proposeMerge } from './merge';
+export { hasOwnTitle, joinNotes, proposeMerge } from './merge';
 export { parseLink, type LinkProblem } from './link';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
 export { enterTags, type TagDraft } from './tagDraft';

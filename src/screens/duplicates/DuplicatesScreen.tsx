@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column } from '../../parts/Column';
 import { BookmarkSummary } from '../../parts/BookmarkSummary';
 import { ReadFailed } from '../../parts/ReadFailed';
 import type { ScreenProps } from '../../state/routes';
@@ -30,25 +31,27 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
 
   return (
     <Screen title={t`Duplicates`} onBack={navigation.goBack}>
-      {isError ? (
-        <ReadFailed onRetry={refetch} />
-      ) : !groups ? (
-        <Spinner label={t`Looking for duplicates`} />
-      ) : groups.length === 0 ? (
-        <EmptyState
-          icon="check-all"
-          title={t`No duplicates`}
-          message={t`Links that differ only by a final slash or by tracking would show here.`}
-        />
-      ) : (
-        <FlashList
-          data={groups}
-          keyExtractor={([first]) => String(first.id)}
-          renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
-          onEndReached={() => groups.length === limit && setLimit(limit * 2)}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
+      <Column>
+        {isError ? (
+          <ReadFailed onRetry={refetch} />
+        ) : !groups ? (
+          <Spinner label={t`Looking for duplicates`} />
+        ) : groups.length === 0 ? (
+          <EmptyState
+            icon="check-all"
+            title={t`No duplicates`}
+            message={t`Links that differ only by a final slash or by tracking would show here.`}
+          />
+        ) : (
+          <FlashList
+            data={groups}
+            keyExtractor={([first]) => String(first.id)}
+            renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
+            onEndReached={() => groups.length === limit && setLimit(limit * 2)}
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        )}
+      </Column>
       {merging && <MergeSheet copies={merging} onDismiss={() => setMerging(undefined)} />}
     </Screen>
   );
@@ -59,7 +62,7 @@ function Group({ copies, onReview }: { copies: Copies; onReview(): void }): Reac
   const count = copies.length;
   const name = copies[0].title || copies[0].url;
   return (
-    <View style={styles.column}>
+    <View style={styles.group}>
       <Card testID="duplicate-group">
         {copies.slice(0, COPIES_SHOWN).map((copy) => (
           <Fragment key={copy.id}>
@@ -85,7 +88,7 @@ function Group({ copies, onReview }: { copies: Copies; onReview(): void }): Reac
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  group: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

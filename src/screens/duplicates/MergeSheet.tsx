@@ -1,12 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { parseText, proposeMerge, uniqueTags, type Bookmark, type BookmarkId } from '../../core';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  hasOwnTitle,
+  joinNotes,
+  parseText,
+  proposeMerge,
+  uniqueTags,
+  type Bookmark,
+  type BookmarkId,
+} from '../../core';
 import { Filing } from '../../parts/BookmarkSummary';
 import { textProblemText } from '../../parts/problemText';
-import { runUndoable } from '../../parts/runEdit';
+import { runEdit, runUndoable } from '../../parts/runEdit';
 import { useSheetText, type SheetText } from '../../parts/useSheetText';
 import { useWorkspace } from '../../state/workspace';
-import { Button, Card, ListRow, Sheet, Text, TextField } from '../../ui';
+import { Button, Card, Chip, ListRow, Sheet, showToast, Text, TextField } from '../../ui';
 
 export type Copies = [Bookmark, ...Bookmark[]];
 
@@ -26,7 +35,7 @@ export function MergeSheet({ copies, onDismiss }: MergeSheetProps): ReactNode {
   const { keep, ...proposed } = proposeMerge(copies);
   const text = useSheetText<Merge>({ keepId: keep.id, ...proposed }, onDismiss);
   return (
-    <Sheet title={t`Make one bookmark`} padded onDismiss={text.dismiss}>
+    <Sheet title={t`Make one bookmark`} tall onDismiss={text.dismiss}>
       <MergeForm copies={copies} text={text} onDismiss={onDismiss} />
     </Sheet>
   );
@@ -36,9 +45,13 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
   const { t } = useLingui();
   const { library, sync } = useWorkspace();
   const [merge, setMerge] = useState(text.read);
+  const [seenNotes, setSeenNotes] = useState(() => copies.map((copy) => copy.description));
   const [busy, setBusy] = useState(false);
   const title = parseText(merge.title);
   const description = parseText(merge.description);
+  const otherTitles = [...new Set(copies.filter(hasOwnTitle).map((copy) => copy.title))].filter(
+    (other) => other !== merge.title,
+  );
 
   function change(part: Partial<Merge>): void {
     setMerge({ ...merge, ...part });
@@ -48,52 +61,86 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
   async function submit(): Promise<void> {
     if (!title.ok || !description.ok) return;
     setBusy(true);
-    const others = copies.map(({ id }) => id).filter((id) => id !== merge.keepId);
-    const merged = await runUndoable(
-      () => library.edit.mergeDuplicates(merge.keepId, others, { title: title.value, description: description.value }),
-      () => t`Duplicates merged`,
-    );
-    if (merged) onDismiss();
-    else setBusy(false);
+    await runEdit(async () => {
+      const ids = copies.map(({ id }) => id);
+      const now = await library.bookmarks.getMany(ids);
+      const unseen = now.map((copy) => copy.description).filter((note) => note !== '' && !seenNotes.includes(note));
+      if (unseen.length > 0) {
+        setSeenNotes([...seenNotes, ...unseen]);
+        change({ description: joinNotes([merge.description, ...unseen]) });
+        return showToast(t`A note changed on the server and has been added. Check it, then merge.`);
+      }
+      const others = ids.filter((id) => id !== merge.keepId);
+      const chosen = { title: title.value, description: description.value };
+      if (
+        await runUndoable(
+          () => library.edit.mergeDuplicates(merge.keepId, others, chosen),
+          () => t`Duplicates merged`,
+        )
+      )
+        onDismiss();
+    });
+    setBusy(false);
   }
 
   return (
     <>
-      <Text variant="label" tone="secondaryText" aria-hidden>{t`Address to keep`}</Text>
-      <Card role="radiogroup" aria-label={t`Address to keep`}>
-        {copies.map(({ id, url }) => (
-          <ListRow
-            key={id}
-            kind="radio"
-            title={url}
-            checked={id === merge.keepId}
-            onPress={() => change({ keepId: id })}
-          />
-        ))}
-      </Card>
-      <TextField
-        label={t`Title`}
-        value={merge.title}
-        onChangeText={(typed) => change({ title: typed })}
-        error={title.ok ? null : textProblemText(title.problem, merge.title)}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <Text variant="label" tone="secondaryText" aria-hidden>{t`Address to keep`}</Text>
+        <Card role="radiogroup" aria-label={t`Address to keep`}>
+          {copies.map(({ id, url }) => (
+            <ListRow
+              key={id}
+              kind="radio"
+              title={url}
+              checked={id === merge.keepId}
+              onPress={() => change({ keepId: id })}
+            />
+          ))}
+        </Card>
+        <TextField
+          label={t`Title`}
+          value={merge.title}
+          onChangeText={(typed) => change({ title: typed })}
+          error={title.ok ? null : textProblemText(title.problem, merge.title)}
+        />
+        {otherTitles.length > 0 && (
+          <View style={styles.titles}>
+            {otherTitles.map((other) => (
+              <Chip key={other} label={other} icon="swap-vertical" onPress={() => change({ title: other })} />
+            ))}
+          </View>
+        )}
+        <TextField
+          label={t`Description`}
+          multiline
+          value={merge.description}
+          onChangeText={(typed) => change({ description: typed })}
+          error={description.ok ? null : textProblemText(description.problem, merge.description)}
+        />
+        <Filing
+          tags={uniqueTags(copies.flatMap(({ tags }) => tags))}
+          folderIds={[...new Set(copies.flatMap(({ folderIds }) => folderIds))]}
+        />
+        <Text variant="detail">
+          {sync.status().hasTrash
+            ? t`It gets every tag and folder. The other copies go to the trash.`
+            : t`It gets every tag and folder. The other copies are deleted for good.`}
+        </Text>
+      </ScrollView>
+      <Button
+        style={styles.merge}
+        label={t`Merge`}
+        busy={busy}
+        disabled={!title.ok || !description.ok}
+        onPress={() => void submit()}
       />
-      <TextField
-        label={t`Description`}
-        multiline
-        value={merge.description}
-        onChangeText={(typed) => change({ description: typed })}
-        error={description.ok ? null : textProblemText(description.problem, merge.description)}
-      />
-      <Filing
-        tags={uniqueTags(copies.flatMap(({ tags }) => tags))}
-        folderIds={[...new Set(copies.flatMap(({ folderIds }) => folderIds))]}
-      />
-      <Text variant="detail">
-        {sync.status().hasTrash
-          ? t`It gets every tag and folder. The other copies go to the trash.`
-          : t`It gets every tag and folder. The other copies are deleted for good.`}
-      </Text>
-      <Button label={t`Merge`} busy={busy} disabled={!title.ok || !description.ok} onPress={() => void submit()} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: 16, paddingVertical: 8, gap: 10 },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -8 },
+  merge: { marginHorizontal: 16, marginVertical: 8 },
+});

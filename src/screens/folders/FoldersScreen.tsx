@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { Column } from '../../parts/Column';
 import { folderTitle } from '../../parts/folders/folderNames';
 import { FolderTree } from '../../parts/folders/FolderTree';
 import { NewFolderSheet } from '../../parts/folders/NewFolderSheet';
@@ -25,34 +26,36 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode
         <Button label={t`New folder`} icon="folder-plus-outline" mode="tonal" onPress={() => setCreating(true)} />
       }
     >
-      {!folders ? (
-        <Spinner label={t`Loading folders`} />
-      ) : folders.tree.length === 0 ? (
-        <EmptyState
-          icon="folder-outline"
-          title={t`No folders yet`}
-          message={t`Create one here, or while you save a link.`}
-        />
-      ) : (
-        <FolderTree
-          folders={folders}
-          row={(folder) => {
-            const name = folderTitle(folder);
-            return {
-              value: folder.count.toLocaleString(i18n.locale),
-              testID: 'folder-row',
-              onPress: () => showFiltered({ type: 'folder', id: folder.id }),
-              trailing: (
-                <IconButton
-                  icon="dots-vertical"
-                  label={t`Actions for ${name}`}
-                  onPress={() => setTask({ folder, step: 'menu' })}
-                />
-              ),
-            };
-          }}
-        />
-      )}
+      <Column>
+        {!folders ? (
+          <Spinner label={t`Loading folders`} />
+        ) : folders.tree.length === 0 ? (
+          <EmptyState
+            icon="folder-outline"
+            title={t`No folders yet`}
+            message={t`Create one here, or while you save a link.`}
+          />
+        ) : (
+          <FolderTree
+            folders={folders}
+            row={(folder) => {
+              const name = folderTitle(folder);
+              return {
+                value: folder.count.toLocaleString(i18n.locale),
+                testID: 'folder-row',
+                onPress: () => showFiltered({ type: 'folder', id: folder.id }),
+                trailing: (
+                  <IconButton
+                    icon="dots-vertical"
+                    label={t`Actions for ${name}`}
+                    onPress={() => setTask({ folder, step: 'menu' })}
+                  />
+                ),
+              };
+            }}
+          />
+        )}
+      </Column>
       {creating && <NewFolderSheet onCreated={stopCreating} onDismiss={stopCreating} />}
       {task && <FolderActions {...task} onChange={setTask} />}
     </Screen>

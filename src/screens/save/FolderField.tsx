@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROOT_FOLDER, type FolderId } from '../../core';
-import { canSaveIn, folderIcon, folderPath, folderTitle, isReadOnly } from '../../parts/folders/folderNames';
+import { folderIcon, folderPath, folderTitle, isReadOnly } from '../../parts/folders/folderNames';
 import { FolderPicker } from '../../parts/folders/FolderPicker';
 import { useFolders } from '../../state/folders';
-import { Card, Chip, Divider, IconButton, ListRow, Text } from '../../ui';
+import { Card, Chip, Divider, IconButton, ListRow, Text, useColors } from '../../ui';
 
 interface FolderFieldProps {
   value: FolderId[];
@@ -17,13 +17,14 @@ interface FolderFieldProps {
 /** Each folder has a row, and choosing again changes only that one. */
 export function FolderField({ value, onChange, offered }: FolderFieldProps): ReactNode {
   const { t } = useLingui();
+  const colors = useColors();
   const folders = useFolders();
   const [picking, setPicking] = useState<{ replacing?: FolderId }>();
   const locked = (id: FolderId): boolean => !!folders && isReadOnly(folders, id);
   const open = value.filter((id) => !locked(id));
   const [main] = open;
-  const offers = (folders ? [...new Set(offered)] : []).flatMap((id) =>
-    id && folders && canSaveIn(folders, id) && !value.includes(id) ? (folders.byId.get(id) ?? []) : [],
+  const offers = [...new Set(offered)].flatMap(
+    (id) => (id && !locked(id) && !value.includes(id) && folders?.byId.get(id)) || [],
   );
 
   function put(id: FolderId, replacing?: FolderId): void {
@@ -36,7 +37,7 @@ export function FolderField({ value, onChange, offered }: FolderFieldProps): Rea
       <Text variant="label" tone="secondaryText" aria-hidden style={styles.label}>
         {t`Folder`}
       </Text>
-      <Card>
+      <Card style={{ borderColor: colors.outline }}>
         {value.map((id, at) => {
           const path = folders ? folderPath(folders, id) : '…';
           const removable = open.length > 1 && !locked(id);

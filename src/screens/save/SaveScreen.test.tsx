@@ -1,11 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createServer } from 'node:http';
 import { device, happens, launchConnected } from '../../shell/testing/app';
+import { press, share, type } from '../../shell/testing/steps';
 
 const LINK = 'https://example.org/rye';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test("a shared page's title is read in its own charset, and typed tags are saved without Enter", async () => {
   const body = Buffer.concat([
@@ -19,7 +17,7 @@ test("a shared page's title is read in its own charset, and typed tags are saved
   const url = `http://127.0.0.1:${site.address().port}/`;
   const { server } = await launchConnected();
 
-  await happens(() => device.share(url));
+  await share(url);
   await screen.findByDisplayValue('日本');
   site.close();
   await type('Tags', 'food, japan');
@@ -44,7 +42,7 @@ test('a share opens over a half-filled form, which is still there after it is sa
   const { server } = await launchConnected();
   await press('Add bookmark');
   await type('Description', 'half a thought');
-  await happens(() => device.share(LINK, 'Rye'));
+  await share(LINK, 'Rye');
   await screen.findByDisplayValue(LINK);
   await press('Save');
   await waitFor(() => expect(server.web.find(LINK)).toMatchObject({ title: 'Rye', description: '' }));

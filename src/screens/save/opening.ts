@@ -7,10 +7,11 @@ import {
   type Bookmark,
   type BookmarkId,
   type Draft,
-  type FolderId,
-  type Library,
   type SharedLink,
+  type Workspace,
 } from '../../core';
+import { canSaveIn } from '../../parts/folders/folderNames';
+import { useFolders } from '../../state/folders';
 import { usePreferences } from '../../state/preferences';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
 
@@ -25,7 +26,12 @@ export interface Opening {
 
 /** Null when the bookmark to edit is gone. */
 export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: SharedLink): UseQueryResult<Opening | null> {
-  return useLibraryQuery([], ['opening', visit, bookmarkId, link], async ({ library }): Promise<Opening | null> => {
+  const folders = useFolders();
+  const { lastFolderId, filter } = usePreferences.getState();
+  const viewedFolderId = filter.type === 'folder' ? filter.id : null;
+  const offered = (link ? lastFolderId : viewedFolderId) ?? ROOT_FOLDER;
+
+  async function read({ library }: Workspace): Promise<Opening | null> {
     if (bookmarkId !== undefined) {
       const stored = await library.bookmarks.get(bookmarkId);
       return stored && { stored, draft: draftOf(stored) };
@@ -34,17 +40,12 @@ export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: Shared
     // A copy in somebody else's read-only folder is not the user's own, so the link is saved anew.
     if (stored && !stored.readOnly) return { stored, draft: draftOf(stored), reason: 'known' };
 
-    const { lastFolderId, filter } = usePreferences.getState();
-    const viewedFolderId = filter.type === 'folder' ? filter.id : null;
-    const folderIds = [await writableOrTop(library, link ? lastFolderId : viewedFolderId)];
+    const folderIds = [folders && canSaveIn(folders, offered) ? offered : ROOT_FOLDER];
     return { stored: null, draft: draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds }) };
+  }
+  return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {
+    enabled: offered === ROOT_FOLDER || !!folders,
   });
-}
-
-async function writableOrTop(library: Library, wanted: FolderId | null): Promise<FolderId> {
-  if (!wanted) return ROOT_FOLDER;
-  const tree = await library.folders.tree();
-  return tree.some(({ id, access }) => id === wanted && access !== 'sharedReadOnly') ? wanted : ROOT_FOLDER;
 }
 
 /** A stored bookmark with what the user entered for the same link added to it. Only a typed title replaces anything. */

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
+import { Column } from '../../parts/Column';
 import { useShowFiltered } from '../../parts/useShowFiltered';
 import type { ScreenProps } from '../../state/routes';
 import { IconButton, Screen } from '../../ui';
@@ -12,21 +13,23 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
   const [task, setTask] = useState<TagTask>();
   return (
     <Screen title={t`Tags`} onBack={navigation.goBack}>
-      <TagList
-        row={(tag) => {
-          const { name } = tag;
-          return {
-            onPress: () => showFiltered({ type: 'tag', name }),
-            trailing: (
-              <IconButton
-                icon="dots-vertical"
-                label={t`Actions for ${name}`}
-                onPress={() => setTask({ tag, step: 'menu' })}
-              />
-            ),
-          };
-        }}
-      />
+      <Column>
+        <TagList
+          row={(tag) => {
+            const { name } = tag;
+            return {
+              onPress: () => showFiltered({ type: 'tag', name }),
+              trailing: (
+                <IconButton
+                  icon="dots-vertical"
+                  label={t`Actions for ${name}`}
+                  onPress={() => setTask({ tag, step: 'menu' })}
+                />
+              ),
+            };
+          }}
+        />
+      </Column>
       {task && <TagActions {...task} onChange={setTask} />}
     </Screen>
   );

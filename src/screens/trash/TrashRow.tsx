@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder, TrashedBookmark } from '../../core';
 import { folderTitle } from '../../parts/folders/folderNames';
-import { Card, GUTTER, Icon, IconButton, Text } from '../../ui';
+import { Button, Card, GUTTER, Icon, Text } from '../../ui';
 import type { TrashActions } from './useTrashActions';
 
 export type TrashItem = TrashedBookmark | Pick<Folder, 'id' | 'title'>;
@@ -13,37 +13,44 @@ export function TrashRow({ item, actions }: { item: TrashItem; actions: TrashAct
   const bookmark = 'url' in item ? item : null;
   const name = bookmark ? bookmark.title || bookmark.url : folderTitle(item);
   return (
-    <View style={styles.column}>
-      <Card style={styles.row} testID="trash-item">
-        <Icon name={bookmark ? 'bookmark-outline' : 'folder-outline'} />
-        <View style={styles.words}>
-          <Text variant="title" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="detail" numberOfLines={1}>
-            {bookmark?.url ?? t`Folder, with all that was in it`}
-          </Text>
+    <View style={styles.item}>
+      <Card testID="trash-item">
+        <View style={styles.about}>
+          <Icon name={bookmark ? 'bookmark-outline' : 'folder-outline'} />
+          <View style={styles.words}>
+            <Text variant="title" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="detail" numberOfLines={bookmark ? 1 : undefined}>
+              {bookmark?.url ?? t`Folder, with all that was in it`}
+            </Text>
+          </View>
         </View>
-        <IconButton
-          icon="restore"
-          tone="primary"
-          label={t`Restore ${name}`}
-          onPress={() => (bookmark ? actions.restore(item.id) : actions.restoreFolder(item.id))}
-        />
-        {bookmark && (
-          <IconButton
-            icon="delete-forever-outline"
-            label={t`Delete for ever: ${name}`}
-            onPress={() => actions.purge(item.id, name)}
+        <View style={styles.actions}>
+          {bookmark && (
+            <Button
+              label={t`Delete for ever`}
+              accessibleName={t`Delete for ever: ${name}`}
+              mode="text"
+              destructive
+              onPress={() => actions.purge(item.id, name)}
+            />
+          )}
+          <Button
+            label={t`Restore`}
+            accessibleName={t`Restore ${name}`}
+            mode="text"
+            onPress={() => (bookmark ? actions.restore(item.id) : actions.restoreFolder(item.id))}
           />
-        )}
+        </View>
       </Card>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: GUTTER, paddingBottom: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER, paddingEnd: 4 },
-  words: { flex: 1, paddingStart: GUTTER, paddingVertical: 10, gap: 2 },
+  item: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  about: { flexDirection: 'row', alignItems: 'center', gap: GUTTER, padding: GUTTER, paddingBottom: 0 },
+  words: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', paddingHorizontal: 4 },
 });

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column } from '../../parts/Column';
 import { ReadFailed } from '../../parts/ReadFailed';
 import type { ScreenProps } from '../../state/routes';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
@@ -77,17 +78,19 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
         )
       }
     >
-      {outOfDate && (
-        <View style={styles.notice}>
-          <Banner
-            icon="cloud-off-outline"
-            text={t`Can't reach server`}
-            detail={t`Its trash may hold more than this phone knows of.`}
-            actions={[{ label: t`Try again`, onPress: () => void refresh.refetch() }]}
-          />
-        </View>
-      )}
-      {content()}
+      <Column>
+        {outOfDate && (
+          <View style={styles.notice}>
+            <Banner
+              icon="cloud-off-outline"
+              text={t`Can't reach server`}
+              detail={t`Its trash may hold more than this phone knows of.`}
+              actions={[{ label: t`Try again`, onPress: () => void refresh.refetch() }]}
+            />
+          </View>
+        )}
+        {content()}
+      </Column>
     </Screen>
   );
 }
