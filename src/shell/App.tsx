@@ -2,6 +2,7 @@ import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { matchSystemTo } from '../device/appearance';
 import { onPresenceChange } from '../device/appState';
 import { deviceLanguages } from '../device/locale';
 import { activateLanguage } from '../locales/activate';
@@ -9,7 +10,7 @@ import { BlockedScreen } from '../screens/blocked/BlockedScreen';
 import { usePreferences } from '../state/preferences';
 import { session, useSession } from '../state/session';
 import { WorkspaceProvider } from '../state/workspace';
-import { OverlayHost, ThemeRoot } from '../ui';
+import { OverlayHost, PAPER_THEMES, ThemeRoot } from '../ui';
 import { LockGate } from './lock/LockGate';
 import { Navigation } from './Navigation';
 
@@ -18,6 +19,8 @@ activateLanguage(deviceLanguages());
 export function App(): ReactNode {
   const theme = usePreferences((preferences) => preferences.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? system : theme;
+  useEffect(() => matchSystemTo(theme, PAPER_THEMES[scheme].colors.background), [scheme, theme]);
   useEffect(() => {
     void session.start();
     // Android keeps the app running when the system's language changes.
@@ -25,7 +28,7 @@ export function App(): ReactNode {
   }, []);
   return (
     <I18nProvider i18n={i18n}>
-      <ThemeRoot scheme={theme === 'system' ? system : theme}>
+      <ThemeRoot scheme={scheme}>
         <LockGate>
           <Content />
         </LockGate>

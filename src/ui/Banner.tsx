@@ -29,7 +29,7 @@ export function Banner({ text, detail, tone = 'info', icon, actions = [], childr
           size={20}
           tone={failed ? 'error' : 'primary'}
         />
-        <View style={styles.words} role={failed ? 'alert' : 'status'} aria-live="polite">
+        <View style={styles.words} role={failed ? 'alert' : 'status'}>
           <Text variant="label">{text}</Text>
           {!!detail && (
             <Text variant="detail" tone="text">

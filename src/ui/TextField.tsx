@@ -64,7 +64,7 @@ export function TextField({ label, hideLabel, error, hint, icon, trailing, ...in
           key={error ? 'error' : 'hint'}
           id={noteId}
           variant="detail"
-          {...(error && { tone: 'error', role: 'alert', 'aria-live': 'assertive' })}
+          {...(error && { tone: 'error', role: 'alert' })}
         >
           {note}
         </Text>

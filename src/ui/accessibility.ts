@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { ActiveScreen } from './activeScreen';
 
 /** Props that take a view away from screen readers and, in a browser, from the Tab key. */
 export function unreachableIf(hidden: boolean): object {
@@ -22,10 +23,14 @@ export function setAnnouncementsMuted(value: boolean): void {
   muted = value;
 }
 
-/** Speaks a text when it appears or changes. Android and browsers do so by `aria-live`, which iOS lacks. */
+/** Speaks a text on a phone when it appears or changes. A browser needs `aria-live` or a status role instead. */
 export function useAnnouncement(text: string | null | undefined): void {
+  const active = use(ActiveScreen);
+  const speak = useEffectEvent((words: string) => {
+    if (active && !muted && Platform.OS !== 'web')
+      AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  });
   useEffect(() => {
-    if (text && !muted && Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    if (text) speak(text);
   }, [text]);
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BookmarkId } from '../../core';
 import { ReadFailed } from '../../parts/ReadFailed';
@@ -30,6 +30,8 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
 
   const shared = {
     keyboardShouldPersistTaps: 'handled',
+    // A browser counts any scrolling as a drag, also that caused by new results.
+    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
     refreshControl: (
       <RefreshControl
         refreshing={refreshing}

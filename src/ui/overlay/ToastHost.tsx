@@ -28,11 +28,7 @@ export function ToastHost(): ReactNode {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, atTop && styles.atTop]}>
-      <View
-        role="status"
-        aria-live="polite"
-        style={[styles.slot, { marginTop: insets.top, marginBottom: insets.bottom + clearance }]}
-      >
+      <View role="status" style={[styles.slot, { marginTop: insets.top, marginBottom: insets.bottom + clearance }]}>
         {toast && (
           <View style={[styles.toast, !action && styles.untouchable]} testID="toast">
             <Text tone="onInverse" style={styles.text}>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { matchRanges, type Bookmark, type CopyState } from '../../../core';
 import { useLinkActions } from '../../../parts/useLinkActions';
 import {
@@ -41,6 +41,10 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
   const excerpt = articleExcerpt ?? text.excerpt;
   const marks = marksOf(bookmark, props.copy);
+  // Enlarged text gets more lines, so that a card still says as much.
+  const roomy = useWindowDimensions().fontScale > 1.3;
+  const lines = roomy ? 4 : 2;
+  const line = [styles.line, roomy && styles.wraps];
   const selecting = picked !== undefined;
   const toggle = () => actions.toggle(bookmark.id);
   const marked = (words: string, look: TextProps) => (
@@ -65,9 +69,10 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         <View style={styles.content}>
           {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
           <View style={styles.words}>
-            {marked(title, { variant: 'title', numberOfLines: 2, style: styles.inset })}
-            {!!excerpt && marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: 2, style: styles.inset })}
-            <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
+            {marked(title, { variant: 'title', numberOfLines: lines, style: styles.inset })}
+            {!!excerpt &&
+              marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: lines, style: styles.inset })}
+            <View style={[line, tags.length > 0 ? styles.inset : styles.lastLine]}>
               {marks.map(({ testID, icon, tone }) => (
                 <View key={testID} testID={testID}>
                   <Icon name={icon} size={15} tone={tone} />
@@ -84,7 +89,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
               )}
             </View>
             {tags.length > 0 && (
-              <View style={[styles.line, styles.lastLine]}>
+              <View style={[line, styles.lastLine]}>
                 {tags.map((tag, index) => (
                   <View key={index} style={[styles.tag, picked && styles.tagOnPicked]}>
                     {marked(tag, { tone: 'primary', style: styles.tagText })}
@@ -113,6 +118,7 @@ const useStyles = makeStyles((colors) => ({
   words: { flex: 1, gap: 1 },
   inset: { paddingEnd: GUTTER },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  wraps: { flexWrap: 'wrap', paddingVertical: 2 },
   lastLine: { minHeight: 28, marginEnd: 2 * TOUCH_TARGET - 8 },
   shrinks: { flexShrink: 1 },
   folder: { flexShrink: 2, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 3, marginStart: 4 },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BookmarkQuery } from '../../../core';
 import { useKeepOffline } from '../../../parts/useKeepOffline';
-import { useSyncStatus } from '../../../state/workspace';
+import { useSyncStatus, useWorkspace } from '../../../state/workspace';
 import { GUTTER, MenuButton, ProgressBar, Text } from '../../../ui';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
@@ -25,6 +25,7 @@ interface Props {
 export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const keepOffline = useKeepOffline();
+  const { sync } = useWorkspace();
   const { progress } = useSyncStatus();
   const any = useStore(pager.results, ({ ids }) => ids.length > 0);
   const summary = useSummary(query, pager);
@@ -48,6 +49,7 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
           title={summary || t`Bookmarks`}
           icon="dots-horizontal"
           items={[
+            { label: t`Sync now`, icon: 'sync', onPress: () => void sync.syncNow() },
             { label: t`Select all`, icon: 'checkbox-multiple-marked-outline', onPress: onPickAll },
             !!filter &&
               filter.type !== 'none' && {

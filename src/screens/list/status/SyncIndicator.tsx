@@ -11,14 +11,15 @@ function describe({ activity, trouble, pending, parked, lastSyncAt }: SyncStatus
   icon: IconName;
   tone: Tone;
 } {
-  if (activity === 'syncing') return { text: t`syncing`, icon: 'sync', tone: 'primary' };
+  const aboutToStart = activity === 'idle' && !trouble && lastSyncAt === null && pending === 0;
+  if (activity === 'syncing' || aboutToStart) return { text: t`syncing`, icon: 'sync', tone: 'primary' };
   const cutOff = activity !== 'idle' || trouble !== null;
   if (pending > 0) {
     const text = t`pending ${pending}`;
     if (parked > 0) return { text, icon: 'cloud-alert-outline', tone: 'error' };
     return { text, icon: cutOff ? 'cloud-off-outline' : 'cloud-upload-outline', tone: 'accent' };
   }
-  if (cutOff || lastSyncAt === null) return { text: t`offline`, icon: 'cloud-off-outline', tone: 'secondaryText' };
+  if (cutOff) return { text: t`offline`, icon: 'cloud-off-outline', tone: 'secondaryText' };
   return { text: t`synced`, icon: 'cloud-check-outline', tone: 'secondaryText' };
 }
 

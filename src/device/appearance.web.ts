@@ -1,0 +1,3 @@
+export function matchSystemTo(theme: 'system' | 'light' | 'dark', background: string): void {
+  Object.assign(document.body.style, { colorScheme: theme === 'system' ? 'light dark' : theme, background });
+}
