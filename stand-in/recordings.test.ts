@@ -8,7 +8,6 @@ import { basic, clientOf } from './testing/client';
 
 const FOLDER = fileURLToPath(new URL('../../shared/nextcloud/', import.meta.url));
 const recording = (name) => `${FOLDER}recordings/${name}.json`;
-const STRIKE = 'x-nextcloud-bruteforce-throttled';
 const isPresent = existsSync(FOLDER);
 
 if (!isPresent) test.skip('the real server’s recordings (../shared/nextcloud is absent)');
@@ -51,8 +50,11 @@ function replay(name, switches) {
     if (request.method === 'POST' && response.body?.item?.id) liveIds.set(response.body.item.id, reply.json.item?.id);
     return {
       note,
-      real: { ...summary(response.status, response.body, live), isStrike: note.includes(STRIKE) },
-      here: { ...summary(reply.status, reply.json, (id) => id), isStrike: STRIKE in reply.headers },
+      real: { ...summary(response.status, response.body, live), penalty: /throttled: (\w+)/.exec(note)?.[1] },
+      here: {
+        ...summary(reply.status, reply.json, (id) => id),
+        penalty: reply.headers['x-nextcloud-bruteforce-throttled'],
+      },
     };
   });
 }

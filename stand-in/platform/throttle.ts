@@ -1,6 +1,7 @@
 import type { Switches } from '../switches';
 
 const ALLOWED_FAILURES = 10;
+const MAX_PENALTY_MS = 25_000;
 const WINDOW_MS = 30 * 60_000;
 
 /** Nextcloud's brute-force protection: failures are counted by address and by action. */
@@ -25,6 +26,12 @@ export class Throttle {
     const isRefused = this.switches.throttling && this.recent(ip, action).length > ALLOWED_FAILURES;
     if (isRefused) this.refusals += 1;
     return isRefused;
+  }
+
+  /** Reported in a header on every reply of that action, good ones too. Nothing waits for it. */
+  penaltyMs(ip: string, action: string): number {
+    const { length } = this.recent(ip, action);
+    return length && Math.min(100 * 2 ** length, MAX_PENALTY_MS);
   }
 
   reset(): void {

@@ -41,6 +41,7 @@ export function handleBookmarks(call: Call, user: string, store: Store, throttle
   const { route, pattern } = found;
   const tooMany = () => (throttle.refuses(call.ip, route.name) ? page(429, 'Too many requests') : undefined);
   let costMs = 0;
+  let penaltyMs = throttle.penaltyMs(call.ip, route.name);
   const context: Context = {
     store,
     user,
@@ -49,10 +50,12 @@ export function handleBookmarks(call: Call, user: string, store: Store, throttle
     spend: (ms) => void (costMs += ms),
     suspicious(reply) {
       throttle.countFailure(call.ip, route.name);
-      return tooMany() ?? withHeaders(reply, { 'x-nextcloud-bruteforce-throttled': '200ms' });
+      penaltyMs += throttle.penaltyMs(call.ip, route.name);
+      return tooMany() ?? reply;
     },
   };
   const reply = tooMany() ?? run(route, context);
   if (store.switches.realCosts) reply.delayMs += costMs;
-  return reply;
+  const isMarked = penaltyMs > 0 && reply.status !== 429;
+  return isMarked ? withHeaders(reply, { 'x-nextcloud-bruteforce-throttled': `${penaltyMs}ms` }) : reply;
 }
