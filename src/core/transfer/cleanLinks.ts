@@ -80,14 +80,14 @@ function cleanLink(raw: RawLink, link: ImportedLink, remarks: ImportRemark[]): I
   };
 }
 
-const ISO_DATE = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)? ?(Z|[+-]\d\d:\d\d)?)?$/;
+const ISO_DATE = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/;
 
 /** Seconds, undefined for no date, and null for one that cannot be read without guessing, such as 01/02/2024. */
 function readDate(written: string): number | undefined | null {
   const text = written.trim();
   if (text === '' || text === '0') return undefined;
-  const [, year, month, day, time = '00:00', zone = 'Z'] = ISO_DATE.exec(text) ?? [];
-  let seconds = year ? Date.parse(`${year}-${month}-${day}T${time}${zone}`) / 1000 : Number(text);
+  const [, year, month, day, time = '00:00', zoneHours = '+00', zoneMinutes = '00'] = ISO_DATE.exec(text) ?? [];
+  let seconds = year ? Date.parse(`${year}-${month}-${day}T${time}${zoneHours}:${zoneMinutes}`) / 1000 : Number(text);
   // Files count in seconds, milliseconds or microseconds.
   for (let step = 0; step < 2 && seconds > 1e11; step++) seconds /= 1000;
   return seconds > 1e8 && seconds < 2 ** 32 ? Math.floor(seconds) : null;

@@ -77,7 +77,7 @@ describe('a Pocket CSV as people save it', () => {
       'headers in another case': `"Title", URL ,Time Added,CURSOR,Tags,Status\n${row}`,
       'a title above the header': `My links, 2026,,,\n,,,,,\n${header}\n${row}`,
       'empty rows and a repeated header': `${header}\n\n,,,,,\n${row}\n${header}\n , ,,,,\n`,
-      'milliseconds and an ISO date': `${header}\n${row.replace('1700000000', '1700000000000')}\n${row.replace('1700000000', '2023-11-14 22:13:20')}`,
+      'milliseconds and an ISO date': `${header}\n${row.replace('1700000000', '1700000000000')}\n${row.replace('1700000000', '2023-11-14 23:13:20+0100')}`,
     }),
   )('%s', async (_, file) => {
     expect(await read(file)).toMatchObject({
