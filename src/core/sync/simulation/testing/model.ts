@@ -1,0 +1,127 @@
+import { folderName, linkName, parentName, rowsOf, type Row, type Snapshot } from './snapshot';
+
+interface Wish {
+  phone: string;
+  /** A link's or a folder's name. */
+  subject: string;
+  /** A later wish of the same phone about the same aspect replaces this one. */
+  aspect: string;
+  holds(server: Snapshot): boolean;
+}
+
+/**
+ * Judges sync by the server alone, knowing nothing of outboxes or merging. Every edit is a wish that must come true
+ * there at some moment, and every change that a phone makes there needs a permit from one of its user's edits.
+ */
+export class Model {
+  private wishes: Wish[] = [];
+  private readonly permits = new Set<string>();
+  /** Text that a phone overwrote without its user having seen it. */
+  private readonly overwritten: { phone: string; text: string }[] = [];
+  /** Links that were deleted for good, which two phones may bring back under two URLs. */
+  private readonly destroyed = new Set<string>();
+
+  constructor(public server: Snapshot) {}
+
+  wish(phone: string, subject: string, aspect: string, holds: Wish['holds']): void {
+    this.withdraw(phone, (wish) => wish.subject === subject && wish.aspect === aspect);
+    this.wishes.push({ phone, subject, aspect, holds });
+  }
+
+  withdraw(phone: string, which: (wish: Wish) => boolean = () => true): void {
+    this.wishes = this.wishes.filter((wish) => wish.phone !== phone || !which(wish));
+  }
+
+  permit(phone: string, ...permits: string[]): void {
+    for (const permit of permits) this.permits.add(`${phone} ${permit}`);
+  }
+
+  /** `phone` made the change, if it was not the web user. */
+  observe(after: Snapshot, phone?: string): void {
+    const before = this.server;
+    if (phone) this.judge(phone, before, after);
+    for (const [id, row] of [...before.live, ...before.trashed]) {
+      if (!after.live.has(id) && !after.trashed.has(id)) this.destroyed.add(linkName(row.url));
+    }
+    this.wishes = this.wishes.filter((wish) => !wish.holds(before) && !wish.holds(after));
+    this.server = after;
+  }
+
+  private judge(phone: string, before: Snapshot, after: Snapshot): void {
+    const may = (...permits: string[]) => permits.some((permit) => this.permits.has(`${phone} ${permit}`));
+    const need = (...permits: string[]) => {
+      if (!may(...permits)) throw new Error(`${phone} did what its user never asked: ${permits[0]}`);
+    };
+    const folderWent = this.judgeFolders(before, after, need);
+    const folderCame = [...after.folders.keys()].some((id) => !before.folders.has(id));
+
+    for (const [id, old] of before.live) {
+      const link = linkName(old.url);
+      const row = after.live.get(id);
+      if (row && !folderWent && !folderCame) this.judgeRow(phone, old, row, may, need);
+      else if (!row && !folderWent) need(after.trashed.has(id) ? `delete ${link}` : `destroy the live ${link}`);
+    }
+    for (const [id, { url }] of after.live) {
+      if (!before.live.has(id) && !folderCame) need(`keep ${linkName(url)}`);
+    }
+    for (const [id, { url }] of before.trashed) {
+      if (!after.trashed.has(id) && !after.live.has(id) && !folderWent) need(`purge ${linkName(url)}`);
+    }
+  }
+
+  private judgeRow(phone: string, old: Row, row: Row, may, need): void {
+    const link = linkName(old.url);
+    for (const field of ['url', 'title', 'description']) {
+      if (old[field] === row[field]) continue;
+      const wasBlank = old[field] === '' || (field === 'title' && linkName(old.title) === link);
+      need(`write ${row[field]} in ${link}`, ...(wasBlank ? [`fill ${row[field]} in ${link}`] : []));
+      if (!wasBlank && !may(`saw ${old[field]}`)) this.overwritten.push({ phone, text: old[field] });
+    }
+    const missing = (from: string[], to: string[]) => from.filter((item) => !to.includes(item));
+    for (const tag of missing(old.tags, row.tags)) need(`untag ${tag} ${link}`, `untag ${tag}`);
+    for (const tag of missing(row.tags, old.tags)) need(`tag ${tag} ${link}`, `tag ${tag}`);
+    for (const folder of missing(old.folders, row.folders)) {
+      // What was bound for a folder that has gone is put in another, and must be taken from there.
+      need(`unfile ${folder} ${link}`, `delete ${link}`, ...(this.lostFolder ? [`unfile ${link}`] : []));
+    }
+    for (const folder of missing(row.folders, old.folders)) {
+      need(`file ${folder} ${link}`, ...(this.lostFolder ? [`keep ${link}`] : []));
+    }
+  }
+
+  /** Some folder has been deleted or discarded in this run. */
+  lostFolder = false;
+
+  private judgeFolders(before: Snapshot, after: Snapshot, need): boolean {
+    let went = false;
+    for (const [id, old] of before.folders) {
+      const [name, folder] = [folderName(old.title), after.folders.get(id)];
+      if (!folder && (old.parent === -1 || after.folders.has(old.parent))) need(`delete ${name}`);
+      if (folder && folder.title !== old.title) need(`write ${folder.title}`);
+      if (folder && parentName(after, folder) !== parentName(before, old)) need(`move ${name}`);
+      went ||= !folder;
+    }
+    return went;
+  }
+
+  /** After healing. `shown` is all that each phone's notices and failed changes say. */
+  verdict(shown: Record<string, string>): void {
+    const { live, folders } = this.server;
+    const told = (phone: string, text: string) => new RegExp(`${text}(?![\\w-])`).test(shown[phone]);
+    for (const { phone, subject, aspect, holds } of this.wishes) {
+      if (!holds(this.server) && !told(phone, `failed ${subject}`)) {
+        throw new Error(`${phone}'s edit never reached the server: ${aspect} of ${subject}`);
+      }
+    }
+    for (const { phone, text } of this.overwritten) {
+      if (!told(phone, text)) throw new Error(`${phone} overwrote "${text}" unseen and without a notice`);
+    }
+    for (const { url } of live.values()) {
+      const link = linkName(url);
+      if (rowsOf(live, link).length > 1 && !this.destroyed.has(link)) throw new Error(`${link} is duplicated`);
+    }
+    const names = [...folders.values()].map((folder) => folderName(folder.title));
+    const twice = names.find((name, index) => names.indexOf(name) !== index);
+    if (twice) throw new Error(`${twice} is duplicated`);
+  }
+}

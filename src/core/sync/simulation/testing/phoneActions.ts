@@ -1,0 +1,155 @@
+import { EditRefused } from '../../../library';
+import { Injected, type Device } from './device';
+import { intentsOf } from './intents';
+import { folderName, linkName, TOP, urlOf, type Row } from './snapshot';
+import { CONTENDED, TAGS } from './webActions';
+
+const ACTIONS = {
+  ...{ add: 6, text: 6, url: 1, tag: 4, untag: 2, move: 3, remove: 3, restore: 1, purge: 1, undo: 2, discard: 1 },
+  ...{ tagAll: 1, import: 1, renameTag: 1, deleteTag: 1 },
+  ...{ addFolder: 3, renameFolder: 1, moveFolder: 1, deleteFolder: 1, restoreFolder: 1 },
+};
+
+/** All that the phone's screens show. */
+export async function screenOf({ app }: Device) {
+  const [bookmarks, folders] = [await app.bookmarks(), await app.library.folders.tree()];
+  const nameOf = (id: number) => (id === 0 ? TOP : folderName(folders.find((folder) => folder.id === id).title));
+  const rowOf = ({ url, title, description, tags, folderIds }): Row => ({
+    ...{ url, title, description },
+    tags: [...tags].sort(),
+    folders: folderIds.map(nameOf).sort(),
+  });
+  return { bookmarks, folders, nameOf, rows: new Map<number, Row>(bookmarks.map((b) => [b.id, rowOf(b)])) };
+}
+
+/** One edit. What it meant is read off the screen, from the difference that it made there. */
+export async function actOnPhone(world, device: Device): Promise<string> {
+  const { dice, model } = world;
+  const { app, name } = device;
+  const { edit, trash, pending } = app.library;
+  const intents = intentsOf(model, name);
+  const before = await world.unharmed(device, () => screenOf(device));
+  const action = dice.weighted(ACTIONS);
+  const b = dice.maybePick(before.bookmarks);
+  const folder = dice.maybePick(before.folders);
+  const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
+  const [tag, newTag] = [dice.pick(TAGS), dice.pick([...TAGS, dice.unique('tag')])];
+  const typed = action === 'add' ? ['title', 'description'].filter(() => dice.chance(0.6)) : [];
+  const texts = Object.fromEntries(typed.map((field) => [field, dice.unique('text')]));
+  const anyLink = () => urlOf(dice.pick([...CONTENDED, dice.unique('L'), dice.unique('L')]));
+  const undoable = async (change) => void (world.undo[name] = { app, ...(await change) });
+  let wide = false;
+  const widely = (run) => () => ((wide = true), run());
+
+  const actions = {
+    add: () => app.add(anyLink(), { ...texts, tags: [newTag], folderIds: [place] }),
+    text: () => b && app.change(b.id, { [dice.pick(['title', 'description'])]: dice.unique('text') }),
+    url: () =>
+      b &&
+      !CONTENDED.includes(linkName(b.url)) &&
+      app.change(b.id, { url: `${urlOf(linkName(b.url))}/${dice.unique('u')}` }),
+    tag: () => b && app.change(b.id, { tags: [...b.tags, newTag] }),
+    untag: () => b && app.change(b.id, { tags: b.tags.slice(1) }),
+    move: () => b && undoable(edit.move({ ids: [b.id] }, place)),
+    remove: () => b && undoable(edit.remove({ ids: [b.id] })),
+    tagAll: () => undoable(edit.changeTags({ query: {} }, { add: [newTag] })),
+    async restore() {
+      const row = dice.maybePick(await trash.bookmarks(99));
+      if (row) await edit.restore([row.id]);
+    },
+    async purge() {
+      const row = dice.maybePick(await trash.bookmarks(99));
+      if (!row) return;
+      await edit.purge([row.id]);
+      model.permit(name, `purge ${linkName(row.url)}`);
+      world.busy[name].add(linkName(row.url));
+    },
+    undo: widely(() => world.undo[name]?.app === app && world.undo[name].undo()),
+    discard: widely(async () => {
+      const change = dice.maybePick(await pending.list(99));
+      if (!change) return;
+      await pending.discard(change.seq);
+      model.lostFolder ||= change.op.kind.endsWith('Folder');
+    }),
+    import: widely(() => {
+      const folderPaths = [dice.pick([[], [dice.unique('F')]])];
+      const link = () => ({
+        url: anyLink(),
+        title: dice.unique('text'),
+        description: '',
+        tags: [tag],
+        folderPaths,
+        addedAt: 1.7e9,
+      });
+      return edit.importLinks(Array.from({ length: world.large ? 60 : 3 }, link));
+    }),
+    renameTag: widely(() => undoable(edit.renameTag(tag, newTag)).then(() => intents.retagged(tag, newTag))),
+    deleteTag: widely(() => undoable(edit.deleteTag(tag)).then(() => intents.retagged(tag))),
+    addFolder: widely(() => edit.createFolder(dice.unique('F'), place)),
+    renameFolder: widely(
+      () => folder && edit.updateFolder(folder.id, { title: `${folderName(folder.title)} ${dice.unique('n')}` }),
+    ),
+    moveFolder: widely(() => folder && edit.updateFolder(folder.id, { parentId: place })),
+    deleteFolder: widely(
+      () => folder && undoable(edit.deleteFolder(folder.id)).then(() => intents.folderDeleted(folder.title)),
+    ),
+    restoreFolder: widely(async () => {
+      const trashed = dice.maybePick(await trash.folders());
+      if (trashed) await edit.restoreFolder(trashed.id);
+    }),
+  };
+  try {
+    await actions[action]();
+  } catch (error) {
+    if (!(error instanceof Injected || error instanceof EditRefused)) throw error;
+  }
+  if (device.dead) await world.relaunch(device);
+  if (wide) world.busy[name].add('*');
+  const after = await world.unharmed(device, () => screenOf(device));
+  return `${action}: ${recordDifference(world, name, action, typed, before, after).join('; ')}`;
+}
+
+function recordDifference(world, phone: string, action: string, typed: string[], before, after): string[] {
+  const { model } = world;
+  const intents = intentsOf(model, phone);
+  const differences = [];
+  // These ask nothing of each bookmark, or hand the choice back to the server.
+  const indirect = ['deleteFolder', 'restoreFolder', 'renameTag', 'deleteTag', 'discard'].includes(action);
+  const undid = action === 'undo';
+
+  for (const id of new Set([...before.rows.keys(), ...after.rows.keys()])) {
+    const [old, row] = [before.rows.get(id), after.rows.get(id)];
+    if (JSON.stringify(old) === JSON.stringify(row)) continue;
+    const link = linkName((old ?? row).url);
+    differences.push(row ? JSON.stringify(row) : `${link} gone`);
+    world.busy[phone].add(link);
+    if (!row && !indirect) intents.deleted(link);
+    else if (!old) intents.appeared(link, row, typed);
+    else if (row && !indirect) intents.changed(link, old, row);
+    if (!old && ['add', 'import'].includes(action)) intents.added(link, row);
+    if (action === 'import' && old) {
+      model.permit(phone, `fill ${row.title} in ${link}`);
+      model.withdraw(phone, (wish) => wish.subject === link && wish.aspect === 'title');
+    }
+    // An undo that takes back an unsent change leaves the server as it is, whatever others have made of it.
+    // So does deleting a link that was never sent.
+    const cancelled = !row && before.bookmarks.find((b) => b.id === id).syncState === 'pendingCreate';
+    if (undid || cancelled || (action.endsWith('Folder') && !(old && row)))
+      model.withdraw(phone, (wish) => wish.subject === link);
+  }
+  for (const folder of after.folders) {
+    const old = before.folders.find(({ id }) => id === folder.id);
+    const aspect = !old
+      ? 'existence'
+      : old.title !== folder.title
+        ? 'title'
+        : old.parentId !== folder.parentId && 'parent';
+    if (aspect && !(aspect === 'parent' && action !== 'moveFolder'))
+      intents.folderSaved(folder.title, after.nameOf(folder.parentId), aspect);
+    if (aspect === 'existence' && !['addFolder', 'import'].includes(action))
+      model.withdraw(phone, (wish) => wish.subject === folderName(folder.title));
+    if (aspect) differences.push(`${folder.title} in ${after.nameOf(folder.parentId)}`);
+  }
+  if (action === 'discard') model.withdraw(phone);
+  return differences;
+}

@@ -1,0 +1,55 @@
+import { faults } from '../../../../../stand-in';
+import { HttpFailure } from '../../../ports';
+import { directHttp } from '../../../testing/phone';
+
+const FAULTS = {
+  'dropped request': faults.dropRequest,
+  'lost reply': faults.dropReply,
+  timeout: faults.hang,
+  'cut connection': faults.cutConnection,
+  'cut body': faults.cutBody,
+  'proxy page': faults.proxyPage(),
+  'proxy 502': faults.proxyPage(502),
+  401: faults.status(401),
+  429: faults.status(429),
+  500: faults.status(500),
+  503: faults.status(503),
+  '500 after acting': (call, pass) => (pass(), faults.status(500)(call, pass)),
+};
+
+/** Holds every request and every reply until the simulation lets it through, in any order. */
+export class Wire {
+  steps: (() => Promise<void> | void)[] = [];
+  faultRate = 0;
+  writes = 0;
+
+  constructor(private readonly world) {}
+
+  send = (device, request) =>
+    new Promise((resolve, reject) => {
+      this.steps.push(async () => {
+        if (device.dead) return reject(new HttpFailure('aborted'));
+        const reply = await this.reachServer(device, request);
+        this.steps.push(() => (reply instanceof Error ? reject(reply) : resolve(reply)));
+      });
+    });
+
+  private async reachServer(device, request) {
+    const { dice, nextcloud } = this.world;
+    const fault = dice.chance(this.faultRate) ? dice.pick(Object.keys(FAULTS)) : undefined;
+    const stop = fault && nextcloud.intercept(FAULTS[fault], { times: 1 });
+    const reply = await directHttp(nextcloud)
+      .send(request)
+      .catch((error) => error);
+    stop?.();
+    this.world.note(() => {
+      const body = typeof request.body === 'string' ? request.body.slice(0, 200) : '';
+      return `  ${device.name} ${request.method} ${request.url.split('/v2/')[1]} ${body} → ${fault ?? reply.status}`;
+    });
+    if (request.method !== 'GET') {
+      this.writes++;
+      this.world.observe(device.name);
+    }
+    return reply;
+  }
+}

@@ -1,0 +1,202 @@
+import { isDeepStrictEqual } from 'node:util';
+import { createNextcloud } from '../../../../../stand-in';
+import { Device } from './device';
+import { Dice } from './dice';
+import { Model } from './model';
+import { actOnPhone, screenOf } from './phoneActions';
+import { folderName, linkName, parentName, snapshotOf, urlOf } from './snapshot';
+import { actOnTheWeb, TAGS } from './webActions';
+import { Wire } from './wire';
+
+const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
+const MAX_STEPS_OF_A_SYNC = 5000;
+
+const quiet = () => new Promise(setImmediate);
+
+/** Two phones and a web user edit one account, while all that can go wrong does. */
+export class World {
+  readonly dice: Dice;
+  time = Date.UTC(2026, 5, 1);
+  readonly nextcloud = createNextcloud({ now: () => this.time, keepsLog: false });
+  readonly wire = new Wire(this);
+  readonly devices = ['A', 'B'].map((name) => new Device(name, this.nextcloud, this.wire.send));
+  readonly model = new Model(snapshotOf(this.nextcloud.web));
+  /** The links that each phone has edited since its outbox was last empty; `*` for a wider change. */
+  readonly busy = { A: new Set<string>(), B: new Set<string>() };
+  readonly undo = {};
+  readonly trashedFolders = [];
+  readonly large: boolean;
+
+  constructor(
+    seed: number,
+    readonly trace?: string[],
+  ) {
+    this.dice = new Dice(seed);
+    this.large = this.dice.chance(0.01);
+  }
+
+  note(line: () => string): void {
+    this.trace?.push(line());
+  }
+
+  observe(phone?: string): void {
+    this.model.observe(snapshotOf(this.nextcloud.web), phone);
+  }
+
+  async run(): Promise<void> {
+    const { dice, devices } = this;
+    const { web } = this.nextcloud;
+    const folder = web.addFolder(dice.unique('F'));
+    for (let left = this.large ? 40 : dice.between(0, 4); left > 0; left--) {
+      const folders = [dice.pick([-1, folder])];
+      web.add({
+        url: urlOf(dice.unique('L')),
+        title: dice.unique('text'),
+        description: '',
+        tags: [dice.pick(TAGS)],
+        folders,
+      });
+    }
+    this.observe();
+    for (const device of devices) await device.launch();
+    for (const device of devices) if (dice.chance(0.8)) await this.sync(device);
+
+    this.wire.faultRate = dice.pick([0, 0.03, 0.1, 0.25]);
+    for (let left = dice.between(6, 24); left > 0; left--) await this.step(dice.pick(devices));
+    await this.heal();
+    await this.check();
+  }
+
+  private async step(device: Device): Promise<void> {
+    const { dice } = this;
+    const step = dice.weighted({ edit: 12, web: 5, sync: 8, crash: 2, fullDisk: 1, wrongClock: 1 });
+    this.note(() => (['edit', 'web'].includes(step) ? '' : `${device.name} ${step}`));
+    if (step === 'edit') await this.edit(device);
+    if (step === 'web') this.editOnTheWeb(new Set());
+    if (step === 'crash') device.statementsToLive = dice.between(1, 150);
+    if (step === 'fullDisk') device.writesLeft = dice.between(0, 30);
+    if (step === 'wrongClock') device.clock.jump(dice.pick([-400 * DAY, -HOUR, HOUR, 400 * DAY]));
+    if (['sync', 'crash', 'fullDisk'].includes(step)) await this.sync(device, 0.05);
+    await this.pass(dice.pick([0, 0, 1000, 10_000, 3 * MINUTE, HOUR]));
+  }
+
+  private async edit(device: Device): Promise<void> {
+    const done = await actOnPhone(this, device);
+    this.note(() => `${device.name} ${done}`);
+  }
+
+  private editOnTheWeb(busy: Set<string>): void {
+    const done = busy.has('*') ? undefined : actOnTheWeb(this, busy);
+    this.observe();
+    this.note(() => `web ${done}: ${JSON.stringify([...this.model.server.live, ...this.model.server.folders])}`);
+  }
+
+  private async pass(ms: number): Promise<void> {
+    this.time += ms;
+    for (const { clock } of this.devices) await clock.advance(ms);
+  }
+
+  /** For the simulation's own look at a phone. */
+  async unharmed<T>(device: Device, look: () => Promise<T>): Promise<T> {
+    const { statementsToLive, writesLeft } = device;
+    device.statementsToLive = device.writesLeft = Infinity;
+    return look().finally(() => Object.assign(device, { statementsToLive, writesLeft }));
+  }
+
+  async relaunch(device: Device): Promise<void> {
+    this.note(() => `${device.name} dies`);
+    while (this.wire.steps.length > 0) await this.wire.steps.shift()();
+    await device.launch();
+  }
+
+  /** Runs one sync a step at a time. Between any two steps, this phone's user or the web user may edit. */
+  private async sync(device: Device, interference = 0): Promise<void> {
+    const { dice, wire } = this;
+    const { sync, library, credentials } = device.app;
+    if (sync.status().activity === 'revoked') {
+      this.nextcloud.addUser(credentials.loginName, (credentials.appPassword = dice.unique('password')));
+      await sync.reconnected();
+    }
+    void (sync.status().question ? sync.answer(true) : sync.syncNow());
+    if (interference > 0 && dice.chance(0.2)) void sync.refreshTrash();
+    for (let steps = 0; await quiet(), wire.steps.length > 0 && !device.dead; steps++) {
+      if (steps > MAX_STEPS_OF_A_SYNC) throw new Error(`${device.name} never stops syncing`);
+      if (dice.chance(interference)) this.editOnTheWeb(this.busy[device.name]);
+      else if (dice.chance(interference)) await this.edit(device).then(() => void device.app.sync.sendPending());
+      else await wire.steps.splice(dice.between(0, wire.steps.length - 1), 1)[0]();
+    }
+    if (device.dead) return this.relaunch(device);
+    device.statementsToLive = device.writesLeft = Infinity;
+    if (library === device.app.library && (await library.pending.count()).total === 0) this.busy[device.name].clear();
+  }
+
+  private async heal(): Promise<void> {
+    this.note(() => 'healed');
+    this.wire.faultRate = 0;
+    for (let round = 0, calm = false; !calm; round++) {
+      if (round > 12) throw new Error('The phones never come to rest');
+      const writes = this.wire.writes;
+      calm = true;
+      await this.pass(round === 0 ? 2 * HOUR : 20 * MINUTE);
+      for (const device of this.devices) {
+        const { library, sync } = device.app;
+        if (round === 0) for (const { seq } of await library.pending.list(999)) await library.pending.retry(seq);
+        await this.sync(device);
+        const { trouble, question, pending, parked } = sync.status();
+        this.note(() => `${device.name} ${JSON.stringify(sync.status())}`);
+        calm &&= !trouble && !question && (pending === 0 || (parked > 0 && round > 2));
+      }
+      calm &&= this.wire.writes === writes;
+    }
+  }
+
+  private async check(): Promise<void> {
+    const { server } = this.model;
+    const sorted = (items) => [...items].map((item) => JSON.stringify(item)).sort();
+    const onServer = sorted([
+      ...server.live.values(),
+      ...[...server.folders.values()].map((f) => [f.title, parentName(server, f)]),
+    ]);
+    const shown = {};
+    for (const device of this.devices) {
+      const { name, app } = device;
+      const look = async () => {
+        const { rows, folders, nameOf } = await screenOf(device);
+        return { rows, all: sorted([...rows.values(), ...folders.map((f) => [f.title, nameOf(f.parentId)])]) };
+      };
+      const { rows, all } = await look();
+      const failed = await app.pending();
+      if (failed.length === 0 && !isDeepStrictEqual(all, onServer)) {
+        const only = (a, b) => a.filter((item, at) => !b.includes(item) || a.indexOf(item) < at).join('\n  ');
+        throw new Error(
+          `${name} and the server disagree\nphone:\n  ${only(all, onServer)}\nserver:\n  ${only(onServer, all)}`,
+        );
+      }
+      const subjects = failed.map(
+        ({ target, subject }) => `failed ${rows.has(target) ? linkName(rows.get(target).url) : folderName(subject)}`,
+      );
+      shown[name] = JSON.stringify([subjects, await app.notices()]);
+      this.note(() => `${name} shows ${shown[name]} ${JSON.stringify(failed)}`);
+
+      const writes = this.wire.writes;
+      await this.sync(device);
+      if (this.wire.writes > writes || !isDeepStrictEqual((await look()).all, all))
+        throw new Error(`One more sync of ${name} wrote something`);
+    }
+    this.model.verdict(shown);
+    if (this.nextcloud.throttle.refusals > 0) throw new Error('The server throttled the user');
+  }
+}
+
+/** Resolves to what went wrong, or to null. */
+export async function simulate(seed: number, trace?: string[]): Promise<string | null> {
+  const world = new World(seed, trace);
+  try {
+    await world.run();
+    return null;
+  } catch (error) {
+    return `Seed ${seed}: ${error.name === 'Error' ? error.message : error.stack}`;
+  } finally {
+    for (const device of world.devices) await device.dispose();
+  }
+}
