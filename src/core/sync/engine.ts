@@ -22,12 +22,17 @@ const lastSyncAt = storedValue<number | null>('sync.lastSyncAt', null);
 
 /** Three lanes run side by side, so that a single edit waits for neither a bulk change nor a pull. */
 export function createSync(parts: SyncParts): Sync {
-  const { db, clock, network } = parts;
+  const { clock, network } = parts;
   const board = createStatusBoard();
   const supervisor = createSupervisor({ ...parts, board, load, resume: () => void (started && sync()) });
-  const { connection, run, during } = supervisor;
-  const puller = createPuller({ ...parts, server: connection, onProgress: (download) => board.update({ download }) });
-  const pusher = createPusher({ ...parts, server: connection, catchUp });
+  const { db, connection, run, during } = supervisor;
+  const puller = createPuller({
+    ...parts,
+    db,
+    server: connection,
+    onProgress: (download) => board.update({ download }),
+  });
+  const pusher = createPusher({ ...parts, db, server: connection, catchUp });
   const tally = createTally(db, clock, board, () => pusher.sent.bulk);
   const subscriptions: Unsubscribe[] = [db.subscribe((topics) => topics.has('outbox') && outboxChanged())];
   let started = false;

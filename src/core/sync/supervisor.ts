@@ -2,12 +2,14 @@ import { Outage, type Server } from '../nextcloud/server';
 import type { Clock, Network, Unsubscribe } from '../ports';
 import { backoffMs } from './backoff';
 import { createConnection, type Connection } from './connection';
-import type { Database } from '../storage/database';
+import type { Database, Write } from '../storage/database';
 import { isOutOfReach, troubleOf, type StatusBoard } from './status';
 
 /** Runs the engine's jobs: decides whether they may talk to the server, and what follows when one fails. */
 export interface Supervisor {
   connection: Connection;
+  /** Refuses writes once stopped: a job can fail while others that it started are still running. */
+  db: Database;
   /** Resolves to false if the job failed, which then shows in the status. */
   guard(job: () => Promise<void>): Promise<boolean>;
   /** The same for a job that needs the server: it is left out while offline or on hold. */
@@ -32,7 +34,7 @@ interface Parts {
   resume(): void;
 }
 
-export function createSupervisor({ db, server, clock, network, board, load, resume }: Parts): Supervisor {
+export function createSupervisor({ db: database, server, clock, network, board, load, resume }: Parts): Supervisor {
   const tasks = new Set<Promise<unknown>>();
   const timers = new Map<string, Unsubscribe>();
   let loading: Promise<unknown> | undefined;
@@ -41,6 +43,15 @@ export function createSupervisor({ db, server, clock, network, board, load, resu
   let spell = { replied: false, failed: false };
   let failedSpells = 0;
 
+  const untilStopped =
+    (write: Write): Write =>
+    (job) =>
+      stopped ? Promise.reject(new Outage('aborted')) : write(job);
+  const db: Database = {
+    ...database,
+    write: untilStopped(database.write),
+    batch: (steps) => database.batch((write) => steps(untilStopped(write))),
+  };
   const connection = createConnection({
     db,
     server,
@@ -111,6 +122,7 @@ export function createSupervisor({ db, server, clock, network, board, load, resu
 
   return {
     connection,
+    db,
     guard,
     run: (job) => guard(() => whenReachable(job)),
     during,
@@ -124,6 +136,8 @@ export function createSupervisor({ db, server, clock, network, board, load, resu
       connection.close();
       timers.forEach((cancel) => cancel());
       while (tasks.size > 0) await Promise.allSettled([...tasks]);
+      // Takes its turn behind any write that was already queued.
+      await database.read(async () => undefined).catch(() => undefined);
     },
   };
 }

@@ -23,12 +23,11 @@ export const isSame = (known: ServerBookmark, row: RemoteBookmark): boolean =>
 /** Reads what the server holds now. It asks by id only for a bookmark that the server has just listed. */
 export async function locate(context: PushContext, known: ServerBookmark): Promise<Whereabouts> {
   const { server, survey, strikes } = context;
-  const mayAskById = async (): Promise<boolean> => (await strikes.recent()) < STRIKE_BUDGET;
   const isListed = async (): Promise<boolean> =>
     known.state === 'alive' && known.remoteId !== null && survey.lists(known.remoteId);
 
   // A read by id costs the server a sixth of one by URL, which repays the list once many ops share it.
-  const byIdFirst = survey.shared && (await mayAskById()) && (await isListed());
+  const byIdFirst = survey.shared && (await isListed()) && (await strikes.recent()) < STRIKE_BUDGET;
   const quick = byIdFirst ? await readById(context, known) : null;
   if (quick && (await aliveAmong(context, quick.folders)).length > 0) return { state: 'alive', row: quick };
 
@@ -40,7 +39,6 @@ export async function locate(context: PushContext, known: ServerBookmark): Promi
 
   // Its URL may have been changed.
   if (!byIdFirst && (await isListed())) {
-    if (!(await mayAskById())) throw new Postponed();
     const row = await readById(context, known);
     if (row) return { state: row.folders.length > 0 ? 'alive' : 'trashed', row };
   }
@@ -54,6 +52,7 @@ export async function readById(
   known: ServerBookmark,
 ): Promise<RemoteBookmark | null> {
   if (known.remoteId === null) return null;
+  if ((await strikes.recent()) >= STRIKE_BUDGET) throw new Postponed();
   const row = await findById(server, known.remoteId);
   if (!row) await strikes.add();
   return row && isSame(known, row) ? row : null;

@@ -153,6 +153,19 @@ describe('a create that meets a known URL', () => {
   });
 });
 
+test('a link saved, deleted and saved again while the first save is being retried stays', async () => {
+  const { phone, web, nextcloud, wait, expectAgreement } = await openWorld();
+  nextcloud.intercept(faults.status(500), { when: /^POST bookmark/, times: 1 });
+  const first = await phone.add(link('a'));
+  await phone.sync.sendPending();
+  await phone.edit.remove({ ids: [first] });
+  await phone.add(link('a'), { tags: ['again'] });
+  await phone.sync.sendPending();
+  await wait(5000);
+  await expectAgreement();
+  expect(web.bookmarks()).toMatchObject([{ tags: ['again'] }]);
+});
+
 describe('a folder that is gone', () => {
   test.each(['trashFolder', 'destroyFolder'] as const)('after %s gives way to its parent', async (how) => {
     const { phone, web, synced, expectAgreement } = await openWorld();

@@ -5,7 +5,7 @@ import { findByUrl } from '../../nextcloud/lookups';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import { postBookmark } from '../../nextcloud/writes';
 import { noPermission, type Attempt, type Result } from './attempt';
-import { findInTrash, lastKnown, locate, waitForHolder } from './locate';
+import { findInTrash, lastKnown, waitForHolder } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -27,21 +27,16 @@ export async function restoreBookmark(
   attempt: Attempt<Extract<BookmarkOp, { kind: 'restoreBookmark' }>>,
 ): Promise<Result> {
   const { content } = attempt.queued.op;
-  const known = await lastKnown(attempt);
-  const found = known && (await locate(attempt, known));
-  return aliveAs(attempt.target, await bringBack(attempt, content, found?.row));
+  const known = (await lastKnown(attempt)) ?? content;
+  return aliveAs(attempt.target, await bringBack(attempt, { ...known, folderIds: content.folderIds }));
 }
 
-/** To the folders in `content`, with the texts and tags that the server kept, if it kept any. */
-export function bringBack(
+/** Where the server still has the bookmark, its texts are kept. */
+export const bringBack = (
   attempt: Attempt,
   content: BookmarkContent,
-  kept: RemoteBookmark | undefined,
   notices: Notice[] = [],
-): Promise<RemoteBookmark> {
-  const current = kept ? { ...contentOf(kept), folderIds: content.folderIds } : content;
-  return save(attempt, { kind: 'createBookmark', content: current, typed: [] }, notices);
-}
+): Promise<RemoteBookmark> => save(attempt, { kind: 'createBookmark', content, typed: [] }, notices);
 
 /** Makes the bookmark, or merges it into the one that has its URL. The reads go side by side: two round trips in all. */
 async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []): Promise<RemoteBookmark> {

@@ -78,6 +78,18 @@ describe('an edit during a push', () => {
   });
 });
 
+test('a later edit waits for an earlier one that is being retried', async () => {
+  const { phone, web, nextcloud, id, remoteId, wait, expectAgreement } = await worldWithBookmark();
+  nextcloud.intercept(faults.status(500), { when: /^PUT/, times: 1 });
+  for (const title of ['First', 'Second']) {
+    await phone.change(id, { title });
+    await phone.sync.sendPending();
+  }
+  await wait(5000);
+  await expectAgreement();
+  expect([web.find(remoteId)!.title, await phone.notices()]).toEqual(['Second', []]);
+});
+
 describe('an edit that meets a remote delete', () => {
   const ways = ['trash', 'destroy', 'trashFolder', 'destroyFolder'] as const;
 

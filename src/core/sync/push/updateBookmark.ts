@@ -42,7 +42,9 @@ async function revive(
   const row =
     found.state === 'replaced'
       ? found.row
-      : await bringBack(attempt, { ...known, folderIds }, found.row, [{ kind: 'broughtBack', title }]);
+      : await bringBack(attempt, { ...(found.row ? contentOf(found.row) : known), folderIds }, [
+          { kind: 'broughtBack', title },
+        ]);
   // It may have a new id, by which a repeated attempt must know it.
   await attempt.db.write(aliveAs(attempt.target, row));
   return row;
