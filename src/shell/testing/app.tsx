@@ -9,6 +9,9 @@ configure({ asyncUtilTimeout: 20_000 });
 let running;
 const servers = [];
 
+// The database and the server answer in their own time, which no `act` can enclose.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 afterEach(async () => {
   await endApp();
   await Promise.all(servers.splice(0).map((server) => server.close()));
