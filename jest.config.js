@@ -1,8 +1,12 @@
+const SOURCE = '\\.[jt]sx?$';
+
 const project = (platform) => {
   const { watchPlugins: _forTheRootOnly, passWithNoTests: _never, maxWorkers: _setBelow, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
-  const babel = preset.transform['\\.[jt]sx?$'];
+  const [transformer, options] = preset.transform[SOURCE];
+  // Metro handles `import()` itself; Jest needs it turned into `require`.
+  const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     ...preset,
     roots: ['<rootDir>/src'],
@@ -10,7 +14,12 @@ const project = (platform) => {
     testPathIgnorePatterns: ['<rootDir>/src/core/'],
     setupFilesAfterEnv: ['<rootDir>/src/device/testing/setup.ts'],
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs', 'node'],
-    transform: { ...preset.transform, '\\.mjs$': babel, '\\.po$': '<rootDir>/src/device/testing/poTransformer.js' },
+    transform: {
+      ...preset.transform,
+      [SOURCE]: babel,
+      '\\.mjs$': babel,
+      '\\.po$': '<rootDir>/src/device/testing/poTransformer.js',
+    },
     // Most packages that the app uses ship only ES modules, so name those that need no transforming.
     transformIgnorePatterns: [
       '/node_modules/(@babel|@jest|@react-native/babel-preset|@testing-library|better-sqlite3|jest-(?!expo)|react/|react-reconciler|test-renderer)',
