@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { toUrl } from '../links/webAddress';
+import { get } from './reads';
 import { BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
-import { BOOKMARKS_API, type Server, type ServerReply } from './server';
+import type { Server } from './server';
 
 // The reads that come before a write. The server has no conditional writes.
 
@@ -9,9 +10,6 @@ import { BOOKMARKS_API, type Server, type ServerReply } from './server';
 const MAX_ENCODED_URL = 6000;
 const SEARCHED_PREFIX = 1000;
 const TRASH_PAGE = 1000;
-
-const get = (server: Server, path: string): Promise<ServerReply> =>
-  server.request({ method: 'GET', path: `${BOOKMARKS_API}/${path}` });
 
 /**
  * Never throttled. There can be several: the user's own, and those in shared folders.
