@@ -18,11 +18,11 @@ export async function capturePage(
 
   const [page, extractor] = await Promise.all([
     snapshot ?? fetchSnapshot(context, bookmark.url, signal),
-    // Loaded on first use, to keep the DOM and Readability out of start-up. In a browser that takes a request.
-    import('./extract').catch(() => null),
+    // Loaded on first use, to keep the DOM and Readability out of start-up.
+    import('./extract'),
   ]);
   if (typeof page === 'string') return page;
-  if (!extractor || signal.aborted) return 'unreachable';
+  if (signal.aborted) return 'unreachable';
   if (page.html.length > MAX_PAGE_BYTES) return 'tooLarge';
   const extraction = extractor.extractArticle(page);
   if (!extraction.ok) return extraction.problem;

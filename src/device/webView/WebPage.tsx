@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
+import { devicePorts } from '../ports';
 import { isWebLink } from '../webLink';
 import { LOCKED_DOWN } from './lockedDown';
 import { snapshotScript } from './scripts';
@@ -43,7 +43,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
     timer.current = setTimeout(() => {
       if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
       visit.skipped.add(withoutFragment(visit.first));
-      visit.token = randomUUID();
+      visit.token = devicePorts.random.hex(16);
       view.current?.injectJavaScript(snapshotScript(visit.token));
     }, SETTLE_MS);
   }

@@ -1,16 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressBack } from '../../device/testing/fakeReactNative';
 import { device, happens, launchConnected } from '../../shell/testing/app';
+import { press } from '../../shell/testing/steps';
 
 const URL = 'https://bakery.example/rye';
 const ARCHIVE = '<p onclick="x()">Rye needs a sour dough.</p><a href="https://mill.example/">Mill</a>';
 const RENDERED = `<html><head><title>Rye</title></head><body><p>${'Caraway suits rye, they say. '.repeat(40)}</p></body></html>`;
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const fire = (view, event, nativeEvent) => happens(() => screen.getByTestId(view).props[event]({ nativeEvent }));
 const navigate = (state) =>
   happens(() => screen.getByTestId('web-page').props.onNavigationStateChange({ loading: false, ...state }));
-const scripts = () => device.callsTo('webView.injectJavaScript').map(([script]) => script);
+const commands = () => screen.getByTestId(/^(web-page|article)$/).props.commands;
+const scripts = () => commands().map(([, script]) => script);
 
 async function openReader({ html, offline, url = URL } = {}) {
   const app = await launchConnected({
@@ -66,7 +67,7 @@ it('shows progress, follows the page, goes back through it and hands on the page
   await press('Previous page');
   await press('Next page');
   await press('Open in browser');
-  expect([device.callsTo('webView.goBack').length, device.callsTo('webView.goForward').length]).toEqual([1, 1]);
+  expect(commands()).toEqual([['goBack'], ['goForward']]);
   await waitFor(() => expect(device.callsTo('openURL')).toEqual([['https://mill.example/flour']]));
 });
 
