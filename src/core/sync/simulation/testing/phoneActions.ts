@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { EditRefused } from '../../../library';
 import { Injected, type Device } from './device';
 import { intentsOf } from './intents';
@@ -41,15 +42,16 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   let wide = false;
   const widely = (run) => () => ((wide = true), run());
 
+  let asked: Partial<Row> | undefined;
+  const change = (fields) => app.change(b.id, fields).then(() => (asked = fields));
+
   const actions = {
     add: () => app.add(anyLink(), { ...texts, tags: [newTag], folderIds: [place] }),
-    text: () => b && app.change(b.id, { [dice.pick(['title', 'description'])]: dice.unique('text') }),
+    text: () => b && change({ [dice.pick(['title', 'description'])]: dice.unique('text') }),
     url: () =>
-      b &&
-      !CONTENDED.includes(linkName(b.url)) &&
-      app.change(b.id, { url: `${urlOf(linkName(b.url))}/${dice.unique('u')}` }),
-    tag: () => b && app.change(b.id, { tags: [...b.tags, newTag] }),
-    untag: () => b && app.change(b.id, { tags: b.tags.slice(1) }),
+      b && !CONTENDED.includes(linkName(b.url)) && change({ url: `${urlOf(linkName(b.url))}/${dice.unique('u')}` }),
+    tag: () => b && change({ tags: [...b.tags, newTag] }),
+    untag: () => b && change({ tags: b.tags.slice(1) }),
     move: () => b && undoable(edit.move({ ids: [b.id] }, place)),
     remove: () => b && undoable(edit.remove({ ids: [b.id] })),
     tagAll: () => undoable(edit.changeTags({ query: {} }, { add: [newTag] })),
@@ -106,6 +108,13 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   if (device.dead) await world.relaunch(device);
   if (wide) world.busy[name].add('*');
   const after = await world.unharmed(device, () => screenOf(device));
+  if (asked) {
+    const expected = { ...before.rows.get(b.id), ...asked };
+    expected.tags = [...new Set(expected.tags)].sort();
+    // An unsent edit can show a folder that has gone as its parent, so folders may differ.
+    const shown = { ...after.rows.get(b.id), folders: expected.folders };
+    if (!isDeepStrictEqual(shown, expected)) throw new Error(`${name} shows ${JSON.stringify(shown)} after the edit`);
+  }
   return `${action}: ${recordDifference(world, name, action, typed, before, after).join('; ')}`;
 }
 
@@ -133,7 +142,10 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     }
     // An undo that takes back an unsent change leaves the server as it is, whatever others have made of it.
     // So does deleting a link that was never sent.
-    const cancelled = !row && before.bookmarks.find((b) => b.id === id).syncState === 'pendingCreate';
+    const cancelled =
+      !row &&
+      before.bookmarks.find((b) => b.id === id).syncState === 'pendingCreate' &&
+      !world.wire.posted.has(`${phone} ${link}`);
     if (undid || cancelled || (action.endsWith('Folder') && !(old && row)))
       model.withdraw(phone, (wish) => wish.subject === link);
   }

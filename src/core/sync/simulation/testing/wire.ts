@@ -22,11 +22,14 @@ export class Wire {
   steps: (() => Promise<void> | void)[] = [];
   faultRate = 0;
   writes = 0;
+  /** Each phone with each link that it has tried to create. */
+  readonly posted = new Set<string>();
 
   constructor(private readonly world) {}
 
   send = (device, request) =>
     new Promise((resolve, reject) => {
+      for (const [link] of String(request.body).matchAll(/\b[CL]\d+/g)) this.posted.add(`${device.name} ${link}`);
       this.steps.push(async () => {
         if (device.dead) return reject(new HttpFailure('aborted'));
         const reply = await this.reachServer(device, request);
