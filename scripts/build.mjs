@@ -8,7 +8,7 @@ import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
 
 const SOURCES = [
   ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
-  ...['lingui.config.js', 'package-lock.json', 'scripts/buildSqlWorker.mjs'],
+  ...['lingui.config.js', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
 ];
 const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql/;
 const WEB = join(ROOT, 'dist/web');
@@ -26,9 +26,15 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
-/** A test runner sets NODE_ENV, which would make it a test build. */
-const node = (...args) =>
-  promisify(execFile)(process.execPath, args, { cwd: ROOT, env: { ...ENVIRONMENT, NODE_ENV: 'production' } });
+const BUILD_ENVIRONMENT = {
+  ...ENVIRONMENT,
+  // A test runner sets another value.
+  NODE_ENV: 'production',
+  // One bundle, as on a phone: a separate chunk could not be loaded offline.
+  EXPO_NO_BUNDLE_SPLITTING: '1',
+};
+
+const node = (...args) => promisify(execFile)(process.execPath, args, { cwd: ROOT, env: BUILD_ENVIRONMENT });
 
 /** Makes the production web build in dist/web, unless the one there is of the same sources. */
 export async function buildWebIfStale() {

@@ -12,7 +12,7 @@
       <b>ملاحظات</b> <a href="/pages/sourdough">الخبز</a> <a href="/pages/backups">النسخ الاحتياطي</a>
       <a href="/pages/night-trains">القطارات</a>
     </nav>
-    <main>
+    <main aria-label="ملاحظات">
       <article>
         <h1>القهوة العربية: من الحبة إلى الفنجان</h1>
 

@@ -12,7 +12,7 @@
       <b>Field Notes</b> <a href="/pages/sourdough">Bread</a> <a href="/pages/backups">Backups</a>
       <a href="/pages/night-trains">Trains</a>
     </nav>
-    <main>
+    <main aria-label="Field Notes">
       <article>
         <h1>Tomatoes on a small balcony</h1>
 

@@ -12,7 +12,7 @@
       <b>Field Notes</b> <a href="/pages/sourdough">Bread</a> <a href="/pages/backups">Backups</a>
       <a href="/pages/night-trains">Trains</a>
     </nav>
-    <main>
+    <main aria-label="Field Notes">
       <article>
         <h1>A first sourdough loaf, without the mystique</h1>
 
