@@ -4,7 +4,7 @@ import { pullFolders } from './folders';
 import { lastSweep } from './memory';
 import { pullNewest } from './newest';
 import { windowAtEnd } from './pageWindow';
-import { findMisplaced, readMisplaced } from './placements';
+import { mendPlacements } from './placements';
 import { flaggedMissing, removeVanished, withRemoteIds, type MassDeletion } from './removal';
 import type { Round } from './round';
 import { together, type Run } from './run';
@@ -43,50 +43,45 @@ export async function compare(run: Run, afterSweep: boolean): Promise<Outcome> {
     pullNewest(run, findings),
   ]);
 
-  let misplaced = await findMisplaced(round, listed);
-  const toRead = misplaced.filter(
-    ({ id, key, listedIn }) => listedIn.length > 0 && !findings.seen.has(id) && !sightings.isLasting(key),
-  );
-  if (toRead.length > 0) {
-    if (!(await readMisplaced(round, toRead, listed, inTree)) && !afterSweep) return 'needsSweep';
-    misplaced = await findMisplaced(round, listed);
-  }
-  if (findings.rewound && !afterSweep) return 'needsSweep';
+  const { misplaced, mended } = await mendPlacements(round, listed, inTree);
+  if ((!mended || findings.rewound) && !afterSweep) return 'needsSweep';
 
   const unlisted = misplaced
     .filter(({ id, key, listedIn }) => listedIn.length === 0 && !findings.seen.has(id) && !sightings.wasSeen(key))
     .map(({ id }) => id);
   const stored = await tally(db, unlisted, seenAfter);
-  const totalAgrees = await serverHolds(run, stored.total + (await db.read(lastSweep.get)).uncounted);
+  const missing = await db.read(flaggedMissing);
+  const justCounted = afterSweep && missing.length + misplaced.length === 0;
+  const totalAgrees = justCounted || (await serverHolds(run, stored.total + (await db.read(lastSweep.get)).uncounted));
   const raced = (await db.read(takeMark)) !== mark;
   if (!totalAgrees && (raced || !afterSweep)) return raced ? 'raced' : 'unsettled';
 
   // Absence takes two witnesses out of three: the sweep's pages, the folders' contents and the total.
-  const missing = await db.read(flaggedMissing);
   const stillListed = new Set(misplaced.map(({ id }) => id));
   const vanished = totalAgrees
     ? [...missing, ...(await db.read((reader) => withRemoteIds(reader, unlisted)))]
     : missing.filter(({ remoteId }) => remoteId === null || !stillListed.has(remoteId));
   const massDeletion = await removeVanished(db, vanished, mark);
   if (massDeletion) return massDeletion;
+  if (!afterSweep && (await hasLostEdits(round, stored.recent))) return 'needsSweep';
 
-  const written = await db.read((reader) => fenced(reader, 'bookmark', mark));
-  const lostEdits = stored.recent.some((id) => !findings.seen.has(id) && !written.has(id));
-  if (lostEdits && findings.nameless === 0 && !afterSweep) return 'needsSweep';
-
-  let miscounted = findMiscounted(counts, totalAgrees ? stored.tags : (await tally(db, [], Infinity)).tags);
+  const miscounted = findMiscounted(counts, totalAgrees ? stored.tags : (await tally(db, [], Infinity)).tags);
   const toMend = miscounted.filter(({ key }) => !sightings.isLasting(key));
-  if (toMend.length > 0) {
-    if (raced) return 'raced';
-    if (!(await mendTags(round, toMend)) && !afterSweep) return 'needsSweep';
-    miscounted = findMiscounted(counts, (await tally(db, [], Infinity)).tags);
-  }
+  if (toMend.length > 0 && raced) return 'raced';
+  if (!(await mendTags(round, toMend)) && !afterSweep) return 'needsSweep';
 
   const removed = new Set(vanished.map(({ remoteId }) => remoteId));
-  for (const { id, key } of misplaced) if (!removed.has(id)) sightings.note(key);
-  for (const { key } of miscounted) sightings.note(key);
-  await sightings.save(db);
+  await sightings.save(db, [
+    ...misplaced.filter(({ id }) => !removed.has(id)),
+    ...(toMend.length > 0 ? findMiscounted(counts, (await tally(db, [], Infinity)).tags) : miscounted),
+  ]);
   return 'agreed';
+}
+
+/** A stored row that belongs among the newest, and was not among them, has been put back to an older version. */
+async function hasLostEdits({ run, mark, findings }: Round, recent: readonly number[]): Promise<boolean> {
+  const written = await run.db.read((db) => fenced(db, 'bookmark', mark));
+  return findings.nameless === 0 && recent.some((id) => !findings.seen.has(id) && !written.has(id));
 }
 
 /** No reply gives a total, but the length of the last page does. */

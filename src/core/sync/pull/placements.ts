@@ -14,7 +14,23 @@ export interface Misplaced {
   listedIn: number[];
 }
 
-export async function findMisplaced({ run, mark }: Round, listed: FolderContents): Promise<Misplaced[]> {
+/** `misplaced` are those that still differ afterwards. `mended` is false when a full pull would do better. */
+export async function mendPlacements(
+  round: Round,
+  listed: FolderContents,
+  inTree: ReadonlySet<number>,
+): Promise<{ misplaced: Misplaced[]; mended: boolean }> {
+  const { findings, sightings } = round;
+  const misplaced = await findMisplaced(round, listed);
+  const toRead = misplaced.filter(
+    ({ id, key, listedIn }) => listedIn.length > 0 && !findings.seen.has(id) && !sightings.isLasting(key),
+  );
+  if (toRead.length === 0) return { misplaced, mended: true };
+  const mended = await readMisplaced(round, toRead, listed, inTree);
+  return { misplaced: await findMisplaced(round, listed), mended };
+}
+
+async function findMisplaced({ run, mark }: Round, listed: FolderContents): Promise<Misplaced[]> {
   const stored = await storedContents(run.db);
   const written = await run.db.read((db) => fenced(db, 'bookmark', mark));
   const differences = new Map<number, { left: number[]; listedIn: number[] }>();
@@ -39,9 +55,9 @@ export async function findMisplaced({ run, mark }: Round, listed: FolderContents
 
 /**
  * Reads them from the folders that list them: the summary may be stale, and asking by id for one that is gone counts
- * towards throttling. Resolves to false when a full pull would do better.
+ * towards throttling.
  */
-export async function readMisplaced(
+async function readMisplaced(
   { run, findings }: Round,
   misplaced: readonly Misplaced[],
   listed: FolderContents,

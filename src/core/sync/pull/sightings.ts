@@ -11,8 +11,6 @@ const stored = storedValue<[string, number][]>('pull.sightings', []);
  * Remembering them spares every later pull the same requests. One that stops showing is forgotten.
  */
 export class Sightings {
-  private readonly current = new Map<string, number>();
-
   private constructor(private readonly earlier: ReadonlyMap<string, number>) {}
 
   static async load(db: Database): Promise<Sightings> {
@@ -27,12 +25,11 @@ export class Sightings {
     return (this.earlier.get(difference) ?? 0) >= SIGHTINGS_TO_BELIEVE;
   }
 
-  note(difference: string): void {
-    this.current.set(difference, Math.min(SIGHTINGS_TO_BELIEVE, (this.earlier.get(difference) ?? 0) + 1));
-  }
-
-  async save(db: Database): Promise<void> {
-    const { current, earlier } = this;
+  async save(db: Database, remaining: readonly { key: string }[]): Promise<void> {
+    const { earlier } = this;
+    const current = new Map(
+      remaining.map(({ key }) => [key, Math.min(SIGHTINGS_TO_BELIEVE, (earlier.get(key) ?? 0) + 1)]),
+    );
     if (current.size === earlier.size && [...current].every(([key, count]) => earlier.get(key) === count)) return;
     await db.write((tx) => stored.set(tx, [...current]));
   }
