@@ -34,10 +34,6 @@ export class Throttle {
     return length && Math.min(100 * 2 ** length, MAX_PENALTY_MS);
   }
 
-  reset(): void {
-    this.failures.clear();
-  }
-
   private recent(ip: string, action: string) {
     return this.failures.get(`${ip} ${action}`)?.filter((time) => time > this.now() - WINDOW_MS) ?? [];
   }
