@@ -107,7 +107,7 @@ function ClearDialog({ kept, onDismiss }: { kept: number; onDismiss(): void }): 
     >
       {kept > 0 && (
         <ListRow
-          title={t`${plural(kept, { one: 'Leave the # page that I kept', other: 'Leave the # pages that I kept' })}`}
+          title={t`${plural(kept, { one: 'Leave the page that I kept', other: 'Leave the # pages that I kept' })}`}
           kind="checkbox"
           checked={spare}
           onPress={() => setSpare(!spare)}
