@@ -102,6 +102,9 @@ test('a bookmark in a read-only shared folder offers no edits', async () => {
   await list.openMenu('Bread');
   await list.menuItem('Share').waitFor();
   expect(await list.menuItem('Edit').or(list.menuItem('Delete')).count()).toBe(0);
+  await list.menuItem('Select').click();
+  await phone.button('Export').waitFor();
+  expect(await phone.button(/^(Add tags|Move|Delete)$/).count()).toBe(0);
 });
 
 test('the sort order can be changed, and is kept', async () => {

@@ -14,6 +14,7 @@ export function useDeleteBookmarks(): (selection: Selection) => Promise<boolean>
       let ids: number[] = [];
       if (!(await runEdit(async () => (ids = await library.bookmarks.ids(selection))))) return false;
       const count = ids.length;
+      if (count === 0) return false;
       const agreed = await confirm({
         title: plural(count, { one: 'Delete this bookmark?', other: 'Delete # bookmarks?' }),
         message: sync.status().hasTrash

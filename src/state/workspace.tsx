@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { SyncStatus, Topic, Workspace } from '../core';
 import { watchLibrary } from './watchLibrary';
 
@@ -11,7 +11,7 @@ declare module '@tanstack/react-query' {
 
 const WorkspaceContext = createContext<Workspace | null>(null);
 
-/** Each library has a query cache of its own, so that nothing read from one account outlives it. */
+/** Holds the query cache. Give it a key for each account, so that nothing read from one outlives it. */
 export function WorkspaceProvider({
   workspace,
   children,
@@ -21,13 +21,12 @@ export function WorkspaceProvider({
 }): ReactNode {
   const library = workspace?.library;
   const sync = workspace?.sync;
-  const client = useMemo(
+  const [client] = useState(
     () =>
       new QueryClient({
         // The queries read the phone's own database, which says when it has changed.
         defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
       }),
-    [library],
   );
   useEffect(() => {
     if (!library || !sync) return;

@@ -42,9 +42,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const excerpt = articleExcerpt ?? text.excerpt;
   const marks = marksOf(bookmark, props.copy);
   // Enlarged text gets more lines, so that a card still says as much.
-  const roomy = useWindowDimensions().fontScale > 1.3;
-  const lines = roomy ? 4 : 2;
-  const line = [styles.line, roomy && styles.wraps];
+  const lines = useWindowDimensions().fontScale > 1.3 ? 4 : 2;
   const selecting = picked !== undefined;
   const toggle = () => actions.toggle(bookmark.id);
   const marked = (words: string, look: TextProps) => (
@@ -72,15 +70,17 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
             {marked(title, { variant: 'title', numberOfLines: lines, style: styles.inset })}
             {!!excerpt &&
               marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: lines, style: styles.inset })}
-            <View style={[line, tags.length > 0 ? styles.inset : styles.lastLine]}>
-              {marks.map(({ testID, icon, tone }) => (
-                <View key={testID} testID={testID}>
-                  <Icon name={icon} size={15} tone={tone} />
-                </View>
-              ))}
-              {marked(address, { variant: 'detail', style: styles.shrinks })}
+            <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
+              <View style={[styles.fact, styles.address]}>
+                {marks.map(({ testID, icon, tone }) => (
+                  <View key={testID} testID={testID}>
+                    <Icon name={icon} size={15} tone={tone} />
+                  </View>
+                ))}
+                {marked(address, { variant: 'detail', style: styles.shrinks })}
+              </View>
               {!!folder && (
-                <View style={styles.folder}>
+                <View style={styles.fact}>
                   <Icon name="folder-outline" size={14} />
                   <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
                     {folder}
@@ -89,7 +89,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
               )}
             </View>
             {tags.length > 0 && (
-              <View style={[line, styles.lastLine]}>
+              <View style={[styles.line, styles.lastLine, styles.tags]}>
                 {tags.map((tag, index) => (
                   <View key={index} style={[styles.tag, picked && styles.tagOnPicked]}>
                     {marked(tag, { tone: 'primary', style: styles.tagText })}
@@ -117,12 +117,13 @@ const useStyles = makeStyles((colors) => ({
   content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
   words: { flex: 1, gap: 1 },
   inset: { paddingEnd: GUTTER },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  wraps: { flexWrap: 'wrap', paddingVertical: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 4 },
   lastLine: { minHeight: 28, marginEnd: 2 * TOUCH_TARGET - 8 },
   shrinks: { flexShrink: 1 },
-  folder: { flexShrink: 2, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 3, marginStart: 4 },
-  tag: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  address: { paddingEnd: 4 },
+  tags: { rowGap: 4, paddingVertical: 4 },
+  tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
   tagOnPicked: { backgroundColor: colors.surface },
   tagText: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
   buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' },

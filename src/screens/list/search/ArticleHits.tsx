@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ArticleHit, BookmarkQuery } from '../../../core';
 import { useLibraryQuery } from '../../../state/useLibraryQuery';
 import { Button, GUTTER, SectionLabel } from '../../../ui';
 import { BookmarkCell } from '../card/BookmarkCell';
+import { CardContext } from '../card/CardContext';
 
 const FIRST_HITS = 10;
 const FURTHER_HITS = 20;
@@ -37,7 +38,9 @@ export function useArticleHits(query: BookmarkQuery | null): Hits {
 
 export function ArticleHits({ search, hits, showMore }: Hits): ReactNode {
   const { t } = useLingui();
-  if (hits.length === 0) return null;
+  // "Select all" takes the ordinary matches only.
+  const allPicked = use(CardContext)?.picks?.all;
+  if (hits.length === 0 || allPicked) return null;
   return (
     <>
       <View style={styles.label}>

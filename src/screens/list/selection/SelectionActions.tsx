@@ -12,6 +12,7 @@ import { ActionMenu, Icon, makeStyles, RADIUS, Text, Touchable, useToastClearanc
 import { useListNavigation } from '../useListNavigation';
 import { shareSelection } from './shareSelection';
 import { TagSelectionSheet } from './TagSelectionSheet';
+import { useAllReadOnly } from './useAllReadOnly';
 import { selectionOf, type Picks } from './useSelection';
 
 const BAR_HEIGHT = 60;
@@ -25,6 +26,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   const keepOffline = useKeepOffline();
   const [sheet, setSheet] = useState<'add' | 'remove' | 'move' | 'more' | null>(null);
   const selection = selectionOf(picks);
+  const readOnly = useAllReadOnly(picks);
   const close = () => setSheet(null);
   const doneIf = (worked: boolean) => worked && onDone();
   useToastClearance(BAR_HEIGHT);
@@ -35,14 +37,14 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
       (changed) => plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' }),
     ).then(doneIf);
 
-  const buttons: MenuItem[] = [
+  const edits: MenuItem[] = [
     { label: t`Add tags`, icon: 'tag-plus-outline', onPress: () => setSheet('add') },
     { label: t`Move`, icon: 'folder-move-outline', onPress: () => setSheet('move') },
     { label: t`Delete`, icon: 'trash-can-outline', onPress: () => void deleteBookmarks(selection).then(doneIf) },
     { label: t`More`, icon: 'dots-horizontal', onPress: () => setSheet('more') },
   ];
-  const more: MenuItem[] = [
-    { label: t`Remove tags`, icon: 'tag-minus-outline', onPress: () => setSheet('remove') },
+  const untag: MenuItem = { label: t`Remove tags`, icon: 'tag-minus-outline', onPress: () => setSheet('remove') };
+  const uses: MenuItem[] = [
     { label: t`Share`, icon: 'share-variant-outline', onPress: () => void shareSelection(library, selection) },
     { label: t`Export`, icon: 'export', onPress: () => navigation.navigate('Export', { selection }) },
     {
@@ -57,7 +59,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
 
   return (
     <View style={styles.bar}>
-      {buttons.map(({ label, icon, onPress }) => (
+      {(readOnly ? uses : edits).map(({ label, icon, onPress }) => (
         <Touchable key={label} label={label} onPress={onPress} style={styles.button}>
           <View style={styles.content}>
             <Icon name={icon} tone="primary" />
@@ -71,7 +73,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
         <TagSelectionSheet change={sheet} selection={selection} onDone={onDone} onDismiss={close} />
       )}
       {sheet === 'move' && <FolderPicker title={t`Move to`} onChoose={(id) => void move(id)} onDismiss={close} />}
-      {sheet === 'more' && <ActionMenu title={t`Selected bookmarks`} items={more} onDismiss={close} />}
+      {sheet === 'more' && <ActionMenu title={t`Selected bookmarks`} items={[untag, ...uses]} onDismiss={close} />}
     </View>
   );
 }

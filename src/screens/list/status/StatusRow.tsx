@@ -38,10 +38,12 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
 
   return (
     <View style={styles.row}>
-      <SyncIndicator />
-      <Text variant="detail" style={styles.summary} testID="list-summary">
-        {transfer ? transferText : summary}
-      </Text>
+      <View style={styles.facts}>
+        <SyncIndicator />
+        <Text variant="detail" style={styles.summary} testID="list-summary">
+          {transfer ? transferText : summary}
+        </Text>
+      </View>
       {any && <SortButton />}
       {any && (
         <MenuButton
@@ -81,6 +83,7 @@ function useSummary(query: BookmarkQuery, pager: Pager<Row>): string {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER - 6, paddingEnd: 4 },
-  summary: { flex: 1, paddingHorizontal: 4 },
+  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summary: { maxWidth: '100%', paddingHorizontal: 4 },
   progress: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 3 },
 });

@@ -2,18 +2,22 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncStatus } from '../../../core';
-import { useSyncStatus } from '../../../state/workspace';
+import { useSyncStatus, useWorkspace } from '../../../state/workspace';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
+import { waitsForWifi } from './answers';
 
-function describe({ activity, trouble, pending, parked, lastSyncAt }: SyncStatus): {
+function describe(
+  { activity, trouble, pending, parked, lastSyncAt }: SyncStatus,
+  paused: boolean,
+): {
   text: string;
   icon: IconName;
   tone: Tone;
 } {
-  const aboutToStart = activity === 'idle' && !trouble && lastSyncAt === null && pending === 0;
+  const cutOff = activity !== 'idle' || trouble !== null || paused;
+  const aboutToStart = !cutOff && lastSyncAt === null && pending === 0;
   if (activity === 'syncing' || aboutToStart) return { text: t`syncing`, icon: 'sync', tone: 'primary' };
-  const cutOff = activity !== 'idle' || trouble !== null;
   if (pending > 0) {
     const text = t`pending ${pending}`;
     if (parked > 0) return { text, icon: 'cloud-alert-outline', tone: 'error' };
@@ -25,7 +29,9 @@ function describe({ activity, trouble, pending, parked, lastSyncAt }: SyncStatus
 
 export function SyncIndicator(): ReactNode {
   const navigation = useListNavigation();
-  const { text, icon, tone } = describe(useSyncStatus());
+  const { sync } = useWorkspace();
+  const status = useSyncStatus();
+  const { text, icon, tone } = describe(status, waitsForWifi(sync));
   useAnnouncement(text);
   return (
     <Touchable
