@@ -33,7 +33,7 @@ export function phoneStorage(sqlite, path) {
     exists: async () => existsSync(path),
     async open(key) {
       const db = sqlite.open(path);
-      sqlite.exec(db, `PRAGMA key = "x'${key}'"; PRAGMA cipher_log_level = NONE`);
+      if (key) sqlite.exec(db, `PRAGMA key = "x'${key}'"; PRAGMA cipher_log_level = NONE`);
       return {
         exec: async (script) => sqlite.exec(db, script),
         all: async (sql, params = []) => sqlite.all(db, sql, params),

@@ -2,14 +2,14 @@ import { fetch } from 'expo/fetch';
 import type { HttpFailureKind } from '../core/ports';
 import { createHttp } from './createHttp';
 
-// Expo passes on only the system's message: an exception's name on Android, a sentence on iOS.
-const UNKNOWN_HOST = /UnknownHostException|Unable to resolve host|hostname could not be found/;
-const UNTRUSTED_CERTIFICATE = /CertPathValidatorException|SSLPeerUnverifiedException|Chain validation|certificate/i;
+// Expo passes on only the system's message: an exception's name on Android, a sentence in the app's language on iOS.
+const UNTRUSTED_CERTIFICATE = /CertPathValidatorException|SSLPeerUnverifiedException|Chain validation|[cz]ertifi[ck]a/i;
+const UNKNOWN_HOST = /UnknownHostException|hostname|nom d.hôte|nombre de host/i;
 
 function kindOf(error: unknown): HttpFailureKind {
   const message = String(error);
-  if (UNKNOWN_HOST.test(message)) return 'unknownHost';
-  return UNTRUSTED_CERTIFICATE.test(message) ? 'untrustedCertificate' : 'unreachable';
+  if (UNTRUSTED_CERTIFICATE.test(message)) return 'untrustedCertificate';
+  return UNKNOWN_HOST.test(message) ? 'unknownHost' : 'unreachable';
 }
 
 export const http = createHttp(

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Image, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Image, Keyboard, StyleSheet, View } from 'react-native';
 import icon from '../../../assets/icon.png';
 import { unlock, useLock } from '../../state/lock';
 import { useShares } from '../../state/shares';
-import { Button, heading, Screen, setAnnouncementsMuted, showToast, Text } from '../../ui';
+import { Button, heading, Screen, setAnnouncementsMuted, showToast, Text, useBackButton } from '../../ui';
 
 export function LockScreen(): ReactNode {
   const { t } = useLingui();
@@ -20,20 +20,12 @@ export function LockScreen(): ReactNode {
     if (isPromptDue) void askUnprompted();
   }, [isPromptDue]);
 
+  // The hidden screens must not be closed by Back, typed into or heard.
+  useBackButton(() => BackHandler.exitApp());
   useEffect(() => {
+    Keyboard.dismiss();
     setAnnouncementsMuted(true);
     return () => setAnnouncementsMuted(false);
-  }, []);
-
-  useEffect(() => {
-    // The keyboard would go on typing into a hidden field, and Back would close hidden screens.
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   return (

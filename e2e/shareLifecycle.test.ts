@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { connectedPhone, EMPTY_LIBRARY, openPhone } from './testing';
+
+const ONE = 'https://example.org/one';
+const TWO = 'https://example.org/two';
+
+const expectForm = (phone, url) => expect.poll(() => phone.field('URL').inputValue()).toBe(url);
+
+test('a share before the first connect waits for it, through a reload', async () => {
+  const phone = await openPhone({ library: EMPTY_LIBRARY });
+  await phone.share(ONE, 'One');
+  await phone.page.waitForURL('/');
+  await phone.page.reload();
+  await phone.approveLogin();
+  await expectForm(phone, ONE);
+});
+
+test('neither a saved share nor one that was walked away from is replayed', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.share('https://example.org/abandoned', 'Abandoned');
+  await expectForm(phone, 'https://example.org/abandoned');
+  for (const url of [ONE, TWO]) {
+    await phone.share(url, 'Title');
+    await expectForm(phone, url);
+    await phone.button('Save').click();
+    await expect.poll(() => phone.nextcloud.web.find(url)).toBeDefined();
+  }
+  await phone.page.reload();
+  await expect.poll(() => phone.cards.count()).toBe(2);
+  expect(await phone.page.getByLabel('URL', { exact: true }).count()).toBe(0);
+  expect(phone.nextcloud.web.bookmarks()).toHaveLength(2);
+});
+
+test('a second tab says why it waits, passes its share on, and takes over when the first closes', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.button('Add bookmark').click();
+  await phone.field('Description').fill('half a thought');
+
+  const second = await phone.context.newPage();
+  await second.goto(`/share?text=${ONE}&subject=One`);
+  await second.getByText('Tassel is open in another tab').waitFor();
+  await expectForm(phone, ONE);
+  await phone.button('Save').click();
+  await expect.poll(() => phone.field('Description').inputValue()).toBe('half a thought');
+
+  await phone.page.close();
+  await second.getByTestId('bookmark-card').filter({ hasText: 'One' }).waitFor();
+});
