@@ -151,3 +151,26 @@ test('the trash restores and deletes for ever, and leaves out what is alive else
   await expect.poll(() => web.trashed().map(({ url }) => url)).toEqual([OATS]);
   expect(onServer(phone, OATS)).toBeDefined();
 });
+
+test('a large tree opens branch by branch, and the trash restores a folder and can be emptied', async () => {
+  const phone = await openPhone({ library: KITCHEN });
+  const { web } = phone.nextcloud;
+  for (let zone = 0; zone < 60; zone++) web.addFolder(`Zone ${zone}`);
+  web.trashFolder(web.find(OATS).folders[0]);
+  web.trash(web.find(SPELT).id);
+  await phone.connect();
+  await openFromSettings(phone, 'Folders');
+  await phone.button('Kitchen').waitFor();
+  expect(await phone.button('Baking').count()).toBe(0);
+  await phone.button('Expand Kitchen').click();
+  await phone.button('Baking').waitFor();
+
+  await phone.button('Back').click();
+  await phone.button('Trash').click();
+  await phone.button('Restore Garden').click();
+  await expect.poll(() => onServer(phone, OATS)?.folders).toEqual(['Garden']);
+  await phone.button('Empty the trash').click();
+  await pressInDialog(phone, 'Delete for ever');
+  await expect.poll(() => web.trashed()).toEqual([]);
+  expect(web.bookmarks()).toHaveLength(2);
+});

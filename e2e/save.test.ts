@@ -217,3 +217,15 @@ test("editing refuses another bookmark's link, and Delete asks first", async () 
   await expect.poll(() => phone.nextcloud.web.trashed().map(({ url }) => url)).toEqual([LINK]);
   await expect.poll(() => phone.cards.filter({ visible: true }).count()).toBe(1);
 });
+
+test('notes that together are too long for a saved link are shown, not cut', async () => {
+  const [old, added] = ['a', 'b'].map((letter) => letter.repeat(600));
+  const phone = await adding(libraryOf([], [{ url: LINK, description: old }]));
+  await phone.field('Description').fill(added);
+  await phone.button('Save').click();
+  await phone.see('What you entered has been added below.');
+  expect(await phone.field('Description').inputValue()).toBe(`${old}\n\n${added}`);
+  await phone.field('Description').fill('both');
+  await phone.button('Save').click();
+  await expect.poll(() => onServer(phone, LINK).description).toBe('both');
+});

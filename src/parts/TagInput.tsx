@@ -38,7 +38,7 @@ export function TagInput({ value, onChange, preferred = [], ...field }: TagInput
         onChangeText={(text) => onChange({ tags, typed: text })}
         onSubmitEditing={enter}
         error={problem && tagProblemText(problem)}
-        placeholder={t`Type a tag, then Enter`}
+        placeholder={t`Add a tag`}
         icon="pound"
         autoCapitalize="none"
         autoCorrect={false}

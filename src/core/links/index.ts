@@ -1,6 +1,6 @@
 export type { Checked } from './checked';
 export { duplicateKey, siteOf } from './duplicateKey';
-export { checkDraft, draftLink, draftOf, type Draft, type DraftProblems } from './draft';
+export { checkDraft, draftLink, draftOf, type Draft } from './draft';
 export { hasOwnTitle, joinNotes, proposeMerge } from './merge';
 export { parseLink, type LinkProblem } from './link';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
@@ -9,7 +9,6 @@ export { MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './share
 export { addTags, MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
 export {
   excessCharacters,
-  MAX_TEXT_BYTES,
   parseFolderName,
   parseText,
   shortenToBytes,
@@ -17,4 +16,4 @@ export {
   type TextProblem,
 } from './text';
 export { removeTracking } from './tracking';
-export { isWebLink, MAX_URL_LENGTH } from './webAddress';
+export { isWebLink } from './webAddress';
