@@ -8,7 +8,7 @@ const DRAWABLE = /^image\/(png|jpeg|gif|webp|bmp|x-icon|vnd\.microsoft\.icon)\b/
 export type FaviconReply =
   | { kind: 'icon'; dataUri: string }
   | { kind: 'none' }
-  /** The bookmark is no longer shared with the user, which the server counts towards throttling. */
+  /** The bookmark may no longer be shared with the user, which the server counts towards throttling. */
   | { kind: 'heldAgainstUs' };
 
 /** Rejects only with an `Outage`. */
@@ -16,7 +16,7 @@ export async function fetchFavicon(server: Server, remoteId: number): Promise<Fa
   const path = `${BOOKMARKS_API}/bookmark/${remoteId}/favicon`;
   try {
     const { status, headers, body } = await server.download({ method: 'GET', path, maxBytes: MAX_ICON_BYTES });
-    // A missing icon and a forbidden bookmark are the same 404, but for this header.
+    // A missing icon and a forbidden bookmark are the same 404. This header comes once the route has counted a refusal.
     if (status === 404) return { kind: 'x-nextcloud-bruteforce-throttled' in headers ? 'heldAgainstUs' : 'none' };
     if (status !== 200 && status !== 500) throw new Outage('notNextcloud');
     const type = DRAWABLE.exec(headers['content-type'] ?? '')?.[0];
