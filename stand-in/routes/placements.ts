@@ -1,6 +1,7 @@
 import { mayUseBookmark, mayUseFolder } from '../data/access';
 import { addToFolder } from '../data/bookmarks';
 import { setTrashed, unplace } from '../data/rows';
+import type { Reply } from '../protocol';
 import { idAt, isPermanent, refuse, success, type Context, type Refusal, type Route } from './route';
 
 /** A route on one bookmark in one folder, which needs the right to change both. */
