@@ -1,6 +1,6 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { headerProblem, headersOf, parseServerAddress, type HeaderRow } from '../../core';
 import { defaultServer } from '../../device/defaultServer';
 import { accountName, serverName } from '../../parts/accountName';
@@ -15,6 +15,9 @@ import { ProxyHeaders } from './ProxyHeaders';
 import { UnrevokedNotice } from './UnrevokedNotice';
 import { useConnect } from './useConnect';
 import { ADDRESS_PROBLEMS, CONNECT_PROBLEMS } from './wording';
+
+/** Leaves the address in sight above a failure. */
+const ROOM_ABOVE_FAILURE = 140;
 
 const storedHeaders = (): HeaderRow[] => Object.entries(session.headers()).map(([name, value]) => ({ name, value }));
 
@@ -34,6 +37,10 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
   const failure = editing && step.problem && CONNECT_PROBLEMS[step.problem];
   const name = account && accountName(account);
 
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE_FAILURE });
+
   function submit(): void {
     setSubmitted(true);
     if (!address.ok || headers.some((_, index) => headerProblem(headers, index))) return;
@@ -44,6 +51,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
   return (
     <Screen
       scroll
+      scrollRef={scroller}
       {...(account && { title: t`Reconnect`, onBack: navigation.goBack })}
       footer={
         editing ? (
@@ -82,7 +90,11 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
             autoCapitalize="none"
             autoCorrect={false}
           />
-          {failure && <Banner tone="error" text={t(failure.title)} detail={t(failure.cause)} />}
+          {failure && (
+            <View onLayout={reveal}>
+              <Banner tone="error" text={t(failure.title)} detail={t(failure.cause)} />
+            </View>
+          )}
           <ProxyHeaders rows={headers} onChange={setHeaders} showProblems={submitted} />
         </>
       ) : (

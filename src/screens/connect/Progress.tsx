@@ -18,7 +18,7 @@ export function Progress({ step, server }: { step: ConnectStep; server: string }
       <View aria-hidden>
         <Spinner label={title} size="small" />
       </View>
-      <View role="status" aria-live="polite" style={styles.words}>
+      <View role="status" style={styles.words}>
         <Text variant="title" style={styles.centred}>
           {title}
         </Text>

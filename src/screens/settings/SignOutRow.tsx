@@ -24,5 +24,5 @@ export function SignOutRow(): ReactNode {
     if (sure) await session.signOut();
   }
 
-  return <ListRow destructive icon="logout" title={t`Sign out`} onPress={signOut} />;
+  return <ListRow destructive icon="logout" title={t`Sign out`} onPress={() => void signOut()} />;
 }
