@@ -1,3 +1,6 @@
+import { createCA, createCert } from 'mkcert';
+import { once } from 'node:events';
+import { createServer } from 'node:https';
 import { devicePorts } from './ports';
 import { preferences } from './preferences';
 import { CONTRACTS } from './testing/contracts';
@@ -30,6 +33,15 @@ test('the native fetch is told to use no cookie jar, no cache and no redirect', 
 
 test('an unknown host is told apart', async () => {
   await expect(get('https://cloud.invalid/')).rejects.toMatchObject({ kind: 'unknownHost' });
+});
+
+test('an untrusted certificate is told apart', async () => {
+  const subject = { organization: 'Home', countryCode: 'DE', state: 'Berlin', locality: 'Berlin', validity: 1 };
+  const tls = await createCert({ ca: await createCA(subject), domains: ['127.0.0.1'], validity: 1 });
+  const secure = createServer(tls).listen(0, '127.0.0.1');
+  await once(secure, 'listening');
+  const reply = get(`https://127.0.0.1:${secure.address().port}/`).finally(() => secure.close());
+  await expect(reply).rejects.toMatchObject({ kind: 'untrustedCertificate' });
 });
 
 test('watching the network sends no request, and reports a metered one once', async () => {

@@ -5,7 +5,7 @@ import type { SqlStorage, SqlValue } from '../core/ports';
 
 const NAME = 'tassel.db';
 
-const exists = async () => new File(Paths.document, 'SQLite', NAME).exists;
+const exists = async (): Promise<boolean> => new File(Paths.document, 'SQLite', NAME).exists;
 
 /** iOS binds every number as a float, which SQL would print as `1.0`. Only a bigint binds as an integer there. */
 const bindable = (params: readonly SqlValue[]) =>

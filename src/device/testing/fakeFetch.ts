@@ -64,7 +64,9 @@ export function fakeFetch(process) {
         const length = body ? { 'Content-Length': body.byteLength } : {};
         this.request = send(url, { method, headers: { ...Object.fromEntries(headers), ...length }, agent: false });
         this.request.on('response', (reply) => resolve(this.response.receive(reply)));
-        this.request.on('error', ({ code }) => reject(new Error(MESSAGES[/CERT/.test(code) ? 'untrusted' : 'other'])));
+        this.request.on('error', ({ code }) =>
+          reject(new Error(MESSAGES[/CERT|VERIFY/.test(code) ? 'untrusted' : 'other'])),
+        );
         this.request.end(body ? Buffer.from(body) : undefined);
       });
     });

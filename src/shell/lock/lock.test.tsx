@@ -93,6 +93,35 @@ test('an open menu is hidden with the rest, and a half-typed form is kept', asyn
   await expectField('Description', 'half a thought');
 });
 
+test('a file picked while the app is locked is there after unlocking', async () => {
+  await launchWithLock();
+  let pick;
+  device.fileToPick = new Promise((resolve) => (pick = resolve));
+  await press('Settings');
+  await press('Import');
+  await happens(device.leaveApp);
+  await happens(() => pick({ name: 'links.txt', bytes: new TextEncoder().encode('https://example.org/picked') }));
+  await happens(device.returnToApp);
+  await answerPrompt(true);
+  await screen.findByTestId('import-confirm');
+});
+
+test('a login approved while the app is locked reconnects it', async () => {
+  const { server, workspace } = await launchWithLock();
+  server.revoke();
+  await happens(() => workspace.sync.syncNow());
+  await press('Reconnect');
+  await press('Connect');
+  await waitFor(() => expect(device.callsTo('openTab')).toHaveLength(1));
+  await happens(device.leaveApp);
+  server.logins.approve();
+  await happens(device.returnToApp);
+  await waitFor(() => expect(workspace.sync.status().activity).toBe('idle'));
+  await expectLocked();
+  await answerPrompt(true);
+  expect(await screen.findByText(TITLE)).toBeVisible();
+});
+
 test('removing the device’s PIN turns the lock off and strands nothing', async () => {
   await launchWithLock();
   device.protection = 'none';
