@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { happens, launchConnected } from '../../shell/testing/app';
+import { device, happens, launchConnected } from '../../shell/testing/app';
 
 const threeLinks = (web) =>
   ['One', 'Two', 'Three'].forEach((title) => web.add({ url: `https://example.org/${title}`, title }));
@@ -50,4 +50,23 @@ test('an open menu hides the list from screen readers, and the back button close
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
   await goBack();
   expect(screen.getByLabelText('Search')).toBeOnTheScreen();
+});
+
+test('a large download on mobile data asks first, and the list does not claim to be synced while it waits', async () => {
+  const { server, workspace } = await launchConnected();
+  const { announceForAccessibilityWithOptions: announce } = require('react-native').AccessibilityInfo;
+  const status = (text) => waitFor(() => expect(screen.getByTestId('sync-status')).toHaveTextContent(text));
+  await happens(() => device.setNetwork({ isConnectionExpensive: true }));
+  const html = `<!-- ${'x'.repeat(100_000)} -->`;
+  for (let index = 0; index < 260; index++)
+    server.web.patch(server.web.add({ url: `https://example.org/${index}`, title: 'Long' }).id, { html });
+  await happens(() => workspace.sync.syncNow());
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Wait for Wi-Fi' }));
+  expect(announce).toHaveBeenCalledWith('Keep downloading on mobile data?', { queue: true });
+  await waitFor(() => expect(screen.queryByText('Keep downloading on mobile data?')).toBeNull());
+  await status('offline');
+  await happens(() => device.setNetwork({ isConnectionExpensive: false }));
+  await screen.findByText('260 bookmarks');
+  await status('synced');
 });
