@@ -82,7 +82,7 @@ test('tags are renamed across case variants, merged and deleted', async () => {
   await phone.page.getByRole('menuitem', { name: 'Rename' }).click();
   await phone.field('Tag name').fill('a,b');
   await phone.button('Rename').click();
-  await phone.see("A tag can't hold a comma");
+  await phone.see("A tag can't contain a comma");
   await phone.field('Tag name').fill('loaves');
   await phone.button('Rename').click();
   await expect.poll(tags).toEqual([['loaves'], ['grain', 'loaves'], ['ci/cd', 'grain']]);
@@ -120,7 +120,7 @@ test('duplicates merge with every tag, folder and note, once the notes fit', asy
   await phone.toForeground();
   await phone.see(/^late$/);
   await phone.button('Merge').click();
-  await phone.see('A note changed on the server');
+  await phone.see('A description changed on the server');
   await phone.button('Merge').click();
   await phone.see('No duplicates');
   await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(1);

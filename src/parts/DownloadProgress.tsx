@@ -12,7 +12,7 @@ const FAILURES_LISTED = 100;
 
 /** How "Keep offline" is getting on, and what it could not fetch. Nothing when there is nothing to tell. */
 export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { downloads } = useWorkspace().articles;
   const { total, saved, failed, waitingFor } = useSyncExternalStore(downloads.subscribe, downloads.status);
   const [listing, setListing] = useState(false);
@@ -22,11 +22,12 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
   // One page that is on its way has its toast, and a banner would only make the list jump.
   if (done < total && (total > 1 || waitingFor)) {
     const text = {
-      network: t`Downloads wait for a connection`,
-      wifi: t`Downloads wait for Wi-Fi`,
-      space: t`Downloads wait for space. Raise the limit in Settings.`,
+      network: t`Downloads are waiting for a connection`,
+      wifi: t`Downloads are waiting for Wi-Fi`,
+      space: t`There is no room for the downloads. Raise the limit in Settings.`,
       nothing: t`Downloading for offline reading`,
     }[waitingFor ?? 'nothing'];
+    const count = t`${{ done: i18n.number(done) }} of ${{ total: i18n.number(total) }}`;
     const now = { label: t`Use mobile data`, onPress: () => void runEdit(downloads.allowMetered) };
     return (
       <View style={style}>
@@ -37,7 +38,9 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
         >
           {/* Its own quiet region, or a screen reader would count every page aloud. */}
           <View aria-live="off" style={styles.progress}>
-            <Text variant="detail" tone="text">{t`${done} of ${total}`}</Text>
+            <Text variant="detail" tone="text">
+              {count}
+            </Text>
             {done > 0 && <ProgressBar label={t`Pages downloaded`} fraction={done / total} />}
           </View>
         </Banner>

@@ -21,7 +21,7 @@ function useSize(): (bytes: number) => string {
 }
 
 export function OfflineStorageSettings(): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { articles } = useWorkspace();
   const { data } = useLibraryQuery(['articles', 'bookmarks'], ['articleStorage'], () => articles.storage());
   const [open, setOpen] = useState<'limit' | 'clear' | null>(null);
@@ -42,7 +42,7 @@ export function OfflineStorageSettings(): ReactNode {
           <Text>{t`${used} of ${limit} used`}</Text>
           <ProgressBar label={t`Space used`} fraction={bytes / limitBytes} />
           <Text variant="detail">
-            {t`${plural(copies, { one: '# article', other: '# articles' })}, ${kept} kept by you`}
+            {t`${plural(copies, { one: '# article', other: '# articles' })}, ${{ kept: i18n.number(kept) }} kept by you`}
           </Text>
         </View>
         <Divider />
@@ -68,7 +68,7 @@ export function OfflineStorageSettings(): ReactNode {
 
       <Sheet visible={open === 'limit'} title={t`Storage limit`} onDismiss={close}>
         <Text variant="detail" style={styles.note}>
-          {t`At the limit, the copies that you read longest ago make room. Pages that you chose to keep always stay.`}
+          {t`When the limit is reached, the copies that you read longest ago are removed. Pages that you chose to keep always stay.`}
         </Text>
         <View role="radiogroup" aria-label={t`Storage limit`}>
           {LIMITS.map((choice) => (

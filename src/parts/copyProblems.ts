@@ -10,6 +10,6 @@ export const COPY_PROBLEMS: Record<CopyProblem, MessageDescriptor> = {
   pdf: msg`This link is a PDF. Only web pages can be kept offline.`,
   media: msg`This link is a video, sound or picture. Only web pages can be kept offline.`,
   notAPage: msg`This link isn't a web page, so it can't be kept offline.`,
-  tooLarge: msg`The page is too large to keep. The limit is 5 MB or 60,000 elements.`,
+  tooLarge: msg`The page is too large or too complex to keep. The limit is 5 MB.`,
   notStored: msg`The copy couldn't be stored. The phone may be out of space.`,
 };

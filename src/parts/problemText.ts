@@ -3,7 +3,7 @@ import { excessCharacters, MAX_TAG_LENGTH, type FolderNameProblem, type TagProbl
 
 export function textProblemText(problem: TextProblem, typed: string): string {
   if (problem === 'brokenCharacter')
-    return t`This holds a control character or half an emoji, which the server can't store`;
+    return t`This contains an invisible character or a broken emoji, which the server can't store`;
   const excess = excessCharacters(typed);
   return plural(excess, {
     one: 'Too long: the server keeps 1,024 bytes. Remove # character.',
@@ -20,7 +20,7 @@ export function tagProblemText(problem: TagProblem): string {
     case 'empty':
       return t`Enter a name for the tag`;
     case 'comma':
-      return t`A tag can't hold a comma`;
+      return t`A tag can't contain a comma`;
     case 'zero':
       return t`The server would drop a tag named “0”. Choose another name.`;
     case 'tooLong':

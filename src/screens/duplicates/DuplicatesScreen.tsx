@@ -40,7 +40,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
           <EmptyState
             icon="check-all"
             title={t`No duplicates`}
-            message={t`Links that differ only by a final slash or by tracking would show here.`}
+            message={t`Links that differ only by a final slash or by tracking parameters appear here.`}
           />
         ) : (
           <FlashList

@@ -68,7 +68,7 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
       if (unseen.length > 0) {
         setSeenNotes([...seenNotes, ...unseen]);
         change({ description: joinNotes([merge.description, ...unseen]) });
-        return showToast(t`A note changed on the server and has been added. Check it, then merge.`);
+        return showToast(t`A description changed on the server and has been added. Check it, then merge.`);
       }
       const others = ids.filter((id) => id !== merge.keepId);
       const chosen = { title: title.value, description: description.value };
@@ -86,8 +86,8 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <Text variant="label" tone="secondaryText" aria-hidden>{t`Address to keep`}</Text>
-        <Card role="radiogroup" aria-label={t`Address to keep`}>
+        <Text variant="label" tone="secondaryText" aria-hidden>{t`URL to keep`}</Text>
+        <Card role="radiogroup" aria-label={t`URL to keep`}>
           {copies.map(({ id, url }) => (
             <ListRow
               key={id}
@@ -125,7 +125,7 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
         <Text variant="detail">
           {sync.status().hasTrash
             ? t`It gets every tag and folder. The other copies go to the trash.`
-            : t`It gets every tag and folder. The other copies are deleted for good.`}
+            : t`It gets every tag and folder. The other copies are deleted for ever.`}
         </Text>
       </ScrollView>
       <Button

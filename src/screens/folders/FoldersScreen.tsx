@@ -41,7 +41,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode
             row={(folder) => {
               const name = folderTitle(folder);
               return {
-                value: folder.count.toLocaleString(i18n.locale),
+                value: i18n.number(folder.count),
                 testID: 'folder-row',
                 onPress: () => showFiltered({ type: 'folder', id: folder.id }),
                 trailing: (

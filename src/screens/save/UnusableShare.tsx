@@ -14,7 +14,7 @@ interface UnusableShareProps {
 
 export function UnusableShare({ problem, text, onType, onClose }: UnusableShareProps): ReactNode {
   const { t, i18n } = useLingui();
-  const limit = MAX_SHARED_TEXT.toLocaleString(i18n.locale);
+  const limit = i18n.number(MAX_SHARED_TEXT);
   const quote = shortenToBytes(text.trim(), QUOTED_BYTES);
   const noLinkMessage = quote
     ? t`“${quote}” has nothing that starts with http:// or https://.`

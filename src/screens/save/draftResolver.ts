@@ -12,7 +12,7 @@ function linkProblemText(problem: LinkProblem): string {
     case 'otherScheme':
       return t`Only http and https links can be saved`;
     case 'noHost':
-      return t`This link has no host, such as example.org`;
+      return t`This link names no site, such as example.org`;
     case 'severalLinks':
       return t`This is more than one link. Enter one at a time.`;
     case 'tooLong':

@@ -58,8 +58,8 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
     const agreed = await confirm({
       title: t`Delete “${name}”?`,
       message: plural(count, {
-        one: 'The tag comes off # bookmark. The bookmark stays.',
-        other: 'The tag comes off # bookmarks. The bookmarks stay.',
+        one: 'The tag is removed from # bookmark. The bookmark stays.',
+        other: 'The tag is removed from # bookmarks. The bookmarks stay.',
       }),
       confirmLabel: t`Delete`,
       destructive: true,

@@ -37,13 +37,7 @@ export function TagList({ row }: { row(tag: Tag): Partial<ListRowProps> }): Reac
         data={data.tags}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            icon="pound"
-            value={item.count.toLocaleString(i18n.locale)}
-            testID="tag-row"
-            {...row(item)}
-          />
+          <ListRow title={item.name} icon="pound" value={i18n.number(item.count)} testID="tag-row" {...row(item)} />
         )}
         onEndReached={() => data.tags.length === limit && setLimit(limit * 2)}
         keyboardShouldPersistTaps="handled"

@@ -40,7 +40,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
         <EmptyState
           icon="delete-off-outline"
           title={t`Your server has no trash`}
-          message={t`It came with Bookmarks 14.1. Until then, Delete is permanent.`}
+          message={t`The trash needs Bookmarks 14.1 or later. Without it, deleting is permanent.`}
         />
       );
     }
