@@ -34,12 +34,13 @@ export async function findById(server: Server, id: number): Promise<RemoteBookma
   return reply.status === 404 ? null : parseReply(Item, reply).item;
 }
 
-export async function trashedUrls(server: Server): Promise<Set<string>> {
-  const urls = new Set<string>();
+/** The URL of everything in the trash, by id. */
+export async function trashedUrls(server: Server): Promise<Map<number, string>> {
+  const urls = new Map<number, string>();
   for (let page = 0; ; page++) {
     const reply = await get(server, `bookmark?deleted=true&sortby=id&page=${page}&limit=${TRASH_PAGE}`);
     const rows = parseReply(List, reply).data;
-    for (const { url } of checkRows(rows).bookmarks) urls.add(url);
+    for (const { id, url } of checkRows(rows).bookmarks) urls.set(id, url);
     if (rows.length < TRASH_PAGE) return urls;
   }
 }

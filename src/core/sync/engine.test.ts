@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { faults, generateLibrary } from '../../../stand-in';
+import { generateLibrary } from '../../../stand-in';
 import type { Http } from '../ports';
 import type { Database } from '../storage/database';
 import { directHttp } from '../testing/phone';
@@ -64,16 +64,17 @@ describe('a pull that overlaps a push', () => {
     inFlight = null;
   });
 
-  test.each(['edit', 'delete'])('does not undo an %s with a page that it read before', async (kind) => {
-    const { phone, nextcloud, id } = await worldWithBookmark();
+  test.each(['edit', 'delete', 'permanent delete'])('does not undo the %s with an older page', async (kind) => {
+    const { phone, nextcloud, id } = await worldWithBookmark({}, { trash: kind !== 'permanent delete' });
     const held = nextcloud.hold(/sortby=lastmodified/);
     const syncing = phone.sync.syncNow();
     await held.arrived;
     await (kind === 'edit' ? phone.change(id, { title: 'Local' }) : phone.edit.remove({ ids: [id] }));
     await phone.sync.sendPending();
-    nextcloud.intercept(faults.dropRequest);
+    const next = nextcloud.hold(/^GET/);
     held.release();
-    await syncing;
+    await Promise.race([syncing, next.arrived]);
+    await settled();
     expect((await phone.bookmarks()).map(({ title }) => title)).toEqual(kind === 'edit' ? ['Local'] : []);
   });
 });

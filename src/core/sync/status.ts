@@ -64,6 +64,7 @@ export function createStatusBoard(): StatusBoard {
   return {
     facts: () => facts,
     update(change) {
+      if (Object.entries(change).every(([name, value]) => facts[name as keyof Facts] === value)) return;
       const next = statusOf(Object.assign(facts, change));
       if (JSON.stringify(next) === JSON.stringify(status)) return;
       status = next;

@@ -84,7 +84,7 @@ async function sendEach(desk: Desk, ops: QueuedOp[], survey: Survey): Promise<vo
 async function importLinks(desk: Desk, links: QueuedLink[], survey: Survey, catchUp: CatchUp): Promise<QueuedOp[]> {
   const { db, server } = desk;
   if (!(await catchUp())) return [];
-  const inTrash = (await db.read(hasTrash.get)) ? await trashedUrls(server) : new Set<string>();
+  const inTrash = new Set((await db.read(hasTrash.get)) ? (await trashedUrls(server)).values() : []);
   const context = { ...desk, survey };
   const { unknown, arrived, known } = await db.read((reader) => planImport(reader, links, inTrash));
   desk.count('bulk', await acknowledge(context, arrived));

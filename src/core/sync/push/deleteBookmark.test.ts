@@ -37,6 +37,17 @@ describe('a delete', () => {
   });
 });
 
+test('a restore finds a bookmark that was restored elsewhere and given another URL', async () => {
+  const { phone, web, id, remoteId, synced, expectAgreement } = await worldWithBookmark();
+  await phone.edit.remove({ ids: [id] });
+  await synced();
+  web.restore(remoteId);
+  web.edit(remoteId, { url: link('moved') });
+  await phone.edit.restore([id]);
+  await expectAgreement();
+  expect(web.bookmarks()).toMatchObject([{ id: remoteId, url: link('moved') }]);
+});
+
 describe('delete for ever', () => {
   async function purging() {
     const world = await worldWithBookmark();

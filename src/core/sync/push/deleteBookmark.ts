@@ -1,8 +1,7 @@
-import { findByUrl } from '../../nextcloud/lookups';
 import { destroyBookmark, trashBookmark } from '../../nextcloud/writes';
 import { hasTrash } from '../pull/puller';
 import type { Attempt, Result } from './attempt';
-import { findInTrash, isSame, lastKnown, locate, readById } from './locate';
+import { lastKnown, locate, readById, trashedAt } from './locate';
 import { aliveAmong } from './places';
 import { aliveAs, gone, trashedAs } from './record';
 import { requirePermission, writeTo } from './sharing';
@@ -28,10 +27,11 @@ export async function purgeBookmark(attempt: Attempt): Promise<Result> {
   const { server, target, userId } = attempt;
   const known = await lastKnown(attempt);
   if (!known) return gone(target);
-  const trashed = (await findInTrash(attempt, known.url)).find((row) => isSame(known, row));
+  let trashed = await trashedAt(attempt, known);
   if (!trashed) {
-    const alive = (await findByUrl(server, known.url, 'alive')).find((row) => isSame(known, row));
-    return alive ? aliveAs(target, alive) : gone(target);
+    const { state, row } = await locate(attempt, known);
+    if (state !== 'trashed') return state === 'alive' ? aliveAs(target, row) : gone(target);
+    trashed = row;
   }
 
   // Only this read names every folder in which it is alive, those that another user keeps private included.

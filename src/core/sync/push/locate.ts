@@ -20,31 +20,41 @@ export const findInTrash = async ({ db, server }: PushContext, url: string): Pro
 export const isSame = (known: ServerBookmark, row: RemoteBookmark): boolean =>
   row.id === known.remoteId && (row.added === known.added || row.url === known.url);
 
+/** The bookmark's row in the trash, if it is there under this URL. */
+export const trashedAt = async (
+  context: PushContext,
+  known: ServerBookmark,
+  url = known.url,
+): Promise<RemoteBookmark | undefined> => (await findInTrash(context, url)).find((row) => isSame(known, row));
+
 /** Reads what the server holds now. It asks by id only for a bookmark that the server has just listed. */
 export async function locate(context: PushContext, known: ServerBookmark): Promise<Whereabouts> {
   const { server, survey, strikes } = context;
-  const isListed = async (): Promise<boolean> =>
-    known.state === 'alive' && known.remoteId !== null && survey.lists(known.remoteId);
+  const isListed = async (): Promise<boolean> => known.remoteId !== null && survey.lists(known.remoteId);
 
   // A read by id costs the server a sixth of one by URL, which repays the list once many ops share it.
   const byIdFirst = survey.shared && (await isListed()) && (await strikes.recent()) < STRIKE_BUDGET;
-  const quick = byIdFirst ? await readById(context, known) : null;
-  if (quick && (await aliveAmong(context, quick.folders)).length > 0) return { state: 'alive', row: quick };
+  let byId = byIdFirst ? await readById(context, known) : null;
+  if (byId && (await aliveAmong(context, byId.folders)).length > 0) return { state: 'alive', row: byId };
 
   const atUrl = await findByUrl(server, known.url, 'alive');
   const alive = atUrl.find((row) => isSame(known, row));
   if (alive) return { state: 'alive', row: alive };
-  const trashed = (await findInTrash(context, known.url)).find((row) => isSame(known, row));
+  const trashed = await trashedAt(context, known);
   if (trashed) return { state: 'trashed', row: trashed };
 
   // Its URL may have been changed.
-  if (!byIdFirst && (await isListed())) {
-    const row = await readById(context, known);
-    if (row) return { state: row.folders.length > 0 ? 'alive' : 'trashed', row };
-  }
-  if (quick) return { state: 'trashed', row: quick };
-  const successor = atUrl.find((row) => row.owner === known.owner);
+  if (!byIdFirst && (await isListed())) byId = await readById(context, known);
+  const row = byId ?? (await trashedElsewhere(context, known));
+  if (row) return { state: byId && (await aliveAmong(context, byId.folders)).length > 0 ? 'alive' : 'trashed', row };
+  const successor = atUrl.find(({ owner }) => owner === known.owner);
   return successor ? { state: 'replaced', row: successor } : { state: 'gone' };
+}
+
+async function trashedElsewhere(context: PushContext, known: ServerBookmark): Promise<RemoteBookmark | undefined> {
+  if (known.remoteId === null || !(await context.db.read(hasTrash.get))) return undefined;
+  const url = await context.survey.urlInTrash(known.remoteId);
+  return url === undefined ? undefined : trashedAt(context, known, url);
 }
 
 export async function readById(

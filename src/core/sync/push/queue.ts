@@ -15,7 +15,7 @@ export const isDue = ({ retryAt }: QueuedOp, now: number): boolean =>
   retryAt === null || retryAt <= now || retryAt > now + LONGEST_DELAY_MS;
 
 export const opsAfter = (db: Reader, bulk: boolean, seq: number, limit: number): Promise<QueuedOp[]> =>
-  readOps(db, 'parked = 0 AND bulk = ? AND seq > ? ORDER BY seq LIMIT ?', [Number(bulk), seq, limit]);
+  readOps(db, `parked = 0 AND bulk = ? AND seq > ? ORDER BY seq LIMIT ${limit}`, [Number(bulk), seq]);
 
 /** The first deadline after `time`. */
 export async function nextDeadline(db: Reader, time: number): Promise<number | null> {

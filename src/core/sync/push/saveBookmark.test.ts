@@ -53,7 +53,8 @@ describe('a new bookmark', () => {
 
   test('is never sent with a tag twice, half an emoji or a text that the server would cut', async () => {
     const { phone, web } = await openWorld();
-    await phone.add(link('tags'), { title: 'Bread \ud83c', tags: ['x', 'x ', 'x'] });
+    await phone.add(link('tags'), { title: 'Bread \ud83c', tags: ['x'] });
+    await phone.db.write((tx) => tx.run(`UPDATE outbox SET op = json_insert(op, '$.content.tags[#]', ' x')`));
     await phone.add(link('long'), { description: 'ü'.repeat(600) });
     await phone.sync.sendPending();
     expect(web.bookmarks()).toMatchObject([{ title: 'Bread ', tags: ['x'] }]);

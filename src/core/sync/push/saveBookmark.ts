@@ -5,7 +5,7 @@ import { findByUrl } from '../../nextcloud/lookups';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import { postBookmark } from '../../nextcloud/writes';
 import { noPermission, type Attempt, type Result } from './attempt';
-import { findInTrash, lastKnown, waitForHolder } from './locate';
+import { findInTrash, lastKnown, locate, trashedAt, waitForHolder } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -27,8 +27,10 @@ export async function restoreBookmark(
   attempt: Attempt<Extract<BookmarkOp, { kind: 'restoreBookmark' }>>,
 ): Promise<Result> {
   const { content } = attempt.queued.op;
-  const known = (await lastKnown(attempt)) ?? content;
-  return aliveAs(attempt.target, await bringBack(attempt, { ...known, folderIds: content.folderIds }));
+  const known = await lastKnown(attempt);
+  const row = known && ((await trashedAt(attempt, known)) ?? (await locate(attempt, known)).row);
+  const current = row ? contentOf(row) : (known ?? content);
+  return aliveAs(attempt.target, await bringBack(attempt, { ...current, folderIds: content.folderIds }));
 }
 
 /** Where the server still has the bookmark, its texts are kept. */

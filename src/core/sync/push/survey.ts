@@ -1,3 +1,4 @@
+import { trashedUrls } from '../../nextcloud/lookups';
 import { folderContents, folderTree, mayWriteToShare } from '../../nextcloud/reads';
 import type { RemoteFolder } from '../../nextcloud/replies';
 import type { Server } from '../../nextcloud/server';
@@ -12,6 +13,7 @@ export interface Survey {
   folder(remoteId: number): Promise<RemoteFolder | undefined>;
   /** Whether the server's cached outline has this bookmark. It can be out of date either way. */
   lists(remoteId: number): Promise<boolean>;
+  urlInTrash(remoteId: number): Promise<string | undefined>;
   mayWrite(shareId: number): Promise<boolean>;
   forgetTree(): void;
 }
@@ -20,6 +22,7 @@ export function createSurvey(server: Server, userId: string, { shared }: { share
   const permissions = new Map<number, Promise<boolean>>();
   const readAgainFor = new Set<number>();
   let folders: Promise<Tree> | undefined;
+  let trash: Promise<Map<number, string>> | undefined;
   let listed: Promise<Set<number>[]> | undefined;
 
   const tree = (): Promise<Tree> =>
@@ -40,6 +43,7 @@ export function createSurvey(server: Server, userId: string, { shared }: { share
       listed ??= folderContents(server).then((contents) => [...contents.values()]);
       return (await listed).some((ids) => ids.has(remoteId));
     },
+    urlInTrash: async (remoteId) => (await (trash ??= trashedUrls(server))).get(remoteId),
     mayWrite(shareId) {
       const answer = permissions.get(shareId) ?? mayWriteToShare(server, shareId, userId).then((may) => may !== false);
       permissions.set(shareId, answer);

@@ -119,6 +119,16 @@ describe('an edit that meets a remote delete', () => {
     expect(web.find(remoteId)).toMatchObject({ title: 'Local', description: 'Remote' });
   });
 
+  test('finds it in the trash under a URL that was changed before', async () => {
+    const { phone, web, nextcloud, id, remoteId, expectAgreement } = await worldWithBookmark();
+    web.edit(remoteId, { url: link('moved') });
+    web.trash(remoteId);
+    await phone.change(id, { title: 'Local' });
+    await expectAgreement();
+    expect(web.bookmarks()).toMatchObject([{ id: remoteId, url: link('moved'), title: 'Local' }]);
+    expect([web.trashed(), nextcloud.throttle.strikes]).toEqual([[], 0]);
+  });
+
   test('and changes the URL survives a lost reply', async () => {
     const { phone, web, nextcloud, id, remoteId, expectAgreement } = await worldWithBookmark();
     web.destroy(remoteId);

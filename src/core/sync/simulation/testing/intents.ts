@@ -55,10 +55,11 @@ export function intentsOf(model: Model, phone: string) {
     added(link: string, row: Row): void {
       changed(link, { ...row, tags: [], folders: [] }, row);
     },
-    deleted(link: string): void {
+    /** A delete is meant for the bookmark that the phone knows, and spares one saved anew after that was destroyed. */
+    deleted(link: string, remoteId?: number): void {
       permit(`delete ${link}`);
       model.withdraw(phone, (wish) => wish.subject === link);
-      wishAbsent(link, 'existence', () => true);
+      model.wish(phone, link, 'existence', ({ live }) => !(remoteId ? live.has(remoteId) : rowsOf(live, link).length));
     },
     retagged(from: string, to?: string): void {
       permit(`untag ${from}`, `tag ${to}`);

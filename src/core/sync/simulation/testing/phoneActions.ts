@@ -23,6 +23,11 @@ export async function screenOf({ app }: Device) {
   return { bookmarks, folders, nameOf, rows: new Map<number, Row>(bookmarks.map((b) => [b.id, rowOf(b)])) };
 }
 
+async function remoteIdsOn({ app }: Device): Promise<Map<number, number>> {
+  const rows = await app.db.read((reader) => reader.all('SELECT id, remote_id FROM server_bookmarks'));
+  return new Map(rows.map((row) => [row.id, row.remote_id]));
+}
+
 /** One edit. What it meant is read off the screen, from the difference that it made there. */
 export async function actOnPhone(world, device: Device): Promise<string> {
   const { dice, model } = world;
@@ -31,6 +36,8 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const intents = intentsOf(model, name);
   const before = await world.unharmed(device, () => screenOf(device));
   const action = dice.weighted(ACTIONS);
+  if (action === 'remove' || action === 'undo')
+    before.remoteIds = await world.unharmed(device, () => remoteIdsOn(device));
   const b = dice.maybePick(before.bookmarks);
   const folder = dice.maybePick(before.folders);
   const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
@@ -132,7 +139,7 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     const link = linkName((old ?? row).url);
     differences.push(row ? JSON.stringify(row) : `${link} gone`);
     world.busy[phone].add(link);
-    if (!row && !indirect) intents.deleted(link);
+    if (!row && !indirect) intents.deleted(link, before.remoteIds?.get(id));
     else if (!old) intents.appeared(link, row, typed);
     else if (row && !indirect) intents.changed(link, old, row);
     if (!old && ['add', 'import'].includes(action)) intents.added(link, row);

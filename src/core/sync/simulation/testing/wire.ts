@@ -51,7 +51,7 @@ export class Wire {
     });
     if (request.method !== 'GET') {
       this.writes++;
-      this.world.observe(device.name);
+      this.world.observe(device.name, fault !== undefined);
     }
     return reply;
   }

@@ -39,8 +39,8 @@ export class World {
     this.trace?.push(line());
   }
 
-  observe(phone?: string): void {
-    this.model.observe(snapshotOf(this.nextcloud.web), phone);
+  observe(phone?: string, replyLost?: boolean): void {
+    this.model.observe(snapshotOf(this.nextcloud.web), phone, replyLost);
   }
 
   async run(): Promise<void> {
@@ -106,6 +106,7 @@ export class World {
   async relaunch(device: Device): Promise<void> {
     this.note(() => `${device.name} dies`);
     while (this.wire.steps.length > 0) await this.wire.steps.shift()();
+    this.model.unheard.syncEnded(device.name, true);
     await device.launch();
   }
 
@@ -126,6 +127,7 @@ export class World {
       else await wire.steps.splice(dice.between(0, wire.steps.length - 1), 1)[0]();
     }
     if (device.dead) return this.relaunch(device);
+    this.model.unheard.syncEnded(device.name, device.writesLeft < 0);
     device.statementsToLive = device.writesLeft = Infinity;
     if (library === device.app.library && (await library.pending.count()).total === 0) this.busy[device.name].clear();
   }
