@@ -1,7 +1,7 @@
 import type { SqlConnection, Unsubscribe } from '../ports';
 
 /** What a transaction changed, so that screens know which queries to repeat. */
-export type Topic = 'bookmarks' | 'folders' | 'tags' | 'trash' | 'outbox' | 'notices' | 'articles' | 'icons' | 'stale';
+export type Topic = 'bookmarks' | 'folders' | 'tags' | 'trash' | 'outbox' | 'notices' | 'articles' | 'stale';
 
 export type Reader = Pick<SqlConnection, 'all'>;
 
