@@ -53,9 +53,7 @@ export async function planQuery(db: Reader, query: BookmarkQuery, page?: PageReq
     ...criteria.filter((criterion) => !proven.includes(criterion)).map((criterion) => condition(criterion, bind, rank)),
     ...bounds(keys, order, page, bind),
   ];
-  const from = !start
-    ? 'bookmarks'
-    : `(${start.ordered ? start.select(bind) : `SELECT DISTINCT position FROM (${start.select(bind)})`})`;
+  const from = start ? `(${start.ordered ? start.select(bind) : inRankOrder(start.select(bind))})` : 'bookmarks';
   return {
     clauses: `FROM ${from} d CROSS JOIN bookmarks b WHERE ${conditions.join(' AND ')}
       ORDER BY ${keys.map((key) => (order.descending ? `${key} DESC` : key)).join()} LIMIT ${bind(page?.limit ?? -1)}`,
@@ -63,6 +61,9 @@ export async function planQuery(db: Reader, query: BookmarkQuery, page?: PageReq
     cursor: `json_array(${order.columns.map((column) => `b.${column}`).join()})`,
   };
 }
+
+/** IN sorts its list, so the walk can stop when the page is full. */
+const inRankOrder = (select: string): string => `SELECT rank AS position FROM bookmarks WHERE rank IN (${select})`;
 
 /** Undefined means the index of the sort order. */
 function startingSource(sources: Source[], byRank: boolean): Source | undefined {

@@ -8,7 +8,7 @@ import type { Criterion } from './criteria';
 export interface Source {
   /** A SELECT of one column, named `position`. */
   select(bind: Bind): string;
-  /** Infinity when it was too large to count. */
+  /** Infinity when it was too large to list. */
   size: number;
   /** It can be read in rank order, each rank once, and left early. */
   ordered: boolean;
@@ -16,35 +16,26 @@ export interface Source {
   proves: Criterion[];
 }
 
-// A set with more than this share of the library fills a page after a short scan, so it is not worth counting.
+// A set with more than this share of the library fills a page after a short scan, so it is not worth listing.
 const COMMON_SHARE = 1 / 20;
-const MIN_COUNTED = 400;
+const MIN_LISTED = 400;
 
 export async function librarySize(db: Reader): Promise<number> {
   const [row] = await db.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [EVERYTHING]);
   return row?.count ?? 0;
 }
 
-export async function sourcesOf(db: Reader, criteria: Criterion[], countHits: boolean): Promise<Source[]> {
+export async function sourcesOf(db: Reader, criteria: Criterion[], listHits: boolean): Promise<Source[]> {
   const sources: Source[] = [];
   const phrases: string[] = [];
   const indexed: Criterion[] = [];
-  let cap: number | undefined;
-  const counted = async (source: Omit<Source, 'size'>): Promise<Source> => {
-    cap ??= Math.max(MIN_COUNTED, Math.ceil((await librarySize(db)) * COMMON_SHARE));
-    const { params, bind } = statementParams();
-    const sql = `SELECT count(*) AS size FROM (${source.select(bind)} LIMIT ${bind(cap)})`;
-    const size = (await db.all<{ size: number }>(sql, params))[0]?.size ?? 0;
-    return { ...source, size: size < cap ? size : Infinity };
-  };
 
   for (const criterion of criteria.filter(({ negated }) => !negated)) {
     const text = criterion.kind === 'text' ? criterion.text : criterion.kind === 'site' ? fold(criterion.site) : '';
     const proves = criterion.kind === 'site' ? [] : [criterion];
     if (criterion.kind === 'labels') sources.push(await labelled(db, criterion));
-    else if (criterion.kind === 'duplicate')
-      sources.push(await counted({ select: duplicated, ordered: false, proves }));
-    else if ([...text].length < 3) sources.push(await counted({ select: startsTrigram(text), ordered: false, proves }));
+    else if (criterion.kind === 'duplicate') sources.push(await listed(db, duplicated, proves));
+    else if ([...text].length < 3) sources.push(await listed(db, startsTrigram(text), proves));
     else {
       phrases.push(`"${text.replace(/"/g, '""')}"`);
       indexed.push(...proves);
@@ -53,10 +44,29 @@ export async function sourcesOf(db: Reader, criteria: Criterion[], countHits: bo
   if (phrases.length > 0) {
     const select = (bind: Bind): string =>
       `SELECT rowid AS position FROM search WHERE search MATCH ${bind(phrases.join(' '))}`;
-    const hits = { select, ordered: true, proves: indexed };
-    sources.unshift(countHits ? await counted(hits) : { ...hits, size: Infinity });
+    sources.unshift(
+      listHits ? await listed(db, select, indexed) : { select, size: Infinity, ordered: true, proves: indexed },
+    );
   }
   return sources;
+}
+
+/** Runs the SELECT now and keeps its ranks, unless there are too many. */
+async function listed(db: Reader, select: Source['select'], proves: Criterion[]): Promise<Source> {
+  const cap = Math.max(MIN_LISTED, Math.ceil((await librarySize(db)) * COMMON_SHARE));
+  const { params, bind } = statementParams();
+  const [found] = await db.all<{ size: number; ranks: string }>(
+    `SELECT count(*) AS size, iif(count(*) < ${bind(cap)}, json_group_array(position)) AS ranks
+     FROM (${select(bind)} LIMIT ${bind(cap)})`,
+    params,
+  );
+  if (!found || found.size === cap) return { select, size: Infinity, ordered: false, proves };
+  return {
+    select: (bind) => `SELECT value AS position FROM json_each(${bind(found.ranks)})`,
+    size: found.size,
+    ordered: false,
+    proves,
+  };
 }
 
 async function labelled(db: Reader, criterion: Criterion & { kind: 'labels' }): Promise<Source> {
@@ -75,4 +85,4 @@ const duplicated = (): string =>
 
 /** The index holds nothing shorter than three letters, but it can list the trigrams that start with fewer. */
 const startsTrigram = (text: string) => (bind: Bind) =>
-  `SELECT doc AS position FROM search_trigrams WHERE term >= ${bind(text)} AND term <= ${bind(text + END_OF_PREFIX.repeat(2))}`;
+  `SELECT DISTINCT doc AS position FROM search_trigrams WHERE term >= ${bind(text)} AND term <= ${bind(text + END_OF_PREFIX.repeat(2))}`;
