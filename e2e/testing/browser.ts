@@ -2,12 +2,13 @@ import { chromium } from 'playwright-core';
 import { ensureChromium } from '../../scripts/chromium.mjs';
 
 /** No name but the machine's own resolves, so a test can never reach the internet. */
-export const launchChromium = () =>
-  chromium.launch({
-    executablePath: ensureChromium(),
-    args: [
-      '--disable-gpu',
-      '--disable-quic',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-    ],
-  });
+export const launchOptions = () => ({
+  executablePath: ensureChromium(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+});
+
+export const launchChromium = () => chromium.launch(launchOptions());

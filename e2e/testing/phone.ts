@@ -13,7 +13,10 @@ export const EMPTY_LIBRARY = { folders: [], bookmarks: [] };
 export type PhoneOptions = PreviewOptions & { browser?: BrowserContextOptions };
 
 /** A preview of its own and a fresh browser profile, with the app not yet opened. */
-export async function createPhone(chromium: Browser, { browser, ...previewOptions }: PhoneOptions = {}) {
+export async function createPhone(
+  chromium: Pick<Browser, 'newContext'>,
+  { browser, ...previewOptions }: PhoneOptions = {},
+) {
   const preview = await startPreview(previewOptions);
   const screen = { viewport: VIEWPORTS.phone, hasTouch: true, colorScheme: 'light', locale: 'en-US' } as const;
   const context = await chromium.newContext({ ...screen, baseURL: preview.origin, ...browser });
