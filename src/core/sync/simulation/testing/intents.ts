@@ -7,7 +7,11 @@ export function intentsOf(model: Model, phone: string) {
   const wishOfRow = (link: string, aspect: string, holds: (row: Row, server: Snapshot) => boolean) =>
     model.wish(phone, link, aspect, (server) => rowsOf(server.live, link).some((row) => holds(row, server)));
   const wishAbsent = (link: string, aspect: string, has: (row: Row) => boolean) =>
-    model.wish(phone, link, aspect, (server) => !rowsOf(server.live, link).some(has));
+    model.wish(phone, link, aspect, ({ live }) => {
+      // Where a link is on the server twice, the phone has edited only one of the two.
+      const rows = rowsOf(live, link);
+      return rows.length === 0 || !rows.every(has);
+    });
 
   function keep(link: string): void {
     permit(`keep ${link}`);

@@ -73,7 +73,11 @@ export async function actOnPhone(world, device: Device): Promise<string> {
       model.permit(name, `purge ${linkName(row.url)}`);
       world.busy[name].add(linkName(row.url));
     },
-    undo: widely(() => world.undo[name]?.app === app && world.undo[name].undo()),
+    undo: widely(async () => {
+      const last = world.undo[name];
+      // The screen shows no difference if the change was discarded after it had reached the server.
+      if (last?.app === app && (await last.undo())) recordDifference(world, name, 'undo', [], last.after, last.before);
+    }),
     discard: widely(async () => {
       const change = dice.maybePick(await pending.list(99));
       if (!change) return;
@@ -115,6 +119,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   if (device.dead) await world.relaunch(device);
   if (wide) world.busy[name].add('*');
   const after = await world.unharmed(device, () => screenOf(device));
+  if (world.undo[name]) world.undo[name] = { before, after, ...world.undo[name] };
   if (asked) {
     const expected = { ...before.rows.get(b.id), ...asked };
     expected.tags = [...new Set(expected.tags)].sort();
@@ -149,10 +154,14 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     }
     // An undo that takes back an unsent change leaves the server as it is, whatever others have made of it.
     // So does deleting a link that was never sent.
-    const cancelled =
-      !row &&
-      before.bookmarks.find((b) => b.id === id).syncState === 'pendingCreate' &&
-      !world.wire.posted.has(`${phone} ${link}`);
+    const isNew = before.bookmarks.find((b) => b.id === id)?.syncState === 'pendingCreate';
+    const cancelled = !row && isNew && !world.wire.posted.has(`${phone} ${link}`);
+    // Taking a tag or folder off a new link says nothing about the server's copy, which the phone has not seen.
+    if (isNew && row) {
+      const taken = (list: 'tags' | 'folders') => old[list].filter((item) => !row[list].includes(item));
+      const aspects = [...taken('tags').map((tag) => `tag ${tag}`), ...taken('folders').map((f) => `folder ${f}`)];
+      model.withdraw(phone, (wish) => wish.subject === link && aspects.includes(wish.aspect));
+    }
     if (undid || cancelled || (action.endsWith('Folder') && !(old && row)))
       model.withdraw(phone, (wish) => wish.subject === link);
   }
