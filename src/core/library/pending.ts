@@ -2,7 +2,7 @@ import type { Database, Reader, Transaction } from '../storage/database';
 import type { PendingChange, PendingChanges } from './api';
 import type { QueuedOp } from './ops';
 import { readOps } from './outbox';
-import { markStale, refreshBookmarks, refreshFolders } from './projection';
+import { markAllStale, refreshBookmarks, refreshFolders } from './projection';
 
 export async function countPending(db: Reader): Promise<{ total: number; parked: number }> {
   const [row] = await db.all<{ total: number; parked: number }>(
@@ -63,7 +63,7 @@ async function discard(tx: Transaction, seq: number): Promise<void> {
   const { target, op } = entry;
   await tx.run('DELETE FROM outbox WHERE seq = ?', [seq]);
   tx.touch('outbox');
-  if (target === null) return markStale(tx, 'SELECT id FROM bookmarks UNION ALL SELECT id FROM trash');
+  if (target === null) return markAllStale(tx);
 
   if (op.kind === 'createBookmark' || op.kind === 'createFolder') {
     await tx.run('DELETE FROM outbox WHERE target = ?', [target]);

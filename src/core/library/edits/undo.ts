@@ -1,7 +1,8 @@
 import type { SqlValue } from '../../ports';
 import type { Transaction } from '../../storage/database';
 import { storedValue } from '../../storage/values';
-import { markStale, refreshFolders } from '../projection';
+import { IS_TAG_OP } from '../outbox';
+import { markAllStale, markStale, refreshFolders } from '../projection';
 import { appendOps, type Editing, type NewOp } from './editing';
 
 /** Up to this many ops are sent as promptly as a single edit. */
@@ -72,8 +73,10 @@ export async function undo({ tx, now }: Editing, token: number): Promise<boolean
      WHERE reverses ISNULL OR reverses NOT IN (${retractable}) ORDER BY rowid`,
     [now],
   );
+  const tagOps = await tx.all(`SELECT 1 FROM outbox WHERE ${IS_TAG_OP} AND seq IN (${retractable})`);
   await tx.run(`DELETE FROM outbox WHERE seq IN (${retractable})`);
   await refreshFolders(tx);
+  if (tagOps.length > 0) await markAllStale(tx);
   await markStale(tx, `SELECT target FROM undo WHERE op ->> 'kind' <> 'restoreFolder'`);
   await beginUndoable(tx);
   tx.touch('outbox');

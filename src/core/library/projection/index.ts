@@ -1,3 +1,3 @@
 export { refreshBookmarks } from './refreshBookmarks';
 export { refreshFolders } from './refreshFolders';
-export { markStale } from './stale';
+export { markAllStale, markStale } from './stale';

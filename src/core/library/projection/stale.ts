@@ -20,6 +20,10 @@ export async function markStale(tx: Transaction, selectIds: string, params: read
   if (changes > 0 && (await refreshNewestStale(tx))) tx.touch('stale');
 }
 
+/** For a tag op that is taken back: it has also shown on whatever was pulled while it waited. */
+export const markAllStale = (tx: Transaction): Promise<void> =>
+  markStale(tx, 'SELECT id FROM bookmarks UNION ALL SELECT id FROM trash');
+
 /** Resolves to whether more may be left. */
 async function refreshNewestStale(tx: Transaction): Promise<boolean> {
   const rows = await tx.all<{ id: number }>(`SELECT id FROM stale_bookmarks ORDER BY rank DESC LIMIT ${ROWS_PER_TURN}`);

@@ -78,3 +78,14 @@ test('a rename is not undone by a bulk edit that read the old name', async () =>
       .sort(),
   ).toEqual(['bulk', 'new']);
 });
+
+test('undoing an unsent rename also restores the tag on bookmarks that were pulled meanwhile', async () => {
+  const { phone, web, nextcloud, expectAgreement } = await worldWithBookmark({ tags: ['old'] });
+  web.add({ url: link('b'), title: 'B', description: '', tags: ['old'] });
+  nextcloud.intercept(faults.status(500), { when: /^GET tag/, times: 1 });
+  const rename = await phone.edit.renameTag('old', 'new');
+  await phone.sync.syncNow();
+  expect((await phone.at(link('b'))).tags).toEqual(['new']);
+  await rename.undo();
+  await expectAgreement();
+});
