@@ -22,7 +22,7 @@ const project = (platform) => {
     },
     // Most packages that the app uses ship only ES modules, so name those that need no transforming.
     transformIgnorePatterns: [
-      '/node_modules/(@babel|@jest|@react-native/babel-preset|@testing-library|better-sqlite3|jest-(?!expo)|react/|react-reconciler|test-renderer)',
+      '/node_modules/(@babel|@jest|@react-native/babel-preset|@testing-library|better-sqlite3|node-forge|jest-(?!expo)|react/|react-reconciler|test-renderer)',
     ],
   };
 };

@@ -31,7 +31,7 @@ export async function runOnHermes(path) {
     format: 'iife',
     platform: 'neutral',
     conditions: ['react-native'],
-    mainFields: ['react-native', 'main'],
+    mainFields: ['react-native', 'browser', 'main'],
   });
   const { code } = await transformAsync(outputFiles[0].text, {
     filename: 'bundle.js',

@@ -28,3 +28,6 @@ for (const { prototype } of [Array, String]) {
 globalThis.AbortController = class {
   signal = { aborted: false };
 };
+
+// The phones' Intl has only Collator, DateTimeFormat and NumberFormat. linkedom makes one of the last as it loads.
+globalThis.Intl = { NumberFormat: class {}, getCanonicalLocales: (locales) => [locales ?? []].flat() };
