@@ -102,7 +102,11 @@ test('a bookmark in a read-only shared folder offers no edits', async () => {
   await list.openMenu('Bread');
   await list.menuItem('Share').waitFor();
   expect(await list.menuItem('Edit').or(list.menuItem('Delete')).count()).toBe(0);
-  await list.menuItem('Select').click();
+  await list.menuItem('Details').click();
+  await phone.see('shared with you for reading only');
+  await phone.see(BREAD.url);
+  await phone.button('Close').click();
+  await list.choose('Bread', 'Select');
   await phone.button('Export').waitFor();
   expect(await phone.button(/^(Add tags|Move|Delete)$/).count()).toBe(0);
 });
@@ -166,7 +170,7 @@ test.each(['light', 'dark'] as const)('the list and its sheets are accessible in
   await phone.field('Search').fill('re');
   await page.getByTestId('highlight').first().waitFor();
   await check();
-  for (const opener of ['Browse tags and folders', 'Sort', 'More actions']) {
+  for (const opener of ['Browse filters', 'Sort', 'More actions']) {
     await phone.button(opener).first().click();
     await page.getByRole('dialog').waitFor();
     expect(await phone.button('Settings').count()).toBe(0);

@@ -65,7 +65,7 @@ test('among thousands of tags the most used are chips, and the rest are found in
   await expect.poll(async () => (await chips()).slice(0, 2)).toEqual(['All', 'common']);
   expect((await chips()).length).toBeLessThan(50);
 
-  await phone.button('Browse tags and folders').click();
+  await phone.button('Browse filters').click();
   await phone.field('Find a tag or folder').fill('D499');
   await phone.button('d499').click();
   await expect.poll(listOf(phone).titles).toEqual(['Link 499']);

@@ -174,3 +174,24 @@ test('a large tree opens branch by branch, and the trash restores a folder and c
   await expect.poll(() => web.trashed()).toEqual([]);
   expect(web.bookmarks()).toHaveLength(2);
 });
+
+test('all duplicates whose notes fit merge at once, and the rest are left to review', async () => {
+  const pair = (url: string, notes: string[]) =>
+    notes.map((description, at) => ({ url: `${url}?utm_source=${at}`, description, tags: [`t${at}`] }));
+  const tooLong = ['a', 'b'].map((letter) => letter.repeat(600));
+  const phone = await connectedPhone({
+    library: libraryOf([], [...pair(RYE, ['a', 'b']), ...pair(SPELT, ['', 'c']), ...pair(OATS, tooLong)]),
+  });
+  await openFromSettings(phone, 'Duplicates');
+  await phone.button('Merge all').click();
+  await pressInDialog(phone, 'Merge');
+  await phone.see('Merged 2 extra copies');
+  await expect.poll(() => phone.page.getByTestId('duplicate-group').count()).toBe(1);
+  await phone.see("The notes won't fit");
+  await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(4);
+  await expect
+    .poll(() => onServer(phone, `${RYE}?utm_source=0`))
+    .toMatchObject({ description: 'a\n\nb', tags: ['t0', 't1'] });
+  await phone.button('Undo').click();
+  await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(6);
+});

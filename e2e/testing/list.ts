@@ -28,12 +28,9 @@ export function listOf({ page, cards }: Phone) {
     scroller: page.getByTestId('bookmark-list'),
     chip: (name: string) => page.getByTestId('filter-chip').and(exactly('button', name)),
     status: () => page.getByTestId('sync-status').innerText(),
-    /** From top to bottom. Recycled cards are in no order in the document. */
     titles: () =>
       cards.evaluateAll((elements) =>
-        elements
-          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-          .map((element) => element.querySelector('[aria-label]')?.getAttribute('aria-label')),
+        elements.map((element) => element.querySelector('[aria-label]')?.getAttribute('aria-label')),
       ),
     openMenu: (title: string) => card(title).getByRole('button', { name: 'More actions' }).click(),
     async choose(title: string, item: string) {

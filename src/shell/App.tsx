@@ -10,7 +10,7 @@ import { BlockedScreen } from '../screens/blocked/BlockedScreen';
 import { usePreferences } from '../state/preferences';
 import { session, useSession } from '../state/session';
 import { WorkspaceProvider } from '../state/workspace';
-import { OverlayHost, PAPER_THEMES, ThemeRoot } from '../ui';
+import { CrashGuard, OverlayHost, PAPER_THEMES, Screen, ThemeRoot } from '../ui';
 import { LockGate } from './lock/LockGate';
 import { Navigation } from './Navigation';
 
@@ -29,9 +29,11 @@ export function App(): ReactNode {
   return (
     <I18nProvider i18n={i18n}>
       <ThemeRoot scheme={scheme}>
-        <LockGate>
-          <Content />
-        </LockGate>
+        <CrashGuard frame={(message) => <Screen scroll>{message}</Screen>}>
+          <LockGate>
+            <Content />
+          </LockGate>
+        </CrashGuard>
       </ThemeRoot>
     </I18nProvider>
   );

@@ -3,14 +3,16 @@ import {
   DefaultTheme,
   NavigationContainer,
   useIsFocused,
+  useNavigation,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Routes } from '../state/routes';
-import { ActiveScreen, useColors, useIsDark } from '../ui';
+import { ActiveScreen, CrashGuard, Screen, useColors, useIsDark } from '../ui';
 import { useShareIntake } from './share/useShareIntake';
+import { useBrowserBack } from './useBrowserBack';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -40,9 +42,17 @@ const INVISIBLE: object = { visibility: 'hidden' };
 
 function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
+  const navigation = useNavigation();
   return (
     <ActiveScreen value={focused}>
-      <View style={[styles.fill, IN_BROWSER && !focused && INVISIBLE]}>{children}</View>
+      <View style={[styles.fill, IN_BROWSER && !focused && INVISIBLE]}>
+        <CrashGuard
+          onClose={navigation.canGoBack() ? navigation.goBack : undefined}
+          frame={(message) => <Screen scroll>{message}</Screen>}
+        >
+          {children}
+        </CrashGuard>
+      </View>
     </ActiveScreen>
   );
 }
@@ -50,6 +60,7 @@ function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
 export function Navigation({ connected }: { connected: boolean }): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
   useShareIntake(navigation, connected);
+  useBrowserBack(navigation);
   const dark = useIsDark();
   const { background } = useColors();
   const theme = useMemo(() => {
@@ -57,12 +68,7 @@ export function Navigation({ connected }: { connected: boolean }): ReactNode {
     return { ...base, colors: { ...base.colors, background } };
   }, [background, dark]);
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}

@@ -1,16 +1,19 @@
 import { useMemo } from 'react';
 import type { Folder, FolderId } from '../core';
-import { useLibraryQuery } from './useLibraryQuery';
+import { useLibraryQuery, type Read } from './useLibraryQuery';
 
 export interface Folders {
   tree: Folder[];
   byId: ReadonlyMap<FolderId, Folder>;
 }
 
-/** Undefined until they have been read. */
-export function useFolders(): Folders | undefined {
-  const { data: tree } = useLibraryQuery(['folders', 'bookmarks'], ['folders'], ({ library }) =>
+export function useFoldersRead(): Read<Folders> {
+  const { data: tree, isError } = useLibraryQuery(['folders', 'bookmarks'], ['folders'], ({ library }) =>
     library.folders.tree(),
   );
-  return useMemo(() => tree && { tree, byId: new Map(tree.map((folder) => [folder.id, folder])) }, [tree]);
+  const data = useMemo(() => tree && { tree, byId: new Map(tree.map((folder) => [folder.id, folder])) }, [tree]);
+  return { data, isError };
 }
+
+/** For what can be shown without them: undefined until they have been read. */
+export const useFolders = (): Folders | undefined => useFoldersRead().data;

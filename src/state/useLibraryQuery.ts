@@ -2,6 +2,12 @@ import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '
 import type { Topic, Workspace } from '../core';
 import { useWorkspace } from './workspace';
 
+/** `data` is undefined until it has been read. */
+export interface Read<T> {
+  data: T | undefined;
+  isError: boolean;
+}
+
 interface Options {
   enabled?: boolean;
   /** Shows the last key's result until the new one is in, as while typing. */

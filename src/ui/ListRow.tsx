@@ -28,6 +28,7 @@ export interface ListRowProps {
 }
 
 const MAX_INDENT = 6;
+const MAX_LINES = 5;
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, detail, icon, value, onPress, kind = 'button', checked = false, destructive, disabled } = props;
@@ -36,7 +37,13 @@ export function ListRow(props: ListRowProps): ReactNode {
     <View style={[styles.content, { paddingStart: 16 + 16 * Math.min(props.indent ?? 0, MAX_INDENT) }]}>
       {icon && <Icon name={icon} tone={destructive ? 'error' : 'secondaryText'} />}
       <View style={styles.grow}>
-        <Text tone={destructive ? 'error' : disabled ? 'secondaryText' : 'text'}>{title}</Text>
+        <Text
+          tone={destructive ? 'error' : disabled ? 'secondaryText' : 'text'}
+          numberOfLines={MAX_LINES}
+          style={styles.title}
+        >
+          {title}
+        </Text>
         {!!detail && <Text variant="detail">{detail}</Text>}
       </View>
       {!!value && <Text variant="detail">{value}</Text>}
@@ -94,6 +101,8 @@ function Mark({ kind, checked }: Required<Pick<ListRowProps, 'kind' | 'checked'>
 const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
+  // As wide as its text, so that a right-to-left name stays beside its icon.
+  title: { alignSelf: 'flex-start', maxWidth: '100%' },
   content: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 14, paddingEnd: 16, paddingVertical: 10 },
   disabled: { opacity: 0.38 },
   track: {

@@ -12,6 +12,7 @@ export function useBackButton(onBack: () => void, enabled = true): void {
     if (!listening) return;
     const onKey = (event: KeyboardEvent): void => {
       if (event.key !== 'Escape' || listeners.at(-1) !== id || document.querySelector('dialog[open]')) return;
+      event.preventDefault();
       event.stopImmediatePropagation();
       goBack();
     };

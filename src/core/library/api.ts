@@ -5,6 +5,7 @@ import type {
   BookmarkContent,
   BookmarkId,
   BookmarkQuery,
+  Copies,
   Folder,
   FolderId,
   Notice,
@@ -41,7 +42,7 @@ export interface BookmarkQueries {
   /** The tags and the folder that recent bookmarks of this link's site use most. */
   usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
   /** Editable bookmarks that are one link by the duplicate rule, oldest first in each group. */
-  duplicateGroups(limit: number): Promise<Bookmark[][]>;
+  duplicateGroups(limit: number): Promise<Copies[]>;
 }
 
 export interface TagQueries {
@@ -112,6 +113,8 @@ export interface Edits {
     others: readonly BookmarkId[],
     text: { title: string; description: string },
   ): Promise<Undoable>;
+  /** Merges each group as `proposeMerge` would, unless its notes won't fit. `changed` counts the copies removed. */
+  mergeAllDuplicates(): Promise<Undoable>;
   /** Answers with the existing folder when the parent has one of that name. */
   createFolder(title: string, parentId: FolderId): Promise<FolderId>;
   updateFolder(id: FolderId, change: { title?: string; parentId?: FolderId }): Promise<void>;

@@ -90,3 +90,6 @@ export type Notice =
   | { kind: 'broughtBack'; title: string }
   /** The folder that something was bound for is gone, so it went to the nearest surviving parent. */
   | { kind: 'folderGone'; title: string; folder: string };
+
+/** Bookmarks of one link, oldest first. */
+export type Copies = [Bookmark, ...Bookmark[]];

@@ -5,6 +5,14 @@ import type { WebPageProps } from './types';
 /** Without `allow-same-origin` a page has an origin of its own, even one that the preview itself serves. */
 const SANDBOX = 'allow-scripts allow-forms';
 const FILL = { flex: 1, width: '100%', minHeight: 0, border: 0, background: 'white' };
+const NOTE = {
+  margin: 0,
+  padding: 8,
+  font: '12px sans-serif',
+  color: 'black',
+  background: 'white',
+  borderBottom: '1px dashed',
+};
 
 /** A browser hides a frame's address and history, so steps are counted by its loads, and taken on the tab's history. */
 export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
@@ -29,14 +37,19 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   }
 
   return (
-    <iframe
-      title={label}
-      data-testid="web-page"
-      src={isWebLink(url) ? url : 'about:blank'}
-      sandbox={SANDBOX}
-      referrerPolicy="no-referrer"
-      onLoad={loaded}
-      style={FILL}
-    />
+    <>
+      {isWebLink(url) && !url.startsWith(`${location.origin}/`) && (
+        <p style={NOTE}>Preview: this page is in a frame, which many sites refuse. A phone shows it in a web view.</p>
+      )}
+      <iframe
+        title={label}
+        data-testid="web-page"
+        src={isWebLink(url) ? url : 'about:blank'}
+        sandbox={SANDBOX}
+        referrerPolicy="no-referrer"
+        onLoad={loaded}
+        style={FILL}
+      />
+    </>
   );
 }

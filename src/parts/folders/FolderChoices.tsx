@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ROOT_FOLDER, type FolderId } from '../../core';
-import { useFolders } from '../../state/folders';
-import { ListRow, Spinner, type ListRowProps } from '../../ui';
+import { useFoldersRead, type Folders } from '../../state/folders';
+import { ListRow, type ListRowProps } from '../../ui';
+import { Loaded } from '../Loaded';
 import { ancestry, isReadOnly } from './folderNames';
 import { FolderTree } from './FolderTree';
 
@@ -16,11 +17,23 @@ export interface FolderChoicesProps {
   onNewFolder?(name: string): void;
 }
 
-export function FolderChoices({ chosen = [], moving, onChoose, onNewFolder }: FolderChoicesProps): ReactNode {
+export function FolderChoices(props: FolderChoicesProps): ReactNode {
   const { t } = useLingui();
-  const folders = useFolders();
-  if (!folders) return <Spinner label={t`Loading folders`} />;
+  return (
+    <Loaded read={useFoldersRead()} label={t`Loading folders`}>
+      {(folders) => <Choices {...props} folders={folders} />}
+    </Loaded>
+  );
+}
 
+function Choices({
+  folders,
+  chosen = [],
+  moving,
+  onChoose,
+  onNewFolder,
+}: FolderChoicesProps & { folders: Folders }): ReactNode {
+  const { t } = useLingui();
   const option = (id: FolderId): Partial<ListRowProps> => ({
     testID: 'folder-option',
     disabled: isReadOnly(folders, id) || ancestry(folders, id).some((folder) => folder.id === moving),

@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fold, type Folder, type FolderId } from '../../core';
 import type { Folders } from '../../state/folders';
-import { EmptyState, IconButton, ListRow, type ListRowProps } from '../../ui';
+import { EmptyState, IconButton, ListRow, VirtualList, type ListRowProps } from '../../ui';
 import { FindField } from '../FindField';
 import { accessText, ancestry, folderIcon, folderPath, folderTitle } from './folderNames';
 
@@ -65,7 +64,7 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
       {(folders.tree.length >= SEARCHABLE_FROM || !!typed) && (
         <FindField label={t`Find a folder`} value={typed} onChange={setTyped} />
       )}
-      <FlashList
+      <VirtualList
         key={search}
         data={found ?? shown}
         keyExtractor={({ id }) => String(id)}

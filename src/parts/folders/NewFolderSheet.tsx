@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { parseFolderName, ROOT_FOLDER, type FolderId } from '../../core';
 import { useFolders } from '../../state/folders';
 import { useWorkspace } from '../../state/workspace';
-import { Card, ListRow, Sheet } from '../../ui';
+import { Card, ListRow, Sheet, showToast } from '../../ui';
 import { NameForm } from '../NameForm';
 import { folderNameProblemText } from '../problemText';
 import { runEdit } from '../runEdit';
@@ -27,7 +27,9 @@ export function NewFolderSheet({ name = '', onCreated, onDismiss, ...props }: Ne
   const text = useSheetText(name, onDismiss);
 
   async function create(title: string): Promise<void> {
-    await runEdit(async () => onCreated(await library.edit.createFolder(title, parentId)));
+    // Said aloud, because the folder stays even if the form that it was made from is discarded.
+    if (await runEdit(async () => onCreated(await library.edit.createFolder(title, parentId))))
+      showToast(t`Folder created`);
   }
 
   if (choosingParent) {

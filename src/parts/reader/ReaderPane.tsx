@@ -6,7 +6,8 @@ import { siteOf, type Bookmark, type BookmarkId, type CopyState } from '../../co
 import { network } from '../../device/network';
 import type { WebPageHandle } from '../../device/webView/types';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
-import { EmptyState, makeStyles, showToast, TopBar } from '../../ui';
+import { makeStyles, showToast, TopBar } from '../../ui';
+import { ReadFailed } from '../ReadFailed';
 import { ReaderContent } from './ReaderContent';
 import { ReaderMenu } from './ReaderMenu';
 import { ReaderToolbar } from './ReaderToolbar';
@@ -23,7 +24,7 @@ export interface ReaderPaneProps {
 
 export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode {
   const { t } = useLingui();
-  const { data, isError, refetch } = useLibraryQuery(
+  const { data, isError } = useLibraryQuery(
     ['bookmarks', 'articles'],
     // Its own key each time, because what an earlier visit cached would decide which view opens.
     ['reader', bookmarkId, useId()],
@@ -44,13 +45,7 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
   return (
     <>
       <TopBar title={t`Reader`} closes={pane.closes} onBack={pane.onClose} />
-      {isError && (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t`Can't open this bookmark`}
-          action={{ label: t`Try again`, onPress: () => void refetch() }}
-        />
-      )}
+      {isError && <ReadFailed />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export function Unavailable({ bookmark, ...state }: EmptyStateProps & { bookmark
           )}
           {!!bookmark.description && <Text selectable>{bookmark.description}</Text>}
           <Detail icon="link-variant" text={bookmark.url} />
-          <Detail icon="tag-outline" text={bookmark.tags.join(', ')} />
+          <Detail icon="pound" text={bookmark.tags.join(', ')} />
           <Detail icon="folder-outline" text={folderNames.join(', ')} />
         </View>
       </Card>

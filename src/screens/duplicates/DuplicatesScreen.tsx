@@ -1,56 +1,57 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { parseText, proposeMerge, type Copies } from '../../core';
 import { Column } from '../../parts/Column';
 import { BookmarkSummary } from '../../parts/BookmarkSummary';
-import { ReadFailed } from '../../parts/ReadFailed';
+import { Loaded } from '../../parts/Loaded';
 import type { ScreenProps } from '../../state/routes';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
-import { Button, Card, Divider, EmptyState, GUTTER, Screen, Spinner, Text } from '../../ui';
-import { MergeSheet, type Copies } from './MergeSheet';
+import { Button, Card, Divider, EmptyState, GUTTER, Screen, Text, VirtualList } from '../../ui';
+import { MergeAllButton } from './MergeAllButton';
+import { MergeSheet } from './MergeSheet';
 
 const FIRST_PAGE = 40;
 const COPIES_SHOWN = 4;
+
+const notesFit = (copies: Copies): boolean => parseText(proposeMerge(copies).description).ok;
 
 export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): ReactNode {
   const { t } = useLingui();
   const [limit, setLimit] = useState(FIRST_PAGE);
   const [merging, setMerging] = useState<Copies>();
-  const {
-    data: groups,
-    isError,
-    refetch,
-  } = useLibraryQuery(
+  const read = useLibraryQuery(
     ['bookmarks'],
     ['duplicates', limit],
-    ({ library }) => library.bookmarks.duplicateGroups(limit) as Promise<Copies[]>,
+    ({ library }) => library.bookmarks.duplicateGroups(limit),
     { keepPrevious: true },
   );
 
+  const several = (read.data ?? []).filter(notesFit).length > 1;
+
   return (
-    <Screen title={t`Duplicates`} onBack={navigation.goBack}>
+    <Screen title={t`Duplicates`} onBack={navigation.goBack} footer={several && <MergeAllButton />}>
       <Column>
-        {isError ? (
-          <ReadFailed onRetry={refetch} />
-        ) : !groups ? (
-          <Spinner label={t`Looking for duplicates`} />
-        ) : groups.length === 0 ? (
-          <EmptyState
-            icon="check-all"
-            title={t`No duplicates`}
-            message={t`Links that differ only by a final slash or by tracking parameters appear here.`}
-          />
-        ) : (
-          <FlashList
-            data={groups}
-            keyExtractor={([first]) => String(first.id)}
-            renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
-            onEndReached={() => groups.length === limit && setLimit(limit * 2)}
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
-        )}
+        <Loaded read={read} label={t`Looking for duplicates`}>
+          {(groups) =>
+            groups.length === 0 ? (
+              <EmptyState
+                icon="check-all"
+                title={t`No duplicates`}
+                message={t`Links that differ only by a final slash or by tracking parameters appear here.`}
+              />
+            ) : (
+              <VirtualList
+                data={groups}
+                keyExtractor={([first]) => String(first.id)}
+                renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
+                onEndReached={() => groups.length === limit && setLimit(limit * 2)}
+                maintainVisibleContentPosition={{ disabled: true }}
+              />
+            )
+          }
+        </Loaded>
       </Column>
       {merging && <MergeSheet copies={merging} onDismiss={() => setMerging(undefined)} />}
     </Screen>
@@ -72,7 +73,7 @@ function Group({ copies, onReview }: { copies: Copies; onReview(): void }): Reac
         ))}
         <View style={styles.footer}>
           <Text variant="label" tone="secondaryText">
-            {plural(count, { one: '# copy', other: '# copies' })}
+            {notesFit(copies) ? plural(count, { one: '# copy', other: '# copies' }) : t`The notes won't fit`}
           </Text>
           <Button
             label={t`Review`}

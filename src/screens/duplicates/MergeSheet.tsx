@@ -1,15 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  hasOwnTitle,
-  joinNotes,
-  parseText,
-  proposeMerge,
-  uniqueTags,
-  type Bookmark,
-  type BookmarkId,
-} from '../../core';
+import { hasOwnTitle, joinNotes, parseText, proposeMerge, uniqueTags, type BookmarkId, type Copies } from '../../core';
 import { Filing } from '../../parts/BookmarkSummary';
 import { textProblemText } from '../../parts/problemText';
 import { runEdit, runUndoable } from '../../parts/runEdit';
@@ -17,7 +9,8 @@ import { useSheetText, type SheetText } from '../../parts/useSheetText';
 import { useWorkspace } from '../../state/workspace';
 import { Button, Card, Chip, ListRow, Sheet, showToast, Text, TextField } from '../../ui';
 
-export type Copies = [Bookmark, ...Bookmark[]];
+// Copies differ at the end of their address, so a long one loses its middle.
+const withoutMiddle = (url: string): string => url.replace(/^(.{30}).{2,}(.{40})$/su, '$1…$2');
 
 interface Merge {
   keepId: BookmarkId;
@@ -92,7 +85,7 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
             <ListRow
               key={id}
               kind="radio"
-              title={url}
+              title={withoutMiddle(url)}
               checked={id === merge.keepId}
               onPress={() => change({ keepId: id })}
             />

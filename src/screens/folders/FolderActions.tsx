@@ -98,7 +98,7 @@ export function FolderActions({
             editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
             {
               label: t`Keep offline`,
-              icon: 'download-outline',
+              icon: 'arrow-down-circle-outline',
               onPress: () => void keepOffline({ query: { filter: { type: 'folder', id } } }),
             },
             editable && {

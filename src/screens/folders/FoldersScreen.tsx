@@ -4,15 +4,16 @@ import { Column } from '../../parts/Column';
 import { folderTitle } from '../../parts/folders/folderNames';
 import { FolderTree } from '../../parts/folders/FolderTree';
 import { NewFolderSheet } from '../../parts/folders/NewFolderSheet';
+import { Loaded } from '../../parts/Loaded';
 import { useShowFiltered } from '../../parts/useShowFiltered';
-import { useFolders } from '../../state/folders';
+import { useFoldersRead } from '../../state/folders';
 import type { ScreenProps } from '../../state/routes';
-import { Button, EmptyState, IconButton, Screen, Spinner } from '../../ui';
+import { Button, EmptyState, IconButton, Screen } from '../../ui';
 import { FolderActions, type FolderTask } from './FolderActions';
 
 export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode {
   const { t, i18n } = useLingui();
-  const folders = useFolders();
+  const read = useFoldersRead();
   const showFiltered = useShowFiltered();
   const [creating, setCreating] = useState(false);
   const [task, setTask] = useState<FolderTask>();
@@ -27,34 +28,36 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode
       }
     >
       <Column>
-        {!folders ? (
-          <Spinner label={t`Loading folders`} />
-        ) : folders.tree.length === 0 ? (
-          <EmptyState
-            icon="folder-outline"
-            title={t`No folders yet`}
-            message={t`Create one here, or while you save a link.`}
-          />
-        ) : (
-          <FolderTree
-            folders={folders}
-            row={(folder) => {
-              const name = folderTitle(folder);
-              return {
-                value: i18n.number(folder.count),
-                testID: 'folder-row',
-                onPress: () => showFiltered({ type: 'folder', id: folder.id }),
-                trailing: (
-                  <IconButton
-                    icon="dots-vertical"
-                    label={t`Actions for ${name}`}
-                    onPress={() => setTask({ folder, step: 'menu' })}
-                  />
-                ),
-              };
-            }}
-          />
-        )}
+        <Loaded read={read} label={t`Loading folders`}>
+          {(folders) =>
+            folders.tree.length === 0 ? (
+              <EmptyState
+                icon="folder-outline"
+                title={t`No folders yet`}
+                message={t`Create one here, or while you save a link.`}
+              />
+            ) : (
+              <FolderTree
+                folders={folders}
+                row={(folder) => {
+                  const name = folderTitle(folder);
+                  return {
+                    value: i18n.number(folder.count),
+                    testID: 'folder-row',
+                    onPress: () => showFiltered({ type: 'folder', id: folder.id }),
+                    trailing: (
+                      <IconButton
+                        icon="dots-vertical"
+                        label={t`Actions for ${name}`}
+                        onPress={() => setTask({ folder, step: 'menu' })}
+                      />
+                    ),
+                  };
+                }}
+              />
+            )
+          }
+        </Loaded>
       </Column>
       {creating && <NewFolderSheet onCreated={stopCreating} onDismiss={stopCreating} />}
       {task && <FolderActions {...task} onChange={setTask} />}

@@ -1,9 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Card, Divider, GUTTER, ListRow, ProgressBar, SectionLabel, Text } from '../../ui';
+import { Banner, Card, Divider, GUTTER, ListRow, ProgressBar, SectionLabel, Text, VirtualList } from '../../ui';
 import { formatText, remarkText } from './importText';
 import type { ChosenFile, ImportStep } from './useImport';
 
@@ -12,7 +11,7 @@ type Step = Extract<ImportStep, ChosenFile>;
 /** What the file holds and, once the import runs, what became of it. */
 export function ImportReport({ step }: { step: Step }): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={step.file.remarks}
       renderItem={({ item }) => <ListRow title={item.subject} detail={remarkText(item)} />}
       ListHeaderComponent={<Summary step={step} />}
@@ -62,9 +61,11 @@ function Summary({ step }: { step: Step }): ReactNode {
           )}
         </View>
         <Divider />
-        {counts.map(([title, count]) => (
-          <ListRow key={title} title={title} value={i18n.number(count)} />
-        ))}
+        {counts
+          .filter(([, count]) => count > 0 || step.kind === 'importing')
+          .map(([title, count]) => (
+            <ListRow key={title} title={title} value={i18n.number(count)} />
+          ))}
       </Card>
       {step.kind === 'found' && (
         <Text variant="detail">{t`Links that you already have gain tags and folders. Nothing is overwritten.`}</Text>

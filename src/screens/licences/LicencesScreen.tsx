@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../state/routes';
-import { ListRow, Screen, Sheet, Text } from '../../ui';
+import { ListRow, Screen, Sheet, Text, VirtualList } from '../../ui';
 import notices from './notices.json';
 
 type Notice = (typeof notices.packages)[number];
@@ -13,7 +12,7 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactNo
   const [opened, setOpened] = useState<Notice>();
   return (
     <Screen title={t`Open-source licences`} onBack={navigation.goBack}>
-      <FlashList
+      <VirtualList
         data={notices.packages}
         keyExtractor={({ name, version }) => `${name} ${version}`}
         ListHeaderComponent={

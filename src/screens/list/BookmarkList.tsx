@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { BookmarkId } from '../../core';
 import { ReadFailed } from '../../parts/ReadFailed';
 import { useWorkspace } from '../../state/workspace';
-import { GUTTER, useColors } from '../../ui';
+import { GUTTER, useColors, VirtualList } from '../../ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
 import { NothingToShow } from './NothingToShow';
@@ -58,7 +57,7 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
     );
   }
   return (
-    <FlashList
+    <VirtualList
       {...shared}
       key={key}
       ref={list}

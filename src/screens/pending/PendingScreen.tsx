@@ -2,14 +2,14 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { BookmarkId, PendingChange } from '../../core';
-import { ReadFailed } from '../../parts/ReadFailed';
+import { Loaded } from '../../parts/Loaded';
 import { runEdit } from '../../parts/runEdit';
 import { syncTrouble } from '../../parts/syncTrouble';
 import { useFolders } from '../../state/folders';
 import type { ScreenProps } from '../../state/routes';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
 import { useSyncStatus, useWorkspace } from '../../state/workspace';
-import { Banner, Button, EmptyState, Screen, SectionLabel, Spinner } from '../../ui';
+import { Banner, Button, EmptyState, Screen, SectionLabel } from '../../ui';
 import { ChangeCard } from './ChangeCard';
 import { NoticeCard } from './NoticeCard';
 
@@ -21,13 +21,13 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
   const status = useSyncStatus();
   const folders = useFolders();
   const [limit, setLimit] = useState(PAGE);
-  const { data, isError, refetch } = useLibraryQuery(
+  const read = useLibraryQuery(
     ['outbox', 'notices'],
     ['pending', limit],
     async () => ({ changes: await library.pending.list(limit), notices: await library.notices.list(limit) }),
     { keepPrevious: true },
   );
-  const { changes = [], notices = [] } = data ?? {};
+  const { changes = [], notices = [] } = read.data ?? {};
   const failed = changes.filter(({ parked }) => parked);
   const waiting = changes.filter(({ parked }) => !parked);
   const trouble = syncTrouble(status);
@@ -71,15 +71,17 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
       {Math.max(changes.length, notices.length) === limit && (
         <Button mode="text" label={t`Show more`} onPress={() => setLimit(limit + PAGE)} />
       )}
-      {isError && <ReadFailed onRetry={refetch} />}
-      {!data && !isError && <Spinner label={t`Loading`} />}
-      {data && changes.length + notices.length === 0 && (
-        <EmptyState
-          icon="cloud-check-outline"
-          title={t`Nothing is waiting`}
-          message={t`Every change made on this phone has reached your server.`}
-        />
-      )}
+      <Loaded read={read} label={t`Loading`}>
+        {() =>
+          changes.length + notices.length === 0 && (
+            <EmptyState
+              icon="cloud-check-outline"
+              title={t`Nothing is waiting`}
+              message={t`Every change made on this phone has reached your server.`}
+            />
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

@@ -52,7 +52,7 @@ export function describeChange({ op }: PendingChange, folderName: FolderName): C
       return plain('restore', t`Restore folder`);
     case 'renameTag': {
       const title = op.to;
-      return plain('tag-outline', t`Rename tag`, t`Rename to “${title}”`);
+      return plain('pound', t`Rename tag`, t`Rename to “${title}”`);
     }
     case 'deleteTag':
       return plain('tag-remove-outline', t`Delete tag`);

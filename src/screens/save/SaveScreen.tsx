@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { readShare } from '../../core';
-import { ReadFailed } from '../../parts/ReadFailed';
+import { Loaded } from '../../parts/Loaded';
 import type { ScreenProps } from '../../state/routes';
-import { EmptyState, Screen, Spinner } from '../../ui';
+import { EmptyState, Screen } from '../../ui';
 import { BookmarkForm } from './BookmarkForm';
 import { useOpening, type Opening } from './opening';
 import { ReadOnlyBookmark } from './ReadOnlyBookmark';
@@ -44,15 +44,15 @@ export function SaveScreen({ route, navigation }: ScreenProps<'Save'>): ReactNod
   }
   return (
     <Screen title={bookmarkId === undefined ? t`New bookmark` : t`Edit bookmark`} closes onBack={navigation.goBack}>
-      {read.isPending && <Spinner label={t`Loading`} />}
-      {read.isSuccess && (
-        <EmptyState
-          icon="bookmark-off-outline"
-          title={t`This bookmark is gone`}
-          message={t`It was deleted. You may find it in the trash.`}
-        />
-      )}
-      {read.isError && <ReadFailed onRetry={read.refetch} />}
+      <Loaded read={read} label={t`Loading`}>
+        {() => (
+          <EmptyState
+            icon="bookmark-off-outline"
+            title={t`This bookmark is gone`}
+            message={t`It was deleted. You may find it in the trash.`}
+          />
+        )}
+      </Loaded>
     </Screen>
   );
 }

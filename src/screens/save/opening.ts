@@ -11,7 +11,7 @@ import {
   type Workspace,
 } from '../../core';
 import { canSaveIn } from '../../parts/folders/folderNames';
-import { useFolders } from '../../state/folders';
+import { useFoldersRead } from '../../state/folders';
 import { usePreferences } from '../../state/preferences';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
 
@@ -26,7 +26,7 @@ export interface Opening {
 
 /** Null when the bookmark to edit is gone. */
 export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: SharedLink): UseQueryResult<Opening | null> {
-  const folders = useFolders();
+  const { data: folders, isError: noFolders } = useFoldersRead();
   const { lastFolderId, filter } = usePreferences.getState();
   const viewedFolderId = filter.type === 'folder' ? filter.id : null;
   const offered = (link ? lastFolderId : viewedFolderId) ?? ROOT_FOLDER;
@@ -44,7 +44,7 @@ export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: Shared
     return { stored: null, draft: draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds }) };
   }
   return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {
-    enabled: offered === ROOT_FOLDER || !!folders,
+    enabled: offered === ROOT_FOLDER || !!folders || noFolders,
   });
 }
 

@@ -13,7 +13,7 @@ import { SignOutRow } from './SignOutRow';
 
 const LIBRARY_SCREENS = [
   ['Folders', 'folder-outline', msg`Folders`],
-  ['Tags', 'tag-outline', msg`Tags`],
+  ['Tags', 'pound', msg`Tags`],
   ['Duplicates', 'content-duplicate', msg`Duplicates`],
   ['Trash', 'trash-can-outline', msg`Trash`],
   ['Import', 'file-import-outline', msg`Import`],

@@ -101,7 +101,7 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
             { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
             {
               label: t`Keep offline`,
-              icon: 'download-outline',
+              icon: 'arrow-down-circle-outline',
               onPress: () => void keepOffline({ query: { filter: { type: 'tag', name } } }),
             },
             { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },

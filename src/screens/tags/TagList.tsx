@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import type { Tag } from '../../core';
 import { FindField } from '../../parts/FindField';
-import { ReadFailed } from '../../parts/ReadFailed';
+import { Loaded } from '../../parts/Loaded';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
-import { EmptyState, ListRow, Spinner, type ListRowProps } from '../../ui';
+import { EmptyState, ListRow, VirtualList, type ListRowProps } from '../../ui';
 
 const FIRST_PAGE = 200;
 
@@ -15,35 +14,39 @@ export function TagList({ row }: { row(tag: Tag): Partial<ListRowProps> }): Reac
   const [typed, setTyped] = useState('');
   const [limit, setLimit] = useState(FIRST_PAGE);
   const containing = typed.trim();
-  const { data, isError, refetch } = useLibraryQuery(
+  const read = useLibraryQuery(
     ['tags'],
     ['tagList', containing, limit],
     async ({ library }) => ({ containing, tags: await library.tags.list({ containing, limit }) }),
     { keepPrevious: true },
   );
 
-  if (isError) return <ReadFailed onRetry={refetch} />;
-  if (!data) return <Spinner label={t`Loading tags`} />;
-  if (data.tags.length === 0 && !data.containing) {
+  function list(data: { containing: string; tags: Tag[] }): ReactNode {
+    if (data.tags.length === 0 && !data.containing) {
+      return <EmptyState icon="pound" title={t`No tags yet`} message={t`Add tags when you save or edit a bookmark.`} />;
+    }
     return (
-      <EmptyState icon="tag-outline" title={t`No tags yet`} message={t`Add tags when you save or edit a bookmark.`} />
+      <>
+        <FindField label={t`Find a tag`} value={typed} onChange={setTyped} />
+        <VirtualList
+          key={data.containing}
+          data={data.tags}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item }) => (
+            <ListRow title={item.name} icon="pound" value={i18n.number(item.count)} testID="tag-row" {...row(item)} />
+          )}
+          onEndReached={() => data.tags.length === limit && setLimit(limit * 2)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={<EmptyState icon="tag-search-outline" title={t`Nothing matches`} />}
+        />
+      </>
     );
   }
+
   return (
-    <>
-      <FindField label={t`Find a tag`} value={typed} onChange={setTyped} />
-      <FlashList
-        key={data.containing}
-        data={data.tags}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => (
-          <ListRow title={item.name} icon="pound" value={i18n.number(item.count)} testID="tag-row" {...row(item)} />
-        )}
-        onEndReached={() => data.tags.length === limit && setLimit(limit * 2)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon="tag-search-outline" title={t`Nothing matches`} />}
-      />
-    </>
+    <Loaded read={read} label={t`Loading tags`}>
+      {list}
+    </Loaded>
   );
 }

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../parts/Column';
@@ -7,7 +6,7 @@ import { ReadFailed } from '../../parts/ReadFailed';
 import type { ScreenProps } from '../../state/routes';
 import { useLibraryQuery } from '../../state/useLibraryQuery';
 import { useSyncStatus } from '../../state/workspace';
-import { Banner, EmptyState, GUTTER, IconButton, Screen, Spinner } from '../../ui';
+import { Banner, EmptyState, GUTTER, IconButton, Screen, Spinner, VirtualList } from '../../ui';
 import { TrashRow, type TrashItem } from './TrashRow';
 import { useTrashActions } from './useTrashActions';
 
@@ -19,11 +18,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
   const actions = useTrashActions();
   const [limit, setLimit] = useState(FIRST_PAGE);
   const refresh = useLibraryQuery([], ['trashRefresh'], ({ sync }) => sync.refreshTrash());
-  const {
-    data: items,
-    isError,
-    refetch,
-  } = useLibraryQuery(
+  const { data: items, isError } = useLibraryQuery(
     ['trash', 'folders'],
     ['trash', limit],
     async ({ library }): Promise<TrashItem[]> => [
@@ -44,7 +39,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
         />
       );
     }
-    if (isError) return <ReadFailed onRetry={refetch} />;
+    if (isError) return <ReadFailed />;
     if (!items || (items.length === 0 && refresh.isFetching)) return <Spinner label={t`Loading the trash`} />;
     if (items.length === 0) {
       return (
@@ -58,7 +53,7 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => `${'url' in item ? 'bookmark' : 'folder'} ${item.id}`}
         renderItem={({ item }) => <TrashRow item={item} actions={actions} />}

@@ -21,7 +21,7 @@ export function Dialog({ visible = true, title, message, onDismiss, actions, chi
   return (
     <Overlay label={title} shape="dialog" onDismiss={onDismiss}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text variant="heading" {...heading(2)}>
+        <Text variant="heading" numberOfLines={5} {...heading(2)}>
           {title}
         </Text>
         {!!message && <Text tone="secondaryText">{message}</Text>}

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unreachableIf } from '../accessibility';
 import { ActiveScreen } from '../activeScreen';
+import { CrashGuard } from '../CrashGuard';
 import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
 import { useBackButton } from '../useBackButton';
 import { focusPanel, releaseFocus } from './focus';
@@ -61,7 +62,7 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
               { transform: [{ translateY: rise }] },
             ]}
           >
-            {children}
+            <CrashGuard onClose={onDismiss}>{children}</CrashGuard>
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

@@ -152,6 +152,31 @@ test('merging duplicates keeps every tag and folder', async () => {
   ]);
 });
 
+test('merging all keeps every tag and note, leaves notes that do not fit, and is undone as one', async () => {
+  const library = await testLibrary();
+  const copies = (path, notes) =>
+    notes.map((description, at) =>
+      content({ url: `https://example.org/${path}?utm_source=${at}`, title: path, description, tags: [`t${at}`] }),
+    );
+  const [three, , , , , two] = await library.pulled([
+    ...copies('three', ['a', 'b', 'a']),
+    ...copies('long', ['x'.repeat(600), 'y'.repeat(600)]),
+    ...copies('two', ['', 'c']),
+  ]);
+  const before = await library.bookmarks.duplicateGroups(9);
+
+  const merged = await library.edit.mergeAllDuplicates();
+  expect(merged.changed).toBe(3);
+  expect(await library.bookmarks.getMany([three, two])).toMatchObject([
+    { description: 'a\n\nb', tags: ['t0', 't1', 't2'] },
+    { description: 'c', tags: ['t0', 't1'] },
+  ]);
+  expect(await library.titles({ search: 'is:duplicate' })).toEqual(['long', 'long']);
+
+  await merged.undo();
+  expect(await library.bookmarks.duplicateGroups(9)).toEqual(before);
+});
+
 test('an import merges into known links without overwriting, and a second one changes nothing', async () => {
   const library = await testLibrary();
   const [known] = await library.pulled([content({ title: 'Mine' })]);

@@ -7,7 +7,7 @@ import * as bulk from './bulk';
 import { beginEditing, type Editing } from './editing';
 import * as folders from './folders';
 import { importFolders, importLinks } from './importLinks';
-import { mergeDuplicates } from './mergeDuplicates';
+import { mergeAllDuplicates, mergeDuplicates } from './mergeDuplicates';
 import { addBookmark, supplyTitle, updateBookmark } from './single';
 import { changeTag } from './tags';
 import { beginUndoable, undo, type Change } from './undo';
@@ -45,6 +45,7 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     restore: (ids) => editCaughtUp((editing) => bulk.restore(editing, ids)),
     purge: (ids) => editCaughtUp((editing) => bulk.purge(editing, ids)),
     mergeDuplicates: (keep, others, text) => undoable((editing) => mergeDuplicates(editing, keep, others, text)),
+    mergeAllDuplicates: () => undoable(mergeAllDuplicates),
     createFolder: (title, parentId) => edit((editing) => folders.createFolder(editing, title, parentId)),
     updateFolder: (id, change) => edit((editing) => folders.updateFolder(editing, id, change)),
     deleteFolder: (id) => undoable((editing) => folders.deleteFolder(editing, id)),

@@ -1,37 +1,66 @@
+import { proposeMerge } from '../../links/merge';
+import { parseText } from '../../links/text';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
-import type { BookmarkContent, BookmarkId } from '../model';
+import type { Bookmark, BookmarkContent, BookmarkId } from '../model';
 import { readBookmarks } from '../queries/bookmarkRows';
+import { duplicateGroups } from '../queries/bookmarks';
 import { remove } from './bulk';
 import { difference } from './difference';
 import type { Editing } from './editing';
 import { queueForEach, type Change } from './undo';
 
+const NO_LIMIT = -1;
+
+interface Merge {
+  keep: Bookmark;
+  /** With or without `keep`. */
+  copies: readonly Bookmark[];
+  text: { title: string; description: string };
+}
+
 export async function mergeDuplicates(
   editing: Editing,
   keepId: BookmarkId,
   otherIds: readonly BookmarkId[],
-  text: { title: string; description: string },
+  text: Merge['text'],
 ): Promise<Change> {
   const [keep] = await readBookmarks(editing.tx, [keepId]);
   if (!keep) return { changed: 0, skipped: otherIds.length };
   if (keep.readOnly) throw new EditRefused('readOnly');
-  const others = (await readBookmarks(editing.tx, otherIds)).filter((other) => other.id !== keepId);
-  const joined = others.reduce<BookmarkContent>(
-    (content, other) => applyCreate({ content, state: 'alive' }, { kind: 'createBookmark', content: other, typed: [] }),
-    keep,
+  return merge(editing, [{ keep, copies: await readBookmarks(editing.tx, otherIds), text }]);
+}
+
+export async function mergeAllDuplicates(editing: Editing): Promise<Change> {
+  const merges = (await duplicateGroups(editing.tx, NO_LIMIT)).map((copies) => {
+    const { keep, ...text } = proposeMerge(copies);
+    return { keep, copies, text };
+  });
+  return merge(
+    editing,
+    merges.filter(({ text }) => parseText(text.description).ok),
   );
-  const merged = { ...joined, ...text };
-  const op = difference(keep, merged);
-  if (op) {
-    await queueForEach(editing, 'SELECT ?, ?, ?', [
-      keepId,
-      JSON.stringify(op),
-      JSON.stringify(difference(merged, keep)),
-    ]);
-  }
+}
+
+const othersOf = ({ keep, copies }: Merge): Bookmark[] => copies.filter(({ id }) => id !== keep.id);
+
+async function merge(editing: Editing, merges: readonly Merge[]): Promise<Change> {
+  const updates = merges.flatMap((each) => {
+    const { keep, text } = each;
+    const joined = othersOf(each).reduce<BookmarkContent>(
+      (content, other) =>
+        applyCreate({ content, state: 'alive' }, { kind: 'createBookmark', content: other, typed: [] }),
+      keep,
+    );
+    const merged = { ...joined, ...text };
+    const op = difference(keep, merged);
+    return op ? [[keep.id, op, difference(merged, keep)]] : [];
+  });
+  await queueForEach(editing, 'SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [
+    JSON.stringify(updates),
+  ]);
   return remove(
     editing,
-    others.map((other) => other.id),
+    merges.flatMap(othersOf).map(({ id }) => id),
   );
 }

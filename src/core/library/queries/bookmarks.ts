@@ -1,7 +1,7 @@
 import { siteOf } from '../../links/duplicateKey';
 import type { Database, Reader } from '../../storage/database';
 import type { BookmarkQueries } from '../api';
-import { ROOT_FOLDER, type Bookmark, type BookmarkQuery, type Cursor, type Page, type PageRequest } from '../model';
+import { ROOT_FOLDER, type BookmarkQuery, type Copies, type Cursor, type Page, type PageRequest } from '../model';
 import { criteriaOf } from '../search/criteria';
 import { planQuery } from '../search/plan';
 import { librarySize, sourcesOf } from '../search/sources';
@@ -61,7 +61,7 @@ async function usedForSite(db: Reader, site: string): ReturnType<BookmarkQueries
 }
 
 /** The user's copy of a link and a colleague's in a shared folder are not duplicates: neither can take the other's place. */
-async function duplicateGroups(db: Reader, limit: number): Promise<Bookmark[][]> {
+export async function duplicateGroups(db: Reader, limit: number): Promise<Copies[]> {
   const groups = await db.all<{ ids: string }>(
     `SELECT json_group_array(id ORDER BY added, id) AS ids FROM duplicated_keys CROSS JOIN bookmarks USING (duplicate_key)
      WHERE NOT read_only GROUP BY duplicated_keys.duplicate_key, owner HAVING count(*) > 1 LIMIT ?`,
@@ -69,5 +69,6 @@ async function duplicateGroups(db: Reader, limit: number): Promise<Bookmark[][]>
   );
   const idGroups = groups.map((group) => JSON.parse(group.ids) as number[]);
   const bookmarks = await readBookmarks(db, idGroups.flat());
-  return idGroups.map((ids) => bookmarks.splice(0, ids.length));
+  let end = 0;
+  return idGroups.map((ids) => bookmarks.slice(end, (end += ids.length)) as Copies);
 }

@@ -27,9 +27,9 @@ export function CardMenu({ bookmark, onSelect, onDismiss }: Props): ReactNode {
       subtitle={readOnly ? t`In a read-only shared folder` : url}
       onDismiss={onDismiss}
       items={[
-        !readOnly && {
-          label: t`Edit`,
-          icon: 'pencil-outline',
+        {
+          label: readOnly ? t`Details` : t`Edit`,
+          icon: readOnly ? 'information-outline' : 'pencil-outline',
           onPress: () => navigation.navigate('Save', { bookmarkId: id }),
         },
         onTheWeb && { label: t`Open in browser`, icon: 'open-in-new', onPress: () => links.openInBrowser(bookmark) },

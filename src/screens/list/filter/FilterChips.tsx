@@ -58,7 +58,7 @@ export const FilterChips = memo(function FilterChips({ filter, folders }: Props)
       {choices.length > 0 && (
         <View style={styles.browse}>
           <View style={styles.edge} />
-          <IconButton icon="filter-variant" label={t`Browse tags and folders`} onPress={() => setBrowsing(true)} />
+          <IconButton icon="filter-variant" label={t`Browse filters`} onPress={() => setBrowsing(true)} />
         </View>
       )}
       {browsing && folders && (

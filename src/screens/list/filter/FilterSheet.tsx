@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fold, type Filter } from '../../../core';
 import { FindField } from '../../../parts/FindField';
 import type { Folders } from '../../../state/folders';
 import { useLibraryQuery } from '../../../state/useLibraryQuery';
-import { Chip, EmptyState, GUTTER, ListRow, Sheet } from '../../../ui';
+import { Chip, EmptyState, GUTTER, ListRow, Sheet, VirtualList } from '../../../ui';
 import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { filterKey } from './useFilter';
 
@@ -67,11 +66,11 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
       )}
       {tags && entries.length === 0 ? (
         <EmptyState
-          icon={kind === 'tag' ? 'tag-outline' : 'folder-outline'}
+          icon={kind === 'tag' ? 'pound' : 'folder-outline'}
           title={containing ? t`Nothing matches` : t`None yet`}
         />
       ) : (
-        <FlashList
+        <VirtualList
           key={`${kind} ${containing}`}
           data={entries}
           keyExtractor={(entry) => filterKey(entry.filter)}
@@ -82,7 +81,7 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
             <ListRow
               title={item.label}
               detail={item.parent}
-              icon={filterKey(item.filter) === active ? 'check' : (item.icon ?? 'tag-outline')}
+              icon={filterKey(item.filter) === active ? 'check' : (item.icon ?? 'pound')}
               indent={item.indent}
               value={i18n.number(item.count)}
               onPress={() => onChoose(item.filter)}

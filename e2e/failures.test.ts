@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+import { connectedPhone, expectAccessible, type Phone } from './testing';
+import { libraryOf, onServer } from './testing/libraries';
+import { listOf } from './testing/list';
+import { openFromSettings, pressInDialog } from './testing/steps';
+
+const LIBRARY = libraryOf(
+  ['Kitchen'],
+  [
+    { url: 'https://example.org/rye', title: 'Rye', tags: ['bread'], folders: ['Kitchen'] },
+    { url: 'https://example.org/stale', title: 'Stale' },
+  ],
+);
+const READ_FAILED = "Couldn't read the library on this phone";
+const CRASHED = "Tassel couldn't show this";
+
+/** From the next load on, SQLite refuses every statement that the pattern in session storage matches. */
+async function breakableDatabase({ context, page }: Phone) {
+  await context.addInitScript(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (call) {
+      const failing =
+        sessionStorage.failing && call.method === 'all' && new RegExp(sessionStorage.failing).test(call.args[0]);
+      post.call(this, failing ? { ...call, args: ['SELECT * FROM unreadable'] } : call);
+    };
+  });
+  await page.reload();
+  return (pattern: string) => page.evaluate((value) => (sessionStorage.failing = value), pattern);
+}
+
+test('each screen says when the library cannot be read, and tries again', async () => {
+  const phone = await connectedPhone({ library: LIBRARY });
+  await listOf(phone).choose('Stale', 'Delete');
+  await pressInDialog(phone, 'Delete');
+  await phone.see('Bookmark deleted');
+  const fail = await breakableDatabase(phone);
+  await phone.synced();
+  await phone.button('Settings').click();
+  const screens = {
+    Tags: 'bread',
+    Duplicates: 'No duplicates',
+    Trash: 'Stale',
+    'Pending changes': 'Nothing is waiting',
+  };
+  for (const [row, content] of Object.entries(screens)) {
+    await fail('.');
+    await phone.button(row).click();
+    await phone.see(READ_FAILED);
+    await fail('');
+    await phone.button('Try again').last().click();
+    await phone.see(content);
+    await phone.button('Back').click();
+  }
+});
+
+test('a link can be saved while the folders cannot be read', async () => {
+  const phone = await connectedPhone({ library: LIBRARY });
+  await phone.page.getByTestId('filter-chip').filter({ hasText: 'Kitchen' }).click();
+  const fail = await breakableDatabase(phone);
+  await fail('FROM folders LEFT JOIN');
+  await phone.page.reload();
+  await phone.button('Add bookmark').click();
+  await phone.field('URL').fill('https://example.org/oats');
+  await phone.button('Folder').click();
+  await phone.see(READ_FAILED);
+  await phone.page.keyboard.press('Escape');
+  await phone.button('Save').click();
+  await expect.poll(() => onServer(phone, 'https://example.org/oats')?.folders).toEqual(['']);
+
+  await openFromSettings(phone, 'Folders');
+  await phone.see(READ_FAILED);
+  await expectAccessible(phone);
+  await fail('');
+  await phone.button('Try again').click();
+  await phone.button('Actions for Kitchen').waitFor();
+});
+
+test('a screen or sheet that throws while it is drawn leaves the rest of the app working', async () => {
+  const phone = await connectedPhone({ library: LIBRARY });
+  const breakNumbers = (broken: boolean) =>
+    phone.page.evaluate((value) => {
+      const numbers = Intl.NumberFormat.prototype;
+      window.format ??= Object.getOwnPropertyDescriptor(numbers, 'format');
+      Object.defineProperty(numbers, 'format', value ? { get: () => undefined } : window.format);
+    }, broken);
+
+  await phone.button('Settings').click();
+  await phone.button('Tags').waitFor();
+  await breakNumbers(true);
+  await phone.button('Tags').click();
+  await phone.see(CRASHED);
+  await expectAccessible(phone);
+  await breakNumbers(false);
+  await phone.button('Try again').click();
+  await phone.button('bread').click();
+
+  await phone.see('1 bookmark');
+  await breakNumbers(true);
+  await phone.button('Browse filters').click();
+  await phone.see(CRASHED);
+  await breakNumbers(false);
+  await phone.button('Close').click();
+  await phone.button('Rye').waitFor();
+});

@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { connectedPhone, openPhone } from './testing';
+import { libraryOf, listOf } from './testing/list';
+import { addBookmark } from './testing/steps';
+
+const links = (count: number) => libraryOf(Array.from({ length: count }, () => ({})));
+
+test('the main job can be done by loose names alone, each of which finds one control', async () => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const press = (name: string) => page.getByRole('button', { name }).click();
+  await page.getByLabel('Server address').fill(`${phone.origin}/nextcloud`);
+  await phone.connect();
+  await press('Toggle theme');
+  await press('Add bookmark');
+  await page.getByLabel('URL').fill('https://example.org/quince');
+  await page.getByLabel('Title').fill('Quince');
+  await page.getByLabel('Description').fill('jelly');
+  await page.getByLabel('Tags').fill('rec');
+  await page.getByTestId('tag-suggestion').filter({ hasText: 'recipes' }).click();
+  await press('Folder');
+  await press('New folder');
+  await page.getByLabel('Folder name').fill('Later');
+  await page.keyboard.press('Enter');
+  await phone.see('Folder created');
+  await press('Save');
+  await page.getByLabel('Search').fill('JELLY');
+  await expect.poll(() => phone.cards.count()).toBe(1);
+  await press('More actions');
+  await page.getByRole('menuitem', { name: 'Edit' }).click();
+  expect(await page.getByLabel('Title').inputValue()).toBe('Quince');
+  await press('Close');
+  await press('Settings');
+  await press('Export');
+  const [file] = await Promise.all([page.waitForEvent('download'), press('Export')]);
+  expect(file.suggestedFilename()).toMatch(/\.html$/);
+});
+
+test('cards are in the document in the order in which they are shown', async () => {
+  const phone = await connectedPhone({ library: links(80) });
+  const list = listOf(phone);
+  await addBookmark(phone, { URL: 'https://example.org/new', Title: 'New' });
+  await expect.poll(async () => (await list.titles()).slice(0, 3)).toEqual(['New', 'Link 0', 'Link 1']);
+  await phone.page.mouse.move(200, 400);
+  await phone.page.mouse.wheel(0, 2000);
+  await list.card('Link 30').waitFor();
+  const tops = await phone.cards.evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().top));
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+});
+
+test("the browser's Back closes a sheet, asks about a form, leaves a screen, and only then the app", async () => {
+  const phone = await connectedPhone({ library: links(1) });
+  const back = () => phone.page.evaluate(() => history.back());
+  await phone.button('Add bookmark').click();
+  await phone.field('Title').fill('Half typed');
+  await phone.button('Folder').click();
+  await phone.button('New folder').waitFor();
+  await back();
+  await phone.button('Save').waitFor();
+  await back();
+  await phone.button('Discard').click();
+  await phone.cards.click();
+  await phone.button('Open in browser').waitFor();
+  await back();
+  await phone.button('Add bookmark').waitFor();
+  await back();
+  await phone.page.waitForURL('about:blank');
+});

@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useLayoutEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/** Recycling leaves cells in any order in the document, which is the order that Tab and a screen reader follow. */
+export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  return <FlashList {...props} CellRendererComponent={OrderedCell} />;
+}
+
+const indexes = new WeakMap<Element, number>();
+const unsorted = new Set<Element>();
+
+function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: Ref<unknown> }): ReactNode {
+  const cell = useRef<ComponentRef<typeof View> & HTMLElement>(null);
+  useImperativeHandle(ref, () => cell.current, []);
+  useLayoutEffect(() => {
+    const list = cell.current?.parentElement;
+    if (!cell.current || !list) return;
+    indexes.set(cell.current, index);
+    if (!unsorted.has(list)) queueMicrotask(() => sortCells(list));
+    unsorted.add(list);
+  }, [index]);
+  return <View {...view} ref={cell} />;
+}
+
+/** Works outwards from a cell that stays, because one that is moved loses the focus. */
+function sortCells(list: Element): void {
+  unsorted.delete(list);
+  const cells = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
+  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const stays = focused < 0 ? cells.length >> 1 : focused;
+  for (let at = stays - 1; at >= 0; at--) {
+    if (cells[at]!.nextSibling !== cells[at + 1]) cells[at + 1]!.before(cells[at]!);
+  }
+  for (let at = stays + 1; at < cells.length; at++) {
+    if (cells[at]!.previousSibling !== cells[at - 1]) cells[at - 1]!.after(cells[at]!);
+  }
+}
