@@ -70,7 +70,7 @@ export default ts.config(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', '@react*', 'expo*', '@expo/*', '@lingui/*', 'node:*'] },
+        { patterns: [{ regex: '^(@?react|@?expo|@lingui/|node:)', message: 'The core is plain TypeScript.' }] },
       ],
       'no-restricted-globals': ['error', ...DEVICE_GLOBALS.split(' ').map((name) => ({ name, message: PORT_ONLY }))],
       'no-restricted-properties': [
