@@ -50,7 +50,8 @@ export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): 
     if (result.state === 'trashed') {
       projected.trashed.push({ id: facts.id, modified: facts.modified, content });
     } else {
-      const placed = placeBookmark(folders, content.folderIds, ops.length > 0 ? ops.flatMap(boundFor) : null);
+      const bound = ops.length > 0 ? ops.flatMap(boundFor) : null;
+      const placed = withoutLeft(placeBookmark(folders, content.folderIds, bound), content, ops);
       if (placed.length > 0) projected.alive.push(visibleRow(facts, { ...content, folderIds: placed }, folders));
     }
   }
@@ -71,6 +72,13 @@ const baseState = ({ state, url, title, description, tags, folders }: ServerRow)
 function boundFor({ op }: QueuedOp): FolderId[] {
   if (op.kind === 'updateBookmark') return op.addFolders ?? [];
   return 'content' in op ? op.content.folderIds : [];
+}
+
+/** A parent that shows in place of a gone folder is not in the content, but a move out of it counts all the same. */
+function withoutLeft(placed: FolderId[], { folderIds }: BookmarkContent, ops: QueuedOp[]): FolderId[] {
+  const left = ops.flatMap(({ op }) => (op.kind === 'updateBookmark' ? (op.removeFolders ?? []) : []));
+  const kept = placed.filter((id) => folderIds.includes(id) || !left.includes(id));
+  return kept.length > 0 ? kept : placed;
 }
 
 /** A single edit moves a bookmark to the top at once. A bulk change leaves the list's order alone. */

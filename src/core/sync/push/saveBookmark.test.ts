@@ -185,6 +185,21 @@ describe('a folder that is gone', () => {
     ]);
   });
 
+  test('leaves no trace once the bookmark is moved on', async () => {
+    const { phone, web, nextcloud, synced, wait, expectAgreement } = await openWorld();
+    const [gone, other] = [web.addFolder('Gone'), web.addFolder('Other')];
+    await synced();
+    nextcloud.intercept(faults.status(500), { when: /^POST bookmark/, times: 1 });
+    const id = await phone.add(link('a'), { folderIds: [await phone.folderId('Gone')] });
+    web.trashFolder(gone);
+    await phone.sync.syncNow();
+    await phone.edit.move({ ids: [id] }, await phone.folderId('Other'));
+    expect((await phone.at(link('a'))).folderIds).toEqual([await phone.folderId('Other')]);
+    await wait(5000);
+    await expectAgreement();
+    expect(web.bookmarks()).toMatchObject([{ folders: [other] }]);
+  });
+
   test('because it was discarded gives way too', async () => {
     const { phone, web, expectAgreement } = await openWorld();
     await phone.add(link('a'), { folderIds: [await phone.edit.createFolder('Later', ROOT_FOLDER)] });
