@@ -52,6 +52,8 @@ test('a prompt that sends the app to the background does not loop, and the next 
   await leaveAndReturn();
   await answerPrompt(false);
   await expectLocked();
+  await happens(() => undefined);
+  expect(device.callsTo('authenticate')).toHaveLength(1);
   await press('Unlock');
   await answerPrompt(true);
   await screen.findByText(TITLE);
