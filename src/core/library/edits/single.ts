@@ -108,7 +108,10 @@ async function queueUpdate(editing: Editing, id: BookmarkId, op: UpdateBookmark 
       `SELECT 1 FROM outbox WHERE (${IS_TAG_OP} OR kind IN ('deleteFolder', 'restoreFolder')) AND seq > ?`,
       [last.seq],
     );
-    if (!barrier && (wasRefused || !(last.attempted || last.bulk)))
+    // A create can only add. Once a pull has found its link on the server, there is more that an edit can take away.
+    const [met] =
+      last.op.kind === 'createBookmark' ? await tx.all('SELECT 1 FROM server_bookmarks WHERE id = ?', [id]) : [];
+    if (!barrier && (wasRefused || !(last.attempted || last.bulk || met)))
       return replaceOp(editing, last, coalesce(last.op, op));
   }
   await appendOps(editing, [{ target: id, op }]);

@@ -36,6 +36,17 @@ test('a new folder is not the one of that name which is being deleted', async ()
   expect(web.folders()[0]!.id).not.toBe(outer);
 });
 
+test('a folder made while its parent was in the trash is not made again after a lost reply', async () => {
+  const { phone, web, nextcloud, inner, outer, local, expectAgreement } = await withFolders();
+  await phone.edit.createFolder('New', local.inner);
+  web.trashFolder(inner);
+  nextcloud.intercept(faults.dropReply, { when: /^POST folder/, times: 1 });
+  await phone.sync.sendPending();
+  web.restoreFolder(inner);
+  await expectAgreement();
+  expect(web.folders().filter(({ title }) => title === 'New')).toMatchObject([{ parent_folder: outer }]);
+});
+
 test('a rename and a move merge with those made elsewhere', async () => {
   const { phone, web, inner, local, expectAgreement } = await withFolders();
   await phone.edit.updateFolder(local.inner, { parentId: ROOT_FOLDER });

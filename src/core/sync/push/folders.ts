@@ -7,8 +7,9 @@ import { postFolder, putFolder, trashFolder, untrashFolder } from '../../nextclo
 import type { Transaction } from '../../storage/database';
 import { hasTrash } from '../pull/puller';
 import { setFolderState, storeFolder, type ServerFolder } from '../serverState';
-import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
+import { Hopeless, noPermission, notFound, Superseded, type Attempt, type Result } from './attempt';
 import { folderGoneNotices, placeFor, readFolder, type Place } from './places';
+import { rewrite } from './queue';
 import { requirePermission, shareOf, writeTo } from './sharing';
 import type { Tree } from './survey';
 
@@ -34,9 +35,15 @@ export async function createFolder(attempt: FolderAttempt<'createFolder'>): Prom
   const { server, survey, queued } = attempt;
   const { title } = queued.op;
   const parent = await writablePlace(attempt, queued.op.parentId);
+  if (parent.id !== queued.op.parentId) {
+    // After a lost reply it must be looked for here, even if the parent that was meant has come back by then.
+    await attempt.claim(folderGoneNotices([parent], title));
+    await attempt.db.write((tx) => rewrite(tx, { ...queued, op: { ...queued.op, parentId: parent.id } }));
+    throw new Superseded();
+  }
   let folder = await namesake(attempt, parent, title);
   if (!folder) {
-    await attempt.claim(folderGoneNotices([parent], title));
+    await attempt.claim();
     folder = await writeTo(attempt, { owner: parent.owner, folders: [parent.remoteId] }, () =>
       postFolder(server, title, parent.remoteId),
     );

@@ -74,6 +74,11 @@ export async function fail(tx: Transaction, ops: readonly QueuedOp[], failure: F
   tx.touch('outbox', 'bookmarks');
 }
 
+export async function rewrite(tx: Transaction, { seq, op }: QueuedOp): Promise<void> {
+  await tx.run('UPDATE outbox SET op = ? WHERE seq = ?', [JSON.stringify(op), seq]);
+  tx.touch('outbox');
+}
+
 export async function postpone(tx: Transaction, { seq }: QueuedOp, now: number): Promise<void> {
   await tx.run('UPDATE outbox SET retry_at = ? WHERE seq = ?', [now + LONGEST_DELAY_MS, seq]);
 }

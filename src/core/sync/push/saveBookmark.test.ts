@@ -141,6 +141,19 @@ describe('a create that meets a known URL', () => {
     expect(nextcloud.web.bookmarks()).toMatchObject([{ id: remoteId }]);
   });
 
+  test("lets an edit take away the server's tag, once a pull has shown it", async () => {
+    const { phone, web, nextcloud, wait, expectAgreement } = await openWorld();
+    web.add(tea);
+    nextcloud.intercept(faults.status(500), { when: /url=/, times: 1 });
+    const id = await phone.add(tea.url, { tags: ['later'] });
+    await phone.sync.syncNow();
+    expect((await phone.at(tea.url)).tags).toEqual(['drinks', 'later']);
+    await phone.change(id, { tags: ['later'] });
+    await wait(5000);
+    await expectAgreement();
+    expect(web.find(tea.url)!.tags).toEqual(['later']);
+  });
+
   test('waits for the delete of the bookmark that had the URL', async () => {
     const { phone, web, nextcloud, id, wait, expectAgreement } = await worldWithBookmark();
     nextcloud.intercept(faults.status(500), { when: /^DELETE/, times: 1 });

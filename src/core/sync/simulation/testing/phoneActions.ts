@@ -36,8 +36,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const intents = intentsOf(model, name);
   const before = await world.unharmed(device, () => screenOf(device));
   const action = dice.weighted(ACTIONS);
-  if (action === 'remove' || action === 'undo')
-    before.remoteIds = await world.unharmed(device, () => remoteIdsOn(device));
+  before.remoteIds = await world.unharmed(device, () => remoteIdsOn(device));
   const b = dice.maybePick(before.bookmarks);
   const folder = dice.maybePick(before.folders);
   const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
@@ -157,7 +156,7 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     const isNew = before.bookmarks.find((b) => b.id === id)?.syncState === 'pendingCreate';
     const cancelled = !row && isNew && !world.wire.posted.has(`${phone} ${link}`);
     // Taking a tag or folder off a new link says nothing about the server's copy, which the phone has not seen.
-    if (isNew && row) {
+    if (isNew && row && !before.remoteIds?.has(id)) {
       const taken = (list: 'tags' | 'folders') => old[list].filter((item) => !row[list].includes(item));
       const aspects = [...taken('tags').map((tag) => `tag ${tag}`), ...taken('folders').map((f) => `folder ${f}`)];
       model.withdraw(phone, (wish) => wish.subject === link && aspects.includes(wish.aspect));

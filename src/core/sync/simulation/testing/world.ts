@@ -122,7 +122,8 @@ export class World {
     if (interference > 0 && dice.chance(0.2)) void sync.refreshTrash();
     for (let steps = 0; await quiet(), wire.steps.length > 0 && !device.dead; steps++) {
       if (steps > MAX_STEPS_OF_A_SYNC) throw new Error(`${device.name} never stops syncing`);
-      if (dice.chance(interference)) this.editOnTheWeb(this.busy[device.name]);
+      const byWeb = dice.chance(interference);
+      if (byWeb) this.editOnTheWeb(this.busy[device.name]);
       else if (dice.chance(interference)) await this.edit(device).then(() => void device.app.sync.sendPending());
       else await wire.steps.splice(dice.between(0, wire.steps.length - 1), 1)[0]();
     }
