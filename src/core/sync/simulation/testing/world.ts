@@ -10,6 +10,8 @@ import { Wire } from './wire';
 
 const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 const MAX_STEPS_OF_A_SYNC = 5000;
+/** Bulk edits can add work faster than a sync ends it, so the users stop after this many steps. */
+const DISTURBED_STEPS = 400;
 
 const quiet = () => new Promise(setImmediate);
 
@@ -122,6 +124,7 @@ export class World {
     if (interference > 0 && dice.chance(0.2)) void sync.refreshTrash();
     for (let steps = 0; await quiet(), wire.steps.length > 0 && !device.dead; steps++) {
       if (steps > MAX_STEPS_OF_A_SYNC) throw new Error(`${device.name} never stops syncing`);
+      if (steps === DISTURBED_STEPS) interference = 0;
       const byWeb = dice.chance(interference);
       if (byWeb) this.editOnTheWeb(this.busy[device.name]);
       else if (dice.chance(interference)) await this.edit(device).then(() => void device.app.sync.sendPending());
