@@ -48,6 +48,23 @@ test('cards are in the document in the order in which they are shown', async () 
   expect(tops).toEqual([...tops].sort((a, b) => a - b));
 });
 
+test('a double tap opens a menu, and neither chooses from it nor closes it', async () => {
+  const phone = await connectedPhone({ library: links(8) });
+  const { page } = phone;
+  // Time stands still between the two taps, however busy the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (const card of [0, 6]) {
+    const { x, y } = await phone.button('More actions').nth(card).boundingBox();
+    await page.mouse.click(x + 24, y + 24);
+    await page.getByRole('menu').waitFor();
+    await page.mouse.click(x + 24, y + 24);
+    await page.clock.runFor(1000);
+    expect(await page.getByRole('menu').count()).toBe(1);
+    await phone.button('Close').click();
+  }
+});
+
 test("the browser's Back closes a sheet, asks about a form, leaves a screen, and only then the app", async () => {
   const phone = await connectedPhone({ library: links(1) });
   const back = () => phone.page.evaluate(() => history.back());

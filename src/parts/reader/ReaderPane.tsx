@@ -17,8 +17,6 @@ export interface ReaderPaneProps {
   /** Give the pane this as its key too: it shows one bookmark for life. */
   bookmarkId: BookmarkId;
   view?: 'article';
-  /** Beside the list, the way out is "Close" rather than "Back". */
-  closes?: boolean;
   onClose(): void;
 }
 
@@ -44,7 +42,7 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
   if (data?.bookmark) return <OpenBookmark key={data.bookmark.url} {...pane} {...data} bookmark={data.bookmark} />;
   return (
     <>
-      <TopBar title={t`Reader`} closes={pane.closes} onBack={pane.onClose} />
+      <TopBar title={t`Reader`} onBack={pane.onClose} />
       {isError && <ReadFailed />}
     </>
   );
@@ -56,7 +54,7 @@ interface OpenBookmarkProps extends Omit<ReaderPaneProps, 'bookmarkId'> {
   copyBytes: number | null;
 }
 
-function OpenBookmark({ bookmark, copy, copyBytes, view, closes, onClose }: OpenBookmarkProps): ReactNode {
+function OpenBookmark({ bookmark, copy, copyBytes, view, onClose }: OpenBookmarkProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const page = useRef<WebPageHandle>(null);
@@ -79,7 +77,6 @@ function OpenBookmark({ bookmark, copy, copyBytes, view, closes, onClose }: Open
       <TopBar
         title={link.title}
         subtitle={fellBack ? t`${site} · Offline copy` : site}
-        closes={closes}
         onBack={onClose}
         actions={<ReaderMenu bookmark={bookmark} copy={copy} link={link} reading={reading} />}
       />

@@ -5,7 +5,7 @@ import { isWebLink, type Bookmark } from '../../core';
 import { useLinkActions } from '../../parts/useLinkActions';
 import { usePreferences } from '../../state/preferences';
 import type { Routes, ScreenProps } from '../../state/routes';
-import { ActiveScreen, EmptyState, heading, makeStyles, Screen, Text } from '../../ui';
+import { ActiveScreen, EmptyState, heading, makeStyles, Screen, Text, useBackButton } from '../../ui';
 import { ListPane } from './ListPane';
 
 type Reading = Routes['Reader'];
@@ -24,6 +24,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactNode {
   const openExternally = usePreferences((preferences) => preferences.openExternally);
   const sideBySide = width >= (width > height ? 640 : 740);
   const [reading, setReading] = useState<Reading | null>(null);
+  useBackButton(() => setReading(null), reading !== null);
 
   const open = useCallback(
     (bookmark: Bookmark, view?: Reading['view']) => {

@@ -10,6 +10,8 @@ import { useBackButton } from '../useBackButton';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
 
+const DOUBLE_TAP_MS = 300;
+
 interface OverlayProps {
   label: string;
   shape: 'sheet' | 'tallSheet' | 'dialog';
@@ -66,8 +68,21 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </View>
   );
+}
+
+/** Takes the second half of a double tap, which would otherwise choose whatever has just come under the finger. */
+function DoubleTapShield(): ReactNode {
+  const [up, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  // In a browser a press on it would also take the focus from a field.
+  const keepFocus = { onMouseDown: (event: Event) => event.preventDefault() };
+  return up && <View collapsable={false} style={StyleSheet.absoluteFill} {...keepFocus} />;
 }
 
 function useRise(): Animated.Value {
