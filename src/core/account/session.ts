@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 import { countPending } from '../library/pending';
 import { createServer } from '../nextcloud/transport';
 import { revokePassword } from '../nextcloud/user';
@@ -14,25 +16,15 @@ type Current = RunningWorkspace & { login: Login };
 /** `eraseDevice` removes what the app keeps outside the core: preferences, caches and cookies. */
 export function createSession(ports: Ports, eraseDevice: () => Promise<void>): Session {
   const vault = createVault(ports, eraseDevice);
-  const listeners = new Set<() => void>();
-  let state: SessionState = { kind: 'opening' };
+  const store = createStore<SessionState>(() => ({ kind: 'opening' }));
+  /** Opening, adopting an account and signing out never overlap. */
+  const inTurn = pLimit(1);
   let db: Database | null = null;
   let current: Current | null = null;
   let onScreen = false;
   let revoking: Promise<void> | undefined;
-  let tail: Promise<unknown> = Promise.resolve();
 
-  /** Opening, adopting an account and signing out never overlap. */
-  function inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = tail.then(job);
-    tail = result.catch(() => undefined);
-    return result;
-  }
-
-  function show(next: SessionState): void {
-    state = next;
-    listeners.forEach((listener) => listener());
-  }
+  const show = (state: SessionState): void => store.setState(state, true);
 
   async function close(): Promise<void> {
     const [running, database] = [current, db];
@@ -68,7 +60,8 @@ export function createSession(ports: Ports, eraseDevice: () => Promise<void>): S
   }
 
   async function open(): Promise<void> {
-    if (state.kind !== 'opening' && state.kind !== 'blocked') return;
+    const { kind } = store.getState();
+    if (kind !== 'opening' && kind !== 'blocked') return;
     if (await vault.isErasing()) return signOut();
     const login = await vault.readLogin();
     if (login || (await vault.hasDatabase())) db = await vault.openDatabase();
@@ -88,7 +81,9 @@ export function createSession(ports: Ports, eraseDevice: () => Promise<void>): S
 
   async function revoke(login: Login): Promise<void> {
     if (await revokePassword(ports.http, login)) return;
-    await inTurn(async () => state.kind === 'signedOut' && show({ ...state, unrevokedAt: login.serverUrl }));
+    await inTurn(() => {
+      if (store.getState().kind === 'signedOut') show({ kind: 'signedOut', unrevokedAt: login.serverUrl });
+    });
   }
 
   async function signOut(): Promise<void> {
@@ -118,11 +113,8 @@ export function createSession(ports: Ports, eraseDevice: () => Promise<void>): S
   const opened = (): Promise<void> => inTurn(() => open().catch(block));
 
   return {
-    state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    state: store.getState,
+    subscribe: store.subscribe,
     async start() {
       onScreen = true;
       await opened();

@@ -1,5 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { BookmarkId } from '../library/model';
 import type { Transaction } from '../storage/database';
+import { together } from '../support/together';
 import type { Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';
@@ -11,17 +14,14 @@ const PAGES_AT_ONCE = 3;
 
 export function createDownloads(context: Context): { downloads: Downloads; chore: Chore } {
   const { db, library, network, signal } = context;
-  const listeners = new Set<() => void>();
-  let status: DownloadStatus = { total: 0, saved: 0, failed: 0, waitingFor: null };
+  const status = createStore<DownloadStatus>(() => ({ total: 0, saved: 0, failed: 0, waitingFor: null }));
   let batch = new AbortController();
   const abandon = (): void => batch.abort();
   signal.addEventListener('abort', abandon);
 
   async function publish(waitingFor: DownloadStatus['waitingFor']): Promise<void> {
     const next = { ...(await db.read(countQueue)), waitingFor };
-    if (JSON.stringify(next) === JSON.stringify(status)) return;
-    status = next;
-    listeners.forEach((listener) => listener());
+    if (!shallow(next, status.getState())) status.setState(next);
   }
 
   async function obstacleTo(bulk: number): Promise<DownloadStatus['waitingFor']> {
@@ -44,8 +44,7 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
     await publish(obstacle);
     if (obstacle || next.length === 0) return false;
     const turn = next.filter((entry) => entry.bulk === next[0]?.bulk);
-    const outcomes = await Promise.allSettled(turn.map((entry) => download(entry.id, batch.signal)));
-    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+    await together(turn.map((entry) => download(entry.id, batch.signal)));
     return true;
   });
 
@@ -57,11 +56,8 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
   }
 
   const downloads: Downloads = {
-    status: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    status: status.getState,
+    subscribe: status.subscribe,
     async keep(selection) {
       const ids = await library.bookmarks.ids(selection);
       return change((tx) => enqueue(tx, ids));
@@ -71,9 +67,10 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
         const unsubscribe = downloads.subscribe(() => void check().catch(reject));
         async function check(): Promise<void> {
           const outcome = await db.read((reader) => readOutcome(reader, id));
-          if (outcome === 'queued' && (status.waitingFor ?? 'wifi') === 'wifi') return;
+          const { waitingFor } = status.getState();
+          if (outcome === 'queued' && (waitingFor ?? 'wifi') === 'wifi') return;
           unsubscribe();
-          resolve(outcome === 'queued' ? status.waitingFor : outcome);
+          resolve(outcome === 'queued' ? waitingFor : outcome);
         }
         check().catch(reject);
       }),

@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import pLimit from 'p-limit';
 import { decodePage } from '../links/decodePage';
 import { fetchPage, isHtml, type PagePorts } from '../links/fetchPage';
 import type { CopyProblem, PageSnapshot } from './api';
@@ -44,17 +45,13 @@ export async function fetchPictures(
 ): Promise<Pictures> {
   const pictures: Pictures = new Map();
   let room = MAX_PICTURE_CHARACTERS;
-  const waiting = urls.slice(0, MAX_PICTURES);
-
-  async function work(): Promise<void> {
-    for (let url = waiting.shift(); url !== undefined && room > 0; url = waiting.shift()) {
-      const data = stored.get(url) ?? (await fetchPicture(ports, url, signal));
-      if (data === null) continue;
-      room -= data.length;
-      if (room >= 0) pictures.set(url, data);
-    }
-  }
-  await Promise.all(Array.from({ length: PICTURES_AT_ONCE }, work));
+  await pLimit(PICTURES_AT_ONCE).map(urls.slice(0, MAX_PICTURES), async (url) => {
+    if (room <= 0) return;
+    const data = stored.get(url) ?? (await fetchPicture(ports, url, signal));
+    if (data === null) return;
+    room -= data.length;
+    if (room >= 0) pictures.set(url, data);
+  });
   return pictures;
 }
 

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { SqlConnection, Unsubscribe } from '../ports';
 
 /** What a transaction changed, so that screens know which queries to repeat. */
@@ -43,17 +44,13 @@ interface Batch {
 
 export function createDatabase(connection: SqlConnection): Database {
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
-  let tail: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   let closing: Promise<void> | undefined;
   /** The transaction in progress, and the batch that is holding it open. */
   let open: { batch?: Batch; shown: Set<Topic> } | undefined;
 
-  function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    if (closing) return Promise.reject(new DatabaseClosed());
-    const result = tail.then(job);
-    tail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = <T>(job: () => Promise<T>): Promise<T> =>
+    closing ? Promise.reject(new DatabaseClosed()) : inTurn(job);
 
   function announce(topics: Set<Topic>): void {
     if (topics.size > 0) listeners.forEach((listener) => listener(topics));

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { ROOT_FOLDER, type Bookmark, type Folder, type FolderId, type Library, type Selection } from '../library';
+import { chunks } from '../support/chunks';
 import { writeBrowserHtml, type HtmlEntry } from './browserHtmlWriter';
 import { CSV_COLUMNS, guardFormula, writeFolderPaths } from './formats/csvCells';
 
@@ -18,8 +19,8 @@ export async function exportBookmarks(
   const folders = await library.folders.tree();
   const writer = format === 'html' ? htmlWriter(folders, selection === undefined) : csvWriter(folders);
   let count = 0;
-  for (let start = 0; start < ids.length; start += BOOKMARKS_PER_READ) {
-    const bookmarks = await library.bookmarks.getMany(ids.slice(start, start + BOOKMARKS_PER_READ));
+  for (const part of chunks(ids, BOOKMARKS_PER_READ)) {
+    const bookmarks = await library.bookmarks.getMany(part);
     writer.add(bookmarks);
     count += bookmarks.length;
   }

@@ -1,4 +1,5 @@
 import type { ImportedLink, ImportOutcome, Library } from '../library';
+import { chunks } from '../support/chunks';
 
 // Each step ends in a commit, whose cost grows with the library, so the steps grow with the import.
 const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);
@@ -16,9 +17,9 @@ export async function runImport(
   // The search index grows fastest in the order of dates.
   const ordered = [...links].sort((a, b) => (a.addedAt ?? 2 ** 32) - (b.addedAt ?? 2 ** 32));
   await library.edit.importFolders([...new Set(links.flatMap((link) => link.folderPaths))]);
-  const step = linksPerStep(links.length);
-  for (let start = 0; start < ordered.length && !signal.aborted; start += step) {
-    for (const outcome of await library.edit.importLinks(ordered.slice(start, start + step))) tally[outcome]++;
+  for (const step of chunks(ordered, linksPerStep(links.length))) {
+    if (signal.aborted) break;
+    for (const outcome of await library.edit.importLinks(step)) tally[outcome]++;
     onProgress({ ...tally });
   }
   return tally;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { draftLink, type BookmarkContent, type BookmarkId, type SharedLink, type Workspace } from '../../core';
 
 /** Save never waits for a page. A title that fails to come or to be stored leaves the URL as the title. */
@@ -15,12 +16,12 @@ export async function saveOtherLinks(
   links: readonly SharedLink[],
   { tags, folderIds, keepTracking }: Pick<BookmarkContent, 'tags' | 'folderIds'> & { keepTracking: boolean },
 ): Promise<void> {
-  let titles = Promise.resolve();
+  const inTurn = pLimit(1);
   for (const { url, title } of links) {
     const link = draftLink({ url, keepTracking });
     if (!link.ok) continue;
     const content = { url: link.value, title, description: '', tags, folderIds };
     const id = await workspace.library.edit.add(content, { titleTyped: false });
-    if (!title) titles = titles.then(() => supplyTitleLater(workspace, id, workspace.fetchTitle(link.value)));
+    if (!title) void inTurn(() => supplyTitleLater(workspace, id, workspace.fetchTitle(link.value)));
   }
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../ports';
 import type { Database } from '../../storage/database';
+import { chunks } from '../../support/chunks';
 import type { Edits, ImportOutcome, Undoable } from '../api';
 import type { BookmarkId, Selection } from '../model';
 import { selectedIds } from '../queries/bookmarkRows';
@@ -57,10 +58,8 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
       await catchUp();
       return db.batch(async (write) => {
         const outcomes: ImportOutcome[] = [];
-        for (let start = 0; start < links.length; start += LINKS_PER_TURN) {
-          outcomes.push(
-            ...(await edit((editing) => importLinks(editing, links.slice(start, start + LINKS_PER_TURN)), write)),
-          );
+        for (const turn of chunks(links, LINKS_PER_TURN)) {
+          outcomes.push(...(await edit((editing) => importLinks(editing, turn), write)));
         }
         return outcomes;
       });
