@@ -11,7 +11,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'native-tests/**
 const MAY_IMPORT = {
   core: [],
   locales: [],
-  device: ['core/ports.ts'],
+  device: ['core/ports.ts', 'core/links/webAddress.ts'],
   ui: ['locales'],
   state: ['core/index.ts', 'device', 'locales'],
   parts: ['core/index.ts', 'device', 'locales', 'state', 'ui'],

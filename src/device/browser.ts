@@ -1,6 +1,6 @@
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
-import { isWebLink } from './webLink';
+import { isWebLink } from '../core/links/webAddress';
 
 async function opens(url: string, open: () => Promise<unknown>): Promise<boolean> {
   if (!isWebLink(url)) return false;

@@ -1,4 +1,4 @@
-import { isWebLink } from './webLink';
+import { isWebLink } from '../core/links/webAddress';
 
 let loginTab: Window | null = null;
 

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { enterTags, splitTags, tagKey, uniqueTags, type TagDraft } from '../core';
+import { enterTags, MAX_TAG_SUGGESTIONS, splitTags, tagKey, uniqueTags, type TagDraft } from '../core';
 import { useLibraryQuery } from '../state/useLibraryQuery';
 import { useWorkspace } from '../state/workspace';
 import { Chip, TextField, TOUCH_TARGET, type TextFieldProps } from '../ui';
 import { tagProblemText } from './problemText';
-
-const MAX_SUGGESTIONS = 8;
 
 interface TagInputProps extends Pick<TextFieldProps, 'autoFocus' | 'onFocus' | 'onBlur' | 'ref'> {
   value: TagDraft;
@@ -91,7 +89,7 @@ function useSuggestions(word: string, chosen: readonly string[], preferred: read
   // Filtered again, because the answer for the keystroke before shows until the next one is in.
   return uniqueTags([...(word ? [] : preferred), ...used.map(({ name }) => name)])
     .filter((name) => tagKey(name).startsWith(prefix) && !taken.has(tagKey(name)))
-    .slice(0, MAX_SUGGESTIONS);
+    .slice(0, MAX_TAG_SUGGESTIONS);
 }
 
 /** A chip appears at once, so that typing can go on, and then takes the spelling that the library has. */

@@ -1,5 +1,6 @@
 import { fold } from '../library/fold';
-import { blocksOf, collapseSpaces, spaceOutLetters, textOfBlock } from './text';
+import { collapseSpaces } from '../links/text';
+import { blocksOf, spaceOutLetters, textOfBlock } from './text';
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 130;

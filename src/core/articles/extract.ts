@@ -1,9 +1,10 @@
 import { Readability } from '@mozilla/readability';
 import { parseHTML } from 'linkedom';
+import { collapseSpaces } from '../links/text';
 import { toUrl } from '../links/webAddress';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Body } from './copies';
-import { collapseSpaces, textOf, wordsOf } from './text';
+import { textOf, wordsOf } from './text';
 
 export type Extraction = { ok: true; body: Body } | { ok: false; problem: CopyProblem };
 

@@ -1,4 +1,5 @@
-import { collapseSpaces, textOf, wordsOf } from './text';
+import { collapseSpaces } from '../links/text';
+import { textOf, wordsOf } from './text';
 
 /** Fewer words than this may be a cookie notice or a teaser, which a much longer text may replace. */
 const STUB_WORDS = 80;

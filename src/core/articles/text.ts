@@ -1,4 +1,5 @@
 import { decodeHTML } from 'entities/decode';
+import { collapseSpaces } from '../links/text';
 
 // Regular expressions rather than a parser, because Hermes runs them natively and a library has 10,000 articles.
 // What comes out is only ever indexed, counted or shown as plain text.
@@ -18,8 +19,6 @@ export const blocksOf = (html: string): string[] => html.split(BLOCK_TAG);
 export const textOfBlock = (html: string): string => decodeHTML(html.replace(TAG, ''));
 
 export const textOf = (html: string): string => textOfBlock(blocksOf(html).join('\n'));
-
-export const collapseSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
 /** Makes each letter of a script without spaces a word, so that any run of them can be found as a phrase. */
 export const spaceOutLetters = (text: string): string => text.replace(UNSPACED_LETTER, ' $& ');

@@ -48,7 +48,7 @@ export interface BookmarkQueries {
 export interface TagQueries {
   /** Most used first. */
   list(options: { containing?: string; limit: number }): Promise<Tag[]>;
-  /** At most 8 that start with the prefix, most used first. */
+  /** At most `MAX_TAG_SUGGESTIONS` that start with the prefix, most used first. */
   suggest(prefix: string, except?: readonly string[]): Promise<Tag[]>;
   /** The tag with this name in any case. */
   find(name: string): Promise<Tag | null>;

@@ -51,6 +51,8 @@ export interface Tag {
   count: number;
 }
 
+export const MAX_TAG_SUGGESTIONS = 8;
+
 export type Filter = { type: 'none' } | { type: 'tag'; name: string } | { type: 'folder'; id: FolderId };
 
 export type Sort = 'modified' | 'added' | 'title' | 'site';

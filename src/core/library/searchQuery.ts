@@ -1,3 +1,4 @@
+import { collapseSpaces } from '../links/text';
 import { fold } from './fold';
 
 export type SearchTerm = { negated: boolean } & (
@@ -26,7 +27,7 @@ export function parseSearch(text: string): ParsedSearch {
   const terms: SearchTerm[] = [];
   for (const [token, minus, operator, quoted, bare] of text.slice(0, MAX_SEARCH_LENGTH).matchAll(TOKEN)) {
     if (terms.length === MAX_SEARCH_TERMS) break;
-    const value = (quoted ?? bare ?? '').replace(/\s+/g, ' ').trim();
+    const value = collapseSpaces(quoted ?? bare ?? '');
     const term = toTerm(token, minus !== undefined, operator?.toLowerCase(), value);
     // An operator whose value has yet to be typed must not empty the list.
     if (term.value !== '' && !UNFINISHED_OPERATOR.test(bare ?? '')) terms.push(term);

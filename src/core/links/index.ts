@@ -8,6 +8,7 @@ export { enterTags, type TagDraft } from './tagDraft';
 export { MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './sharedText';
 export { addTags, MAX_TAG_LENGTH, parseTag, splitTags, tagKey, uniqueTags, type TagProblem } from './tags';
 export {
+  collapseSpaces,
   excessCharacters,
   parseFolderName,
   parseText,

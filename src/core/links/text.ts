@@ -37,7 +37,9 @@ export function trimEnds(text: string, character: RegExp): string {
 
 export const trimBlanks = (text: string): string => trimEnds(text, BLANK);
 
-export const oneLine = (text: string): string => trimBlanks(text.replace(/\s+/g, ' '));
+export const collapseSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+export const oneLine = (text: string): string => trimBlanks(collapseSpaces(text));
 
 /** For text that nobody typed: makes it storable, and ends it with an ellipsis where it had to be cut. */
 export function shortenToBytes(text: string, bytes: number): string {

@@ -12,9 +12,6 @@ import {
 } from './replies';
 import { BOOKMARKS_API, type Server, type ServerReply, type ServerRequest } from './server';
 
-/** No reply is read past this, so that a wrong server cannot use up the phone's memory. */
-const MAX_REPLY_BYTES = 64_000_000;
-
 /** The server goes through the whole library for each of these, which takes a small machine a while. */
 const WHOLE_LIBRARY = { timeoutMs: 60_000 };
 
@@ -22,13 +19,7 @@ export const get = (
   server: Server,
   path: string,
   limits: Pick<ServerRequest, 'maxBytes' | 'timeoutMs'> = {},
-): Promise<ServerReply> =>
-  server.request({
-    method: 'GET',
-    path: `${BOOKMARKS_API}/${path}`,
-    ...limits,
-    maxBytes: limits.maxBytes ?? MAX_REPLY_BYTES,
-  });
+): Promise<ServerReply> => server.request({ method: 'GET', path: `${BOOKMARKS_API}/${path}`, ...limits });
 
 export interface ListFilter {
   /** Only a folder that is known to exist: a missing one counts towards throttling. */

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
+import { isWebLink } from '../../core/links/webAddress';
 import { devicePorts } from '../ports';
-import { isWebLink } from '../webLink';
 import { LOCKED_DOWN } from './lockedDown';
 import { snapshotScript } from './scripts';
 import type { WebPageProps } from './types';

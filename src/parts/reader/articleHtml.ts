@@ -1,6 +1,6 @@
 import { decodeHTML } from 'entities/decode';
 import { escapeUTF8 as escape } from 'entities/escape';
-import type { Article } from '../../core';
+import { collapseSpaces, type Article } from '../../core';
 
 // Sanitised text has no stray angle bracket or unquoted attribute, so these patterns meet only real tags.
 const OPENING_HEADING = /^((?:\s|<(?:div|section|article)\b[^>]*>)*)<h([12])\b[^>]*>([^<]*)<\/h\2>/;
@@ -8,7 +8,7 @@ const ABSENT_PICTURE = /<img\b(?![^>]* src=")([^>]*)>/g;
 
 function withoutRepeatedTitle(html: string, title: string): string {
   return html.replace(OPENING_HEADING, (whole, wrappers: string, _level, text: string) =>
-    title.startsWith(decodeHTML(text).replace(/\s+/g, ' ').trim()) ? wrappers : whole,
+    title.startsWith(collapseSpaces(decodeHTML(text))) ? wrappers : whole,
   );
 }
 

@@ -3,9 +3,7 @@ import type { SqlValue } from '../../ports';
 import type { Database } from '../../storage/database';
 import type { TagQueries } from '../api';
 import { END_OF_PREFIX, TAG_LABELS, tagLabel } from '../labels';
-import type { Tag } from '../model';
-
-const MAX_SUGGESTIONS = 8;
+import { MAX_TAG_SUGGESTIONS, type Tag } from '../model';
 
 export function tagQueries(db: Database): TagQueries {
   const mostUsed = (prefix: string, condition: string, value: SqlValue, limit: number): Promise<Tag[]> =>
@@ -24,7 +22,7 @@ export function tagQueries(db: Database): TagQueries {
         prefix,
         'label NOT IN (SELECT value FROM json_each(?))',
         JSON.stringify(except.map(tagLabel)),
-        MAX_SUGGESTIONS,
+        MAX_TAG_SUGGESTIONS,
       ),
     find: async (name) => (await mostUsed(name, 'label = ?', tagLabel(name), 1))[0] ?? null,
   };
