@@ -1,5 +1,6 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
+import { useDebouncedCallback } from 'use-debounce';
 import { isWebLink } from '../../core/links/webAddress';
 import { devicePorts } from '../ports';
 import { LOCKED_DOWN } from './lockedDown';
@@ -17,13 +18,18 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   const view = useRef<WebView<object>>(null);
   const [canGoBack, setCanGoBack] = useState(false);
   const visit = useRef({ first: url, atFirst: true, token: '', skipped: new Set<string>() }).current;
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useImperativeHandle(ref, () => ({
     goBack: () => view.current?.goBack(),
     goForward: () => view.current?.goForward(),
   }));
-  useEffect(() => () => clearTimeout(timer.current), []);
+
+  const askForSnapshot = useDebouncedCallback(() => {
+    if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
+    visit.skipped.add(withoutFragment(visit.first));
+    visit.token = devicePorts.random.hex(16);
+    view.current?.injectJavaScript(snapshotScript(visit.token));
+  }, SETTLE_MS);
 
   function navigated(to: WebViewNavigation): void {
     visit.atFirst = !to.canGoBack || withoutFragment(to.url) === withoutFragment(visit.first);
@@ -39,13 +45,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   function loaded(page: WebViewNavigation): void {
     // iOS reports a tapped link before history has grown, so only a finished load tells where a redirect led.
     if (!page.canGoBack) visit.first = page.url;
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => {
-      if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
-      visit.skipped.add(withoutFragment(visit.first));
-      visit.token = devicePorts.random.hex(16);
-      view.current?.injectJavaScript(snapshotScript(visit.token));
-    }, SETTLE_MS);
+    askForSnapshot();
   }
 
   /** The one thing that a page can say to the app: its own text, once, when asked. */
@@ -60,7 +60,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   }
 
   function failed(): void {
-    clearTimeout(timer.current);
+    askForSnapshot.cancel();
     on.onFailure('unreachable');
   }
 

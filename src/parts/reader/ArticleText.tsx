@@ -1,7 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 import type { Article, Bookmark } from '../../core';
 import { ArticleView } from '../../device/webView/ArticleView';
 import { usePreferences } from '../../state/preferences';
@@ -70,17 +71,7 @@ function useArticle(id: number, revision: number): Article | null | undefined {
 /** Stores the position when scrolling pauses, and on leaving. */
 function useRememberPosition(id: number): (position: number) => void {
   const { articles } = useWorkspace();
-  const waiting = useRef<{ timer: ReturnType<typeof setTimeout>; store(): void }>(undefined);
-  useEffect(() => () => waiting.current?.store(), []);
-
-  return (position) => {
-    function store(): void {
-      clearTimeout(waiting.current?.timer);
-      waiting.current = undefined;
-      // A lost position is not worth interrupting the reader for.
-      articles.rememberPosition(id, position).catch(() => undefined);
-    }
-    clearTimeout(waiting.current?.timer);
-    waiting.current = { timer: setTimeout(store, REMEMBER_AFTER_MS), store };
-  };
+  // A lost position is not worth interrupting the reader for.
+  const store = (position: number): void => void articles.rememberPosition(id, position).catch(() => undefined);
+  return useDebouncedCallback(store, REMEMBER_AFTER_MS, { flushOnExit: true });
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { createStore, type StoreApi } from 'zustand';
 
 const DEBOUNCE_MS = 150;
@@ -15,18 +16,15 @@ export function useSearch(): Search {
   const [field] = useState(() => createStore(() => ({ text: '', focused: false })));
   const [clear] = useState(() => () => field.setState({ text: '' }));
   const [settled, setSettled] = useState('');
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = field.subscribe(({ text }, before) => {
-      if (text === before.text) return;
-      clearTimeout(timer);
-      if (text === '') setSettled('');
-      else timer = setTimeout(() => setSettled(text.trim()), DEBOUNCE_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [field]);
+  const settle = useDebouncedCallback(setSettled, DEBOUNCE_MS);
+  useEffect(
+    () =>
+      field.subscribe(({ text }, before) => {
+        if (text === before.text) return;
+        settle(text.trim());
+        if (text === '') settle.flush();
+      }),
+    [field, settle],
+  );
   return { field, settled, clear };
 }
