@@ -25,7 +25,7 @@ export function Chip({ label, icon, trailingIcon, selected, accessibleName, onPr
       role="button"
       aria-label={accessibleName ?? label}
       {...toggled(selected)}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       testID={testID}
       style={styles.target}
     >

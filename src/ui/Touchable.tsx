@@ -26,7 +26,7 @@ export function Touchable({ label, role = 'button', onPress, style, ...props }: 
       rippleColor={ripple}
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={[styles.target, style]}
     />
   );

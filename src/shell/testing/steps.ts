@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answerPrompt, device, happens } from './app';
 
 export const button = (name) => screen.findByRole('button', { name });
@@ -16,9 +16,8 @@ export async function leaveAndReturn() {
   await happens(device.returnToApp);
 }
 
-/** `fireEvent` would wait for the handler, which waits for the prompt. */
 export const toggleLock = async () =>
-  userEvent.press(await screen.findByRole('switch', { name: 'App lock', disabled: false }));
+  fireEvent.press(await screen.findByRole('switch', { name: 'App lock', disabled: false }));
 
 /** Turns the lock on in Settings, and goes back to the list. */
 export async function turnLockOn() {
