@@ -2,18 +2,19 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { isWebLink, type Bookmark, type CopyState } from '../../core';
+import type { TitledLink } from '../../device/types';
 import type { Routes } from '../../state/routes';
 import { useWorkspace } from '../../state/workspace';
 import { MenuButton, showToast } from '../../ui';
 import { runEdit } from '../runEdit';
 import { useKeepOffline } from '../useKeepOffline';
-import { useLinkActions } from '../useLinkActions';
+import { linkActions } from '../linkActions';
 import type { Reading } from './useReading';
 
 interface ReaderMenuProps {
   bookmark: Bookmark;
   copy: CopyState | undefined;
-  link: { url: string; title: string };
+  link: TitledLink;
   reading: Reading;
 }
 
@@ -22,7 +23,6 @@ export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): 
   const { articles } = useWorkspace();
   const navigation = useNavigation<NavigationProp<Routes>>();
   const keepOffline = useKeepOffline();
-  const actions = useLinkActions();
   const { id } = bookmark;
 
   async function removeCopy(): Promise<void> {
@@ -50,7 +50,7 @@ export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): 
           icon: 'refresh',
           onPress: () => reading.showPage(link.url === bookmark.url ? null : link.url),
         },
-        { label: t`Copy link`, icon: 'content-copy', onPress: () => actions.copy(link) },
+        { label: t`Copy link`, icon: 'content-copy', onPress: () => linkActions.copy(link) },
         !bookmark.readOnly && {
           label: t`Edit`,
           icon: 'pencil-outline',

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
+import type { TitledLink } from '../../device/types';
 import type { WebPageHandle } from '../../device/webView/types';
 import { setPreferences, usePreferences } from '../../state/preferences';
 import { IconButton, makeStyles, useBackButton, useToastClearance } from '../../ui';
-import { useLinkActions } from '../useLinkActions';
+import { linkActions } from '../linkActions';
 import { TEXT_SIZES } from './articleStyle';
 import type { Reading } from './useReading';
 
@@ -12,7 +13,7 @@ const HEIGHT = 56;
 
 interface ReaderToolbarProps {
   /** The page on show, which is not the bookmark's once a link has been followed. */
-  link: { url: string; title: string };
+  link: TitledLink;
   reading: Reading;
   page: RefObject<WebPageHandle | null>;
   onShowPage(): void;
@@ -21,7 +22,6 @@ interface ReaderToolbarProps {
 export function ReaderToolbar({ link, reading, page, onShowPage }: ReaderToolbarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const actions = useLinkActions();
   useToastClearance(HEIGHT);
   return (
     <View style={styles.bar}>
@@ -34,9 +34,9 @@ export function ReaderToolbar({ link, reading, page, onShowPage }: ReaderToolbar
             <IconButton icon="text-box-outline" tone="primary" label={t`Article view`} onPress={reading.showArticle} />
           )}
         </View>
-        <IconButton icon="alarm" label={t`Add task`} onPress={() => actions.addTask(link)} />
-        <IconButton icon="share-variant-outline" label={t`Share`} onPress={() => actions.share(link)} />
-        <IconButton icon="open-in-new" label={t`Open in browser`} onPress={() => actions.openInBrowser(link)} />
+        <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(link)} />
+        <IconButton icon="share-variant-outline" label={t`Share`} onPress={() => linkActions.share(link)} />
+        <IconButton icon="open-in-new" label={t`Open in browser`} onPress={() => linkActions.openInBrowser(link)} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { isWebLink, type Bookmark } from '../../core';
-import { useLinkActions } from '../../parts/useLinkActions';
+import { linkActions } from '../../parts/linkActions';
 import { usePreferences } from '../../state/preferences';
 import type { Routes, ScreenProps } from '../../state/routes';
 import { ActiveScreen, EmptyState, heading, makeStyles, Screen, Text, useBackButton } from '../../ui';
@@ -18,7 +18,6 @@ function readerPane(): typeof import('../../parts/reader/ReaderPane') {
 export function ListScreen({ navigation }: ScreenProps<'List'>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const links = useLinkActions();
   const active = use(ActiveScreen);
   const { width, height } = useWindowDimensions();
   const openExternally = usePreferences((preferences) => preferences.openExternally);
@@ -30,11 +29,11 @@ export function ListScreen({ navigation }: ScreenProps<'List'>): ReactNode {
     (bookmark: Bookmark, view?: Reading['view']) => {
       const target = { bookmarkId: bookmark.id, view };
       // The Reader never loads another kind of link, but shows its details.
-      if (openExternally && !view && isWebLink(bookmark.url)) links.openInBrowser(bookmark);
+      if (openExternally && !view && isWebLink(bookmark.url)) linkActions.openInBrowser(bookmark);
       else if (sideBySide) setReading(target);
       else navigation.navigate('Reader', target);
     },
-    [links, navigation, openExternally, sideBySide],
+    [navigation, openExternally, sideBySide],
   );
 
   // Turning the phone upright keeps what was being read.

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { matchRanges, type Bookmark, type CopyState } from '../../../core';
-import { useLinkActions } from '../../../parts/useLinkActions';
+import { linkActions } from '../../../parts/linkActions';
 import {
   Card,
   GUTTER,
@@ -37,7 +37,6 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const { bookmark, search, articleExcerpt, folder, picked, actions } = props;
   const { t } = useLingui();
   const styles = useStyles();
-  const links = useLinkActions();
   const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
   const excerpt = articleExcerpt ?? text.excerpt;
   const marks = marksOf(bookmark, props.copy);
@@ -103,7 +102,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
       </Touchable>
       {!selecting && (
         <View style={styles.buttons}>
-          <IconButton icon="alarm" label={t`Add task`} onPress={() => links.addTask(bookmark)} />
+          <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(bookmark)} />
           <IconButton icon="dots-vertical" label={t`More actions`} onPress={() => actions.showMenu(bookmark)} />
         </View>
       )}

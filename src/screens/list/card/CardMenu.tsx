@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { isWebLink, type Bookmark, type BookmarkId } from '../../../core';
 import { useDeleteBookmarks } from '../../../parts/useDeleteBookmarks';
 import { useKeepOffline } from '../../../parts/useKeepOffline';
-import { useLinkActions } from '../../../parts/useLinkActions';
+import { linkActions } from '../../../parts/linkActions';
 import { ActionMenu } from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
 
@@ -16,7 +16,6 @@ interface Props {
 export function CardMenu({ bookmark, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useLingui();
   const navigation = useListNavigation();
-  const links = useLinkActions();
   const deleteBookmarks = useDeleteBookmarks();
   const keepOffline = useKeepOffline();
   const { id, url, title, readOnly } = bookmark;
@@ -32,9 +31,13 @@ export function CardMenu({ bookmark, onSelect, onDismiss }: Props): ReactNode {
           icon: readOnly ? 'information-outline' : 'pencil-outline',
           onPress: () => navigation.navigate('Save', { bookmarkId: id }),
         },
-        onTheWeb && { label: t`Open in browser`, icon: 'open-in-new', onPress: () => links.openInBrowser(bookmark) },
-        { label: t`Copy link`, icon: 'content-copy', onPress: () => links.copy(bookmark) },
-        { label: t`Share`, icon: 'share-variant-outline', onPress: () => links.share(bookmark) },
+        onTheWeb && {
+          label: t`Open in browser`,
+          icon: 'open-in-new',
+          onPress: () => linkActions.openInBrowser(bookmark),
+        },
+        { label: t`Copy link`, icon: 'content-copy', onPress: () => linkActions.copy(bookmark) },
+        { label: t`Share`, icon: 'share-variant-outline', onPress: () => linkActions.share(bookmark) },
         onTheWeb && {
           label: t`Keep offline`,
           icon: 'arrow-down-circle-outline',
