@@ -1,8 +1,7 @@
-import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { Checked } from '../core';
-import { Button, Sheet, TextField } from '../ui';
-import { useSheetText, type SheetText } from './useSheetText';
+import { Button, TextField } from '../ui';
+import type { SheetText } from './useSheetText';
 
 export interface NameFormProps<Problem extends string> {
   label: string;
@@ -53,24 +52,5 @@ export function NameForm<Problem extends string>(
       {props.children}
       <Button label={props.submitLabel} busy={busy} onPress={() => void submit()} />
     </>
-  );
-}
-
-interface RenameSheetProps<Problem extends string> extends Omit<NameFormProps<Problem>, 'submitLabel'> {
-  name: string;
-  onDismiss(): void;
-}
-
-export function RenameSheet<Problem extends string>({
-  name,
-  onDismiss,
-  ...form
-}: RenameSheetProps<Problem>): ReactNode {
-  const { t } = useLingui();
-  const text = useSheetText(name, onDismiss);
-  return (
-    <Sheet title={t`Rename “${name}”`} padded onDismiss={text.dismiss}>
-      <NameForm {...form} text={text} submitLabel={t`Rename`} />
-    </Sheet>
   );
 }

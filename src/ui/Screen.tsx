@@ -1,50 +1,9 @@
-import { useLingui } from '@lingui/react/macro';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { heading } from './accessibility';
-import { IconButton } from './IconButton';
 import { useToastClearance } from './overlay/toast';
-import { Text } from './Text';
-import { GUTTER, makeStyles } from './theme';
-
-export interface TopBarProps {
-  title: string;
-  subtitle?: string;
-  onBack?(): void;
-  /** Draws the back button as a cross named "Close". */
-  closes?: boolean;
-  /** Icon buttons at the end of the bar. */
-  actions?: ReactNode;
-}
-
-export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps): ReactNode {
-  const { t } = useLingui();
-  const styles = useStyles();
-  return (
-    <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon={closes ? 'close' : 'arrow-left'}
-          label={closes ? t`Close` : t`Back`}
-          tone="text"
-          onPress={onBack}
-        />
-      )}
-      <View style={[styles.titles, !onBack && styles.titlesFirst]}>
-        <Text variant={subtitle ? 'title' : 'heading'} numberOfLines={subtitle ? 1 : 2} {...heading(1)}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="detail" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {actions}
-    </View>
-  );
-}
+import { GUTTER, makeStyles, READABLE_WIDTH } from './theme';
+import { TopBar, type TopBarProps } from './TopBar';
 
 export interface ScreenFrameProps extends Partial<TopBarProps> {
   /** Puts the children in a padded, scrolling column of readable width. Leave it out for a list. */
@@ -93,10 +52,7 @@ export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: S
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
-  titles: { flex: 1, paddingHorizontal: 4, paddingVertical: 4 },
-  titlesFirst: { paddingStart: GUTTER },
-  column: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: GUTTER, gap: GUTTER },
+  column: { ...READABLE_WIDTH, padding: GUTTER, gap: GUTTER },
   scrolling: { flexGrow: 1, paddingTop: 4, paddingBottom: 24 },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -23,6 +23,7 @@ export * from './Text';
 export * from './TextField';
 export * from './theme';
 export * from './ThemeRoot';
+export * from './TopBar';
 export * from './Touchable';
 export * from './useBackButton';
 export * from './VirtualList';

@@ -56,6 +56,8 @@ const DARK: Colors = {
 export const RADIUS = { card: 6, button: 8, sheet: 14 } as const;
 export const GUTTER = 12;
 export const TOUCH_TARGET = 48;
+/** Keeps lines short enough to read on a tablet. */
+export const READABLE_WIDTH = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 export const FLOATING_SHADOW = '0 3px 10px rgba(4, 14, 28, 0.3)';
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {

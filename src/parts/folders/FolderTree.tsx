@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fold, type Folder, type FolderId } from '../../core';
+import type { Folder, FolderId } from '../../core';
 import type { Folders } from '../../state/folders';
 import { EmptyState, IconButton, ListRow, VirtualList, type ListRowProps } from '../../ui';
 import { FindField } from '../FindField';
-import { accessText, ancestry, folderIcon, folderPath, folderTitle } from './folderNames';
+import { accessText, folderIcon, folderPath, folderTitle } from './folderNames';
+import { useBranches } from './useBranches';
+import { useFolderSearch } from './useFolderSearch';
 
 const SEARCHABLE_FROM = 8;
-const COLLAPSED_FROM = 60;
 
 interface FolderTreeProps {
   folders: Folders;
@@ -76,47 +77,6 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
       />
     </>
   );
-}
-
-function useFolderSearch({ tree }: Folders, search: string): Folder[] | null {
-  const searching = search !== '';
-  const names = useMemo(() => (searching ? tree.map(({ title }) => fold(title)) : null), [tree, searching]);
-  const wanted = fold(search);
-  return useMemo(() => names && tree.filter((_, at) => names[at]?.includes(wanted)), [names, tree, wanted]);
-}
-
-interface Branches {
-  shown: Folder[];
-  /** Null for a tree that is small enough to show whole. */
-  hasChildren: ReadonlySet<FolderId> | null;
-  isOpen(id: FolderId): boolean;
-  toggle(id: FolderId): void;
-}
-
-function useBranches(folders: Folders, reveal: readonly FolderId[]): Branches {
-  const { tree } = folders;
-  const large = tree.length >= COLLAPSED_FROM;
-  const [opened, setOpened] = useState(
-    () => new Set(reveal.flatMap((id) => ancestry(folders, id).map(({ parentId }) => parentId))),
-  );
-  const hasChildren = useMemo(() => (large ? new Set(tree.map(({ parentId }) => parentId)) : null), [tree, large]);
-  const shown = useMemo(() => {
-    if (!large) return tree;
-    const visible = new Set<FolderId>();
-    return tree.filter(
-      ({ id, parentId, depth }) => (depth === 0 || (opened.has(parentId) && visible.has(parentId))) && visible.add(id),
-    );
-  }, [tree, large, opened]);
-  return {
-    shown,
-    hasChildren,
-    isOpen: (id) => opened.has(id),
-    toggle(id) {
-      const next = new Set(opened);
-      if (!next.delete(id)) next.add(id);
-      setOpened(next);
-    },
-  };
 }
 
 const styles = StyleSheet.create({

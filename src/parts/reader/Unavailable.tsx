@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Bookmark } from '../../core';
 import { useFolders } from '../../state/folders';
-import { Card, EmptyState, GUTTER, Icon, makeStyles, Text, type EmptyStateProps, type IconName } from '../../ui';
+import { Card, EmptyState, GUTTER, Icon, READABLE_WIDTH, Text, type EmptyStateProps, type IconName } from '../../ui';
 
 /** Says why there is nothing to read, above what the bookmark itself holds. */
 export function Unavailable({ bookmark, ...state }: EmptyStateProps & { bookmark: Bookmark }): ReactNode {
-  const styles = useStyles();
   const folders = useFolders();
   const folderNames = bookmark.folderIds.flatMap((id) => folders?.byId.get(id)?.title ?? []);
   return (
@@ -30,7 +29,6 @@ export function Unavailable({ bookmark, ...state }: EmptyStateProps & { bookmark
 }
 
 function Detail({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  const styles = useStyles();
   if (!text) return null;
   return (
     <View style={styles.detail}>
@@ -42,9 +40,9 @@ function Detail({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-const useStyles = makeStyles(() => ({
-  column: { flexGrow: 1, width: '100%', maxWidth: 640, alignSelf: 'center', padding: GUTTER },
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, ...READABLE_WIDTH, padding: GUTTER },
   details: { gap: 10, padding: 16 },
   detail: { flexDirection: 'row', gap: 8 },
   words: { flex: 1 },
-}));
+});

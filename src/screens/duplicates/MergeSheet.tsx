@@ -65,13 +65,11 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
       }
       const others = ids.filter((id) => id !== merge.keepId);
       const chosen = { title: title.value, description: description.value };
-      if (
-        await runUndoable(
-          () => library.edit.mergeDuplicates(merge.keepId, others, chosen),
-          () => t`Duplicates merged`,
-        )
-      )
-        onDismiss();
+      const merged = await runUndoable(
+        () => library.edit.mergeDuplicates(merge.keepId, others, chosen),
+        () => t`Duplicates merged`,
+      );
+      if (merged) onDismiss();
     });
     setBusy(false);
   }

@@ -2,7 +2,18 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Card, Divider, GUTTER, ListRow, ProgressBar, SectionLabel, Text, VirtualList } from '../../ui';
+import {
+  Banner,
+  Card,
+  Divider,
+  GUTTER,
+  ListRow,
+  ProgressBar,
+  READABLE_WIDTH,
+  SectionLabel,
+  Text,
+  VirtualList,
+} from '../../ui';
 import { formatText, remarkText } from './importText';
 import type { ChosenFile, ImportStep } from './useImport';
 
@@ -15,7 +26,7 @@ export function ImportReport({ step }: { step: Step }): ReactNode {
       data={step.file.remarks}
       renderItem={({ item }) => <ListRow title={item.subject} detail={remarkText(item)} />}
       ListHeaderComponent={<Summary step={step} />}
-      contentContainerStyle={styles.column}
+      contentContainerStyle={READABLE_WIDTH}
       focusable
     />
   );
@@ -76,7 +87,6 @@ function Summary({ step }: { step: Step }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: 640, alignSelf: 'center' },
   summary: { padding: GUTTER, paddingTop: 4, gap: GUTTER },
   heading: { padding: 16, gap: 6 },
 });

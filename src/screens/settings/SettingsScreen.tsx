@@ -2,13 +2,13 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { OfflineStorageSettings } from '../../parts/OfflineStorageSettings';
 import { setPreferences, usePreferences, type Preferences } from '../../state/preferences';
 import type { ScreenProps } from '../../state/routes';
 import { ListRow, Screen, type IconName } from '../../ui';
 import { AccountCard } from './AccountCard';
 import { Group } from './Group';
 import { LockRow } from './LockRow';
+import { OfflineStorageSettings } from './OfflineStorageSettings';
 import { SignOutRow } from './SignOutRow';
 
 const LIBRARY_SCREENS = [

@@ -2,8 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { parseTag, tagKey, type Tag } from '../../core';
-import { RenameSheet } from '../../parts/NameForm';
 import { tagProblemText } from '../../parts/problemText';
+import { RenameSheet } from '../../parts/RenameSheet';
 import { runEdit, runUndoable } from '../../parts/runEdit';
 import { useKeepOffline } from '../../parts/useKeepOffline';
 import { useWorkspace } from '../../state/workspace';
@@ -23,6 +23,14 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
   const { name, count } = tag;
   const close = (): void => onChange(undefined);
 
+  async function retag(to: string, done: string): Promise<void> {
+    const saved = await runUndoable(
+      () => edit.renameTag(name, to),
+      () => done,
+    );
+    if (saved) close();
+  }
+
   async function merge(target: string): Promise<void> {
     const agreed = await confirm({
       title: t`Merge “${name}” into “${target}”?`,
@@ -32,26 +40,12 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
       }),
       confirmLabel: t`Merge`,
     });
-    if (
-      agreed &&
-      (await runUndoable(
-        () => edit.renameTag(name, target),
-        () => t`Tags merged`,
-      ))
-    )
-      close();
+    if (agreed) await retag(target, t`Tags merged`);
   }
 
   async function rename(to: string): Promise<void> {
     const taken = tagKey(to) === tagKey(name) ? null : await tags.find(to);
-    if (taken) await merge(taken.name);
-    else if (
-      await runUndoable(
-        () => edit.renameTag(name, to),
-        () => t`Tag renamed`,
-      )
-    )
-      close();
+    await (taken ? merge(taken.name) : retag(to, t`Tag renamed`));
   }
 
   async function remove(): Promise<void> {

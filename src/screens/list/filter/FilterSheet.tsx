@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fold, type Filter } from '../../../core';
+import type { Filter } from '../../../core';
 import { FindField } from '../../../parts/FindField';
+import { useFolderSearch } from '../../../parts/folders/useFolderSearch';
 import type { Folders } from '../../../state/folders';
 import { useLibraryQuery } from '../../../state/useLibraryQuery';
 import { Chip, EmptyState, GUTTER, ListRow, Sheet, VirtualList } from '../../../ui';
@@ -41,19 +42,19 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
     ({ library }) => library.tags.list({ containing, limit }),
     { keepPrevious: true },
   );
-  const folded = useMemo(() => folders.tree.map((folder) => fold(folder.title)), [folders]);
+  const found = useFolderSearch(folders, containing);
   const entries = useMemo((): Entry[] => {
     const tagEntries = (tags ?? []).map(tagChoice);
-    if (!containing)
+    if (!found)
       return kind === 'tag'
         ? tagEntries
         : folders.tree.map((folder) => ({ ...folderChoice(folder), indent: folder.depth }));
-    const wanted = fold(containing);
-    const folderEntries = folders.tree
-      .filter((_, index) => folded[index]?.includes(wanted))
-      .map((folder) => ({ ...folderChoice(folder), parent: folders.byId.get(folder.parentId)?.title }));
+    const folderEntries = found.map((folder) => ({
+      ...folderChoice(folder),
+      parent: folders.byId.get(folder.parentId)?.title,
+    }));
     return [...folderEntries, ...tagEntries].sort(mostUsedFirst);
-  }, [containing, folded, folders, kind, tags]);
+  }, [folders, found, kind, tags]);
 
   return (
     <>

@@ -1,8 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton, makeStyles, Text, useAnnouncement, useBackButton } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Text, useAnnouncement, useBackButton } from '../../../ui';
 import { useMatchCount } from '../useMatchCount';
 import type { Picks } from './useSelection';
 
@@ -14,7 +14,6 @@ interface Props {
 
 export function SelectionBar({ picks: { query, all, ids }, onPickAll, onClose }: Props): ReactNode {
   const { t } = useLingui();
-  const styles = useStyles();
   const matches = useMatchCount(query, all);
   const count = Math.max(0, all ? (matches ?? 0) - ids.size : ids.size);
   const summary =
@@ -32,8 +31,8 @@ export function SelectionBar({ picks: { query, all, ids }, onPickAll, onClose }:
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingTop: 8 },
   summary: { flex: 1, paddingHorizontal: 4, fontSize: 18, lineHeight: 24 },
   all: { maxWidth: '45%' },
-}));
+});

@@ -2,12 +2,13 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ArticleSettings } from '../core';
-import { useLibraryQuery } from '../state/useLibraryQuery';
-import { useWorkspace } from '../state/workspace';
-import { Card, ConfirmDialog, Divider, ListRow, ProgressBar, SectionLabel, Sheet, showToast, Text } from '../ui';
-import { DownloadProgress } from './DownloadProgress';
-import { runEdit } from './runEdit';
+import type { ArticleSettings } from '../../core';
+import { useLibraryQuery } from '../../state/useLibraryQuery';
+import { useWorkspace } from '../../state/workspace';
+import { Card, Divider, ListRow, ProgressBar, SectionLabel, Sheet, Text } from '../../ui';
+import { DownloadProgress } from '../../parts/DownloadProgress';
+import { runEdit } from '../../parts/runEdit';
+import { ClearCopiesDialog } from './ClearCopiesDialog';
 
 const LIMITS = [50e6, 100e6, 250e6, 500e6, 1e9, 2e9, 5e9];
 
@@ -82,38 +83,8 @@ export function OfflineStorageSettings(): ReactNode {
           ))}
         </View>
       </Sheet>
-      {open === 'clear' && <ClearDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
+      {open === 'clear' && <ClearCopiesDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
     </>
-  );
-}
-
-function ClearDialog({ kept, onDismiss }: { kept: number; onDismiss(): void }): ReactNode {
-  const { t } = useLingui();
-  const { articles } = useWorkspace();
-  const [spare, setSpare] = useState(false);
-
-  async function clear(): Promise<void> {
-    onDismiss();
-    if (await runEdit(() => articles.clear(spare ? 'cached' : 'all'))) showToast(t`Offline copies cleared`);
-  }
-  return (
-    <ConfirmDialog
-      title={t`Clear offline copies?`}
-      message={t`Your bookmarks stay. A copy comes back when you open or keep its page.`}
-      confirmLabel={t`Clear`}
-      destructive
-      onConfirm={() => void clear()}
-      onDismiss={onDismiss}
-    >
-      {kept > 0 && (
-        <ListRow
-          title={t`${plural(kept, { one: 'Leave the page that I kept', other: 'Leave the # pages that I kept' })}`}
-          kind="checkbox"
-          checked={spare}
-          onPress={() => setSpare(!spare)}
-        />
-      )}
-    </ConfirmDialog>
   );
 }
 
