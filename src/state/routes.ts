@@ -5,7 +5,7 @@ import type { SharedText } from '../device/types';
 export type { SharedText };
 
 export type Routes = {
-  Connect: { reconnect: true } | undefined;
+  Connect: undefined;
   List: undefined;
   Save: { bookmarkId: BookmarkId } | { share: SharedText } | undefined;
   Reader: { bookmarkId: BookmarkId; view?: 'article' };

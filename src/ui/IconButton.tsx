@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { toggled } from './accessibility';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
@@ -11,15 +10,13 @@ export interface IconButtonProps extends Action {
   icon: IconName;
   tone?: Tone;
   disabled?: boolean;
-  /** Only for a button that is on or off. */
-  selected?: boolean;
   testID?: string;
 }
 
-export function IconButton({ icon, tone, selected, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, tone, ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable {...props} {...toggled(selected)} style={[styles.button, props.disabled && styles.disabled]}>
-      <Icon name={icon} tone={tone ?? (selected ? 'primary' : 'secondaryText')} />
+    <Touchable {...props} style={[styles.button, props.disabled && styles.disabled]}>
+      <Icon name={icon} tone={tone} />
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { TOUCH_TARGET, useColors } from './theme';
 
 export interface TouchableProps extends Pick<
   PressableProps,
-  'role' | 'testID' | 'aria-checked' | 'aria-expanded' | 'aria-busy' | 'accessibilityHint'
+  'role' | 'testID' | 'aria-checked' | 'aria-busy' | 'accessibilityHint'
 > {
   /** The accessible name. */
   label: string;

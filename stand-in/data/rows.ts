@@ -56,7 +56,7 @@ export function deleteRow(store: Store, bookmark: Bookmark): void {
   store.bookmarkChanged(bookmark);
 }
 
-export const placementIn = (bookmark: Bookmark, folder: Folder | undefined): Placement | undefined =>
+const placementIn = (bookmark: Bookmark, folder: Folder | undefined): Placement | undefined =>
   bookmark.placements.find(({ parent }) => parent === folder);
 
 export const parentsOf = (bookmark: Bookmark, trashed = false): Folder[] =>

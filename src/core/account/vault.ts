@@ -6,7 +6,7 @@ import type { Account, BlockedReason } from './api';
 
 export type Login = Account & Credentials;
 
-export class Blocked extends Error {
+class Blocked extends Error {
   constructor(readonly reason: BlockedReason) {
     super(reason);
   }

@@ -7,7 +7,7 @@ const BLOCK_TAG = /<\/?(?:p|div|h[1-6]|li|d[dt]|t[rdh]|br|pre|blockquote|figcapt
 const TAG = /<[^<>]*>/g;
 
 /** Thai, Lao, Myanmar, Khmer, kana, Chinese characters and Hangul: a word there cannot be found by its spaces. */
-export const UNSPACED_LETTER =
+const UNSPACED_LETTER =
   /[\u0e00-\u0eff\u1000-\u11ff\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff]/g;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 

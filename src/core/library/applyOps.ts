@@ -58,7 +58,7 @@ export function applyUpdate(content: BookmarkContent, op: UpdateBookmark): Bookm
   };
 }
 
-export function applyTagOp(tags: string[], op: TagOp): string[] {
+function applyTagOp(tags: string[], op: TagOp): string[] {
   const name = op.kind === 'renameTag' ? op.from : op.name;
   if (!hasTag(tags, name)) return tags;
   return changeTags(tags, op.kind === 'renameTag' ? [op.to] : [], [name]);

@@ -16,8 +16,8 @@ export interface ParsedSearch {
 const FLAGS = ['untagged', 'duplicate', 'broken'] as const;
 
 /** Far more than anyone types; the rest of a pasted page is ignored. */
-export const MAX_SEARCH_LENGTH = 4096;
-export const MAX_SEARCH_TERMS = 32;
+const MAX_SEARCH_LENGTH = 4096;
+const MAX_SEARCH_TERMS = 32;
 
 // Phone keyboards type curly quotes. A quote that is not closed at the end of a word is ordinary text.
 const TOKEN = /(-(?=\S))?(?:(tag|folder|site|is):(?=\S))?(?:["“„«]([^"“”«»]*)["”“»](?=\s|$)|(\S+))/gi;

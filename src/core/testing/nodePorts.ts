@@ -69,9 +69,9 @@ export const nodeClock: Clock = {
   },
 };
 
-export const nodeRandom: Random = { hex: (bytes) => randomBytes(bytes).toString('hex') };
+const nodeRandom: Random = { hex: (bytes) => randomBytes(bytes).toString('hex') };
 
-export function memorySecrets(values = new Map<string, string>()): Secrets & { values: Map<string, string> } {
+function memorySecrets(values = new Map<string, string>()): Secrets & { values: Map<string, string> } {
   return {
     values,
     get: async (name) => values.get(name) ?? null,

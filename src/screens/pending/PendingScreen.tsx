@@ -53,7 +53,7 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
           detail={t(trouble)}
           actions={[
             status.activity === 'revoked'
-              ? { label: t`Reconnect`, onPress: () => navigation.navigate('Connect', { reconnect: true }) }
+              ? { label: t`Reconnect`, onPress: () => navigation.navigate('Connect') }
               : { label: t`Sync now`, onPress: sync.syncNow },
           ]}
         />

@@ -67,22 +67,24 @@ export function OfflineStorageSettings(): ReactNode {
         />
       </Card>
 
-      <Sheet visible={open === 'limit'} title={t`Storage limit`} onDismiss={close}>
-        <Text variant="detail" style={styles.note}>
-          {t`When the limit is reached, the copies that you read longest ago are removed. Pages that you chose to keep always stay.`}
-        </Text>
-        <View role="radiogroup" aria-label={t`Storage limit`}>
-          {LIMITS.map((choice) => (
-            <ListRow
-              key={choice}
-              title={size(choice)}
-              kind="radio"
-              checked={choice === limitBytes}
-              onPress={() => (close(), configure({ limitBytes: choice }))}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {open === 'limit' && (
+        <Sheet title={t`Storage limit`} onDismiss={close}>
+          <Text variant="detail" style={styles.note}>
+            {t`When the limit is reached, the copies that you read longest ago are removed. Pages that you chose to keep always stay.`}
+          </Text>
+          <View role="radiogroup" aria-label={t`Storage limit`}>
+            {LIMITS.map((choice) => (
+              <ListRow
+                key={choice}
+                title={size(choice)}
+                kind="radio"
+                checked={choice === limitBytes}
+                onPress={() => (close(), configure({ limitBytes: choice }))}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
       {open === 'clear' && <ClearCopiesDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
     </>
   );

@@ -29,7 +29,7 @@ const THEMES: [Preferences['theme'], IconName, MessageDescriptor][] = [
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useLingui();
   const { theme, openExternally } = usePreferences();
-  const reconnect = (): void => navigation.navigate('Connect', { reconnect: true });
+  const reconnect = (): void => navigation.navigate('Connect');
   return (
     <Screen scroll title={t`Settings`} onBack={navigation.goBack}>
       <AccountCard onPending={() => navigation.navigate('Pending')} onReconnect={reconnect} />

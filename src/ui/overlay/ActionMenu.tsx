@@ -11,7 +11,7 @@ export interface MenuItem extends Action {
   destructive?: boolean;
 }
 
-export interface ActionMenuProps extends Pick<SheetProps, 'visible' | 'title' | 'subtitle' | 'onDismiss'> {
+export interface ActionMenuProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onDismiss'> {
   /** False stands for an item that is not on offer. */
   items: (MenuItem | false)[];
 }
@@ -40,7 +40,7 @@ export function ActionMenu({ items, ...sheet }: ActionMenuProps): ReactNode {
   );
 }
 
-export interface MenuButtonProps extends Omit<ActionMenuProps, 'visible' | 'onDismiss'> {
+export interface MenuButtonProps extends Omit<ActionMenuProps, 'onDismiss'> {
   label: string;
   icon?: IconName;
 }

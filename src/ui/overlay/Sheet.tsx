@@ -7,8 +7,6 @@ import { Text } from '../Text';
 import { Overlay } from './Overlay';
 
 export interface SheetProps {
-  /** Defaults to true, for a sheet that is rendered only while it is open. */
-  visible?: boolean;
   title: string;
   subtitle?: string;
   onDismiss(): void;
@@ -21,18 +19,9 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
-  visible = true,
-  title,
-  subtitle,
-  onDismiss,
-  tall,
-  padded,
-  footer,
-  children,
-}: SheetProps): ReactNode {
+/** Render it while it is open. */
+export function Sheet({ title, subtitle, onDismiss, tall, padded, footer, children }: SheetProps): ReactNode {
   const { t } = useLingui();
-  if (!visible) return null;
   return (
     <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
       <View style={styles.header}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
-import { ConfirmDialog, type Question } from './Dialog';
+import { ConfirmDialog, type Question } from './ConfirmDialog';
 
 const useAsked = create<{ asked: { question: Question; resolve(yes: boolean): void } | null }>(() => ({ asked: null }));
 

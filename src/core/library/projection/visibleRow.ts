@@ -39,7 +39,7 @@ export const VISIBLE_COLUMNS = [
 const RANKS_PER_SECOND = 2 ** 21;
 const LAST_SECOND = 2 ** 32 - 1;
 
-export const rankOf = (modified: number, id: BookmarkId): number =>
+const rankOf = (modified: number, id: BookmarkId): number =>
   Math.min(Math.max(Math.floor(modified), 0), LAST_SECOND) * RANKS_PER_SECOND + (id % RANKS_PER_SECOND);
 
 export interface BookmarkFacts {

@@ -23,22 +23,24 @@ export function SortButton(): ReactNode {
         tone={current === 'modified' ? undefined : 'primary'}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={t`Sort by`} onDismiss={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={t`Sort by`}>
-          {sorts.map(({ sort, ...row }) => (
-            <ListRow
-              key={sort}
-              {...row}
-              kind="radio"
-              checked={sort === current}
-              onPress={() => {
-                setOpen(false);
-                setPreferences({ sort });
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {open && (
+        <Sheet title={t`Sort by`} onDismiss={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t`Sort by`}>
+            {sorts.map(({ sort, ...row }) => (
+              <ListRow
+                key={sort}
+                {...row}
+                kind="radio"
+                checked={sort === current}
+                onPress={() => {
+                  setOpen(false);
+                  setPreferences({ sort });
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -25,7 +25,7 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
   const banners: BannerProps[] = [];
 
   if (activity === 'revoked') {
-    const reconnect = { label: t`Reconnect`, onPress: () => navigation.navigate('Connect', { reconnect: true }) };
+    const reconnect = { label: t`Reconnect`, onPress: () => navigation.navigate('Connect') };
     banners.push({ tone: 'error', text: t`Session revoked — reconnect`, actions: [reconnect] });
   }
   if (trouble === 'storageFailed') {
