@@ -1,10 +1,10 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { MIGRATIONS } from '../src/core/storage/migrations';
 import { openDatabase } from '../src/core/storage/openDatabase';
 import { openTestDatabase, TEST_KEY } from '../src/core/testing/nodeStorage';
+import { temporaryFile } from '../src/core/testing/temporaryFile';
 import { PRIVATE_WORDS, useEverything } from './testing/useEverything';
 import { canCompile, compilePhoneSqlite, phoneStorage } from './testing/phoneSqlite';
 
@@ -15,12 +15,11 @@ let sqlite, folder, storage;
 beforeAll(async () => void (sqlite = runs && (await compilePhoneSqlite())), 600_000);
 
 beforeEach(({ skip }) => {
-  folder = mkdtempSync(join(tmpdir(), 'tassel-sqlcipher-'));
   skip(!runs, 'there is no C compiler, or Node’s headers are missing');
-  storage = phoneStorage(sqlite, join(folder, 'tassel.db'));
+  const path = temporaryFile('tassel.db');
+  folder = dirname(path);
+  storage = phoneStorage(sqlite, path);
 });
-
-afterEach(() => rmSync(folder, { recursive: true }));
 
 const wordsOnDisk = () =>
   PRIVATE_WORDS.filter((word) => readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(word)));

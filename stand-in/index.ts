@@ -2,7 +2,7 @@ export type { BookmarkRow, FolderRow } from './data/wire';
 export { faults, type Interceptor } from './faults';
 export { generateLibrary } from './generate/generateLibrary';
 export { listenOnLoopback, serveNextcloud, startStandIn, type Listening, type StandIn } from './http';
-export type { Library, LibraryBookmark, LibraryFolder } from './library';
+export { foldersAt, type Library, type LibraryBookmark, type LibraryFolder } from './library';
 export { createNextcloud, DEMO, type Nextcloud, type NextcloudOptions } from './nextcloud';
 export type { Call, Reply, Request } from './protocol';
 export { TICKET } from './routes/route';

@@ -28,6 +28,13 @@ export interface Library {
   bookmarks: LibraryBookmark[];
 }
 
+/** For paths such as "Kitchen/Baking", each after its parent. */
+export const foldersAt = (paths: string[]): LibraryFolder[] =>
+  paths.map((path) => {
+    const names = path.split('/');
+    return { title: names.pop() ?? '', parent: names.length > 0 ? paths.indexOf(names.join('/')) : null };
+  });
+
 /** Writes straight to the store, so that dates are kept and 100,000 bookmarks load quickly. */
 export function loadLibrary(store: Store, owner: string, library: Library): void {
   const folders: Folder[] = [];

@@ -1,4 +1,4 @@
-import type { Library, LibraryBookmark } from '../../stand-in';
+import { foldersAt, type Library, type LibraryBookmark } from '../../stand-in';
 import type { Phone } from './phone';
 
 type Entry = Partial<Omit<LibraryBookmark, 'folders'>> & { url: string; folders?: string[] };
@@ -6,10 +6,7 @@ type Entry = Partial<Omit<LibraryBookmark, 'folders'>> & { url: string; folders?
 /** A small library, oldest bookmark first. Folders are paths such as "Kitchen/Baking", each after its parent. */
 export function libraryOf(paths: string[], entries: Entry[] = []): Library {
   return {
-    folders: paths.map((path) => {
-      const names = path.split('/');
-      return { title: names.pop()!, parent: names.length > 0 ? paths.indexOf(names.join('/')) : null };
-    }),
+    folders: foldersAt(paths),
     bookmarks: entries.map(({ folders = [], ...entry }, at) => ({
       title: entry.url,
       description: '',

@@ -1,14 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { nodeStorage, TEST_KEY } from '../testing/nodeStorage';
+import { temporaryFile } from '../testing/temporaryFile';
 import { openDatabase } from './openDatabase';
 
 async function setUp() {
-  const folder = mkdtempSync(join(tmpdir(), 'tassel-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const storage = nodeStorage(join(folder, 'db'));
+  const storage = nodeStorage(temporaryFile('library.db'));
   const db = await openDatabase(storage, TEST_KEY, ['CREATE TABLE t (n)']);
   const observer = await storage.open(TEST_KEY);
   const numbers = async (reader) => (await reader.all('SELECT n FROM t')).map((row) => row.n);

@@ -8,7 +8,7 @@ import { snapshotScript } from './scripts';
 import type { WebPageProps } from './types';
 
 /** Time for a page's scripts to fill in its text. */
-const SETTLE_MS = 1000;
+export const SETTLE_MS = 1000;
 
 const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
 /** iOS asks about the frames in a page too, and those start out blank. */

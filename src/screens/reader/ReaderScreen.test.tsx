@@ -90,7 +90,9 @@ it('does not take a page that the user went on to for the bookmark', async () =>
   await navigate({ ...next, canGoBack: false });
   await fire('web-page', 'onLoad', { ...next, canGoBack: true });
   await navigate({ ...next, canGoBack: true });
-  await happens(() => new Promise((resolve) => setTimeout(resolve, 1200)));
+  // Timers fire in order, so this one comes after the page's however busy the machine is.
+  const { SETTLE_MS } = require('../../device/webView/WebPage');
+  await happens(() => new Promise((resolve) => setTimeout(resolve, SETTLE_MS + 200)));
   expect(scripts()).toEqual([]);
   expect(screen.getByText('mill.example')).toBeOnTheScreen();
 });

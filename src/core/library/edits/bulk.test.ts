@@ -1,7 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { temporaryFile } from '../../testing/temporaryFile';
 import { content, testLibrary } from '../testing/testLibrary';
 
 async function stocked(path?: string) {
@@ -77,14 +75,13 @@ describe.each(Object.entries(CHANGES))('%s', (_, [change, expected]) => {
 });
 
 test('a bulk change shows at the top at once, and a restart finishes it', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'tassel-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const library = await stocked(join(folder, 'db'));
+  const path = temporaryFile('library.db');
+  const library = await stocked(path);
   const changing = library.edit.changeTags(everything, { add: ['x'] });
   await new Promise((resolve) => library.subscribe(() => resolve(library.db.close())));
   await changing;
 
-  const restarted = await testLibrary(join(folder, 'db'));
+  const restarted = await testLibrary(path);
   expect((await restarted.tags.find('x')).count).toBeLessThan(500);
   expect((await restarted.bookmarks.get(library.ids.at(-1))).tags).toContain('x');
   await restarted.caughtUp();
