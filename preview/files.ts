@@ -30,9 +30,14 @@ export async function sendFile(response: ServerResponse, folder: string, path: s
   const file = join(folder, unescape(path));
   const body = file.startsWith(folder + sep) ? await readFile(file).catch(() => null) : null;
   if (!body) return sendText(response, 404, 'Not found');
-  const isNamedByContent = /[.-][0-9a-f]{32}\./.test(path);
+  sendBody(response, path, body);
+}
+
+/** The name gives the type, and whether a browser may keep the file. */
+export function sendBody(response: ServerResponse, name: string, body: Buffer): void {
+  const isNamedByContent = /[.-][0-9a-f]{32}\./.test(name);
   response.writeHead(200, {
-    'content-type': TYPES[extname(file)] ?? 'application/octet-stream',
+    'content-type': TYPES[extname(name)] ?? 'application/octet-stream',
     'content-length': body.length,
     'cache-control': isNamedByContent ? 'max-age=31536000, immutable' : 'no-cache',
   });

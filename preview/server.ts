@@ -6,7 +6,8 @@ import {
   type Nextcloud,
   type NextcloudOptions,
 } from '../stand-in';
-import { PAGES, sendFile, sendText, WEB_BUILD } from './files';
+import { articlePage, isArticle } from './articles';
+import { PAGES, sendBody, sendFile, sendText, WEB_BUILD } from './files';
 import { forward } from './forward';
 import { sampleLibrary } from './sampleLibrary';
 
@@ -39,7 +40,8 @@ export async function startPreview({ port = 0, server, ...options }: PreviewOpti
     }
     if (pathname.startsWith('/pages/')) {
       const name = pathname.slice('/pages/'.length);
-      return sendFile(response, PAGES, name.includes('.') ? name : `${name}.html`);
+      if (isArticle(name)) return sendBody(response, `${name}.html`, Buffer.from(articlePage(name)));
+      return sendFile(response, PAGES, name);
     }
     return sendFile(response, WEB_BUILD, pathname === '/' || pathname === '/share' ? 'index.html' : pathname);
   });
