@@ -1,5 +1,6 @@
 import type { BookmarkId } from '../library/model';
 import type { Reader, Transaction } from '../storage/database';
+import { idsOf, IN_LIST } from '../storage/lists';
 import type { CopyProblem, DownloadStatus, FailedDownload } from './api';
 
 /** A copy from the server's archive is fetched again although it is kept, since it has no pictures. */
@@ -16,11 +17,9 @@ export async function enqueue(tx: Transaction, ids: readonly BookmarkId[]): Prom
     [JSON.stringify(ids), Number(ids.length > 1)],
   );
   // What is already here is safe from eviction at once, however long the queue waits.
-  await tx.run('UPDATE articles SET kept = 1 WHERE bookmark_id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
+  await tx.run(`UPDATE articles SET kept = 1 WHERE bookmark_id ${IN_LIST}`, [JSON.stringify(ids)]);
   tx.touch('articles');
-  return queued.map((row) => row.id);
+  return idsOf(queued);
 }
 
 /** Single pages come before bulk ones. */

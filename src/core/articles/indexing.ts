@@ -1,5 +1,6 @@
 import { fold } from '../library/fold';
 import type { Database } from '../storage/database';
+import { idsOf, IN_LIST } from '../storage/lists';
 import { spaceOutLetters, textOf } from './text';
 
 /** About a dozen ordinary articles, so that a save or a search never waits long for its turn. */
@@ -17,7 +18,7 @@ export async function indexSome(db: Database): Promise<boolean> {
   if (waiting.length === 0) return false;
   let room = BYTES_PER_STEP;
   const turn = waiting.filter(({ bytes }) => (room -= bytes) + bytes > 0);
-  const ids = JSON.stringify(turn.map(({ id }) => id));
+  const ids = JSON.stringify(idsOf(turn));
   const more = waiting.length > turn.length || waiting.length === MAX_COPIES_PER_STEP;
 
   await db.write(async (tx) => {
@@ -31,7 +32,7 @@ export async function indexSome(db: Database): Promise<boolean> {
         spaceOutLetters(fold(textOf(html))),
       ]);
     }
-    await tx.run('UPDATE articles SET indexed = 1 WHERE bookmark_id IN (SELECT value FROM json_each(?))', [ids]);
+    await tx.run(`UPDATE articles SET indexed = 1 WHERE bookmark_id ${IN_LIST}`, [ids]);
     // Once at the end, rather than have the screens repeat their queries at every step.
     if (!more) tx.touch('articles');
   });

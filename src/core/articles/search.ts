@@ -2,6 +2,7 @@ import type { BookmarkId, BookmarkQuery } from '../library/model';
 import { rowCondition } from '../library/search/rowCondition';
 import { parseSearch, type SearchTerm } from '../library/searchQuery';
 import type { Reader } from '../storage/database';
+import { idsOf } from '../storage/lists';
 import type { ArticleHit } from './api';
 import type { Context } from './context';
 import { excerptOf } from './excerpt';
@@ -62,5 +63,5 @@ async function candidates(db: Reader, query: BookmarkQuery, words: string[], lim
      ORDER BY article_words.rowid LIMIT ?`,
     [match, ...narrowed.params, ...ordinary.params, limit],
   );
-  return rows.map((row) => row.id);
+  return idsOf(rows);
 }

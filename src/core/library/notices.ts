@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '../storage/database';
+import { IN_LIST } from '../storage/lists';
 import type { Notices } from './api';
 import type { BookmarkId, Notice } from './model';
 
@@ -20,7 +21,7 @@ export function createNotices(db: Database): Notices {
     },
     dismiss: (ids) =>
       db.write(async (tx) => {
-        await tx.run('DELETE FROM notices WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+        await tx.run(`DELETE FROM notices WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
         tx.touch('notices', 'bookmarks');
       }),
   };

@@ -1,4 +1,5 @@
 import { uniqueTags } from '../../links/tags';
+import { IN_LIST } from '../../storage/lists';
 import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '../model';
 import { markStale } from '../projection';
@@ -87,7 +88,7 @@ export async function remove(editing: Editing, ids: BookmarkId[]): Promise<Chang
   return { skipped, changed: cancelled + trashed };
 }
 
-const IN_TRASH = 'FROM trash WHERE id IN (SELECT value FROM json_each(?))';
+const IN_TRASH = `FROM trash WHERE id ${IN_LIST}`;
 
 export async function restore(editing: Editing, ids: readonly BookmarkId[]): Promise<void> {
   // Its old folder may be in the trash too, or about to go there; then it comes back at the top level.

@@ -1,5 +1,6 @@
 import { duplicateKey } from '../../links/duplicateKey';
 import { tagKey, uniqueTags } from '../../links/tags';
+import { IN_LIST } from '../../storage/lists';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
@@ -30,7 +31,7 @@ export async function importLinks(editing: Editing, links: readonly ImportedLink
   const keys = links.map((link) => duplicateKey(link.url));
   const rows = await tx.all<BookmarkRow & { key: string }>(
     `SELECT ${BOOKMARK_COLUMNS}, duplicate_key AS key FROM bookmarks b
-     WHERE duplicate_key IN (SELECT value FROM json_each(?)) AND owner = '' ORDER BY b.id DESC`,
+     WHERE duplicate_key ${IN_LIST} AND owner = '' ORDER BY b.id DESC`,
     [JSON.stringify(keys)],
   );
   const entries = new Map<string, Entry>(
@@ -84,7 +85,7 @@ export async function importFolders(editing: Editing, paths: readonly string[][]
   const { tx } = editing;
   const known = await tx.all<{ id: FolderId; place: string }>(
     `SELECT id, parent_id || '/' || title AS place FROM folders
-     WHERE state = 'alive' AND access = 'own' AND title IN (SELECT value FROM json_each(?)) ORDER BY id DESC`,
+     WHERE state = 'alive' AND access = 'own' AND title ${IN_LIST} ORDER BY id DESC`,
     [JSON.stringify([...new Set(paths.flat())])],
   );
   const folders = new Map(known.map(({ id, place }) => [place, id]));

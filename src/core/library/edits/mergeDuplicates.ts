@@ -1,5 +1,6 @@
 import { proposeMerge } from '../../links/merge';
 import { parseText } from '../../links/text';
+import { idsOf } from '../../storage/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
 import type { Bookmark, BookmarkContent, BookmarkId } from '../model';
@@ -59,8 +60,5 @@ async function merge(editing: Editing, merges: readonly Merge[]): Promise<Change
   await queueForEach(editing, 'SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [
     JSON.stringify(updates),
   ]);
-  return remove(
-    editing,
-    merges.flatMap(othersOf).map(({ id }) => id),
-  );
+  return remove(editing, idsOf(merges.flatMap(othersOf)));
 }

@@ -1,6 +1,7 @@
 import { uniqueTags } from '../../links/tags';
 import { MAX_TEXT_BYTES, shortenToBytes } from '../../links/text';
 import type { Transaction } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
@@ -90,11 +91,10 @@ export async function supplyTitle(editing: Editing, id: BookmarkId, title: strin
 }
 
 async function staleAmong(tx: Transaction, rows: { id: BookmarkId }[]): Promise<BookmarkId[]> {
-  const stale = await tx.all<{ id: BookmarkId }>(
-    'SELECT id FROM stale_bookmarks WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(rows.map((row) => row.id))],
-  );
-  return stale.map((row) => row.id);
+  const stale = await tx.all<{ id: BookmarkId }>(`SELECT id FROM stale_bookmarks WHERE id ${IN_LIST}`, [
+    JSON.stringify(idsOf(rows)),
+  ]);
+  return idsOf(stale);
 }
 
 /** Joins the bookmark's last op if that was never sent, or is parked and so waits for exactly such a correction. */

@@ -1,4 +1,5 @@
 import type { Reader } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import { applyOps, type BookmarkState } from '../applyOps';
 import type { BookmarkContent, BookmarkId, FolderId } from '../model';
 import type { BookmarkOp, QueuedOp, TagOp } from '../ops';
@@ -20,12 +21,10 @@ export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): 
   const idList = JSON.stringify(ids);
   const serverRows = await db.all<ServerRow>(
     `SELECT id, state, url, title, description, tags, folders, added, modified, broken
-     FROM server_bookmarks WHERE id IN (SELECT value FROM json_each(?))`,
+     FROM server_bookmarks WHERE id ${IN_LIST}`,
     [idList],
   );
-  const queued = await readOps<BookmarkOp | TagOp>(db, `target IN (SELECT value FROM json_each(?)) OR ${IS_TAG_OP}`, [
-    idList,
-  ]);
+  const queued = await readOps<BookmarkOp | TagOp>(db, `target ${IN_LIST} OR ${IS_TAG_OP}`, [idList]);
   const serverRowOf = new Map(serverRows.map((row) => [row.id, row]));
   const opsOf = new Map<BookmarkId | null, typeof queued>();
   for (const entry of queued) opsOf.set(entry.target, [...(opsOf.get(entry.target) ?? []), entry]);

@@ -1,10 +1,11 @@
 import type { Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import type { BookmarkId } from '../model';
 import { projectBookmarks, type Projected } from './projectBookmarks';
 import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 import { writeRows } from './writeRows';
 
-const WITH_ID = 'id IN (SELECT value FROM json_each(?1))';
+const WITH_ID = `id ${IN_LIST}`;
 
 /** Brings these bookmarks' visible rows up to date. Call it in the transaction that changed their ops or server state. */
 export async function refreshBookmarks(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {

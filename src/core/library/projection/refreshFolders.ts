@@ -1,4 +1,5 @@
 import type { Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import { fold } from '../fold';
 import { folderLabel } from '../labels';
 import type { FolderId } from '../model';
@@ -26,9 +27,7 @@ export async function refreshFolders(tx: Transaction): Promise<void> {
   }
   if (changed.length === 0 && remaining.size === 0) return;
 
-  await tx.run('DELETE FROM folders WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify([...remaining.keys()]),
-  ]);
+  await tx.run(`DELETE FROM folders WHERE id ${IN_LIST}`, [JSON.stringify([...remaining.keys()])]);
   await tx.run(
     `INSERT OR REPLACE INTO folders (id, title, title_key, parent_id, access, owner, state)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6 FROM jsonb_each(?)`,
@@ -43,19 +42,17 @@ const samePlace = (a: FolderRow, b: FolderRow): boolean =>
 
 async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: FolderId[]): Promise<void> {
   if (wasAlive.length > 0) {
-    await markStale(
-      tx,
-      'SELECT b.id FROM labels l CROSS JOIN bookmarks b USING (rank) WHERE l.label IN (SELECT value FROM json_each(?))',
-      [JSON.stringify(wasAlive.map(folderLabel))],
-    );
+    await markStale(tx, `SELECT b.id FROM labels l CROSS JOIN bookmarks b USING (rank) WHERE l.label ${IN_LIST}`, [
+      JSON.stringify(wasAlive.map(folderLabel)),
+    ]);
   }
   // Nothing carries the label of a folder that was not showing, so its bookmarks have to be looked for.
   if (wasDead.length > 0) {
     await markStale(
       tx,
-      `SELECT s.id FROM server_bookmarks s, json_each(s.folders) f WHERE f.value IN (SELECT value FROM json_each(?1))
+      `SELECT s.id FROM server_bookmarks s, json_each(s.folders) f WHERE f.value ${IN_LIST}
        UNION SELECT o.target FROM outbox o, json_each(coalesce(o.op -> '$.content.folderIds', o.op -> 'addFolders')) f
-       WHERE f.value IN (SELECT value FROM json_each(?1))`,
+       WHERE f.value ${IN_LIST}`,
       [JSON.stringify(wasDead)],
     );
   }

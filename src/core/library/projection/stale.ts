@@ -1,5 +1,6 @@
 import type { SqlValue } from '../../ports';
 import type { Database, Transaction } from '../../storage/database';
+import { idsOf } from '../../storage/lists';
 import { refreshBookmarks } from './refreshBookmarks';
 
 const ROWS_PER_TURN = 200;
@@ -27,10 +28,7 @@ export const markAllStale = (tx: Transaction): Promise<void> =>
 /** Resolves to whether more may be left. */
 async function refreshNewestStale(tx: Transaction): Promise<boolean> {
   const rows = await tx.all<{ id: number }>(`SELECT id FROM stale_bookmarks ORDER BY rank DESC LIMIT ${ROWS_PER_TURN}`);
-  await refreshBookmarks(
-    tx,
-    rows.map((row) => row.id),
-  );
+  await refreshBookmarks(tx, idsOf(rows));
   return rows.length === ROWS_PER_TURN;
 }
 

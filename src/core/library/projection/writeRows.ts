@@ -1,5 +1,6 @@
 import { duplicateKey, siteOf } from '../../links/duplicateKey';
 import type { Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import { EVERYTHING, FOLDER_LABELS, TAG_LABELS, tagLabel } from '../labels';
 import { searchText, titleKey } from './searchText';
 import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
@@ -7,7 +8,7 @@ import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 const COLUMNS = [...VISIBLE_COLUMNS, 'site', 'duplicate_key', 'title_key', 'search_text'];
 const INSERT_ROWS = `INSERT INTO bookmarks (${COLUMNS.join()})
   SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join()} FROM jsonb_each(?)`;
-const WITH_RANK = 'b.rank IN (SELECT value FROM json_each(?))';
+const WITH_RANK = `b.rank ${IN_LIST}`;
 const LABELS_OF_ROWS = `SELECT l.value, b.rank FROM bookmarks b, json_each(b.labels) l WHERE ${WITH_RANK}`;
 
 const ranks = (rows: VisibleRow[]): string => JSON.stringify(rows.map((row) => row.rank));
@@ -62,7 +63,7 @@ function unchangedTexts(before: VisibleRow[], after: VisibleRow[]): Set<number> 
 
 async function forgetDuplicates(tx: Transaction, removed: VisibleRow[]): Promise<void> {
   await tx.run(
-    `DELETE FROM duplicated_keys AS d WHERE duplicate_key IN (SELECT value FROM json_each(?))
+    `DELETE FROM duplicated_keys AS d WHERE duplicate_key ${IN_LIST}
      AND (SELECT count(*) FROM bookmarks b WHERE b.duplicate_key = d.duplicate_key) < 2`,
     [JSON.stringify(removed.map((row) => duplicateKey(row.url)))],
   );
@@ -87,7 +88,7 @@ async function recount(tx: Transaction, before: VisibleRow[], after: VisibleRow[
   );
   const unused = changed.filter((row) => row.count === 0).map((row) => row.label);
   if (unused.length > 0) {
-    await tx.run('DELETE FROM label_counts WHERE label IN (SELECT value FROM json_each(?))', [JSON.stringify(unused)]);
+    await tx.run(`DELETE FROM label_counts WHERE label ${IN_LIST}`, [JSON.stringify(unused)]);
   }
   if (changed.some((row) => row.label.startsWith(TAG_LABELS))) tx.touch('tags');
   if (changed.some((row) => row.label.startsWith(FOLDER_LABELS))) tx.touch('folders');

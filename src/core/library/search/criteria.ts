@@ -1,4 +1,5 @@
 import type { Reader } from '../../storage/database';
+import { idsOf } from '../../storage/lists';
 import { fold } from '../fold';
 import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
 import { ROOT_FOLDER, type Filter, type FolderId } from '../model';
@@ -40,5 +41,5 @@ async function criterionOf(db: Reader, { kind, value, negated }: SearchTerm): Pr
 
 async function foldersNamed(db: Reader, name: string): Promise<FolderId[]> {
   const rows = await db.all<{ id: FolderId }>('SELECT id FROM folders WHERE title_key = ?', [fold(name)]);
-  return rows.map((row) => row.id);
+  return idsOf(rows);
 }
