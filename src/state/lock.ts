@@ -33,7 +33,8 @@ let approvedAt = -Infinity;
 
 /** Starts locked, and locks at every trip to the background. */
 export function watchLock(): () => void {
-  useLock.setState({ enabled: null, locked: true, promptDue: true, presence: currentPresence() });
+  // A prompt that died with Android's last activity must not count as open.
+  useLock.setState({ enabled: null, locked: true, promptDue: true, prompting: false, presence: currentPresence() });
   void readSetting();
   void checkAvailability();
   return onPresenceChange((presence) => {

@@ -50,7 +50,8 @@ test('a prompt that sends the app to the background does not loop, and the next 
   await launchWithLock();
   device.promptLeavesApp = true;
   await leaveAndReturn();
-  await answerPrompt(false);
+  await answerPrompt(false, { comesBack: false });
+  await happens(device.returnToApp);
   await expectLocked();
   await happens(() => undefined);
   expect(device.callsTo('authenticate')).toHaveLength(1);
