@@ -74,7 +74,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         </View>
       </Card>
       <Text variant="detail">
-        {t`Both hold titles, notes, tags, folders and dates, and include changes that have not been sent yet. The file is not encrypted.`}
+        {t`Both contain titles, descriptions, tags, folders and dates, and include changes that have not been sent yet. The file is not encrypted.`}
       </Text>
     </Screen>
   );

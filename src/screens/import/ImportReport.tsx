@@ -53,7 +53,7 @@ function Summary({ step }: { step: Step }): ReactNode {
     <View style={styles.summary}>
       {step.kind === 'found' && step.error && <Banner tone="error" text={step.error} />}
       {step.kind === 'done' && (
-        <Banner icon="check" text={t`Import finished`} detail={t`Sync sends it to your server.`} />
+        <Banner icon="check" text={t`Import finished`} detail={t`The links will now sync to your server.`} />
       )}
       {step.kind === 'cancelled' && (
         <Banner text={t`Import cancelled`} detail={t`What was imported stays. Import the file again to finish.`} />

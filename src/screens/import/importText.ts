@@ -72,7 +72,7 @@ export function remarkText(remark: ImportRemark): string {
     case 'titleShortened':
       return t`Title shortened to the 1,024 bytes that the server keeps`;
     case 'noteShortened':
-      return t`Note shortened to the 1,024 bytes that the server keeps`;
+      return t`Description shortened to the 1,024 bytes that the server keeps`;
     case 'folderShortened':
       return t`Folder name shortened to 1,024 bytes`;
     case 'tagDropped':
