@@ -187,7 +187,7 @@ test('all duplicates whose notes fit merge at once, and the rest are left to rev
   await pressInDialog(phone, 'Merge');
   await phone.see('Merged 2 extra copies');
   await expect.poll(() => phone.page.getByTestId('duplicate-group').count()).toBe(1);
-  await phone.see("The notes won't fit");
+  await phone.see("The descriptions won't fit");
   await expect.poll(() => phone.nextcloud.web.bookmarks()).toHaveLength(4);
   await expect
     .poll(() => onServer(phone, `${RYE}?utm_source=0`))

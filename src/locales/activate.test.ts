@@ -9,6 +9,11 @@ test('the first system language that has a catalogue is used, and else English',
   expect(i18n.locale).toBe('en');
 });
 
+test('numbers are written as in the region', () => {
+  const written = (tag) => (activateLanguage([tag]), i18n.number(1234.5));
+  expect(['es-MX', 'de-DE', 'en-US@posix', 'ja-JP'].map(written)).toEqual(['1,234.5', '1.234,5', '1,234.5', '1,234.5']);
+});
+
 test('plurals follow the language on an engine without Intl.Locale, as Hermes is', () => {
   jest.replaceProperty(globalThis, 'Intl', Object.create(Intl, { Locale: { value: undefined } }));
   const none = () => plural(0, { one: '# singular', other: '# plural' });

@@ -11,13 +11,18 @@ const CATALOGUES: Record<string, () => Messages> = {
   fr: () => require('./fr.po').messages,
 };
 
+const LANGUAGE_AND_REGION = /^([a-z]+)(?:-(?:[A-Z]{2}|\d{3})\b)?/;
+
 /** Takes language tags in the user's order of preference. */
 export function activateLanguage(preferred: readonly string[]): void {
-  // Without its region: the plural rules on Hermes match only a bare language, as it has no Intl.Locale.
-  const languages = preferred.map((tag) => tag.toLowerCase().replace(/-.*/, ''));
-  const locale = languages.find((language) => language in CATALOGUES) ?? 'en';
-  if (locale === i18n.locale) return;
-  i18n.loadAndActivate({ locale, messages: CATALOGUES[locale]?.() ?? {} });
+  const known = preferred
+    .map((tag) => LANGUAGE_AND_REGION.exec(tag))
+    .find((match) => match?.[1] && CATALOGUES[match[1]]);
+  const [regional = 'en', locale = 'en'] = known ?? [];
+  if (regional === i18n.locales?.[0]) return;
+  // The region decides how dates and numbers are written. The bare language follows it for the plural rules on Hermes,
+  // which has no Intl.Locale and so matches nothing else.
+  i18n.loadAndActivate({ locale, locales: [regional, locale], messages: CATALOGUES[locale]?.() ?? {} });
 }
 
 // Production builds would otherwise show a message that is in no catalogue with its placeholders unfilled.

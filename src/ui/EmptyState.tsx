@@ -41,7 +41,14 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
 }
 
 const useStyles = makeStyles((colors) => ({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 32 },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingVertical: 32,
+  },
   drawing: { marginBottom: 16 },
   sheet: {
     width: 72,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from './accessibility';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -33,9 +34,11 @@ const MAX_LINES = 5;
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, detail, icon, value, onPress, kind = 'button', checked = false, destructive, disabled } = props;
   const styles = useStyles();
+  const large = useLargeText();
+  const valueText = !!value && <Text variant="detail">{value}</Text>;
   const content = (
     <View style={[styles.content, { paddingStart: 16 + 16 * Math.min(props.indent ?? 0, MAX_INDENT) }]}>
-      {icon && <Icon name={icon} tone={destructive ? 'error' : 'secondaryText'} />}
+      {icon && !large && <Icon name={icon} tone={destructive ? 'error' : 'secondaryText'} />}
       <View style={styles.grow}>
         <Text
           tone={destructive ? 'error' : disabled ? 'secondaryText' : 'text'}
@@ -45,8 +48,9 @@ export function ListRow(props: ListRowProps): ReactNode {
           {title}
         </Text>
         {!!detail && <Text variant="detail">{detail}</Text>}
+        {large && valueText}
       </View>
-      {!!value && <Text variant="detail">{value}</Text>}
+      {!large && valueText}
       <View style={disabled && styles.disabled}>
         <Mark kind={kind} checked={checked} />
       </View>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { heading } from './accessibility';
+import { heading, useLargeText } from './accessibility';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { GUTTER } from './theme';
@@ -18,6 +18,7 @@ export interface TopBarProps {
 
 export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps): ReactNode {
   const { t } = useLingui();
+  const large = useLargeText();
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -29,11 +30,11 @@ export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps
         />
       )}
       <View style={[styles.titles, !onBack && styles.titlesFirst]}>
-        <Text variant={subtitle ? 'title' : 'heading'} numberOfLines={subtitle ? 1 : 2} {...heading(1)}>
+        <Text variant={subtitle || large ? 'title' : 'heading'} numberOfLines={subtitle ? 1 : 3} {...heading(1)}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="detail" numberOfLines={1}>
+          <Text variant="detail" numberOfLines={large ? 3 : 1}>
             {subtitle}
           </Text>
         )}

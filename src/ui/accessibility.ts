@@ -1,5 +1,5 @@
 import { use, useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { ActiveScreen } from './activeScreen';
 
 /** Props that take a view away from screen readers and, in a browser, from the Tab key. */
@@ -15,6 +15,9 @@ export function toggled(on: boolean | undefined): object {
 export function heading(level: 1 | 2): object {
   return { role: 'heading', 'aria-level': level };
 }
+
+/** Whether the system's text size is so large that a layout should make room for it. */
+export const useLargeText = (): boolean => useWindowDimensions().fontScale > 1.3;
 
 let muted = false;
 

@@ -16,7 +16,7 @@ const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: Me
     advice: msg`The phone's secure storage no longer has it, so the copy on this phone can't be opened. Your server is not affected.`,
   },
   newerFormat: {
-    title: msg`A newer Tassel saved these bookmarks`,
+    title: msg`A newer version of Tassel saved these bookmarks`,
     advice: msg`Update the app to open them. Nothing has been erased.`,
   },
   damaged: {

@@ -31,7 +31,7 @@ test('the approval page opens in a browser tab, and an approval given in the bac
 test("the system's words for an unknown host become the cause, and the address stays", async () => {
   await connectTo('cloud.example.org');
   await screen.findByText("Can't reach server");
-  expect(screen.getByText(/No host has this name/)).toBeVisible();
+  expect(screen.getByText(/No server has this name/)).toBeVisible();
   expect(device.callsTo('fetch').map(([url]) => url)).toEqual(['https://cloud.example.org/index.php/login/v2']);
   await expectField('Server address', 'cloud.example.org');
 });

@@ -30,7 +30,7 @@ interface Explanation {
 export const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
   offline: cantReach(msg`This phone is offline. Join a network and try again.`),
   unknownHost: cantReach(
-    msg`No host has this name. Check the spelling, and whether you need your home network or VPN.`,
+    msg`No server has this name. Check the spelling, and whether you need your home network or VPN.`,
   ),
   unreachable: cantReach(
     msg`Nothing answered. Check the address and port. If your server has no certificate, start the address with http://`,
@@ -43,7 +43,7 @@ export const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
     msg`Something answered, but it isn't Nextcloud. If Nextcloud is in a folder, add that, as in example.org/nextcloud`,
   ),
   maintenance: cantReach(msg`Nextcloud is in maintenance mode. Try again when that has ended.`),
-  throttled: cantReach(msg`Nextcloud is throttling your network after too many failed sign-ins. Wait 30 minutes.`),
+  throttled: cantReach(msg`Nextcloud is blocking your network after too many failed sign-ins. Wait 30 minutes.`),
   gatewayDown: cantReach(msg`Its proxy answered, but Nextcloud behind it didn't.`),
   accessDenied: cantReach(msg`An access proxy turned the request away. If it expects a token, add that as a header.`),
   insecureRedirect: cantReach(

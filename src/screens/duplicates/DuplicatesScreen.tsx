@@ -73,7 +73,7 @@ function Group({ copies, onReview }: { copies: Copies; onReview(): void }): Reac
         ))}
         <View style={styles.footer}>
           <Text variant="label" tone="secondaryText">
-            {notesFit(copies) ? plural(count, { one: '# copy', other: '# copies' }) : t`The notes won't fit`}
+            {notesFit(copies) ? plural(count, { one: '# copy', other: '# copies' }) : t`The descriptions won't fit`}
           </Text>
           <Button
             label={t`Review`}

@@ -11,10 +11,10 @@ export function MergeAllButton(): ReactNode {
   const [busy, setBusy] = useState(false);
 
   async function mergeAll(): Promise<void> {
-    const kept = t`One bookmark stays for each link, with every tag, folder and note. Where the notes won't fit, the copies are left for you to review.`;
+    const kept = t`One bookmark stays for each link, with every tag, folder and description. Where the descriptions won't fit, the copies are left for you to review.`;
     const others = sync.status().hasTrash
       ? t`The other copies go to the trash.`
-      : t`The other copies are deleted for good.`;
+      : t`The other copies are deleted for ever.`;
     if (!(await confirm({ title: t`Merge all duplicates?`, message: `${kept}\n\n${others}`, confirmLabel: t`Merge` })))
       return;
     setBusy(true);

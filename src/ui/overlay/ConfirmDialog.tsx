@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { heading } from '../accessibility';
+import { heading, useLargeText } from '../accessibility';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
@@ -23,10 +23,11 @@ export interface ConfirmDialogProps extends Question {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel, destructive, onConfirm, onDismiss, children } = props;
   const { t } = useLingui();
+  const large = useLargeText();
   return (
     <Overlay label={title} shape="dialog" onDismiss={onDismiss}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text variant="heading" numberOfLines={5} {...heading(2)}>
+        <Text variant={large ? 'title' : 'heading'} numberOfLines={5} {...heading(2)}>
           {title}
         </Text>
         {!!message && <Text tone="secondaryText">{message}</Text>}

@@ -104,7 +104,7 @@ function useRise(): Animated.Value {
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
-  centre: { alignItems: 'center', justifyContent: 'center', padding: 24 },
+  centre: { alignItems: 'center', justifyContent: 'center', padding: 16 },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   panel: {
     width: '100%',

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { heading } from '../accessibility';
+import { heading, useLargeText } from '../accessibility';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
@@ -22,15 +22,16 @@ export interface SheetProps {
 /** Render it while it is open. */
 export function Sheet({ title, subtitle, onDismiss, tall, padded, footer, children }: SheetProps): ReactNode {
   const { t } = useLingui();
+  const large = useLargeText();
   return (
     <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="title" numberOfLines={2} {...heading(2)}>
+          <Text variant="title" numberOfLines={large ? 4 : 2} {...heading(2)}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="detail" numberOfLines={1}>
+            <Text variant="detail" numberOfLines={large ? 3 : 1}>
               {subtitle}
             </Text>
           )}

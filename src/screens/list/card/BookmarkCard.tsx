@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { matchRanges, type Bookmark, type CopyState } from '../../../core';
 import { linkActions } from '../../../parts/linkActions';
 import {
@@ -13,6 +13,7 @@ import {
   Text,
   TOUCH_TARGET,
   Touchable,
+  useLargeText,
   type TextProps,
 } from '../../../ui';
 import type { CardActions } from './CardContext';
@@ -41,7 +42,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const excerpt = articleExcerpt ?? text.excerpt;
   const marks = marksOf(bookmark, props.copy);
   // Enlarged text gets more lines, so that a card still says as much.
-  const lines = useWindowDimensions().fontScale > 1.3 ? 4 : 2;
+  const lines = useLargeText() ? 4 : 2;
   const selecting = picked !== undefined;
   const toggle = () => actions.toggle(bookmark.id);
   const marked = (words: string, look: TextProps) => (

@@ -8,18 +8,28 @@ import { runUndoable } from '../../../parts/runEdit';
 import { useDeleteBookmarks } from '../../../parts/useDeleteBookmarks';
 import { useKeepOffline } from '../../../parts/useKeepOffline';
 import { useWorkspace } from '../../../state/workspace';
-import { ActionMenu, Icon, makeStyles, RADIUS, Text, Touchable, useToastClearance, type MenuItem } from '../../../ui';
+import {
+  ActionMenu,
+  Icon,
+  makeStyles,
+  RADIUS,
+  Text,
+  Touchable,
+  useToastClearance,
+  type MenuItem,
+  useLargeText,
+} from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
 import { shareSelection } from './shareSelection';
 import { TagSelectionSheet } from './TagSelectionSheet';
 import { useAllReadOnly } from './useAllReadOnly';
 import { selectionOf, type Picks } from './useSelection';
 
-const BAR_HEIGHT = 60;
-
 export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): void }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const large = useLargeText();
+  const [height, setHeight] = useState(0);
   const { library } = useWorkspace();
   const navigation = useListNavigation();
   const deleteBookmarks = useDeleteBookmarks();
@@ -29,7 +39,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   const readOnly = useAllReadOnly(picks);
   const close = () => setSheet(null);
   const doneIf = (worked: boolean) => worked && onDone();
-  useToastClearance(BAR_HEIGHT);
+  useToastClearance(height);
 
   const move = (folderId: FolderId) =>
     runUndoable(
@@ -58,12 +68,17 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   ];
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, large && styles.wraps]} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       {(readOnly ? uses : edits).map(({ label, icon, onPress }) => (
-        <Touchable key={label} label={label} onPress={onPress} style={styles.button}>
+        <Touchable
+          key={label}
+          label={label}
+          onPress={onPress}
+          style={[styles.button, large ? styles.asWideAsItsLabel : styles.even]}
+        >
           <View style={styles.content}>
-            <Icon name={icon} tone="primary" />
-            <Text variant="detail" tone="text" style={styles.label}>
+            {!large && <Icon name={icon} tone="primary" />}
+            <Text variant="detail" tone={large ? 'primary' : 'text'} style={styles.label}>
               {label}
             </Text>
           </View>
@@ -80,14 +95,17 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
 
 const useStyles = makeStyles((colors) => ({
   bar: {
-    minHeight: BAR_HEIGHT,
+    minHeight: 60,
     flexDirection: 'row',
     padding: 4,
     borderTopWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,
   },
-  button: { flex: 1, borderRadius: RADIUS.button },
+  wraps: { flexWrap: 'wrap' },
+  button: { borderRadius: RADIUS.button },
+  even: { flex: 1 },
+  asWideAsItsLabel: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8 },
   content: { alignItems: 'center', gap: 2, paddingVertical: 4 },
   label: { textAlign: 'center' },
 }));

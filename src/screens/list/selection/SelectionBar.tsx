@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Text, useAnnouncement, useBackButton } from '../../../ui';
+import { Button, IconButton, Text, useAnnouncement, useBackButton, useLargeText } from '../../../ui';
 import { useMatchCount } from '../useMatchCount';
 import type { Picks } from './useSelection';
 
@@ -14,10 +14,12 @@ interface Props {
 
 export function SelectionBar({ picks: { query, all, ids }, onPickAll, onClose }: Props): ReactNode {
   const { t } = useLingui();
+  const large = useLargeText();
   const matches = useMatchCount(query, all);
   const count = Math.max(0, all ? (matches ?? 0) - ids.size : ids.size);
   const summary =
     all && matches === undefined ? t`Counting…` : plural(count, { one: '# selected', other: '# selected' });
+  const pickAll = { label: t`Select all`, onPress: onPickAll };
   useAnnouncement(summary);
   useBackButton(onClose);
   return (
@@ -26,13 +28,18 @@ export function SelectionBar({ picks: { query, all, ids }, onPickAll, onClose }:
       <Text variant="title" aria-live="polite" style={styles.summary}>
         {summary}
       </Text>
-      {(!all || ids.size > 0) && <Button mode="text" label={t`Select all`} onPress={onPickAll} style={styles.all} />}
+      {(!all || ids.size > 0) &&
+        (large ? (
+          <IconButton icon="checkbox-multiple-marked-outline" tone="primary" {...pickAll} />
+        ) : (
+          <Button mode="text" {...pickAll} style={styles.all} />
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingTop: 8 },
-  summary: { flex: 1, paddingHorizontal: 4, fontSize: 18, lineHeight: 24 },
+  summary: { flex: 1, paddingHorizontal: 4 },
   all: { maxWidth: '45%' },
 });

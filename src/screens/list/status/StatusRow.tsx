@@ -72,13 +72,15 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
 });
 
 function useSummary(query: BookmarkQuery, pager: Pager<Row>): string {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const found = useStore(pager.results, ({ query: shown, ids }) => (shown?.search ? ids.length : 0));
   const complete = useStore(pager.results, (results) => results.complete);
   const count = useMatchCount(query, !query.search);
   if (count) return plural(count, { one: '# bookmark', other: '# bookmarks' });
   if (found === 0) return '';
-  return complete ? plural(found, { one: '# match', other: '# matches' }) : t`${found}+ matches`;
+  return complete
+    ? plural(found, { one: '# match', other: '# matches' })
+    : t`${{ found: i18n.number(found) }}+ matches`;
 }
 
 const styles = StyleSheet.create({
