@@ -1,3 +1,5 @@
+// First, for what it installs: an import with names runs only once one of them is used.
+import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from './src/shell/App';
 import { startBackgroundSync } from './src/shell/background/backgroundSync';
