@@ -27,7 +27,8 @@ async function bundleTwins() {
 
 beforeAll(async () => {
   server = await startAwkwardServer((response, { url }) => {
-    if (!url.startsWith('/sql/')) return response.writeHead(200, { 'Content-Type': 'text/html' }).end();
+    if (!url.startsWith('/sql/'))
+      return response.writeHead(200, { 'Content-Type': 'text/html' }).end(readFileSync('public/index.html'));
     response.writeHead(200, { 'Content-Type': TYPES[url.split('.').at(-1)] }).end(readFileSync(`dist/web${url}`));
   });
   chromium = await launchChromium();

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
 import { extname, join, sep } from 'node:path';
@@ -36,7 +37,11 @@ export async function sendFile(response: ServerResponse, folder: string, path: s
 /** The name gives the type, and whether a browser may keep the file. */
 export function sendBody(response: ServerResponse, name: string, body: Buffer): void {
   const isNamedByContent = /[.-][0-9a-f]{32}\./.test(name);
+  const etag = `"${createHash('sha1').update(body).digest('hex')}"`;
+  // The browser keeps a file's compiled code for as long as it keeps the file.
+  if (response.req.headers['if-none-match'] === etag) return void response.writeHead(304, { etag }).end();
   response.writeHead(200, {
+    etag,
     'content-type': TYPES[extname(name)] ?? 'application/octet-stream',
     'content-length': body.length,
     'cache-control': isNamedByContent ? 'max-age=31536000, immutable' : 'no-cache',

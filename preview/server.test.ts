@@ -40,6 +40,13 @@ test('the demo login reads the sample library, whose articles and pictures are a
   }
 });
 
+test('a file that the browser holds is not sent again, unless it differs', async () => {
+  const { read } = await start();
+  const held = { 'if-none-match': (await read('/pages/site.css')).headers.etag };
+  expect(await read('/pages/site.css', held)).toMatchObject({ status: 304, body: '' });
+  expect((await read('/pages/fern.svg', held)).status).toBe(200);
+});
+
 test.for(['/pages/..%2fsample.json', '/..%2f..%2fpackage.json', '/../../package.json', '/pages/%00', '/pages/%', '//'])(
   'serves nothing at %s',
   async (path) => {

@@ -1,3 +1,12 @@
-import { turn } from './browserSql/client';
+import { callWorker } from './browserSql/client';
 
-export const isOpenElsewhere = async (): Promise<boolean> => (await turn) === 'anotherTab';
+let answer: Promise<boolean> | undefined;
+
+async function ask(): Promise<boolean> {
+  const isElsewhere = await callWorker<boolean>('isOpenElsewhere');
+  // The other tab may have changed anything that this one read as it started.
+  if (isElsewhere) void callWorker('awaitTurn').then(() => location.reload());
+  return isElsewhere;
+}
+
+export const isOpenElsewhere = (): Promise<boolean> => (answer ??= ask());

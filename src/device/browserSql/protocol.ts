@@ -7,12 +7,16 @@ export interface WorkerCalls extends SqlConnection {
   destroy(): Promise<void>;
 }
 
+/** Only one tab can use the database. These calls are answered in the others too. */
+export interface TurnCalls {
+  isOpenElsewhere(): Promise<boolean>;
+  awaitTurn(): Promise<void>;
+}
+
 export interface Call {
   id: number;
-  method: keyof WorkerCalls;
+  method: keyof WorkerCalls | keyof TurnCalls;
   args: unknown[];
 }
 
-export type Turn = 'ours' | 'anotherTab';
-
-export type WorkerMessage = { turn: Turn } | { id: number; result: unknown } | { id: number; error: string };
+export type Reply = { id: number; result: unknown } | { id: number; error: string };

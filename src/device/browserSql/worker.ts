@@ -1,26 +1,28 @@
 import initSqlite, { type Database, type PreparedStatement, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '../../core/ports';
-import type { Call, WorkerCalls, WorkerMessage } from './protocol';
+import type { Call, Reply, TurnCalls, WorkerCalls } from './protocol';
 
 const FILE = '/tassel.db';
 const MAX_STATEMENTS = 300;
 /** After a reload, the old page's worker takes a moment to end. */
 const RELOAD_GRACE_MS = 1500;
 
-const tell = (message: WorkerMessage) => postMessage(message);
-
 /** The lock is held for the worker's life: starting the pool beside another one fails. */
-function takeTurn(): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => tell({ turn: 'anotherTab' }), RELOAD_GRACE_MS);
-    void navigator.locks.request(FILE, () => {
-      clearTimeout(timer);
-      tell({ turn: 'ours' });
-      resolve();
-      return new Promise(() => undefined);
-    });
+const turn = new Promise<void>((resolve) => {
+  void navigator.locks.request(FILE, () => {
+    resolve();
+    return new Promise(() => undefined);
   });
-}
+});
+
+const turnCalls: TurnCalls = {
+  isOpenElsewhere: () =>
+    Promise.race([
+      turn.then(() => false),
+      new Promise<boolean>((resolve) => setTimeout(resolve, RELOAD_GRACE_MS, true)),
+    ]),
+  awaitTurn: () => turn,
+};
 
 function callsOn(pool: SAHPoolUtil): WorkerCalls {
   const statements = new Map<string, PreparedStatement>();
@@ -69,14 +71,17 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
   };
 }
 
-const ready = Promise.all([initSqlite(), takeTurn()]).then(async ([sqlite]) => {
+const ready = Promise.all([initSqlite(), turn]).then(async ([sqlite]) => {
   // By default a failed start deletes the database.
   return callsOn(await sqlite.installOpfsSAHPoolVfs({ name: 'tassel', preserveOnInitFailure: true }));
 });
 
+const tell = (reply: Reply) => postMessage(reply);
+
 addEventListener('message', async ({ data: { id, method, args } }: MessageEvent<Call>) => {
   try {
-    tell({ id, result: await Reflect.apply((await ready)[method], undefined, args) });
+    const calls = method in turnCalls ? turnCalls : await ready;
+    tell({ id, result: await Reflect.apply(Reflect.get(calls, method), undefined, args) });
   } catch (error) {
     tell({ id, error: String(error) });
   }
