@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Bookmark, BookmarkId } from '../../core';
 import { DownloadProgress } from '../../parts/DownloadProgress';
 import { useFolders } from '../../state/folders';
@@ -34,6 +35,7 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
   const sort = usePreferences((preferences) => preferences.sort);
   const query = useMemo(() => ({ search: search.settled, filter, sort }), [filter, search.settled, sort]);
   const pager = usePager(query);
+  const listShown = useStore(pager.results, (results) => results.query !== null || results.failed);
   const { picks, toggle, pickAll, clear } = useSelection(query);
   const [menuFor, setMenuFor] = useState<Bookmark | null>(null);
 
@@ -43,7 +45,7 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
   return (
     <View style={styles.pane}>
       {picks ? <SelectionBar picks={picks} onPickAll={pickAll} onClose={clear} /> : <SearchBar search={search} />}
-      <FilterChips filter={filter} folders={folders} />
+      <FilterChips filter={filter} folders={folders} listShown={listShown} />
       <StatusRow query={query} pager={pager} onPickAll={pickAll} />
       <SyncBanners />
       <DownloadProgress style={styles.downloads} />

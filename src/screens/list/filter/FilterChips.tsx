@@ -1,5 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Filter } from '../../../core';
 import type { Folders } from '../../../state/folders';
@@ -12,13 +21,16 @@ import { clearFilter, filterKey, toggleFilter } from './useFilter';
 
 const FOLDER_CHIPS = 15;
 const TAG_CHIPS = 25;
+/** Enough to fill the row. The others wait for the first cards. */
+const FIRST_CHIPS = 6;
 
 interface Props {
   filter: Filter;
   folders: Folders | undefined;
+  listShown: boolean;
 }
 
-export const FilterChips = memo(function FilterChips({ filter, folders }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({ filter, folders, listShown }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -30,6 +42,11 @@ export const FilterChips = memo(function FilterChips({ filter, folders }: Props)
   const inRow = mostUsed.some((choice) => filterKey(choice.filter) === active);
   const first = choiceFor(inRow && !pinned ? null : filter, folders);
   const choices = first ? [first, ...mostUsed.filter((choice) => filterKey(choice.filter) !== active)] : mostUsed;
+  const shown = useDeferredValue(listShown) ? choices : choices.slice(0, FIRST_CHIPS);
+  const choose = useCallback((chosen: Filter) => {
+    setPinned(false);
+    toggleFilter(chosen);
+  }, []);
 
   return (
     <View style={styles.row}>
@@ -41,19 +58,10 @@ export const FilterChips = memo(function FilterChips({ filter, folders }: Props)
         contentContainerStyle={styles.chips}
       >
         <Chip label={t`All`} selected={filter.type === 'none'} onPress={clearFilter} testID="filter-chip" />
-        {choices.map(({ filter: offered, label, icon }) => (
-          <Chip
-            key={filterKey(offered)}
-            label={label}
-            icon={icon}
-            selected={filterKey(offered) === active}
-            onPress={() => {
-              setPinned(false);
-              toggleFilter(offered);
-            }}
-            testID="filter-chip"
-          />
-        ))}
+        {shown.map((choice) => {
+          const key = filterKey(choice.filter);
+          return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
+        })}
       </ScrollView>
       {choices.length > 0 && (
         <View style={styles.browse}>
@@ -77,6 +85,20 @@ export const FilterChips = memo(function FilterChips({ filter, folders }: Props)
     </View>
   );
 });
+
+interface ChoiceChipProps {
+  choice: Choice;
+  selected: boolean;
+  onChoose(filter: Filter): void;
+}
+
+/** Counts change with every save and every page of a sync, but a chip does not show them. */
+const ChoiceChip = memo(
+  function ChoiceChip({ choice: { filter, label, icon }, selected, onChoose }: ChoiceChipProps): ReactNode {
+    return <Chip label={label} icon={icon} selected={selected} onPress={() => onChoose(filter)} testID="filter-chip" />;
+  },
+  (a, b) => a.selected === b.selected && a.choice.label === b.choice.label && a.choice.icon === b.choice.icon,
+);
 
 function useMostUsed(folders: Folders | undefined): Choice[] {
   const { data: tags } = useLibraryQuery(['tags', 'bookmarks'], ['most used tags'], ({ library }) =>
