@@ -23,6 +23,7 @@ const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => zone(folder, allowed)),
   ...readdirSync(new URL('src/screens', import.meta.url)).map((name) => zone(`screens/${name}`, SCREENS_MAY_IMPORT)),
   { target: 'src', from: ['stand-in', 'preview', 'bench', 'e2e'] },
+  { target: 'src', from: '**/testing/**' },
   { target: 'stand-in', from: 'src' },
 ];
 
@@ -70,7 +71,9 @@ export default ts.config(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(@?react|@?expo|@lingui/|node:)', message: 'The core is plain TypeScript.' }] },
+        {
+          patterns: [{ regex: '^(@?react|@?expo|@lingui/|node:|zustand$)', message: 'The core is plain TypeScript.' }],
+        },
       ],
       'no-restricted-globals': ['error', ...DEVICE_GLOBALS.split(' ').map((name) => ({ name, message: PORT_ONLY }))],
       'no-restricted-properties': [

@@ -6,5 +6,4 @@ export * from './links';
 export * from './ports';
 export * from './sync';
 export * from './transfer';
-export type { OutageKind } from './nextcloud/server';
 export type { Topic } from './storage/database';
