@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, TextField } from '../ui';
+import { GUTTER, TextField, useLargeText } from '../ui';
 
 /** Narrows the list under it. */
 export function FindField({
@@ -12,11 +12,13 @@ export function FindField({
   value: string;
   onChange(text: string): void;
 }): ReactNode {
+  // Enlarged, the label would not fit into the field.
+  const hideLabel = !useLargeText();
   return (
     <View style={styles.field}>
       <TextField
         label={label}
-        hideLabel
+        hideLabel={hideLabel}
         icon="magnify"
         value={value}
         onChangeText={onChange}

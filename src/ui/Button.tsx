@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLargeText } from './accessibility';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { makeStyles, RADIUS, useColors } from './theme';
@@ -27,6 +28,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, mode = 'filled', icon, destructive, disabled, busy } = props;
   const styles = useStyles();
   const colors = useColors();
+  const large = useLargeText();
   const filled = mode === 'filled';
   const tone: Tone = filled ? 'onPrimary' : destructive ? 'error' : 'primary';
   return (
@@ -48,7 +50,7 @@ export function Button(props: ButtonProps): ReactNode {
         {busy ? (
           <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
         ) : (
-          icon && <Icon name={icon} size={18} tone={tone} />
+          icon && !large && <Icon name={icon} size={18} tone={tone} />
         )}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}

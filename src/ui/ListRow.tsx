@@ -29,12 +29,14 @@ export interface ListRowProps {
 }
 
 const MAX_INDENT = 6;
+const SHORT_VALUE = 3;
 const MAX_LINES = 5;
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, detail, icon, value, onPress, kind = 'button', checked = false, destructive, disabled } = props;
   const styles = useStyles();
   const large = useLargeText();
+  const valueBelow = large && (value?.length ?? 0) > SHORT_VALUE;
   const valueText = !!value && <Text variant="detail">{value}</Text>;
   const content = (
     <View style={[styles.content, { paddingStart: 16 + 16 * Math.min(props.indent ?? 0, MAX_INDENT) }]}>
@@ -48,9 +50,9 @@ export function ListRow(props: ListRowProps): ReactNode {
           {title}
         </Text>
         {!!detail && <Text variant="detail">{detail}</Text>}
-        {large && valueText}
+        {valueBelow && valueText}
       </View>
-      {!large && valueText}
+      {!valueBelow && valueText}
       <View style={disabled && styles.disabled}>
         <Mark kind={kind} checked={checked} />
       </View>

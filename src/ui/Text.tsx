@@ -22,5 +22,8 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone, style, ...props }: TextProps): ReactNode {
   const quiet = variant === 'detail' || variant === 'section';
   const color = useColors()[tone ?? (quiet ? 'secondaryText' : 'text')];
-  return <NativeText {...props} style={[VARIANTS[variant], { color }, style]} />;
+  return <NativeText {...props} style={[styles.text, VARIANTS[variant], { color }, style]} />;
 }
+
+// As on a phone. A browser would keep a text in a row as wide as its longest word.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

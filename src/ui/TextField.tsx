@@ -1,6 +1,6 @@
 import { useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from './accessibility';
+import { useAnnouncement, useLargeText } from './accessibility';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { GUTTER, makeStyles, RADIUS, TOUCH_TARGET, useColors } from './theme';
@@ -23,6 +23,7 @@ export function TextField({ label, hideLabel, error, hint, icon, trailing, ...in
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const large = useLargeText();
   const noteId = useId();
   const note = error || hint;
   useAnnouncement(error);
@@ -34,7 +35,7 @@ export function TextField({ label, hideLabel, error, hint, icon, trailing, ...in
         </Text>
       )}
       <View style={[styles.box, hideLabel && styles.quiet, focused && styles.focused, !!error && styles.invalid]}>
-        {icon && (
+        {icon && !large && (
           <View style={styles.icon}>
             <Icon name={icon} size={20} />
           </View>

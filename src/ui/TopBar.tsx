@@ -30,7 +30,11 @@ export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps
         />
       )}
       <View style={[styles.titles, !onBack && styles.titlesFirst]}>
-        <Text variant={subtitle || large ? 'title' : 'heading'} numberOfLines={subtitle ? 1 : 3} {...heading(1)}>
+        <Text
+          variant={subtitle || large ? 'title' : 'heading'}
+          numberOfLines={subtitle && !large ? 1 : 2}
+          {...heading(1)}
+        >
           {title}
         </Text>
         {!!subtitle && (

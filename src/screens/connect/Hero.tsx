@@ -1,7 +1,7 @@
 import { Trans } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { heading, RADIUS, Text } from '../../ui';
+import { heading, RADIUS, Text, useLargeText } from '../../ui';
 import { INKS } from './inks';
 import { Ribbon } from './Ribbon';
 
@@ -12,14 +12,18 @@ const ROOMY_HEIGHT = 680;
 export function Hero(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const roomy = !useKeyboardShown() && height / fontScale >= ROOMY_HEIGHT;
+  const large = useLargeText();
+  const promise = (
+    <Text style={styles.promise}>
+      <Trans>Your Nextcloud bookmarks, on your phone and offline.</Trans>
+    </Text>
+  );
   const words = (
     <View style={styles.words}>
       <Text variant="display" style={styles.name} {...heading(1)}>
         Tassel
       </Text>
-      <Text style={styles.promise}>
-        <Trans>Your Nextcloud bookmarks, on your phone and offline.</Trans>
-      </Text>
+      {!large && promise}
     </View>
   );
   return (
@@ -29,6 +33,7 @@ export function Hero(): ReactNode {
         <Ribbon />
       </View>
       {roomy && words}
+      {large && promise}
     </View>
   );
 }
