@@ -18,6 +18,10 @@ export const listChanges = (list: 'Tags' | 'Folders', select: string): string =>
   `SELECT id, ${update(list, 'gains', 'loses')}, ${update(list, 'loses', 'gains')} FROM (${select})
    WHERE gains <> '[]' OR loses <> '[]'`;
 
+/** A tag as bookmark `b` spells it, which is how an undo must put it back. */
+export const ownSpelling = (name: string): string =>
+  `coalesce((SELECT own.value FROM json_each(b.tags) own WHERE own.value = (${name}) COLLATE NOCASE), ${name})`;
+
 async function countSkipped({ tx }: Editing, ids: string, owner: string | null = null): Promise<number> {
   const [row] = await tx.all<{ count: number }>(
     `SELECT count(*) AS count FROM ${SELECTED} WHERE b.read_only OR b.owner <> ?2`,
@@ -33,10 +37,11 @@ export async function changeTags(
 ): Promise<Change> {
   const idList = JSON.stringify(ids);
   const named = (tags: string[]): string => JSON.stringify(uniqueTags(tags).map((tag) => [tagLabel(tag), tag]));
-  const among = (tags: string, test: string): string =>
-    `(SELECT json_group_array(value ->> 1) FROM json_each(${tags}) tag
+  const among = (tags: string, test: string, name = 'tag.value ->> 1'): string =>
+    `(SELECT json_group_array(${name}) FROM json_each(${tags}) tag
       WHERE ${test} (SELECT 1 FROM labels l WHERE l.label = tag.value ->> 0 AND l.rank = b.rank))`;
-  const select = `SELECT b.id, ${among('?2', 'NOT EXISTS')} AS gains, ${among('?3', 'EXISTS')} AS loses
+  const loses = among('?3', 'EXISTS', ownSpelling('tag.value ->> 1'));
+  const select = `SELECT b.id, ${among('?2', 'NOT EXISTS')} AS gains, ${loses} AS loses
     FROM ${SELECTED} WHERE NOT b.read_only LIMIT -1 OFFSET 0`;
   const skipped = await countSkipped(editing, idList);
   return {
@@ -44,7 +49,7 @@ export async function changeTags(
     changed: await queueForEach(editing, listChanges('Tags', select), [
       idList,
       named(await spelledAsKnown(editing.tx, add)),
-      named(remove),
+      named(await spelledAsKnown(editing.tx, remove)),
     ]),
   };
 }

@@ -111,8 +111,9 @@ async function queueUpdate(editing: Editing, id: BookmarkId, op: UpdateBookmark 
     // A create can only add. Once a pull has found its link on the server, there is more that an edit can take away.
     const [met] =
       last.op.kind === 'createBookmark' ? await tx.all('SELECT 1 FROM server_bookmarks WHERE id = ?', [id]) : [];
-    if (!barrier && (wasRefused || !(last.attempted || last.bulk || met)))
-      return replaceOp(editing, last, coalesce(last.op, op));
+    // Moved back in the queue, a change of link would come after the op that takes the link that it frees.
+    const staysPut = last.attempted || last.bulk || met || 'url' in last.op;
+    if (!barrier && (wasRefused || !staysPut)) return replaceOp(editing, last, coalesce(last.op, op));
   }
   await appendOps(editing, [{ target: id, op }]);
 }

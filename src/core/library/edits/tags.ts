@@ -1,7 +1,7 @@
 import { tagLabel } from '../labels';
 import type { TagOp } from '../ops';
 import { markStale } from '../projection';
-import { listChanges } from './bulk';
+import { listChanges, ownSpelling } from './bulk';
 import type { Editing } from './editing';
 import { queueForEach, queueWithInverse, type Change } from './undo';
 
@@ -16,7 +16,7 @@ export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
   const changes = (condition: string): string =>
     listChanges(
       'Tags',
-      `SELECT b.id, json_array(?2) AS loses, iif(?3 ISNULL OR (?4 <> ?1 AND EXISTS (
+      `SELECT b.id, json_array(${ownSpelling('?2')}) AS loses, iif(?3 ISNULL OR (?4 <> ?1 AND EXISTS (
          SELECT 1 FROM labels l WHERE l.label = ?4 AND l.rank = b.rank)), '[]', json_array(?3)) AS gains
        FROM ${TAGGED} AND ${condition}`,
     );

@@ -67,10 +67,13 @@ export async function undo({ tx, now }: Editing, token: number): Promise<boolean
   if ((await undoToken.get(tx)) !== token) return false;
   const retractable = `SELECT seq FROM outbox o WHERE seq IN (SELECT reverses FROM undo) AND NOT attempted
     AND NOT EXISTS (SELECT 1 FROM outbox later WHERE later.target = o.target AND later.seq > o.seq)`;
+  // An edit would bring back a bookmark that has since been deleted elsewhere.
+  const isMoot = `op ->> 'kind' = 'updateBookmark'
+    AND target NOT IN (SELECT id FROM bookmarks) AND target NOT IN (SELECT id FROM stale_bookmarks)`;
   await tx.run(
     `INSERT INTO outbox (kind, target, op, created, bulk)
      SELECT op ->> 'kind', target, op, ?, (SELECT count(*) FROM undo) > ${MAX_PROMPT_OPS} FROM undo
-     WHERE reverses ISNULL OR reverses NOT IN (${retractable}) ORDER BY rowid`,
+     WHERE (reverses ISNULL OR reverses NOT IN (${retractable})) AND NOT (${isMoot}) ORDER BY rowid`,
     [now],
   );
   const tagOps = await tx.all(`SELECT 1 FROM outbox WHERE ${IS_TAG_OP} AND seq IN (${retractable})`);
