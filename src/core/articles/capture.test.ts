@@ -126,3 +126,14 @@ it('leaves no text or picture of a copy readable on disk', async () => {
     expect(readFileSync(join(dirname(path), file), 'latin1')).not.toMatch(/pumpernickel|image\/png/);
   }
 });
+
+it('keeps a good copy from a wall after only tracking was taken off the link', async () => {
+  const { articles, library, routes, saved } = await shelf();
+  const id = await saved('/a?utm_source=mail', prose('rye'));
+  await articles.capture(id);
+  routes['/a'] = html(200, page('Welcome', prose('subscribe')));
+  const opened = await library.bookmarks.get(id);
+  await library.edit.update(id, opened, { ...opened, url: opened.url.split('?')[0] });
+  expect(await articles.capture(id)).toBe('noArticle');
+  expect((await articles.open(id)).html).toContain('rye0x0');
+});

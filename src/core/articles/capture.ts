@@ -1,4 +1,5 @@
 import type { BookmarkId } from '../library/model';
+import { duplicateKey } from '../links/duplicateKey';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Context } from './context';
 import { evict, markUsed, readCopy, writeBody, writePictures, type Pictures } from './copies';
@@ -32,7 +33,7 @@ export async function capturePage(
   const stored = await db.write(async (tx): Promise<Pictures | null> => {
     const old = await readCopy(tx, id);
     // Once the link has been edited, the old copy says nothing about what the page should hold.
-    const samePage = old?.url === bookmark.url;
+    const samePage = old !== null && duplicateKey(old.url) === duplicateKey(bookmark.url);
     if (samePage && !mayReplace(old.html, html)) return null;
     if (!samePage || old.html !== html) await writeBody(tx, id, { ...extraction.body, url: bookmark.url, html });
     if (keep) await tx.run('UPDATE articles SET kept = 1 WHERE bookmark_id = ?', [id]);

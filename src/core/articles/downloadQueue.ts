@@ -32,6 +32,10 @@ export function nextInQueue(db: Reader, limit: number): Promise<{ id: BookmarkId
 /** A page that cannot be fetched still counts as saved when an earlier copy is there to keep. */
 export async function finish(tx: Transaction, id: BookmarkId, problem: CopyProblem | null): Promise<void> {
   await tx.run(
+    'UPDATE articles SET kept = 1 WHERE bookmark_id = (SELECT bookmark_id FROM article_downloads WHERE bookmark_id = ?)',
+    [id],
+  );
+  await tx.run(
     `UPDATE article_downloads SET problem = coalesce(?2, 'notStored'),
        state = iif(EXISTS (SELECT 1 FROM articles WHERE bookmark_id = ?1), 'saved', 'failed')
      WHERE bookmark_id = ?1`,

@@ -123,3 +123,15 @@ it('stops when told to, and skips a bookmark that was deleted meanwhile', async 
   await reaches(downloads, { total: 1, saved: 1, failed: 0 });
   expect(site.heard.map((request) => request.path)).toEqual(['/1']);
 });
+
+it('keeps a copy that arrived while its download waited, also when the download then fails', async () => {
+  const { articles, archive, network, saved } = await shelf();
+  const id = await saved('/gone');
+  network.set({ online: false });
+  await articles.downloads.keep({ ids: [id] });
+  await archive(id, prose('rye'));
+  network.set({ online: true });
+  await reaches(articles.downloads, { saved: 1 });
+  await articles.clear('cached');
+  expect(await articles.states([id])).toEqual({ [id]: 'kept' });
+});

@@ -1,4 +1,5 @@
 import { Readability } from '@mozilla/readability';
+import { Parser } from 'htmlparser2';
 import { parseHTML } from 'linkedom';
 import { collapseSpaces } from '../links/text';
 import { toUrl } from '../links/webAddress';
@@ -27,8 +28,8 @@ export function extractArticle(page: PageSnapshot): Extraction {
 }
 
 function extract({ url, html }: PageSnapshot): Extraction {
+  if (isTooComplex(html)) return { ok: false, problem: 'tooLarge' };
   const document = parseDocument(html);
-  if (isTooComplex(document.documentElement)) return { ok: false, problem: 'tooLarge' };
   // Readability resolves links against these, and linkedom has no address of its own.
   const base = document.querySelector('base[href]')?.getAttribute('href') ?? '';
   Object.defineProperties(document, {
@@ -73,12 +74,19 @@ function parseDocument(html: string): Document {
   return whole;
 }
 
-function isTooComplex(root: Element): boolean {
-  let level = [root];
-  for (let depth = 0, elements = 0; level.length > 0; depth++) {
-    elements += level.length;
-    if (depth > MAX_DEPTH || elements > MAX_ELEMENTS) return true;
-    level = level.flatMap((element) => [...element.children]);
-  }
-  return false;
+/** Asked before a tree is built, which takes minutes for a page of nothing but nesting. */
+function isTooComplex(html: string): boolean {
+  let depth = 0;
+  let elements = 0;
+  const isOver = (): boolean => depth > MAX_DEPTH || elements > MAX_ELEMENTS;
+  const parser = new Parser({
+    onopentagname() {
+      depth++;
+      elements++;
+      if (isOver()) parser.pause();
+    },
+    onclosetag: () => void (isOver() || depth--),
+  });
+  parser.write(html);
+  return isOver();
 }
