@@ -49,6 +49,7 @@ describe('Android', () => {
     expect(kotlin).toMatch(/intent = holdShare\(intent, savedInstanceState != null[^]*super\.onCreate\(null\)/);
     expect(kotlin).toContain('super.onNewIntent(holdShare(intent, false))');
     expect(kotlin).toContain('getCharSequenceExtra(Intent.EXTRA_SUBJECT)');
+    expect(kotlin.match(/Intent\(Intent\.ACTION_\w+\)\s*\.setComponent\(componentName\)/g)).toHaveLength(2);
     expect(kotlin.match(/fun invokeDefaultOnBackPressed/g)).toHaveLength(1);
     expect(kotlin.split('{').length).toBe(kotlin.split('}').length);
   });

@@ -15,6 +15,7 @@ const METHODS = `override fun onNewIntent(intent: Intent) {
   }
 
   // Keeps a share until JavaScript asks for it, and returns an intent that no library will act on.
+  // Both name this activity: opened inside another app's task, expo-share-intent sends them on to the app's own.
   private fun holdShare(source: Intent, isReplay: Boolean): Intent {
     if (source.action != Intent.ACTION_SEND) return source
     if (!isReplay) {
@@ -22,11 +23,12 @@ const METHODS = `override fun onNewIntent(intent: Intent) {
       val subject: String = source.getCharSequenceExtra(Intent.EXTRA_SUBJECT)?.toString() ?: ""
       val title: String = source.getCharSequenceExtra(Intent.EXTRA_TITLE)?.toString() ?: ""
       ExpoShareIntentSingleton.intent = Intent(Intent.ACTION_SEND)
+        .setComponent(componentName)
         .setType("text/plain")
         .putExtra(Intent.EXTRA_TEXT, text)
         .putExtra(Intent.EXTRA_TITLE, if (subject.isBlank()) title else subject)
     }
-    return Intent(Intent.ACTION_MAIN)
+    return Intent(Intent.ACTION_MAIN).setComponent(componentName)
   }
 
   // Finishing the activity would lose a form that is open under the share.

@@ -1,8 +1,8 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { forgetSharedFiles, pickFile, saveTextFile, shareTextFile } from './files';
-import { device } from './testing/device';
-import { clearTraces } from './traces';
+import { device, isAndroid } from './testing/device';
+import { clearTraces, forgetSiteData } from './traces';
 
 const EXPORT = { name: 'bookmarks.html', mimeType: 'text/html', text: '<p>Grüße</p>' };
 
@@ -40,4 +40,15 @@ test.each([
   expect(contentsOf('cache')).toEqual([EXPORT.text]);
   await remove();
   expect(contentsOf('cache')).toEqual([]);
+});
+
+test.each([
+  ['the next start', forgetSiteData],
+  ['sign-out', clearTraces],
+])("what sites stored in Android's web view is removed by %s", async (_when, remove) => {
+  const storage = join(device.disk, 'app_webview/Default/Local Storage');
+  mkdirSync(storage, { recursive: true });
+  writeFileSync(join(storage, '000003.log'), 'token');
+  await remove();
+  expect(contentsOf('app_webview')).toEqual(isAndroid ? [] : ['token']);
 });

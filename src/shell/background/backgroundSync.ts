@@ -2,12 +2,14 @@ import type { Sync } from '../../core';
 import { onPresenceChange } from '../../device/appState';
 import { defineBackgroundTask, scheduleBackgroundTask } from '../../device/backgroundTask';
 import { forgetSharedFiles } from '../../device/files';
+import { forgetSiteData } from '../../device/traces';
 import { session } from '../../state/session';
 
 /** Ties sync to the app's comings and goings. None of it needs a screen, so it also works while locked. */
 export function startBackgroundSync(): void {
   defineBackgroundTask(() => session.sendPending());
   forgetSharedFiles();
+  forgetSiteData();
 
   let sync: Sync | undefined;
   let stopFollowing: (() => void) | undefined;
