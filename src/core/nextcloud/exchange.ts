@@ -1,3 +1,4 @@
+import { isCrowdedJson } from '../links/crowding';
 import { HttpFailure, type Http, type HttpRequest, type HttpResponse } from '../ports';
 import { Outage, type OutageKind } from './server';
 
@@ -36,10 +37,11 @@ function retryAfterMs({ headers }: HttpResponse): number | null {
 
 export const isRedirect = ({ status }: HttpResponse): boolean => status >= 300 && status < 400;
 
-/** Undefined when the body is not JSON. */
+/** Undefined when the body is not JSON, or would fill the memory. */
 export function jsonOf({ body }: HttpResponse): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(body));
+    const text = new TextDecoder().decode(body);
+    return isCrowdedJson(text) ? undefined : JSON.parse(text);
   } catch {
     return undefined;
   }

@@ -27,8 +27,10 @@ export async function cleanLinks({ format, links }: RawFile, pause: Pause): Prom
   const folders = folderRegistry(remarks);
   let repeats = 0;
 
-  for (const [index, raw] of links.entries()) {
-    if (index % LINKS_PER_STEP === LINKS_PER_STEP - 1) await pause();
+  // Emptied on the way, so that a large file is not in memory twice.
+  links.reverse();
+  for (let raw = links.pop(); raw; raw = links.pop()) {
+    if (links.length % LINKS_PER_STEP === LINKS_PER_STEP - 1) await pause();
     const url = parseLink(raw.url);
     if (!url.ok) {
       remarks.push({ kind: 'skipped', problem: url.problem, subject: excerpt(raw.url || (raw.title ?? '')) });
@@ -58,26 +60,36 @@ function cleanLink(raw: RawLink, link: ImportedLink, remarks: ImportRemark[]): I
     return short;
   }
 
-  const tags = [...link.tags];
-  for (const name of raw.tags ?? []) {
-    const tag = parseTag(name);
-    if (tag.ok && tags.length < MAX_TAGS_PER_LINK) tags.push(tag.value);
-    else if (tag.ok || tag.problem !== 'empty')
-      remarks.push({ kind: 'tagDropped', subject: subject(), value: excerpt(name) });
-    if (tag.ok && tags.length === MAX_TAGS_PER_LINK && !tags.includes(tag.value)) break;
-  }
+  const { tags, dropped } = withTags(link.tags, raw.tags ?? '');
+  for (const name of dropped) remarks.push({ kind: 'tagDropped', subject: subject(), value: excerpt(name) });
+
   const addedAt = readDate(raw.added ?? '');
   if (addedAt === null) remarks.push({ kind: 'dateUnread', subject: subject(), value: excerpt(raw.added ?? '') });
   const title = trimBlanks(raw.title ?? '');
-  const note = (raw.note ?? '').trim();
+  const note = (raw.note ?? '').trim().replace(/\r\n?/g, '\n');
   const notes = link.description.includes(note) ? link.description : `${link.description}\n\n${note}`.trim();
   return {
     ...link,
-    title: link.title || fitted(title.includes('\n') ? oneLine(title) : title, 'titleShortened'),
+    title: link.title || fitted(/[\r\n]/.test(title) ? oneLine(title) : title, 'titleShortened'),
     description: fitted(notes, 'noteShortened'),
-    tags: uniqueTags(tags),
+    tags,
     addedAt: link.addedAt ?? addedAt ?? undefined,
   };
+}
+
+/** All that comes after the limit is dropped as one. */
+function withTags(known: string[], written: string): { tags: string[]; dropped: Set<string> } {
+  const names = written.split(',', MAX_TAGS_PER_LINK);
+  const dropped = new Set<string>();
+  const accepted = names.flatMap((name) => {
+    const tag = parseTag(name);
+    if (!tag.ok && tag.problem !== 'empty') dropped.add(name);
+    return tag.ok ? [tag.value] : [];
+  });
+  const tags = uniqueTags([...known, ...accepted]);
+  const rest = tags.splice(MAX_TAGS_PER_LINK).join() + written.slice(names.join().length);
+  if (/[^,\s]/.test(rest)) dropped.add(rest.replace(/^,/, ''));
+  return { tags, dropped };
 }
 
 const ISO_DATE = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/;

@@ -56,7 +56,8 @@ export interface RawLink {
   url: string;
   title?: string;
   note?: string;
-  tags?: string[];
+  /** Separated by commas. */
+  tags?: string;
   folderPaths?: string[][];
   added?: string;
 }

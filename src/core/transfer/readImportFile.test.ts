@@ -139,6 +139,25 @@ test('a plain list takes bare addresses and titles, and names what it skips', as
   expect(file.remarks).toMatchObject([{ kind: 'skipped', subject: 'buy flour' }]);
 });
 
+test('a list under the heading "URL" keeps the commas in its links', async () => {
+  const file = 'URL\r\nhttps://a.org/@52.5,13.4,15z\r\n"https://a.org/x,y"\r\n';
+  expect((await links(file)).map(({ url }) => url)).toEqual(['https://a.org/@52.5,13.4,15z', 'https://a.org/x,y']);
+});
+
+test.each(['script', 'style', 'title', 'textarea', 'iframe', 'plaintext'])(
+  'an unescaped <%s> in a title is text, and costs no later link',
+  async (tag) => {
+    const file = `<li><a href="https://a.org/" time_added="0">The <${tag}> tag</a><li><a href="https://b.org/">B</a>`;
+    expect((await links(file)).map(({ title }) => title)).toEqual([`The <${tag}> tag`, 'B']);
+  },
+);
+
+test('tags past the limit are listed as one remark', async () => {
+  const file = await read(`url,tags\nhttps://a.org/,"${Array.from({ length: 203 }, (_, n) => `t${n}`)}"`);
+  expect(file.links[0].tags).toHaveLength(200);
+  expect(file.remarks).toMatchObject([{ kind: 'tagDropped', value: 't200,t201,t202' }]);
+});
+
 test('what the server would cut is shortened, and an ambiguous date is not guessed; both are listed', async () => {
   const file = await read(`url,title,note,date\nhttps://a.org/,${'é'.repeat(600)},${'n'.repeat(1025)},01/02/2024`);
   expect(file.remarks.map((remark) => remark.kind).sort()).toEqual(['dateUnread', 'noteShortened', 'titleShortened']);
@@ -154,6 +173,8 @@ test.each([
   ['unknownFormat', () => '<html><a href="https://a.org/">An ordinary page</a>'],
   ['unknownFormat', () => '{"name":"package"}'],
   ['unknownFormat', () => '['.repeat(200_000) + ']'.repeat(200_000)],
+  ['unknownFormat', () => '['.repeat(2_000_001)],
+  ['unknownFormat', () => `url,title\n${','.repeat(8_000_001)}`],
   ['brokenJson', () => '[{"href":"https://a.org/"'],
   ['unclosedQuote', () => 'url,title\nhttps://a.org/,"open\nhttps://b.org/,B'],
   ['noLinks', () => 'url,title\n'],

@@ -10,8 +10,7 @@ import { ImportRefused, MAX_IMPORT_BYTES, type ImportFile, type Pause, type RawF
 /** Knows a file by its content. Rejects with `ImportRefused`, and changes nothing. */
 export async function readImportFile(bytes: Uint8Array, pause: Pause): Promise<ImportFile> {
   if (bytes.length > MAX_IMPORT_BYTES) throw new ImportRefused('tooLarge');
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const file = await readByFormat(text, pause);
+  const file = await readByFormat(decode(bytes), pause);
   if (file.links.length === 0) throw new ImportRefused('noLinks');
   return cleanLinks(file, pause);
 }

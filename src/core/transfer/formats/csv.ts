@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { isCrowded } from '../../links/crowding';
 import { collect, ImportRefused, type RawFile, type RawLink } from '../importFile';
 import { readFolderPaths, unguardFormula } from './csvCells';
 
@@ -27,7 +28,8 @@ const plainName = (cell: string): string => cell.toLowerCase().replace(/[\s_"-]/
 export function readCsv(text: string): RawFile | null {
   const header = findHeader(text);
   if (!header) return null;
-  const { names, delimiter } = header;
+  const { names, delimiter, newline } = header;
+  if (isCrowded(text, `${delimiter}${newline}"`)) throw new ImportRefused('unknownFormat');
   const columns = Object.fromEntries(
     Object.entries(COLUMN_NAMES).map(([column, known]) => [column, names.findIndex((name) => known.includes(name))]),
   ) as Record<Column, number>;
@@ -38,11 +40,13 @@ export function readCsv(text: string): RawFile | null {
   let row = header.line;
   Papa.parse<string[]>(text.slice(header.end), {
     delimiter,
-    newline: '\n',
+    newline,
     // The fast mode splits the whole file before the first row, however many rows it has.
     fastMode: false,
-    step({ data, errors }) {
+    step({ data: cells, errors }) {
       row++;
+      // Under a lone heading the file is a list, whose links may hold commas.
+      const data = names.length === 1 ? [cells.join(delimiter)] : cells;
       if (errors.some((error) => error.type === 'Quotes')) throw new ImportRefused('unclosedQuote', row);
       const cell = (column: Column): string => unguardFormula(data[columns[column]] ?? '').trim();
       if (data.every((value) => value.trim() === '') || COLUMN_NAMES.url.includes(plainName(cell('url')))) return;
@@ -61,26 +65,37 @@ export function readCsv(text: string): RawFile | null {
   return { format: 'csv', links };
 }
 
-function findHeader(text: string): { names: string[]; delimiter: string; line: number; end: number } | null {
+interface Header {
+  names: string[];
+  delimiter: string;
+  /** The return of a CRLF counts as a space after the row's last cell. */
+  newline: '\n' | '\r';
+  line: number;
+  end: number;
+}
+
+function findHeader(text: string): Header | null {
   let end = 0;
-  for (const [index, line] of text.slice(0, 100_000).split('\n', HEADER_WITHIN_LINES).entries()) {
-    end += line.length + 1;
+  const lines = text.slice(0, 100_000).match(/[^\r\n]*(?:\r?\n|\r|$)/g) ?? [];
+  for (const [index, line] of lines.slice(0, HEADER_WITHIN_LINES).entries()) {
+    end += line.length;
     const [best] = DELIMITERS.map((delimiter) => ({ delimiter, names: line.split(delimiter).map(plainName) }))
       .filter(({ names }) => names.some((name) => COLUMN_NAMES.url.includes(name)))
       .sort((a, b) => b.names.length - a.names.length);
-    if (best && !line.includes('://')) return { ...best, line: index + 1, end };
+    const newline = line.endsWith('\r') ? '\r' : '\n';
+    if (best && !line.includes('://')) return { ...best, newline, line: index + 1, end };
   }
   return null;
 }
 
-function readTags(cell: string, fromPocket: boolean): string[] {
+function readTags(cell: string, fromPocket: boolean): string {
   // Instapaper writes a JSON list.
   if (/^\[(".*")?\]$/.test(cell)) {
     try {
-      return (JSON.parse(cell) as unknown[]).flatMap((tag) => String(tag).split(','));
+      return (JSON.parse(cell) as unknown[]).join();
     } catch {
       // Then the brackets are part of a tag.
     }
   }
-  return cell.split(fromPocket ? /[|,]/ : ',');
+  return fromPocket ? cell.replace(/\|/g, ',') : cell;
 }

@@ -1,3 +1,6 @@
+import { isCrowded } from '../../links/crowding';
+import { ImportRefused } from '../importFile';
+
 /** How Tassel's own CSV spells what a cell cannot hold as it is. Each writer here has its reader. */
 
 export const CSV_COLUMNS = ['url', 'title', 'note', 'tags', 'folders', 'created'];
@@ -18,7 +21,8 @@ export function writeFolderPaths(paths: string[][]): string {
 }
 
 export function readFolderPaths(cell: string): string[][] {
-  return cell.split('\n').map((line) => {
+  return cell.split(/\r\n?|\n/).map((line) => {
+    if (isCrowded(line, '/')) throw new ImportRefused('tooDeep');
     const names = line.replace(/\\([\\/])|\//g, (_, escaped?: string) => escaped ?? '\n').split('\n');
     return names.map((name) => name.trim()).filter(Boolean);
   });

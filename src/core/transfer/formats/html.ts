@@ -1,10 +1,14 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Tokenizer } from 'htmlparser2';
+import { isCrowded } from '../../links/crowding';
 import { checkDepth, collect, ImportRefused, type Pause, type RawFile, type RawLink } from '../importFile';
 import { POCKET_ARCHIVE } from './csv';
 
 const CHARACTERS_PER_STEP = 200_000;
 const ENDS_TEXT = new Set(['dt', 'dd', 'dl', 'li', 'ul', 'h1', 'h3']);
+// Some services leave titles unescaped, and the tokenizer would take all that follows one of these for its content.
+const SWALLOWING_TAG = /<(?=\/?(?:script|style|title|textarea|iframe|noembed|noframes|xmp|plaintext)\b)/gi;
+const LONGEST_TAG = '</plaintext>'.length;
 const BOOKMARK_FILE = /NETSCAPE-Bookmark-file|<dt>\s*<(?:a|h3)\b|\btime_added=/i;
 
 /**
@@ -12,7 +16,7 @@ const BOOKMARK_FILE = /NETSCAPE-Bookmark-file|<dt>\s*<(?:a|h3)\b|\btime_added=/i
  * tags means anything, and the tokenizer gives that in linear time.
  */
 export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
-  if (!BOOKMARK_FILE.test(html)) throw new ImportRefused('unknownFormat');
+  if (!BOOKMARK_FILE.test(html) || isCrowded(html, '<&')) throw new ImportRefused('unknownFormat');
   const file: RawFile = { format: 'browserHtml', links: [] };
   const openLists: string[][] = [];
   let heading: string | undefined;
@@ -39,7 +43,7 @@ export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
       if (attributes.time_added !== undefined) file.format = 'pocketHtml';
       const found: RawLink = {
         url: attributes.href,
-        tags: attributes.tags?.split(','),
+        tags: attributes.tags,
         folderPaths: [path],
         added: attributes.add_date ?? attributes.time_added,
       };
@@ -62,7 +66,9 @@ export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
 
   const tokenizer = tokenize(html, open, close, (text) => capture && (capture.text += text));
   for (let start = 0; start < html.length; start += CHARACTERS_PER_STEP) {
-    tokenizer.write(html.slice(start, start + CHARACTERS_PER_STEP));
+    // The tokenizer reports only positions, so the text is still read from the file as it is.
+    const step = html.slice(start, start + CHARACTERS_PER_STEP + LONGEST_TAG).replace(SWALLOWING_TAG, ' ');
+    tokenizer.write(step.slice(0, CHARACTERS_PER_STEP));
     await pause();
   }
   tokenizer.end();

@@ -1,3 +1,4 @@
+import { isCrowdedJson } from '../../links/crowding';
 import { checkDepth, collect, ImportRefused, type RawFile, type RawLink } from '../importFile';
 
 type Node = Record<string, unknown>;
@@ -10,6 +11,7 @@ const text = (value: unknown): string => (typeof value === 'string' || typeof va
 const SECONDS_1601_TO_1970 = 11_644_473_600;
 
 export function readJson(json: string): RawFile {
+  if (isCrowdedJson(json)) throw new ImportRefused('unknownFormat');
   let root: unknown;
   try {
     root = JSON.parse(json);
@@ -48,7 +50,7 @@ function readTree(top: Node[], titleField: string, linkOf: (node: Node) => RawLi
 const pinboardLink = (node: Node): RawLink => ({
   url: text(node.href),
   note: text(node.extended),
-  tags: text(node.tags).split(/[\s,]/),
+  tags: text(node.tags).replace(/\s+/g, ','),
   added: text(node.time),
 });
 
@@ -60,6 +62,6 @@ function chromeLink(node: Node): RawLink {
 const firefoxLink = (node: Node): RawLink => ({
   url: text(node.uri),
   note: text(nodes(node.annos).find((anno) => anno.name === 'bookmarkProperties/description')?.value),
-  tags: text(node.tags).split(','),
+  tags: text(node.tags),
   added: text(node.dateAdded),
 });
