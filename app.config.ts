@@ -5,6 +5,10 @@ const APP_ID = 'app.tassel.bookmarks';
 const ICON_BLUE = '#0B3A66';
 const FACE_ID_TEXT = 'Tassel uses Face ID to unlock your bookmarks.';
 
+const permissionTexts = (NSFaceIDUsageDescription: string, NSLocalNetworkUsageDescription: string) => ({
+  ios: { NSFaceIDUsageDescription, NSLocalNetworkUsageDescription },
+});
+
 const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
 const buildNumber = major * 10_000 + minor * 100 + patch;
 
@@ -43,6 +47,20 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
       NSLocalNetworkUsageDescription: 'Tassel connects to your Nextcloud server on this network.',
     },
+  },
+  locales: {
+    de: permissionTexts(
+      'Tassel entsperrt deine Lesezeichen mit Face ID.',
+      'Tassel verbindet sich mit deinem Nextcloud-Server in diesem Netzwerk.',
+    ),
+    fr: permissionTexts(
+      'Tassel utilise Face ID pour déverrouiller vos favoris.',
+      'Tassel se connecte à votre serveur Nextcloud sur ce réseau.',
+    ),
+    es: permissionTexts(
+      'Tassel usa Face ID para desbloquear tus marcadores.',
+      'Tassel se conecta a tu servidor Nextcloud en esta red.',
+    ),
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [

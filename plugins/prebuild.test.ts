@@ -111,6 +111,16 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test.each(['de', 'fr', 'es'])('every permission text is translated into %s', (language) => {
+    const keysIn = (path) =>
+      read(path)
+        .match(/NS\w+UsageDescription/g)
+        .sort();
+    expect(keysIn(`ios/Tassel/Supporting/${language}.lproj/InfoPlist.strings`)).toEqual(
+      keysIn('ios/Tassel/Info.plist'),
+    );
+  });
+
   test('the share extension takes links and text, and uses the key that the app collects', () => {
     const plist = withoutSpace('ios/SavetoTassel/ShareExtension-Info.plist');
     expect(plist).toContain('<key>NSExtensionActivationSupportsText</key><true/>');
