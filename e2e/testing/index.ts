@@ -28,7 +28,16 @@ export async function connectedPhone(options?: PhoneOptions): Promise<Phone> {
   return phone;
 }
 
-export async function expectAccessible({ page }: Phone) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`))).toEqual([]);
+/** Of the app itself, by every rule unless some are named. A page in the Reader is not ours to mend. */
+export async function axeViolations({ page }: Phone, runOnly?: string[]): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // Otherwise each run opens a tab of its own, and describes all that passed.
+    .setLegacyMode()
+    .options({ iframes: false, resultTypes: ['violations'], ...(runOnly && { runOnly }) })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+export async function expectAccessible(phone: Phone) {
+  expect(await axeViolations(phone)).toEqual([]);
 }

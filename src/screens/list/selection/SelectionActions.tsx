@@ -104,7 +104,7 @@ const useStyles = makeStyles((colors) => ({
   },
   wraps: { flexWrap: 'wrap' },
   button: { borderRadius: RADIUS.button },
-  even: { flex: 1 },
+  even: { flex: 1, justifyContent: 'flex-start' },
   asWideAsItsLabel: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8 },
   content: { alignItems: 'center', gap: 2, paddingVertical: 4 },
   label: { textAlign: 'center' },

@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { generateLibrary } from '../stand-in';
+import { openPhone } from './testing';
+import { untranslated } from './testing/checks/untranslated';
+import { pseudoLanguage } from './testing/language';
+import { walk, WALK_TIMEOUT } from './testing/walk';
+
+test('every text and accessible name comes from the catalogue', { timeout: WALK_TIMEOUT }, async () => {
+  expect(await walk({ language: await pseudoLanguage() }, untranslated)).toEqual([]);
+});
+
+test('a text or name that bypasses the catalogue is found, also beside one that does not', async () => {
+  const [pseudo, phone] = [await pseudoLanguage(), await openPhone({ browser: { locale: 'de' } })];
+  await pseudo.install(phone.context);
+  await phone.page.reload();
+  await phone.page.getByText(pseudo.say('Connect'), { exact: true }).evaluate((text) => {
+    text.append(' now');
+    text.closest('button').ariaLabel = 'Go';
+  });
+  expect(await untranslated({ phone, usersWords: ['Tassel'] })).toEqual(['Go', '⟦Connect⟧ now']);
+});
+
+test.for([
+  ['de-DE', 'Verbinden', '1.200 Lesezeichen', 'Einstellungen', /: 05\.03\.2027, 14:3\d$/, '500\u00a0MB'],
+  ['fr-FR', 'Se connecter', '1\u202f200 favoris', 'Paramètres', /: 5 mars 2027, 14:3\d$/, '500\u00a0Mo'],
+  ['es-MX', 'Conectar', '1,200 marcadores', 'Ajustes', /: 5 mar 2027, 2:3\d\sp\.\s?m\.$/, '500\u00a0MB'],
+  ['en-GB', 'Connect', '1,200 bookmarks', 'Settings', /: 5 Mar 2027, 14:3\d$/, '500 MB'],
+] as const)(
+  '%s has its own words, numbers, dates and sizes',
+  async ([locale, connect, count, settings, date, size]) => {
+    const phone = await openPhone({ library: generateLibrary(1200, 1), browser: { locale, timezoneId: 'UTC' } });
+    await phone.page.clock.setSystemTime('2027-03-05T14:30:00Z');
+    await phone.approveLogin(connect);
+    await phone.see(count);
+    await phone.button(settings).click();
+    await phone.see(date);
+    await phone.see(size);
+  },
+);

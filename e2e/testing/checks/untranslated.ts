@@ -1,0 +1,20 @@
+import type { Stop } from '../walk';
+import { hasAppWords } from './usersText';
+
+function shownOrSpoken(): string[] {
+  const names = ['aria-label', 'aria-valuetext', 'placeholder', 'title', 'alt'];
+  const holdsText = (element: Element) => [...element.childNodes].some((node) => node instanceof Text);
+  // An article is the site's text. A span is part of a text, such as a highlight.
+  return [...document.querySelectorAll('#root *:not(style, [data-testid=article] *)')].flatMap((element) => [
+    holdsText(element) ? element.closest(':not(span)').textContent : '',
+    ...names.map((name) => element.getAttribute(name) ?? ''),
+  ]);
+}
+
+/** In the pseudo-language: texts and accessible names with words outside the brackets. */
+export async function untranslated({ phone, usersWords }: Omit<Stop, 'name'>): Promise<string[]> {
+  const texts = new Set(await phone.page.evaluate(shownOrSpoken));
+  const withoutMessages = (text: string): string =>
+    /⟦[^⟦⟧]*⟧/.test(text) ? withoutMessages(text.replace(/⟦[^⟦⟧]*⟧/g, ' ')) : text;
+  return [...texts].filter((text) => hasAppWords(withoutMessages(text), usersWords));
+}

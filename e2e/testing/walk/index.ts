@@ -1,0 +1,66 @@
+import { openPhone } from '..';
+import { scaleFonts } from '../fontScale';
+import type { Language } from '../language';
+import { VIEWPORTS, type Phone } from '../phone';
+import { connect, lock, signOut } from './account';
+import { browse, read, select } from './list';
+import { organise, settings, transfer } from './settings';
+import { readOnly, save, syncTrouble } from './editing';
+import { usersWords } from './usersWords';
+import { createWalker } from './walker';
+
+/** For a test that takes the walk. */
+export const WALK_TIMEOUT = 600_000;
+
+export interface Stop {
+  name: string;
+  phone: Phone;
+  usersWords: string[];
+}
+
+interface WalkOptions {
+  language: Language;
+  viewport?: { width: number; height: number };
+  fontScale?: number;
+}
+
+/**
+ * Goes through every screen, sheet, dialog and main state, and returns each problem that `inspect` finds, with the first
+ * stop that had it. With SCREENSHOTS=1 it leaves a picture of every stop in e2e/output.
+ */
+export async function walk(
+  { language, viewport = VIEWPORTS.phone, fontScale = 1 }: WalkOptions,
+  inspect: (stop: Stop) => Promise<string[]>,
+): Promise<string[]> {
+  const phone = await openPhone({ browser: { locale: language.locale, viewport } });
+  await language.install?.(phone.context);
+  if (fontScale !== 1) await scaleFonts(phone.context, fontScale);
+  await phone.page.reload();
+
+  const words = usersWords(phone);
+  const firstSeenAt = new Map<string, string>();
+  let count = 0;
+  const walker = createWalker(phone, language, async (name) => {
+    const folder = `${language.locale}-${viewport.width}-${fontScale}`;
+    if (process.env.SCREENSHOTS)
+      await phone.screenshot(`${folder}/${String(++count).padStart(2, '0')}-${name.replace(/\W+/g, '-')}`);
+    for (const problem of await inspect({ name, phone, usersWords: words }))
+      if (!firstSeenAt.has(problem)) firstSeenAt.set(problem, name);
+  });
+  const legs = [
+    connect,
+    browse,
+    select,
+    read,
+    save,
+    readOnly,
+    syncTrouble,
+    settings,
+    organise,
+    transfer,
+    lock,
+    signOut,
+  ];
+  for (const leg of legs) await leg(walker);
+  return [...firstSeenAt].map(([problem, name]) => `${name}: ${problem}`);
+}

@@ -1,0 +1,71 @@
+import { TYPED } from './usersWords';
+import type { Walker } from './walker';
+
+export async function browse({ phone, stop, press, type, text, field, dialog }: Walker) {
+  await stop('List', phone.cards);
+  for (const sheet of ['Browse filters', 'Sort', 'List options', 'More actions']) {
+    await press(sheet);
+    await stop(sheet, dialog);
+    await press('Close');
+  }
+  await type('Search', 'sourdough');
+  await stop('Search', phone.page.getByTestId('search-hint'));
+  await type('Search', 'couchette');
+  await stop('Search, in articles', text('In article text'));
+  await type('Search', TYPED.nonsense);
+  await stop('Search, nothing', text('Nothing matches'));
+  await press('Clear');
+  await field('Search').blur();
+
+  await press('Add task');
+  await phone.button('Act as if it were missing').click();
+  await stop('No task app', text('Task app not installed'));
+  await phone.page.reload();
+}
+
+export async function select({ stop, press, choose, button, text, dialog }: Walker) {
+  await press('More actions');
+  await choose('Select');
+  await stop('Selection', button('Cancel selection'));
+  for (const sheet of ['Add tags', 'Move', 'More']) {
+    await press(sheet);
+    await stop(`Selection, ${sheet}`, dialog);
+    await press('Close');
+  }
+  await press('Delete');
+  await stop('Delete?', dialog);
+  await press('Delete');
+  await stop('List, deleted', button('Undo'));
+  await press('Undo');
+  await text('Undone').waitFor();
+}
+
+export async function read({ phone, stop, press, choose, type, text, field, dialog }: Walker) {
+  async function open(search: string, title: string) {
+    await type('Search', search);
+    await field('Search').blur();
+    await phone.cards.getByRole('button', { name: title }).first().click();
+  }
+
+  await open('cyanotype works', 'Printing with sunlight');
+  await stop('Reader', phone.page.getByTestId('web-page').contentFrame().locator('article'));
+  await press('Article view');
+  await stop('Reader, article', phone.page.getByTestId('article'));
+  await press('Back');
+
+  await phone.setOffline(true);
+  await open('Write-Ahead', 'Write-Ahead Logging');
+  await stop('Reader, offline', text('Page unavailable offline'));
+  await press('More actions');
+  await stop('Reader, menu', dialog);
+  await choose('Keep offline');
+  await press('Back');
+  await stop('List, download waiting', text('Downloads are waiting for a connection'));
+  await phone.context.route('https://www.sqlite.org/**', (route) => route.fulfill({ status: 404 }));
+  await phone.setOffline(false);
+  await press('Details');
+  await stop('Failed downloads', dialog);
+  await press('Close');
+  await press('Dismiss');
+  await press('Clear');
+}

@@ -1,0 +1,25 @@
+import notices from '../../../src/screens/licences/notices.json';
+import type { Phone } from '../phone';
+
+/** All that the walk types, shares and imports. */
+export const TYPED = {
+  url: 'https://example.org/rye',
+  title: 'Rye with caraway',
+  note: 'Needs two days',
+  otherNote: 'Written on the web',
+  folder: 'Cycling club',
+  nonsense: 'xyzzy plugh',
+  file: 'browser.html',
+};
+
+/** The texts that a screen may show although no catalogue has them, the longest first. */
+export function usersWords({ nextcloud: { web } }: Phone): string[] {
+  const words = [
+    ...['Tassel', 'demo @', 'tag:', 'folder:', 'site:', 'is:untagged', 'is:duplicate', 'is:broken', 'utm_source'],
+    ...Object.values(TYPED),
+    ...web.bookmarks().flatMap(({ title, description, tags }) => [title, description, ...tags]),
+    ...web.folders().map(({ title }) => title),
+    ...notices.packages.flatMap(({ name, licence, text }) => [name, licence, notices.texts[text]]),
+  ];
+  return [...new Set(words.filter(Boolean))].sort((a, b) => b.length - a.length);
+}
