@@ -1,9 +1,15 @@
 import { expect, test } from 'vitest';
-import { connectedPhone, openPhone } from './testing';
+import { connectedPhone, openPhone, type Phone } from './testing';
 import { libraryOf, listOf } from './testing/list';
 import { addBookmark } from './testing/steps';
 
 const links = (count: number) => libraryOf(Array.from({ length: count }, () => ({})));
+
+/** So that two taps are a double tap, however busy the machine is. */
+async function stopTime({ page }: Phone) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
 
 test('the main job can be done by loose names alone, each of which finds one control', async () => {
   const phone = await openPhone();
@@ -51,9 +57,7 @@ test('cards are in the document in the order in which they are shown', async () 
 test('a double tap opens a menu, and neither chooses from it nor closes it', async () => {
   const phone = await connectedPhone({ library: links(8) });
   const { page } = phone;
-  // Time stands still between the two taps, however busy the machine is.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await stopTime(phone);
   for (const card of [0, 6]) {
     const { x, y } = await phone.button('More actions').nth(card).boundingBox();
     await page.mouse.click(x + 24, y + 24);
@@ -63,6 +67,18 @@ test('a double tap opens a menu, and neither chooses from it nor closes it', asy
     expect(await page.getByRole('menu').count()).toBe(1);
     await phone.button('Close').click();
   }
+});
+
+test('a double tap on Connect does not cancel', async () => {
+  const phone = await openPhone();
+  const { x, y } = await phone.button('Connect').boundingBox();
+  await stopTime(phone);
+  await phone.page.mouse.click(x + 24, y + 24);
+  await phone.button('Cancel').waitFor();
+  await phone.page.mouse.click(x + 24, y + 24);
+  expect(await phone.button('Connect').count()).toBe(0);
+  await phone.page.clock.resume();
+  await phone.see('Waiting for approval');
 });
 
 test("the browser's Back closes a sheet, asks about a form, leaves a screen, and only then the app", async () => {

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './CrashGuard';
+export * from './DoubleTapShield';
 export * from './EmptyState';
 export * from './Highlighted';
 export * from './Icon';

@@ -7,7 +7,7 @@ import { accountName, serverName } from '../../parts/accountName';
 import type { ScreenProps } from '../../state/routes';
 import { session, useSession } from '../../state/session';
 import { useShares } from '../../state/shares';
-import { Banner, Button, Screen, Text, TextField } from '../../ui';
+import { Banner, Button, DoubleTapShield, Screen, Text, TextField } from '../../ui';
 import { Assurances } from './Assurances';
 import { Hero } from './Hero';
 import { Progress } from './Progress';
@@ -57,7 +57,10 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
         editing ? (
           <Button label={t`Connect`} onPress={submit} />
         ) : (
-          <Button mode="outlined" label={t`Cancel`} onPress={cancel} />
+          <>
+            <Button mode="outlined" label={t`Cancel`} onPress={cancel} />
+            <DoubleTapShield />
+          </>
         )
       }
     >

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, type ReactNode } from 'react';
 import type { ScreenProps } from '../../state/routes';
-import { Banner, Button, EmptyState, Screen, Spinner } from '../../ui';
+import { Banner, Button, DoubleTapShield, EmptyState, Screen, Spinner } from '../../ui';
 import { ImportReport } from './ImportReport';
 import { useImport } from './useImport';
 
@@ -12,7 +12,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
 
   function mainAction(): ReactNode {
     if (step.kind === 'reading' || step.kind === 'importing') {
-      return <Button label={t`Cancel`} mode="outlined" onPress={cancel} />;
+      return (
+        <>
+          <Button label={t`Cancel`} mode="outlined" onPress={cancel} />
+          <DoubleTapShield />
+        </>
+      );
     }
     if (step.kind === 'done' || step.kind === 'cancelled') {
       return <Button label={t`Show bookmarks`} onPress={() => navigation.popToTop()} />;

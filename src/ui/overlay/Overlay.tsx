@@ -5,12 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unreachableIf } from '../accessibility';
 import { ActiveScreen } from '../activeScreen';
 import { CrashGuard } from '../CrashGuard';
+import { DoubleTapShield } from '../DoubleTapShield';
 import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
 import { useBackButton } from '../useBackButton';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
-
-const DOUBLE_TAP_MS = 300;
 
 interface OverlayProps {
   label: string;
@@ -71,18 +70,6 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
       <DoubleTapShield />
     </View>
   );
-}
-
-/** Takes the second half of a double tap, which would otherwise choose whatever has just come under the finger. */
-function DoubleTapShield(): ReactNode {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  // In a browser a press on it would also take the focus from a field.
-  const keepFocus = { onMouseDown: (event: Event) => event.preventDefault() };
-  return up && <View collapsable={false} style={StyleSheet.absoluteFill} {...keepFocus} />;
 }
 
 function useRise(): Animated.Value {
