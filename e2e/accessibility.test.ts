@@ -26,6 +26,9 @@ test('a target that is too small, and a text that is too pale, are found', async
   const phone = await openPhone();
   await phone.button('Connect').evaluate(({ style }) => void (style.cssText = 'min-height: 0; height: 47px'));
   expect(await smallTargets(phone)).toEqual([expect.stringMatching(/^"Connect" is \d+ by 47$/)]);
-  await phone.button('Connect').evaluate(({ style }) => void (style.background = '#ccc'));
+  await phone
+    .button('Connect')
+    .getByText('Connect')
+    .evaluate(({ style }) => void (style.color = '#5a7ca0'));
   expect(await axeViolations(phone, COLOUR_RULES)).toEqual([expect.stringMatching(/^color-contrast/)]);
 });

@@ -28,13 +28,20 @@ export async function connectedPhone(options?: PhoneOptions): Promise<Phone> {
   return phone;
 }
 
+/** The toasts' see-through layer spans the screen, and axe does not judge the contrast of text that lies under anything. */
+const SHRINK_TOAST_LAYER = `
+  :has(> [role=status]:only-child) { top: auto !important }
+  :has(> [role=status]:only-child:empty) { display: none !important }`;
+
 /** Of the app itself, by every rule unless some are named. A page in the Reader is not ours to mend. */
 export async function axeViolations({ page }: Phone, runOnly?: string[]): Promise<string[]> {
+  const style = await page.addStyleTag({ content: SHRINK_TOAST_LAYER });
   const { violations } = await new AxeBuilder({ page })
     // Otherwise each run opens a tab of its own, and describes all that passed.
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'], ...(runOnly && { runOnly }) })
     .analyze();
+  await style.evaluate((element: Element) => element.remove());
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 

@@ -19,6 +19,8 @@ export interface TopBarProps {
 export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps): ReactNode {
   const { t } = useLingui();
   const large = useLargeText();
+  // A title with a subtitle can be a page's, and of any length.
+  const pageLines = large ? 2 : 1;
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -32,7 +34,7 @@ export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps
       <View style={[styles.titles, !onBack && styles.titlesFirst]}>
         <Text
           variant={subtitle || large ? 'title' : 'heading'}
-          numberOfLines={subtitle && !large ? 1 : 2}
+          numberOfLines={subtitle ? pageLines : undefined}
           {...heading(1)}
         >
           {title}
