@@ -115,3 +115,13 @@ test('hits in article text come below the ordinary matches, and cards show their
   await hit.click();
   await phone.page.getByTestId('article').waitFor();
 });
+
+test('the buttons of a card that is reused for a hit act on that hit', async () => {
+  const library = libraryOf(Array.from({ length: 60 }, (_, index) => (index === 55 ? { title: 'Quince' } : {})));
+  const phone = await connectedPhone({ library });
+  const list = listOf(phone);
+  await phone.field('Search').fill('quince');
+  await expect.poll(list.titles).toEqual(['Quince']);
+  await list.choose('Quince', 'Edit');
+  await expect.poll(() => phone.field('Title').inputValue()).toBe('Quince');
+});

@@ -1,12 +1,12 @@
 import MaterialIcon from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Tone } from './Text';
 import { useColors } from './theme';
 
 export type IconName = keyof typeof MaterialIcon.glyphMap;
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   tone = 'secondaryText',
@@ -25,4 +25,4 @@ export function Icon({
       style={{ width: size, height: size, lineHeight: size }}
     />
   );
-}
+});

@@ -13,6 +13,9 @@ import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
 import { ArticleHits, useArticleHits } from './search/ArticleHits';
 
+/** The list's default on a phone. In a browser it is double, which makes new results one long task. */
+const DRAW_AHEAD_DP = 250;
+
 interface Props {
   pager: Pager<Row>;
   onClearSearch(): void;
@@ -63,6 +66,7 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
       ref={list}
       testID="bookmark-list"
       data={ids}
+      drawDistance={DRAW_AHEAD_DP}
       keyExtractor={String}
       renderItem={renderItem}
       onScroll={report}

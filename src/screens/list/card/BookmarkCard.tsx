@@ -1,14 +1,12 @@
-import { useLingui } from '@lingui/react/macro';
+import { useLingui } from '@lingui/react';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { matchRanges, type Bookmark, type CopyState } from '../../../core';
-import { linkActions } from '../../../parts/linkActions';
 import {
   Card,
   GUTTER,
   Highlighted,
   Icon,
-  IconButton,
   makeStyles,
   Text,
   TOUCH_TARGET,
@@ -16,6 +14,7 @@ import {
   useLargeText,
   type TextProps,
 } from '../../../ui';
+import { CardButtons } from './CardButtons';
 import type { CardActions } from './CardContext';
 import { cardText } from './cardText';
 import { marksOf } from './marks';
@@ -36,7 +35,8 @@ export interface BookmarkCardProps {
 
 export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
   const { bookmark, search, articleExcerpt, folder, picked, actions } = props;
-  const { t } = useLingui();
+  // The marks' meanings follow the language.
+  useLingui();
   const styles = useStyles();
   const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
   const excerpt = articleExcerpt ?? text.excerpt;
@@ -101,12 +101,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
           </View>
         </View>
       </Touchable>
-      {!selecting && (
-        <View style={styles.buttons}>
-          <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(bookmark)} />
-          <IconButton icon="dots-vertical" label={t`More actions`} onPress={() => actions.showMenu(bookmark)} />
-        </View>
-      )}
+      {!selecting && <CardButtons bookmark={bookmark} actions={actions} />}
     </Card>
   );
 });
@@ -126,5 +121,4 @@ const useStyles = makeStyles((colors) => ({
   tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
   tagOnPicked: { backgroundColor: colors.surface },
   tagText: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' },
 }));
