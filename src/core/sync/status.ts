@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import { UnexpectedReply } from '../nextcloud/replies';
 import { Outage } from '../nextcloud/server';
 import type { Unsubscribe } from '../ports';
@@ -45,7 +46,6 @@ function statusOf({ online, revoked, talking, download, upload, ...shown }: Fact
 }
 
 export function createStatusBoard(): StatusBoard {
-  const listeners = new Set<() => void>();
   const facts: Facts = {
     online: true,
     revoked: false,
@@ -59,21 +59,16 @@ export function createStatusBoard(): StatusBoard {
     lastSyncAt: null,
     hasTrash: true,
   };
-  let status = statusOf(facts);
+  const status = createStore(() => statusOf(facts));
 
   return {
     facts: () => facts,
     update(change) {
       if (Object.entries(change).every(([name, value]) => facts[name as keyof Facts] === value)) return;
       const next = statusOf(Object.assign(facts, change));
-      if (JSON.stringify(next) === JSON.stringify(status)) return;
-      status = next;
-      listeners.forEach((listener) => listener());
+      if (JSON.stringify(next) !== JSON.stringify(status.getState())) status.setState(next);
     },
-    status: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    status: status.getState,
+    subscribe: status.subscribe,
   };
 }

@@ -1,4 +1,5 @@
 import { folderContents, listBookmarks, tagCounts } from '../../nextcloud/reads';
+import { together } from '../../support/together';
 import { fenced, takeMark } from '../serverState/fence';
 import { pullFolders } from './folders';
 import { lastSweep } from './memory';
@@ -7,7 +8,7 @@ import { windowAtEnd } from './pageWindow';
 import { mendPlacements } from './placements';
 import { flaggedMissing, removeVanished, withRemoteIds, type MassDeletion } from './removal';
 import type { Round } from './round';
-import { together, type Run } from './run';
+import type { Run } from './run';
 import { Sightings } from './sightings';
 import { Findings } from './storeRows';
 import { tally } from './survey';

@@ -3,8 +3,8 @@ import type { BookmarkId } from '../../library/model';
 import { refreshBookmarks } from '../../library/projection';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import type { IdentifiedBookmark } from '../serverState/bookmarks';
-import { IN_LIST } from '../serverState/rows';
 
 interface Known {
   id: BookmarkId;

@@ -1,6 +1,6 @@
 import type { Network } from '../../ports';
 
-export const METERED_ALLOWANCE_BYTES = 20_000_000;
+const METERED_ALLOWANCE_BYTES = 20_000_000;
 
 export class AllowanceReached extends Error {
   constructor(readonly downloadedBytes: number) {

@@ -1,4 +1,5 @@
 import type { BookmarkId } from '../../library/model';
+import { chunks } from '../../support/chunks';
 import type { SyncQuestion } from '../api';
 import { forgetBookmarks } from '../serverState/bookmarks';
 import { Overtaken } from '../serverState/fence';
@@ -8,7 +9,7 @@ import { isComplete, lastLook, lastSweep, sweepProgress } from './memory';
 import { AllowanceReached, Meter } from './meter';
 import { pullNewest } from './newest';
 import { dropGone, stillMissing } from './removal';
-import { chunksOf, type PullContext, type Run } from './run';
+import { CHUNK_ROWS, type PullContext, type Run } from './run';
 import { Findings } from './storeRows';
 import { sweep } from './sweep';
 import { pullTrash } from './trash';
@@ -56,12 +57,12 @@ export function createPuller(context: PullContext): Puller {
     if (question.kind === 'meteredDownload') {
       meteredAnswer = yes;
     } else if (yes) {
-      for (const ids of chunksOf(vanished))
+      for (const ids of chunks(vanished, CHUNK_ROWS))
         await db.write(async (tx) => forgetBookmarks(tx, await stillMissing(tx, ids)));
     } else {
       // One transaction: what a crash left over might be too few to ask about, and would then be removed.
       await db.write(async (tx) => {
-        for (const ids of chunksOf(vanished, 1000)) await uploadAgain(tx, await stillMissing(tx, ids), clock.now());
+        for (const ids of chunks(vanished, 1000)) await uploadAgain(tx, await stillMissing(tx, ids), clock.now());
       });
     }
   }

@@ -1,10 +1,11 @@
 import type { BookmarkId } from '../../library/model';
 import type { Database, Reader } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
+import { chunks } from '../../support/chunks';
 import type { SyncQuestion } from '../api';
 import { forgetBookmarks } from '../serverState/bookmarks';
 import { fenced, type Mark } from '../serverState/fence';
-import { idsOf, IN_LIST } from '../serverState/rows';
-import { chunksOf } from './run';
+import { CHUNK_ROWS } from './run';
 
 /** Fewer than this is tidying up, however small the library. */
 const SMALLEST_MASS_DELETION = 10;
@@ -33,7 +34,7 @@ export async function removeVanished(
   mark: Mark,
 ): Promise<MassDeletion | null> {
   const question = await db.read((reader) => questionAbout(reader, idsOf(vanished)));
-  for (const chunk of chunksOf(vanished)) {
+  for (const chunk of chunks(vanished, CHUNK_ROWS)) {
     await db.write(async (tx) => {
       const written = await fenced(tx, 'bookmark', mark);
       // An id that the row has gained meanwhile was written too.
@@ -74,7 +75,7 @@ export async function dropGone(db: Database): Promise<void> {
          AND NOT EXISTS (SELECT 1 FROM outbox WHERE target = b.id)`,
     ),
   );
-  for (const ids of chunksOf(idsOf(rows))) {
+  for (const ids of chunks(idsOf(rows), CHUNK_ROWS)) {
     await db.write(async (tx) => {
       const gone = await tx.all<{ id: BookmarkId }>(
         `SELECT id FROM server_bookmarks WHERE id ${IN_LIST} AND state = 'gone'`,

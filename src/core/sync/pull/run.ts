@@ -22,17 +22,3 @@ export interface Run extends PullContext {
 
 /** Few enough rows that checking and storing them holds up neither the screen nor its queries. */
 export const CHUNK_ROWS = 200;
-
-export function chunksOf<T>(items: readonly T[], size = CHUNK_ROWS): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
-
-/** Like `Promise.all`, but nothing is still running once it has rejected. */
-export async function together<T extends readonly unknown[] | []>(
-  jobs: T,
-): Promise<{ -readonly [K in keyof T]: Awaited<T[K]> }> {
-  await Promise.allSettled(jobs);
-  return Promise.all(jobs);
-}

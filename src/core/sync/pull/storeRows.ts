@@ -1,12 +1,13 @@
 import { refreshBookmarks } from '../../library/projection';
 import { checkRows, type RemoteBookmark } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
+import { chunks } from '../../support/chunks';
 import { writeBookmarks } from '../serverState/bookmarks';
 import { fenced, type Mark } from '../serverState/fence';
 import { identify } from './identify';
 import type { ListedPage } from './listing';
 import { lastSweep } from './memory';
-import { CHUNK_ROWS, chunksOf, type Run } from './run';
+import { CHUNK_ROWS, type Run } from './run';
 
 const CHUNK_BYTES = 400_000;
 
@@ -29,7 +30,7 @@ export async function storePage(
   const chunkRows = Math.min(CHUNK_ROWS, Math.ceil((CHUNK_BYTES * page.rows.length) / page.bytes));
   let stored = 0;
   await run.db.batch(async (write) => {
-    for (const chunk of chunksOf(page.rows, chunkRows)) {
+    for (const chunk of chunks(page.rows, chunkRows)) {
       const { bookmarks, unreadable } = checkRows(chunk);
       const { rewound } = await write((tx) => storeRows(tx, bookmarks, page.mark, run.userId, 'alive'));
       findings.rewound ||= rewound;

@@ -1,11 +1,13 @@
 import { placementCount, trashedFolders } from '../../nextcloud/reads';
 import { UnexpectedReply } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
+import { together } from '../../support/together';
 import { fenced } from '../serverState/fence';
-import { IN_LIST, IS_LISTED } from '../serverState/rows';
+import { IS_LISTED } from '../serverState/rows';
 import { readListing, START, type ListedPage } from './listing';
 import { hasTrash, isComplete, lastLook, lastSweep, sweepProgress } from './memory';
-import { together, type Run } from './run';
+import type { Run } from './run';
 import { Findings, storePage } from './storeRows';
 import { tally } from './survey';
 

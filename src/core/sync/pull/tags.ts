@@ -2,11 +2,13 @@ import type { BookmarkId } from '../../library/model';
 import { refreshBookmarks } from '../../library/projection';
 import { findByUrl } from '../../nextcloud/lookups';
 import type { TagCount } from '../../nextcloud/reads';
+import { idsOf, IN_LIST } from '../../storage/lists';
+import { chunks } from '../../support/chunks';
 import { fenced } from '../serverState/fence';
-import { idsOf, IN_LIST, IS_LISTED } from '../serverState/rows';
+import { IS_LISTED } from '../serverState/rows';
 import { readListing } from './listing';
 import { MAX_REPAIRS, type Round } from './round';
-import { chunksOf } from './run';
+import { CHUNK_ROWS } from './run';
 import { storePage } from './storeRows';
 
 export interface Miscounted {
@@ -73,7 +75,7 @@ async function removeFromUnseen({ run, mark, findings }: Round, name: string): P
   const storedTags = JSON.parse(sample.tags) as string[];
   if (!remote?.tags.every((tag) => tag !== name && storedTags.includes(tag))) return false;
 
-  for (const chunk of chunksOf(unseen)) {
+  for (const chunk of chunks(unseen, CHUNK_ROWS)) {
     await run.db.write(async (tx) => {
       const written = await fenced(tx, 'bookmark', mark);
       const ids = idsOf(chunk.filter((holder) => !written.has(holder.remote_id)));

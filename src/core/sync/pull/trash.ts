@@ -4,12 +4,14 @@ import { refreshBookmarks, refreshFolders } from '../../library/projection';
 import { trashedBookmarks, trashedFolders } from '../../nextcloud/reads';
 import type { CheckedRows, RemoteFolder } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
+import { chunks } from '../../support/chunks';
 import { forgetBookmarks } from '../serverState/bookmarks';
 import { fenced, takeMark, type Mark } from '../serverState/fence';
 import { emptyFolders, writeFolders } from '../serverState/results';
-import { idsOf, IN_LIST, readServerFolders, type ServerFolder } from '../serverState/rows';
+import { readServerFolders, type ServerFolder } from '../serverState/rows';
 import { hasTrash } from './memory';
-import { chunksOf, type PullContext } from './run';
+import { CHUNK_ROWS, type PullContext } from './run';
 import { storeRows } from './storeRows';
 
 export async function pullTrash(context: PullContext): Promise<void> {
@@ -50,7 +52,7 @@ async function storeTrashedBookmarks(
   { bookmarks, unreadable }: CheckedRows,
   mark: Mark,
 ): Promise<void> {
-  for (const chunk of chunksOf(bookmarks)) {
+  for (const chunk of chunks(bookmarks, CHUNK_ROWS)) {
     await db.write(async (tx) => {
       // The trash also lists what was taken out of one folder and lives on in another. Only a pull can tell.
       const alive = new Set(

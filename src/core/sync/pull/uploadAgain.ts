@@ -2,8 +2,9 @@ import { ROOT_FOLDER, type BookmarkId, type FolderId } from '../../library/model
 import type { Op } from '../../library/ops';
 import { refreshFolders } from '../../library/projection';
 import type { Transaction } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { forgetBookmarks } from '../serverState/bookmarks';
-import { idsOf, IN_LIST, readServerBookmarks, readServerFolders } from '../serverState/rows';
+import { readServerBookmarks, readServerFolders } from '../serverState/rows';
 
 /** Turns bookmarks that the server lost, and the lost folders that they were in, into ones that it has yet to get. */
 export async function uploadAgain(tx: Transaction, ids: readonly BookmarkId[], now: number): Promise<void> {

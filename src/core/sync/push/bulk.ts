@@ -1,8 +1,9 @@
 import type { QueuedOp } from '../../library/ops';
 import { trashedUrls } from '../../nextcloud/lookups';
 import { UnexpectedReply } from '../../nextcloud/replies';
+import { chunks } from '../../support/chunks';
 import { hasTrash } from '../pull/puller';
-import { chunks, eachAtOnce } from './concurrency';
+import { eachAtOnce } from './concurrency';
 import { findBlockers } from './dependencies';
 import type { Desk } from './desk';
 import { planImport, suitsImport, type QueuedLink } from './importPlan';

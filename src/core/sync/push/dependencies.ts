@@ -2,7 +2,7 @@ import type { FolderId } from '../../library/model';
 import type { Op, QueuedOp } from '../../library/ops';
 import { readOps } from '../../library/outbox';
 import type { Database, Reader } from '../../storage/database';
-import { IN_LIST } from '../serverState/rows';
+import { IN_LIST } from '../../storage/lists';
 import { foldersNamedBy, isSweeping, maybeSweptBy, SWEEPING, sweptBy } from './sweeping';
 
 const SCAN_PAGE = 500;

@@ -3,8 +3,8 @@ import type { CreateBookmark, QueuedOp } from '../../library/ops';
 import { byteLength, MAX_TEXT_BYTES } from '../../links/text';
 import { isWebLink, toUrl } from '../../links/webAddress';
 import type { Reader } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { readServerBookmarks } from '../serverState';
-import { idsOf, IN_LIST } from '../serverState/rows';
 import { sameContent } from './merge';
 
 export type QueuedLink = QueuedOp<CreateBookmark> & { target: number };

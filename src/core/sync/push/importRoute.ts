@@ -1,9 +1,9 @@
 import { refreshBookmarks } from '../../library/projection';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import { importFile, WriteRefused } from '../../nextcloud/writes';
+import { chunks } from '../../support/chunks';
 import { writeBrowserHtml } from '../../transfer/browserHtmlWriter';
 import type { PushContext } from './attempt';
-import { chunks } from './concurrency';
 import type { QueuedLink } from './importPlan';
 import { sendableTags, sendableText } from './merge';
 import { placesFor } from './places';

@@ -3,10 +3,10 @@ import { addNotice } from '../../library/notices';
 import type { OpProblem, QueuedOp } from '../../library/ops';
 import { readOps } from '../../library/outbox';
 import type { Reader, Transaction } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 import { backoffMs, LONGEST_DELAY_MS } from '../backoff';
-import { IN_LIST } from '../serverState/rows';
 
-export const MAX_ATTEMPTS = 10;
+const MAX_ATTEMPTS = 10;
 
 const seqList = (ops: readonly QueuedOp[]): string[] => [JSON.stringify(ops.map(({ seq }) => seq))];
 

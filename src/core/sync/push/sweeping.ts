@@ -4,8 +4,8 @@ import type { Op, QueuedOp, TagOp } from '../../library/ops';
 import { IS_FOLDER_OP } from '../../library/outbox';
 import { tagKey } from '../../links/tags';
 import type { Reader } from '../../storage/database';
+import { idsOf } from '../../storage/lists';
 import { readServerBookmarks } from '../serverState';
-import { idsOf } from '../serverState/rows';
 
 // A sweeping op changes more than its target, so it keeps its order with every op that it could interfere with.
 

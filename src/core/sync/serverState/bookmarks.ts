@@ -3,8 +3,8 @@ import type { BookmarkId } from '../../library/model';
 import { refreshBookmarks } from '../../library/projection';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { toLocalFolders } from './placements';
-import { idsOf, IN_LIST } from './rows';
 
 export interface IdentifiedBookmark {
   id: BookmarkId;

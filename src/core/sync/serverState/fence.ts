@@ -31,7 +31,7 @@ export async function noteManyWritten(tx: Transaction): Promise<void> {
 export class Overtaken extends Error {}
 
 /** Remote ids. */
-export async function writtenSince(db: Reader, kind: 'bookmark' | 'folder', mark: Mark): Promise<Set<number>> {
+async function writtenSince(db: Reader, kind: 'bookmark' | 'folder', mark: Mark): Promise<Set<number>> {
   const rows = await db.all<{ kind: string; remote_id: number }>(
     'SELECT kind, remote_id FROM own_writes WHERE seq > ?',
     [mark],

@@ -1,3 +1,3 @@
 export { noteWritten } from './fence';
 export { dropBookmark, replaceTag, setBookmarkState, setFolderState, storeFolder } from './results';
-export { readServerBookmarks, readServerFolders, type ServerBookmark, type ServerFolder } from './rows';
+export { readServerBookmarks, type ServerBookmark, type ServerFolder } from './rows';

@@ -3,7 +3,7 @@ import { ROOT_FOLDER, type FolderId } from '../../library/model';
 import { refreshFolders } from '../../library/projection';
 import { REMOTE_ROOT } from '../../nextcloud/replies';
 import type { Transaction } from '../../storage/database';
-import { IN_LIST } from './rows';
+import { IN_LIST } from '../../storage/lists';
 
 /**
  * Gives the local form of each list of remote folders. A row can name folders that the tree lacks: the private ones of

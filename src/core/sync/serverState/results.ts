@@ -1,7 +1,8 @@
 import type { BookmarkId, FolderId } from '../../library/model';
 import type { Transaction } from '../../storage/database';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { noteManyWritten, noteWritten } from './fence';
-import { idsOf, IN_LIST, type ServerFolder, type ServerRowState } from './rows';
+import type { ServerFolder, ServerRowState } from './rows';
 
 // What a push learned from the server. Each call fences off older replies; the caller refreshes the visible rows.
 

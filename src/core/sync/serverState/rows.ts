@@ -1,5 +1,6 @@
 import type { BookmarkId, FolderAccess, FolderId } from '../../library/model';
 import type { Reader } from '../../storage/database';
+import { IN_LIST } from '../../storage/lists';
 
 export type ServerRowState = 'alive' | 'trashed' | 'gone';
 
@@ -28,10 +29,7 @@ export interface ServerFolder {
   access: FolderAccess;
 }
 
-/** Matches a column against the JSON array in the first parameter. */
-export const IN_LIST = 'IN (SELECT value FROM json_each(?1))';
-
-export const TRASHED_FOLDERS = `SELECT id FROM server_folders WHERE state = 'trashed'`;
+const TRASHED_FOLDERS = `SELECT id FROM server_folders WHERE state = 'trashed'`;
 
 /** Holds for a row `b` of server_bookmarks that the server's lists should have. Those in a trashed folder wait for its return. */
 export const IS_LISTED = `b.state = 'alive' AND EXISTS (
@@ -51,5 +49,3 @@ export function readServerFolders(db: Reader): Promise<ServerFolder[]> {
     'SELECT id, remote_id AS remoteId, state, owner, title, parent_id AS parentId, access FROM server_folders',
   );
 }
-
-export const idsOf = (rows: readonly { id: number }[]): number[] => rows.map((row) => row.id);
