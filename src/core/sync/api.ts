@@ -21,6 +21,8 @@ export interface SyncStatus {
   parked: number;
   progress: SyncProgress | null;
   question: SyncQuestion | null;
+  /** The last pull stopped at the allowance for a metered network, so the library is not up to date. */
+  waitsForWifi: boolean;
   /** Milliseconds; null until the first sync has finished. */
   lastSyncAt: number | null;
   /** False on a server too old to have a trash, where Delete is permanent. */

@@ -73,8 +73,10 @@ export function createSync(parts: SyncParts): Sync {
     pullOwed = false;
     try {
       const question = await puller.pull();
-      board.update({ question });
-      if (!question && (await db.read(isComplete.get))) await db.write((tx) => lastSyncAt.set(tx, clock.now()));
+      const waitsForWifi = puller.waitsForWifi();
+      board.update({ question, waitsForWifi });
+      if (!question && !waitsForWifi && (await db.read(isComplete.get)))
+        await db.write((tx) => lastSyncAt.set(tx, clock.now()));
       await load();
     } catch (error) {
       pullOwed = true;

@@ -56,6 +56,7 @@ export function createStatusBoard(): StatusBoard {
     download: null,
     upload: null,
     question: null,
+    waitsForWifi: false,
     lastSyncAt: null,
     hasTrash: true,
   };

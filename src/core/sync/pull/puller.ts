@@ -27,12 +27,15 @@ export interface Puller {
   pull(): Promise<SyncQuestion | null>;
   answer(question: SyncQuestion, yes: boolean): Promise<void>;
   refreshTrash(): Promise<void>;
+  /** Whether the last pull that ended stopped at the allowance for a metered network. */
+  waitsForWifi(): boolean;
 }
 
 export function createPuller(context: PullContext): Puller {
   const { db, network, clock } = context;
   /** Holds until the download is done or the network changes. */
   let meteredAnswer: boolean | undefined;
+  let waitsForWifi = false;
   let vanished: BookmarkId[] = [];
 
   async function pull(): Promise<SyncQuestion | null> {
@@ -43,12 +46,14 @@ export function createPuller(context: PullContext): Puller {
         bringUpToDate({ ...context, meter, bytesPerRow: TYPICAL_ROW_BYTES }),
       );
       meteredAnswer = undefined;
+      waitsForWifi = false;
       await dropGone(db);
       if (typeof outcome === 'string') return null;
       vanished = outcome.ids;
       return outcome.question;
     } catch (error) {
       if (!(error instanceof AllowanceReached)) throw error;
+      waitsForWifi = true;
       return meteredAnswer === false ? null : { kind: 'meteredDownload', downloadedBytes: error.downloadedBytes };
     }
   }
@@ -67,7 +72,12 @@ export function createPuller(context: PullContext): Puller {
     }
   }
 
-  return { pull, answer, refreshTrash: () => untilNotOvertaken(() => pullTrash(context)) };
+  return {
+    pull,
+    answer,
+    waitsForWifi: () => waitsForWifi,
+    refreshTrash: () => untilNotOvertaken(() => pullTrash(context)),
+  };
 }
 
 async function bringUpToDate(run: Run): Promise<Outcome> {

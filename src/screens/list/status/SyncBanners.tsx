@@ -7,7 +7,6 @@ import { useLibraryQuery } from '../../../state/useLibraryQuery';
 import { useSyncStatus, useWorkspace } from '../../../state/workspace';
 import { Banner, GUTTER, type BannerProps } from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
-import { answerQuestion } from './answers';
 import { questionBanner } from './questionBanner';
 
 const MAX_NOTICES = 100;
@@ -35,7 +34,7 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
       detail: t`Free some storage space, then sync again.`,
     });
   }
-  if (question) banners.push(questionBanner(question, (yes) => answerQuestion(sync, yes)));
+  if (question) banners.push(questionBanner(question, (yes) => void sync.answer(yes)));
   if (parked > 0) {
     const text = plural(parked, { one: "# change couldn't be sent", other: "# changes couldn't be sent" });
     banners.push({ tone: 'error', text, actions: [review] });

@@ -2,20 +2,16 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncStatus } from '../../../core';
-import { useSyncStatus, useWorkspace } from '../../../state/workspace';
+import { useSyncStatus } from '../../../state/workspace';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
-import { waitsForWifi } from './answers';
 
-function describe(
-  { activity, trouble, pending, parked, lastSyncAt }: SyncStatus,
-  paused: boolean,
-): {
+function describe({ activity, trouble, pending, parked, lastSyncAt, waitsForWifi }: SyncStatus): {
   text: string;
   icon: IconName;
   tone: Tone;
 } {
-  const cutOff = activity !== 'idle' || trouble !== null || paused;
+  const cutOff = activity !== 'idle' || trouble !== null || waitsForWifi;
   const aboutToStart = !cutOff && lastSyncAt === null && pending === 0;
   if (activity === 'syncing' || aboutToStart) return { text: t`syncing`, icon: 'sync', tone: 'primary' };
   if (pending > 0) {
@@ -29,9 +25,7 @@ function describe(
 
 export function SyncIndicator(): ReactNode {
   const navigation = useListNavigation();
-  const { sync } = useWorkspace();
-  const status = useSyncStatus();
-  const { text, icon, tone } = describe(status, waitsForWifi(sync));
+  const { text, icon, tone } = describe(useSyncStatus());
   useAnnouncement(text);
   return (
     <Touchable
