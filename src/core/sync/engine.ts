@@ -90,7 +90,8 @@ export function createSync(parts: SyncParts): Sync {
     if (board.facts().question) return false;
     pullOwed = true;
     await pullLane();
-    return !pullOwed && !board.facts().question && (await db.read(isComplete.get));
+    const { question, waitsForWifi } = board.facts();
+    return !pullOwed && !question && !waitsForWifi && (await db.read(isComplete.get));
   }
 
   /** What one lane sends can free ops in the other, so they go round until a round changes nothing. */

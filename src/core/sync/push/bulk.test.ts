@@ -128,6 +128,26 @@ describe('imported links', () => {
     await expectAgreement();
   });
 
+  test('wait for Wi-Fi with a download that the user has put off', async () => {
+    const { phone, web, synced, wait, writes, expectAgreement } = await openWorld();
+    await synced();
+    web.add({ url: link('known'), title: 'Theirs', description: 'Note' });
+    await wait(1000);
+    for (let n = 0; n < 300; n++) {
+      web.patch(web.add({ url: link(n), title: 'T', description: '' }).id, { html: 'x'.repeat(50_000) });
+    }
+    phone.network.set({ metered: true });
+    await phone.sync.syncNow();
+    await phone.sync.answer(false);
+    await phone.edit.importLinks([imported('known')]);
+    await phone.sync.sendPending();
+    expect([phone.sync.status(), writes()]).toMatchObject([{ waitsForWifi: true, pending: 1 }, []]);
+
+    phone.network.set({ metered: false });
+    await expectAgreement();
+    expect(web.find(link('known'))).toMatchObject({ title: 'Theirs', description: 'Note' });
+  });
+
   test('wait while no pull can show which of them the server has', async () => {
     const { phone, nextcloud, writes } = await openWorld();
     nextcloud.intercept(faults.status(500), { when: /sortby=lastmodified/ });
