@@ -9,6 +9,8 @@ const project = (platform) => {
   const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     ...preset,
+    // No test uses snapshots, and Jest crashes when it compiles the resolvers of two projects at once.
+    snapshotResolver: undefined,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['<rootDir>/src/core/'],
