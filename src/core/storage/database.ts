@@ -34,7 +34,7 @@ export interface Database {
 
 export class DatabaseClosed extends Error {}
 
-export const CACHE_KILOBYTES = 12_000;
+export const CACHE_KILOBYTES = 5000;
 // Room for all of a batch's changed pages, which would otherwise be written out and read back many times.
 const BATCH_CACHE_KILOBYTES = 64_000;
 

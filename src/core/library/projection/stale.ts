@@ -3,8 +3,8 @@ import type { Database, Transaction } from '../../storage/database';
 import { idsOf } from '../../storage/lists';
 import { refreshBookmarks } from './refreshBookmarks';
 
-const ROWS_PER_TURN = 200;
-const TURNS_PER_COMMIT = 10;
+const ROWS_PER_TURN = 100;
+const TURNS_PER_COMMIT = 20;
 
 /**
  * For a change to any number of bookmarks. The newest catch up in this transaction, and the rest in short ones
