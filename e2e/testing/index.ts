@@ -33,9 +33,12 @@ const SHRINK_TOAST_LAYER = `
   :has(> [role=status]:only-child) { top: auto !important }
   :has(> [role=status]:only-child:empty) { display: none !important }`;
 
+/** A button's colour fades when the theme changes. */
+const END_FADES = '* { transition: none !important }';
+
 /** Of the app itself, by every rule unless some are named. A page in the Reader is not ours to mend. */
 export async function axeViolations({ page }: Phone, runOnly?: string[]): Promise<string[]> {
-  const style = await page.addStyleTag({ content: SHRINK_TOAST_LAYER });
+  const style = await page.addStyleTag({ content: SHRINK_TOAST_LAYER + END_FADES });
   const { violations } = await new AxeBuilder({ page })
     // Otherwise each run opens a tab of its own, and describes all that passed.
     .setLegacyMode()
