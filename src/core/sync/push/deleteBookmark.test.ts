@@ -2,6 +2,20 @@ import { describe, expect, test } from 'vitest';
 import { faults } from '../../../../stand-in';
 import { link, worldWithBookmark } from './testing/world';
 
+test('deleting for ever waits for an earlier save of the same link, and then spares it', async () => {
+  const { phone, web, nextcloud, id, expectAgreement } = await worldWithBookmark();
+  await phone.edit.remove({ ids: [id] });
+  await expectAgreement();
+  await phone.add(link('a'), { title: 'Again' });
+  await phone.edit.purge([id]);
+  nextcloud.intercept(faults.status(500), { when: /^POST bookmark/, times: 1 });
+  await phone.sync.sendPending();
+  expect(web.trashed()).toHaveLength(1);
+  await phone.sync.syncNow();
+  await expectAgreement();
+  expect(web.bookmarks()).toMatchObject([{ title: 'Again', description: 'Note' }]);
+});
+
 describe('a delete', () => {
   test('goes to the trash from every folder, also one added elsewhere, and is safe to repeat', async () => {
     const { phone, web, nextcloud, id, remoteId, writes, expectAgreement } = await worldWithBookmark();

@@ -1,7 +1,7 @@
 import { destroyBookmark, trashBookmark } from '../../nextcloud/writes';
 import { hasTrash } from '../pull/puller';
 import type { Attempt, Result } from './attempt';
-import { lastKnown, locate, readById, trashedAt } from './locate';
+import { lastKnown, locate, readById, trashedAt, waitForNewcomer } from './locate';
 import { aliveAmong } from './places';
 import { aliveAs, gone, trashedAs } from './record';
 import { requirePermission, writeTo } from './sharing';
@@ -27,6 +27,7 @@ export async function purgeBookmark(attempt: Attempt): Promise<Result> {
   const { server, target, userId } = attempt;
   const known = await lastKnown(attempt);
   if (!known) return gone(target);
+  await waitForNewcomer(attempt, known.url);
   let trashed = await trashedAt(attempt, known);
   if (!trashed) {
     const { state, row } = await locate(attempt, known);

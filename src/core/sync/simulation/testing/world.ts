@@ -148,9 +148,9 @@ export class World {
         const { library, sync } = device.app;
         if (round === 0) for (const { seq } of await library.pending.list(999)) await library.pending.retry(seq);
         await this.sync(device);
-        const { trouble, question, pending, parked } = sync.status();
+        const { activity, trouble, question, pending, parked } = sync.status();
         this.note(() => `${device.name} ${JSON.stringify(sync.status())}`);
-        calm &&= !trouble && !question && (pending === 0 || (parked > 0 && round > 2));
+        calm &&= activity !== 'revoked' && !trouble && !question && (pending === 0 || (parked > 0 && round > 2));
       }
       calm &&= this.wire.writes === writes;
     }
