@@ -4,7 +4,7 @@ import { idsOf } from '../../storage/lists';
 import { refreshBookmarks } from './refreshBookmarks';
 
 const ROWS_PER_TURN = 100;
-const TURNS_PER_COMMIT = 20;
+const TURNS_PER_COMMIT = 5;
 
 /**
  * For a change to any number of bookmarks. The newest catch up in this transaction, and the rest in short ones
