@@ -1,5 +1,5 @@
 import type { BookmarkId, BookmarkQuery } from '../library/model';
-import { rowCondition } from '../library/search/rowCondition';
+import { fewCandidates, rowCondition } from '../library/search/rowCondition';
 import { parseSearch, type SearchTerm } from '../library/searchQuery';
 import type { Reader } from '../storage/database';
 import { idsOf } from '../storage/lists';
@@ -47,11 +47,9 @@ function phrase(word: string): string {
 async function candidates(db: Reader, query: BookmarkQuery, words: string[], limit: number): Promise<BookmarkId[]> {
   const { terms } = parseSearch(query.search ?? '');
   const isWord = (term: SearchTerm): boolean => term.kind === 'text' && !term.negated;
-  const narrowed = await rowCondition(
-    db,
-    terms.filter((term) => !isWord(term)),
-    query.filter,
-  );
+  const narrowing = terms.filter((term) => !isWord(term));
+  const narrowed = await rowCondition(db, narrowing, query.filter);
+  const few = await fewCandidates(db, narrowing, query.filter);
   const ordinary = await rowCondition(db, terms.filter(isWord));
   const unwanted = terms.filter((term) => term.kind === 'text' && term.negated && HAS_LETTERS.test(term.value));
   const match = [`(${words.map(phrase).join(' ')})`, ...unwanted.map((term) => phrase(term.value))].join(' NOT ');
@@ -59,9 +57,10 @@ async function candidates(db: Reader, query: BookmarkQuery, words: string[], lim
   // In the index's own order, so that it can stop at the limit.
   const rows = await db.all<{ id: BookmarkId }>(
     `SELECT b.id FROM article_words CROSS JOIN bookmarks b ON b.id = article_words.rowid
-     WHERE article_words MATCH ? AND ${narrowed.sql} AND NOT ${ordinary.sql}
+     WHERE article_words MATCH ? AND (? OR +article_words.rowid IN (SELECT value FROM json_each(?)))
+       AND ${narrowed.sql} AND NOT ${ordinary.sql}
      ORDER BY article_words.rowid LIMIT ?`,
-    [match, ...narrowed.params, ...ordinary.params, limit],
+    [match, Number(!few), JSON.stringify(few ?? []), ...narrowed.params, ...ordinary.params, limit],
   );
   return idsOf(rows);
 }

@@ -1,9 +1,11 @@
 import type { SqlValue } from '../../ports';
 import type { Reader } from '../../storage/database';
-import type { Filter } from '../model';
+import { idsOf } from '../../storage/lists';
+import type { BookmarkId, Filter } from '../model';
 import type { SearchTerm } from '../searchQuery';
-import { condition, type Bind } from './conditions';
+import { condition, statementParams, type Bind } from './conditions';
 import { criteriaOf } from './criteria';
+import { sourcesOf } from './sources';
 
 /** A test of one row `b` of `bookmarks`, for queries that find their rows another way. Placeholders are plain `?`. */
 export async function rowCondition(
@@ -18,4 +20,18 @@ export async function rowCondition(
   };
   const conditions = (await criteriaOf(db, terms, filter)).map((criterion) => condition(criterion, bind));
   return { sql: `(${conditions.join(' AND ') || 'true'})`, params };
+}
+
+const FEW = 500;
+
+/** Where a rare tag or folder leaves only a few bookmarks that can match, their ids, so that no other row is read. */
+export async function fewCandidates(
+  db: Reader,
+  terms: readonly SearchTerm[],
+  filter?: Filter,
+): Promise<BookmarkId[] | null> {
+  const source = (await sourcesOf(db, await criteriaOf(db, terms, filter), false)).find(({ size }) => size <= FEW);
+  if (!source) return null;
+  const { params, bind } = statementParams();
+  return idsOf(await db.all(`SELECT id FROM bookmarks WHERE rank IN (${source.select(bind)})`, params));
 }
