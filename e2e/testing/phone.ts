@@ -64,6 +64,7 @@ export async function createPhone(
       await approveLogin();
       await this.synced();
     },
+    /** The status shows an edit a moment after it is made, so after one, first wait for "pending" or for the server. */
     synced: () =>
       page
         .getByTestId('sync-status')

@@ -24,7 +24,7 @@ const lastSyncAt = storedValue<number | null>('sync.lastSyncAt', null);
 export function createSync(parts: SyncParts): Sync {
   const { clock, network } = parts;
   const board = createStatusBoard();
-  const supervisor = createSupervisor({ ...parts, board, load, resume: () => void (started && sync()) });
+  const supervisor = createSupervisor({ ...parts, board, load, resume });
   const { db, connection, run, during } = supervisor;
   const puller = createPuller({
     ...parts,
@@ -45,13 +45,14 @@ export function createSync(parts: SyncParts): Sync {
   const pullLane = createLane(() => run(pull));
 
   async function load(): Promise<void> {
+    // First, since a time of last sync with nothing pending reads as "synced".
+    if (!(await tally.recount())) throw new Error('The outbox cannot be counted');
     board.update(
       await db.read(async (reader) => ({
         lastSyncAt: await lastSyncAt.get(reader),
         hasTrash: await hasTrash.get(reader),
       })),
     );
-    await tally.recount();
   }
 
   async function push(turn: Turn): Promise<void> {
@@ -114,6 +115,12 @@ export function createSync(parts: SyncParts): Sync {
       await tally.recount();
     });
 
+  function resume(): void {
+    // Only a reply ends the trouble, and the job that failed may have left nothing to send.
+    if (board.facts().trouble) pullOwed = true;
+    if (started) void sync();
+  }
+
   function outboxChanged(): void {
     tally.outboxChanged();
     if (started) Object.values(pushLanes).forEach((lane) => void lane());
@@ -121,6 +128,7 @@ export function createSync(parts: SyncParts): Sync {
 
   function syncNow(): Promise<void> {
     return during(async () => {
+      board.update({ talking: true });
       pullOwed = true;
       pusher.skipBackoffOnce();
       await connection.lift('maintenance');

@@ -10,7 +10,7 @@ type Trouble = SyncStatus['trouble'];
 export interface Facts extends Omit<SyncStatus, 'activity' | 'progress'> {
   online: boolean;
   revoked: boolean;
-  /** A run has made a request and is not over. Runs that find nothing to do don't show. */
+  /** A run was asked for or has made a request, and is not over. Others, which found nothing to do, don't show. */
   talking: boolean;
   download: SyncProgress | null;
   upload: SyncProgress | null;

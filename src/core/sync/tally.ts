@@ -10,7 +10,8 @@ const RECOUNT_MS = 250;
 
 /** Keeps the outbox's counts and an upload's progress in the status. */
 export interface Tally {
-  recount(): Promise<unknown>;
+  /** Resolves to whether the outbox could be read. */
+  recount(): Promise<boolean>;
   /** Counting visits the whole outbox, so a long one is counted only now and then. */
   outboxChanged(): void;
   bulkWaiting(): number;
