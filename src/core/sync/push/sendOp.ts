@@ -1,4 +1,5 @@
 import type { Op, QueuedOp } from '../../library/ops';
+import { readOps } from '../../library/outbox';
 import { UnexpectedReply } from '../../nextcloud/replies';
 import { Outage } from '../../nextcloud/server';
 import { WriteRefused } from '../../nextcloud/writes';
@@ -46,7 +47,9 @@ export async function sendOp(context: PushContext, queued: QueuedOp): Promise<Ou
   try {
     const record = await (SENDERS[queued.op.kind] as (attempt: Attempt) => Promise<Result>)(attempt);
     await db.write(async (tx) => {
-      if ((await unchanged(tx, [queued])).length === 0) throw new Superseded();
+      // Discarding an op cannot call back a write that was on its way.
+      const discardedTooLate = claimed && (await readOps(tx, 'seq = ?', [queued.seq])).length === 0;
+      if (!discardedTooLate && (await unchanged(tx, [queued])).length === 0) throw new Superseded();
       await remove(tx, [queued]);
       await record(tx);
     });
