@@ -14,17 +14,22 @@ export async function eachAtOnce<T>(
   if (failures.length > 0) throw failures[0];
 }
 
-export type Gate = <T>(alone: boolean, job: () => Promise<T>) => Promise<T>;
+/** What a job must have to itself. */
+export type Needs = 'everything' | ReadonlySet<string>;
 
-/** Jobs run side by side, except one that must run alone: it waits for the earlier ones, and the later ones for it. */
+export type Gate = <T>(needs: Needs, job: () => Promise<T>) => Promise<T>;
+
+const clash = (a: Needs, b: Needs): boolean =>
+  a === 'everything' || b === 'everything' || [...a].some((key) => b.has(key));
+
+/** Jobs run side by side, except that each waits for the earlier ones that need any of the same. */
 export function createGate(): Gate {
-  const admitted = new Set<Promise<unknown>>();
-  let lastAlone: Promise<unknown> = Promise.resolve();
-  return (alone, job) => {
-    const result = (alone ? Promise.all([...admitted]) : lastAlone).then(job);
+  const admitted = new Map<Promise<unknown>, Needs>();
+  return (needs, job) => {
+    const rivals = [...admitted].filter(([, other]) => clash(needs, other)).map(([ended]) => ended);
+    const result = Promise.all(rivals).then(job);
     const ended: Promise<unknown> = result.catch(() => undefined).then(() => admitted.delete(ended));
-    admitted.add(ended);
-    if (alone) lastAlone = ended;
+    admitted.set(ended, needs);
     return result;
   };
 }

@@ -1,10 +1,11 @@
 import { destroyBookmark, trashBookmark } from '../../nextcloud/writes';
 import { hasTrash } from '../pull/puller';
 import type { Attempt, Result } from './attempt';
-import { lastKnown, locate, readById, trashedAt, waitForNewcomer } from './locate';
+import { lastKnown, locate, readById, trashedAt } from './locate';
 import { aliveAmong } from './places';
 import { aliveAs, gone, trashedAs } from './record';
 import { requirePermission, writeTo } from './sharing';
+import { waitForNewcomer } from './twins';
 
 export async function deleteBookmark(attempt: Attempt): Promise<Result> {
   const { db, server, target, userId } = attempt;

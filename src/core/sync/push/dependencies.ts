@@ -7,7 +7,7 @@ import { foldersNamedBy, isSweeping, maybeSweptBy, SWEEPING, sweptBy } from './s
 
 const SCAN_PAGE = 500;
 
-const urlNeededBy = (op: Op): string | undefined =>
+export const urlNeededBy = (op: Op): string | undefined =>
   'content' in op ? op.content.url : op.kind === 'updateBookmark' ? op.url?.to : undefined;
 
 /**

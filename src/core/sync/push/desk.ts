@@ -2,10 +2,10 @@ import type { QueuedOp } from '../../library/ops';
 import { readOps } from '../../library/outbox';
 import type { PushContext } from './attempt';
 import { createGate } from './concurrency';
+import { needsOf } from './needs';
 import { sendOp, type Outcome } from './sendOp';
 import { createStrikes } from './strikes';
 import { createSurvey, type Survey } from './survey';
-import { isSweeping } from './sweeping';
 
 export type Turn = 'single' | 'bulk';
 
@@ -25,7 +25,6 @@ export interface Desk extends Omit<PushContext, 'survey'> {
 export function createDesk(parts: Omit<PushContext, 'survey' | 'strikes'>): Desk {
   const { db, server, clock, userId } = parts;
   const busy = new Set<number>();
-  // A bookmark's tags, read before a rename and written after it, would bring the old name back.
   const gate = createGate();
   let bulkSurvey: Survey | undefined;
 
@@ -42,8 +41,8 @@ export function createDesk(parts: Omit<PushContext, 'survey' | 'strikes'>): Desk
       const free = ops.filter(({ seq }) => !busy.has(seq));
       free.forEach(({ seq }) => busy.add(seq));
       try {
-        const alone = free.some(({ op }) => isSweeping(op));
-        return await gate(alone, () => job(free).finally(() => alone && bulkSurvey?.forgetTree()));
+        const needs = await needsOf(db, free);
+        return await gate(needs, () => job(free).finally(() => needs === 'everything' && bulkSurvey?.forgetTree()));
       } finally {
         free.forEach(({ seq }) => busy.delete(seq));
       }

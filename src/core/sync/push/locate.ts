@@ -1,9 +1,8 @@
-import { duplicateKey } from '../../links/duplicateKey';
 import { findById, findByUrl } from '../../nextcloud/lookups';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import { hasTrash } from '../pull/puller';
 import { readServerBookmarks, type ServerBookmark } from '../serverState';
-import { MustWait, Postponed, type Attempt, type PushContext } from './attempt';
+import { Postponed, type Attempt, type PushContext } from './attempt';
 import { aliveAmong } from './places';
 import { STRIKE_BUDGET } from './strikes';
 
@@ -67,28 +66,4 @@ export async function readById(
   const row = await findById(server, known.remoteId);
   if (!row) await strikes.add();
   return row && isSame(known, row) ? row : null;
-}
-
-/** The URL that an op needs is held by another bookmark. If that one is about to be deleted or changed, it goes first. */
-export async function waitForHolder({ db, queued, target }: Attempt, holder: RemoteBookmark): Promise<void> {
-  const [earlier] = await db.read((reader) =>
-    reader.all<{ seq: number }>(
-      `SELECT o.seq FROM server_bookmarks b JOIN outbox o ON o.target = b.id
-       WHERE b.remote_id = ? AND b.id <> ? AND o.seq < ? LIMIT 1`,
-      [holder.id, target, queued.seq],
-    ),
-  );
-  if (earlier) throw new MustWait(earlier.seq);
-}
-
-/** An earlier save of this URL brings the trashed bookmark back to life, perhaps between a purge's read and its write. */
-export async function waitForNewcomer({ db, queued, target }: Attempt, url: string): Promise<void> {
-  const [earlier] = await db.read((reader) =>
-    reader.all<{ seq: number }>(
-      `SELECT o.seq FROM bookmarks b CROSS JOIN outbox o ON o.target = b.id
-       WHERE b.duplicate_key = ? AND b.id <> ? AND o.seq < ? LIMIT 1`,
-      [duplicateKey(url), target, queued.seq],
-    ),
-  );
-  if (earlier) throw new MustWait(earlier.seq);
 }

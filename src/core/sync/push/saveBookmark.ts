@@ -5,7 +5,7 @@ import { findByUrl } from '../../nextcloud/lookups';
 import type { RemoteBookmark } from '../../nextcloud/replies';
 import { postBookmark } from '../../nextcloud/writes';
 import { noPermission, type Attempt, type Result } from './attempt';
-import { findInTrash, lastKnown, locate, trashedAt, waitForHolder } from './locate';
+import { findInTrash, lastKnown, locate, trashedAt } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -18,6 +18,7 @@ import {
 import { folderGoneNotices, placesFor } from './places';
 import { aliveAs } from './record';
 import { writeTo } from './sharing';
+import { waitForHolder } from './twins';
 
 export async function createBookmark(attempt: Attempt<CreateBookmark>): Promise<Result> {
   return aliveAs(attempt.target, await save(attempt, attempt.queued.op));

@@ -6,7 +6,7 @@ import type { RemoteBookmark } from '../../nextcloud/replies';
 import { putBookmark, WriteRefused, type BookmarkFields } from '../../nextcloud/writes';
 import type { ServerBookmark } from '../serverState';
 import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
-import { isSame, lastKnown, locate, waitForHolder, type Whereabouts } from './locate';
+import { isSame, lastKnown, locate, type Whereabouts } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -20,6 +20,7 @@ import { aliveAmong, folderGoneNotices, placeFor, placesFor, readFolder } from '
 import { aliveAs } from './record';
 import { bringBack } from './saveBookmark';
 import { writeTo } from './sharing';
+import { waitForHolder } from './twins';
 
 export async function updateBookmark(attempt: Attempt<UpdateBookmark>): Promise<Result> {
   const { op } = attempt.queued;
