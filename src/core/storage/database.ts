@@ -6,10 +6,16 @@ export type Topic = 'bookmarks' | 'folders' | 'tags' | 'trash' | 'outbox' | 'not
 
 export type Reader = Pick<SqlConnection, 'all'>;
 
-export interface Transaction extends Pick<SqlConnection, 'all' | 'run' | 'exec'> {
+export type Writer = Pick<SqlConnection, 'all' | 'run' | 'exec'>;
+
+export interface Transaction extends Writer {
   /** Listeners hear of these topics once the job has finished. */
   touch(...topics: Topic[]): void;
+  /** Runs the job after all steps, and once however often it was asked for. */
+  beforeCommit(job: LastJob): void;
 }
+
+type LastJob = (tx: Writer) => Promise<void>;
 
 export type Write = <T>(job: (tx: Transaction) => Promise<T>) => Promise<T>;
 
@@ -34,9 +40,9 @@ export interface Database {
 
 export class DatabaseClosed extends Error {}
 
-export const CACHE_KILOBYTES = 5000;
+export const USUAL_SETTINGS = 'PRAGMA cache_size = -5000; PRAGMA wal_autocheckpoint = 1000';
 // Room for all of a batch's changed pages, which would otherwise be written out and read back many times.
-const BATCH_CACHE_KILOBYTES = 64_000;
+const BATCH_SETTINGS = 'PRAGMA cache_size = -64000; PRAGMA wal_autocheckpoint = 0';
 
 interface Batch {
   undoneBy?: { error: unknown };
@@ -47,7 +53,7 @@ export function createDatabase(connection: SqlConnection): Database {
   const inTurn = pLimit(1);
   let closing: Promise<void> | undefined;
   /** The transaction in progress, and the batch that is holding it open. */
-  let open: { batch?: Batch; shown: Set<Topic> } | undefined;
+  let open: { batch?: Batch; shown: Set<Topic>; lastJobs: Set<LastJob> } | undefined;
 
   const enqueue = <T>(job: () => Promise<T>): Promise<T> =>
     closing ? Promise.reject(new DatabaseClosed()) : inTurn(job);
@@ -57,9 +63,16 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   async function end(statement: 'COMMIT' | 'ROLLBACK'): Promise<void> {
-    await connection.exec(open?.batch ? `${statement}; PRAGMA cache_size = -${CACHE_KILOBYTES}` : statement);
+    await connection.exec(open?.batch ? `${statement}; ${USUAL_SETTINGS}` : statement);
     open = undefined;
   }
+
+  async function runLastJobs(): Promise<void> {
+    for (const job of open?.lastJobs ?? []) await job(connection);
+    open?.lastJobs.clear();
+  }
+
+  const commit = (): Promise<void> => runLastJobs().then(() => end('COMMIT'));
 
   async function orRollBack<T>(work: () => Promise<T>): Promise<T> {
     try {
@@ -75,8 +88,17 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   /** A failure is reported to the batch whose steps it undoes, not to whoever needs the connection next. */
-  async function commitBatch(): Promise<void> {
-    if (open) await orRollBack(() => end('COMMIT')).catch(() => undefined);
+  async function forOpenBatch(work: () => Promise<void>): Promise<void> {
+    if (open) await orRollBack(work).catch(() => undefined);
+  }
+  const commitBatch = (): Promise<void> => forOpenBatch(commit);
+
+  /** Each part can take a while, so queries get a turn between them. */
+  async function finishBatch(): Promise<void> {
+    await enqueue(() => forOpenBatch(runLastJobs));
+    await enqueue(commitBatch);
+    // If it fails, all is safe in the log, and a later commit tries again.
+    await enqueue(() => connection.exec('PRAGMA wal_checkpoint')).catch(() => undefined);
   }
 
   async function transact<T>(job: (tx: Transaction) => Promise<T>, batch?: Batch): Promise<T> {
@@ -85,18 +107,17 @@ export function createDatabase(connection: SqlConnection): Database {
     const touched = new Set<Topic>();
     const result = await orRollBack(async () => {
       if (!open) {
-        open = { batch, shown: new Set() };
-        await connection.exec(
-          batch ? `PRAGMA cache_size = -${BATCH_CACHE_KILOBYTES}; BEGIN IMMEDIATE` : 'BEGIN IMMEDIATE',
-        );
+        open = { batch, shown: new Set(), lastJobs: new Set() };
+        await connection.exec(batch ? `${BATCH_SETTINGS}; BEGIN IMMEDIATE` : 'BEGIN IMMEDIATE');
       }
       const value = await job({
         all: (sql, params) => connection.all(sql, params),
         run: (sql, params) => connection.run(sql, params),
         exec: (script) => connection.exec(script),
         touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
+        beforeCommit: (lastJob) => open?.lastJobs.add(lastJob),
       });
-      if (!batch) await end('COMMIT');
+      if (!batch) await commit();
       return value;
     });
     touched.forEach((topic) => open?.shown.add(topic));
@@ -109,7 +130,7 @@ export function createDatabase(connection: SqlConnection): Database {
     write: (job) => enqueue(() => transact(job)),
     async batch(steps) {
       const batch: Batch = {};
-      const result = await steps((job) => enqueue(() => transact(job, batch))).finally(() => enqueue(commitBatch));
+      const result = await steps((job) => enqueue(() => transact(job, batch))).finally(finishBatch);
       if (batch.undoneBy) throw batch.undoneBy.error;
       return result;
     },

@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlStorage } from '../ports';
-import { CACHE_KILOBYTES, createDatabase, type Database } from './database';
+import { createDatabase, USUAL_SETTINGS, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
 /** The file is left exactly as it was found. */
@@ -17,7 +17,7 @@ const SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -${CACHE_KILOBYTES};
+  ${USUAL_SETTINGS};
   PRAGMA journal_size_limit = 8000000;
 `;
 

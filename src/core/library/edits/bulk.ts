@@ -39,7 +39,7 @@ export async function changeTags(
   const named = (tags: string[]): string => JSON.stringify(uniqueTags(tags).map((tag) => [tagLabel(tag), tag]));
   const among = (tags: string, test: string, name = 'tag.value ->> 1'): string =>
     `(SELECT json_group_array(${name}) FROM json_each(${tags}) tag
-      WHERE ${test} (SELECT 1 FROM labels l WHERE l.label = tag.value ->> 0 AND l.rank = b.rank))`;
+      WHERE ${test} (SELECT 1 FROM json_each(b.labels) label WHERE label.value = tag.value ->> 0))`;
   const loses = among('?3', 'EXISTS', ownSpelling('tag.value ->> 1'));
   const select = `SELECT b.id, ${among('?2', 'NOT EXISTS')} AS gains, ${loses} AS loses
     FROM ${SELECTED} WHERE NOT b.read_only LIMIT -1 OFFSET 0`;

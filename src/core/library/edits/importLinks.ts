@@ -1,13 +1,13 @@
 import { duplicateKey } from '../../links/duplicateKey';
 import { tagKey, uniqueTags } from '../../links/tags';
-import { IN_LIST } from '../../storage/lists';
+import { IN_LIST, readList } from '../../storage/lists';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
-import { ROOT_FOLDER, type BookmarkContent, type BookmarkId, type FolderId } from '../model';
+import { ROOT_FOLDER, type Bookmark, type BookmarkContent, type BookmarkId, type FolderId } from '../model';
 import type { CreateBookmark } from '../ops';
 import { refreshBookmarks, refreshFolders } from '../projection';
-import { BOOKMARK_COLUMNS, toBookmark, type BookmarkRow } from '../queries/bookmarkRows';
+import { BOOKMARK_JSON } from '../queries/bookmarkRows';
 import { difference } from './difference';
 import { appendOps, spelledAsKnown, type Editing, type NewOp } from './editing';
 import { completed } from './single';
@@ -29,13 +29,14 @@ export async function importLinks(editing: Editing, links: readonly ImportedLink
   const tags = uniqueTags(links.flatMap((link) => link.tags));
   const spellings = new Map((await spelledAsKnown(tx, tags)).map((tag) => [tagKey(tag), tag]));
   const keys = links.map((link) => duplicateKey(link.url));
-  const rows = await tx.all<BookmarkRow & { key: string }>(
-    `SELECT ${BOOKMARK_COLUMNS}, duplicate_key AS key FROM bookmarks b
-     WHERE duplicate_key ${IN_LIST} AND owner = '' ORDER BY b.id DESC`,
+  const known = await readList<[string, Bookmark]>(
+    tx,
+    `json_array(duplicate_key, ${BOOKMARK_JSON}) ORDER BY b.id DESC`,
+    `bookmarks b WHERE duplicate_key ${IN_LIST} AND owner = ''`,
     [JSON.stringify(keys)],
   );
   const entries = new Map<string, Entry>(
-    rows.map((row) => [row.key, { id: row.id, stored: toBookmark(row), content: toBookmark(row) }]),
+    known.map(([key, stored]) => [key, { id: stored.id, stored, content: stored }]),
   );
   let nextId = await reserveIds(tx, new Set(keys.filter((key) => !entries.has(key))).size);
 

@@ -1,6 +1,6 @@
 import { tagLabel } from '../labels';
 import type { TagOp } from '../ops';
-import { markStale } from '../projection';
+import { indexNow, markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
 import type { Editing } from './editing';
 import { queueForEach, queueWithInverse, type Change } from './undo';
@@ -12,6 +12,7 @@ export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
   const { tx } = editing;
   const [name, newName] = op.kind === 'renameTag' ? [op.from, op.to] : [op.name, null];
   if (name === newName) return { changed: 0, skipped: 0 };
+  await indexNow(tx);
   const params = [tagLabel(name), name, newName, newName === null ? null : tagLabel(newName)];
   const changes = (condition: string): string =>
     listChanges(

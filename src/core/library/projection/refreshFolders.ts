@@ -5,6 +5,7 @@ import { folderLabel } from '../labels';
 import type { FolderId } from '../model';
 import type { FolderOp } from '../ops';
 import { IS_FOLDER_OP, readOps } from '../outbox';
+import { indexNow } from './indexing';
 import { FOLDER_COLUMNS, type FolderRow } from './placement';
 import { projectFolders } from './projectFolders';
 import { markStale } from './stale';
@@ -42,6 +43,7 @@ const samePlace = (a: FolderRow, b: FolderRow): boolean =>
 
 async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: FolderId[]): Promise<void> {
   if (wasAlive.length > 0) {
+    await indexNow(tx);
     await markStale(tx, `SELECT b.id FROM labels l CROSS JOIN bookmarks b USING (rank) WHERE l.label ${IN_LIST}`, [
       JSON.stringify(wasAlive.map(folderLabel)),
     ]);

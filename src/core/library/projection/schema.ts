@@ -1,9 +1,9 @@
 /** What the user sees: the server's state with the outbox applied. Only this folder writes it. */
 export const VISIBLE_SCHEMA = `
   CREATE TABLE bookmarks (
-    -- Grows with the modified time, so that rowid order, in which search hits come, is the list's order.
-    rank INTEGER PRIMARY KEY,
-    id INTEGER NOT NULL UNIQUE,
+    id INTEGER PRIMARY KEY,
+    -- Grows with the modified time. Search hits and labels are kept in this order, which is the list's.
+    rank INTEGER NOT NULL UNIQUE,
     added INTEGER NOT NULL,
     modified INTEGER NOT NULL,
     broken INTEGER NOT NULL,
@@ -20,7 +20,7 @@ export const VISIBLE_SCHEMA = `
     title TEXT NOT NULL,
     description TEXT NOT NULL,
     search_text TEXT NOT NULL,
-    age INTEGER AS (-rank)
+    age INTEGER AS (-added)
   );
   CREATE INDEX bookmarks_by_added ON bookmarks (added);
   CREATE INDEX bookmarks_by_title ON bookmarks (title_key);
@@ -31,10 +31,13 @@ export const VISIBLE_SCHEMA = `
     search_text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1'
   );
   -- A leaf that fits an encrypted page is one read, not two. Merging eight at a time rewrites the index less often.
-  INSERT INTO search (search, rank) VALUES ('pgsz', 3960), ('automerge', 8);
+  INSERT INTO search (search, rank) VALUES ('pgsz', 3960), ('automerge', 8), ('hashsize', 8000000);
   CREATE VIRTUAL TABLE search_trigrams USING fts5vocab (search, instance);
 
   CREATE TABLE labels (label TEXT, rank INTEGER, PRIMARY KEY (label, rank)) WITHOUT ROWID;
+  -- Bookmarks that search and labels have yet to catch up with, and what those two still hold for each.
+  CREATE TABLE unindexed (id INTEGER PRIMARY KEY, rank INTEGER, labels TEXT, search_text TEXT);
+
   CREATE TABLE label_counts (label TEXT PRIMARY KEY, name TEXT, count INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE duplicated_keys (duplicate_key TEXT PRIMARY KEY) WITHOUT ROWID;
 

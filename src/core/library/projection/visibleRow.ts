@@ -36,7 +36,7 @@ export const VISIBLE_COLUMNS = [
 ] as const satisfies (keyof VisibleRow)[];
 
 // 32 bits of seconds and 21 of the id make the largest integer that JavaScript holds exactly.
-const RANKS_PER_SECOND = 2 ** 21;
+export const RANKS_PER_SECOND = 2 ** 21;
 const LAST_SECOND = 2 ** 32 - 1;
 
 const rankOf = (modified: number, id: BookmarkId): number =>

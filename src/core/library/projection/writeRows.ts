@@ -1,49 +1,50 @@
 import { duplicateKey, siteOf } from '../../links/duplicateKey';
 import type { Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
+import { idsOf, IN_LIST } from '../../storage/lists';
 import { EVERYTHING, FOLDER_LABELS, TAG_LABELS, tagLabel } from '../labels';
+import { indexLater } from './indexing';
 import { searchText, titleKey } from './searchText';
 import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 
 const COLUMNS = [...VISIBLE_COLUMNS, 'site', 'duplicate_key', 'title_key', 'search_text'];
-const INSERT_ROWS = `INSERT INTO bookmarks (${COLUMNS.join()})
-  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join()} FROM jsonb_each(?)`;
-const WITH_RANK = `b.rank ${IN_LIST}`;
-const LABELS_OF_ROWS = `SELECT l.value, b.rank FROM bookmarks b, json_each(b.labels) l WHERE ${WITH_RANK}`;
+const valueOf = (column: string): string => `value ->> ${COLUMNS.indexOf(column)}`;
+const INSERT_ROWS = `INSERT INTO bookmarks (${COLUMNS}) SELECT ${COLUMNS.map(valueOf)} FROM jsonb_each(?)`;
 
-const ranks = (rows: VisibleRow[]): string => JSON.stringify(rows.map((row) => row.rank));
+/** Indexed columns, and what each follows from. Setting one rewrites its index entry, even to the same value. */
+const INDEXED: Partial<Record<string, (keyof VisibleRow)[]>> = {
+  id: [],
+  rank: ['rank'],
+  added: ['added'],
+  site: ['url'],
+  duplicate_key: ['url'],
+  title_key: ['url', 'title'],
+};
 
 /** Replaces `before` with `after` in the table of bookmarks and in all that is derived from it. */
 export async function writeRows(tx: Transaction, before: VisibleRow[], after: VisibleRow[]): Promise<void> {
-  const sameText = unchangedTexts(before, after);
-  // FTS5 writes a new segment whenever a rowid is lower than the last, so both statements go in rank order.
-  const retexted = (rows: VisibleRow[]): string => ranks(rows.filter((row) => !sameText.has(row.rank)));
-  if (before.length > 0) {
-    await tx.run(
-      `INSERT INTO search (search, rowid, search_text)
-       SELECT 'delete', b.rank, search_text FROM bookmarks b WHERE ${WITH_RANK} ORDER BY b.rank`,
-      [retexted(before)],
-    );
-    await tx.run(`DELETE FROM labels WHERE (label, rank) IN (${LABELS_OF_ROWS})`, [ranks(before)]);
-    await tx.run(`DELETE FROM bookmarks AS b WHERE ${WITH_RANK}`, [ranks(before)]);
-    await forgetDuplicates(tx, before);
-  }
-  if (after.length > 0) {
-    await tx.run(INSERT_ROWS, [JSON.stringify(after.sort((a, b) => a.rank - b.rank).map(columnValues))]);
-    await tx.run(
-      `INSERT INTO search (rowid, search_text)
-       SELECT b.rank, search_text FROM bookmarks b WHERE ${WITH_RANK} ORDER BY b.rank`,
-      [retexted(after)],
-    );
-    await tx.run(`INSERT INTO labels ${LABELS_OF_ROWS} ORDER BY 1, 2`, [ranks(after)]);
-    await tx.run(
-      `INSERT OR IGNORE INTO duplicated_keys SELECT duplicate_key FROM bookmarks b WHERE ${WITH_RANK}
-       AND (SELECT 1 FROM bookmarks other WHERE other.duplicate_key = b.duplicate_key AND other.rank <> b.rank)`,
-      [ranks(after)],
-    );
-  }
+  const old = new Map(before.map((row) => [row.id, row]));
+  const staying = new Set(idsOf(after));
+  const removed = idsOf(before).filter((id) => !staying.has(id));
+  const added = after.filter(({ id }) => !old.has(id)).sort((a, b) => a.id - b.id);
+  const changed = after.filter(({ id }) => old.has(id));
+
+  await indexLater(tx, [...removed, ...staying]);
+  if (removed.length > 0) await tx.run(`DELETE FROM bookmarks WHERE id ${IN_LIST}`, [JSON.stringify(removed)]);
+  if (changed.length > 0) await updateRows(tx, old, changed);
+  if (added.length > 0) await tx.run(INSERT_ROWS, [JSON.stringify(added.map(columnValues))]);
+  if (before.length > 0) await forgetDuplicates(tx, before);
+  if (after.length > 0) await noteDuplicates(tx, after);
   await recount(tx, before, after);
   tx.touch('bookmarks');
+}
+
+async function updateRows(tx: Transaction, old: Map<number, VisibleRow>, rows: VisibleRow[]): Promise<void> {
+  const differs = (field: keyof VisibleRow): boolean => rows.some((row) => row[field] !== old.get(row.id)?.[field]);
+  const columns = COLUMNS.filter((column) => INDEXED[column]?.some(differs) ?? true);
+  await tx.run(
+    `UPDATE bookmarks AS b SET (${columns}) = (${columns.map(valueOf)}) FROM jsonb_each(?) WHERE b.id = ${valueOf('id')}`,
+    [JSON.stringify(rows.map(columnValues))],
+  );
 }
 
 function columnValues(row: VisibleRow): (string | number)[] {
@@ -54,11 +55,12 @@ function columnValues(row: VisibleRow): (string | number)[] {
   return values;
 }
 
-function unchangedTexts(before: VisibleRow[], after: VisibleRow[]): Set<number> {
-  const old = new Map(before.map((row) => [row.rank, row]));
-  const same = (a: VisibleRow, b?: VisibleRow): boolean =>
-    a.url === b?.url && a.title === b.title && a.description === b.description && a.tags === b.tags;
-  return new Set(after.filter((row) => same(row, old.get(row.rank))).map((row) => row.rank));
+async function noteDuplicates(tx: Transaction, rows: VisibleRow[]): Promise<void> {
+  await tx.run(
+    `INSERT OR IGNORE INTO duplicated_keys SELECT duplicate_key FROM bookmarks b WHERE id ${IN_LIST}
+     AND (SELECT 1 FROM bookmarks other WHERE other.duplicate_key = b.duplicate_key AND other.id <> b.id)`,
+    [JSON.stringify(idsOf(rows))],
+  );
 }
 
 async function forgetDuplicates(tx: Transaction, removed: VisibleRow[]): Promise<void> {

@@ -1,11 +1,20 @@
 import { siteOf } from '../../links/duplicateKey';
 import type { Database, Reader } from '../../storage/database';
+import { readList } from '../../storage/lists';
 import type { BookmarkQueries } from '../api';
-import { ROOT_FOLDER, type BookmarkQuery, type Copies, type Cursor, type Page, type PageRequest } from '../model';
+import {
+  ROOT_FOLDER,
+  type Bookmark,
+  type BookmarkQuery,
+  type Copies,
+  type Cursor,
+  type Page,
+  type PageRequest,
+} from '../model';
 import { criteriaOf } from '../search/criteria';
 import { planQuery } from '../search/plan';
 import { librarySize, sourcesOf } from '../search/sources';
-import { BOOKMARK_COLUMNS, readBookmarks, readByUrl, selectedIds, toBookmark, type BookmarkRow } from './bookmarkRows';
+import { BOOKMARK_JSON, readBookmarks, readByUrl, selectedIds } from './bookmarkRows';
 
 export function bookmarkQueries(db: Database): BookmarkQueries {
   return {
@@ -21,16 +30,17 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
 }
 
 async function readPage(db: Reader, query: BookmarkQuery, request: PageRequest): Promise<Page> {
-  const { clauses, params, cursor } = await planQuery(db, query, { ...request, limit: request.limit + 1 });
-  const rows = await db.all<BookmarkRow & { cursor: string }>(
-    `SELECT ${BOOKMARK_COLUMNS}, ${cursor} AS cursor ${clauses}`,
+  const { select, params, keys } = await planQuery(db, query, { ...request, limit: request.limit + 1 });
+  const rows = await readList<[Bookmark, Cursor]>(
+    db,
+    `json_array(${BOOKMARK_JSON}, json_array(${keys}))`,
+    `(${select}) CROSS JOIN bookmarks b USING (id)`,
     params,
   );
   const shown = rows.slice(0, request.limit);
-  const last = shown.at(-1);
   return {
-    bookmarks: shown.map(({ cursor, ...row }) => toBookmark(row)),
-    end: last ? (JSON.parse(last.cursor) as Cursor) : null,
+    bookmarks: shown.map(([bookmark]) => bookmark),
+    end: shown.at(-1)?.[1] ?? null,
     more: rows.length > shown.length,
   };
 }
@@ -40,8 +50,8 @@ async function countMatches(db: Reader, { search, filter }: BookmarkQuery): Prom
     const [label] = await sourcesOf(db, await criteriaOf(db, [], filter), false);
     return label?.size ?? librarySize(db);
   }
-  const { clauses, params } = await planQuery(db, { search, filter });
-  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM (SELECT 1 ${clauses})`, params);
+  const { select, params } = await planQuery(db, { search, filter });
+  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM (${select})`, params);
   return row?.count ?? 0;
 }
 

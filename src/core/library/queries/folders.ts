@@ -1,22 +1,17 @@
 import type { Database } from '../../storage/database';
+import { readList } from '../../storage/lists';
 import type { FolderQueries } from '../api';
 import { FOLDER_LABELS } from '../labels';
 import { ROOT_FOLDER, type Folder, type FolderId } from '../model';
 
+const FOLDER_JSON = `json_object(
+  'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'depth', 0, 'count', coalesce(count, 0)
+) ORDER BY title_key DESC, id DESC`;
+const ALIVE = `folders LEFT JOIN label_counts ON label = '${FOLDER_LABELS}' || id WHERE state = 'alive'`;
+
 export function folderQueries(db: Database): FolderQueries {
   return {
-    async tree() {
-      // One JSON value crosses from SQLite far more cheaply than thousands of rows.
-      const [row] = await db.read((reader) =>
-        reader.all<{ folders: string }>(
-          `SELECT json_group_array(json_object(
-             'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'depth', 0, 'count', coalesce(count, 0)
-           ) ORDER BY title_key DESC, id DESC) AS folders
-           FROM folders LEFT JOIN label_counts ON label = '${FOLDER_LABELS}' || id WHERE state = 'alive'`,
-        ),
-      );
-      return parentsFirst(JSON.parse(row?.folders ?? '[]') as Folder[]);
-    },
+    tree: async () => parentsFirst(await db.read((reader) => readList<Folder>(reader, FOLDER_JSON, ALIVE))),
   };
 }
 

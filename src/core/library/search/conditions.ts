@@ -9,21 +9,23 @@ export function statementParams(): { params: SqlValue[]; bind: Bind } {
   return { params, bind: (value) => `?${params.push(value)}` };
 }
 
-export const labelIsOneOf = (labels: string[], bind: Bind): string =>
+export const isOneOf = (labels: string[], bind: Bind): string =>
   labels.length === 1 && labels[0] !== undefined
-    ? `label = ${bind(labels[0])}`
-    : `label IN (SELECT value FROM json_each(${bind(JSON.stringify(labels))}))`;
+    ? `= ${bind(labels[0])}`
+    : `IN (SELECT value FROM json_each(${bind(JSON.stringify(labels))}))`;
 
-/** The criterion as a condition on the bookmark `b`. Labels need only its rank, which may come from elsewhere. */
-export function condition(criterion: Criterion, bind: Bind, rank = 'b.rank'): string {
+/** The criterion as a condition on the bookmark `b`. Given the rank that it is indexed under, labels need no row. */
+export function condition(criterion: Criterion, bind: Bind, rank?: string): string {
   return `${criterion.negated ? 'NOT ' : ''}(${holds(criterion, bind, rank)})`;
 }
 
-function holds(criterion: Criterion, bind: Bind, rank: string): string {
+function holds(criterion: Criterion, bind: Bind, rank?: string): string {
   switch (criterion.kind) {
     case 'labels':
       // Not EXISTS, which SQLite turns into a join that runs only after the whole row has been read.
-      return `(SELECT 1 FROM labels l WHERE ${labelIsOneOf(criterion.anyOf, bind)} AND l.rank = ${rank}) NOTNULL`;
+      return rank
+        ? `(SELECT 1 FROM labels l WHERE label ${isOneOf(criterion.anyOf, bind)} AND l.rank = ${rank}) NOTNULL`
+        : `(SELECT 1 FROM json_each(b.labels) WHERE value ${isOneOf(criterion.anyOf, bind)}) NOTNULL`;
     case 'text':
       return `instr(b.search_text, ${bind(criterion.text)}) > 0`;
     case 'site':

@@ -1,9 +1,10 @@
 import type { SqlValue } from '../../ports';
 import type { Reader } from '../../storage/database';
 import type { BookmarkQuery, Cursor, PageRequest, Sort } from '../model';
+import { RANKS_PER_SECOND } from '../projection/visibleRow';
 import { parseSearch } from '../searchQuery';
 import { condition, statementParams, type Bind } from './conditions';
-import { criteriaOf } from './criteria';
+import { criteriaOf, type Criterion } from './criteria';
 import { sourcesOf, type Source } from './sources';
 
 interface Order {
@@ -14,20 +15,30 @@ interface Order {
 
 const ORDERS: Record<Sort, Order> = {
   modified: { columns: ['rank'], descending: true },
-  added: { columns: ['added', 'rank'], descending: true },
-  title: { columns: ['title_key', 'rank'], descending: false },
-  site: { columns: ['site', 'age'], descending: false },
+  added: { columns: ['added', 'id'], descending: true },
+  title: { columns: ['title_key', 'id'], descending: false },
+  site: { columns: ['site', 'age', 'id'], descending: false },
 };
 
 /** Reading this many scattered rows is quicker than walking any index to find them. */
 const FEW = 300;
 
+/** More bookmarks than this under one label fill a page sooner than they can be listed. */
+const MAX_SIEVE = 15_000;
+
 export interface Plan {
-  /** All that follows the column list. The bookmark is `b`. */
-  clauses: string;
+  /** Selects the matches in order: `id`, and their `keys`. */
+  select: string;
   params: SqlValue[];
-  /** The cursor of `b`, as a JSON array. */
-  cursor: string;
+  /** The names of the columns that make a match's cursor. */
+  keys: string[];
+}
+
+/** One way through the bookmarks `b`. */
+interface Walk {
+  from: string;
+  conditions: string[];
+  rank: string;
 }
 
 /**
@@ -39,26 +50,46 @@ export async function planQuery(db: Reader, query: BookmarkQuery, page?: PageReq
   const byRank = order === ORDERS.modified;
   const criteria = await criteriaOf(db, parseSearch(query.search ?? '').terms, query.filter);
   const sources = await sourcesOf(db, criteria, !byRank);
-  const start = startingSource(sources, byRank);
   const { params, bind } = statementParams();
+  const keys = order.columns.map((_, index) => `key${index}`);
+  const orderBy = keys.map((key) => (order.descending ? `${key} DESC` : key)).join();
 
-  // `d` is walked first and gives ranks. Whatever needs only a rank is checked before the row `b` is read.
-  const rank = start ? 'd.position' : 'd.rank';
-  const sieves = sources.filter((source) => source !== start && isSieve(source));
-  const proven = [...(start?.proves ?? []), ...sieves.flatMap((source) => source.proves)];
-  const keys = order.columns.map((column) => (column === 'rank' ? rank : `${start ? 'b' : 'd'}.${column}`));
-  const conditions = [
-    `b.rank = +${rank}`,
-    ...sieves.map((source) => `+${rank} IN (${source.select(bind)})`),
-    ...criteria.filter((criterion) => !proven.includes(criterion)).map((criterion) => condition(criterion, bind, rank)),
-    ...bounds(keys, order, page, bind),
-  ];
-  const from = start ? `(${start.ordered ? start.select(bind) : inRankOrder(start.select(bind))})` : 'bookmarks';
+  function select({ from, conditions, rank }: Walk): string {
+    const columns = order.columns.map((column) => (column === 'rank' ? rank : `b.${column}`));
+    const where = [...conditions, ...bounds(columns, order, page, bind)].join(' AND ') || 'true';
+    return `SELECT b.id, ${columns.map((column, index) => `${column} AS ${keys[index]}`)} FROM ${from} WHERE ${where}`;
+  }
+  const scan = (from: string): Walk => ({ from, conditions: criteria.map((c) => condition(c, bind)), rank: 'b.rank' });
+  const walks =
+    sources.length === 0
+      ? [scan('bookmarks b')]
+      : [indexedWalk(criteria, sources, byRank, bind), scan('unindexed CROSS JOIN bookmarks b USING (id)')];
+  const matches = walks.map(select).join(' UNION ALL ');
+  return { select: `${matches} ORDER BY ${orderBy} LIMIT ${bind(page?.limit ?? -1)}`, params, keys };
+}
+
+/** Walks the best source or else the sort order's index, and checks all that it can before it reads a row. */
+function indexedWalk(criteria: Criterion[], sources: Source[], byRank: boolean, bind: Bind): Walk {
+  const start = startingSource(sources, byRank);
+  const rank = start && 'd.position';
+  // Where the walk gives ranks, a label is checked with no list.
+  const sieves = sources.filter(
+    (source) => source !== start && source.size <= MAX_SIEVE && !(rank && source.proves[0]?.kind === 'labels'),
+  );
+  // A rank ends in its id's last bits, so a sieve also works on an index that holds only ids.
+  const tail = (column: string): string => `${column} % ${RANKS_PER_SECOND}`;
+  const listed = start && (start.ordered ? start.select(bind) : inRankOrder(start.select(bind)));
   return {
-    clauses: `FROM ${from} d CROSS JOIN bookmarks b WHERE ${conditions.join(' AND ')}
-      ORDER BY ${keys.map((key) => (order.descending ? `${key} DESC` : key)).join()} LIMIT ${bind(page?.limit ?? -1)}`,
-    params,
-    cursor: `json_array(${order.columns.map((column) => `b.${column}`).join()})`,
+    from: listed ? `(${listed}) d CROSS JOIN bookmarks b` : 'bookmarks b',
+    conditions: [
+      ...(rank ? [`b.rank = +${rank}`] : []),
+      ...sieves.map(
+        (source) => `${tail(rank ?? 'b.id')} IN (SELECT ${tail('position')} FROM (${source.select(bind)}))`,
+      ),
+      ...criteria.filter((c) => !start?.proves.includes(c)).map((c) => condition(c, bind, rank)),
+      'b.id NOT IN (SELECT id FROM unindexed)',
+    ],
+    rank: rank ?? 'b.rank',
   };
 }
 
@@ -73,9 +104,6 @@ function startingSource(sources: Source[], byRank: boolean): Source | undefined 
   // Full-text hits come first in the list: unlike a label, they cannot be checked from a rank alone.
   return sources.find((source) => source.ordered) ?? (smallest?.size === Infinity ? undefined : smallest);
 }
-
-/** Worth listing in full, so that most rows never have to be read. */
-const isSieve = ({ size, proves }: Source): boolean => size < Infinity && proves[0]?.kind !== 'labels';
 
 function bounds(keys: string[], order: Order, page: PageRequest | undefined, bind: Bind): string[] {
   const compare = (operator: string, cursor?: Cursor): string[] =>

@@ -33,5 +33,6 @@ export async function fewCandidates(
   const source = (await sourcesOf(db, await criteriaOf(db, terms, filter), false)).find(({ size }) => size <= FEW);
   if (!source) return null;
   const { params, bind } = statementParams();
-  return idsOf(await db.all(`SELECT id FROM bookmarks WHERE rank IN (${source.select(bind)})`, params));
+  const indexed = `SELECT id FROM bookmarks WHERE rank IN (${source.select(bind)})`;
+  return idsOf(await db.all(`${indexed} UNION SELECT id FROM unindexed`, params));
 }

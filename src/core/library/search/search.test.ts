@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fold } from '../fold';
 import { matchRanges } from '../highlight';
+import { indexNow } from '../projection';
 import { parseSearch } from '../searchQuery';
 import { content, testLibrary } from '../testing/testLibrary';
 
@@ -99,6 +100,19 @@ test('indexed search returns exactly what a plain scan does, in every order and 
   await library.edit.changeTags({ ids: ids.slice(0, 250) }, { add: ['bread'], remove: ['work'] });
   await library.edit.remove({ ids: ids.slice(200, 330) });
   await library.caughtUp();
+  await library.db.write(indexNow);
+  // Few enough changes that they wait to be indexed.
+  const late = fc.sample(row, { seed: 4, numRuns: 30 });
+  ids.push(...(await library.pulled(late.slice(20))));
+  for (const [n, { title, tags, folderIds, modified }] of late.slice(0, 20).entries()) {
+    await library.behindItsBack(
+      `UPDATE server_bookmarks SET title = '${title}', tags = '${JSON.stringify(tags)}', folders = '[${folderIds}]',
+       modified = ${n % 2 ? modified : 'modified'} WHERE id = ${ids[400 + n]}`,
+      [ids[400 + n]],
+    );
+  }
+  await library.edit.remove({ ids: ids.slice(415, 425) });
+  expect(await library.db.read((db) => db.all('SELECT 1 FROM unindexed'))).toHaveLength(35);
   const all = await library.bookmarks.getMany(ids);
   const copies = new Map();
   for (const { url } of all) copies.set(url, (copies.get(url) ?? 0) + 1);
@@ -132,9 +146,9 @@ test('indexed search returns exactly what a plain scan does, in every order and 
   const byText = (a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b));
   const orders = {
     modified: newer,
-    added: (a, b) => b.addedAt - a.addedAt || newer(a, b),
-    title: (a, b) => byText(fold(a.title || a.site), fold(b.title || b.site)) || newer(b, a),
-    site: (a, b) => byText(a.site, b.site) || newer(a, b),
+    added: (a, b) => b.addedAt - a.addedAt || b.id - a.id,
+    title: (a, b) => byText(fold(a.title || a.site), fold(b.title || b.site)) || a.id - b.id,
+    site: (a, b) => byText(a.site, b.site) || b.addedAt - a.addedAt || a.id - b.id,
   };
 
   await fc.assert(

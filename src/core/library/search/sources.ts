@@ -1,10 +1,10 @@
 import type { Reader } from '../../storage/database';
 import { fold } from '../fold';
 import { END_OF_PREFIX, EVERYTHING } from '../labels';
-import { labelIsOneOf, statementParams, type Bind } from './conditions';
+import { isOneOf, statementParams, type Bind } from './conditions';
 import type { Criterion } from './criteria';
 
-/** A way to list the ranks of all possible matches without reading their rows. */
+/** A way to list the ranks of all possible matches without reading their rows. It is wrong about `unindexed` ones. */
 export interface Source {
   /** A SELECT of one column, named `position`. */
   select(bind: Bind): string;
@@ -71,9 +71,9 @@ async function listed(db: Reader, select: Source['select'], proves: Criterion[])
 
 async function labelled(db: Reader, criterion: Criterion & { kind: 'labels' }): Promise<Source> {
   const { params, bind } = statementParams();
-  const sql = `SELECT total(count) AS size FROM label_counts WHERE ${labelIsOneOf(criterion.anyOf, bind)}`;
+  const sql = `SELECT total(count) AS size FROM label_counts WHERE label ${isOneOf(criterion.anyOf, bind)}`;
   return {
-    select: (bind) => `SELECT rank AS position FROM labels WHERE ${labelIsOneOf(criterion.anyOf, bind)}`,
+    select: (bind) => `SELECT rank AS position FROM labels WHERE label ${isOneOf(criterion.anyOf, bind)}`,
     size: (await db.all<{ size: number }>(sql, params))[0]?.size ?? 0,
     ordered: criterion.anyOf.length === 1,
     proves: [criterion],
