@@ -6,6 +6,7 @@ export const COPY_PROBLEMS: Record<CopyProblem, MessageDescriptor> = {
   unreachable: msg`The site didn't answer.`,
   errorPage: msg`The site answered with an error page.`,
   loginWall: msg`The site asks you to sign in first.`,
+  wall: msg`The site shows a cookie notice or a paywall instead. Open the page and get past it, and Tassel copies the article.`,
   noArticle: msg`The page has no article text.`,
   pdf: msg`This link is a PDF. Only web pages can be kept offline.`,
   media: msg`This link is a video, sound or picture. Only web pages can be kept offline.`,

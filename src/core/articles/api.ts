@@ -20,7 +20,16 @@ export type CopyState = 'kept' | 'cached' | 'queued';
 
 /** Why a page gave no copy. */
 export type CopyProblem =
-  'unreachable' | 'errorPage' | 'loginWall' | 'noArticle' | 'pdf' | 'media' | 'notAPage' | 'tooLarge' | 'notStored';
+  | 'unreachable'
+  | 'errorPage'
+  | 'loginWall'
+  | 'wall'
+  | 'noArticle'
+  | 'pdf'
+  | 'media'
+  | 'notAPage'
+  | 'tooLarge'
+  | 'notStored';
 
 /** A page as the web view rendered it. */
 export interface PageSnapshot {

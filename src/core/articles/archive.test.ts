@@ -38,7 +38,7 @@ it('takes a longer archive, but not an empty one or an error page', async () => 
   expect(await articles.open(await archived('<div>&nbsp;</div>'))).toBeNull();
 });
 
-it('never replaces a copy made from the page itself', async () => {
+it('never replaces an article copied from the page itself', async () => {
   const { articles, saved, archive } = await shelf();
   const id = await saved('/rye', prose('rye'));
   await articles.capture(id);

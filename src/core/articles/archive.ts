@@ -1,7 +1,8 @@
 import type { BookmarkId } from '../library/model';
 import type { Transaction } from '../storage/database';
-import { hasText, mayReplace } from './quality';
+import { getsPastWall, hasText, mayReplace } from './quality';
 import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
+import type { Subject } from './walls';
 
 export interface ArchivedPage {
   bookmarkId: BookmarkId;
@@ -15,7 +16,7 @@ const SHORT_ARCHIVE_CHARACTERS = 1000;
 
 /**
  * Stores what the server archived, after the bookmarks' rows in `server_bookmarks`.
- * It runs inside a pull, so it parses nothing: copies are indexed later, and sanitised when shown.
+ * It runs inside a pull, so it parses no new copy: copies are indexed later, and sanitised when shown.
  */
 export async function storeArchivedPages(tx: Transaction, pages: readonly ArchivedPage[]): Promise<void> {
   if (pages.length === 0) return;
@@ -36,7 +37,9 @@ export async function storeArchivedPages(tx: Transaction, pages: readonly Archiv
     // Left unseen, so that a later pull stores it if there is room by then.
     if (page.html.length * SPACE_PER_TEXT_BYTE > room) continue;
     seen.push([page.bookmarkId, fingerprint]);
-    if (!(await isWanted(tx, page, known[index]?.source ?? null))) continue;
+    const source = known[index]?.source ?? null;
+    if (!(await isWanted(tx, page, source))) continue;
+    if (source === 'page') await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [page.bookmarkId]);
     const bytes = await storeBody(tx, page);
     sizes.push([page.bookmarkId, bytes]);
     room -= bytes;
@@ -49,18 +52,23 @@ export async function storeArchivedPages(tx: Transaction, pages: readonly Archiv
   await tx.run(
     `INSERT INTO articles (bookmark_id, source, bytes)
      SELECT value ->> 0, 'server', value ->> 1 FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET bytes = excluded.bytes, indexed = 0`,
+     ON CONFLICT DO UPDATE SET source = 'server', bytes = excluded.bytes, indexed = 0`,
     [JSON.stringify(sizes)],
   );
   if (sizes.length > 0) tx.touch('articles');
 }
 
 async function isWanted(tx: Transaction, { bookmarkId, html }: ArchivedPage, source: string | null): Promise<boolean> {
-  if (source === 'page' || html.length > MAX_ARCHIVE_CHARACTERS) return false;
+  if (html.length > MAX_ARCHIVE_CHARACTERS) return false;
   if (html.length < SHORT_ARCHIVE_CHARACTERS && !hasText(html)) return false;
   if (source === null) return true;
-  const [old] = await tx.all<{ html: string }>('SELECT html FROM article_bodies WHERE bookmark_id = ?', [bookmarkId]);
-  return mayReplace(old?.html ?? '', html);
+  const [old] = await tx.all<Subject & { html: string }>(
+    `SELECT body.html, body.url, coalesce(bookmarks.title, '') AS title
+     FROM article_bodies body LEFT JOIN bookmarks ON bookmarks.id = bookmark_id WHERE bookmark_id = ?`,
+    [bookmarkId],
+  );
+  // A copy of the page itself has pictures, so it gives way only if it is no article.
+  return !old || (source === 'page' ? getsPastWall : mayReplace)(old.html, html, old);
 }
 
 async function storeBody(tx: Transaction, { bookmarkId, html }: ArchivedPage): Promise<number> {

@@ -2,10 +2,12 @@ import type { BookmarkId } from '../library/model';
 import { duplicateKey } from '../links/duplicateKey';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Context } from './context';
-import { evict, markUsed, readCopy, writeBody, writePictures, type Pictures } from './copies';
+import { evict, hasBody, markUsed, readCopy, writeBody, writePictures, type Pictures } from './copies';
 import { fetchPictures, fetchSnapshot, MAX_PAGE_BYTES } from './fetching';
 import { mayReplace } from './quality';
 import { sanitise } from './sanitise';
+import { textOf } from './text';
+import { isWall } from './walls';
 
 /** Copies a bookmark's page: the text at once, then its pictures. Resolves to null when that worked. */
 export async function capturePage(
@@ -27,6 +29,8 @@ export async function capturePage(
   if (page.html.length > MAX_PAGE_BYTES) return 'tooLarge';
   const extraction = extractor.extractArticle(page);
   if (!extraction.ok) return extraction.problem;
+  // What the user has seen is stored even so, which is the way out for an article that only reads like a wall.
+  if (!snapshot && isWall(textOf(extraction.body.html), bookmark)) return 'wall';
 
   const wanted = new Set<string>();
   const html = sanitise(extraction.body.html, page.url, (url) => (wanted.add(url), url));
@@ -34,7 +38,7 @@ export async function capturePage(
     const old = await readCopy(tx, id);
     // Once the link has been edited, the old copy says nothing about what the page should hold.
     const samePage = old !== null && duplicateKey(old.url) === duplicateKey(bookmark.url);
-    if (samePage && !mayReplace(old.html, html)) return null;
+    if (samePage && !mayReplace(old.html, html, bookmark)) return null;
     if (!samePage || old.html !== html) await writeBody(tx, id, { ...extraction.body, url: bookmark.url, html });
     if (keep) await tx.run('UPDATE articles SET kept = 1 WHERE bookmark_id = ?', [id]);
     await markUsed(tx, id, clock.now());
@@ -46,7 +50,11 @@ export async function capturePage(
   const pictures = await fetchPictures(context, [...wanted], stored, signal);
   if (signal.aborted) return 'unreachable';
   if (pictures.size !== stored.size || [...pictures.keys()].some((url) => !stored.has(url))) {
-    await db.write((tx) => writePictures(tx, id, pictures).then(() => evict(tx)));
+    await db.write(async (tx) => {
+      if (!(await hasBody(tx, id, html))) return;
+      await writePictures(tx, id, pictures);
+      await evict(tx);
+    });
   }
   // So that a download that the network cut short is taken up again.
   return pictures.size < wanted.size && !(await network.current()).online ? 'unreachable' : null;

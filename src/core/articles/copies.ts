@@ -61,15 +61,14 @@ export async function writeBody(tx: Transaction, id: BookmarkId, body: Body): Pr
   await measure(tx, id);
 }
 
-/** Does nothing when the copy was removed while its pictures were on their way. */
+/** A copy can be removed or replaced while its pictures are on their way. */
+export async function hasBody(db: Reader, id: BookmarkId, html: string): Promise<boolean> {
+  return (await db.all('SELECT 1 FROM article_bodies WHERE bookmark_id = ? AND html = ?', [id, html])).length > 0;
+}
+
 export async function writePictures(tx: Transaction, id: BookmarkId, pictures: Pictures): Promise<void> {
   await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [id]);
-  for (const picture of pictures) {
-    await tx.run('INSERT INTO article_pictures SELECT bookmark_id, ?, ? FROM articles WHERE bookmark_id = ?', [
-      ...picture,
-      id,
-    ]);
-  }
+  for (const picture of pictures) await tx.run('INSERT INTO article_pictures VALUES (?, ?, ?)', [id, ...picture]);
   await measure(tx, id);
 }
 

@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { extractArticle } from './extract';
 import { sanitise } from './sanitise';
 import { page, prose } from './testing/shelf';
+import { textOf } from './text';
+import { isWall } from './walls';
 
 const SAMPLES = new URL('../../../../shared/inputs/articles/', import.meta.url);
 const url = 'http://fakehost/test/page.html';
@@ -33,6 +35,7 @@ describe('public sample pages', () => {
     expect(body.title).toBe(JSON.parse(read('expected-metadata.json')).title.replace(/\s+/g, ' '));
     expect(beyond(expected, shown) / total(expected)).toBeLessThanOrEqual(0.05);
     expect(beyond(shown, expected) / total(expected)).toBeLessThanOrEqual(0.1);
+    expect(isWall(textOf(body.html), { url, title: '' })).toBe(false);
   });
 });
 

@@ -9,6 +9,8 @@ import type { WebPageProps } from './types';
 
 /** Time for a page's scripts to fill in its text. */
 export const SETTLE_MS = 1000;
+/** A page loads again once its cookie notice or sign-in is answered. One that never stops is left alone. */
+const MAX_SNAPSHOTS = 3;
 
 const withoutFragment = (url: string): string => url.replace(/#.*/s, '');
 /** iOS asks about the frames in a page too, and those start out blank. */
@@ -17,7 +19,14 @@ const mayLoad = (url: string): boolean => isWebLink(url) || url === 'about:blank
 export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   const view = useRef<WebView<object>>(null);
   const [canGoBack, setCanGoBack] = useState(false);
-  const visit = useRef({ first: url, atFirst: true, token: '', skipped: new Set<string>() }).current;
+  const visit = useRef({
+    first: url,
+    shown: '',
+    atFirst: true,
+    token: '',
+    snapshots: 0,
+    failed: new Set<string>(),
+  }).current;
 
   useImperativeHandle(ref, () => ({
     goBack: () => view.current?.goBack(),
@@ -25,14 +34,15 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   }));
 
   const askForSnapshot = useDebouncedCallback(() => {
-    if (!visit.atFirst || visit.skipped.has(withoutFragment(visit.first))) return;
-    visit.skipped.add(withoutFragment(visit.first));
+    if (!visit.atFirst || visit.failed.has(visit.shown) || ++visit.snapshots > MAX_SNAPSHOTS) return;
     visit.token = devicePorts.random.hex(16);
     view.current?.injectJavaScript(snapshotScript(visit.token));
   }, SETTLE_MS);
 
   function navigated(to: WebViewNavigation): void {
-    visit.atFirst = !to.canGoBack || withoutFragment(to.url) === withoutFragment(visit.first);
+    visit.shown = withoutFragment(to.url);
+    // A consent page that the link was redirected to leads back to the link itself.
+    visit.atFirst = !to.canGoBack || [visit.first, url].map(withoutFragment).includes(visit.shown);
     setCanGoBack(to.canGoBack);
     on.onHistory({
       elsewhere: visit.atFirst || !isWebLink(to.url) ? null : { url: to.url, title: to.title },
@@ -86,7 +96,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
       onNavigationStateChange={navigated}
       onLoad={({ nativeEvent }) => loaded(nativeEvent)}
       onMessage={received}
-      onHttpError={({ nativeEvent }) => visit.skipped.add(withoutFragment(nativeEvent.url))}
+      onHttpError={({ nativeEvent }) => visit.failed.add(withoutFragment(nativeEvent.url))}
       onError={failed}
       onFileDownload={() => on.onFailure('file')}
       onRenderProcessGone={failed}

@@ -50,7 +50,7 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
   }
 
   function copyPage(snapshot?: PageSnapshot): void {
-    if (copying) return;
+    if (copying && !snapshot) return;
     setCopying(true);
     setCopyProblem(null);
     void articles

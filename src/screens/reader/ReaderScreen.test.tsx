@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { WALLS } from '../../core/articles/testing/walls';
 import { pressBack } from '../../device/testing/fakeReactNative';
 import { device, happens, launchConnected } from '../../shell/testing/app';
 import { press } from '../../shell/testing/steps';
@@ -28,12 +29,13 @@ async function openReader({ html, offline, url = URL } = {}) {
 }
 
 /** Finishes loading, and gives the token that the app then sends into the page. */
-async function finishLoading() {
+async function finishLoading({ url = URL, canGoBack = false } = {}) {
   await screen.findByTestId('web-page');
-  await navigate({ url: URL, canGoBack: false });
-  await fire('web-page', 'onLoad', { url: URL });
-  await waitFor(() => expect(scripts()).toHaveLength(1));
-  return /postMessage\(\["(.+?)"/.exec(scripts()[0])[1];
+  const before = scripts().length;
+  await navigate({ url, canGoBack });
+  await fire('web-page', 'onLoad', { url, canGoBack });
+  await waitFor(() => expect(scripts()).toHaveLength(before + 1));
+  return /postMessage\(\["(.+?)"/.exec(scripts()[before])[1];
 }
 
 it('loads only web pages, in a web view that keeps nothing and reaches nothing', async () => {
@@ -81,6 +83,15 @@ it('copies the rendered page, and ignores messages that it did not ask for', asy
   await press('Article view');
   expect((await screen.findByTestId('article')).props.source.html).toContain('Caraway');
   expect(screen.queryByTestId('web-page')).toBeNull();
+});
+
+it.each([URL, 'https://consent.example/ask'])('copies the article once a notice at %s is answered', async (url) => {
+  const { articles, id } = await openReader();
+  const notice = `<html><body>${WALLS.consent}</body></html>`;
+  await fire('web-page', 'onMessage', { data: `${await finishLoading({ url })}\n${url}\n${notice}` });
+  await waitFor(async () => expect((await articles.open(id))?.html).toContain('cookies'));
+  await fire('web-page', 'onMessage', { data: `${await finishLoading({ canGoBack: true })}\n${URL}\n${RENDERED}` });
+  await waitFor(async () => expect((await articles.open(id)).html).toContain('Caraway'));
 });
 
 it('does not take a page that the user went on to for the bookmark', async () => {
