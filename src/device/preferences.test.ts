@@ -25,12 +25,19 @@ test('an unreadable key costs the settings, and not the start of the app', () =>
   expect(afterRestart().get('theme')).toBeNull();
 });
 
-test('clearing replaces the key, and what is set afterwards lasts', () => {
+test('clearing leaves no key, and what is set afterwards lasts under a new one', async () => {
   const preferences = afterRestart();
   preferences.set('filter', 'private');
   const before = device.keychain.get('preferencesKey').value;
-  preferences.clear();
+  await preferences.clear();
+  expect(preferences.get('filter')).toBeNull();
+  expect(device.keychain.size).toBe(0);
   preferences.set('theme', 'dark');
   expect(device.keychain.get('preferencesKey').value).not.toBe(before);
   expect(['filter', 'theme'].map(afterRestart().get)).toEqual([null, 'dark']);
+});
+
+test('a start that stores nothing makes no key', () => {
+  expect(afterRestart().get('theme')).toBeNull();
+  expect(device.keychain.size).toBe(0);
 });

@@ -1,5 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-import { getItem, setItem } from 'expo-secure-store';
+import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { KEYCHAIN_OPTIONS } from './keychain';
 import { getRandomValues } from './random';
@@ -9,6 +9,8 @@ const KEY_NAME = 'preferencesKey';
 const CIPHER = 'AES-256';
 
 let opened: MMKV | undefined;
+/** An empty store's key stays in memory, so that a phone that is signed out holds none. */
+let unsavedKey: string | null = null;
 
 function storedKey(): string | null {
   try {
@@ -21,9 +23,8 @@ function storedKey(): string | null {
 
 function newKey(): string {
   // 24 bytes are 32 characters, where MMKV would silently cut a longer key.
-  const key = btoa(String.fromCharCode(...getRandomValues(new Uint8Array(24))));
-  setItem(KEY_NAME, key, KEYCHAIN_OPTIONS);
-  return key;
+  unsavedKey = btoa(String.fromCharCode(...getRandomValues(new Uint8Array(24))));
+  return unsavedKey;
 }
 
 function open(): MMKV {
@@ -45,9 +46,14 @@ const store = () => (opened ??= open());
 
 export const preferences: Preferences = {
   get: (name) => store().getString(name) ?? null,
-  set: (name, value) => store().set(name, value),
+  set(name, value) {
+    store().set(name, value);
+    if (unsavedKey) setItem(KEY_NAME, unsavedKey, KEYCHAIN_OPTIONS);
+    unsavedKey = null;
+  },
   remove: (name) => void store().remove(name),
-  clear() {
+  async clear() {
+    await deleteItemAsync(KEY_NAME, KEYCHAIN_OPTIONS);
     store().clearAll();
     // A new key makes whatever is left on the disk unreadable. Deleting the file would free it under MMKV's own listeners.
     store().encrypt(newKey(), CIPHER);

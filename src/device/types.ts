@@ -3,7 +3,7 @@ export interface Preferences {
   get(name: string): string | null;
   set(name: string, value: string): void;
   remove(name: string): void;
-  clear(): void;
+  clear(): Promise<void>;
 }
 
 export interface TitledLink {

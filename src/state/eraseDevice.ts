@@ -6,7 +6,7 @@ import { resetPreferences } from './preferences';
 /** The part of a sign-out that lies outside the core. */
 export async function eraseDevice(): Promise<void> {
   resetPreferences();
-  preferences.clear();
+  await preferences.clear();
   await clearTraces();
   await disableLock();
 }

@@ -33,7 +33,7 @@ test('signing out leaves no database, key, setting, cached file or cookie', asyn
   await press('Toggle theme');
   writeFileSync(join(device.disk, 'cache', 'bookmarks.html'), 'an export');
   expect(filesOnDisk()).toContain('tassel.db');
-  const oldSecrets = new Map(device.keychain);
+  expect(device.keychain.has('preferencesKey')).toBe(true);
 
   await press('Settings');
   await press('Sign out');
@@ -42,8 +42,6 @@ test('signing out leaves no database, key, setting, cached file or cookie', asyn
   await field('Server address');
   await waitFor(() => expect(server.accounts.appPasswords).toEqual([]));
   expect(filesOnDisk()).toEqual([]);
-  // As on a new install, the empty settings have a key of their own.
-  expect([...device.keychain.keys()]).toEqual(['preferencesKey']);
-  expect(device.keychain.get('preferencesKey').value).not.toBe(oldSecrets.get('preferencesKey').value);
+  expect([...device.keychain.keys()]).toEqual([]);
   expect(device.callsTo('clearCookies')).toHaveLength(1);
 });

@@ -23,7 +23,7 @@ export const PREFERENCES = {
       preferences.set('b', 'gone');
       preferences.remove('b');
       const before = { a: preferences.get('a'), removed: preferences.get('b') };
-      preferences.clear();
+      await preferences.clear();
       return { ...before, cleared: preferences.get('a'), secret: await secrets.get('a') };
     },
   ],
