@@ -57,7 +57,11 @@ it('names what is wrong with the address or the server, and keeps what was typed
   const mend = phone.nextcloud.intercept(faults.dropRequest);
   await phone.button('Connect').click();
   await phone.see("Can't reach server");
-  await phone.see('Nothing answered');
+  await phone.see('Nothing answered. Check the address and port, and that the server is running.');
+  await address.fill(`${phone.origin.replace('http:', 'https:')}/nextcloud`);
+  await phone.button('Connect').click();
+  await phone.see('start the address with http://');
+  await address.fill(`${phone.origin}/nextcloud`);
   mend();
 
   phone.nextcloud.switches.maintenance = true;

@@ -14,7 +14,7 @@ import { Progress } from './Progress';
 import { ProxyHeaders } from './ProxyHeaders';
 import { UnrevokedNotice } from './UnrevokedNotice';
 import { useConnect } from './useConnect';
-import { ADDRESS_PROBLEMS, CONNECT_PROBLEMS } from './wording';
+import { ADDRESS_PROBLEMS } from './wording';
 
 /** Leaves the address in sight above a failure. */
 const ROOM_ABOVE_FAILURE = 140;
@@ -34,7 +34,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
   const headers = editedHeaders ?? (address.ok && address.value === account?.serverUrl ? storedHeaders() : []);
   const sharing = useShares(({ shares }) => shares.length > 0) && !account;
   const editing = step.kind === 'editing';
-  const failure = editing && step.problem && CONNECT_PROBLEMS[step.problem];
+  const failure = editing && step.failure;
   const name = account && accountName(account);
 
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -1,14 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useRef, useState } from 'react';
-import type { ConnectProblem, ConnectRequest } from '../../core';
+import type { ConnectRequest } from '../../core';
 import { closeLoginTab, openLoginTab } from '../../device/browser';
 import { accountName } from '../../parts/accountName';
 import { session } from '../../state/session';
 import { confirm, showToast } from '../../ui';
+import { explain, type Explanation } from './wording';
 
 export type ConnectStep =
-  | { kind: 'editing'; problem?: ConnectProblem }
+  | { kind: 'editing'; failure?: Explanation }
   | { kind: 'reaching' }
   | { kind: 'waiting'; reopen(): void }
   | { kind: 'checking' };
@@ -63,7 +64,7 @@ export function useConnect(onConnected: () => void): Connecting {
     if (signal.aborted) return;
     if (result.kind === 'connected') return onConnected();
     closeLoginTab();
-    setStep({ kind: 'editing', problem: result.kind === 'failed' ? result.problem : undefined });
+    setStep({ kind: 'editing', failure: result.kind === 'failed' ? explain(result.problem, serverUrl) : undefined });
   }
 
   function cancel(): void {

@@ -22,12 +22,12 @@ export const HEADER_PROBLEMS: Record<HeaderProblem, MessageDescriptor> = {
 
 const cantReach = (cause: MessageDescriptor): Explanation => ({ title: msg`Can't reach server`, cause });
 
-interface Explanation {
+export interface Explanation {
   title: MessageDescriptor;
   cause: MessageDescriptor;
 }
 
-export const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
+const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
   offline: cantReach(msg`This phone is offline. Join a network and try again.`),
   unknownHost: cantReach(
     msg`No server has this name. Check the spelling, and whether you need your home network or VPN.`,
@@ -68,3 +68,9 @@ export const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
     cause: msg`Free some storage space and try again.`,
   },
 };
+
+export function explain(problem: ConnectProblem, serverUrl: string): Explanation {
+  return problem === 'unreachable' && serverUrl.startsWith('http:')
+    ? cantReach(msg`Nothing answered. Check the address and port, and that the server is running.`)
+    : CONNECT_PROBLEMS[problem];
+}
