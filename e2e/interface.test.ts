@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { connectedPhone, openPhone, type Phone } from './testing';
+import { connectedPhone, openPhone, VIEWPORTS, type Phone } from './testing';
 import { libraryOf, listOf } from './testing/list';
 import { addBookmark } from './testing/steps';
 
@@ -67,6 +67,24 @@ test('a double tap opens a menu, and neither chooses from it nor closes it', asy
     expect(await page.getByRole('menu').count()).toBe(1);
     await phone.button('Close').click();
   }
+});
+
+test('a tall sheet stays clear of the Undo toast, and stays put when that goes', async () => {
+  const phone = await connectedPhone({ browser: { viewport: VIEWPORTS.smallPhone } });
+  const { page } = phone;
+  await phone.button('More actions').first().click();
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.button('Delete').click();
+  await phone.button('Undo').waitFor();
+  await phone.button('Browse filters').click();
+  await phone.button('Close').click({ trial: true });
+  const toast = await page.getByTestId('toast').boundingBox();
+  const sheetTop = () => page.getByRole('dialog').evaluate((sheet: HTMLElement) => sheet.offsetTop);
+  const top = await sheetTop();
+  expect(top).toBeGreaterThan(toast.y + toast.height);
+  await phone.button('Undo').click();
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
+  expect(await sheetTop()).toBe(top);
 });
 
 test('a double tap on Connect does not cancel', async () => {

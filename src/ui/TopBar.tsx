@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { heading, useLargeText } from './accessibility';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { GUTTER } from './theme';
+import { Titles } from './Titles';
 
 export interface TopBarProps {
   title: string;
@@ -18,9 +17,8 @@ export interface TopBarProps {
 
 export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps): ReactNode {
   const { t } = useLingui();
-  const large = useLargeText();
   // A title with a subtitle can be a page's, and of any length.
-  const pageLines = large ? 2 : 1;
+  const size = subtitle ? { lines: 1 } : ({ variant: 'heading' } as const);
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -31,20 +29,13 @@ export function TopBar({ title, subtitle, onBack, closes, actions }: TopBarProps
           onPress={onBack}
         />
       )}
-      <View style={[styles.titles, !onBack && styles.titlesFirst]}>
-        <Text
-          variant={subtitle || large ? 'title' : 'heading'}
-          numberOfLines={subtitle ? pageLines : undefined}
-          {...heading(1)}
-        >
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="detail" numberOfLines={large ? 3 : 1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <Titles
+        title={title}
+        subtitle={subtitle}
+        level={1}
+        {...size}
+        style={[styles.titles, !onBack && styles.titlesFirst]}
+      />
       {actions}
     </View>
   );

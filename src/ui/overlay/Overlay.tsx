@@ -10,6 +10,7 @@ import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
 import { useBackButton } from '../useBackButton';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
+import { useRoomForToasts } from './toast';
 
 interface OverlayProps {
   label: string;
@@ -40,6 +41,7 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
   const panel = useRef<ComponentRef<typeof View>>(null);
   const onTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
   const rise = useRise();
+  const paddingTop = insets.top + Math.max(24, useRoomForToasts());
   const dialog = shape === 'dialog';
   useBackButton(onDismiss, onTop);
   useEffect(() => {
@@ -49,7 +51,7 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
     <View style={styles.scrim} {...unreachableIf(!onTop)} onAccessibilityEscape={onDismiss}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-        <View style={[styles.passThrough, dialog ? styles.centre : styles.bottom, { paddingTop: insets.top + 24 }]}>
+        <View style={[styles.passThrough, dialog ? styles.centre : styles.bottom, { paddingTop }]}>
           <Animated.View
             ref={panel}
             role="dialog"

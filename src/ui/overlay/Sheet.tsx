@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { heading, useLargeText } from '../accessibility';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { Titles } from '../Titles';
 import { Overlay } from './Overlay';
 
 export interface SheetProps {
@@ -22,20 +21,10 @@ export interface SheetProps {
 /** Render it while it is open. */
 export function Sheet({ title, subtitle, onDismiss, tall, padded, footer, children }: SheetProps): ReactNode {
   const { t } = useLingui();
-  const large = useLargeText();
   return (
     <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="title" numberOfLines={large ? 4 : 2} {...heading(2)}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="detail" numberOfLines={large ? 3 : 1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <Titles title={title} subtitle={subtitle} level={2} lines={2} style={styles.titles} />
         <IconButton icon="close" label={t`Close`} onPress={onDismiss} />
       </View>
       {tall ? (

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 import { FLOATING_SHADOW, GUTTER, makeStyles, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
 import { useOverlayStack } from './stack';
-import { hideToast, useClearances, useToast } from './toast';
+import { hideToast, useClearances, useToast, useToastHeight } from './toast';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
@@ -28,7 +28,11 @@ export function ToastHost(): ReactNode {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, atTop && styles.atTop]}>
-      <View role="status" style={[styles.slot, { marginTop: insets.top, marginBottom: insets.bottom + clearance }]}>
+      <View
+        role="status"
+        onLayout={({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height)}
+        style={[styles.slot, { marginTop: insets.top, marginBottom: insets.bottom + clearance }]}
+      >
         {toast && (
           <View style={[styles.toast, !action && styles.untouchable]} testID="toast">
             <Text tone="onInverse" style={styles.text}>

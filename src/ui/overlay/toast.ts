@@ -1,4 +1,4 @@
-import { use, useEffect, useId } from 'react';
+import { use, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 import { ActiveScreen } from '../activeScreen';
 import type { Action } from '../Button';
@@ -24,4 +24,15 @@ export function useToastClearance(height: number): void {
     useClearances.setState({ [id]: height });
     return () => useClearances.setState(({ [id]: _gone, ...rest }) => rest, true);
   }, [active, height, id]);
+}
+
+/** Of the toast on show with its margins, or else of the margins alone. */
+export const useToastHeight = create(() => 0);
+
+/** The room that an overlay leaves above itself for toasts. It never shrinks, so that no row moves from under a finger. */
+export function useRoomForToasts(): number {
+  const height = useToastHeight();
+  const [room, setRoom] = useState(height);
+  if (height > room) setRoom(height);
+  return room;
 }
