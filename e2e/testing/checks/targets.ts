@@ -11,6 +11,8 @@ export function smallTargets({ page }: Phone): Promise<string[]> {
     .evaluateAll(
       (controls: HTMLElement[], least) =>
         controls
+          // A card may have left the list since it was found.
+          .filter((control) => control.checkVisibility())
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
           .map(({ ariaLabel, offsetWidth, offsetHeight }) => `"${ariaLabel}" is ${offsetWidth} by ${offsetHeight}`),
       TARGET,

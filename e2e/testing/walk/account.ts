@@ -34,7 +34,7 @@ export async function lock({ phone, say, stop, press, button, control }: Walker)
   await press('Back');
 }
 
-export async function signOut({ phone, say, stop, press, button, text, dialog }: Walker) {
+export async function signOut({ phone, say, stop, press, text, dialog }: Walker) {
   phone.nextcloud.revoke();
   await phone.page.reload();
   await stop('List, session revoked', text('Session revoked — reconnect'));
@@ -50,10 +50,4 @@ export async function signOut({ phone, say, stop, press, button, text, dialog }:
   for (const { id } of web.bookmarks()) web.destroy(id);
   await phone.approveLogin(say('Connect'));
   await stop('List, empty', text('No bookmarks yet — share a link here or tap +'));
-
-  await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));
-  await phone.page.reload();
-  await stop("Can't open", button('Start over'));
-  await press('Start over');
-  await stop('Start over?', dialog);
 }

@@ -2,7 +2,7 @@ import { faults } from '../../../stand-in';
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
-export async function save({ phone, stop, press, type, button, text, field, dialog }: Walker) {
+export async function save({ phone, say, stop, press, type, button, text, field, dialog }: Walker) {
   await press('Add bookmark');
   await stop('Save', field('URL'));
   await press('Save');
@@ -19,6 +19,9 @@ export async function save({ phone, stop, press, type, button, text, field, dial
   await stop('Folder picker', phone.page.getByTestId('folder-option'));
   await press('New folder');
   await stop('New folder', field('Folder name'));
+  await dialog.getByText(say('Inside'), { exact: true }).click();
+  await stop('New folder, parent', text('Create it inside'));
+  await press('Close');
   await type('Folder name', TYPED.folder);
   await press('Create');
   await stop('Save, filed', button('Also file in…'));

@@ -6,11 +6,20 @@ import { connect, lock, signOut } from './account';
 import { browse, read, select } from './list';
 import { organise, settings, transfer } from './settings';
 import { readOnly, save, syncTrouble } from './editing';
+import { cannotOpen, changeAccount, massChanges } from './rare';
 import { usersWords } from './usersWords';
 import { createWalker } from './walker';
 
 /** For a test that takes the walk. */
 export const WALK_TIMEOUT = 600_000;
+
+const EVERY_LEG = [
+  ...[connect, browse, select, read, save, readOnly, syncTrouble, settings, organise, transfer, lock, signOut],
+  ...[massChanges, changeAccount, cannotOpen],
+];
+
+/** What a wide screen lays out differently: the list with the Reader beside it. */
+export const TWO_PANE_LEGS = [connect, select, read];
 
 export interface Stop {
   name: string;
@@ -22,6 +31,7 @@ interface WalkOptions {
   language: Language;
   viewport?: { width: number; height: number };
   fontScale?: number;
+  legs?: typeof EVERY_LEG;
 }
 
 /**
@@ -29,7 +39,7 @@ interface WalkOptions {
  * stop that had it. With SCREENSHOTS=1 it leaves a picture of every stop in e2e/output.
  */
 export async function walk(
-  { language, viewport = VIEWPORTS.phone, fontScale = 1 }: WalkOptions,
+  { language, viewport = VIEWPORTS.phone, fontScale = 1, legs = EVERY_LEG }: WalkOptions,
   inspect: (stop: Stop) => Promise<string[]>,
 ): Promise<string[]> {
   const phone = await openPhone({ browser: { locale: language.locale, viewport } });
@@ -47,20 +57,6 @@ export async function walk(
     for (const problem of await inspect({ name, phone, usersWords: words }))
       if (!firstSeenAt.has(problem)) firstSeenAt.set(problem, name);
   });
-  const legs = [
-    connect,
-    browse,
-    select,
-    read,
-    save,
-    readOnly,
-    syncTrouble,
-    settings,
-    organise,
-    transfer,
-    lock,
-    signOut,
-  ];
   for (const leg of legs) await leg(walker);
   return [...firstSeenAt].map(([problem, name]) => `${name}: ${problem}`);
 }

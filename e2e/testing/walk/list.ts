@@ -32,6 +32,10 @@ export async function select({ stop, press, choose, button, text, dialog }: Walk
     await stop(`Selection, ${sheet}`, dialog);
     await press('Close');
   }
+  await press('More');
+  await choose('Remove tags');
+  await stop('Selection, Remove tags', dialog);
+  await press('Close');
   await press('Delete');
   await stop('Delete?', dialog);
   await press('Delete');
@@ -40,7 +44,7 @@ export async function select({ stop, press, choose, button, text, dialog }: Walk
   await text('Undone').waitFor();
 }
 
-export async function read({ phone, stop, press, choose, type, text, field, dialog }: Walker) {
+export async function read({ phone, say, stop, press, choose, type, text, field, dialog }: Walker) {
   async function open(search: string, title: string) {
     await type('Search', search);
     await field('Search').blur();
@@ -56,7 +60,8 @@ export async function read({ phone, stop, press, choose, type, text, field, dial
   await phone.setOffline(true);
   await open('Write-Ahead', 'Write-Ahead Logging');
   await stop('Reader, offline', text('Page unavailable offline'));
-  await press('More actions');
+  // Beside the list, the cards' menus come first.
+  await phone.button(say('More actions')).last().click();
   await stop('Reader, menu', dialog);
   await choose('Keep offline');
   await press('Back');

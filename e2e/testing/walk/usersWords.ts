@@ -9,13 +9,25 @@ export const TYPED = {
   otherNote: 'Written on the web',
   folder: 'Cycling club',
   nonsense: 'xyzzy plugh',
+  user: 'wren',
   file: 'browser.html',
 };
 
 /** The texts that a screen may show although no catalogue has them, the longest first. */
 export function usersWords({ nextcloud: { web } }: Phone): string[] {
   const words = [
-    ...['Tassel', 'demo @', 'tag:', 'folder:', 'site:', 'is:untagged', 'is:duplicate', 'is:broken', 'utm_source'],
+    ...[
+      'Tassel',
+      'demo @',
+      `${TYPED.user} @`,
+      'tag:',
+      'folder:',
+      'site:',
+      'is:untagged',
+      'is:duplicate',
+      'is:broken',
+      'utm_source',
+    ],
     ...Object.values(TYPED),
     ...web.bookmarks().flatMap(({ title, description, tags }) => [title, description, ...tags]),
     ...web.folders().map(({ title }) => title),

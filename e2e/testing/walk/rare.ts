@@ -1,0 +1,54 @@
+import { TYPED } from './usersWords';
+import type { Walker } from './walker';
+
+/** Starts from an empty library. */
+export async function massChanges({ phone, say, stop, press, button, dialog }: Walker) {
+  const { web } = phone.nextcloud;
+  for (let at = 0; at < 60; at++) web.add({ url: `${TYPED.url}/${at % 30}?utm_source=${at}`, title: TYPED.title });
+  await phone.page.reload();
+  await phone.cards.first().waitFor();
+  await press('Settings');
+  await press('Duplicates');
+  await press('Merge all');
+  await stop('Merge all?', dialog);
+  await press('Cancel');
+  await press('Back');
+  await press('Back');
+  await phone.page.getByRole('button', { name: say('synced') }).waitFor();
+
+  for (const { id } of web.bookmarks()) web.destroy(id);
+  await phone.page.reload();
+  await stop('List, most are gone', button('Upload again'));
+  await press('Remove from phone');
+}
+
+export async function changeAccount({ phone, say, stop, press, text, dialog }: Walker) {
+  const { nextcloud } = phone;
+  nextcloud.revoke();
+  await phone.share(TYPED.url, TYPED.title);
+  await press('Save');
+  await press('Reconnect');
+  nextcloud.addUser(TYPED.user);
+  nextcloud.logins.browserUser = TYPED.user;
+  await phone.approveLogin(say('Connect'));
+  await stop('Switch account?', dialog);
+  await press('Discard and switch');
+
+  await press('Settings');
+  await phone.setOffline(true);
+  await press('Sign out');
+  await dialog.waitFor();
+  await press('Sign out');
+  await stop('Connect, password not revoked', text('Open that page'));
+  await phone.setOffline(false);
+  await phone.approveLogin(say('Connect'));
+  await text('No bookmarks yet — share a link here or tap +').waitFor();
+}
+
+export async function cannotOpen({ phone, stop, press, button, dialog }: Walker) {
+  await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));
+  await phone.page.reload();
+  await stop("Can't open", button('Start over'));
+  await press('Start over');
+  await stop('Start over?', dialog);
+}
