@@ -36,7 +36,7 @@ export function TagInput({ value, onChange, preferred = [], ...field }: TagInput
         onChangeText={(text) => onChange({ tags, typed: text })}
         onSubmitEditing={enter}
         error={problem && tagProblemText(problem)}
-        placeholder={t`Add a tag`}
+        placeholder={t`Type a tag`}
         icon="pound"
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ export async function browse({ phone, stop, press, type, text, field, dialog }: 
     await press('Close');
   }
   await type('Search', 'sourdough');
+  await phone.cards.filter({ hasText: 'Write-Ahead' }).waitFor({ state: 'detached' });
   await stop('Search', phone.page.getByTestId('search-hint'));
   await type('Search', 'couchette');
   await stop('Search, in articles', text('In article text'));

@@ -53,7 +53,7 @@ export async function organise({ phone, stop, press, choose, field, text, dialog
   await press('Trash');
   await stop('Trash', phone.page.getByTestId('trash-item'));
   await press('Empty the trash');
-  await stop('Empty the trash?', dialog);
+  await stop('Empty the trash?', text('Folders stay in the trash. Delete those in Nextcloud on the web.'));
   await press('Delete for ever');
   await press('Restore {name}', { name: 'Garden' });
   await stop('Trash, empty', text('The trash is empty'));

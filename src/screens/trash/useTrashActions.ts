@@ -14,8 +14,10 @@ export interface TrashActions {
 export function useTrashActions(): TrashActions {
   const { edit, trash } = useWorkspace().library;
 
-  async function purge(ids: BookmarkId[], title: string): Promise<void> {
-    const message = t`This can't be undone, here or on your server.`;
+  async function purge(ids: BookmarkId[], title: string, foldersStay = false): Promise<void> {
+    const final = t`This can't be undone, here or on your server.`;
+    const folders = t`Folders stay in the trash. Delete those in Nextcloud on the web.`;
+    const message = foldersStay ? `${final}\n\n${folders}` : final;
     if (!(await confirm({ title, message, confirmLabel: t`Delete for ever`, destructive: true }))) return;
     await edit.purge(ids);
     showToast(t`Deleted for ever`);
@@ -24,7 +26,8 @@ export function useTrashActions(): TrashActions {
   async function empty(): Promise<void> {
     const ids = (await trash.bookmarks(Number.MAX_SAFE_INTEGER)).map(({ id }) => id);
     const count = ids.length;
-    await purge(ids, plural(count, { one: 'Delete # bookmark for ever?', other: 'Delete # bookmarks for ever?' }));
+    const title = plural(count, { one: 'Delete # bookmark for ever?', other: 'Delete # bookmarks for ever?' });
+    await purge(ids, title, (await trash.folders()).length > 0);
   }
 
   const restoring = (work: () => Promise<void>): void =>
