@@ -5,11 +5,11 @@ import { listOf } from './testing/list';
 import { openFromSettings, pressInDialog } from './testing/steps';
 
 const LIBRARY = libraryOf(
-  ['Kitchen'],
   [
     { url: 'https://example.org/rye', title: 'Rye', tags: ['bread'], folders: ['Kitchen'] },
     { url: 'https://example.org/stale', title: 'Stale' },
   ],
+  ['Kitchen'],
 );
 const READ_FAILED = "Couldn't read the library on this phone";
 const CRASHED = "Tassel couldn't show this";

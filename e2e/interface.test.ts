@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, openPhone, VIEWPORTS, type Phone } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 import { addBookmark } from './testing/steps';
 
 const links = (count: number) => libraryOf(Array.from({ length: count }, () => ({})));

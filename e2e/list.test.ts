@@ -1,14 +1,12 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, EMPTY_LIBRARY, expectAccessible, VIEWPORTS } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 
 const BREAD = { title: 'Bread', url: 'https://www.bakery.example/loaf?a=1' };
 
 test('a card shows its title, domain, three tags and folder', async () => {
-  const library = libraryOf(
-    [{ ...BREAD, tags: ['a', 'b', 'c', 'd', 'e'], folders: [0] }],
-    [{ title: 'Kitchen', parent: null }],
-  );
+  const library = libraryOf([{ ...BREAD, tags: ['a', 'b', 'c', 'd', 'e'], folders: ['Kitchen'] }], ['Kitchen']);
   const phone = await connectedPhone({ library });
   const words = async () => (await phone.cards.innerText()).match(/[+\w.]+/g);
   await expect.poll(words).toEqual(['B', 'Bread', 'bakery.example', 'Kitchen', 'a', 'b', 'c', '+2']);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 
 const TEN = libraryOf(Array.from({ length: 10 }, (_, index) => ({ tags: index % 4 === 0 ? ['news'] : [] })));
 
@@ -41,11 +42,8 @@ test('a filter narrows the search, outlasts a restart, and goes when its tag doe
 });
 
 test('a folder chip includes subfolders, and goes when its folder does', async () => {
-  const folders = [
-    { title: 'Kitchen', parent: null },
-    { title: 'Baking', parent: 0 },
-  ];
-  const phone = await connectedPhone({ library: libraryOf([{ folders: [0] }, {}, { folders: [1] }, {}, {}], folders) });
+  const bookmarks = [{ folders: ['Kitchen'] }, {}, { folders: ['Kitchen/Baking'] }, {}, {}];
+  const phone = await connectedPhone({ library: libraryOf(bookmarks, ['Kitchen', 'Kitchen/Baking']) });
   const list = listOf(phone);
   await list.chip('Kitchen').click();
   await expect.poll(list.titles).toEqual(['Link 0', 'Link 2']);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, type Phone } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 
 const tagged = ({ nextcloud }: Phone, tag: string) =>
   nextcloud.web
@@ -50,7 +51,7 @@ test('all that match can be selected, also those not yet on screen, and one left
 });
 
 test('a selection can be untagged, moved, shared and exported', async () => {
-  const library = libraryOf([{ tags: ['old'] }, { tags: ['old'] }], [{ title: 'Archive', parent: null }]);
+  const library = libraryOf([{ tags: ['old'] }, { tags: ['old'] }], ['Archive']);
   const phone = await connectedPhone({ library });
   const list = listOf(phone);
   const more = async (item: string) => {

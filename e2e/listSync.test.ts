@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, expectAccessible, type Phone } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 
 const many = (length: number) => libraryOf(Array.from({ length }, () => ({})));
 

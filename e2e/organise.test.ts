@@ -11,12 +11,12 @@ async function act(phone, name, action) {
 }
 
 const KITCHEN = libraryOf(
-  ['Kitchen', 'Kitchen/Baking', 'Garden'],
   [
     { url: RYE, title: 'Rye', tags: ['Bread'], folders: ['Kitchen/Baking'] },
     { url: SPELT, title: 'Spelt', tags: ['bread', 'grain'], folders: ['Kitchen'] },
     { url: OATS, title: 'Oats', tags: ['grain', 'ci/cd'], folders: ['Garden'] },
   ],
+  ['Kitchen', 'Kitchen/Baking', 'Garden'],
 );
 
 test('folders show their counts, and open as a filter that includes subfolders', async () => {
@@ -100,11 +100,11 @@ test('duplicates merge with every tag, folder and note, once the notes fit', asy
   const [one, two] = ['a', 'b'].map((letter) => letter.repeat(600));
   const phone = await connectedPhone({
     library: libraryOf(
-      ['A', 'B'],
       [
-        { url: `${RYE}?utm_source=mail`, title: 'Rye', description: one, tags: ['x'], folders: ['A'] },
+        { url: `${RYE}?utm_source=mail`, title: 'Rye', description: one, added: 1, tags: ['x'], folders: ['A'] },
         { url: `${RYE}/`, description: two, tags: ['y'], folders: ['B'] },
       ],
+      ['A', 'B'],
     ),
   });
   await openFromSettings(phone, 'Duplicates');
@@ -177,10 +177,10 @@ test('a large tree opens branch by branch, and the trash restores a folder and c
 
 test('all duplicates whose notes fit merge at once, and the rest are left to review', async () => {
   const pair = (url: string, notes: string[]) =>
-    notes.map((description, at) => ({ url: `${url}?utm_source=${at}`, description, tags: [`t${at}`] }));
+    notes.map((description, at) => ({ url: `${url}?utm_source=${at}`, description, tags: [`t${at}`], added: 1 + at }));
   const tooLong = ['a', 'b'].map((letter) => letter.repeat(600));
   const phone = await connectedPhone({
-    library: libraryOf([], [...pair(RYE, ['a', 'b']), ...pair(SPELT, ['', 'c']), ...pair(OATS, tooLong)]),
+    library: libraryOf([...pair(RYE, ['a', 'b']), ...pair(SPELT, ['', 'c']), ...pair(OATS, tooLong)]),
   });
   await openFromSettings(phone, 'Duplicates');
   await phone.button('Merge all').click();

@@ -24,14 +24,11 @@ const option = (phone, name) => phone.page.getByTestId('folder-option').and(phon
 
 test('acceptance check 4: typing "re" suggests both tags, the more used first', async () => {
   const phone = await adding(
-    libraryOf(
-      [],
-      [
-        { url: 'https://example.com/1', tags: ['reading', 'bread'] },
-        { url: 'https://example.com/2', tags: ['recipes', 'bread'] },
-        { url: 'https://example.com/3', tags: ['recipes', 'bread'] },
-      ],
-    ),
+    libraryOf([
+      { url: 'https://example.com/1', tags: ['reading', 'bread'] },
+      { url: 'https://example.com/2', tags: ['recipes', 'bread'] },
+      { url: 'https://example.com/3', tags: ['recipes', 'bread'] },
+    ]),
   );
   await phone.field('Tags').pressSequentially('re');
   await expect.poll(() => texts(phone, 'tag-suggestion')).toEqual(['recipes', 'reading']);
@@ -78,7 +75,7 @@ test('acceptance check 6: a bookmark saved offline is pending, and is sent on co
 
 test('a new folder can go inside another, found by search among many', async () => {
   const many = Array.from({ length: 2000 }, (_, at) => `Shelf ${at}`);
-  const phone = await adding(libraryOf([...many, 'Travel', 'Travel/Cafés']));
+  const phone = await adding(libraryOf([], [...many, 'Travel', 'Travel/Cafés']));
   await phone.button('Folder').click();
   await option(phone, 'Shelf 0').waitFor();
   expect(await phone.page.getByTestId('folder-option').count()).toBeLessThan(100);
@@ -163,7 +160,7 @@ test('tracking is removed in plain sight, and one tap keeps it', async () => {
 
 test('typing a link that is saved adds to that bookmark and loses nothing', async () => {
   const stored = { url: LINK, title: 'Rye', description: 'old note', tags: ['bread'], folders: ['Kitchen'] };
-  const phone = await adding(libraryOf(['Kitchen'], [stored]), 'Example.org/rye/');
+  const phone = await adding(libraryOf([stored], ['Kitchen']), 'Example.org/rye/');
   await phone.see('Already saved');
   await phone.field('Tags').fill('later');
   await phone.field('Description').fill('new note');
@@ -177,12 +174,12 @@ test('typing a link that is saved adds to that bookmark and loses nothing', asyn
 test('the tags and folder used for a site are offered', async () => {
   const phone = await adding(
     libraryOf(
-      ['Kitchen'],
       [
         { url: 'https://example.com/1', tags: ['news'] },
         { url: 'https://example.com/2', tags: ['news'] },
         { url: 'https://www.example.org/wheat', tags: ['bread'], folders: ['Kitchen'] },
       ],
+      ['Kitchen'],
     ),
   );
   await expect.poll(() => texts(phone, 'tag-suggestion')).toEqual(['bread', 'news']);
@@ -194,7 +191,7 @@ test('the tags and folder used for a site are offered', async () => {
 
 test('editing keeps an address that could not be typed, and the folders that were not touched', async () => {
   const url = 'ftp://files.example.org/pub/';
-  const phone = await editing(libraryOf(['A', 'B', 'C', 'D'], [{ url, title: 'Mirror', folders: ['A', 'B'] }]));
+  const phone = await editing(libraryOf([{ url, title: 'Mirror', folders: ['A', 'B'] }], ['A', 'B', 'C', 'D']));
   await phone.button('Folder').click();
   await option(phone, 'C').click();
   await phone.button('Also file in…').click();
@@ -207,7 +204,7 @@ test('editing keeps an address that could not be typed, and the folders that wer
 });
 
 test("editing refuses another bookmark's link, and Delete asks first", async () => {
-  const phone = await editing(libraryOf([], [{ url: 'https://example.org/spelt' }, { url: LINK }]));
+  const phone = await editing(libraryOf([{ url: LINK }, { url: 'https://example.org/spelt' }]));
   await phone.field('URL').fill('https://example.org/spelt');
   await phone.button('Save').click();
   await phone.see('Another bookmark already has this URL');
@@ -220,7 +217,7 @@ test("editing refuses another bookmark's link, and Delete asks first", async () 
 
 test('notes that together are too long for a saved link are shown, not cut', async () => {
   const [old, added] = ['a', 'b'].map((letter) => letter.repeat(600));
-  const phone = await adding(libraryOf([], [{ url: LINK, description: old }]));
+  const phone = await adding(libraryOf([{ url: LINK, description: old }]));
   await phone.field('Description').fill(added);
   await phone.button('Save').click();
   await phone.see('What you entered has been added below.');

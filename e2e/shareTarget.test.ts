@@ -16,7 +16,7 @@ test('acceptance check 3: a shared article opens filled in, and Save puts it on 
 });
 
 test("a bare link gets its page's title, and the next share is offered the last folder", async () => {
-  const phone = await connectedPhone({ library: libraryOf(['Later']) });
+  const phone = await connectedPhone({ library: libraryOf([], ['Later']) });
   await phone.share(`${phone.origin}/pages/sourdough`);
   await expect.poll(() => phone.field('Title').inputValue()).toMatch(/sourdough loaf/);
   await phone.button('Folder').click();
@@ -30,7 +30,7 @@ test("a bare link gets its page's title, and the next share is offered the last 
 });
 
 test('a link that is saved opens for editing', async () => {
-  const phone = await connectedPhone({ library: libraryOf([], [{ url: LINK, title: 'My title' }]) });
+  const phone = await connectedPhone({ library: libraryOf([{ url: LINK, title: 'My title' }]) });
   await phone.share('https://Example.org/kettle/?utm_source=app', 'Their title');
   await phone.see('Already saved');
   expect(await phone.field('Title').inputValue()).toBe('My title');

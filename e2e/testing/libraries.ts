@@ -1,18 +1,19 @@
 import { foldersAt, type Library, type LibraryBookmark } from '../../stand-in';
 import type { Phone } from './phone';
 
-type Entry = Partial<Omit<LibraryBookmark, 'folders'>> & { url: string; folders?: string[] };
+type Entry = Partial<Omit<LibraryBookmark, 'folders'>> & { folders?: string[] };
 
-/** A small library, oldest bookmark first. Folders are paths such as "Kitchen/Baking", each after its parent. */
-export function libraryOf(paths: string[], entries: Entry[] = []): Library {
+/** Bookmarks in the list's order, newest first. Folders are paths such as "Kitchen/Baking", each after its parent. */
+export function libraryOf(entries: Entry[], paths: string[] = []): Library {
   return {
     folders: foldersAt(paths),
     bookmarks: entries.map(({ folders = [], ...entry }, at) => ({
-      title: entry.url,
+      url: `https://example.org/${at}`,
+      title: entry.url ?? `Link ${at}`,
       description: '',
       tags: [],
-      added: 1_700_000_000 + at,
-      lastmodified: 1_700_000_000 + at,
+      added: 1_700_000_000 - at,
+      lastmodified: 1_700_000_000 - at,
       ...entry,
       folders: folders.map((path) => paths.indexOf(path)),
     })),

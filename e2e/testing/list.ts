@@ -1,22 +1,4 @@
-import type { Library, LibraryBookmark } from '../../stand-in';
 import type { Phone } from './phone';
-
-/** Bookmarks in the list's order: the first was changed last. Folders are named by their index. */
-export function libraryOf(bookmarks: Partial<LibraryBookmark>[], folders: Library['folders'] = []): Library {
-  return {
-    folders,
-    bookmarks: bookmarks.map((fields, index) => ({
-      url: `https://example.org/${index}`,
-      title: `Link ${index}`,
-      description: '',
-      tags: [],
-      folders: [],
-      added: 1_600_000_000 - index,
-      lastmodified: 1_700_000_000 - index,
-      ...fields,
-    })),
-  };
-}
 
 export function listOf({ page, cards }: Phone) {
   const exactly = (role: 'button' | 'checkbox', name: string) => page.getByRole(role, { name, exact: true });
