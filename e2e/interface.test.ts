@@ -58,6 +58,7 @@ test('cards are in the document in the order in which they are shown', async () 
 test('a double tap opens a menu, and neither chooses from it nor closes it', async () => {
   const phone = await connectedPhone({ library: links(8) });
   const { page } = phone;
+  await phone.button('More actions').nth(6).waitFor();
   await stopTime(phone);
   for (const card of [0, 6]) {
     const { x, y } = await phone.button('More actions').nth(card).boundingBox();
@@ -75,6 +76,7 @@ test('a tall sheet stays clear of the Undo toast, and stays put when that goes',
   const { page } = phone;
   await phone.button('More actions').first().click();
   await page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.stretchTimers();
   await phone.button('Delete').click();
   await phone.button('Undo').waitFor();
   await phone.button('Browse filters').click();

@@ -55,6 +55,7 @@ test('a card can be copied, shared, deleted and brought back', async () => {
   await phone.page.getByRole('dialog', { name: 'Share sheet (simulated)' }).getByText(BREAD.url).waitFor();
   await phone.button('Close').click();
 
+  await phone.stretchTimers();
   await list.choose('Bread', 'Delete');
   await phone.button('Delete').click();
   await expect.poll(() => phone.nextcloud.web.trashed()).toHaveLength(1);

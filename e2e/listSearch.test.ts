@@ -107,7 +107,7 @@ test('hits in article text come below the ordinary matches, and cards show their
   await phone.field('Search').fill('banneton');
   await phone.see('In article text');
   const hit = phone.page.getByTestId('article-hit');
-  expect(await list.titles()).toEqual(['Banneton shop']);
+  await expect.poll(list.titles).toEqual(['Banneton shop']);
   expect(await hit.getByTestId('highlight').innerText()).toBe('banneton');
   expect((await hit.boundingBox()).y).toBeGreaterThan((await phone.cards.boundingBox()).y);
   await hit.click();

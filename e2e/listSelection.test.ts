@@ -20,6 +20,7 @@ test('a long press selects; the selection is tagged, and that is undone', async 
   await list.card('Link 2').click();
   await phone.see('2 selected');
 
+  await phone.stretchTimers();
   await phone.button('Add tags').click();
   await phone.field('Tags').fill('later');
   await phone.button('Add').click();
@@ -41,6 +42,7 @@ test('all that match can be selected, also those not yet on screen, and one left
   await list.card('Link 2').click();
   await phone.see('119 selected');
 
+  await phone.stretchTimers();
   await phone.button('Delete').click();
   await phone.see('Delete 119 bookmarks?');
   await phone.button('Delete').click();

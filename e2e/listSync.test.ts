@@ -25,11 +25,12 @@ test('the indicator follows sync, and a conflict is pointed out', async () => {
   await expect.poll(list.status).toBe('pending 1');
   await list.card('Mine').getByTestId('mark-pending').waitFor();
 
-  const { web, switches } = phone.nextcloud;
+  const { web } = phone.nextcloud;
   web.edit(web.find('https://example.org/1').id, { title: 'Theirs' });
-  switches.delayMs = 300;
+  const held = phone.nextcloud.hold(/^PUT/);
   await phone.setOffline(false);
   await phone.see('syncing');
+  held.release();
   await phone.see('A conflict came up. Your edit was kept.');
   await expectAccessible(phone);
   await phone.button('Dismiss').click();
@@ -91,6 +92,7 @@ test('a new bookmark shows at the top, but does not move a list that was scrolle
   await comeBack(phone);
   await phone.button('Back').click();
   await phone.see('1,002 bookmarks');
+  await expect.poll(atRest, { interval: 300 }).toBe(true);
   expect(await topOf(watched)).toBe(before);
 
   await list.scroller.evaluate((element) => void (element.scrollTop = 0));

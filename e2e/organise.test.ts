@@ -45,6 +45,7 @@ test('a folder is created, renamed, moved, deleted and brought back', async () =
     .poll(() => foldersOnServer(phone))
     .toEqual(['Garden', 'Garden/Food', 'Garden/Food/Baking', 'Garden/Herbs']);
 
+  await phone.stretchTimers();
   await act(phone, 'Baking', 'Delete');
   await pressInDialog(phone, 'Delete');
   await expect.poll(() => onServer(phone, RYE)).toBeUndefined();
@@ -140,7 +141,7 @@ test('the trash restores and deletes for ever, and leaves out what is alive else
   await phone.connect();
   await openFromSettings(phone, 'Trash');
   await phone.button('Restore Rye').waitFor();
-  expect(await phone.page.getByTestId('trash-item').count()).toBe(2);
+  await expect.poll(() => phone.page.getByTestId('trash-item').count()).toBe(2);
   await expectAccessible(phone);
 
   await phone.button('Restore Rye').click();
@@ -167,6 +168,7 @@ test('a large tree opens branch by branch, and the trash restores a folder and c
 
   await phone.button('Back').click();
   await phone.button('Trash').click();
+  await phone.button('Restore Spelt').waitFor();
   await phone.button('Restore Garden').click();
   await expect.poll(() => onServer(phone, OATS)?.folders).toEqual(['Garden']);
   await phone.button('Empty the trash').click();
@@ -183,6 +185,7 @@ test('all duplicates whose notes fit merge at once, and the rest are left to rev
     library: libraryOf([...pair(RYE, ['a', 'b']), ...pair(SPELT, ['', 'c']), ...pair(OATS, tooLong)]),
   });
   await openFromSettings(phone, 'Duplicates');
+  await phone.stretchTimers();
   await phone.button('Merge all').click();
   await pressInDialog(phone, 'Merge');
   await phone.see('Merged 2 extra copies');

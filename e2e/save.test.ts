@@ -117,6 +117,7 @@ test('bad input is named beside its field and stays, and nothing is saved', asyn
 
 test('a slow title holds up nothing, arrives after Save, and never replaces a typed one', async () => {
   const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.stretchTimers();
   const held = [];
   await phone.context.route('https://example.org/**', (route) => held.push(route));
   async function answer(title) {

@@ -11,7 +11,7 @@ test('acceptance check 3: a shared article opens filled in, and Save puts it on 
   expect(await phone.field('Title').inputValue()).toBe('Descaling a kettle 🍞');
   await phone.button('Save').click();
   await phone.see(/^Saved$/);
-  await expect.poll(() => onServer(phone, LINK)?.title, { timeout: 5000 }).toBe('Descaling a kettle 🍞');
+  await expect.poll(() => onServer(phone, LINK)?.title).toBe('Descaling a kettle 🍞');
   expect(phone.requests).not.toContain(LINK);
 });
 

@@ -24,7 +24,7 @@ export async function browse({ phone, stop, press, type, text, field, dialog }: 
   await phone.page.reload();
 }
 
-export async function select({ stop, press, choose, button, text, dialog }: Walker) {
+export async function select({ phone, stop, press, choose, button, text, dialog }: Walker) {
   await press('More actions');
   await choose('Select');
   await stop('Selection', button('Cancel selection'));
@@ -39,6 +39,7 @@ export async function select({ stop, press, choose, button, text, dialog }: Walk
   await press('Close');
   await press('Delete');
   await stop('Delete?', dialog);
+  await phone.stretchTimers();
   await press('Delete');
   await stop('List, deleted', button('Undo'));
   await press('Undo');
