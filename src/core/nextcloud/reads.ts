@@ -83,15 +83,20 @@ function flatten(topLevel: unknown[]): RemoteFolder[] {
 /** Bookmark ids by folder id. It comes from a cache on the server, so it can be out of date. */
 export type FolderContents = Map<number, Set<number>>;
 
-export async function folderContents(server: Server): Promise<FolderContents> {
+const ENTRIES_PER_TASK = 20_000;
+
+/** `endTask` lets the screen have a turn: after the reply has been parsed, and now and then in a long one. */
+export async function folderContents(server: Server, endTask?: () => Promise<unknown>): Promise<FolderContents> {
   const contents: FolderContents = new Map();
   const reply = await get(server, `folder/${REMOTE_ROOT}/childorder?layers=-1`, WHOLE_LIBRARY);
   const queue = [{ id: REMOTE_ROOT, children: parseReply(v.object({ data: AnyArray }), reply).data }];
+  let entries = 0;
   for (const folder of queue) {
     const ids = new Set<number>();
     contents.set(folder.id, ids);
     // One entry for every bookmark in the library: too many to run a schema on in one task.
     for (const entry of folder.children as ({ type?: unknown; id?: unknown; children?: unknown } | null)[]) {
+      if (entries++ % ENTRIES_PER_TASK === 0) await endTask?.();
       if (!Number.isSafeInteger(entry?.id)) continue;
       const { type, id, children } = entry as { type: unknown; id: number; children: unknown };
       if (type === 'bookmark') ids.add(id);

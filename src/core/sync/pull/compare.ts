@@ -1,5 +1,6 @@
 import { folderContents, listBookmarks, tagCounts } from '../../nextcloud/reads';
 import { together } from '../../support/together';
+import { endTask } from '../endTask';
 import { fenced, takeMark } from '../serverState/fence';
 import { pullFolders } from './folders';
 import { lastSweep } from './memory';
@@ -39,7 +40,7 @@ export async function compare(run: Run, afterSweep: boolean): Promise<Outcome> {
   };
   const { mark, findings, sightings } = round;
   const [listed, counts, seenAfter] = await together([
-    folderContents(server),
+    folderContents(server, () => endTask(db)),
     tagCounts(server),
     pullNewest(run, findings),
   ]);

@@ -34,7 +34,7 @@ export function createDesk(parts: Omit<PushContext, 'survey' | 'strikes'>): Desk
     sent: { single: 0, bulk: 0 },
     moves: { single: 0, bulk: 0 },
     newSurvey(turn) {
-      const survey = createSurvey(server, userId, { shared: turn === 'bulk' });
+      const survey = createSurvey(db, server, userId, { shared: turn === 'bulk' });
       return turn === 'bulk' ? (bulkSurvey = survey) : survey;
     },
     async hold(ops, job) {

@@ -2,6 +2,8 @@ import { trashedUrls } from '../../nextcloud/lookups';
 import { folderContents, folderTree, mayWriteToShare } from '../../nextcloud/reads';
 import type { RemoteFolder } from '../../nextcloud/replies';
 import type { Server } from '../../nextcloud/server';
+import type { Database } from '../../storage/database';
+import { endTask } from '../endTask';
 
 export type Tree = Map<number, RemoteFolder>;
 
@@ -18,7 +20,7 @@ export interface Survey {
   forgetTree(): void;
 }
 
-export function createSurvey(server: Server, userId: string, { shared }: { shared: boolean }): Survey {
+export function createSurvey(db: Database, server: Server, userId: string, { shared }: { shared: boolean }): Survey {
   const permissions = new Map<number, Promise<boolean>>();
   const readAgainFor = new Set<number>();
   let folders: Promise<Tree> | undefined;
@@ -40,7 +42,7 @@ export function createSurvey(server: Server, userId: string, { shared }: { share
       return (await tree()).get(remoteId);
     },
     async lists(remoteId) {
-      listed ??= folderContents(server).then((contents) => [...contents.values()]);
+      listed ??= folderContents(server, () => endTask(db)).then((contents) => [...contents.values()]);
       return (await listed).some((ids) => ids.has(remoteId));
     },
     urlInTrash: async (remoteId) => (await (trash ??= trashedUrls(server))).get(remoteId),
