@@ -45,6 +45,7 @@ export const USUAL_SETTINGS = 'PRAGMA cache_size = -5000; PRAGMA wal_autocheckpo
 const BATCH_SETTINGS = 'PRAGMA cache_size = -64000; PRAGMA wal_autocheckpoint = 0';
 
 interface Batch {
+  steps: number;
   undoneBy?: { error: unknown };
 }
 
@@ -94,16 +95,17 @@ export function createDatabase(connection: SqlConnection): Database {
   const commitBatch = (): Promise<void> => forOpenBatch(commit);
 
   /** Each part can take a while, so queries get a turn between them. */
-  async function finishBatch(): Promise<void> {
+  async function finishBatch(batch: Batch): Promise<void> {
     await enqueue(() => forOpenBatch(runLastJobs));
     await enqueue(commitBatch);
-    // If it fails, all is safe in the log, and a later commit tries again.
-    await enqueue(() => connection.exec('PRAGMA wal_checkpoint')).catch(() => undefined);
+    // What one step wrote can wait in the log for an ordinary commit, and so can what this fails to copy.
+    if (batch.steps > 1) await enqueue(() => connection.exec('PRAGMA wal_checkpoint')).catch(() => undefined);
   }
 
   async function transact<T>(job: (tx: Transaction) => Promise<T>, batch?: Batch): Promise<T> {
     if (batch?.undoneBy) throw batch.undoneBy.error;
     if (open?.batch !== batch) await commitBatch();
+    if (batch) batch.steps++;
     const touched = new Set<Topic>();
     const result = await orRollBack(async () => {
       if (!open) {
@@ -129,8 +131,8 @@ export function createDatabase(connection: SqlConnection): Database {
     read: (job) => enqueue(() => job(connection)),
     write: (job) => enqueue(() => transact(job)),
     async batch(steps) {
-      const batch: Batch = {};
-      const result = await steps((job) => enqueue(() => transact(job, batch))).finally(finishBatch);
+      const batch: Batch = { steps: 0 };
+      const result = await steps((job) => enqueue(() => transact(job, batch))).finally(() => finishBatch(batch));
       if (batch.undoneBy) throw batch.undoneBy.error;
       return result;
     },

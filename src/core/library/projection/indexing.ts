@@ -21,8 +21,8 @@ const labelsOf = (version: keyof typeof HAVING): string =>
  */
 export async function indexLater(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
   await tx.run(
-    `INSERT OR IGNORE INTO unindexed
-     SELECT value, rank, labels, search_text FROM json_each(?) LEFT JOIN bookmarks b ON b.id = value`,
+    `INSERT INTO unindexed SELECT value, rank, labels, search_text FROM json_each(?) LEFT JOIN bookmarks b ON b.id = value
+     WHERE value NOT IN (SELECT id FROM unindexed)`,
     [JSON.stringify(ids)],
   );
   tx.beforeCommit(leaveFewWaiting);

@@ -36,7 +36,8 @@ export const VISIBLE_SCHEMA = `
 
   CREATE TABLE labels (label TEXT, rank INTEGER, PRIMARY KEY (label, rank)) WITHOUT ROWID;
   -- Bookmarks that search and labels have yet to catch up with, and what those two still hold for each.
-  CREATE TABLE unindexed (id INTEGER PRIMARY KEY, rank INTEGER, labels TEXT, search_text TEXT);
+  -- With no key, a new row goes at the end and disturbs no other page.
+  CREATE TABLE unindexed (id INTEGER NOT NULL, rank INTEGER, labels TEXT, search_text TEXT);
 
   CREATE TABLE label_counts (label TEXT PRIMARY KEY, name TEXT, count INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE duplicated_keys (duplicate_key TEXT PRIMARY KEY) WITHOUT ROWID;

@@ -25,12 +25,17 @@ const COLUMNS = [
   'broken',
   'missing',
 ];
-const INCOMING = COLUMNS.map((column) => `excluded.${column}`);
+const incoming = (columns: string[]): string => columns.map((column) => `excluded.${column}`).join();
+// Setting the remote id rewrites its index entry, even to the same value, so only RELINK does.
+const CONTENT = COLUMNS.filter((column) => column !== 'remote_id');
 const UPSERT = `
   INSERT INTO server_bookmarks (id, ${COLUMNS})
-  SELECT value ->> 0, ${COLUMNS.map((_, index) => `value ->> ${index + 1}`)} FROM json_each(?) WHERE true
-  ON CONFLICT (id) DO UPDATE SET (${COLUMNS}) = (${INCOMING}) WHERE (${COLUMNS}) IS NOT (${INCOMING})
+  SELECT value ->> 0, ${COLUMNS.map((_, index) => `value ->> ${index + 1}`)} FROM jsonb_each(?) WHERE true
+  ON CONFLICT (id) DO UPDATE SET (${CONTENT}) = (${incoming(CONTENT)}) WHERE (${COLUMNS}) IS NOT (${incoming(COLUMNS)})
   RETURNING id`;
+const RELINK = `
+  UPDATE server_bookmarks AS b SET remote_id = value ->> 1 FROM json_each(?)
+  WHERE b.id = value ->> 0 AND remote_id IS NOT value ->> 1`;
 
 /** Writes only the rows that differ, and returns their ids. The caller refreshes their visible rows. */
 export async function writeBookmarks(
@@ -59,6 +64,7 @@ export async function writeBookmarks(
     0,
   ]);
   const changed = idsOf(await tx.all(UPSERT, [JSON.stringify(values)]));
+  if (changed.length > 0) await tx.run(RELINK, [JSON.stringify(rows.map(({ id, remote }) => [id, remote.id]))]);
   const archived = rows.filter(({ remote }) => state === 'alive' && remote.html !== '');
   if (archived.length > 0) {
     await storeArchivedPages(
