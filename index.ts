@@ -3,6 +3,9 @@ import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from './src/shell/App';
 import { startBackgroundSync } from './src/shell/background/backgroundSync';
+import { session } from './src/state/session';
 
 startBackgroundSync();
+// The database opens while React draws the frame around it.
+void session.open();
 registerRootComponent(App);

@@ -1,30 +1,42 @@
-export * from './accessibility';
-export * from './activeScreen';
-export * from './Banner';
-export * from './Button';
-export * from './Card';
-export * from './Chip';
-export * from './CrashGuard';
-export * from './DoubleTapShield';
-export * from './EmptyState';
-export * from './Highlighted';
-export * from './Icon';
-export * from './IconButton';
-export * from './ListRow';
-export * from './overlay/ActionMenu';
+// By name, since `export *` would evaluate every one of these at start-up.
+export { heading, setAnnouncementsMuted, useAnnouncement, useLargeText } from './accessibility';
+export { ActiveScreen } from './activeScreen';
+export { Banner, type BannerProps } from './Banner';
+export { Button, type Action } from './Button';
+export { Card, Divider } from './Card';
+export { Chip } from './Chip';
+export { CrashGuard } from './CrashGuard';
+export { DoubleTapShield } from './DoubleTapShield';
+export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { Highlighted } from './Highlighted';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { ListRow, type ListRowProps } from './ListRow';
+export { ActionMenu, MenuButton, type MenuItem } from './overlay/ActionMenu';
 export { confirm } from './overlay/confirm';
-export * from './overlay/ConfirmDialog';
-export * from './overlay/OverlayHost';
-export * from './overlay/Sheet';
+export { ConfirmDialog } from './overlay/ConfirmDialog';
+export { OverlayHost } from './overlay/OverlayHost';
+export { Sheet } from './overlay/Sheet';
 export { showToast, useToastClearance } from './overlay/toast';
-export * from './Progress';
-export * from './Screen';
-export * from './SectionLabel';
-export * from './Text';
-export * from './TextField';
-export * from './theme';
-export * from './ThemeRoot';
-export * from './TopBar';
-export * from './Touchable';
-export * from './useBackButton';
-export * from './VirtualList';
+export { ProgressBar, Spinner } from './Progress';
+export { Screen } from './Screen';
+export { SectionLabel } from './SectionLabel';
+export { Text, type Tone, type TextProps } from './Text';
+export { TextField, type TextFieldProps } from './TextField';
+export {
+  FLOATING_SHADOW,
+  GUTTER,
+  makeStyles,
+  PAPER_THEMES,
+  RADIUS,
+  READABLE_WIDTH,
+  TOUCH_TARGET,
+  useColors,
+  useIsDark,
+  type Colors,
+} from './theme';
+export { ThemeRoot } from './ThemeRoot';
+export { TopBar } from './TopBar';
+export { Touchable } from './Touchable';
+export { useBackButton } from './useBackButton';
+export { VirtualList } from './VirtualList';

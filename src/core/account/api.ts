@@ -68,6 +68,8 @@ export interface Session {
   /** The same object until something changes. */
   state(): SessionState;
   subscribe(listener: () => void): Unsubscribe;
+  /** Opens what is stored, and starts no work. */
+  open(): Promise<void>;
   /** For the app's screens: opens what is stored, without waiting for the network, and keeps it in sync. Retries when blocked. */
   start(): Promise<void>;
   /** For the background task: opens what is stored, sends what waits, and fetches nothing. */

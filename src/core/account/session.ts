@@ -115,6 +115,7 @@ export function createSession(ports: Ports, eraseDevice: () => Promise<void>): S
   return {
     state: store.getState,
     subscribe: store.subscribe,
+    open: opened,
     async start() {
       onScreen = true;
       await opened();

@@ -21,8 +21,6 @@ import { clearFilter, filterKey, toggleFilter } from './useFilter';
 
 const FOLDER_CHIPS = 15;
 const TAG_CHIPS = 25;
-/** Enough to fill the row. The others wait for the first cards. */
-const FIRST_CHIPS = 6;
 
 interface Props {
   filter: Filter;
@@ -37,12 +35,12 @@ export const FilterChips = memo(function FilterChips({ filter, folders, listShow
   const [browsing, setBrowsing] = useState(false);
   // A filter that was not tapped in the row is put first, where it can be seen.
   const [pinned, setPinned] = useState(true);
-  const mostUsed = useMostUsed(folders);
+  // They wait for the first cards.
+  const mostUsed = useMostUsed(useDeferredValue(listShown) ? folders : undefined);
   const active = filterKey(filter);
   const inRow = mostUsed.some((choice) => filterKey(choice.filter) === active);
   const first = choiceFor(inRow && !pinned ? null : filter, folders);
   const choices = first ? [first, ...mostUsed.filter((choice) => filterKey(choice.filter) !== active)] : mostUsed;
-  const shown = useDeferredValue(listShown) ? choices : choices.slice(0, FIRST_CHIPS);
   const choose = useCallback((chosen: Filter) => {
     setPinned(false);
     toggleFilter(chosen);
@@ -58,7 +56,7 @@ export const FilterChips = memo(function FilterChips({ filter, folders, listShow
         contentContainerStyle={styles.chips}
       >
         <Chip label={t`All`} selected={filter.type === 'none'} onPress={clearFilter} testID="filter-chip" />
-        {shown.map((choice) => {
+        {choices.map((choice) => {
           const key = filterKey(choice.filter);
           return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
         })}

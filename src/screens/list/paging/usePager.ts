@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import type { Bookmark, BookmarkId, BookmarkQuery, CopyState, Topic } from '../../../core';
 import { watchLibrary } from '../../../state/watchLibrary';
 import { useWorkspace } from '../../../state/workspace';
@@ -26,7 +26,8 @@ export function usePager(query: BookmarkQuery): Pager<Row> {
       }),
     [articles, library],
   );
-  useEffect(() => void pager.show(query), [pager, query]);
+  // A layout effect, to be first in the database's queue.
+  useLayoutEffect(() => void pager.show(query), [pager, query]);
   useEffect(
     () =>
       watchLibrary({ library, sync }, async (topics) => {

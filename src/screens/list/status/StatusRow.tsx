@@ -31,17 +31,21 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
   const summary = useSummary(query, pager);
   const { filter } = query;
   const transfer = progress?.total && progress.total > PROGRESS_FROM ? { ...progress, total: progress.total } : null;
-  const done = i18n.number(transfer?.done ?? 0);
-  const total = i18n.number(transfer?.total ?? 0);
-  const minutes = transfer?.kind === 'upload' ? Math.round((transfer.secondsLeft ?? 0) / 60) : 0;
-  const transferText = minutes > 0 ? t`${done} of ${total}, about ${minutes} min left` : t`${done} of ${total}`;
+
+  // Only when it is shown: the first number to be formatted loads the locale's data.
+  function describe(shown: NonNullable<typeof transfer>): string {
+    const done = i18n.number(shown.done);
+    const total = i18n.number(shown.total);
+    const minutes = shown.kind === 'upload' ? Math.round((shown.secondsLeft ?? 0) / 60) : 0;
+    return minutes > 0 ? t`${done} of ${total}, about ${minutes} min left` : t`${done} of ${total}`;
+  }
 
   return (
     <View style={styles.row}>
       <View style={styles.facts}>
         <SyncIndicator />
         <Text variant="detail" style={styles.summary} testID="list-summary">
-          {transfer ? transferText : summary}
+          {transfer ? describe(transfer) : summary}
         </Text>
       </View>
       {any && <SortButton />}
@@ -75,7 +79,8 @@ function useSummary(query: BookmarkQuery, pager: Pager<Row>): string {
   const { t, i18n } = useLingui();
   const found = useStore(pager.results, ({ query: shown, ids }) => (shown?.search ? ids.length : 0));
   const complete = useStore(pager.results, (results) => results.complete);
-  const count = useMatchCount(query, !query.search);
+  const listShown = useStore(pager.results, (results) => results.query !== null);
+  const count = useMatchCount(query, listShown && !query.search);
   if (count) return plural(count, { one: '# bookmark', other: '# bookmarks' });
   if (found === 0) return '';
   return complete
