@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useColors, type Colors } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { makeStyles, type Colors } from './theme';
 
 const VARIANTS = StyleSheet.create({
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
@@ -14,6 +14,12 @@ const VARIANTS = StyleSheet.create({
 
 export type Tone = Exclude<keyof Colors, 'monograms'>;
 
+/** Built once, since a browser would parse an inline colour each time that a text is drawn. */
+const useTones = makeStyles(
+  ({ monograms: _, ...tones }) =>
+    Object.fromEntries(Object.entries(tones).map(([tone, color]) => [tone, { color }])) as Record<Tone, TextStyle>,
+);
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
@@ -21,8 +27,8 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone, style, ...props }: TextProps): ReactNode {
   const quiet = variant === 'detail' || variant === 'section';
-  const color = useColors()[tone ?? (quiet ? 'secondaryText' : 'text')];
-  return <NativeText {...props} style={[styles.text, VARIANTS[variant], { color }, style]} />;
+  const color = useTones()[tone ?? (quiet ? 'secondaryText' : 'text')];
+  return <NativeText {...props} style={[styles.text, VARIANTS[variant], color, style]} />;
 }
 
 // As on a phone. A browser would keep a text in a row as wide as its longest word.

@@ -23,16 +23,22 @@ function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: 
   return <View {...view} ref={cell} />;
 }
 
-/** Works outwards from a cell that stays, because one that is moved loses the focus. */
+const precedes = (a: Element, b: Element): boolean =>
+  !!(a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING);
+
+/**
+ * Works outwards from a cell that stays, because one that is moved loses the focus. It is also laid out anew, so a
+ * cell that is on the right side of its neighbour is left alone.
+ */
 function sortCells(list: Element): void {
   unsorted.delete(list);
   const cells = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const stays = focused < 0 ? cells.length >> 1 : focused;
   for (let at = stays - 1; at >= 0; at--) {
-    if (cells[at]!.nextSibling !== cells[at + 1]) cells[at + 1]!.before(cells[at]!);
+    if (!precedes(cells[at]!, cells[at + 1]!)) cells[at + 1]!.before(cells[at]!);
   }
   for (let at = stays + 1; at < cells.length; at++) {
-    if (cells[at]!.previousSibling !== cells[at - 1]) cells[at - 1]!.after(cells[at]!);
+    if (!precedes(cells[at - 1]!, cells[at]!)) cells[at - 1]!.after(cells[at]!);
   }
 }

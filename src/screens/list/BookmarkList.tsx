@@ -1,6 +1,7 @@
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { BookmarkId } from '../../core';
 import { ReadFailed } from '../../parts/ReadFailed';
 import { useWorkspace } from '../../state/workspace';
@@ -8,13 +9,15 @@ import { GUTTER, useColors, VirtualList } from '../../ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
 import { NothingToShow } from './NothingToShow';
-import type { Pager } from './paging/pager';
+import type { Pager, Results } from './paging/pager';
 import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
 import { ArticleHits, useArticleHits } from './search/ArticleHits';
 
 /** The list's default on a phone. In a browser it is double, which makes new results one long task. */
 const DRAW_AHEAD_DP = 250;
+/** A screenful. The default of two cards at a time lays the list out five times before it shows. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 interface Props {
   pager: Pager<Row>;
@@ -24,8 +27,11 @@ interface Props {
 export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }: Props): ReactNode {
   const { sync } = useWorkspace();
   const colors = useColors();
-  const { query, ids, complete, failed } = useStore(pager.results);
-  const { list, key, report } = useViewport(pager);
+  const { query, ids, complete, failed } = useStore(
+    pager.results,
+    useShallow(({ query, ids, complete, failed }) => ({ query, ids, complete, failed })),
+  );
+  const { list, key, rowKey, report } = useViewport(pager);
   const inArticles = useArticleHits(complete ? query : null);
   const [refreshing, setRefreshing] = useState(false);
   const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
@@ -67,7 +73,8 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
       testID="bookmark-list"
       data={ids}
       drawDistance={DRAW_AHEAD_DP}
-      keyExtractor={String}
+      overrideProps={FIRST_DRAW}
+      keyExtractor={rowKey}
       renderItem={renderItem}
       onScroll={report}
       onCommitLayoutEffect={report}
@@ -80,8 +87,20 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
   );
 });
 
+/**
+ * A spare cell far above the viewport keeps its card when the pager lets the row go. A placeholder's other height would
+ * make the list correct its offset, and draw nothing for a tenth of a second.
+ */
+function lastKnownRow(id: BookmarkId): (results: Results<Row>) => Row | undefined {
+  let row: Row | undefined;
+  return ({ rows }) => (row = rows.get(id) ?? row);
+}
+
 function PagedCell({ pager, id }: { pager: Pager<Row>; id: BookmarkId }): ReactNode {
-  const row = useStore(pager.results, ({ rows }) => rows.get(id));
+  const row = useStore(
+    pager.results,
+    useMemo(() => lastKnownRow(id), [id]),
+  );
   const search = useStore(pager.results, ({ query }) => query?.search ?? '');
   return row ? <BookmarkCell bookmark={row.bookmark} copy={row.copy} search={search} /> : <PlaceholderCard />;
 }

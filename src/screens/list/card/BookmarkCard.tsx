@@ -20,6 +20,8 @@ import { cardText } from './cardText';
 import { marksOf } from './marks';
 import { PickMark, SiteIcon } from './SiteIcon';
 
+export const CARD_MARGINS = { marginHorizontal: GUTTER, marginBottom: 8 };
+
 export interface BookmarkCardProps {
   bookmark: Bookmark;
   copy?: CopyState;
@@ -45,13 +47,13 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const lines = useLargeText() ? 4 : 2;
   const selecting = picked !== undefined;
   const toggle = () => actions.toggle(bookmark.id);
-  const marked = (words: string, look: TextProps) => (
-    <Highlighted numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
+  const marked = (words: string, look: TextProps, key?: number) => (
+    <Highlighted key={key} numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
   );
 
   return (
     <Card
-      style={[props.open && styles.open, picked && styles.picked]}
+      style={[styles.card, props.open && styles.open, picked && styles.picked]}
       testID={articleExcerpt ? 'article-hit' : 'bookmark-card'}
     >
       <Touchable
@@ -63,8 +65,9 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         aria-checked={picked}
         onPress={selecting ? toggle : () => actions.open(bookmark, articleExcerpt ? 'article' : undefined)}
         onLongPress={toggle}
+        style={styles.content}
       >
-        <View style={styles.content}>
+        <>
           {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
           <View style={styles.words}>
             {marked(title, { variant: 'title', numberOfLines: lines, style: styles.inset })}
@@ -73,9 +76,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
             <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
               <View style={[styles.fact, styles.address]}>
                 {marks.map(({ testID, icon, tone }) => (
-                  <View key={testID} testID={testID}>
-                    <Icon name={icon} size={15} tone={tone} />
-                  </View>
+                  <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />
                 ))}
                 {marked(address, { variant: 'detail', style: styles.shrinks })}
               </View>
@@ -90,16 +91,14 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
             </View>
             {tags.length > 0 && (
               <View style={[styles.line, styles.lastLine, styles.tags]}>
-                {tags.map((tag, index) => (
-                  <View key={index} style={[styles.tag, picked && styles.tagOnPicked]}>
-                    {marked(tag, { tone: 'primary', style: styles.tagText })}
-                  </View>
-                ))}
+                {tags.map((tag, index) =>
+                  marked(tag, { tone: 'primary', style: [styles.tag, picked && styles.tagOnPicked] }, index),
+                )}
                 {moreTags > 0 && <Text variant="detail">+{moreTags}</Text>}
               </View>
             )}
           </View>
-        </View>
+        </>
       </Touchable>
       {!selecting && <CardButtons bookmark={bookmark} actions={actions} />}
     </Card>
@@ -107,6 +106,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
 });
 
 const useStyles = makeStyles((colors) => ({
+  card: CARD_MARGINS,
   open: { borderColor: colors.primary },
   picked: { borderColor: colors.primary, backgroundColor: colors.tonal },
   content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
@@ -118,7 +118,15 @@ const useStyles = makeStyles((colors) => ({
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   address: { paddingEnd: 4 },
   tags: { rowGap: 4, paddingVertical: 4 },
-  tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: 4, backgroundColor: colors.tonal },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 4,
+    backgroundColor: colors.tonal,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '500',
+  },
   tagOnPicked: { backgroundColor: colors.surface },
-  tagText: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 }));

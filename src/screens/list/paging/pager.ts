@@ -142,6 +142,8 @@ export function createPager<Row extends { id: BookmarkId }>(
     async lookAt(first, last) {
       const { query: shown, failed } = results.getState();
       if (shown !== query || failed) return;
+      // Most scroll events bring no other row into view.
+      if (first === viewport.first && last === viewport.last) return running;
       viewport = { first, last };
       await run();
     },

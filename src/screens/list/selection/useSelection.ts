@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { BookmarkId, BookmarkQuery, Selection } from '../../../core';
 
 export interface Picks {
@@ -24,19 +24,26 @@ interface Picking {
 
 /** Another query ends the selection, so that nothing out of sight is changed. */
 export function useSelection(query: BookmarkQuery): Picking {
-  const [picks, setPicks] = useState<Picks | null>(null);
-  if (picks && picks.query !== query) setPicks(null);
-  const toggle = useCallback(
-    (id: BookmarkId) =>
-      setPicks((before) => {
-        const all = before?.all ?? false;
-        const ids = new Set(before?.ids);
-        if (!ids.delete(id)) ids.add(id);
-        return all || ids.size > 0 ? { query, all, ids } : null;
-      }),
-    [query],
-  );
-  const pickAll = useCallback(() => setPicks({ query, all: true, ids: new Set() }), [query]);
-  const clear = useCallback(() => setPicks(null), []);
-  return { picks, toggle, pickAll, clear };
+  // The query is kept in the state so that `toggle` never changes, which would draw every card again.
+  const [state, setState] = useState<{ query: BookmarkQuery; picks: Picks | null }>({ query, picks: null });
+  if (state.query !== query) setState({ query, picks: null });
+  const actions = useMemo(() => {
+    const change = (next: (before: Picks | null) => Omit<Picks, 'query'> | null): void =>
+      setState((before) => {
+        const picks = next(before.picks);
+        return { ...before, picks: picks && { ...picks, query: before.query } };
+      });
+    return {
+      toggle: (id: BookmarkId) =>
+        change((before) => {
+          const all = before?.all ?? false;
+          const ids = new Set(before?.ids);
+          if (!ids.delete(id)) ids.add(id);
+          return all || ids.size > 0 ? { all, ids } : null;
+        }),
+      pickAll: () => change(() => ({ all: true, ids: new Set() })),
+      clear: () => change(() => null),
+    };
+  }, []);
+  return { picks: state.picks, ...actions };
 }
