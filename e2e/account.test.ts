@@ -78,6 +78,18 @@ it('signing out offline warns of unsent changes, still erases, and says how to r
   expect([await phone.cards.count(), phone.nextcloud.web.bookmarks().length]).toEqual([0, 0]);
 });
 
+it('an Undo does not outlive the library that it would change', async () => {
+  const phone = await connectedPhone();
+  await phone.button('More actions').first().click();
+  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await pressInDialog(phone, 'Delete');
+  await phone.button('Undo').waitFor();
+  await openFromSettings(phone, 'Sign out');
+  await pressInDialog(phone, 'Sign out');
+  await phone.field('Server address').waitFor();
+  expect(await phone.button('Undo').count()).toBe(0);
+});
+
 it('a lost key blocks the app, and only the user can erase what it guarded', async () => {
   const phone = await connectedPhone({ library: EMPTY_LIBRARY });
   await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));

@@ -25,6 +25,8 @@ export function ToastHost(): ReactNode {
     const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+  // Each account has a host of its own, and an Undo must not outlive its library.
+  useEffect(() => hideToast, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, atTop && styles.atTop]}>
