@@ -82,9 +82,12 @@ it('an Undo does not outlive the library that it would change', async () => {
   const phone = await connectedPhone();
   await phone.button('More actions').first().click();
   await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.stretchTimers();
   await pressInDialog(phone, 'Delete');
   await phone.button('Undo').waitFor();
-  await openFromSettings(phone, 'Sign out');
+  await phone.button('Settings').click();
+  // The toast lies over this row.
+  await phone.button('Sign out').press('Enter');
   await pressInDialog(phone, 'Sign out');
   await phone.field('Server address').waitFor();
   expect(await phone.button('Undo').count()).toBe(0);
