@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, Touchable, useToastClearance } from '../../ui';
 import { useListNavigation } from './useListNavigation';
 
@@ -7,7 +7,7 @@ const SIZE = 56;
 const MARGIN = 16;
 export const ADD_BUTTON_SPACE = SIZE + MARGIN;
 
-export function AddButton(): ReactNode {
+export const AddButton = memo(function AddButton(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const navigation = useListNavigation();
@@ -17,7 +17,7 @@ export function AddButton(): ReactNode {
       <Icon name="plus" size={28} tone="onAccent" />
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   button: {

@@ -44,7 +44,11 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
 
   return (
     <View style={styles.pane}>
-      {picks ? <SelectionBar picks={picks} onPickAll={pickAll} onClose={clear} /> : <SearchBar search={search} />}
+      {picks ? (
+        <SelectionBar picks={picks} onPickAll={pickAll} onClose={clear} />
+      ) : (
+        <SearchBar field={search.field} clear={search.clear} />
+      )}
       <FilterChips filter={filter} folders={folders} listShown={listShown} />
       <StatusRow query={query} pager={pager} onPickAll={pickAll} />
       <SyncBanners />

@@ -99,8 +99,11 @@ const ChoiceChip = memo(
 );
 
 function useMostUsed(folders: Folders | undefined): Choice[] {
-  const { data: tags } = useLibraryQuery(['tags', 'bookmarks'], ['most used tags'], ({ library }) =>
-    library.tags.list({ limit: TAG_CHIPS }),
+  const { data: tags } = useLibraryQuery(
+    ['tags', 'bookmarks'],
+    ['most used tags'],
+    ({ library }) => library.tags.list({ limit: TAG_CHIPS }),
+    { enabled: folders !== undefined },
   );
   return useMemo(() => {
     if (!folders || !tags) return [];

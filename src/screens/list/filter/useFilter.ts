@@ -21,8 +21,11 @@ export function toggleFilter(filter: Filter): void {
 /** The stored filter. It is dropped when its tag or folder vanishes, which would leave an empty list with no chip. */
 export function useFilter(folders: Folders | undefined): Filter {
   const filter = usePreferences((preferences) => preferences.filter);
-  const { data: tagExists } = useLibraryQuery(['tags', 'bookmarks'], ['filter', filter], async ({ library }) =>
-    filter.type === 'tag' ? (await library.tags.find(filter.name)) !== null : true,
+  const { data: tagExists } = useLibraryQuery(
+    ['tags', 'bookmarks'],
+    ['filter', filter],
+    async ({ library }) => filter.type === 'tag' && (await library.tags.find(filter.name)) !== null,
+    { enabled: filter.type === 'tag' },
   );
   const vanished = filter.type === 'folder' ? folders?.byId.has(filter.id) === false : tagExists === false;
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { setPreferences } from '../../../state/preferences';
@@ -7,7 +7,7 @@ import { GUTTER, IconButton, TextField, useIsDark } from '../../../ui';
 import { useListNavigation } from '../useListNavigation';
 import type { Search } from './useSearch';
 
-export function SearchBar({ search: { field, clear } }: { search: Search }): ReactNode {
+export const SearchBar = memo(function SearchBar({ field, clear }: Pick<Search, 'field' | 'clear'>): ReactNode {
   const { t } = useLingui();
   const navigation = useListNavigation();
   const dark = useIsDark();
@@ -40,7 +40,7 @@ export function SearchBar({ search: { field, clear } }: { search: Search }): Rea
       <IconButton icon="cog-outline" label={t`Settings`} onPress={() => navigation.navigate('Settings')} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
