@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone } from './testing';
-import { libraryOf, listOf } from './testing/list';
+import { libraryOf } from './testing/libraries';
+import { listOf } from './testing/list';
 
 test('new results are drawn in the cards of the last ones, from the top', async () => {
   // The first match is further down among all, where the list must not follow it.
