@@ -58,3 +58,19 @@ test('a last job runs once before the commit, which it can fail', async () => {
   await expect(db.batch((write) => write(failLast))).rejects.toThrow('failed');
   expect(await onDisk()).toEqual([1, 2, 9]);
 });
+
+test('a batch that fills the disk leaves the usual settings, so that the log is still emptied', async () => {
+  const { db, onDisk } = await setUp();
+  const settings = () =>
+    db.read((reader) => Promise.all([reader.all('PRAGMA wal_autocheckpoint'), reader.all('PRAGMA cache_size')]));
+  const usual = await settings();
+  await db.read((reader) => reader.all('PRAGMA max_page_count = 10'));
+  const batch = db.batch(async (write) => {
+    await write(insert(1));
+    await write((tx) => tx.run('INSERT INTO t VALUES (zeroblob(100000))'));
+  });
+  await expect(batch).rejects.toThrow('full');
+  expect(await settings()).toEqual(usual);
+  await db.write(insert(2));
+  expect(await onDisk()).toEqual([2]);
+});

@@ -63,17 +63,16 @@ export function createDatabase(connection: SqlConnection): Database {
     if (topics.size > 0) listeners.forEach((listener) => listener(topics));
   }
 
-  async function end(statement: 'COMMIT' | 'ROLLBACK'): Promise<void> {
-    await connection.exec(open?.batch ? `${statement}; ${USUAL_SETTINGS}` : statement);
-    open = undefined;
-  }
-
   async function runLastJobs(): Promise<void> {
     for (const job of open?.lastJobs ?? []) await job(connection);
     open?.lastJobs.clear();
   }
 
-  const commit = (): Promise<void> => runLastJobs().then(() => end('COMMIT'));
+  async function commit(): Promise<void> {
+    await runLastJobs();
+    await connection.exec(open?.batch ? `COMMIT; ${USUAL_SETTINGS}` : 'COMMIT');
+    open = undefined;
+  }
 
   async function orRollBack<T>(work: () => Promise<T>): Promise<T> {
     try {
@@ -82,7 +81,9 @@ export function createDatabase(connection: SqlConnection): Database {
       const { batch, shown = new Set<Topic>() } = open ?? {};
       if (batch) batch.undoneBy = { error };
       // After a full disk SQLite has already rolled back, and refuses to do it again.
-      await end('ROLLBACK').catch(() => (open = undefined));
+      await connection.exec('ROLLBACK').catch(() => undefined);
+      if (batch) await connection.exec(USUAL_SETTINGS).catch(() => undefined);
+      open = undefined;
       announce(shown);
       throw error;
     }
