@@ -6,6 +6,13 @@ import { WALLS } from './testing/walls';
 const PATH = '/2026/baking-with-sourdough';
 /** Shorter than the walls, so that length cannot decide. */
 const ARTICLE = prose('rye', 4);
+const NEWS = {
+  title: 'Watchdog warns websites over banners',
+  text: `<p>The watchdog warns large websites that their banners must make it as easy to reject advertising cookies as
+    to accept them. Privacy law asks for consent before any tracking, and the firms have a month to comply.</p>`.repeat(
+    4,
+  ),
+};
 
 /** A bookmark whose title was read from a wall, and the three ways in which it gets a copy. */
 async function bookmark(path = PATH, title = 'Your privacy and cookies') {
@@ -49,6 +56,9 @@ it('keeps a very short article from a long wall', async () => {
 
 it.each([
   ['a cookie policy, by its link', '/legal/cookies-and-consent', 'Legal', WALLS.consent],
+  ['a cookie policy with no title', '/cookies/', '', WALLS.consent],
+  ['a report whose link holds a section and a number', '/news/business-67488916', NEWS.title, NEWS.text],
+  ['a report under a section of two words', '/media-centre/4711', NEWS.title, NEWS.text],
   ['a help page, by its title', '/kb/4711', 'Forgotten password', WALLS.signIn],
   ['a recipe', '/r/12', '', '<p>Bake the cookies, cool the cookies and hide the cookies from everyone.</p>'.repeat(9)],
 ])('knows %s for an article, which no error page replaces', async (_, path, title, text) => {

@@ -30,11 +30,19 @@ const MIN_SHARE_OF_WORDS = 0.05;
 /** Shorter words, such as "with" and "your", are in every text. */
 const keyWordsOf = (text: string): string[] => fold(text).match(/\p{L}{5,}/gu) ?? [];
 
-/** The link's own words come first, since the title may have been read from the wall. */
+/**
+ * A link that ends in a phrase comes first, since the title may have been read from the wall.
+ * Its earlier steps, and a single word with a number, tend to name a section of the site.
+ */
 function subjectWords({ url, title }: Subject): string[] {
-  const steps = (toUrl(url)?.pathname ?? '').replace(/\.\w+$/, '').split('/');
-  const slug = steps.reverse().find((step) => /[-_]/.test(step) && keyWordsOf(step).length > 0);
-  return keyWordsOf(slug ?? title);
+  const lastStep =
+    (toUrl(url)?.pathname ?? '')
+      .replace(/\.\w+$/, '')
+      .split('/')
+      .filter(Boolean)
+      .at(-1) ?? '';
+  const isPhrase = lastStep.split(/[-_]/).filter((part) => /^[a-z]+$/i.test(part)).length > 1;
+  return (isPhrase ? [lastStep, title] : [title, lastStep]).map(keyWordsOf).find((words) => words.length > 0) ?? [];
 }
 
 /** The share of the subject's words that the text uses. */
