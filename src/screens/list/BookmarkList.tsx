@@ -18,6 +18,8 @@ import { ArticleHits, useArticleHits } from './search/ArticleHits';
 const DRAW_AHEAD_DP = 250;
 /** A screenful. The default of two cards at a time lays the list out five times before it shows. */
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
+/** A jump leaves many more behind, and each is measured whenever a row comes into view. */
+const SPARE_CELLS = 6;
 
 interface Props {
   pager: Pager<Row>;
@@ -74,6 +76,7 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
       data={ids}
       drawDistance={DRAW_AHEAD_DP}
       overrideProps={FIRST_DRAW}
+      maxItemsInRecyclePool={SPARE_CELLS}
       keyExtractor={rowKey}
       renderItem={renderItem}
       onScroll={report}
