@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { faults } from '../../../../stand-in';
 import type { Http } from '../../ports';
 import { directHttp } from '../../testing/phone';
-import { link, openWorld, settled } from './testing/world';
+import { link, openWorld, settled, worldWithBookmark } from './testing/world';
 
 /** The phone has two cards for one link: the server's, and one that was imported while the first was out of sight. */
 async function twoCards(first: 'alive' | 'trashed') {
@@ -63,4 +64,17 @@ describe.each([false, true])('ops on two cards for one link do not cross (newest
   ] as const)('a %s spares the imported link', (_name, first, edit) =>
     atEveryMoment(first, edit, (tags) => expect(tags).toEqual([expect.arrayContaining(['new'])])),
   );
+});
+
+test('a link that was saved anew stays when its old card is edited and its new one deleted', async () => {
+  const { phone, web, nextcloud, id, remoteId, expectAgreement } = await worldWithBookmark();
+  web.destroy(remoteId);
+  const anew = web.add({ url: link('a'), title: 'Anew' });
+  nextcloud.intercept(faults.dropRequest, { when: /childorder/, times: 1 });
+  await phone.sync.syncNow();
+  const other = (await phone.bookmarks()).find((card) => card.id !== id)!;
+  await phone.change(id, { tags: ['kept'] });
+  await phone.edit.remove({ ids: [other.id] });
+  await expectAgreement();
+  expect(web.bookmarks()).toMatchObject([{ id: anew.id, tags: ['kept'] }]);
 });

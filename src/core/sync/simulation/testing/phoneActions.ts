@@ -129,6 +129,9 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   return `${action}: ${recordDifference(world, name, action, typed, before, after).join('; ')}`;
 }
 
+const hasEditedCard = ({ bookmarks }, link: string): boolean =>
+  bookmarks.some(({ url, syncState }) => linkName(url) === link && syncState === 'pendingUpdate');
+
 function recordDifference(world, phone: string, action: string, typed: string[], before, after): string[] {
   const { model } = world;
   const intents = intentsOf(model, phone);
@@ -143,7 +146,7 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     const link = linkName((old ?? row).url);
     differences.push(row ? JSON.stringify(row) : `${link} gone`);
     world.busy[phone].add(link);
-    if (!row && !indirect) intents.deleted(link, before.remoteIds?.get(id));
+    if (!row && !indirect) intents.deleted(link, before.remoteIds?.get(id), hasEditedCard(after, link));
     else if (!old) intents.appeared(link, row, typed);
     else if (row && !indirect) intents.changed(link, old, row);
     if (!old && ['add', 'import'].includes(action)) intents.added(link, row);
