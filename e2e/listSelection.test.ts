@@ -53,7 +53,7 @@ test('all that match can be selected, also those not yet on screen, and one left
 });
 
 test('a selection can be untagged, moved, shared and exported', async () => {
-  const library = libraryOf([{ tags: ['old'] }, { tags: ['old'] }], ['Archive']);
+  const library = libraryOf([{ tags: ['old', 'other'] }, { tags: ['old'] }], ['Archive']);
   const phone = await connectedPhone({ library });
   const list = listOf(phone);
   const more = async (item: string) => {
@@ -63,7 +63,9 @@ test('a selection can be untagged, moved, shared and exported', async () => {
 
   await list.choose('Link 1', 'Select');
   await more('Remove tags');
-  await phone.page.getByTestId('tag-suggestion').click();
+  const suggestions = phone.page.getByTestId('tag-suggestion');
+  await expect.poll(() => suggestions.allTextContents()).toEqual(['old']);
+  await suggestions.click();
   await phone.button('Remove').click();
   await expect.poll(() => tagged(phone, 'old')).toEqual(['Link 0']);
 

@@ -12,13 +12,15 @@ interface TagInputProps extends Pick<TextFieldProps, 'autoFocus' | 'onFocus' | '
   onChange(value: TagDraft): void;
   /** Suggested ahead of the most used tags while nothing is typed. */
   preferred?: readonly string[];
+  /** The only tags to suggest. */
+  among?: readonly string[];
 }
 
-export function TagInput({ value, onChange, preferred = [], ...field }: TagInputProps): ReactNode {
+export function TagInput({ value, onChange, preferred = [], among, ...field }: TagInputProps): ReactNode {
   const { t } = useLingui();
   const { tags, typed, problem } = value;
   const [word = '', ...laterWords] = splitTags(typed);
-  const suggestions = useSuggestions(word, tags, preferred);
+  const suggestions = useSuggestions(word, tags, preferred, among);
   const adoptKnownSpelling = useKnownSpelling(value, onChange);
 
   function enter(): void {
@@ -77,17 +79,22 @@ export function TagInput({ value, onChange, preferred = [], ...field }: TagInput
   );
 }
 
-function useSuggestions(word: string, chosen: readonly string[], preferred: readonly string[]): string[] {
+function useSuggestions(
+  word: string,
+  chosen: readonly string[],
+  preferred: readonly string[],
+  among?: readonly string[],
+): string[] {
   const { data: used = [] } = useLibraryQuery(
     ['tags'],
     ['tagSuggestions', word, chosen],
     ({ library }) => library.tags.suggest(word, chosen),
-    { keepPrevious: true },
+    { keepPrevious: true, enabled: !among },
   );
   const prefix = tagKey(word);
   const taken = new Set(chosen.map(tagKey));
   // Filtered again, because the answer for the keystroke before shows until the next one is in.
-  return uniqueTags([...(word ? [] : preferred), ...used.map(({ name }) => name)])
+  return uniqueTags(among ?? [...(word ? [] : preferred), ...used.map(({ name }) => name)])
     .filter((name) => tagKey(name).startsWith(prefix) && !taken.has(tagKey(name)))
     .slice(0, MAX_TAG_SUGGESTIONS);
 }

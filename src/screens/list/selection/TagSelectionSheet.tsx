@@ -34,7 +34,7 @@ function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<
   const [draft, setDraft] = useState(text.read);
   const [busy, setBusy] = useState(false);
   const adding = change === 'add';
-  const { data: inUse } = useLibraryQuery(
+  const { data: inUse = [] } = useLibraryQuery(
     [],
     ['tags of selection', selection],
     async ({ library: { bookmarks } }) => {
@@ -67,7 +67,7 @@ function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<
 
   return (
     <>
-      <TagInput value={draft} onChange={edit} preferred={inUse} autoFocus />
+      <TagInput value={draft} onChange={edit} among={adding ? undefined : inUse} autoFocus />
       <Button
         label={adding ? t`Add` : t`Remove`}
         onPress={() => void apply()}
