@@ -90,6 +90,35 @@ test('a tall sheet stays clear of the Undo toast, and stays put when that goes',
   expect(await sheetTop()).toBe(top);
 });
 
+/** Once it is scrolled as far up as it goes. */
+async function expectAbove(control, floating) {
+  async function overlap() {
+    await control.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    const [{ y, height }, other] = [await control.boundingBox(), await floating.boundingBox()];
+    return Math.floor(y + height - other.y);
+  }
+  await expect.poll(overlap).toBeLessThanOrEqual(0);
+}
+
+test('the last row of a screen can be scrolled out from under the Undo toast', async () => {
+  const phone = await connectedPhone({ browser: { viewport: VIEWPORTS.smallPhone } });
+  await phone.stretchTimers();
+  await phone.button('More actions').first().click();
+  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
+  await phone.button('Delete').click();
+  await phone.button('Undo').waitFor();
+  await phone.button('Settings').click();
+  await expectAbove(phone.button('Sign out'), phone.page.getByTestId('toast'));
+});
+
+test('in a low window the add button covers no banner', async () => {
+  const library = libraryOf(Array.from({ length: 12 }, () => ({})));
+  const phone = await connectedPhone({ library, browser: { viewport: { width: 740, height: 360 } } });
+  for (const { id } of phone.nextcloud.web.bookmarks()) phone.nextcloud.web.destroy(id);
+  await phone.page.reload();
+  await expectAbove(phone.button('Remove from phone'), phone.button('Add bookmark'));
+});
+
 test('a double tap on Connect does not cancel', async () => {
   const phone = await openPhone();
   const { x, y } = await phone.button('Connect').boundingBox();

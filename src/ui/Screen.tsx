@@ -1,7 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastClearance } from './overlay/toast';
+import { useRoomForToasts, useToastClearance } from './overlay/toast';
 import { GUTTER, makeStyles, READABLE_WIDTH } from './theme';
 import { TopBar, type TopBarProps } from './TopBar';
 
@@ -35,6 +35,7 @@ export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: S
             contentContainerStyle={[styles.column, styles.scrolling]}
           >
             {children}
+            <RoomForToasts />
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
@@ -49,10 +50,13 @@ export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: S
   );
 }
 
+/** Lets the last row scroll out from under a toast. */
+const RoomForToasts = (): ReactNode => <View style={{ height: useRoomForToasts(), marginTop: -GUTTER }} />;
+
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   column: { ...READABLE_WIDTH, padding: GUTTER, gap: GUTTER },
-  scrolling: { flexGrow: 1, paddingTop: 4, paddingBottom: 24 },
+  scrolling: { flexGrow: 1, paddingTop: 4, paddingBottom: 8 },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

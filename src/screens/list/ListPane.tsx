@@ -6,7 +6,7 @@ import { DownloadProgress } from '../../parts/DownloadProgress';
 import { useFolders } from '../../state/folders';
 import { usePreferences } from '../../state/preferences';
 import { GUTTER } from '../../ui';
-import { AddButton } from './AddButton';
+import { ADD_BUTTON_SPACE, AddButton } from './AddButton';
 import { BookmarkList } from './BookmarkList';
 import { CardContext, type CardActions } from './card/CardContext';
 import { CardMenu } from './card/CardMenu';
@@ -54,7 +54,9 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
       <SyncBanners />
       <DownloadProgress style={styles.downloads} />
       <CardContext value={cards}>
-        <BookmarkList pager={pager} onClearSearch={search.clear} />
+        <View style={styles.list}>
+          <BookmarkList pager={pager} onClearSearch={search.clear} />
+        </View>
       </CardContext>
       {picks ? (
         <SelectionActions picks={picks} onDone={clear} />
@@ -73,5 +75,7 @@ export function ListPane({ onOpen, openId }: Props): ReactNode {
 const styles = StyleSheet.create({
   downloads: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   pane: { flex: 1 },
+  // In a low window the banners give way, so that the add button covers none of theirs.
+  list: { flex: 1, minHeight: ADD_BUTTON_SPACE },
   floating: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });

@@ -29,7 +29,7 @@ export function useToastClearance(height: number): void {
 /** Of the toast on show with its margins, or else of the margins alone. */
 export const useToastHeight = create(() => 0);
 
-/** The room that an overlay leaves above itself for toasts. It never shrinks, so that no row moves from under a finger. */
+/** The room to leave for toasts. It never shrinks, so that no row moves from under a finger. */
 export function useRoomForToasts(): number {
   const height = useToastHeight();
   const [room, setRoom] = useState(height);

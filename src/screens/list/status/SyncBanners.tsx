@@ -64,6 +64,6 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  area: { flexGrow: 0, flexShrink: 1, maxHeight: '45%' },
   banners: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 8 },
 });
