@@ -3,7 +3,6 @@ import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescrip
 import importX from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
-import { readdirSync } from 'node:fs';
 import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'native-tests/**'];
@@ -13,15 +12,12 @@ const MAY_IMPORT = {
   locales: [],
   device: ['core/ports.ts', 'core/links/webAddress.ts'],
   ui: ['locales'],
-  state: ['core/index.ts', 'device', 'locales'],
-  parts: ['core/index.ts', 'device', 'locales', 'state', 'ui'],
+  features: ['core/index.ts', 'device', 'locales', 'ui'],
 };
-const SCREENS_MAY_IMPORT = [...MAY_IMPORT.parts, 'parts'];
 
 const zone = (folder, allowed) => ({ target: `src/${folder}`, from: 'src', except: [folder, ...allowed] });
 const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => zone(folder, allowed)),
-  ...readdirSync(new URL('src/screens', import.meta.url)).map((name) => zone(`screens/${name}`, SCREENS_MAY_IMPORT)),
   { target: 'src', from: ['stand-in', 'preview', 'bench', 'e2e'] },
   { target: 'src', from: '**/testing/**' },
   { target: 'stand-in', from: 'src' },

@@ -3,7 +3,7 @@ import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from './src/shell/App';
 import { startBackgroundSync } from './src/shell/background/backgroundSync';
-import { session } from './src/state/session';
+import { session } from './src/features/account/session';
 
 startBackgroundSync();
 // The database opens while React draws the frame around it.

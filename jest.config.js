@@ -11,6 +11,7 @@ const project = (platform) => {
     ...preset,
     // No test uses snapshots, and Jest crashes when it compiles the resolvers of two projects at once.
     snapshotResolver: undefined,
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['<rootDir>/src/core/'],

@@ -1,8 +1,8 @@
 import { build } from 'esbuild';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { CONTRACTS } from '../src/device/testing/contracts';
-import { startAwkwardServer } from '../src/device/testing/contracts/awkwardServer';
+import { CONTRACTS } from '@/device/testing/contracts';
+import { startAwkwardServer } from '@/device/testing/contracts/awkwardServer';
 import { launchChromium } from './testing/browser';
 
 const TYPES = { js: 'text/javascript', wasm: 'application/wasm' };
@@ -13,7 +13,7 @@ let server, chromium, page;
 async function bundleTwins() {
   const contents = `
     export { devicePorts } from './src/device/ports';
-    export { preferences } from './src/device/preferences';
+    export { preferences } from './src/device/storage/preferences';
     export { CONTRACTS } from './src/device/testing/contracts';`;
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: process.cwd() },

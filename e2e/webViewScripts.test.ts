@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { articlePage } from '../src/device/webView/articlePage';
-import { articleScript, snapshotScript, variablesScript } from '../src/device/webView/scripts';
+import { articlePage } from '@/device/webView/articlePage';
+import { articleScript, snapshotScript, variablesScript } from '@/device/webView/scripts';
 import { openPhone } from './testing';
 
 /** A tab plays the phone's web view: the same document, and the same scripts injected from outside. */

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
-import { MIGRATIONS } from '../src/core/storage/migrations';
-import { openDatabase } from '../src/core/storage/openDatabase';
-import { openTestDatabase, TEST_KEY } from '../src/core/testing/nodeStorage';
-import { temporaryFile } from '../src/core/testing/temporaryFile';
+import { MIGRATIONS } from '@/core/db/migrations';
+import { openDatabase } from '@/core/db/openDatabase';
+import { openTestDatabase, TEST_KEY } from '@/core/testing/nodeStorage';
+import { temporaryFile } from '@/core/testing/temporaryFile';
 import { PRIVATE_WORDS, useEverything } from './testing/useEverything';
 import { canCompile, compilePhoneSqlite, phoneStorage } from './testing/phoneSqlite';
 

@@ -8,7 +8,7 @@ import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
 
 const SOURCES = [
   ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
-  ...['lingui.config.js', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
+  ...['lingui.config.js', 'tsconfig.json', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
 ];
 const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql/;
 const WEB = join(ROOT, 'dist/web');

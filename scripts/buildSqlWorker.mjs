@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: { worker: './src/device/browserSql/worker.ts', sqlite3: '@sqlite.org/sqlite-wasm/sqlite3.wasm' },
+  entryPoints: { worker: './src/device/storage/browserSql/worker.ts', sqlite3: '@sqlite.org/sqlite-wasm/sqlite3.wasm' },
   loader: { '.wasm': 'copy' },
   outdir: 'public/sql',
   bundle: true,

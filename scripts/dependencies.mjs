@@ -2,14 +2,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './project.mjs';
 
-export const NOTICES = join(ROOT, 'src/screens/licences/notices.json');
+export const NOTICES = join(ROOT, 'src/features/licences/notices.json');
 
 /** Expo and React Native list their build tools as dependencies. `npm test` checks that the bundles need no notice more. */
 const BUILD_TOOLS = new RegExp(
   `^(${[
     '@expo/(cli|config.*|env|fingerprint|image-utils|local-build-cache-provider|metro|metro-config|plist|require-utils|schema-utils)',
     '@react-native/(codegen|community-cli-plugin|gradle-plugin)',
-    '@types/.*|babel-preset-expo|expo-build-properties|expo-modules-(autolinking|cli)',
+    '@types/.*|@babel/(?!runtime).*|convert-source-map|babel-preset-expo|expo-build-properties|expo-modules-(autolinking|cli)',
     'flow-parser|hermes-compiler|metro-source-map|react-devtools-core|tinyglobby|xml2js|yargs',
   ].join('|')})$`,
 );

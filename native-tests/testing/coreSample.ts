@@ -1,12 +1,12 @@
-import * as core from '../../src/core';
-import { extractArticle } from '../../src/core/articles/extract';
-import { sanitise } from '../../src/core/articles/sanitise';
-import { applyOps } from '../../src/core/library/applyOps';
-import { fold } from '../../src/core/library/fold';
-import { fetchTitle } from '../../src/core/links/fetchTitle';
-import { listBookmarks } from '../../src/core/nextcloud/reads';
-import { checkRows } from '../../src/core/nextcloud/replies';
-import { createServer } from '../../src/core/nextcloud/transport';
+import * as core from '@/core';
+import { extractArticle } from '@/core/articles/extract';
+import { sanitise } from '@/core/articles/sanitise';
+import { applyOps } from '@/core/library/applyOps';
+import { fold } from '@/core/text/fold';
+import { fetchTitle } from '@/core/pages/fetchTitle';
+import { listBookmarks } from '@/core/nextcloud/reads';
+import { checkRows } from '@/core/nextcloud/replies';
+import { createServer } from '@/core/nextcloud/transport';
 
 const CONTENT = { url: 'https://example.org/', title: 'Old', description: '', tags: ['Brot', 'web'], folderIds: [0] };
 const ROW = { id: 42, userId: 'demo', ...CONTENT, title: 'Grüße 🔖', folders: [-1], added: 1, lastmodified: 2 };

@@ -1,4 +1,4 @@
-import '../../src/locales/pluralRules';
+import '@/locales/pluralRules';
 
 /** Lingui passes the language followed by its fallback. */
 export const run = async () =>

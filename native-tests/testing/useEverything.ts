@@ -1,6 +1,6 @@
-import { createArticles } from '../../src/core/articles/articles';
-import { nodeClock } from '../../src/core/testing/nodePorts';
-import { directHttp, openPhone } from '../../src/core/testing/phone';
+import { createArticles } from '@/core/articles/articles';
+import { nodeClock } from '@/core/testing/nodePorts';
+import { directHttp, openPhone } from '@/core/testing/phone';
 import { createNextcloud, generateLibrary } from '../../stand-in';
 
 /** A title, a link, a note, a tag, a folder and an article's text. */

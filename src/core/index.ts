@@ -1,9 +1,12 @@
-export * from './account';
+export * from './accounts';
 export * from './articles';
-export * from './icons';
+export * from './bookmark';
+export * from './images';
 export * from './library';
 export * from './links';
+export * from './outbox';
 export * from './ports';
 export * from './sync';
+export * from './text';
 export * from './transfer';
-export type { Topic } from './storage/database';
+export type { Topic } from './db/database';

@@ -2,7 +2,7 @@ import { createCA, createCert } from 'mkcert';
 import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { devicePorts } from './ports';
-import { preferences } from './preferences';
+import { preferences } from './storage/preferences';
 import { CONTRACTS } from './testing/contracts';
 import { startAwkwardServer } from './testing/contracts/awkwardServer';
 import { device, isAndroid } from './testing/device';

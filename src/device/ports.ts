@@ -1,9 +1,9 @@
-import type { Clock, Ports, Random } from '../core/ports';
-import { http } from './http';
-import { network } from './network';
+import type { Clock, Ports, Random } from '@/core/ports';
+import { http } from './network/http';
+import { network } from './network/network';
 import { getRandomValues } from './random';
-import { secrets } from './secrets';
-import { sqlStorage } from './sqlStorage';
+import { secrets } from './storage/secrets';
+import { sqlStorage } from './storage/sqlStorage';
 
 /** Android holds timers back while the app is in the background. Promises and requests go on. */
 const clock: Clock = {

@@ -9,28 +9,28 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import type { Routes } from '../state/routes';
-import { ActiveScreen, CrashGuard, Screen, useColors, useIsDark } from '../ui';
+import type { Routes } from '@/features/common/routes';
+import { ActiveScreen, CrashGuard, Screen, useColors, useIsDark } from '@/ui';
 import { useShareIntake } from './share/useShareIntake';
 import { useBrowserBack } from './useBrowserBack';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is evaluated when it is first opened. */
-const CONNECT = () => require('../screens/connect/ConnectScreen').ConnectScreen;
+const CONNECT = () => require('@/features/connect/ConnectScreen').ConnectScreen;
 const CONNECTED: Record<keyof Routes, () => () => ReactNode> = {
-  List: () => require('../screens/list/ListScreen').ListScreen,
-  Save: () => require('../screens/save/SaveScreen').SaveScreen,
-  Reader: () => require('../screens/reader/ReaderScreen').ReaderScreen,
-  Settings: () => require('../screens/settings/SettingsScreen').SettingsScreen,
-  Pending: () => require('../screens/pending/PendingScreen').PendingScreen,
-  Licences: () => require('../screens/licences/LicencesScreen').LicencesScreen,
-  Folders: () => require('../screens/folders/FoldersScreen').FoldersScreen,
-  Tags: () => require('../screens/tags/TagsScreen').TagsScreen,
-  Duplicates: () => require('../screens/duplicates/DuplicatesScreen').DuplicatesScreen,
-  Trash: () => require('../screens/trash/TrashScreen').TrashScreen,
-  Import: () => require('../screens/import/ImportScreen').ImportScreen,
-  Export: () => require('../screens/export/ExportScreen').ExportScreen,
+  List: () => require('@/features/list/ListScreen').ListScreen,
+  Save: () => require('@/features/save/SaveScreen').SaveScreen,
+  Reader: () => require('@/features/reader/ReaderScreen').ReaderScreen,
+  Settings: () => require('@/features/settings/SettingsScreen').SettingsScreen,
+  Pending: () => require('@/features/pending/PendingScreen').PendingScreen,
+  Licences: () => require('@/features/licences/LicencesScreen').LicencesScreen,
+  Folders: () => require('@/features/folders/FoldersScreen').FoldersScreen,
+  Tags: () => require('@/features/tags/TagsScreen').TagsScreen,
+  Duplicates: () => require('@/features/duplicates/DuplicatesScreen').DuplicatesScreen,
+  Trash: () => require('@/features/trash/TrashScreen').TrashScreen,
+  Import: () => require('@/features/transfer/ImportScreen').ImportScreen,
+  Export: () => require('@/features/transfer/ExportScreen').ExportScreen,
   Connect: CONNECT,
 };
 

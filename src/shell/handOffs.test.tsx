@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { isAndroid } from '../device/testing/device';
+import { isAndroid } from '@/device/testing/device';
 import { device, launchConnected } from './testing/app';
 import { press } from './testing/steps';
 

@@ -1,6 +1,6 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { Routes } from '../state/routes';
+import type { Routes } from '@/features/common/routes';
 
 const SPARE = 'spare';
 

@@ -1,4 +1,4 @@
-import notices from '../../../src/screens/licences/notices.json';
+import notices from '@/features/licences/notices.json';
 import type { Phone } from '../phone';
 
 /** All that the walk types, shares and imports. */

@@ -1,5 +1,5 @@
-import type { Bookmark, BookmarkId, BookmarkQuery, Selection } from '../library/model';
-import type { Unsubscribe } from '../ports';
+import type { Bookmark, BookmarkId, BookmarkQuery, Selection } from '@/core/bookmark/model';
+import type { Unsubscribe } from '@/core/ports';
 
 /** A copy of a page, ready to show. */
 export interface Article {

@@ -1,5 +1,5 @@
-import type { BookmarkId } from '../library/model';
-import type { Transaction } from '../storage/database';
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Transaction } from '@/core/db/database';
 import { getsPastWall, hasText, mayReplace } from './quality';
 import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 import type { Subject } from './walls';

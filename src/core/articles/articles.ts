@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../ports';
-import type { Transaction } from '../storage/database';
+import type { Unsubscribe } from '@/core/ports';
+import type { Transaction } from '@/core/db/database';
 import type { Articles } from './api';
 import { capturePage } from './capture';
 import { createChore } from './chore';

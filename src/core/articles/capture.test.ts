@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, it } from 'vitest';
-import { html, redirect } from '../testing/loopback';
-import { temporaryFile } from '../testing/temporaryFile';
+import { html, redirect } from '@/core/testing/loopback';
+import { temporaryFile } from '@/core/testing/temporaryFile';
 import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
 
 const typed = (type, body = 'x') => ({ status: 200, headers: { 'content-type': type }, body });

@@ -1,5 +1,5 @@
-import type { BookmarkId } from '../library/model';
-import { duplicateKey } from '../links/duplicateKey';
+import type { BookmarkId } from '@/core/bookmark/model';
+import { duplicateKey } from '@/core/links/duplicateKey';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Context } from './context';
 import { evict, hasBody, markUsed, readCopy, writeBody, writePictures, type Pictures } from './copies';

@@ -1,6 +1,6 @@
-import type { Library } from '../library/api';
-import type { Ports } from '../ports';
-import type { Database } from '../storage/database';
+import type { Library } from '@/core/library/api';
+import type { Ports } from '@/core/ports';
+import type { Database } from '@/core/db/database';
 
 export interface ArticlesOptions extends Pick<Ports, 'http' | 'clock' | 'network'> {
   db: Database;

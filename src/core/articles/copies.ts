@@ -1,5 +1,5 @@
-import type { BookmarkId } from '../library/model';
-import type { Reader, Transaction } from '../storage/database';
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Reader, Transaction } from '@/core/db/database';
 import type { Article, CopyState, StorageUse } from './api';
 import { sanitise } from './sanitise';
 import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';

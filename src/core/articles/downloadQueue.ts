@@ -1,6 +1,6 @@
-import type { BookmarkId } from '../library/model';
-import type { Reader, Transaction } from '../storage/database';
-import { idsOf, IN_LIST } from '../storage/lists';
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Reader, Transaction } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
 import type { CopyProblem, DownloadStatus, FailedDownload } from './api';
 
 /** A copy from the server's archive is fetched again although it is kept, since it has no pictures. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { html } from '../testing/loopback';
+import { html } from '@/core/testing/loopback';
 import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
 
 async function withPages(count) {

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { BookmarkId } from '../library/model';
-import type { Transaction } from '../storage/database';
-import { together } from '../support/together';
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Transaction } from '@/core/db/database';
+import { together } from '@/core/support/together';
 import type { Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';

@@ -1,5 +1,5 @@
-import { fold } from '../library/fold';
-import { collapseSpaces } from '../links/text';
+import { fold } from '@/core/text/fold';
+import { collapseSpaces } from '@/core/text/text';
 import { blocksOf, spaceOutLetters, textOfBlock } from './text';
 
 const CHARACTERS_BEFORE = 36;

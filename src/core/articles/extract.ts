@@ -1,8 +1,8 @@
 import { Readability } from '@mozilla/readability';
 import { Parser } from 'htmlparser2';
 import { parseHTML } from 'linkedom';
-import { collapseSpaces } from '../links/text';
-import { toUrl } from '../links/webAddress';
+import { collapseSpaces } from '@/core/text/text';
+import { toUrl } from '@/core/links/webAddress';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Body } from './copies';
 import { textOf, wordsOf } from './text';

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import pLimit from 'p-limit';
-import { decodePage } from '../links/decodePage';
-import { fetchPage, isHtml, type PagePorts } from '../links/fetchPage';
+import { decodePage } from '@/core/pages/decodePage';
+import { fetchPage, isHtml, type PagePorts } from '@/core/pages/fetchPage';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Pictures } from './copies';
 

@@ -1,6 +1,6 @@
-import { fold } from '../library/fold';
-import type { Database } from '../storage/database';
-import { idsOf, IN_LIST } from '../storage/lists';
+import { fold } from '@/core/text/fold';
+import type { Database } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
 import { spaceOutLetters, textOf } from './text';
 
 /** About a dozen ordinary articles, so that a save or a search never waits long for its turn. */

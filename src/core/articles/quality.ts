@@ -1,4 +1,4 @@
-import { collapseSpaces } from '../links/text';
+import { collapseSpaces } from '@/core/text/text';
 import { textOf, wordsOf } from './text';
 import { isWall, relevance, type Subject } from './walls';
 

@@ -1,7 +1,7 @@
 import { decodeHTMLAttribute } from 'entities/decode';
 import { escapeUTF8 } from 'entities/escape';
 import xss, { type IWhiteList } from 'xss';
-import { isWebLink, toUrl } from '../links/webAddress';
+import { isWebLink, toUrl } from '@/core/links/webAddress';
 
 const EVERYWHERE = ['id', 'dir', 'lang'];
 const PLAIN_TAGS =

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { matchRanges } from '../library/highlight';
+import { matchRanges } from '@/core/library/highlight';
 import { prose, shelf } from './testing/shelf';
 
 async function holding(bodies, fields = {}) {

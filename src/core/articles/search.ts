@@ -1,8 +1,8 @@
-import type { BookmarkId, BookmarkQuery } from '../library/model';
-import { fewCandidates, rowCondition } from '../library/search/rowCondition';
-import { parseSearch, type SearchTerm } from '../library/searchQuery';
-import type { Reader } from '../storage/database';
-import { idsOf } from '../storage/lists';
+import type { BookmarkId, BookmarkQuery } from '@/core/bookmark/model';
+import { fewCandidates, rowCondition } from '@/core/library/search/rowCondition';
+import { parseSearch, type SearchTerm } from '@/core/library/searchQuery';
+import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
 import type { ArticleHit } from './api';
 import type { Context } from './context';
 import { excerptOf } from './excerpt';

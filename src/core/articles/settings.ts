@@ -1,5 +1,5 @@
-import type { Reader } from '../storage/database';
-import { storedValue } from '../storage/values';
+import type { Reader } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 import type { ArticleSettings } from './api';
 
 export const articleSettings = storedValue<ArticleSettings>('articleSettings', { limitBytes: 500e6, wifiOnly: true });

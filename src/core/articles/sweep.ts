@@ -1,4 +1,4 @@
-import type { Transaction } from '../storage/database';
+import type { Transaction } from '@/core/db/database';
 
 /** Longer than any delete's offer of Undo. */
 export const SWEEP_AFTER_MS = 60_000;

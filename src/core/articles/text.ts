@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { collapseSpaces } from '../links/text';
+import { collapseSpaces } from '@/core/text/text';
 
 // Regular expressions rather than a parser, because Hermes runs them natively and a library has 10,000 articles.
 // What comes out is only ever indexed, counted or shown as plain text.

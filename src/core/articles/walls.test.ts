@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { html } from '../testing/loopback';
+import { html } from '@/core/testing/loopback';
 import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
 import { WALLS } from './testing/walls';
 

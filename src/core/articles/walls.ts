@@ -1,5 +1,5 @@
-import { fold } from '../library/fold';
-import { toUrl } from '../links/webAddress';
+import { fold } from '@/core/text/fold';
+import { toUrl } from '@/core/links/webAddress';
 import { wordsOf } from './text';
 
 /** The bookmark that a text is meant to be the article of. */

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../ports';
-import type { Topic } from '../storage/database';
+import type { Unsubscribe } from '@/core/ports';
+import type { Topic } from '@/core/db/database';
 import type {
   Bookmark,
   BookmarkContent,
@@ -13,8 +13,8 @@ import type {
   PageRequest,
   Selection,
   Tag,
-} from './model';
-import type { QueuedOp } from './ops';
+} from '@/core/bookmark/model';
+import type { QueuedOp } from '@/core/outbox/ops';
 
 export interface Library {
   bookmarks: BookmarkQueries;

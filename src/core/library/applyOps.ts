@@ -1,6 +1,6 @@
-import { tagKey } from '../links/tags';
-import { ROOT_FOLDER, type BookmarkContent, type FolderId } from './model';
-import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from './ops';
+import { tagKey } from '@/core/bookmark/tags';
+import { ROOT_FOLDER, type BookmarkContent, type FolderId } from '@/core/bookmark/model';
+import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from '@/core/outbox/ops';
 
 export interface BookmarkState {
   content: BookmarkContent;

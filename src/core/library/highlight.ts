@@ -1,4 +1,4 @@
-import { fold } from './fold';
+import { fold } from '@/core/text/fold';
 import { parseSearch } from './searchQuery';
 
 export interface MatchRange {

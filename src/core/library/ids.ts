@@ -1,5 +1,5 @@
-import type { Transaction } from '../storage/database';
-import { storedValue } from '../storage/values';
+import type { Transaction } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 
 const nextId = storedValue('nextLocalId', 1);
 

@@ -1,5 +1,5 @@
-import { tagKey } from '../links/tags';
-import type { FolderId } from './model';
+import { tagKey } from '@/core/bookmark/tags';
+import type { FolderId } from '@/core/bookmark/model';
 
 /**
  * A label names a set of bookmarks that the list can be narrowed to. The `labels` table holds each set in list

@@ -1,7 +1,7 @@
-import type { Database, Transaction } from '../storage/database';
-import { IN_LIST } from '../storage/lists';
+import type { Database, Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
 import type { Notices } from './api';
-import type { BookmarkId, Notice } from './model';
+import type { BookmarkId, Notice } from '@/core/bookmark/model';
 
 export async function addNotice(tx: Transaction, bookmarkId: BookmarkId | null, notice: Notice): Promise<void> {
   await tx.run('INSERT INTO notices (bookmark_id, notice) VALUES (?, ?)', [bookmarkId, JSON.stringify(notice)]);

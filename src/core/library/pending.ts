@@ -1,7 +1,7 @@
-import type { Database, Reader, Transaction } from '../storage/database';
+import type { Database, Reader, Transaction } from '@/core/db/database';
 import type { PendingChange, PendingChanges } from './api';
-import type { QueuedOp } from './ops';
-import { readOps } from './outbox';
+import type { QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
 import { markAllStale, refreshBookmarks, refreshFolders } from './projection';
 
 export async function countPending(db: Reader): Promise<{ total: number; parked: number }> {

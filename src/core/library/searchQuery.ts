@@ -1,5 +1,5 @@
-import { collapseSpaces } from '../links/text';
-import { fold } from './fold';
+import { collapseSpaces } from '@/core/text/text';
+import { fold } from '@/core/text/fold';
 
 export type SearchTerm = { negated: boolean } & (
   | { kind: 'text'; value: string }

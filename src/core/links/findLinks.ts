@@ -1,5 +1,5 @@
 import { LinkifyIt } from 'linkify-it';
-import { trimBlanks, trimEnd } from './text';
+import { trimBlanks, trimEnd } from '@/core/text/text';
 
 export interface FoundLink {
   /** As written. */

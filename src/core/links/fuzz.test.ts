@@ -3,11 +3,11 @@ import { createRequire } from 'node:module';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { duplicateKey, siteOf } from './duplicateKey';
 import { parseLink } from './link';
-import { readTitle } from './readTitle';
-import { parseServerAddress } from './serverAddress';
+import { readTitle } from '@/core/pages/readTitle';
+import { parseServerAddress } from '@/core/accounts/serverAddress';
 import { MAX_SHARED_TEXT, readShare } from './sharedText';
-import { parseTag } from './tags';
-import { byteLength, parseText, shortenToBytes } from './text';
+import { parseTag } from '@/core/bookmark/tags';
+import { byteLength, parseText, shortenToBytes } from '@/core/text/text';
 import { removeTracking } from './tracking';
 
 const require = createRequire(import.meta.url);

@@ -1,5 +1,5 @@
-import { accepted, refused, type Checked } from './checked';
-import { trimBlanks, trimEnd } from './text';
+import { accepted, refused, type Checked } from '@/core/text/checked';
+import { trimBlanks, trimEnd } from '@/core/text/text';
 import { hasScheme, MAX_URL_LENGTH, readWebAddress, type AddressProblem } from './webAddress';
 
 export type LinkProblem = AddressProblem | 'severalLinks';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { byteLength } from './text';
+import { byteLength } from '@/core/text/text';
 import { MAX_SHARED_TEXT, readShare } from './sharedText';
 
 const linksOf = (text, subject) => {

@@ -1,7 +1,7 @@
 import { duplicateKey } from './duplicateKey';
 import { findLinks } from './findLinks';
 import { parseLink } from './link';
-import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimEnds } from './text';
+import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimEnds } from '@/core/text/text';
 
 /** In characters: a long article with all its links. */
 export const MAX_SHARED_TEXT = 200_000;

@@ -1,4 +1,4 @@
-import { hasBrokenCharacter } from './text';
+import { hasBrokenCharacter } from '@/core/text/text';
 
 export const MAX_URL_LENGTH = 4096;
 

@@ -1,5 +1,5 @@
-import { isCrowdedJson } from '../links/crowding';
-import { HttpFailure, type Http, type HttpRequest, type HttpResponse } from '../ports';
+import { isCrowdedJson } from '@/core/text/crowding';
+import { HttpFailure, type Http, type HttpRequest, type HttpResponse } from '@/core/ports';
 import { Outage, type OutageKind } from './server';
 
 const TIMEOUT_MS = 20_000;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Clock, Ports } from '../ports';
+import type { Clock, Ports } from '@/core/ports';
 import { exchange, jsonOf } from './exchange';
 import { LOGIN_PATH, LoginRefused, type LoginAttempt } from './loginStart';
 import type { Credentials } from './transport';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { parseServerAddress } from '../links/serverAddress';
-import { toUrl } from '../links/webAddress';
-import type { Http, HttpResponse } from '../ports';
+import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { toUrl } from '@/core/links/webAddress';
+import type { Http, HttpResponse } from '@/core/ports';
 import { exchange, isRedirect, jsonOf } from './exchange';
 import { Outage } from './server';
 

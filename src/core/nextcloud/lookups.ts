@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { toUrl } from '../links/webAddress';
+import { toUrl } from '@/core/links/webAddress';
 import { get } from './reads';
 import { BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
 import type { Server } from './server';

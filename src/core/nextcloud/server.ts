@@ -1,4 +1,4 @@
-import type { HttpFailureKind, HttpRequest } from '../ports';
+import type { HttpFailureKind, HttpRequest } from '@/core/ports';
 
 export const BOOKMARKS_API = '/index.php/apps/bookmarks/public/rest/v2';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { html, json, redirect, serve } from '../testing/loopback';
-import { nodeHttp } from '../testing/nodePorts';
+import { html, json, redirect, serve } from '@/core/testing/loopback';
+import { nodeHttp } from '@/core/testing/nodePorts';
 import { BOOKMARKS_API } from './server';
 import { createServer } from './transport';
 

@@ -1,4 +1,4 @@
-import type { Http, HttpResponse } from '../ports';
+import type { Http, HttpResponse } from '@/core/ports';
 import { exchange, isRedirect, jsonOf } from './exchange';
 import { BOOKMARKS_API, Outage, type OutageKind, type Server, type ServerReply, type ServerRequest } from './server';
 

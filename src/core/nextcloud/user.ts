@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Http } from '../ports';
+import type { Http } from '@/core/ports';
 import { LoginRefused } from './loginStart';
 import { BOOKMARKS_API, Outage, type Server } from './server';
 import { createServer, type Credentials } from './transport';

@@ -1,5 +1,5 @@
-import type { OutageKind } from '../nextcloud/server';
-import type { Unsubscribe } from '../ports';
+import type { OutageKind } from '@/core/nextcloud/server';
+import type { Unsubscribe } from '@/core/ports';
 
 /** Something that sync will not do without the user's word. */
 export type SyncQuestion =

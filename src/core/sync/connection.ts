@@ -1,7 +1,7 @@
-import { Outage, type Server, type ServerReply, type ServerRequest } from '../nextcloud/server';
-import type { Clock } from '../ports';
-import type { Database } from '../storage/database';
-import { storedValue } from '../storage/values';
+import { Outage, type Server, type ServerReply, type ServerRequest } from '@/core/nextcloud/server';
+import type { Clock } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 
 /** Why the server must be left alone. It is stored, so that it holds across restarts and background runs. */
 type Hold = { kind: 'revoked' } | { kind: 'throttled' | 'maintenance'; since: number; ms: number };

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { generateLibrary } from '../../../stand-in';
-import type { Http } from '../ports';
-import type { Database } from '../storage/database';
-import { directHttp } from '../testing/phone';
+import type { Http } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { directHttp } from '@/core/testing/phone';
 import { link, openWorld, settled, worldWithBookmark } from './push/testing/world';
 
 describe('a started engine', () => {

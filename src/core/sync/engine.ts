@@ -1,7 +1,7 @@
-import type { Server } from '../nextcloud/server';
-import type { Clock, Network, Unsubscribe } from '../ports';
-import type { Database } from '../storage/database';
-import { storedValue } from '../storage/values';
+import type { Server } from '@/core/nextcloud/server';
+import type { Clock, Network, Unsubscribe } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 import type { Sync } from './api';
 import { createLane, type Lane } from './lane';
 import { createPuller, hasTrash, isComplete } from './pull/puller';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { faults } from '../../../stand-in';
-import type { Database } from '../storage/database';
+import type { Database } from '@/core/db/database';
 import type { SyncStatus } from './api';
 import { link, openWorld, settled } from './push/testing/world';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { UnexpectedReply } from '../nextcloud/replies';
-import { Outage } from '../nextcloud/server';
-import type { Unsubscribe } from '../ports';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
+import { Outage } from '@/core/nextcloud/server';
+import type { Unsubscribe } from '@/core/ports';
 import type { SyncProgress, SyncStatus } from './api';
 
 type Trouble = SyncStatus['trouble'];

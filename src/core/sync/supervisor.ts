@@ -1,8 +1,8 @@
-import { Outage, type Server } from '../nextcloud/server';
-import type { Clock, Network, Unsubscribe } from '../ports';
+import { Outage, type Server } from '@/core/nextcloud/server';
+import type { Clock, Network, Unsubscribe } from '@/core/ports';
 import { backoffMs } from './backoff';
 import { createConnection, type Connection } from './connection';
-import type { Database, Write } from '../storage/database';
+import type { Database, Write } from '@/core/db/database';
 import { isOutOfReach, troubleOf, type StatusBoard } from './status';
 
 /** Runs the engine's jobs: decides whether they may talk to the server, and what follows when one fails. */

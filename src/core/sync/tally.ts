@@ -1,5 +1,5 @@
-import type { Clock } from '../ports';
-import type { Database } from '../storage/database';
+import type { Clock } from '@/core/ports';
+import type { Database } from '@/core/db/database';
 import { createLane } from './lane';
 import type { StatusBoard } from './status';
 

@@ -12,7 +12,7 @@ import {
   type Ports,
   type Random,
   type Secrets,
-} from '../ports';
+} from '@/core/ports';
 import { nodeStorage } from './nodeStorage';
 
 /** Real HTTP and TLS. `ca` plays a private certificate authority installed on the phone. */

@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { existsSync, rmSync } from 'node:fs';
-import type { SqlConnection, SqlStorage, SqlValue } from '../ports';
-import type { Database } from '../storage/database';
-import { openDatabase } from '../storage/openDatabase';
+import type { SqlConnection, SqlStorage, SqlValue } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { openDatabase } from '@/core/db/openDatabase';
 
 export const TEST_KEY = '5a'.repeat(32);
 

@@ -1,10 +1,10 @@
 import { DEMO, type Nextcloud } from '../../../stand-in';
-import { createLibrary } from '../library/library';
-import { ROOT_FOLDER, type Bookmark, type BookmarkContent } from '../library/model';
-import { createServer } from '../nextcloud/transport';
-import { HttpFailure, type Clock, type Http } from '../ports';
-import type { Database } from '../storage/database';
-import { createSync } from '../sync/engine';
+import { createLibrary } from '@/core/library/library';
+import { ROOT_FOLDER, type Bookmark, type BookmarkContent } from '@/core/bookmark/model';
+import { createServer } from '@/core/nextcloud/transport';
+import { HttpFailure, type Clock, type Http } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { createSync } from '@/core/sync/engine';
 import { nodeClock, nodeHttp, switchableNetwork } from './nodePorts';
 import { openTestDatabase } from './nodeStorage';
 

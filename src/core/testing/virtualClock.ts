@@ -1,4 +1,4 @@
-import type { Clock } from '../ports';
+import type { Clock } from '@/core/ports';
 
 export interface VirtualClock extends Clock {
   /** Lets time pass. After each timer that comes due it waits for `settled`. */

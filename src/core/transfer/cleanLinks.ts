@@ -1,8 +1,8 @@
-import type { ImportedLink } from '../library';
-import { duplicateKey } from '../links/duplicateKey';
-import { parseLink } from '../links/link';
-import { parseTag, tagKey, uniqueTags } from '../links/tags';
-import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, withoutBrokenCharacters } from '../links/text';
+import type { ImportedLink } from '@/core/library';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import { parseLink } from '@/core/links/link';
+import { parseTag, tagKey, uniqueTags } from '@/core/bookmark/tags';
+import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, withoutBrokenCharacters } from '@/core/text/text';
 import {
   checkDepth,
   ImportRefused,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { content, testLibrary } from '../library/testing/testLibrary';
+import { content, testLibrary } from '@/core/library/testing/testLibrary';
 import { exportBookmarks } from './exportBookmarks';
 import { readImportFile } from './readImportFile';
 import { runImport } from './runImport';

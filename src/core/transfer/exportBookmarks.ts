@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import { ROOT_FOLDER, type Bookmark, type Folder, type FolderId, type Library, type Selection } from '../library';
-import { chunks } from '../support/chunks';
+import { ROOT_FOLDER, type Bookmark, type Folder, type FolderId, type Selection } from '@/core/bookmark';
+import type { Library } from '@/core/library';
+import { chunks } from '@/core/support/chunks';
 import { writeBrowserHtml, type HtmlEntry } from './browserHtmlWriter';
 import { CSV_COLUMNS, guardFormula, writeFolderPaths } from './formats/csvCells';
 

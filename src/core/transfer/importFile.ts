@@ -1,5 +1,5 @@
-import type { ImportedLink } from '../library';
-import type { LinkProblem } from '../links/link';
+import type { ImportedLink } from '@/core/library';
+import type { LinkProblem } from '@/core/links/link';
 
 /** Browsers put each site's icon into their exports, which makes a large library tens of megabytes. */
 export const MAX_IMPORT_BYTES = 100_000_000;

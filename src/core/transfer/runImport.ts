@@ -1,5 +1,5 @@
-import type { ImportedLink, ImportOutcome, Library } from '../library';
-import { chunks } from '../support/chunks';
+import type { ImportedLink, ImportOutcome, Library } from '@/core/library';
+import { chunks } from '@/core/support/chunks';
 
 // Each step ends in a commit, whose cost grows with the library, so the steps grow with the import.
 const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
-import { isWebLink } from '../../core/links/webAddress';
+import { isWebLink } from '@/core/links/webAddress';
 import { articlePage } from './articlePage';
 import { LOCKED_DOWN } from './lockedDown';
 import { articleScript, variablesScript } from './scripts';

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useRef, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
-import { isWebLink } from '../../core/links/webAddress';
+import { isWebLink } from '@/core/links/webAddress';
 import type { ArticleViewProps } from './types';
 
 const SCROLLER: CSSProperties = { flex: '1 1 0', minHeight: 0, overflowY: 'auto', overflowAnchor: 'none' };

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent, type WebViewNavigation } from 'react-native-webview';
 import { useDebouncedCallback } from 'use-debounce';
-import { isWebLink } from '../../core/links/webAddress';
+import { isWebLink } from '@/core/links/webAddress';
 import { devicePorts } from '../ports';
 import { LOCKED_DOWN } from './lockedDown';
 import { snapshotScript } from './scripts';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
-import { isWebLink } from '../../core/links/webAddress';
+import { isWebLink } from '@/core/links/webAddress';
 import type { WebPageProps } from './types';
 
 /** Without `allow-same-origin` a page has an origin of its own, even one that the preview itself serves. */

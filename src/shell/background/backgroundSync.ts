@@ -1,9 +1,9 @@
-import type { Sync } from '../../core';
-import { onPresenceChange } from '../../device/appState';
-import { defineBackgroundTask, scheduleBackgroundTask } from '../../device/backgroundTask';
-import { forgetSharedFiles } from '../../device/files';
-import { forgetSiteData } from '../../device/traces';
-import { session } from '../../state/session';
+import type { Sync } from '@/core';
+import { onPresenceChange } from '@/device/app/appState';
+import { defineBackgroundTask, scheduleBackgroundTask } from '@/device/app/backgroundTask';
+import { forgetSharedFiles } from '@/device/storage/files';
+import { forgetSiteData } from '@/device/storage/traces';
+import { session } from '@/features/account/session';
 
 /** Ties sync to the app's comings and goings. None of it needs a screen, so it also works while locked. */
 export function startBackgroundSync(): void {

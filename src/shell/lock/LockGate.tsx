@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONCEALED, hideFromAppSwitcher } from '../../device/concealment';
-import { isOpenElsewhere } from '../../device/otherInstance';
-import { useLock, watchLock } from '../../state/lock';
-import { collectShares } from '../../state/shares';
+import { CONCEALED, hideFromAppSwitcher } from '@/device/lock/concealment';
+import { isOpenElsewhere } from '@/device/app/otherInstance';
+import { useLock, watchLock } from '@/features/lock/lock';
+import { collectShares } from '@/features/save/shares';
 import { LockScreen } from './LockScreen';
 import { OpenElsewhere } from './OpenElsewhere';
 

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Image, Keyboard, StyleSheet, View } from 'react-native';
 import icon from '../../../assets/icon.png';
-import { unlock, useLock } from '../../state/lock';
-import { useShares } from '../../state/shares';
-import { Button, heading, Screen, setAnnouncementsMuted, showToast, Text, useBackButton } from '../../ui';
+import { unlock, useLock } from '@/features/lock/lock';
+import { useShares } from '@/features/save/shares';
+import { Button, heading, Screen, setAnnouncementsMuted, showToast, Text, useBackButton } from '@/ui';
 
 export function LockScreen(): ReactNode {
   const { t } = useLingui();

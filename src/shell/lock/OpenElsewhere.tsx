@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { EmptyState, Screen } from '../../ui';
+import { EmptyState, Screen } from '@/ui';
 
 export function OpenElsewhere(): ReactNode {
   const { t } = useLingui();

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { isAndroid } from '../../device/testing/device';
-import { pressBack } from '../../device/testing/fakeReactNative';
+import { isAndroid } from '@/device/testing/device';
+import { pressBack } from '@/device/testing/fakeReactNative';
 import { answerPrompt, device, endApp, happens, launchApp, launchConnected } from '../testing/app';
 import { button, expectField, leaveAndReturn, press, toggleLock, turnLockOn, type } from '../testing/steps';
 

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { isAndroid } from '../../device/testing/device';
+import { isAndroid } from '@/device/testing/device';
 import { answerPrompt, device, endApp, happens, launchApp, launchConnected, startServer } from '../testing/app';
 import { button, expectField, leaveAndReturn, press, share, turnLockOn, type } from '../testing/steps';
 

@@ -1,10 +1,10 @@
 import { StackActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { onClosedByUser } from '../../device/shareIn';
-import type { SharedText } from '../../device/types';
-import { useLock } from '../../state/lock';
-import type { Routes } from '../../state/routes';
-import { forgetShare, useShares } from '../../state/shares';
+import { onClosedByUser } from '@/device/otherApps/shareIn';
+import type { SharedText } from '@/device/types';
+import { useLock } from '@/features/lock/lock';
+import type { Routes } from '@/features/common/routes';
+import { forgetShare, useShares } from '@/features/save/shares';
 
 /** Opens each waiting share over whatever is on screen. `ready` says that the navigator has the Save route. */
 export function useShareIntake(navigation: NavigationContainerRefWithCurrent<Routes>, ready: boolean): void {

@@ -1,6 +1,6 @@
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { DEMO, startStandIn } from '../../../stand-in';
-import { device } from '../../device/testing/device';
+import { device } from '@/device/testing/device';
 
 export { device };
 
@@ -39,7 +39,7 @@ export async function startServer(options) {
 export function loadApp() {
   jest.resetModules();
   require('../../../index');
-  running = { session: require('../../state/session').session };
+  running = { session: require('@/features/account/session').session };
   return running;
 }
 

@@ -1,7 +1,7 @@
 import { onTestFinished, vi } from 'vitest';
-import { testLibrary } from '../../library/testing/testLibrary';
-import { html, serve, type Answer } from '../../testing/loopback';
-import { nodeHttp, switchableNetwork } from '../../testing/nodePorts';
+import { testLibrary } from '@/core/library/testing/testLibrary';
+import { html, serve, type Answer } from '@/core/testing/loopback';
+import { nodeHttp, switchableNetwork } from '@/core/testing/nodePorts';
 import { storeArchivedPages } from '../archive';
 import { createArticles } from '../articles';
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { temporaryFile } from '../../testing/temporaryFile';
+import { temporaryFile } from '@/core/testing/temporaryFile';
 import { content, testLibrary } from '../testing/testLibrary';
 
 async function stocked(path?: string) {

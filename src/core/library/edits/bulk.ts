@@ -1,7 +1,7 @@
-import { uniqueTags } from '../../links/tags';
-import { IN_LIST } from '../../storage/lists';
+import { uniqueTags } from '@/core/bookmark/tags';
+import { IN_LIST } from '@/core/db/lists';
 import { tagLabel } from '../labels';
-import type { BookmarkId, FolderId } from '../model';
+import type { BookmarkId, FolderId } from '@/core/bookmark/model';
 import { markStale } from '../projection';
 import { destination, spelledAsKnown, type Editing } from './editing';
 import { queueForEach, type Change } from './undo';

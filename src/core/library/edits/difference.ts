@@ -1,7 +1,7 @@
-import { uniqueTags } from '../../links/tags';
+import { uniqueTags } from '@/core/bookmark/tags';
 import { applyUpdate, changeTags, hasTag } from '../applyOps';
-import type { BookmarkContent } from '../model';
-import type { CreateBookmark, UpdateBookmark } from '../ops';
+import type { BookmarkContent } from '@/core/bookmark/model';
+import type { CreateBookmark, UpdateBookmark } from '@/core/outbox/ops';
 
 const TEXT_FIELDS = ['url', 'title', 'description'] as const;
 

@@ -1,8 +1,8 @@
-import type { Transaction } from '../../storage/database';
+import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
 import { tagLabel } from '../labels';
-import type { FolderId } from '../model';
-import type { Op } from '../ops';
+import type { FolderId } from '@/core/bookmark/model';
+import type { Op } from '@/core/outbox/ops';
 import { nearestAlive, readLineage } from '../projection/placement';
 
 /** One edit in progress. */

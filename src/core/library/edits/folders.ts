@@ -1,9 +1,9 @@
-import type { Transaction } from '../../storage/database';
+import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
 import { reserveIds } from '../ids';
 import { folderLabel } from '../labels';
-import { ROOT_FOLDER, type FolderId } from '../model';
-import type { FolderOp } from '../ops';
+import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
+import type { FolderOp } from '@/core/outbox/ops';
 import { refreshFolders } from '../projection';
 import { readLineage, type FolderRow } from '../projection/placement';
 import { appendOps, destination, type Editing } from './editing';

@@ -1,11 +1,17 @@
-import { duplicateKey } from '../../links/duplicateKey';
-import { tagKey, uniqueTags } from '../../links/tags';
-import { IN_LIST, readList } from '../../storage/lists';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import { tagKey, uniqueTags } from '@/core/bookmark/tags';
+import { IN_LIST, readList } from '@/core/db/lists';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '../ids';
-import { ROOT_FOLDER, type Bookmark, type BookmarkContent, type BookmarkId, type FolderId } from '../model';
-import type { CreateBookmark } from '../ops';
+import {
+  ROOT_FOLDER,
+  type Bookmark,
+  type BookmarkContent,
+  type BookmarkId,
+  type FolderId,
+} from '@/core/bookmark/model';
+import type { CreateBookmark } from '@/core/outbox/ops';
 import { refreshBookmarks, refreshFolders } from '../projection';
 import { BOOKMARK_JSON } from '../queries/bookmarkRows';
 import { difference } from './difference';

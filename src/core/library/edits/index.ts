@@ -1,8 +1,8 @@
-import type { Clock } from '../../ports';
-import type { Database } from '../../storage/database';
-import { chunks } from '../../support/chunks';
+import type { Clock } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { chunks } from '@/core/support/chunks';
 import type { Edits, ImportOutcome, Undoable } from '../api';
-import type { BookmarkId, Selection } from '../model';
+import type { BookmarkId, Selection } from '@/core/bookmark/model';
 import { selectedIds } from '../queries/bookmarkRows';
 import * as bulk from './bulk';
 import { beginEditing, type Editing } from './editing';

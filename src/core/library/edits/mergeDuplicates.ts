@@ -1,9 +1,9 @@
-import { proposeMerge } from '../../links/merge';
-import { parseText } from '../../links/text';
-import { idsOf } from '../../storage/lists';
+import { proposeMerge } from '@/core/bookmark/merge';
+import { parseText } from '@/core/text/text';
+import { idsOf } from '@/core/db/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
-import type { Bookmark, BookmarkContent, BookmarkId } from '../model';
+import type { Bookmark, BookmarkContent, BookmarkId } from '@/core/bookmark/model';
 import { readBookmarks } from '../queries/bookmarkRows';
 import { duplicateGroups } from '../queries/bookmarks';
 import { remove } from './bulk';

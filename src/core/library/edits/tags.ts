@@ -1,5 +1,5 @@
 import { tagLabel } from '../labels';
-import type { TagOp } from '../ops';
+import type { TagOp } from '@/core/outbox/ops';
 import { indexNow, markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
 import type { Editing } from './editing';

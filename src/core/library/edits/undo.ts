@@ -1,7 +1,7 @@
-import type { SqlValue } from '../../ports';
-import type { Transaction } from '../../storage/database';
-import { storedValue } from '../../storage/values';
-import { IS_TAG_OP } from '../outbox';
+import type { SqlValue } from '@/core/ports';
+import type { Transaction } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
+import { IS_TAG_OP } from '@/core/outbox/outbox';
 import { markAllStale, markStale, refreshFolders } from '../projection';
 import { appendOps, type Editing, type NewOp } from './editing';
 

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { temporaryFile } from '../../testing/temporaryFile';
+import { temporaryFile } from '@/core/testing/temporaryFile';
 import { testLibrary } from '../testing/testLibrary';
 import { indexLater, indexNow } from './indexing';
 

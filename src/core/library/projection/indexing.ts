@@ -1,5 +1,5 @@
-import type { Transaction, Writer } from '../../storage/database';
-import type { BookmarkId } from '../model';
+import type { Transaction, Writer } from '@/core/db/database';
+import type { BookmarkId } from '@/core/bookmark/model';
 
 /** Queries read each waiting row, so no more than this outlast a commit. */
 const MAX_WAITING = 50;

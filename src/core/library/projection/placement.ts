@@ -1,5 +1,5 @@
-import type { Reader } from '../../storage/database';
-import { ROOT_FOLDER, type FolderAccess, type FolderId } from '../model';
+import type { Reader } from '@/core/db/database';
+import { ROOT_FOLDER, type FolderAccess, type FolderId } from '@/core/bookmark/model';
 
 export interface FolderRow {
   id: FolderId;

@@ -1,9 +1,9 @@
-import type { Reader } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
+import type { Reader } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
 import { applyOps, type BookmarkState } from '../applyOps';
-import type { BookmarkContent, BookmarkId, FolderId } from '../model';
-import type { BookmarkOp, QueuedOp, TagOp } from '../ops';
-import { IS_TAG_OP, readOps } from '../outbox';
+import type { BookmarkContent, BookmarkId, FolderId } from '@/core/bookmark/model';
+import type { BookmarkOp, QueuedOp, TagOp } from '@/core/outbox/ops';
+import { IS_TAG_OP, readOps } from '@/core/outbox/outbox';
 import { placeBookmark, readLineage } from './placement';
 import { ownerOf, visibleRow, type BookmarkFacts, type VisibleRow } from './visibleRow';
 

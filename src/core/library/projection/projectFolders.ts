@@ -1,5 +1,5 @@
-import { ROOT_FOLDER, type FolderId } from '../model';
-import type { FolderOp, QueuedOp } from '../ops';
+import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
+import type { FolderOp, QueuedOp } from '@/core/outbox/ops';
 import { ancestry, type FolderRow } from './placement';
 
 /** The server's folders with the outbox applied. The result has no cycle, whatever the two sides moved. */

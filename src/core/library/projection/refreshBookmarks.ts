@@ -1,6 +1,6 @@
-import type { Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
-import type { BookmarkId } from '../model';
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import type { BookmarkId } from '@/core/bookmark/model';
 import { projectBookmarks, type Projected } from './projectBookmarks';
 import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 import { writeRows } from './writeRows';

@@ -1,10 +1,10 @@
-import type { Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
-import { fold } from '../fold';
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import { fold } from '@/core/text/fold';
 import { folderLabel } from '../labels';
-import type { FolderId } from '../model';
-import type { FolderOp } from '../ops';
-import { IS_FOLDER_OP, readOps } from '../outbox';
+import type { FolderId } from '@/core/bookmark/model';
+import type { FolderOp } from '@/core/outbox/ops';
+import { IS_FOLDER_OP, readOps } from '@/core/outbox/outbox';
 import { indexNow } from './indexing';
 import { FOLDER_COLUMNS, type FolderRow } from './placement';
 import { projectFolders } from './projectFolders';

@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '@/core/text/fold';
 
 const ESCAPED_BYTES = /(?:%[0-9a-f]{2})+/gi;
 

@@ -1,6 +1,6 @@
-import type { SqlValue } from '../../ports';
-import type { Database, Transaction } from '../../storage/database';
-import { idsOf } from '../../storage/lists';
+import type { SqlValue } from '@/core/ports';
+import type { Database, Transaction } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
 import { refreshBookmarks } from './refreshBookmarks';
 
 const ROWS_PER_TURN = 100;

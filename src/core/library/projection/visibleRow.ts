@@ -1,5 +1,5 @@
 import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
-import type { BookmarkContent, BookmarkId } from '../model';
+import type { BookmarkContent, BookmarkId } from '@/core/bookmark/model';
 import { ancestry, type FolderMap } from './placement';
 
 /** The columns that decide whether a stored row is out of date. The rest follow from them. */

@@ -1,6 +1,6 @@
-import { duplicateKey, siteOf } from '../../links/duplicateKey';
-import type { Transaction } from '../../storage/database';
-import { idsOf, IN_LIST } from '../../storage/lists';
+import { duplicateKey, siteOf } from '@/core/links/duplicateKey';
+import type { Transaction } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
 import { EVERYTHING, FOLDER_LABELS, TAG_LABELS, tagLabel } from '../labels';
 import { indexLater } from './indexing';
 import { searchText, titleKey } from './searchText';

@@ -1,7 +1,7 @@
-import { duplicateKey } from '../../links/duplicateKey';
-import type { Reader } from '../../storage/database';
-import { readList } from '../../storage/lists';
-import type { Bookmark, BookmarkId, Selection } from '../model';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import type { Reader } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
+import type { Bookmark, BookmarkId, Selection } from '@/core/bookmark/model';
 import { planQuery } from '../search/plan';
 
 const flag = (column: string): string => `json(iif(${column}, 'true', 'false'))`;

@@ -1,6 +1,6 @@
-import { siteOf } from '../../links/duplicateKey';
-import type { Database, Reader } from '../../storage/database';
-import { readList } from '../../storage/lists';
+import { siteOf } from '@/core/links/duplicateKey';
+import type { Database, Reader } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
 import type { BookmarkQueries } from '../api';
 import {
   ROOT_FOLDER,
@@ -10,7 +10,7 @@ import {
   type Cursor,
   type Page,
   type PageRequest,
-} from '../model';
+} from '@/core/bookmark/model';
 import { criteriaOf } from '../search/criteria';
 import { planQuery } from '../search/plan';
 import { librarySize, sourcesOf } from '../search/sources';

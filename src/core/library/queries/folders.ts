@@ -1,8 +1,8 @@
-import type { Database } from '../../storage/database';
-import { readList } from '../../storage/lists';
+import type { Database } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
 import type { FolderQueries } from '../api';
 import { FOLDER_LABELS } from '../labels';
-import { ROOT_FOLDER, type Folder, type FolderId } from '../model';
+import { ROOT_FOLDER, type Folder, type FolderId } from '@/core/bookmark/model';
 
 const FOLDER_JSON = `json_object(
   'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'depth', 0, 'count', coalesce(count, 0)

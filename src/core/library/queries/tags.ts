@@ -1,9 +1,9 @@
-import { tagKey } from '../../links/tags';
-import type { SqlValue } from '../../ports';
-import type { Database } from '../../storage/database';
+import { tagKey } from '@/core/bookmark/tags';
+import type { SqlValue } from '@/core/ports';
+import type { Database } from '@/core/db/database';
 import type { TagQueries } from '../api';
 import { END_OF_PREFIX, TAG_LABELS, tagLabel } from '../labels';
-import { MAX_TAG_SUGGESTIONS, type Tag } from '../model';
+import { MAX_TAG_SUGGESTIONS, type Tag } from '@/core/bookmark/model';
 
 export function tagQueries(db: Database): TagQueries {
   const mostUsed = (prefix: string, condition: string, value: SqlValue, limit: number): Promise<Tag[]> =>

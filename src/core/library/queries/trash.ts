@@ -1,6 +1,6 @@
-import type { Database } from '../../storage/database';
+import type { Database } from '@/core/db/database';
 import type { TrashQueries } from '../api';
-import type { BookmarkContent, BookmarkId } from '../model';
+import type { BookmarkContent, BookmarkId } from '@/core/bookmark/model';
 
 export function trashQueries(db: Database): TrashQueries {
   return {

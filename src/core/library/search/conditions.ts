@@ -1,4 +1,4 @@
-import type { SqlValue } from '../../ports';
+import type { SqlValue } from '@/core/ports';
 import type { Criterion } from './criteria';
 
 /** Adds a parameter to the statement being built, and returns its placeholder. */

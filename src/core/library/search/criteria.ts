@@ -1,8 +1,8 @@
-import type { Reader } from '../../storage/database';
-import { idsOf } from '../../storage/lists';
-import { fold } from '../fold';
+import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import { fold } from '@/core/text/fold';
 import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
-import { ROOT_FOLDER, type Filter, type FolderId } from '../model';
+import { ROOT_FOLDER, type Filter, type FolderId } from '@/core/bookmark/model';
 import type { SearchTerm } from '../searchQuery';
 
 /** One thing that a bookmark must have or, when negated, must not have. */

@@ -1,6 +1,6 @@
-import type { SqlValue } from '../../ports';
-import type { Reader } from '../../storage/database';
-import type { BookmarkQuery, Cursor, PageRequest, Sort } from '../model';
+import type { SqlValue } from '@/core/ports';
+import type { Reader } from '@/core/db/database';
+import type { BookmarkQuery, Cursor, PageRequest, Sort } from '@/core/bookmark/model';
 import { RANKS_PER_SECOND } from '../projection/visibleRow';
 import { parseSearch } from '../searchQuery';
 import { condition, statementParams, type Bind } from './conditions';

@@ -1,7 +1,7 @@
-import type { SqlValue } from '../../ports';
-import type { Reader } from '../../storage/database';
-import { idsOf } from '../../storage/lists';
-import type { BookmarkId, Filter } from '../model';
+import type { SqlValue } from '@/core/ports';
+import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import type { BookmarkId, Filter } from '@/core/bookmark/model';
 import type { SearchTerm } from '../searchQuery';
 import { condition, statementParams, type Bind } from './conditions';
 import { criteriaOf } from './criteria';

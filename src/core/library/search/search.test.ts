@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fold } from '../fold';
+import { fold } from '@/core/text/fold';
 import { matchRanges } from '../highlight';
 import { indexNow } from '../projection';
 import { parseSearch } from '../searchQuery';

@@ -1,5 +1,5 @@
-import type { Reader } from '../../storage/database';
-import { fold } from '../fold';
+import type { Reader } from '@/core/db/database';
+import { fold } from '@/core/text/fold';
 import { END_OF_PREFIX, EVERYTHING } from '../labels';
 import { isOneOf, statementParams, type Bind } from './conditions';
 import type { Criterion } from './criteria';

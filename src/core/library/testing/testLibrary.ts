@@ -1,7 +1,7 @@
-import { openTestDatabase } from '../../testing/nodeStorage';
+import { openTestDatabase } from '@/core/testing/nodeStorage';
 import { reserveIds } from '../ids';
 import { createLibrary } from '../library';
-import { readOps } from '../outbox';
+import { readOps } from '@/core/outbox/outbox';
 import { refreshBookmarks, refreshFolders } from '../projection';
 
 export const content = (fields = {}) => ({

@@ -1,10 +1,10 @@
 // What Tassel needs from a server, tried through its own client and engine. See scripts/testServer.mjs.
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { DEMO, startStandIn, type StandIn } from '../../../../stand-in';
-import { ROOT_FOLDER } from '../../library/model';
-import { HttpFailure, type Http } from '../../ports';
-import { nodeHttp } from '../../testing/nodePorts';
-import { openPhone, type Phone } from '../../testing/phone';
+import { ROOT_FOLDER } from '@/core/bookmark/model';
+import { HttpFailure, type Http } from '@/core/ports';
+import { nodeHttp } from '@/core/testing/nodePorts';
+import { openPhone, type Phone } from '@/core/testing/phone';
 import { openEmptyAccount, type Account } from './testing/account';
 
 const link = (name: string) => `https://example.org/${name}`;

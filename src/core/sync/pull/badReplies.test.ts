@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { UnexpectedReply } from '../../nextcloud/replies';
-import { Outage } from '../../nextcloud/server';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
+import { Outage } from '@/core/nextcloud/server';
 import { link, oldLibrary, pulling } from './testing/pulling';
 import { rewriting } from './testing/rewriting';
 

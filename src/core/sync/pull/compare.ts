@@ -1,7 +1,7 @@
-import { folderContents, listBookmarks, tagCounts } from '../../nextcloud/reads';
-import { together } from '../../support/together';
+import { folderContents, listBookmarks, tagCounts } from '@/core/nextcloud/reads';
+import { together } from '@/core/support/together';
 import { endTask } from '../endTask';
-import { fenced, takeMark } from '../serverState/fence';
+import { fenced, takeMark } from '@/core/mirror/fence';
 import { pullFolders } from './folders';
 import { lastSweep } from './memory';
 import { pullNewest } from './newest';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { faults, type WebUser } from '../../../../stand-in';
-import { Outage } from '../../nextcloud/server';
+import { Outage } from '@/core/nextcloud/server';
 import { link, oldLibrary, pulling } from './testing/pulling';
 
 const pick = <T>(items: T[], choice: number): T | undefined => items[choice % items.length];

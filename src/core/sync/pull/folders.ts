@@ -1,12 +1,12 @@
-import { reserveIds } from '../../library/ids';
-import { ROOT_FOLDER, type FolderId } from '../../library/model';
-import { refreshFolders } from '../../library/projection';
-import { folderTree } from '../../nextcloud/reads';
-import { REMOTE_ROOT } from '../../nextcloud/replies';
-import type { Reader } from '../../storage/database';
-import { fenced, takeMark } from '../serverState/fence';
-import { writeFolders } from '../serverState/results';
-import { readServerFolders, type ServerFolder } from '../serverState/rows';
+import { reserveIds } from '@/core/library/ids';
+import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
+import { refreshFolders } from '@/core/library/projection';
+import { folderTree } from '@/core/nextcloud/reads';
+import { REMOTE_ROOT } from '@/core/nextcloud/replies';
+import type { Reader } from '@/core/db/database';
+import { fenced, takeMark } from '@/core/mirror/fence';
+import { writeFolders } from '@/core/mirror/results';
+import { readServerFolders, type ServerFolder } from '@/core/mirror/rows';
 import type { PullContext } from './run';
 import { accessOf } from './shares';
 

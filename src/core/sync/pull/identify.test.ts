@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { content } from '../../library/testing/testLibrary';
+import { content } from '@/core/library/testing/testLibrary';
 import { link, oldLibrary, pulling } from './testing/pulling';
 
 test('a pulled bookmark with the URL of a waiting create is that bookmark', async () => {

@@ -1,10 +1,10 @@
-import { reserveIds } from '../../library/ids';
-import type { BookmarkId } from '../../library/model';
-import { refreshBookmarks } from '../../library/projection';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import type { Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
-import type { IdentifiedBookmark } from '../serverState/bookmarks';
+import { reserveIds } from '@/core/library/ids';
+import type { BookmarkId } from '@/core/bookmark/model';
+import { refreshBookmarks } from '@/core/library/projection';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import type { IdentifiedBookmark } from '@/core/mirror/bookmarks';
 
 interface Known {
   id: BookmarkId;

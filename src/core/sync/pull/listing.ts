@@ -1,7 +1,7 @@
-import { listBookmarks, type ListFilter, type ListPage, type ListRequest } from '../../nextcloud/reads';
-import { firstSortKey, UnexpectedReply, type SortKey } from '../../nextcloud/replies';
-import { Outage } from '../../nextcloud/server';
-import { takeMark, type Mark } from '../serverState/fence';
+import { listBookmarks, type ListFilter, type ListPage, type ListRequest } from '@/core/nextcloud/reads';
+import { firstSortKey, UnexpectedReply, type SortKey } from '@/core/nextcloud/replies';
+import { Outage } from '@/core/nextcloud/server';
+import { takeMark, type Mark } from '@/core/mirror/fence';
 import { windowAfter } from './pageWindow';
 import type { Run } from './run';
 

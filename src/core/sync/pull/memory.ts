@@ -1,4 +1,4 @@
-import { storedValue } from '../../storage/values';
+import { storedValue } from '@/core/db/values';
 import type { Position } from './listing';
 
 // What pulls remember from one to the next. Times are in seconds, by the server's clock.

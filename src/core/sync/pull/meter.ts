@@ -1,4 +1,4 @@
-import type { Network } from '../../ports';
+import type { Network } from '@/core/ports';
 
 const METERED_ALLOWANCE_BYTES = 20_000_000;
 

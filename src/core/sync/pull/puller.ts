@@ -1,8 +1,8 @@
-import type { BookmarkId } from '../../library/model';
-import { chunks } from '../../support/chunks';
+import type { BookmarkId } from '@/core/bookmark/model';
+import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
-import { forgetBookmarks } from '../serverState/bookmarks';
-import { Overtaken } from '../serverState/fence';
+import { forgetBookmarks } from '@/core/mirror/bookmarks';
+import { Overtaken } from '@/core/mirror/fence';
 import { compare, type Outcome } from './compare';
 import { pullFolders } from './folders';
 import { isComplete, lastLook, lastSweep, sweepProgress } from './memory';

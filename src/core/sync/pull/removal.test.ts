@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readOps } from '../../library/outbox';
+import { readOps } from '@/core/outbox/outbox';
 import { link, oldLibrary, pulling } from './testing/pulling';
 import { rewriting } from './testing/rewriting';
 

@@ -1,10 +1,10 @@
-import type { BookmarkId } from '../../library/model';
-import type { Database, Reader } from '../../storage/database';
-import { idsOf, IN_LIST } from '../../storage/lists';
-import { chunks } from '../../support/chunks';
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Database, Reader } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
+import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
-import { forgetBookmarks } from '../serverState/bookmarks';
-import { fenced, type Mark } from '../serverState/fence';
+import { forgetBookmarks } from '@/core/mirror/bookmarks';
+import { fenced, type Mark } from '@/core/mirror/fence';
 import { CHUNK_ROWS } from './run';
 
 /** Fewer than this is tidying up, however small the library. */

@@ -1,6 +1,6 @@
-import type { Server } from '../../nextcloud/server';
-import type { Clock, Network } from '../../ports';
-import type { Database } from '../../storage/database';
+import type { Server } from '@/core/nextcloud/server';
+import type { Clock, Network } from '@/core/ports';
+import type { Database } from '@/core/db/database';
 import type { SyncProgress } from '../api';
 import type { Meter } from './meter';
 

@@ -1,7 +1,7 @@
-import type { FolderAccess } from '../../library/model';
-import { mayWriteToShare } from '../../nextcloud/reads';
-import type { RemoteFolder } from '../../nextcloud/replies';
-import { storedValue } from '../../storage/values';
+import type { FolderAccess } from '@/core/bookmark/model';
+import { mayWriteToShare } from '@/core/nextcloud/reads';
+import type { RemoteFolder } from '@/core/nextcloud/replies';
+import { storedValue } from '@/core/db/values';
 import type { PullContext } from './run';
 
 /** Longer than the half hour over which the server counts refusals towards throttling. */

@@ -1,5 +1,5 @@
-import type { Database } from '../../storage/database';
-import { storedValue } from '../../storage/values';
+import type { Database } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 
 /** Once could be an edit made between two requests. */
 const SIGHTINGS_TO_BELIEVE = 2;

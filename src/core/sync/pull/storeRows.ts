@@ -1,9 +1,9 @@
-import { refreshBookmarks } from '../../library/projection';
-import { checkRows, type RemoteBookmark } from '../../nextcloud/replies';
-import type { Transaction } from '../../storage/database';
-import { chunks } from '../../support/chunks';
-import { writeBookmarks } from '../serverState/bookmarks';
-import { fenced, type Mark } from '../serverState/fence';
+import { refreshBookmarks } from '@/core/library/projection';
+import { checkRows, type RemoteBookmark } from '@/core/nextcloud/replies';
+import type { Transaction } from '@/core/db/database';
+import { chunks } from '@/core/support/chunks';
+import { writeBookmarks } from '@/core/mirror/bookmarks';
+import { fenced, type Mark } from '@/core/mirror/fence';
 import { identify } from './identify';
 import type { ListedPage } from './listing';
 import { lastSweep } from './memory';

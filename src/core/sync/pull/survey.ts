@@ -1,6 +1,6 @@
-import { REMOTE_ROOT } from '../../nextcloud/replies';
-import type { Database, Reader } from '../../storage/database';
-import { IS_LISTED } from '../serverState/rows';
+import { REMOTE_ROOT } from '@/core/nextcloud/replies';
+import type { Database, Reader } from '@/core/db/database';
+import { IS_LISTED } from '@/core/mirror/rows';
 
 // What the server should say of the library if the stored state is right. Rows flagged as missing are left out.
 

@@ -1,10 +1,10 @@
-import { placementCount, trashedFolders } from '../../nextcloud/reads';
-import { UnexpectedReply } from '../../nextcloud/replies';
-import type { Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
-import { together } from '../../support/together';
-import { fenced } from '../serverState/fence';
-import { IS_LISTED } from '../serverState/rows';
+import { placementCount, trashedFolders } from '@/core/nextcloud/reads';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import { together } from '@/core/support/together';
+import { fenced } from '@/core/mirror/fence';
+import { IS_LISTED } from '@/core/mirror/rows';
 import { readListing, START, type ListedPage } from './listing';
 import { hasTrash, isComplete, lastLook, lastSweep, sweepProgress } from './memory';
 import type { Run } from './run';

@@ -1,10 +1,10 @@
-import { ROOT_FOLDER, type BookmarkId, type FolderId } from '../../library/model';
-import type { Op } from '../../library/ops';
-import { refreshFolders } from '../../library/projection';
-import type { Transaction } from '../../storage/database';
-import { idsOf, IN_LIST } from '../../storage/lists';
-import { forgetBookmarks } from '../serverState/bookmarks';
-import { readServerBookmarks, readServerFolders } from '../serverState/rows';
+import { ROOT_FOLDER, type BookmarkId, type FolderId } from '@/core/bookmark/model';
+import type { Op } from '@/core/outbox/ops';
+import { refreshFolders } from '@/core/library/projection';
+import type { Transaction } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
+import { forgetBookmarks } from '@/core/mirror/bookmarks';
+import { readServerBookmarks, readServerFolders } from '@/core/mirror/rows';
 
 /** Turns bookmarks that the server lost, and the lost folders that they were in, into ones that it has yet to get. */
 export async function uploadAgain(tx: Transaction, ids: readonly BookmarkId[], now: number): Promise<void> {

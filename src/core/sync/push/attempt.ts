@@ -1,8 +1,8 @@
-import type { Notice } from '../../library/model';
-import type { Op, OpProblem, QueuedOp } from '../../library/ops';
-import type { Server } from '../../nextcloud/server';
-import type { Clock } from '../../ports';
-import type { Database, Transaction } from '../../storage/database';
+import type { Notice } from '@/core/bookmark/model';
+import type { Op, OpProblem, QueuedOp } from '@/core/outbox/ops';
+import type { Server } from '@/core/nextcloud/server';
+import type { Clock } from '@/core/ports';
+import type { Database, Transaction } from '@/core/db/database';
 import type { Strikes } from './strikes';
 import type { Survey } from './survey';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { faults } from '../../../../stand-in';
-import type { ImportedLink } from '../../library/api';
+import type { ImportedLink } from '@/core/library/api';
 import type { SyncProgress } from '../api';
 import { link, openWorld, settled } from './testing/world';
 

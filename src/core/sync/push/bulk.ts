@@ -1,7 +1,7 @@
-import type { QueuedOp } from '../../library/ops';
-import { trashedUrls } from '../../nextcloud/lookups';
-import { UnexpectedReply } from '../../nextcloud/replies';
-import { chunks } from '../../support/chunks';
+import type { QueuedOp } from '@/core/outbox/ops';
+import { trashedUrls } from '@/core/nextcloud/lookups';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
+import { chunks } from '@/core/support/chunks';
 import { hasTrash } from '../pull/puller';
 import { eachAtOnce } from './concurrency';
 import { findBlockers } from './dependencies';

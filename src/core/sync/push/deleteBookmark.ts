@@ -1,4 +1,4 @@
-import { destroyBookmark, trashBookmark } from '../../nextcloud/writes';
+import { destroyBookmark, trashBookmark } from '@/core/nextcloud/writes';
 import { hasTrash } from '../pull/puller';
 import type { Attempt, Result } from './attempt';
 import { lastKnown, locate, readById, trashedAt } from './locate';

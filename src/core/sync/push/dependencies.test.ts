@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import type { SqlValue } from '../../ports';
-import type { Database } from '../../storage/database';
-import { openTestDatabase } from '../../testing/nodeStorage';
+import type { SqlValue } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { openTestDatabase } from '@/core/testing/nodeStorage';
 import { findBlockers } from './dependencies';
 import { nextDeadline, opsAfter } from './queue';
 

@@ -1,8 +1,8 @@
-import type { FolderId } from '../../library/model';
-import type { Op, QueuedOp } from '../../library/ops';
-import { readOps } from '../../library/outbox';
-import type { Database, Reader } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
+import type { FolderId } from '@/core/bookmark/model';
+import type { Op, QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
+import type { Database, Reader } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
 import { foldersNamedBy, isSweeping, maybeSweptBy, SWEEPING, sweptBy } from './sweeping';
 
 const SCAN_PAGE = 500;

@@ -1,5 +1,5 @@
-import type { QueuedOp } from '../../library/ops';
-import { readOps } from '../../library/outbox';
+import type { QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
 import type { PushContext } from './attempt';
 import { createGate } from './concurrency';
 import { needsOf } from './needs';

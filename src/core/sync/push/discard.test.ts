@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Phone } from '../../testing/phone';
+import type { Phone } from '@/core/testing/phone';
 import { link, worldWithBookmark } from './testing/world';
 
 async function shownOn(phone: Phone) {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { faults } from '../../../../stand-in';
-import { ROOT_FOLDER } from '../../library/model';
+import { ROOT_FOLDER } from '@/core/bookmark/model';
 import { link, openWorld, worldWithBookmark } from './testing/world';
 
 async function withFolders() {

@@ -1,10 +1,10 @@
-import { applyCreate } from '../../library/applyOps';
-import type { CreateBookmark, QueuedOp } from '../../library/ops';
-import { byteLength, MAX_TEXT_BYTES } from '../../links/text';
-import { isWebLink, toUrl } from '../../links/webAddress';
-import type { Reader } from '../../storage/database';
-import { idsOf, IN_LIST } from '../../storage/lists';
-import { readServerBookmarks } from '../serverState';
+import { applyCreate } from '@/core/library/applyOps';
+import type { CreateBookmark, QueuedOp } from '@/core/outbox/ops';
+import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
+import { isWebLink, toUrl } from '@/core/links/webAddress';
+import type { Reader } from '@/core/db/database';
+import { idsOf, IN_LIST } from '@/core/db/lists';
+import { readServerBookmarks } from '@/core/mirror';
 import { sameContent } from './merge';
 
 export type QueuedLink = QueuedOp<CreateBookmark> & { target: number };

@@ -1,8 +1,8 @@
-import { refreshBookmarks } from '../../library/projection';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import { importFile, WriteRefused } from '../../nextcloud/writes';
-import { chunks } from '../../support/chunks';
-import { writeBrowserHtml } from '../../transfer/browserHtmlWriter';
+import { refreshBookmarks } from '@/core/library/projection';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import { importFile, WriteRefused } from '@/core/nextcloud/writes';
+import { chunks } from '@/core/support/chunks';
+import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
 import type { PushContext } from './attempt';
 import type { QueuedLink } from './importPlan';
 import { sendableTags, sendableText } from './merge';

@@ -1,7 +1,7 @@
-import { findById, findByUrl } from '../../nextcloud/lookups';
-import type { RemoteBookmark } from '../../nextcloud/replies';
+import { findById, findByUrl } from '@/core/nextcloud/lookups';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { hasTrash } from '../pull/puller';
-import { readServerBookmarks, type ServerBookmark } from '../serverState';
+import { readServerBookmarks, type ServerBookmark } from '@/core/mirror';
 import { Postponed, type Attempt, type PushContext } from './attempt';
 import { aliveAmong } from './places';
 import { STRIKE_BUDGET } from './strikes';

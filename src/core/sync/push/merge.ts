@@ -1,7 +1,7 @@
-import { ROOT_FOLDER, type BookmarkContent, type Notice } from '../../library/model';
-import { byteLength, MAX_TEXT_BYTES, shortenToBytes, withoutBrokenCharacters } from '../../links/text';
-import { REMOTE_ROOT, type RemoteBookmark } from '../../nextcloud/replies';
-import type { FolderList } from '../../nextcloud/writes';
+import { ROOT_FOLDER, type BookmarkContent, type Notice } from '@/core/bookmark/model';
+import { byteLength, MAX_TEXT_BYTES, shortenToBytes, withoutBrokenCharacters } from '@/core/text/text';
+import { REMOTE_ROOT, type RemoteBookmark } from '@/core/nextcloud/replies';
+import type { FolderList } from '@/core/nextcloud/writes';
 import { Hopeless } from './attempt';
 
 // The library's rules decide what an op does. Here they run on the server's row, with remote folder ids.

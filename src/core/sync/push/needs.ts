@@ -1,7 +1,7 @@
-import type { QueuedOp } from '../../library/ops';
-import { duplicateKey } from '../../links/duplicateKey';
-import type { Database } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
+import type { QueuedOp } from '@/core/outbox/ops';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import type { Database } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
 import type { Needs } from './concurrency';
 import { urlNeededBy } from './dependencies';
 import { isSweeping } from './sweeping';

@@ -1,5 +1,5 @@
-import { ROOT_FOLDER, type FolderAccess, type FolderId, type Notice } from '../../library/model';
-import { REMOTE_ROOT } from '../../nextcloud/replies';
+import { ROOT_FOLDER, type FolderAccess, type FolderId, type Notice } from '@/core/bookmark/model';
+import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import type { PushContext } from './attempt';
 
 /** A folder that is alive on the server. */

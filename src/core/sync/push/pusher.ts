@@ -1,6 +1,6 @@
-import type { Server } from '../../nextcloud/server';
-import type { Clock } from '../../ports';
-import type { Database } from '../../storage/database';
+import type { Server } from '@/core/nextcloud/server';
+import type { Clock } from '@/core/ports';
+import type { Database } from '@/core/db/database';
 import { LONGEST_DELAY_MS } from '../backoff';
 import { sendBulk, type CatchUp } from './bulk';
 import { createDesk, type Desk, type Turn } from './desk';

@@ -1,9 +1,9 @@
-import type { Notice } from '../../library/model';
-import { addNotice } from '../../library/notices';
-import type { OpProblem, QueuedOp } from '../../library/ops';
-import { readOps } from '../../library/outbox';
-import type { Reader, Transaction } from '../../storage/database';
-import { IN_LIST } from '../../storage/lists';
+import type { Notice } from '@/core/bookmark/model';
+import { addNotice } from '@/core/library/notices';
+import type { OpProblem, QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
+import type { Reader, Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
 import { backoffMs, LONGEST_DELAY_MS } from '../backoff';
 
 const MAX_ATTEMPTS = 10;

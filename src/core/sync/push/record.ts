@@ -1,9 +1,9 @@
-import type { BookmarkId } from '../../library/model';
-import { refreshBookmarks } from '../../library/projection';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import type { Transaction } from '../../storage/database';
-import { dropBookmark, noteWritten, setBookmarkState } from '../serverState';
-import { forgetBookmarks, writeBookmarks, type IdentifiedBookmark } from '../serverState/bookmarks';
+import type { BookmarkId } from '@/core/bookmark/model';
+import { refreshBookmarks } from '@/core/library/projection';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import type { Transaction } from '@/core/db/database';
+import { dropBookmark, noteWritten, setBookmarkState } from '@/core/mirror';
+import { forgetBookmarks, writeBookmarks, type IdentifiedBookmark } from '@/core/mirror/bookmarks';
 import type { Result } from './attempt';
 
 export const aliveAs =

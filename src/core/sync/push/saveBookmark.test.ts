@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { faults } from '../../../../stand-in';
-import { ROOT_FOLDER } from '../../library/model';
-import { parseLink } from '../../links/link';
-import { byteLength } from '../../links/text';
+import { ROOT_FOLDER } from '@/core/bookmark/model';
+import { parseLink } from '@/core/links/link';
+import { byteLength } from '@/core/text/text';
 import { link, openWorld, worldWithBookmark } from './testing/world';
 
 describe('a new bookmark', () => {

@@ -1,9 +1,9 @@
-import { applyCreate, type BookmarkState } from '../../library/applyOps';
-import type { BookmarkContent, Notice } from '../../library/model';
-import type { BookmarkOp, CreateBookmark } from '../../library/ops';
-import { findByUrl } from '../../nextcloud/lookups';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import { postBookmark } from '../../nextcloud/writes';
+import { applyCreate, type BookmarkState } from '@/core/library/applyOps';
+import type { BookmarkContent, Notice } from '@/core/bookmark/model';
+import type { BookmarkOp, CreateBookmark } from '@/core/outbox/ops';
+import { findByUrl } from '@/core/nextcloud/lookups';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import { postBookmark } from '@/core/nextcloud/writes';
 import { noPermission, type Attempt, type Result } from './attempt';
 import { findInTrash, lastKnown, locate, trashedAt } from './locate';
 import {

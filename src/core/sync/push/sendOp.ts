@@ -1,8 +1,8 @@
-import type { Op, QueuedOp } from '../../library/ops';
-import { readOps } from '../../library/outbox';
-import { UnexpectedReply } from '../../nextcloud/replies';
-import { Outage } from '../../nextcloud/server';
-import { WriteRefused } from '../../nextcloud/writes';
+import type { Op, QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
+import { Outage } from '@/core/nextcloud/server';
+import { WriteRefused } from '@/core/nextcloud/writes';
 import { Hopeless, MustWait, Postponed, Superseded, type Attempt, type PushContext, type Result } from './attempt';
 import { deleteBookmark, purgeBookmark } from './deleteBookmark';
 import { createFolder, deleteFolder, restoreFolder, updateFolder } from './folders';

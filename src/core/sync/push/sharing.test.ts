@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ROOT_FOLDER } from '../../library/model';
+import { ROOT_FOLDER } from '@/core/bookmark/model';
 import { link, openWorld } from './testing/world';
 
 async function withShare(bookmarks = 1) {

@@ -1,4 +1,4 @@
-import { WriteRefused } from '../../nextcloud/writes';
+import { WriteRefused } from '@/core/nextcloud/writes';
 import { noPermission, Postponed, type PushContext } from './attempt';
 import { STRIKE_BUDGET } from './strikes';
 import type { Tree } from './survey';

@@ -1,5 +1,5 @@
-import type { QueuedOp } from '../../library/ops';
-import { readOps } from '../../library/outbox';
+import type { QueuedOp } from '@/core/outbox/ops';
+import { readOps } from '@/core/outbox/outbox';
 import { findBlockers } from './dependencies';
 import type { Desk } from './desk';
 import { isDue, opsAfter } from './queue';

@@ -1,6 +1,6 @@
-import type { Clock } from '../../ports';
-import type { Database } from '../../storage/database';
-import { storedValue } from '../../storage/values';
+import type { Clock } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
 
 /**
  * Nextcloud counts each missing id and each refused write, and answers the eleventh in half an hour with 429.

@@ -1,8 +1,8 @@
-import { trashedUrls } from '../../nextcloud/lookups';
-import { folderContents, folderTree, mayWriteToShare } from '../../nextcloud/reads';
-import type { RemoteFolder } from '../../nextcloud/replies';
-import type { Server } from '../../nextcloud/server';
-import type { Database } from '../../storage/database';
+import { trashedUrls } from '@/core/nextcloud/lookups';
+import { folderContents, folderTree, mayWriteToShare } from '@/core/nextcloud/reads';
+import type { RemoteFolder } from '@/core/nextcloud/replies';
+import type { Server } from '@/core/nextcloud/server';
+import type { Database } from '@/core/db/database';
 import { endTask } from '../endTask';
 
 export type Tree = Map<number, RemoteFolder>;

@@ -1,11 +1,11 @@
-import { hasTag } from '../../library/applyOps';
-import type { FolderId } from '../../library/model';
-import type { Op, QueuedOp, TagOp } from '../../library/ops';
-import { IS_FOLDER_OP } from '../../library/outbox';
-import { tagKey } from '../../links/tags';
-import type { Reader } from '../../storage/database';
-import { idsOf } from '../../storage/lists';
-import { readServerBookmarks } from '../serverState';
+import { hasTag } from '@/core/library/applyOps';
+import type { FolderId } from '@/core/bookmark/model';
+import type { Op, QueuedOp, TagOp } from '@/core/outbox/ops';
+import { IS_FOLDER_OP } from '@/core/outbox/outbox';
+import { tagKey } from '@/core/bookmark/tags';
+import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import { readServerBookmarks } from '@/core/mirror';
 
 // A sweeping op changes more than its target, so it keeps its order with every op that it could interfere with.
 

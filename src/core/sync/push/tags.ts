@@ -1,9 +1,9 @@
-import type { TagOp } from '../../library/ops';
-import { markStale } from '../../library/projection';
-import { tagKey } from '../../links/tags';
-import { tagCounts } from '../../nextcloud/reads';
-import { deleteTag, isDeletableTag, renameTag } from '../../nextcloud/writes';
-import { replaceTag } from '../serverState';
+import type { TagOp } from '@/core/outbox/ops';
+import { markStale } from '@/core/library/projection';
+import { tagKey } from '@/core/bookmark/tags';
+import { tagCounts } from '@/core/nextcloud/reads';
+import { deleteTag, isDeletableTag, renameTag } from '@/core/nextcloud/writes';
+import { replaceTag } from '@/core/mirror';
 import type { Attempt, Result } from './attempt';
 
 export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { faults } from '../../../../stand-in';
-import type { Http } from '../../ports';
-import { directHttp } from '../../testing/phone';
+import type { Http } from '@/core/ports';
+import { directHttp } from '@/core/testing/phone';
 import { link, openWorld, settled, worldWithBookmark } from './testing/world';
 
 /** The phone has two cards for one link: the server's, and one that was imported while the first was out of sight. */

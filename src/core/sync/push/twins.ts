@@ -1,6 +1,6 @@
-import { duplicateKey } from '../../links/duplicateKey';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import type { SqlValue } from '../../ports';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import type { SqlValue } from '@/core/ports';
 import { MustWait, type Attempt } from './attempt';
 
 // Two local rows can stand for one link. Their ops never overlap (see needs.ts), and these also keep their order.

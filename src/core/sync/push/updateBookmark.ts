@@ -1,10 +1,10 @@
-import { applyUpdate } from '../../library/applyOps';
-import type { FolderId } from '../../library/model';
-import type { UpdateBookmark } from '../../library/ops';
-import { findByUrl } from '../../nextcloud/lookups';
-import type { RemoteBookmark } from '../../nextcloud/replies';
-import { putBookmark, WriteRefused, type BookmarkFields } from '../../nextcloud/writes';
-import type { ServerBookmark } from '../serverState';
+import { applyUpdate } from '@/core/library/applyOps';
+import type { FolderId } from '@/core/bookmark/model';
+import type { UpdateBookmark } from '@/core/outbox/ops';
+import { findByUrl } from '@/core/nextcloud/lookups';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import { putBookmark, WriteRefused, type BookmarkFields } from '@/core/nextcloud/writes';
+import type { ServerBookmark } from '@/core/mirror';
 import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
 import { isSame, lastKnown, locate, type Whereabouts } from './locate';
 import {

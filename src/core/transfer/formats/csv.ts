@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { isCrowded } from '../../links/crowding';
+import { isCrowded } from '@/core/text/crowding';
 import { collect, ImportRefused, type RawFile, type RawLink } from '../importFile';
 import { readFolderPaths, unguardFormula } from './csvCells';
 

@@ -1,4 +1,4 @@
-import { isCrowded } from '../../links/crowding';
+import { isCrowded } from '@/core/text/crowding';
 import { ImportRefused } from '../importFile';
 
 /** How Tassel's own CSV spells what a cell cannot hold as it is. Each writer here has its reader. */

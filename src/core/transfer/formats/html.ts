@@ -1,6 +1,6 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Tokenizer } from 'htmlparser2';
-import { isCrowded } from '../../links/crowding';
+import { isCrowded } from '@/core/text/crowding';
 import { checkDepth, collect, ImportRefused, type Pause, type RawFile, type RawLink } from '../importFile';
 import { POCKET_ARCHIVE } from './csv';
 

@@ -1,4 +1,4 @@
-import { isCrowdedJson } from '../../links/crowding';
+import { isCrowdedJson } from '@/core/text/crowding';
 import { checkDepth, collect, ImportRefused, type RawFile, type RawLink } from '../importFile';
 
 type Node = Record<string, unknown>;

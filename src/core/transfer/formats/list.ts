@@ -1,7 +1,7 @@
-import { findLinks } from '../../links/findLinks';
-import { parseLink } from '../../links/link';
-import { trimEnds } from '../../links/text';
-import { MAX_URL_LENGTH } from '../../links/webAddress';
+import { findLinks } from '@/core/links/findLinks';
+import { parseLink } from '@/core/links/link';
+import { trimEnds } from '@/core/text/text';
+import { MAX_URL_LENGTH } from '@/core/links/webAddress';
 import { collect, ImportRefused, type Pause, type RawFile, type RawLink } from '../importFile';
 
 const LINES_PER_STEP = 2000;

@@ -1,8 +1,8 @@
-import { parseServerAddress } from '../../../links/serverAddress';
-import { BOOKMARKS_API, type ServerRequest } from '../../../nextcloud/server';
-import { createServer } from '../../../nextcloud/transport';
-import { fetchUserId } from '../../../nextcloud/user';
-import { nodeHttp } from '../../../testing/nodePorts';
+import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { BOOKMARKS_API, type ServerRequest } from '@/core/nextcloud/server';
+import { createServer } from '@/core/nextcloud/transport';
+import { fetchUserId } from '@/core/nextcloud/user';
+import { nodeHttp } from '@/core/testing/nodePorts';
 
 export interface Row {
   id: number;

@@ -1,9 +1,9 @@
 import { expect, onTestFinished } from 'vitest';
 import { DEMO, startStandIn, type NextcloudOptions } from '../../../../../stand-in';
-import { createLibrary } from '../../../library/library';
-import { createServer } from '../../../nextcloud/transport';
-import { nodeClock, nodeHttp, switchableNetwork } from '../../../testing/nodePorts';
-import { openTestDatabase } from '../../../testing/nodeStorage';
+import { createLibrary } from '@/core/library/library';
+import { createServer } from '@/core/nextcloud/transport';
+import { nodeClock, nodeHttp, switchableNetwork } from '@/core/testing/nodePorts';
+import { openTestDatabase } from '@/core/testing/nodeStorage';
 import type { SyncProgress } from '../../api';
 import { createPuller } from '../puller';
 

@@ -1,7 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 import { createNextcloud, type NextcloudOptions } from '../../../../../stand-in';
-import { openPhone, type Phone, type PhoneOptions } from '../../../testing/phone';
-import { virtualClock } from '../../../testing/virtualClock';
+import { openPhone, type Phone, type PhoneOptions } from '@/core/testing/phone';
+import { virtualClock } from '@/core/testing/virtualClock';
 
 export const link = (name: string | number) => `https://example.org/${name}`;
 

@@ -1,8 +1,8 @@
-import { HttpFailure } from '../../../ports';
-import { openDatabase } from '../../../storage/openDatabase';
-import { nodeStorage, TEST_KEY } from '../../../testing/nodeStorage';
-import { openPhone, type Phone } from '../../../testing/phone';
-import { virtualClock } from '../../../testing/virtualClock';
+import { HttpFailure } from '@/core/ports';
+import { openDatabase } from '@/core/db/openDatabase';
+import { nodeStorage, TEST_KEY } from '@/core/testing/nodeStorage';
+import { openPhone, type Phone } from '@/core/testing/phone';
+import { virtualClock } from '@/core/testing/virtualClock';
 
 export class Injected extends Error {}
 

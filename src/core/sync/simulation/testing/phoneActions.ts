@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { EditRefused } from '../../../library';
+import { EditRefused } from '@/core/library';
 import { Injected, type Device } from './device';
 import { intentsOf } from './intents';
 import { folderName, linkName, TOP, urlOf, type Row } from './snapshot';

@@ -1,6 +1,6 @@
 import { faults } from '../../../../../stand-in';
-import { HttpFailure } from '../../../ports';
-import { directHttp } from '../../../testing/phone';
+import { HttpFailure } from '@/core/ports';
+import { directHttp } from '@/core/testing/phone';
 
 const FAULTS = {
   'dropped request': faults.dropRequest,

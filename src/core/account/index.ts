@@ -1,3 +1,0 @@
-export type * from './api';
-export * from './proxyHeaders';
-export { createSession } from './session';

@@ -1,0 +1,42 @@
+import { createArticles } from '@/core/articles/articles';
+import { createIcons } from '@/core/images/icons';
+import { createLibrary } from '@/core/library/library';
+import { fetchTitle } from '@/core/pages/fetchTitle';
+import type { Server } from '@/core/nextcloud/server';
+import type { Ports } from '@/core/ports';
+import type { Database } from '@/core/db/database';
+import { createSync } from '@/core/sync/engine';
+import type { Account, Workspace } from './api';
+
+export interface RunningWorkspace {
+  workspace: Workspace;
+  /** Begins the work that goes on by itself while the app is on screen. */
+  start(): void;
+  /** Once it resolves, nothing more is sent or written. */
+  stop(): Promise<void>;
+}
+
+export function createWorkspace(ports: Ports, db: Database, server: Server, account: Account): RunningWorkspace {
+  const { http, clock, network } = ports;
+  const library = createLibrary(db, clock);
+  const articles = createArticles({ db, library, http, clock, network });
+  const sync = createSync({ db, server, clock, network, userId: account.userId });
+  let started = false;
+  return {
+    workspace: {
+      account,
+      library,
+      sync,
+      articles,
+      icons: createIcons({ db, server, clock }),
+      fetchTitle: (url, signal) => fetchTitle(ports, url, signal),
+    },
+    start() {
+      if (started) return;
+      started = true;
+      sync.start();
+      articles.start();
+    },
+    stop: async () => void (await Promise.all([sync.stop(), articles.stop()])),
+  };
+}

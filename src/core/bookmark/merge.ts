@@ -1,0 +1,24 @@
+import type { BookmarkContent } from './model';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import { removeTracking } from '@/core/links/tracking';
+
+/** Every note once. One that another already holds as a whole paragraph is not repeated. */
+export function joinNotes(notes: readonly string[]): string {
+  const distinct = [...new Set(notes.map((note) => note.trim()))].filter(Boolean);
+  const heldByAnother = (note: string): boolean =>
+    distinct.some((other) => other !== note && `\n${other}\n`.includes(`\n${note}\n`));
+  return distinct.filter((note) => !heldByAnother(note)).join('\n\n');
+}
+
+/** False where the link stands in for a title. */
+export const hasOwnTitle = ({ title, url }: BookmarkContent): boolean =>
+  title.trim() !== '' && duplicateKey(title) !== duplicateKey(url);
+
+/** What to offer for copies of one link, given oldest first: the cleanest address, a real title and all the notes. */
+export function proposeMerge<Copy extends BookmarkContent>(
+  copies: readonly [Copy, ...Copy[]],
+): { keep: Copy; title: string; description: string } {
+  const keep = copies.find(({ url }) => removeTracking(url).removed.length === 0) ?? copies[0];
+  const titled = [keep, ...copies].find(hasOwnTitle);
+  return { keep, title: (titled ?? keep).title, description: joinNotes(copies.map(({ description }) => description)) };
+}

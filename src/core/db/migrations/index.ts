@@ -1,0 +1,4 @@
+import { FORMAT_1 } from './format1';
+
+/** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
+export const MIGRATIONS: readonly string[] = [FORMAT_1];

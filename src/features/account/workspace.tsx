@@ -1,0 +1,54 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import type { SyncStatus, Topic, Workspace } from '@/core';
+import { watchLibrary } from '@/features/common/watchLibrary';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+const WorkspaceContext = createContext<Workspace | null>(null);
+
+/** Holds the query cache. Give it a key for each account, so that nothing read from one outlives it. */
+export function WorkspaceProvider({
+  workspace,
+  children,
+}: {
+  workspace: Workspace | null;
+  children: ReactNode;
+}): ReactNode {
+  const library = workspace?.library;
+  const sync = workspace?.sync;
+  const [client] = useState(
+    () =>
+      new QueryClient({
+        // The queries read the phone's own database, which says when it has changed.
+        defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
+      }),
+  );
+  useEffect(() => {
+    if (!library || !sync) return;
+    return watchLibrary({ library, sync }, (changed) =>
+      client.invalidateQueries({ predicate: ({ meta }) => !!meta?.topics.some((topic) => changed.has(topic)) }),
+    );
+  }, [client, library, sync]);
+  return (
+    <WorkspaceContext value={workspace}>
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    </WorkspaceContext>
+  );
+}
+
+/** For the screens that exist only while an account is connected. */
+export function useWorkspace(): Workspace {
+  const workspace = use(WorkspaceContext);
+  if (!workspace) throw new Error('No account is connected');
+  return workspace;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { sync } = useWorkspace();
+  return useSyncExternalStore(sync.subscribe, sync.status);
+}

@@ -1,0 +1,52 @@
+import { plural, t } from '@lingui/core/macro';
+import { EditRefused, type EditRefusal, type Undoable } from '@/core';
+import { showToast } from '@/ui';
+
+function refusalText(reason: EditRefusal): string {
+  switch (reason) {
+    case 'readOnly':
+      return t`That is in a read-only shared folder`;
+    case 'crossesShare':
+      return t`That can't be moved into or out of a shared folder`;
+    case 'folderInsideItself':
+      return t`A folder can't be moved into itself`;
+    case 'urlTaken':
+      return t`Another bookmark already has this URL`;
+  }
+}
+
+export function editFailureText(error: unknown): string {
+  return error instanceof EditRefused
+    ? refusalText(error.reason)
+    : t`Couldn't save the change. Is the phone's storage full?`;
+}
+
+/** Resolves to whether the edit was saved. A failure has been shown to the user. */
+export async function runEdit(edit: () => Promise<unknown>): Promise<boolean> {
+  try {
+    await edit();
+    return true;
+  } catch (error) {
+    showToast(editFailureText(error));
+    return false;
+  }
+}
+
+/** Like `runEdit`, and then says what was done, with Undo. `describe` is told how many bookmarks changed. */
+export function runUndoable(edit: () => Promise<Undoable>, describe: (changed: number) => string): Promise<boolean> {
+  return runEdit(async () => {
+    const done = await edit();
+    const { changed, skipped } = done;
+    const skippedText = plural(skipped, {
+      one: '# skipped: it is read-only or shared',
+      other: '# skipped: they are read-only or shared',
+    });
+    if (skipped > 0 && changed === 0) return showToast(skippedText);
+    const undo = async (): Promise<void> =>
+      showToast((await done.undo()) ? t`Undone` : t`That can no longer be undone`);
+    showToast(skipped > 0 ? `${describe(changed)}\n${skippedText}` : describe(changed), {
+      label: t`Undo`,
+      onPress: () => void runEdit(undo),
+    });
+  });
+}

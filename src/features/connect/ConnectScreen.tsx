@@ -1,0 +1,109 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { headerProblem, headersOf, parseServerAddress, type HeaderRow } from '@/core';
+import { defaultServer } from '@/device/network/defaultServer';
+import { accountName, serverName } from '@/features/account/accountName';
+import type { ScreenProps } from '@/features/common/routes';
+import { session, useSession } from '@/features/account/session';
+import { useShares } from '@/features/save/shares';
+import { Banner, Button, DoubleTapShield, Screen, Text, TextField } from '@/ui';
+import { Assurances } from './Assurances';
+import { Hero } from './Hero';
+import { Progress } from './Progress';
+import { ProxyHeaders } from './ProxyHeaders';
+import { UnrevokedNotice } from './UnrevokedNotice';
+import { useConnect } from './useConnect';
+import { ADDRESS_PROBLEMS } from './wording';
+
+/** Leaves the address in sight above a failure. */
+const ROOM_ABOVE_FAILURE = 140;
+
+const storedHeaders = (): HeaderRow[] => Object.entries(session.headers()).map(([name, value]) => ({ name, value }));
+
+export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
+  const { t } = useLingui();
+  const state = useSession();
+  const [account] = useState(state.kind === 'connected' ? state.workspace.account : null);
+  const [typed, setTyped] = useState(account?.serverUrl ?? defaultServer);
+  const [editedHeaders, setHeaders] = useState<HeaderRow[]>();
+  const [submitted, setSubmitted] = useState(false);
+  const { step, connect, cancel } = useConnect(() => account && navigation.goBack());
+  const address = parseServerAddress(typed);
+  // The stored headers are secrets of one server, and are not offered to another.
+  const headers = editedHeaders ?? (address.ok && address.value === account?.serverUrl ? storedHeaders() : []);
+  const sharing = useShares(({ shares }) => shares.length > 0) && !account;
+  const editing = step.kind === 'editing';
+  const failure = editing && step.failure;
+  const name = account && accountName(account);
+
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE_FAILURE });
+
+  function submit(): void {
+    setSubmitted(true);
+    if (!address.ok || headers.some((_, index) => headerProblem(headers, index))) return;
+    Keyboard.dismiss();
+    void connect(address.value, headersOf(headers));
+  }
+
+  return (
+    <Screen
+      scroll
+      scrollRef={scroller}
+      {...(account && { title: t`Reconnect`, onBack: navigation.goBack })}
+      footer={
+        editing ? (
+          <Button label={t`Connect`} onPress={submit} />
+        ) : (
+          <>
+            <Button mode="outlined" label={t`Cancel`} onPress={cancel} />
+            <DoubleTapShield />
+          </>
+        )
+      }
+    >
+      {name ? (
+        <Text tone="secondaryText">
+          <Trans>Sign in again as {name}. Your bookmarks and pending changes stay on this phone.</Trans>
+        </Text>
+      ) : (
+        <Hero />
+      )}
+      {sharing && <Banner icon="share-variant-outline" text={t`What you shared will open once you have signed in`} />}
+      {editing ? (
+        <>
+          {state.kind === 'signedOut' && state.unrevokedAt && <UnrevokedNotice serverUrl={state.unrevokedAt} />}
+          <TextField
+            label={t`Server address`}
+            icon="server-outline"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={submit}
+            error={submitted && !address.ok ? t(ADDRESS_PROBLEMS[address.problem]) : null}
+            hint={
+              address.ok && address.value.startsWith('http:')
+                ? t`Plain http is not encrypted. Use it only on a network that you trust.`
+                : t`Where you open Nextcloud, such as cloud.example.org`
+            }
+            inputMode="url"
+            textContentType="URL"
+            enterKeyHint="go"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          {failure && (
+            <View onLayout={reveal}>
+              <Banner tone="error" text={t(failure.title)} detail={t(failure.cause)} />
+            </View>
+          )}
+          <ProxyHeaders rows={headers} onChange={setHeaders} showProblems={submitted} />
+        </>
+      ) : (
+        <Progress step={step} server={address.ok ? serverName(address.value) : typed} />
+      )}
+      <Assurances />
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { parseFolderName, type Folder, type FolderId } from '@/core';
+import { accessText, folderTitle } from './folderNames';
+import { FolderPicker } from './FolderPicker';
+import { NewFolderSheet } from './NewFolderSheet';
+import { folderNameProblemText } from '@/features/bookmark/problemText';
+import { RenameSheet } from '@/features/common/RenameSheet';
+import { runEdit, runUndoable } from '@/features/common/runEdit';
+import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { useWorkspace } from '@/features/account/workspace';
+import { ActionMenu, confirm, showToast } from '@/ui';
+
+export interface FolderTask {
+  folder: Folder;
+  step: 'menu' | 'create' | 'rename' | 'move';
+}
+
+/** A folder's menu, and the sheets that it leads to. */
+export function FolderActions({
+  folder,
+  step,
+  onChange,
+}: FolderTask & { onChange(task?: FolderTask): void }): ReactNode {
+  const { t } = useLingui();
+  const { library, sync } = useWorkspace();
+  const keepOffline = useKeepOffline();
+  const { id, count } = folder;
+  const name = folderTitle(folder);
+  const close = (): void => onChange(undefined);
+  const goTo = (next: FolderTask['step']) => () => onChange({ folder, step: next });
+
+  async function change(to: { title?: string; parentId?: FolderId }, done: string): Promise<void> {
+    if (!(await runEdit(() => library.edit.updateFolder(id, to)))) return;
+    close();
+    const undo = (): Promise<void> =>
+      library.edit.updateFolder(id, to.title ? { title: folder.title } : { parentId: folder.parentId });
+    showToast(done, { label: t`Undo`, onPress: () => void runEdit(undo) });
+  }
+
+  async function remove(): Promise<void> {
+    const inside = plural(count, {
+      0: 'It holds no bookmarks.',
+      one: 'The bookmark in it goes too, unless it is also in another folder.',
+      other: 'The # bookmarks in it go too, except those that are also in another folder.',
+    });
+    const after = sync.status().hasTrash
+      ? t`You can restore it from the trash.`
+      : t`Your server has no trash, so this is permanent.`;
+    const agreed = await confirm({
+      title: t`Delete “${name}”?`,
+      message: `${inside} ${after}`,
+      confirmLabel: t`Delete`,
+      destructive: true,
+    });
+    if (agreed)
+      await runUndoable(
+        () => library.edit.deleteFolder(id),
+        () => t`Folder deleted`,
+      );
+  }
+
+  switch (step) {
+    case 'create':
+      return <NewFolderSheet parentId={id} onCreated={close} onDismiss={close} />;
+    case 'rename':
+      return (
+        <RenameSheet
+          name={folder.title}
+          label={t`Folder name`}
+          parse={parseFolderName}
+          problemText={folderNameProblemText}
+          onSubmit={(title) => change({ title }, t`Folder renamed`)}
+          onDismiss={close}
+        />
+      );
+    case 'move':
+      return (
+        <FolderPicker
+          title={t`Move “${name}” to`}
+          chosen={[folder.parentId]}
+          moving={id}
+          onChoose={(parentId) => parentId !== folder.parentId && void change({ parentId }, t`Folder moved`)}
+          onDismiss={close}
+        />
+      );
+    case 'menu': {
+      const editable = folder.access !== 'sharedReadOnly';
+      return (
+        <ActionMenu
+          title={name}
+          subtitle={accessText(folder)}
+          onDismiss={close}
+          items={[
+            editable && { label: t`New folder inside`, icon: 'folder-plus-outline', onPress: goTo('create') },
+            editable && { label: t`Rename`, icon: 'pencil-outline', onPress: goTo('rename') },
+            editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
+            {
+              label: t`Keep offline`,
+              icon: 'arrow-down-circle-outline',
+              onPress: () => void keepOffline({ query: { filter: { type: 'folder', id } } }),
+            },
+            editable && {
+              label: t`Delete`,
+              icon: 'trash-can-outline',
+              destructive: true,
+              onPress: () => void remove(),
+            },
+          ]}
+        />
+      );
+    }
+  }
+}

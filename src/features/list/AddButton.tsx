@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactNode } from 'react';
+import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, Touchable, useToastClearance } from '@/ui';
+import { useListNavigation } from './useListNavigation';
+
+const SIZE = 56;
+const MARGIN = 16;
+export const ADD_BUTTON_SPACE = SIZE + MARGIN;
+
+export const AddButton = memo(function AddButton(): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const navigation = useListNavigation();
+  useToastClearance(ADD_BUTTON_SPACE);
+  return (
+    <Touchable label={t`Add bookmark`} onPress={() => navigation.navigate('Save')} style={styles.button}>
+      <Icon name="plus" size={28} tone="onAccent" />
+    </Touchable>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    width: SIZE,
+    height: SIZE,
+    margin: MARGIN,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.accent,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,115 @@
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { BookmarkId } from '@/core';
+import { ReadFailed } from '@/features/common/ReadFailed';
+import { useWorkspace } from '@/features/account/workspace';
+import { GUTTER, useColors, VirtualList } from '@/ui';
+import { ADD_BUTTON_SPACE } from './AddButton';
+import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
+import { NothingToShow } from './NothingToShow';
+import type { Pager, Results } from './paging/pager';
+import type { Row } from './paging/usePager';
+import { useViewport } from './paging/useViewport';
+import { ArticleHits, useArticleHits } from './search/ArticleHits';
+
+/** The list's default on a phone. In a browser it is double, which makes new results one long task. */
+const DRAW_AHEAD_DP = 250;
+/** A screenful. The default of two cards at a time lays the list out five times before it shows. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+/** A jump leaves many more behind, and each is measured whenever a row comes into view. */
+const SPARE_CELLS = 6;
+
+interface Props {
+  pager: Pager<Row>;
+  onClearSearch(): void;
+}
+
+export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }: Props): ReactNode {
+  const { sync } = useWorkspace();
+  const colors = useColors();
+  const { query, ids, complete, failed } = useStore(
+    pager.results,
+    useShallow(({ query, ids, complete, failed }) => ({ query, ids, complete, failed })),
+  );
+  const { list, key, rowKey, report } = useViewport(pager);
+  const inArticles = useArticleHits(complete ? query : null);
+  const [refreshing, setRefreshing] = useState(false);
+  const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
+
+  const shared = {
+    keyboardShouldPersistTaps: 'handled',
+    // A browser counts any scrolling as a drag, also that caused by new results.
+    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+    refreshControl: (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={() => {
+          setRefreshing(true);
+          void sync.syncNow().then(() => setRefreshing(false));
+        }}
+        colors={[colors.primary]}
+        tintColor={colors.primary}
+        progressBackgroundColor={colors.surface}
+      />
+    ),
+  } as const;
+
+  if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
+    return (
+      <ScrollView {...shared} contentContainerStyle={styles.empty}>
+        {failed ? (
+          <ReadFailed onRetry={pager.refresh} />
+        ) : (
+          !inArticles.searching && <NothingToShow query={query} onClearSearch={onClearSearch} />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <VirtualList
+      {...shared}
+      key={key}
+      ref={list}
+      testID="bookmark-list"
+      data={ids}
+      drawDistance={DRAW_AHEAD_DP}
+      overrideProps={FIRST_DRAW}
+      maxItemsInRecyclePool={SPARE_CELLS}
+      keyExtractor={rowKey}
+      renderItem={renderItem}
+      onScroll={report}
+      onCommitLayoutEffect={report}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ArticleHits {...inArticles} />
+        </View>
+      }
+    />
+  );
+});
+
+/**
+ * A spare cell far above the viewport keeps its card when the pager lets the row go. A placeholder's other height would
+ * make the list correct its offset, and draw nothing for a tenth of a second.
+ */
+function lastKnownRow(id: BookmarkId): (results: Results<Row>) => Row | undefined {
+  let row: Row | undefined;
+  return ({ rows }) => (row = rows.get(id) ?? row);
+}
+
+function PagedCell({ pager, id }: { pager: Pager<Row>; id: BookmarkId }): ReactNode {
+  const row = useStore(
+    pager.results,
+    useMemo(() => lastKnownRow(id), [id]),
+  );
+  const search = useStore(pager.results, ({ query }) => query?.search ?? '');
+  return row ? <BookmarkCell bookmark={row.bookmark} copy={row.copy} search={search} /> : <PlaceholderCard />;
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, paddingBottom: ADD_BUTTON_SPACE },
+  // Room for the add button, also when the search hints have lifted it.
+  footer: { paddingBottom: ADD_BUTTON_SPACE + 48 + GUTTER },
+});

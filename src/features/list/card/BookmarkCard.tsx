@@ -1,0 +1,132 @@
+import { useLingui } from '@lingui/react';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { matchRanges, type Bookmark, type CopyState } from '@/core';
+import {
+  Card,
+  GUTTER,
+  Highlighted,
+  Icon,
+  makeStyles,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+  useLargeText,
+  type TextProps,
+} from '@/ui';
+import { CardButtons } from './CardButtons';
+import type { CardActions } from './CardContext';
+import { cardText } from './cardText';
+import { marksOf } from './marks';
+import { PickMark, SiteIcon } from './SiteIcon';
+
+export const CARD_MARGINS = { marginHorizontal: GUTTER, marginBottom: 8 };
+
+export interface BookmarkCardProps {
+  bookmark: Bookmark;
+  copy?: CopyState;
+  search: string;
+  /** Set for a hit in the text of the bookmark's article. */
+  articleExcerpt?: string;
+  folder: string;
+  /** Undefined while nothing is being selected. */
+  picked: boolean | undefined;
+  open: boolean;
+  actions: CardActions;
+}
+
+export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
+  const { bookmark, search, articleExcerpt, folder, picked, actions } = props;
+  // The marks' meanings follow the language.
+  useLingui();
+  const styles = useStyles();
+  const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
+  const excerpt = articleExcerpt ?? text.excerpt;
+  const marks = marksOf(bookmark, props.copy);
+  // Enlarged text gets more lines, so that a card still says as much.
+  const lines = useLargeText() ? 4 : 2;
+  const selecting = picked !== undefined;
+  const toggle = () => actions.toggle(bookmark.id);
+  const marked = (words: string, look: TextProps, key?: number) => (
+    <Highlighted key={key} numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
+  );
+
+  return (
+    <Card
+      style={[styles.card, props.open && styles.open, picked && styles.picked]}
+      testID={articleExcerpt ? 'article-hit' : 'bookmark-card'}
+    >
+      <Touchable
+        label={title}
+        accessibilityHint={[excerpt, address, folder, ...tags, ...marks.map((mark) => mark.meaning)]
+          .filter(Boolean)
+          .join(', ')}
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={picked}
+        onPress={selecting ? toggle : () => actions.open(bookmark, articleExcerpt ? 'article' : undefined)}
+        onLongPress={toggle}
+        style={styles.content}
+      >
+        <>
+          {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
+          <View style={styles.words}>
+            {marked(title, { variant: 'title', numberOfLines: lines, style: styles.inset })}
+            {!!excerpt &&
+              marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: lines, style: styles.inset })}
+            <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
+              <View style={[styles.fact, styles.address]}>
+                {marks.map(({ testID, icon, tone }) => (
+                  <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />
+                ))}
+                {marked(address, { variant: 'detail', style: styles.shrinks })}
+              </View>
+              {!!folder && (
+                <View style={styles.fact}>
+                  <Icon name="folder-outline" size={14} />
+                  <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
+                    {folder}
+                  </Text>
+                </View>
+              )}
+            </View>
+            {tags.length > 0 && (
+              <View style={[styles.line, styles.lastLine, styles.tags]}>
+                {tags.map((tag, index) =>
+                  marked(tag, { tone: 'primary', style: [styles.tag, picked && styles.tagOnPicked] }, index),
+                )}
+                {moreTags > 0 && <Text variant="detail">+{moreTags}</Text>}
+              </View>
+            )}
+          </View>
+        </>
+      </Touchable>
+      {!selecting && <CardButtons bookmark={bookmark} actions={actions} />}
+    </Card>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  card: CARD_MARGINS,
+  open: { borderColor: colors.primary },
+  picked: { borderColor: colors.primary, backgroundColor: colors.tonal },
+  content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
+  words: { flex: 1, gap: 1 },
+  inset: { paddingEnd: GUTTER },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 4 },
+  lastLine: { minHeight: 28, marginEnd: 2 * TOUCH_TARGET - 8 },
+  shrinks: { flexShrink: 1 },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  address: { paddingEnd: 4 },
+  tags: { rowGap: 4, paddingVertical: 4 },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 4,
+    backgroundColor: colors.tonal,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '500',
+  },
+  tagOnPicked: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { useStore } from 'zustand';
+import type { BookmarkId } from '@/core';
+import type { Pager } from './pager';
+
+interface Viewport {
+  list: RefObject<FlashListRef<BookmarkId> | null>;
+  /** Changes when the list has to start again from the top. */
+  key: number;
+  /** Differs between queries, so that the list follows no row from one's results into the next's. */
+  rowKey(id: BookmarkId): string;
+  report(): void;
+}
+
+const AT_TOP_DP = 8;
+
+/** Tells the pager what is on screen, and decides whether the list holds its place when its rows change. */
+export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
+  const list = useRef<FlashListRef<BookmarkId>>(null);
+  const [key, setKey] = useState(0);
+
+  useEffect(
+    () =>
+      pager.results.subscribe((now, before) => {
+        if (now.ids === before.ids || !list.current) return;
+        const atTop = list.current.getAbsoluteLastScrollOffset() <= AT_TOP_DP;
+        if (now.query !== before.query) {
+          if (!atTop) setKey((last) => last + 1);
+        } else if (atTop && now.ids[0] !== before.ids[0]) {
+          // The list follows its first visible row, which at the top would hide a new bookmark above it.
+          // This call turns that off for a single update, at the price of not reusing cards in it.
+          list.current.prepareForLayoutAnimationRender();
+        }
+      }),
+    [pager],
+  );
+
+  const report = useCallback(() => {
+    const visible = list.current?.computeVisibleIndices();
+    if (visible && visible.startIndex >= 0) void pager.lookAt(visible.startIndex, visible.endIndex);
+  }, [pager]);
+
+  const shown = useStore(pager.results, ({ query }) => query);
+  const rowKey = useMemo(() => {
+    const results = JSON.stringify(shown);
+    return (id: BookmarkId) => `${id} ${results}`;
+  }, [shown]);
+
+  return { list, key, rowKey, report };
+}

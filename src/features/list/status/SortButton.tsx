@@ -1,0 +1,46 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Sort } from '@/core';
+import { setPreferences, usePreferences } from '@/features/common/preferences';
+import { IconButton, ListRow, Sheet } from '@/ui';
+
+export function SortButton(): ReactNode {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  const current = usePreferences((preferences) => preferences.sort);
+  const sorts: { sort: Sort; title: string; value: string }[] = [
+    { sort: 'modified', title: t`Modified`, value: t`Newest first` },
+    { sort: 'added', title: t`Added`, value: t`Newest first` },
+    { sort: 'title', title: t`Title`, value: t`A to Z` },
+    { sort: 'site', title: t`Site`, value: t`A to Z` },
+  ];
+  return (
+    <>
+      <IconButton
+        icon="swap-vertical"
+        label={t`Sort`}
+        tone={current === 'modified' ? undefined : 'primary'}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={t`Sort by`} onDismiss={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t`Sort by`}>
+            {sorts.map(({ sort, ...row }) => (
+              <ListRow
+                key={sort}
+                {...row}
+                kind="radio"
+                checked={sort === current}
+                onPress={() => {
+                  setOpen(false);
+                  setPreferences({ sort });
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SyncStatus } from '@/core';
+import { useSyncStatus } from '@/features/account/workspace';
+import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '@/ui';
+import { useListNavigation } from '../useListNavigation';
+
+function describe({ activity, trouble, pending, parked, lastSyncAt, waitsForWifi }: SyncStatus): {
+  text: string;
+  icon: IconName;
+  tone: Tone;
+} {
+  const cutOff = activity !== 'idle' || trouble !== null || waitsForWifi;
+  const aboutToStart = !cutOff && lastSyncAt === null && pending === 0;
+  if (activity === 'syncing' || aboutToStart) return { text: t`syncing`, icon: 'sync', tone: 'primary' };
+  if (pending > 0) {
+    const text = t`pending ${pending}`;
+    if (parked > 0) return { text, icon: 'cloud-alert-outline', tone: 'error' };
+    return { text, icon: cutOff ? 'cloud-off-outline' : 'cloud-upload-outline', tone: 'accent' };
+  }
+  if (cutOff) return { text: t`offline`, icon: 'cloud-off-outline', tone: 'secondaryText' };
+  return { text: t`synced`, icon: 'cloud-check-outline', tone: 'secondaryText' };
+}
+
+export function SyncIndicator(): ReactNode {
+  const navigation = useListNavigation();
+  const { text, icon, tone } = describe(useSyncStatus());
+  useAnnouncement(text);
+  return (
+    <Touchable
+      label={text}
+      accessibilityHint={t`Shows pending changes`}
+      onPress={() => navigation.navigate('Pending')}
+      style={styles.button}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={18} tone={tone} />
+        <Text variant="detail" tone={tone} aria-live="polite" testID="sync-status" style={styles.text}>
+          {text}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 8, borderRadius: RADIUS.button },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { fontWeight: '600' },
+});

@@ -1,0 +1,16 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { CopyProblem } from '@/core';
+
+export const COPY_PROBLEMS: Record<CopyProblem, MessageDescriptor> = {
+  unreachable: msg`The site didn't answer.`,
+  errorPage: msg`The site answered with an error page.`,
+  loginWall: msg`The site asks you to sign in first.`,
+  wall: msg`The site shows a cookie notice or a paywall instead. Open the page and get past it, and Tassel copies the article.`,
+  noArticle: msg`The page has no article text.`,
+  pdf: msg`This link is a PDF. Only web pages can be kept offline.`,
+  media: msg`This link is a video, sound or picture. Only web pages can be kept offline.`,
+  notAPage: msg`This link isn't a web page, so it can't be kept offline.`,
+  tooLarge: msg`The page is too large or too complex to keep. The limit is 5 MB.`,
+  notStored: msg`The copy couldn't be stored. The phone may be out of space.`,
+};

@@ -1,0 +1,20 @@
+import { t } from '@lingui/core/macro';
+import type { Notice } from '@/core';
+
+export function describeNotice(notice: Notice): string {
+  const { title } = notice;
+  switch (notice.kind) {
+    case 'textReplaced':
+      return {
+        url: t`The URL of “${title}” was also changed elsewhere. Yours was kept.`,
+        title: t`The title of “${title}” was also changed elsewhere. Yours was kept.`,
+        description: t`The description of “${title}” was also changed elsewhere. Yours was kept.`,
+      }[notice.field];
+    case 'broughtBack':
+      return t`“${title}” had been deleted elsewhere. Your edit brought it back.`;
+    case 'folderGone': {
+      const { folder } = notice;
+      return t`The folder “${folder}” is gone, so “${title}” went to the nearest folder above it.`;
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import type { Article, Bookmark } from '@/core';
+import { ArticleView } from '@/device/webView/ArticleView';
+import { usePreferences } from '@/features/common/preferences';
+import { useWorkspace } from '@/features/account/workspace';
+import { EmptyState, Spinner, useColors } from '@/ui';
+import { articleHtml } from './articleHtml';
+import { ARTICLE_CSS, articleVariables } from './articleStyle';
+
+const REMEMBER_AFTER_MS = 400;
+
+interface ArticleTextProps {
+  bookmark: Bookmark;
+  /** Changes when the copy does. */
+  revision: number;
+  onLink(url: string): void;
+}
+
+export function ArticleText({ bookmark, revision, onLink }: ArticleTextProps): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const textSize = usePreferences((preferences) => preferences.readerTextSize) * useWindowDimensions().fontScale;
+  const article = useArticle(bookmark.id, revision);
+  const remember = useRememberPosition(bookmark.id);
+
+  const html = useMemo(() => {
+    if (!article) return '';
+    const { minutes, byline } = article;
+    const time = t`${plural(minutes, { one: '# minute read', other: '# minute read' })}`;
+    const details = [byline, time].filter(Boolean).join(' · ');
+    return articleHtml(article, { site: bookmark.site, title: article.title || bookmark.title, details });
+  }, [article, bookmark.site, bookmark.title, t]);
+
+  if (article === undefined) return <Spinner label={t`Opening the article`} />;
+  if (article === null) {
+    return <EmptyState icon="alert-circle-outline" title={t`Can't open the copy`} message={t`Try the live page.`} />;
+  }
+  return (
+    <ArticleView
+      label={t`Article`}
+      html={html}
+      css={ARTICLE_CSS}
+      variables={articleVariables(colors, textSize)}
+      background={colors.surface}
+      initialPosition={article.position}
+      onPosition={remember}
+      onLink={onLink}
+    />
+  );
+}
+
+/** Not a cached query: a copy can be megabytes, and its position must be fresh. */
+function useArticle(id: number, revision: number): Article | null | undefined {
+  const { articles } = useWorkspace();
+  const [article, setArticle] = useState<Article | null>();
+  useEffect(() => {
+    let wanted = true;
+    void articles
+      .open(id)
+      .catch(() => null)
+      .then((opened) => wanted && setArticle(opened));
+    return () => void (wanted = false);
+  }, [articles, id, revision]);
+  return article;
+}
+
+/** Stores the position when scrolling pauses, and on leaving. */
+function useRememberPosition(id: number): (position: number) => void {
+  const { articles } = useWorkspace();
+  // A lost position is not worth interrupting the reader for.
+  const store = (position: number): void => void articles.rememberPosition(id, position).catch(() => undefined);
+  return useDebouncedCallback(store, REMEMBER_AFTER_MS, { flushOnExit: true });
+}

@@ -1,0 +1,94 @@
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useId, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { siteOf, type Bookmark, type BookmarkId, type CopyState } from '@/core';
+import { network } from '@/device/network/network';
+import type { WebPageHandle } from '@/device/webView/types';
+import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+import { makeStyles, showToast, TopBar } from '@/ui';
+import { ReadFailed } from '@/features/common/ReadFailed';
+import { ReaderContent } from './ReaderContent';
+import { ReaderMenu } from './ReaderMenu';
+import { ReaderToolbar } from './ReaderToolbar';
+import { useReading } from './useReading';
+
+export interface ReaderPaneProps {
+  /** Give the pane this as its key too: it shows one bookmark for life. */
+  bookmarkId: BookmarkId;
+  view?: 'article';
+  onClose(): void;
+}
+
+export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode {
+  const { t } = useLingui();
+  const { data, isError } = useLibraryQuery(
+    ['bookmarks', 'articles'],
+    // Its own key each time, because what an earlier visit cached would decide which view opens.
+    ['reader', bookmarkId, useId()],
+    async ({ library, articles }) => ({
+      bookmark: await library.bookmarks.get(bookmarkId),
+      copy: (await articles.states([bookmarkId]))[bookmarkId],
+      copyBytes: await articles.sizeOf(bookmarkId),
+    }),
+  );
+
+  const deleted = useIsFocused() && data?.bookmark === null;
+  const close = useEffectEvent(pane.onClose);
+  useEffect(() => {
+    if (deleted) close();
+  }, [deleted]);
+
+  if (data?.bookmark) return <OpenBookmark key={data.bookmark.url} {...pane} {...data} bookmark={data.bookmark} />;
+  return (
+    <>
+      <TopBar title={t`Reader`} onBack={pane.onClose} />
+      {isError && <ReadFailed />}
+    </>
+  );
+}
+
+interface OpenBookmarkProps extends Omit<ReaderPaneProps, 'bookmarkId'> {
+  bookmark: Bookmark;
+  copy: CopyState | undefined;
+  copyBytes: number | null;
+}
+
+function OpenBookmark({ bookmark, copy, copyBytes, view, onClose }: OpenBookmarkProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const page = useRef<WebPageHandle>(null);
+  const reading = useReading(bookmark.id, copyBytes !== null, view === 'article' && copyBytes ? 'article' : 'page');
+  const { history, link: followed, status } = reading.visit;
+
+  const elsewhere = history.elsewhere ?? (followed === null ? null : { url: followed, title: '' });
+  const shown = (reading.view === 'page' && elsewhere) || bookmark;
+  const link = { url: shown.url, title: shown.title || shown.url };
+  const site = siteOf(link.url);
+  const fellBack = reading.view === 'article' && copyBytes !== null && status !== 'live' && status !== 'starting';
+
+  async function showPage(): Promise<void> {
+    if ((await network.current()).online) reading.showPage();
+    else showToast(t`The live page needs a connection`);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <TopBar
+        title={link.title}
+        subtitle={fellBack ? t`${site} · Offline copy` : site}
+        onBack={onClose}
+        actions={<ReaderMenu bookmark={bookmark} copy={copy} link={link} reading={reading} />}
+      />
+      <View style={[styles.fill, styles.content]}>
+        <ReaderContent bookmark={bookmark} copyBytes={copyBytes} reading={reading} page={page} />
+      </View>
+      <ReaderToolbar link={link} reading={reading} page={page} onShowPage={() => void showPage()} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  fill: { flex: 1 },
+  content: { borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { ReaderPane } from './ReaderPane';
+import type { ScreenProps } from '@/features/common/routes';
+import { Screen } from '@/ui';
+
+export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactNode {
+  return (
+    <Screen>
+      <ReaderPane key={route.params.bookmarkId} {...route.params} onClose={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, useState, type ReactNode } from 'react';
+import { readShare } from '@/core';
+import { Loaded } from '@/features/common/Loaded';
+import type { ScreenProps } from '@/features/common/routes';
+import { EmptyState, Screen } from '@/ui';
+import { BookmarkForm } from './BookmarkForm';
+import { useOpening, type Opening } from './opening';
+import { ReadOnlyBookmark } from './ReadOnlyBookmark';
+import { UnusableShare } from './UnusableShare';
+
+export function SaveScreen({ route, navigation }: ScreenProps<'Save'>): ReactNode {
+  const { t } = useLingui();
+  const { params } = route;
+  const shared = params && 'share' in params ? params.share : undefined;
+  const bookmarkId = params && 'bookmarkId' in params ? params.bookmarkId : undefined;
+  const share = useMemo(() => shared && readShare(shared), [shared]);
+  const read = useOpening(route.key, bookmarkId, share?.ok ? share.first : undefined);
+  const [reopened, reopen] = useState<Opening>();
+  const [typingInstead, setTypingInstead] = useState(false);
+  const opening = reopened ?? read.data;
+
+  if (shared && share?.ok === false && !typingInstead) {
+    return (
+      <UnusableShare
+        problem={share.problem}
+        text={shared.text}
+        onClose={navigation.goBack}
+        onType={() => setTypingInstead(true)}
+      />
+    );
+  }
+  if (opening?.stored?.readOnly) return <ReadOnlyBookmark bookmark={opening.stored} onClose={navigation.goBack} />;
+  if (opening) {
+    return (
+      <BookmarkForm
+        key={opening.stored?.id}
+        opening={opening}
+        shared={shared}
+        otherLinks={share?.ok ? share.others : []}
+        onReopen={reopen}
+      />
+    );
+  }
+  return (
+    <Screen title={bookmarkId === undefined ? t`New bookmark` : t`Edit bookmark`} closes onBack={navigation.goBack}>
+      <Loaded read={read} label={t`Loading`}>
+        {() => (
+          <EmptyState
+            icon="bookmark-off-outline"
+            title={t`This bookmark is gone`}
+            message={t`It was deleted. You may find it in the trash.`}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

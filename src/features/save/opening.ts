@@ -1,0 +1,62 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  draftOf,
+  joinNotes,
+  ROOT_FOLDER,
+  addTags,
+  type Bookmark,
+  type BookmarkId,
+  type Draft,
+  type SharedLink,
+  type Workspace,
+} from '@/core';
+import { canSaveIn } from '@/features/folders/folderNames';
+import { useFoldersRead } from '@/features/folders/useFolders';
+import { usePreferences } from '@/features/common/preferences';
+import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+
+/** What the form starts from. It is read once, so that a pull never changes a form that is open. */
+export interface Opening {
+  /** Null for a new bookmark. */
+  stored: Bookmark | null;
+  draft: Draft;
+  /** `known`: the user meant to add this link. `carriedOver`: and had already entered something for it. */
+  reason?: 'known' | 'carriedOver';
+}
+
+/** Null when the bookmark to edit is gone. */
+export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: SharedLink): UseQueryResult<Opening | null> {
+  const { data: folders, isError: noFolders } = useFoldersRead();
+  const { lastFolderId, filter } = usePreferences.getState();
+  const viewedFolderId = filter.type === 'folder' ? filter.id : null;
+  const offered = (link ? lastFolderId : viewedFolderId) ?? ROOT_FOLDER;
+
+  async function read({ library }: Workspace): Promise<Opening | null> {
+    if (bookmarkId !== undefined) {
+      const stored = await library.bookmarks.get(bookmarkId);
+      return stored && { stored, draft: draftOf(stored) };
+    }
+    const stored = link && (await library.bookmarks.findByUrl(link.url));
+    // A copy in somebody else's read-only folder is not the user's own, so the link is saved anew.
+    if (stored && !stored.readOnly) return { stored, draft: draftOf(stored), reason: 'known' };
+
+    const folderIds = [folders && canSaveIn(folders, offered) ? offered : ROOT_FOLDER];
+    return { stored: null, draft: draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds }) };
+  }
+  return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {
+    enabled: offered === ROOT_FOLDER || !!folders || noFolders,
+  });
+}
+
+/** A stored bookmark with what the user entered for the same link added to it. Only a typed title replaces anything. */
+export function carryOver(stored: Bookmark, draft: Draft, entered: { title: boolean; folders: boolean }): Draft {
+  const chosen = entered.folders ? draft.folderIds.filter((id) => id !== ROOT_FOLDER) : [];
+  const kept = chosen.length > 0 ? stored.folderIds.filter((id) => id !== ROOT_FOLDER) : stored.folderIds;
+  return {
+    ...draftOf(stored),
+    title: (entered.title && draft.title.trim()) || stored.title,
+    description: draft.description.trim() ? joinNotes([stored.description, draft.description]) : stored.description,
+    tags: { ...draft.tags, tags: addTags(stored.tags, draft.tags.tags) },
+    folderIds: [...new Set([...kept, ...chosen])],
+  };
+}

@@ -1,0 +1,111 @@
+import { t } from '@lingui/core/macro';
+import { useRef, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import {
+  checkDraft,
+  EditRefused,
+  enterTags,
+  type Bookmark,
+  type BookmarkContent,
+  type Draft,
+  type SharedLink,
+} from '@/core';
+import { editFailureText } from '@/features/common/runEdit';
+import { setPreferences } from '@/features/common/preferences';
+import type { SharedText } from '@/features/common/routes';
+import { finishShare } from './shares';
+import { useWorkspace } from '@/features/account/workspace';
+import { showToast } from '@/ui';
+import { draftResolver } from './draftResolver';
+import { carryOver, type Opening } from './opening';
+import { saveOtherLinks, supplyTitleLater } from './saveLinks';
+import { useLeaving } from './useLeaving';
+import { usePageTitle, type PageTitle } from './usePageTitle';
+
+export type DraftControl = Control<Draft, unknown, BookmarkContent>;
+
+export interface FormOptions {
+  opening: Opening;
+  shared?: SharedText;
+  /** Starts the form again on a bookmark that turned out to be saved already. */
+  onReopen(opening: Opening): void;
+}
+
+export interface BookmarkFormState {
+  control: DraftControl;
+  failure: string | null;
+  pageTitle: PageTitle;
+  editKnown(bookmark: Bookmark): void;
+  save(): void;
+  leave(): void;
+}
+
+export function useBookmarkForm(
+  { opening, shared, onReopen }: FormOptions,
+  alsoSave: readonly SharedLink[],
+): BookmarkFormState {
+  const { stored } = opening;
+  const workspace = useWorkspace();
+  const { bookmarks, edit } = workspace.library;
+  const form = useForm({ defaultValues: opening.draft, resolver: draftResolver(stored) });
+  const { isDirty } = form.formState;
+  const leave = useLeaving(isDirty || opening.reason === 'carriedOver' || alsoSave.length > 0);
+  const [failure, setFailure] = useState<string | null>(null);
+  const pageTitle = usePageTitle(form, opening);
+  const saving = useRef(false);
+
+  const entered = (field: keyof Draft): boolean => form.getFieldState(field).isDirty;
+  const carriedOver = (known: Bookmark): Draft =>
+    carryOver(known, form.getValues(), { title: entered('title'), folders: entered('folderIds') });
+
+  function editKnown(known: Bookmark): void {
+    const anything = (['title', 'description', 'tags', 'folderIds'] as const).some(entered);
+    onReopen({ stored: known, draft: carriedOver(known), reason: anything ? 'carriedOver' : 'known' });
+  }
+
+  /** Resolves to false when the user has to look at the form again. */
+  async function write(content: BookmarkContent): Promise<boolean> {
+    if (stored) return edit.update(stored.id, stored, content).then(() => true);
+
+    const known = await bookmarks.findByUrl(content.url);
+    if (known && !known.readOnly) {
+      const merged = checkDraft(carriedOver(known), known);
+      if (merged.ok) await edit.update(known.id, known, merged.content);
+      else editKnown(known);
+      return merged.ok;
+    }
+    const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
+    setPreferences({ lastFolderId: content.folderIds[0] });
+    if (!content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
+    return true;
+  }
+
+  async function submit(content: BookmarkContent): Promise<void> {
+    if (saving.current) return;
+    saving.current = true;
+    try {
+      if (!(await write(content))) return;
+      await saveOtherLinks(workspace, alsoSave, { ...content, keepTracking: form.getValues('keepTracking') });
+    } catch (error) {
+      saving.current = false;
+      const aboutUrl = error instanceof EditRefused && error.reason === 'urlTaken';
+      if (aboutUrl) form.setError('url', { message: editFailureText(error) }, { shouldFocus: true });
+      else setFailure(editFailureText(error));
+      return;
+    }
+    const { activity } = workspace.sync.status();
+    const message = activity === 'offline' || activity === 'revoked' ? t`Saved offline` : t`Saved`;
+    showToast(message);
+    leave();
+    if (shared) finishShare(shared, message);
+  }
+
+  function save(): void {
+    setFailure(null);
+    pageTitle.lookUp();
+    form.setValue('tags', enterTags(form.getValues('tags')), { shouldDirty: true });
+    void form.handleSubmit(submit)();
+  }
+
+  return { control: form.control, failure, pageTitle, editKnown, save, leave };
+}

@@ -1,0 +1,106 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { parseTag, tagKey, type Tag } from '@/core';
+import { tagProblemText } from '@/features/bookmark/problemText';
+import { RenameSheet } from '@/features/common/RenameSheet';
+import { runEdit, runUndoable } from '@/features/common/runEdit';
+import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { useWorkspace } from '@/features/account/workspace';
+import { ActionMenu, confirm, Sheet } from '@/ui';
+import { TagList } from './TagList';
+
+export interface TagTask {
+  tag: Tag;
+  step: 'menu' | 'rename' | 'merge';
+}
+
+/** A tag's menu, and the sheets that it leads to. */
+export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: TagTask): void }): ReactNode {
+  const { t } = useLingui();
+  const { edit, tags } = useWorkspace().library;
+  const keepOffline = useKeepOffline();
+  const { name, count } = tag;
+  const close = (): void => onChange(undefined);
+
+  async function retag(to: string, done: string): Promise<void> {
+    const saved = await runUndoable(
+      () => edit.renameTag(name, to),
+      () => done,
+    );
+    if (saved) close();
+  }
+
+  async function merge(target: string): Promise<void> {
+    const agreed = await confirm({
+      title: t`Merge “${name}” into “${target}”?`,
+      message: plural(count, {
+        one: `# bookmark will be tagged “${target}” instead.`,
+        other: `# bookmarks will be tagged “${target}” instead.`,
+      }),
+      confirmLabel: t`Merge`,
+    });
+    if (agreed) await retag(target, t`Tags merged`);
+  }
+
+  async function rename(to: string): Promise<void> {
+    const taken = tagKey(to) === tagKey(name) ? null : await tags.find(to);
+    await (taken ? merge(taken.name) : retag(to, t`Tag renamed`));
+  }
+
+  async function remove(): Promise<void> {
+    const agreed = await confirm({
+      title: t`Delete “${name}”?`,
+      message: plural(count, {
+        one: 'The tag is removed from # bookmark. The bookmark stays.',
+        other: 'The tag is removed from # bookmarks. The bookmarks stay.',
+      }),
+      confirmLabel: t`Delete`,
+      destructive: true,
+    });
+    if (agreed)
+      await runUndoable(
+        () => edit.deleteTag(name),
+        () => t`Tag deleted`,
+      );
+  }
+
+  switch (step) {
+    case 'rename':
+      return (
+        <RenameSheet
+          name={name}
+          label={t`Tag name`}
+          lowerCase
+          parse={parseTag}
+          problemText={tagProblemText}
+          onSubmit={async (to) => void (await runEdit(() => rename(to)))}
+          onDismiss={close}
+        />
+      );
+    case 'merge':
+      return (
+        <Sheet title={t`Merge “${name}” into`} tall onDismiss={close}>
+          <TagList row={(other) => ({ disabled: other.name === name, onPress: () => void merge(other.name) })} />
+        </Sheet>
+      );
+    case 'menu':
+      return (
+        <ActionMenu
+          title={name}
+          subtitle={plural(count, { one: '# bookmark', other: '# bookmarks' })}
+          onDismiss={close}
+          items={[
+            { label: t`Rename`, icon: 'pencil-outline', onPress: () => onChange({ tag, step: 'rename' }) },
+            { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
+            {
+              label: t`Keep offline`,
+              icon: 'arrow-down-circle-outline',
+              onPress: () => void keepOffline({ query: { filter: { type: 'tag', name } } }),
+            },
+            { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
+          ]}
+        />
+      );
+  }
+}

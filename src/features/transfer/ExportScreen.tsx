@@ -1,0 +1,81 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { exportBookmarks, type ExportFormat } from '@/core';
+import { saveTextFile, shareTextFile } from '@/device/storage/files';
+import type { TextFile } from '@/device/types';
+import type { ScreenProps } from '@/features/common/routes';
+import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+import { useWorkspace } from '@/features/account/workspace';
+import { Banner, Button, Card, Divider, ListRow, Screen, SectionLabel, showToast, Text } from '@/ui';
+
+const MIME_TYPES: Record<ExportFormat, string> = { html: 'text/html', csv: 'text/csv' };
+
+export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactNode {
+  const { t } = useLingui();
+  const { library } = useWorkspace();
+  const selection = route.params?.selection;
+  const [format, setFormat] = useState<ExportFormat>('html');
+  const [working, setWorking] = useState<'save' | 'share'>();
+  const [failed, setFailed] = useState(false);
+  const { data: count } = useLibraryQuery(['bookmarks'], ['exportCount', selection], async ({ library }) =>
+    selection ? (await library.bookmarks.ids(selection)).length : library.bookmarks.count({}),
+  );
+
+  async function run(way: 'save' | 'share'): Promise<void> {
+    setWorking(way);
+    setFailed(false);
+    try {
+      const { text, count } = await exportBookmarks(library, format, selection);
+      const name = `bookmarks-${new Date().toISOString().slice(0, 10)}.${format}`;
+      const file: TextFile = { name, mimeType: MIME_TYPES[format], text };
+      if (way === 'share') await shareTextFile(file);
+      else if (await saveTextFile(file)) {
+        showToast(plural(count, { one: 'Exported # bookmark', other: 'Exported # bookmarks' }));
+      }
+    } catch {
+      setFailed(true);
+    }
+    setWorking(undefined);
+  }
+
+  const button = (way: 'save' | 'share') => ({
+    busy: working === way,
+    disabled: count === 0 || (working !== undefined && working !== way),
+    onPress: () => void run(way),
+  });
+  const choice = (value: ExportFormat) => ({
+    kind: 'radio' as const,
+    checked: format === value,
+    onPress: () => setFormat(value),
+  });
+
+  return (
+    <Screen
+      scroll
+      title={t`Export bookmarks`}
+      subtitle={count === undefined ? ' ' : plural(count, { one: '# bookmark', other: '# bookmarks' })}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Button label={t`Share the file`} mode="outlined" {...button('share')} />
+          <Button label={t`Export`} {...button('save')} />
+        </>
+      }
+    >
+      {failed && <Banner tone="error" text={t`Couldn't write the file. Is the phone's storage full?`} />}
+      <SectionLabel>{t`Format`}</SectionLabel>
+      <Card>
+        <View role="radiogroup" aria-label={t`Format`}>
+          <ListRow title={t`Browser HTML`} detail={t`For browsers and other bookmark apps`} {...choice('html')} />
+          <Divider />
+          <ListRow title={t`CSV table`} detail={t`For spreadsheets`} {...choice('csv')} />
+        </View>
+      </Card>
+      <Text variant="detail">
+        {t`Both contain titles, descriptions, tags, folders and dates, and include changes that have not been sent yet. The file is not encrypted.`}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  Card,
+  Divider,
+  GUTTER,
+  ListRow,
+  ProgressBar,
+  READABLE_WIDTH,
+  SectionLabel,
+  Text,
+  VirtualList,
+} from '@/ui';
+import { formatText, remarkText } from './importText';
+import type { ChosenFile, ImportStep } from './useImport';
+
+type Step = Extract<ImportStep, ChosenFile>;
+
+/** What the file holds and, once the import runs, what became of it. */
+export function ImportReport({ step }: { step: Step }): ReactNode {
+  return (
+    <VirtualList
+      data={step.file.remarks}
+      renderItem={({ item }) => <ListRow title={item.subject} detail={remarkText(item)} />}
+      ListHeaderComponent={<Summary step={step} />}
+      contentContainerStyle={READABLE_WIDTH}
+      focusable
+    />
+  );
+}
+
+function Summary({ step }: { step: Step }): ReactNode {
+  const { t, i18n } = useLingui();
+  const { links, folderCount, tagCount, repeats, remarks, format } = step.file;
+  const remarkCount = i18n.number(remarks.length);
+  const linkCount = links.length;
+  const counts: [string, number][] =
+    step.kind === 'found'
+      ? [
+          [t`Folders`, folderCount],
+          [t`Tags`, tagCount],
+          [t`Repeated in the file`, repeats],
+        ]
+      : [
+          [t`Added`, step.tally.added],
+          [t`Merged into saved bookmarks`, step.tally.merged],
+          [t`Already saved`, step.tally.unchanged],
+        ];
+  return (
+    <View style={styles.summary}>
+      {step.kind === 'found' && step.error && <Banner tone="error" text={step.error} />}
+      {step.kind === 'done' && (
+        <Banner icon="check" text={t`Import finished`} detail={t`The links will now sync to your server.`} />
+      )}
+      {step.kind === 'cancelled' && (
+        <Banner text={t`Import cancelled`} detail={t`What was imported stays. Import the file again to finish.`} />
+      )}
+      <Card>
+        <View style={styles.heading}>
+          <Text variant="display" aria-live="polite">
+            {plural(linkCount, { one: '# link', other: '# links' })}
+          </Text>
+          <Text variant="detail">{`${formatText(format)} · ${step.name}`}</Text>
+          {step.kind === 'importing' && (
+            <ProgressBar
+              label={t`Importing`}
+              fraction={counts.reduce((sum, [, count]) => sum + count, 0) / linkCount}
+            />
+          )}
+        </View>
+        <Divider />
+        {counts
+          .filter(([, count]) => count > 0 || step.kind === 'importing')
+          .map(([title, count]) => (
+            <ListRow key={title} title={title} value={i18n.number(count)} />
+          ))}
+      </Card>
+      {step.kind === 'found' && (
+        <Text variant="detail">{t`Links that you already have gain tags and folders. Nothing is overwritten.`}</Text>
+      )}
+      {remarks.length > 0 && <SectionLabel>{t`Skipped or shortened (${remarkCount})`}</SectionLabel>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: GUTTER, paddingTop: 4, gap: GUTTER },
+  heading: { padding: 16, gap: 6 },
+});

@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, type ReactNode } from 'react';
+import type { ScreenProps } from '@/features/common/routes';
+import { Banner, Button, DoubleTapShield, EmptyState, Screen, Spinner } from '@/ui';
+import { ImportReport } from './ImportReport';
+import { useImport } from './useImport';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
+  const { t } = useLingui();
+  const { step, choose, start, cancel } = useImport();
+  useEffect(() => void choose(), [choose]);
+
+  function mainAction(): ReactNode {
+    if (step.kind === 'reading' || step.kind === 'importing') {
+      return (
+        <>
+          <Button label={t`Cancel`} mode="outlined" onPress={cancel} />
+          <DoubleTapShield />
+        </>
+      );
+    }
+    if (step.kind === 'done' || step.kind === 'cancelled') {
+      return <Button label={t`Show bookmarks`} onPress={() => navigation.popToTop()} />;
+    }
+    if (step.kind === 'found' && step.file.links.length > 0) {
+      return <Button label={t`Import`} testID="import-confirm" onPress={() => void start(step)} />;
+    }
+    return <Button label={t`Choose a file`} icon="file-outline" onPress={() => void choose()} />;
+  }
+
+  return (
+    <Screen title={t`Import bookmarks`} onBack={navigation.goBack} scroll={!('file' in step)} footer={mainAction()}>
+      {'file' in step && <ImportReport step={step} />}
+      {step.kind === 'reading' && <Spinner label={t`Reading the file`} />}
+      {step.kind === 'choosing' && step.error && (
+        <Banner tone="error" text={step.error} detail={t`Nothing was changed.`} />
+      )}
+      {step.kind === 'choosing' && (
+        <EmptyState
+          icon="tray-arrow-down"
+          title={t`Bring your library in`}
+          message={t`Choose an export from a browser, Pocket, Instapaper, Raindrop or Pinboard, or a list of links. You see what it holds before anything changes.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { ImportRefused, MAX_IMPORT_BYTES, readImportFile, runImport, type ImportFile, type ImportTally } from '@/core';
+import { pickFile } from '@/device/storage/files';
+import { editFailureText } from '@/features/common/runEdit';
+import { useWorkspace } from '@/features/account/workspace';
+import { refusalText } from './importText';
+
+export interface ChosenFile {
+  name: string;
+  file: ImportFile;
+}
+
+export type ImportStep =
+  | { kind: 'choosing'; error?: string }
+  | { kind: 'reading' }
+  | (ChosenFile & { kind: 'found'; error?: string })
+  | (ChosenFile & { kind: 'importing' | 'done' | 'cancelled'; tally: ImportTally });
+
+interface Import {
+  step: ImportStep;
+  choose(): Promise<void>;
+  start(chosen: ChosenFile): Promise<void>;
+  cancel(): void;
+}
+
+const SLICE_MS = 20;
+
+/** Lets the screen draw once work has held it for a frame or so. */
+function pauseUnless(signal: AbortSignal): () => Promise<void> {
+  let resumed = Date.now();
+  return async () => {
+    if (signal.aborted) throw new Error('Cancelled');
+    if (Date.now() - resumed < SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve));
+    resumed = Date.now();
+  };
+}
+
+export function useImport(): Import {
+  const { library } = useWorkspace();
+  const [step, setStep] = useState<ImportStep>({ kind: 'choosing' });
+  const job = useRef<AbortController>(null);
+  const cancel = useCallback(() => job.current?.abort(), []);
+  useEffect(() => cancel, [cancel]);
+
+  const choose = useCallback(async () => {
+    const { signal } = (job.current = new AbortController());
+    try {
+      const picked = await pickFile(MAX_IMPORT_BYTES);
+      if (picked.kind === 'cancelled') return;
+      if (picked.kind === 'tooLarge') throw new ImportRefused('tooLarge');
+      setStep({ kind: 'reading' });
+      setStep({ kind: 'found', name: picked.name, file: await readImportFile(picked.bytes, pauseUnless(signal)) });
+    } catch (error) {
+      setStep({ kind: 'choosing', error: signal.aborted ? undefined : refusalText(error) });
+    }
+  }, []);
+
+  async function start({ name, file }: ChosenFile): Promise<void> {
+    const { signal } = (job.current = new AbortController());
+    const report = (tally: ImportTally): void => setStep({ kind: 'importing', name, file, tally });
+    try {
+      report({ added: 0, merged: 0, unchanged: 0 });
+      const tally = await runImport(library, file.links, signal, report);
+      setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, tally });
+    } catch (error) {
+      setStep({ kind: 'found', name, file, error: editFailureText(error) });
+    }
+  }
+
+  return { step, choose, start, cancel };
+}
