@@ -46,3 +46,22 @@ test('a second tab says why it waits, passes its share on, and takes over when t
   await phone.page.close();
   await second.getByTestId('bookmark-card').filter({ hasText: 'One' }).waitFor();
 });
+
+test('a half-typed form comes back once after the app has ended, until it is saved', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.share(ONE, 'One');
+  await phone.field('Description').fill('half a thought');
+  await phone.field('Tags').fill('unfini');
+  await phone.page.reload();
+  await expectForm(phone, ONE);
+  await expect.poll(() => phone.field('Description').inputValue()).toBe('half a thought');
+  await phone.button('Save').click();
+  await expect
+    .poll(() => phone.nextcloud.web.find(ONE))
+    .toMatchObject({ title: 'One', description: 'half a thought', tags: ['unfini'] });
+  await phone.cards.first().waitFor();
+
+  await phone.page.reload();
+  await phone.cards.first().waitFor();
+  expect(await phone.page.getByLabel('URL', { exact: true }).count()).toBe(0);
+});

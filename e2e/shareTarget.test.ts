@@ -65,3 +65,17 @@ test('the other links of a share are offered, and get the same tags', async () =
   await phone.synced();
   expect(onServer(phone, third)).toBeUndefined();
 });
+
+test("the page's own title replaces the words around a shared or pasted link", async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  const page = `${phone.origin}/pages/sourdough`;
+  await phone.button('Add bookmark').click();
+  await phone.field('URL').fill(`${page} is worth a look`);
+  await expect.poll(() => phone.field('URL').inputValue()).toBe(page);
+  await expect.poll(() => phone.field('Title').inputValue()).toMatch(/sourdough loaf/);
+  await phone.button('Close').click();
+  await phone.button('Discard').click();
+
+  await phone.share(`Check this out ${page}`);
+  await expect.poll(() => phone.field('Title').inputValue()).toMatch(/sourdough loaf/);
+});

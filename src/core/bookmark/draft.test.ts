@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { checkDraft, draftOf } from './draft';
+import { checkDraft, draftLink, draftOf } from './draft';
 import { joinNotes, proposeMerge } from './merge';
 
 const blank = { url: 'https://example.org/a', title: '', description: '', tags: [], folderIds: [0] };
@@ -18,6 +18,25 @@ test('a new bookmark is cleaned up, and tags that were only typed are kept', () 
     tags: ['a', 'b'],
   });
   expect(checkDraft({ ...draft, keepTracking: true }, null).content.url).toBe('https://example.org/a?utm_source=x&p=1');
+});
+
+test.each([
+  ['3.14 aB:/ 浇水的窍门 https://v.example/Qw9Zt/ 复制此链接，打开应用观看！', 'https://v.example/Qw9Zt/'],
+  ['Check this out https://example.org/a.', 'https://example.org/a'],
+  ['https://example.org/a is worth a look', 'https://example.org/a'],
+  ['https://example.org/a\nRye bread', 'https://example.org/a'],
+  ['https://example.org/mian，很好', 'https://example.org/mian'],
+  ['Read:https://example.org/a', 'https://example.org/a'],
+  ['<https://example.org/a>', 'https://example.org/a'],
+  ['[Rye](https://example.org/a?utm_source=x)', 'https://example.org/a'],
+  ['https://example.org/my notes.pdf', 'https://example.org/my%20notes.pdf'],
+  ['example.org/go?to=https://example.com/', 'https://example.org/go?to=https://example.com/'],
+  ['See https://example.org/a and https://example.org/b/', 'severalLinks'],
+  ["javascript:open('https://example.org/')", 'otherScheme'],
+  ['https://exa mple.org/', 'notAnAddress'],
+])('%j in the URL field gives %s', (url, expected) => {
+  const link = draftLink({ url, keepTracking: false });
+  expect(link.value ?? link.problem).toBe(expected);
 });
 
 test('each bad field gets its own problem', () => {

@@ -1,6 +1,7 @@
 import type { BookmarkContent } from './model';
-import { accepted, type Checked } from '@/core/text/checked';
+import { accepted, refused, type Checked } from '@/core/text/checked';
 import { parseLink, type LinkProblem } from '@/core/links/link';
+import { linksAmongWords } from '@/core/links/sharedText';
 import { enterTags, type TagDraft } from './tagDraft';
 import type { TagProblem } from './tags';
 import { parseText, type TextProblem } from '@/core/text/text';
@@ -27,7 +28,8 @@ export function draftOf({ url, title, description, tags, folderIds }: BookmarkCo
 
 /** The link as it will be saved. */
 export function draftLink({ url, keepTracking }: Pick<Draft, 'url' | 'keepTracking'>): Checked<LinkProblem> {
-  const link = parseLink(url);
+  const [found, another] = linksAmongWords(url);
+  const link = another ? refused('severalLinks') : parseLink(found?.url ?? url);
   return link.ok && !keepTracking ? accepted(removeTracking(link.value).url) : link;
 }
 

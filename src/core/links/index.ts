@@ -1,5 +1,5 @@
 export { duplicateKey, siteOf } from './duplicateKey';
 export { parseLink, type LinkProblem } from './link';
-export { MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './sharedText';
+export { linksAmongWords, MAX_SHARED_TEXT, readShare, type Share, type SharedLink } from './sharedText';
 export { removeTracking } from './tracking';
 export { isWebLink } from './webAddress';

@@ -4,7 +4,7 @@ import { MAX_SHARED_TEXT, readShare } from './sharedText';
 
 const linksOf = (text, subject) => {
   const share = readShare({ text, subject });
-  return share.ok ? [share.first, ...share.others] : share.problem;
+  return share.ok ? [share.first, ...share.others].map(({ url, title }) => ({ url, title })) : share.problem;
 };
 
 test.each([
@@ -38,6 +38,11 @@ test.each([
   ['https://example.org/wiki/Help!', 'https://example.org/wiki/Help!', ''],
   ['Käse https://bücher.example/käse!', 'https://xn--bcher-kva.example/k%C3%A4se', 'Käse'],
   ['Old https://example.org/2020/https://example.com/b', 'https://example.org/2020/https://example.com/b', 'Old'],
+  ['Voir « https://example.org/a » ici', 'https://example.org/a', 'Voir ici'],
+  ['Voir «\u00a0https://example.org/a\u00a0» ici', 'https://example.org/a', 'Voir ici'],
+  ['Lies „https://example.org/a“ mal', 'https://example.org/a', 'Lies mal'],
+  ['Look ( https://example.org/a )', 'https://example.org/a', 'Look'],
+  ['«Rye» https://example.org/a', 'https://example.org/a', '«Rye»'],
   ['1984 https://example.org/a', 'https://example.org/a', '1984'],
 ])('%j gives %s titled %j', (text, url, title) => {
   expect(linksOf(text)).toEqual([{ url, title }]);
@@ -52,6 +57,14 @@ test('the subject is the title, unless it is only the link again', () => {
   const url = 'https://example.org/kettle';
   expect(linksOf(`Look ${url}`, ' Descaling\na kettle ')).toEqual([{ url, title: 'Descaling a kettle' }]);
   expect(linksOf(`Look ${url}`, url)).toEqual([{ url, title: 'Look' }]);
+});
+
+test.each([
+  [{ text: 'Check this out https://example.org/a' }, true],
+  [{ text: 'Check this out https://example.org/a', subject: 'Rye' }, false],
+  [{ text: '[Rye](https://example.org/a)' }, false],
+])('the title of %j is a guess: %s', (shared, guessed) => {
+  expect(readShare(shared).first.guessed).toBe(guessed);
 });
 
 test('a link that is only in the subject is found', () => {

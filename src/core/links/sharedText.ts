@@ -1,7 +1,7 @@
 import { duplicateKey } from './duplicateKey';
 import { findLinks } from './findLinks';
 import { parseLink } from './link';
-import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimEnds } from '@/core/text/text';
+import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, trimEnds } from '@/core/text/text';
 
 /** In characters: a long article with all its links. */
 export const MAX_SHARED_TEXT = 200_000;
@@ -11,6 +11,8 @@ export interface SharedLink {
   url: string;
   /** Blank when the share gives none. */
   title: string;
+  /** The title is only the words around the link, so the page's own is better. */
+  guessed: boolean;
 }
 
 export type Share =
@@ -23,8 +25,8 @@ interface Placed {
 }
 
 const SEPARATOR = /[\s\-–—|:：,，、;•·*>]/;
-const OPENING_BRACKET = /[(<[（「"“]$/;
-const CLOSING_MARKS = /^[)>\]）」"”]?[.。!?]*/;
+const OPENING_BRACKET = /[(<[（「『《【"'“„‘«»‹] ?$/;
+const CLOSING_MARKS = /^(?: ?[)>\]）」』》】"'”“’»«›])?[.。!?]*/;
 const MARKDOWN_LABEL = /\[([^[\]]+)\]\($/;
 
 function asTitle(text: string): string {
@@ -34,9 +36,15 @@ function asTitle(text: string): string {
   return /^(?:[\s!-/:-@[-`{-~]*|\d{1,3}[.)])$/.test(title) ? '' : shortenToBytes(title, MAX_TEXT_BYTES);
 }
 
-function titleAround(before: string, after: string): string {
+function titleAround(before: string, after: string): Omit<SharedLink, 'url'> {
   const label = MARKDOWN_LABEL.exec(before)?.[1];
-  return asTitle(label ?? `${before.replace(OPENING_BRACKET, '')} ${after.replace(CLOSING_MARKS, '')}`);
+  if (label) return { title: asTitle(label), guessed: false };
+  const [lead, rest] = [before, after].map((words) => words.replace(/[\u00a0\u202f]/g, ' ')) as [string, string];
+  // Marks with a space before the link, or after it, enclose it only if both sides have them.
+  const enclosed = OPENING_BRACKET.test(lead) && /^ ?\p{P}|^ ?>/u.test(rest);
+  const start = enclosed || !lead.endsWith(' ') ? lead.replace(OPENING_BRACKET, '') : lead;
+  const end = enclosed || !rest.startsWith(' ') ? rest.replace(CLOSING_MARKS, '') : rest;
+  return { title: asTitle(`${start} ${end}`), guessed: true };
 }
 
 function lastLineWithWords(text: string): string {
@@ -75,7 +83,7 @@ function linksIn(text: string): SharedLink[] {
       links.length === 1
         ? titleAround(before, rest)
         : titleAround(lastLineWithWords(before.replace(CLOSING_MARKS, '')), '');
-    distinct.set(key, { url, title });
+    distinct.set(key, { url, ...title });
   }
   return [...distinct.values()];
 }
@@ -91,5 +99,18 @@ export function readShare({ text, subject = '' }: { text: string; subject?: stri
 
   // Browsers give the link itself as the subject of a page that has no title.
   const subjectTitle = inSubject[0]?.title ?? shortenToBytes(oneLine(subject), MAX_TEXT_BYTES);
-  return { ok: true, first: { url: first.url, title: subjectTitle || first.title }, others };
+  return { ok: true, first: subjectTitle ? { url: first.url, title: subjectTitle, guessed: false } : first, others };
+}
+
+const PROSE = /[\s，。！、；]/;
+// An address that goes on after a space, such as "https://example.org/my notes.pdf".
+const SPACE_IN_ADDRESS =
+  /^https?:\/\/[^:\n]*(?::\d[^:\n]*)?(?:\/|\.(?:pdf|docx?|xlsx?|pptx?|od[tsp]|txt|md|csv|epub|html?|php|aspx?|jpe?g|png|gif|svg|mp[34]|zip))$/i;
+const OTHER_SCHEME = /^[a-z-]+:(?!\s|https?:)\S*$/i;
+
+/** The links in what was entered as one address, if it has words around them. Empty for a plain address. */
+export function linksAmongWords(entered: string): SharedLink[] {
+  const text = trimBlanks(entered);
+  if (text.length > MAX_SHARED_TEXT || SPACE_IN_ADDRESS.test(text)) return [];
+  return !PROSE.test(text) && (parseLink(text).ok || OTHER_SCHEME.test(text)) ? [] : linksIn(text);
 }

@@ -7,7 +7,7 @@ export type { SharedText };
 export type Routes = {
   Connect: undefined;
   List: undefined;
-  Save: { bookmarkId: BookmarkId } | { share: SharedText } | undefined;
+  Save: { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | undefined;
   Reader: { bookmarkId: BookmarkId; view?: 'article' };
   Settings: undefined;
   Pending: undefined;

@@ -19,7 +19,9 @@ export function BookmarkForm({
   const navigation = useNavigation();
   const deleteBookmarks = useDeleteBookmarks();
   const raising = useRaiseAboveKeyboard();
-  const [alsoSave, setAlsoSave] = useState<readonly SharedLink[]>([]);
+  const [alsoSave, setAlsoSave] = useState<readonly SharedLink[]>(() =>
+    otherLinks.filter((link) => options.resumed?.alsoSave.some(({ url }) => url === link.url)),
+  );
   const form = useBookmarkForm(options, alsoSave);
   const { control } = form;
   const { stored, reason } = options.opening;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createServer } from 'node:http';
-import { device, happens, launchConnected } from '@/shell/testing/app';
+import { device, endApp, happens, launchApp, launchConnected } from '@/shell/testing/app';
 import { press, share, type } from '@/shell/testing/steps';
 
 const LINK = 'https://example.org/rye';
@@ -51,4 +51,21 @@ test('a share opens over a half-filled form, which is still there after it is sa
   await screen.findByDisplayValue('half a thought');
   await press('Close');
   await screen.findByText('Discard your changes?');
+});
+
+test('a half-edited bookmark outlives the process, and saving it keeps what the web changed meanwhile', async () => {
+  const { server } = await launchConnected({ prepare: (web) => web.add({ url: LINK, title: 'Rye' }) });
+  await share(LINK);
+  await screen.findByText('Already saved');
+  await type('Description', 'half a thought');
+  await endApp();
+  server.web.update(server.web.find(LINK).id, { title: 'Rye bread' });
+
+  await launchApp();
+  await screen.findByDisplayValue('half a thought');
+  await press('Save');
+  await waitFor(() =>
+    expect(server.web.find(LINK)).toMatchObject({ title: 'Rye bread', description: 'half a thought' }),
+  );
+  expect(screen.queryByLabelText('URL')).toBeNull();
 });

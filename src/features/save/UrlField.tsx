@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { parseLink, removeTracking, type Bookmark } from '@/core';
+import { draftLink, removeTracking, type Bookmark } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { Banner, TextField } from '@/ui';
 import type { DraftControl } from './useBookmarkForm';
@@ -21,7 +21,7 @@ export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldPr
   const { t } = useLingui();
   const { field, fieldState } = useController({ control, name: 'url' });
   const { field: keep } = useController({ control, name: 'keepTracking' });
-  const link = field.value === stored?.url ? null : parseLink(field.value);
+  const link = field.value === stored?.url ? null : draftLink({ url: field.value, keepTracking: true });
   const url = link?.ok ? link.value : '';
   const tracking = removeTracking(url).removed.join(', ');
   const { data: known } = useLibraryQuery(

@@ -22,6 +22,8 @@ export interface Opening {
   draft: Draft;
   /** `known`: the user meant to add this link. `carriedOver`: and had already entered something for it. */
   reason?: 'known' | 'carriedOver';
+  /** The title is only the words that came with the link. */
+  titleGuessed?: boolean;
 }
 
 /** Null when the bookmark to edit is gone. */
@@ -41,7 +43,8 @@ export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: Shared
     if (stored && !stored.readOnly) return { stored, draft: draftOf(stored), reason: 'known' };
 
     const folderIds = [folders && canSaveIn(folders, offered) ? offered : ROOT_FOLDER];
-    return { stored: null, draft: draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds }) };
+    const draft = draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds });
+    return { stored: null, draft, titleGuessed: link?.guessed };
   }
   return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {
     enabled: offered === ROOT_FOLDER || !!folders || noFolders,

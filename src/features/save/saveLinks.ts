@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { draftLink, type BookmarkContent, type BookmarkId, type SharedLink, type Workspace } from '@/core';
 
-/** Save never waits for a page. A title that fails to come or to be stored leaves the URL as the title. */
+/** Save never waits for a page. A title that fails to come or to be stored leaves the guess, or the URL, as the title. */
 export async function supplyTitleLater(
   { library }: Workspace,
   id: BookmarkId,

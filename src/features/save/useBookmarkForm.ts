@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import {
   checkDraft,
@@ -19,6 +19,8 @@ import { showToast } from '@/ui';
 import { draftResolver } from './draftResolver';
 import { carryOver, type Opening } from './opening';
 import { saveOtherLinks, supplyTitleLater } from './saveLinks';
+import { ownerOf, type UnfinishedForm } from './unfinished';
+import { useKeptForm } from './useKeptForm';
 import { useLeaving } from './useLeaving';
 import { usePageTitle, type PageTitle } from './usePageTitle';
 
@@ -26,6 +28,9 @@ export type DraftControl = Control<Draft, unknown, BookmarkContent>;
 
 export interface FormOptions {
   opening: Opening;
+  formId: string;
+  /** What had been entered when the last process ended. */
+  resumed?: UnfinishedForm;
   shared?: SharedText;
   /** Starts the form again on a bookmark that turned out to be saved already. */
   onReopen(opening: Opening): void;
@@ -41,15 +46,18 @@ export interface BookmarkFormState {
 }
 
 export function useBookmarkForm(
-  { opening, shared, onReopen }: FormOptions,
+  { opening, formId, resumed, shared, onReopen }: FormOptions,
   alsoSave: readonly SharedLink[],
 ): BookmarkFormState {
   const { stored } = opening;
   const workspace = useWorkspace();
   const { bookmarks, edit } = workspace.library;
   const form = useForm({ defaultValues: opening.draft, resolver: draftResolver(stored) });
+  useLayoutEffect(() => resumed && form.reset(resumed.entered, { keepDefaultValues: true }), [form, resumed]);
   const { isDirty } = form.formState;
-  const leave = useLeaving(isDirty || opening.reason === 'carriedOver' || alsoSave.length > 0);
+  const changed = isDirty || !!resumed || opening.reason === 'carriedOver' || alsoSave.length > 0;
+  const owner = ownerOf(workspace.account);
+  const leave = useLeaving(changed, useKeptForm(form, changed, { id: formId, owner, opening, shared, alsoSave }));
   const [failure, setFailure] = useState<string | null>(null);
   const pageTitle = usePageTitle(form, opening);
   const saving = useRef(false);
@@ -76,7 +84,7 @@ export function useBookmarkForm(
     }
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     setPreferences({ lastFolderId: content.folderIds[0] });
-    if (!content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
+    if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
     return true;
   }
 

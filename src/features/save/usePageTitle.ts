@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { draftLink, siteOf, type BookmarkContent, type Draft } from '@/core';
+import { draftLink, linksAmongWords, siteOf, type BookmarkContent, type Draft } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import type { Opening } from './opening';
 
@@ -12,7 +12,7 @@ interface Lookup {
 
 export interface PageTitle {
   fetching: boolean;
-  /** Fetches the title of the link in the form, unless the user or the share has given one. */
+  /** Takes the link out of any words around it, and fetches its title unless the user or the share has given one. */
   lookUp(): void;
   /** For a link that was saved before its title came. The fetch then outlives the form. */
   handOver(): Promise<string | null>;
@@ -20,7 +20,7 @@ export interface PageTitle {
 
 export function usePageTitle(
   form: UseFormReturn<Draft, unknown, BookmarkContent>,
-  { stored, draft }: Opening,
+  { stored, draft, titleGuessed }: Opening,
 ): PageTitle {
   const { fetchTitle } = useWorkspace();
   const lookup = useRef<Lookup>(null);
@@ -36,16 +36,20 @@ export function usePageTitle(
   }
 
   function lookUp(): void {
+    const [found, another] = linksAmongWords(form.getValues('url'));
+    const pasted = another || form.getValues('url') === stored?.url ? undefined : found;
+    if (pasted) form.setValue('url', pasted.url, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
     const url = currentLink();
     if (stored || !url || typed() || url === lookup.current?.url) return;
     // Tidying a shared link keeps the title that came with it.
-    if (!lookup.current && draft.title && siteOf(url) === siteOf(draft.url)) return;
+    const cameWith = !lookup.current && siteOf(url) === siteOf(draft.url) ? draft.title : '';
+    if (cameWith && !titleGuessed) return;
 
     lookup.current?.request.abort();
     const request = new AbortController();
     const started = { url, request, title: fetchTitle(url, request.signal).catch(() => null) };
     lookup.current = started;
-    offer('');
+    offer(pasted?.title || cameWith);
     setFetching(true);
     void started.title.then((title) => {
       if (lookup.current !== started) return;

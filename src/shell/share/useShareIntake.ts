@@ -3,18 +3,23 @@ import { useEffect } from 'react';
 import { onClosedByUser } from '@/device/otherApps/shareIn';
 import type { SharedText } from '@/device/types';
 import { useLock } from '@/features/lock/lock';
+import { session } from '@/features/account/session';
 import type { Routes } from '@/features/common/routes';
 import { forgetShare, useShares } from '@/features/save/shares';
+import { unfinishedForms } from '@/features/save/unfinished';
 
-/** Opens each waiting share over whatever is on screen. `ready` says that the navigator has the Save route. */
+/** Opens the forms that the last process left, then each waiting share. `ready` says that the navigator has the Save route. */
 export function useShareIntake(navigation: NavigationContainerRefWithCurrent<Routes>, ready: boolean): void {
   useEffect(() => {
     if (!ready) return;
     const opened = new WeakSet<SharedText>();
     let onStack: SharedText[] = [];
+    const state = session.state();
+    const left = state.kind === 'connected' ? unfinishedForms(state.workspace.account) : [];
 
     function openWaiting() {
       if (useLock.getState().locked || !navigation.isReady()) return;
+      for (const { id } of left.splice(0)) navigation.dispatch(StackActions.push('Save', { unfinished: id }));
       for (const share of useShares.getState().shares.filter((waiting) => !opened.has(waiting))) {
         opened.add(share);
         navigation.dispatch(StackActions.push('Save', { share }));
