@@ -59,7 +59,7 @@ export async function useEverything(db) {
     status: sync.status(),
     searches: await each([...SEARCHES, ...OPERATORS], (search) => ({ search })),
     sorts: await each(['modified', 'added', 'title', 'site'], (sort) => ({ sort })),
-    inFolder: await titles({ filter: { type: 'folder', id: folderId } }),
+    inFolder: await titles({ filter: { folderId } }),
     count: await library.bookmarks.count({ search: 'the' }),
     usedForSite: await library.bookmarks.usedForSite('https://example.org/new'),
     duplicates: await library.bookmarks.duplicateGroups(10),

@@ -9,7 +9,7 @@ async function withPages(count) {
   return { ...all, ids, downloads: all.articles.downloads };
 }
 const reaches = (downloads, status) => eventually(() => expect(downloads.status()).toMatchObject(status));
-const TRAIN = { query: { filter: { type: 'tag', name: 'train' } } };
+const TRAIN = { query: { filter: { tags: ['train'] } } };
 
 it('keeps the web links of a tag, each once, and nothing else', async () => {
   const { articles, downloads, ids, saved, library, site } = await withPages(5);

@@ -50,7 +50,7 @@ it('finds neither markup nor what the ordinary search already lists', async () =
 it('obeys the filter, operators and excluded words', async () => {
   const bodies = { A: '<p>levain rye</p>', B: '<p>levain spelt</p>' };
   const { find } = await holding(bodies, { B: { tags: ['baking'] } });
-  expect(await find('levain', { type: 'tag', name: 'Baking' })).toEqual(['B']);
+  expect(await find('levain', { tags: ['Baking'] })).toEqual(['B']);
   expect(await find('levain is:untagged')).toEqual(['A']);
   expect(await find('levain -rye')).toEqual(['B']);
   expect(await find('tag:baking')).toEqual([]);

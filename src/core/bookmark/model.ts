@@ -53,9 +53,35 @@ export interface Tag {
 
 export const MAX_TAG_SUGGESTIONS = 8;
 
-export type Filter = { type: 'none' } | { type: 'tag'; name: string } | { type: 'folder'; id: FolderId };
+export const STARRED_TAG = 'starred';
 
-export type Sort = 'modified' | 'added' | 'title' | 'site';
+export interface Site {
+  /** As in `Bookmark.site`. */
+  name: string;
+  count: number;
+}
+
+/** An unfiled bookmark is at the top level and in no folder. */
+export const FLAGS = ['unfiled', 'untagged', 'broken', 'duplicate'] as const;
+export type Flag = (typeof FLAGS)[number];
+
+/** A bookmark must meet every part. `{}` is the whole library. */
+export interface Filter {
+  folderId?: FolderId;
+  /** Only what is in the folder itself. For `ROOT_FOLDER` that is the unfiled bookmarks. */
+  withoutSubfolders?: boolean;
+  tags?: readonly string[];
+  /** This site alone: its subdomains are sites of their own, with their own counts. */
+  site?: string;
+  flags?: readonly Flag[];
+}
+
+export const isFiltered = ({ folderId, tags, site, flags }: Filter = {}): boolean =>
+  folderId !== undefined || site !== undefined || !!tags?.length || !!flags?.length;
+
+/** `modified` and `added` are newest first, and `oldest` is `added` reversed. */
+export const SORTS = ['modified', 'added', 'oldest', 'title', 'site'] as const;
+export type Sort = (typeof SORTS)[number];
 
 export interface BookmarkQuery {
   /** As typed, operators included. */
@@ -75,14 +101,29 @@ export interface PageRequest {
   /** Stop at this position, inclusive: reads a page again without overlapping the next one. */
   through?: Cursor;
   limit: number;
+  /** Takes the last rows between the bounds instead of the first, for scrolling up. They still come in list order. */
+  backwards?: boolean;
 }
 
 export interface Page {
   bookmarks: Bookmark[];
   /** The position of the last row, or null when there are no rows. */
   end: Cursor | null;
+  /** Where a page read backwards was cut short: the position of the row before its first. */
+  before?: Cursor;
   /** The limit cut the page short. */
   more: boolean;
+}
+
+/** A month of one query's results, by the phone's calendar. */
+export interface Month {
+  year: number;
+  /** From 1 to 12. */
+  month: number;
+  count: number;
+  /** Its bookmarks are the page with these two bounds. */
+  after: Cursor;
+  through: Cursor;
 }
 
 export type Notice =

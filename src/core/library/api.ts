@@ -8,10 +8,12 @@ import type {
   Copies,
   Folder,
   FolderId,
+  Month,
   Notice,
   Page,
   PageRequest,
   Selection,
+  Site,
   Tag,
 } from '@/core/bookmark/model';
 import type { QueuedOp } from '@/core/outbox/ops';
@@ -19,6 +21,7 @@ import type { QueuedOp } from '@/core/outbox/ops';
 export interface Library {
   bookmarks: BookmarkQueries;
   tags: TagQueries;
+  sites: SiteQueries;
   folders: FolderQueries;
   trash: TrashQueries;
   edit: Edits;
@@ -29,6 +32,18 @@ export interface Library {
   caughtUp(): Promise<void>;
 }
 
+export interface Totals {
+  all: number;
+  starred: number;
+  unfiled: number;
+  untagged: number;
+  broken: number;
+  /** Groups of copies, as `duplicateGroups` lists them. */
+  duplicates: number;
+  /** Bookmarks and folders, as the trash lists them. */
+  trash: number;
+}
+
 export interface BookmarkQueries {
   get(id: BookmarkId): Promise<Bookmark | null>;
   /** In the order asked for; missing ones are left out. */
@@ -36,8 +51,11 @@ export interface BookmarkQueries {
   /** By the duplicate rule, preferring the exact URL. */
   findByUrl(url: string): Promise<Bookmark | null>;
   page(query: BookmarkQuery, request: PageRequest): Promise<Page>;
-  /** Instant without a search; with one it visits every hit. */
   count(query: BookmarkQuery): Promise<number>;
+  /** Changes with the topics `bookmarks` and `trash`. */
+  totals(): Promise<Totals>;
+  /** The months that have matches, in list order, by the date that the sort uses. None in an order by title or site. */
+  months(query: BookmarkQuery): Promise<Month[]>;
   ids(selection: Selection): Promise<BookmarkId[]>;
   /** The tags and the folder that recent bookmarks of this link's site use most. */
   usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
@@ -54,9 +72,16 @@ export interface TagQueries {
   find(name: string): Promise<Tag | null>;
 }
 
+export interface SiteQueries {
+  /** Most used first. */
+  list(options: { containing?: string; limit: number }): Promise<Site[]>;
+}
+
 export interface FolderQueries {
   /** Every live folder: each parent before its children, siblings by name. */
   tree(): Promise<Folder[]>;
+  /** Folders that can be saved in, the one that was last filed in first. Never the top level. */
+  recent(limit: number): Promise<FolderId[]>;
 }
 
 export interface TrashedBookmark extends BookmarkContent {

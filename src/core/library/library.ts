@@ -7,6 +7,7 @@ import { createPendingChanges } from './pending';
 import { keepCaughtUp } from './projection/stale';
 import { bookmarkQueries } from './queries/bookmarks';
 import { folderQueries } from './queries/folders';
+import { siteQueries } from './queries/sites';
 import { tagQueries } from './queries/tags';
 import { trashQueries } from './queries/trash';
 
@@ -15,6 +16,7 @@ export function createLibrary(db: Database, clock: Clock): Library {
   return {
     bookmarks: bookmarkQueries(db),
     tags: tagQueries(db),
+    sites: siteQueries(db),
     folders: folderQueries(db),
     trash: trashQueries(db),
     edit: createEdits(db, clock, caughtUp),

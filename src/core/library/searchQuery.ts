@@ -1,10 +1,12 @@
+import { FLAGS, type Flag } from '@/core/bookmark/model';
 import { collapseSpaces } from '@/core/text/text';
 import { fold } from '@/core/text/fold';
 
 export type SearchTerm = { negated: boolean } & (
   | { kind: 'text'; value: string }
   | { kind: 'tag' | 'folder' | 'site'; value: string }
-  | { kind: 'is'; value: (typeof FLAGS)[number] }
+  | { kind: 'is'; value: Flag }
+  | { kind: 'before' | 'after'; value: string; seconds: number }
 );
 
 export interface ParsedSearch {
@@ -13,15 +15,14 @@ export interface ParsedSearch {
   words: string[];
 }
 
-const FLAGS = ['untagged', 'duplicate', 'broken'] as const;
-
 /** Far more than anyone types; the rest of a pasted page is ignored. */
 const MAX_SEARCH_LENGTH = 4096;
 const MAX_SEARCH_TERMS = 32;
 
 // Phone keyboards type curly quotes. A quote that is not closed at the end of a word is ordinary text.
-const TOKEN = /(-(?=\S))?(?:(tag|folder|site|is):(?=\S))?(?:["“„«]([^"“”«»]*)["”“»](?=\s|$)|(\S+))/gi;
-const UNFINISHED_OPERATOR = /^(tag|folder|site|is):$/i;
+const TOKEN = /(-(?=\S))?(?:(tag|folder|site|is|before|after):(?=\S))?(?:["“„«]([^"“”«»]*)["”“»](?=\s|$)|(\S+))/gi;
+const UNFINISHED_OPERATOR = /^-?(?:(?:tag|folder|site|is):|(?:before|after):\d{0,3})$/i;
+const DATE = /^(\d{4})(?:[-/.](\d\d?)(?:[-/.](\d\d?))?)?[-/.]?$/;
 
 export function parseSearch(text: string): ParsedSearch {
   const terms: SearchTerm[] = [];
@@ -30,7 +31,7 @@ export function parseSearch(text: string): ParsedSearch {
     const value = collapseSpaces(quoted ?? bare ?? '');
     const term = toTerm(token, minus !== undefined, operator?.toLowerCase(), value);
     // An operator whose value has yet to be typed must not empty the list.
-    if (term.value !== '' && !UNFINISHED_OPERATOR.test(bare ?? '')) terms.push(term);
+    if (term.value !== '' && !UNFINISHED_OPERATOR.test(token)) terms.push(term);
   }
   return { terms, words: terms.flatMap((term) => (term.kind === 'text' && !term.negated ? [term.value] : [])) };
 }
@@ -41,7 +42,21 @@ function toTerm(token: string, negated: boolean, operator: string | undefined, v
     const flag = FLAGS.find((name) => name === value.toLowerCase());
     return flag ? { kind: 'is', value: flag, negated } : { kind: 'text', value: fold(token), negated: false };
   }
+  if (operator === 'before' || operator === 'after') {
+    const start = startOf(value);
+    return start === null
+      ? { kind: 'text', value: fold(token), negated: false }
+      : { kind: operator, value, seconds: start, negated };
+  }
   // `--force` is a word that people look for, not the exclusion of `-force`.
   if (token.startsWith('--')) return { kind: 'text', value: fold(token), negated: false };
   return { kind: 'text', value: fold(value), negated };
+}
+
+/** When this year, month or day begins on the phone's calendar. A zero is the first digit of one still being typed. */
+function startOf(date: string): number | null {
+  const [year, month, day] = DATE.exec(date)?.slice(1).map(Number) ?? [];
+  if (year === undefined) return null;
+  const start = new Date(year, (month || 1) - 1, day || 1);
+  return start.getMonth() + 1 === (month || 1) ? start.getTime() / 1000 : null;
 }

@@ -99,7 +99,7 @@ export function FolderActions({
             {
               label: t`Keep offline`,
               icon: 'arrow-down-circle-outline',
-              onPress: () => void keepOffline({ query: { filter: { type: 'folder', id } } }),
+              onPress: () => void keepOffline({ query: { filter: { folderId: id } } }),
             },
             editable && {
               label: t`Delete`,

@@ -44,7 +44,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>): ReactNode
                   return {
                     value: i18n.number(folder.count),
                     testID: 'folder-row',
-                    onPress: () => showFiltered({ type: 'folder', id: folder.id }),
+                    onPress: () => showFiltered({ folderId: folder.id }),
                     trailing: (
                       <IconButton
                         icon="dots-vertical"

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import type { BookmarkQuery } from '@/core';
+import { isFiltered, type BookmarkQuery } from '@/core';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { EmptyState } from '@/ui';
 import { clearFilter } from './filter/useFilter';
@@ -14,7 +14,7 @@ export function NothingToShow({ query, onClearSearch }: Props): ReactNode {
   const { t } = useLingui();
   const { sync } = useWorkspace();
   const { activity, trouble, lastSyncAt } = useSyncStatus();
-  const filtered = !!query?.filter && query.filter.type !== 'none';
+  const filtered = isFiltered(query?.filter);
 
   if (query?.search || filtered) {
     const widen = query?.search ? t`Look everywhere` : t`Show everything`;

@@ -30,8 +30,7 @@ export interface Opening {
 export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: SharedLink): UseQueryResult<Opening | null> {
   const { data: folders, isError: noFolders } = useFoldersRead();
   const { lastFolderId, filter } = usePreferences.getState();
-  const viewedFolderId = filter.type === 'folder' ? filter.id : null;
-  const offered = (link ? lastFolderId : viewedFolderId) ?? ROOT_FOLDER;
+  const offered = (link ? lastFolderId : filter.folderId) ?? ROOT_FOLDER;
 
   async function read({ library }: Workspace): Promise<Opening | null> {
     if (bookmarkId !== undefined) {

@@ -96,7 +96,7 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
             {
               label: t`Keep offline`,
               icon: 'arrow-down-circle-outline',
-              onPress: () => void keepOffline({ query: { filter: { type: 'tag', name } } }),
+              onPress: () => void keepOffline({ query: { filter: { tags: [name] } } }),
             },
             { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
           ]}

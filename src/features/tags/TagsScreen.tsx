@@ -18,7 +18,7 @@ export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
           row={(tag) => {
             const { name } = tag;
             return {
-              onPress: () => showFiltered({ type: 'tag', name }),
+              onPress: () => showFiltered({ tags: [name] }),
               trailing: (
                 <IconButton
                   icon="dots-vertical"

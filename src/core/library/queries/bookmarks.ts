@@ -1,9 +1,11 @@
 import { siteOf } from '@/core/links/duplicateKey';
 import type { Database, Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import type { BookmarkQueries } from '../api';
+import type { BookmarkQueries, Totals } from '../api';
 import {
   ROOT_FOLDER,
+  STARRED_TAG,
+  type Filter,
   type Bookmark,
   type BookmarkQuery,
   type Copies,
@@ -15,6 +17,7 @@ import { criteriaOf } from '../search/criteria';
 import { planQuery } from '../search/plan';
 import { librarySize, sourcesOf } from '../search/sources';
 import { BOOKMARK_JSON, readBookmarks, readByUrl, selectedIds } from './bookmarkRows';
+import { readMonths } from './months';
 
 export function bookmarkQueries(db: Database): BookmarkQueries {
   return {
@@ -23,6 +26,8 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
     findByUrl: (url) => db.read(async (reader) => (await readByUrl(reader, url))[0] ?? null),
     page: (query, request) => db.read((reader) => readPage(reader, query, request)),
     count: (query) => db.read((reader) => countMatches(reader, query)),
+    totals: () => db.read(totals),
+    months: (query) => db.read((reader) => readMonths(reader, query)),
     ids: (selection) => db.read((reader) => selectedIds(reader, selection)),
     usedForSite: (url) => db.read((reader) => usedForSite(reader, siteOf(url))),
     duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
@@ -38,21 +43,38 @@ async function readPage(db: Reader, query: BookmarkQuery, request: PageRequest):
     params,
   );
   const shown = rows.slice(0, request.limit);
+  if (request.backwards) shown.reverse();
   return {
     bookmarks: shown.map(([bookmark]) => bookmark),
     end: shown.at(-1)?.[1] ?? null,
+    before: request.backwards ? rows[request.limit]?.[1] : undefined,
     more: rows.length > shown.length,
   };
 }
 
 async function countMatches(db: Reader, { search, filter }: BookmarkQuery): Promise<number> {
-  if (!search?.trim()) {
-    const [label] = await sourcesOf(db, await criteriaOf(db, [], filter), false);
+  const criteria = await criteriaOf(db, [], filter);
+  if (!search?.trim() && criteria.length < 2 && criteria.every(({ kind }) => kind === 'labels')) {
+    const [label] = await sourcesOf(db, criteria, false);
     return label?.size ?? librarySize(db);
   }
   const { select, params } = await planQuery(db, { search, filter });
   const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM (${select})`, params);
   return row?.count ?? 0;
+}
+
+async function totals(db: Reader): Promise<Totals> {
+  const count = (filter: Filter): Promise<number> => countMatches(db, { filter });
+  const [trash] = await db.all<{ count: number }>('SELECT count(*) AS count FROM trash');
+  return {
+    all: await count({}),
+    starred: await count({ tags: [STARRED_TAG] }),
+    unfiled: await count({ flags: ['unfiled'] }),
+    untagged: await count({ flags: ['untagged'] }),
+    broken: await count({ flags: ['broken'] }),
+    duplicates: (await duplicateGroups(db, -1)).length,
+    trash: trash?.count ?? 0,
+  };
 }
 
 const RECENT_OF_SITE = '(SELECT tags, folders FROM bookmarks WHERE site = ? AND NOT read_only ORDER BY age LIMIT 50) b';

@@ -1,5 +1,5 @@
-import type { Database } from '@/core/db/database';
-import { readList } from '@/core/db/lists';
+import type { Database, Reader } from '@/core/db/database';
+import { idsOf, readList } from '@/core/db/lists';
 import type { FolderQueries } from '../api';
 import { FOLDER_LABELS } from '../labels';
 import { ROOT_FOLDER, type Folder, type FolderId } from '@/core/bookmark/model';
@@ -12,7 +12,18 @@ const ALIVE = `folders LEFT JOIN label_counts ON label = '${FOLDER_LABELS}' || i
 export function folderQueries(db: Database): FolderQueries {
   return {
     tree: async () => parentsFirst(await db.read((reader) => readList<Folder>(reader, FOLDER_JSON, ALIVE))),
+    recent: (limit) => db.read((reader) => recentFolders(reader, limit)),
   };
+}
+
+async function recentFolders(db: Reader, limit: number): Promise<FolderId[]> {
+  const rows = await db.all<{ id: FolderId }>(
+    `SELECT f.id FROM (SELECT rank, folders FROM bookmarks ORDER BY rank DESC LIMIT 200) b, json_each(b.folders)
+     CROSS JOIN folders f ON f.id = value WHERE state = 'alive' AND access <> 'sharedReadOnly'
+     GROUP BY f.id ORDER BY max(rank) DESC LIMIT ?`,
+    [limit],
+  );
+  return idsOf(rows);
 }
 
 /** Takes siblings in reverse order, since they pass through a stack. */

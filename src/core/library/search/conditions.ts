@@ -29,7 +29,13 @@ function holds(criterion: Criterion, bind: Bind, rank?: string): string {
     case 'text':
       return `instr(b.search_text, ${bind(criterion.text)}) > 0`;
     case 'site':
-      return `instr('.' || b.site || '.', ${bind(`.${criterion.site}.`)}) > 0`;
+      return `instr('.' || b.site || '/', ${bind(`.${criterion.site}/`)}) > 0`;
+    case 'exactSite':
+      return `b.site = ${bind(criterion.site)}`;
+    case 'directlyIn':
+      return criterion.id ? `${bind(criterion.id)} IN (SELECT value FROM json_each(b.folders))` : `b.folders = '[0]'`;
+    case 'addedBefore':
+      return `b.added < ${bind(criterion.seconds)}`;
     case 'duplicate':
       return '+b.duplicate_key IN duplicated_keys';
   }

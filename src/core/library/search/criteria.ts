@@ -11,19 +11,25 @@ export type Criterion = { negated: boolean } & (
   | { kind: 'text'; text: string }
   | { kind: 'site'; site: string }
   | { kind: 'duplicate' }
+  | { kind: 'exactSite'; site: string }
+  | { kind: 'directlyIn'; id: FolderId }
+  | { kind: 'addedBefore'; seconds: number }
 );
 
-export async function criteriaOf(db: Reader, terms: readonly SearchTerm[], filter?: Filter): Promise<Criterion[]> {
+export async function criteriaOf(db: Reader, terms: readonly SearchTerm[], filter: Filter = {}): Promise<Criterion[]> {
+  const { folderId, withoutSubfolders, tags = [], site, flags = [] } = filter;
   const criteria: Criterion[] = [];
-  if (filter?.type === 'tag') criteria.push({ kind: 'labels', anyOf: [tagLabel(filter.name)], negated: false });
-  if (filter?.type === 'folder' && filter.id !== ROOT_FOLDER) {
-    criteria.push({ kind: 'labels', anyOf: [folderLabel(filter.id)], negated: false });
-  }
+  for (const name of tags) criteria.push({ kind: 'labels', anyOf: [tagLabel(name)], negated: false });
+  if (folderId) criteria.push({ kind: 'labels', anyOf: [folderLabel(folderId)], negated: false });
+  if (folderId !== undefined && withoutSubfolders) criteria.push({ kind: 'directlyIn', id: folderId, negated: false });
+  if (site !== undefined) criteria.push({ kind: 'exactSite', site, negated: false });
+  for (const value of flags) criteria.push(await criterionOf(db, { kind: 'is', value, negated: false }));
   for (const term of terms) criteria.push(await criterionOf(db, term));
   return criteria;
 }
 
-async function criterionOf(db: Reader, { kind, value, negated }: SearchTerm): Promise<Criterion> {
+async function criterionOf(db: Reader, term: SearchTerm): Promise<Criterion> {
+  const { kind, value, negated } = term;
   switch (kind) {
     case 'text':
       return { kind, text: value, negated };
@@ -33,7 +39,11 @@ async function criterionOf(db: Reader, { kind, value, negated }: SearchTerm): Pr
       return { kind: 'labels', anyOf: [tagLabel(value)], negated };
     case 'folder':
       return { kind: 'labels', anyOf: (await foldersNamed(db, value)).map(folderLabel), negated };
+    case 'before':
+    case 'after':
+      return { kind: 'addedBefore', seconds: term.seconds, negated: negated !== (kind === 'after') };
     case 'is':
+      if (value === 'unfiled') return { kind: 'directlyIn', id: ROOT_FOLDER, negated };
       if (value === 'duplicate') return { kind: 'duplicate', negated };
       return { kind: 'labels', anyOf: [value === 'broken' ? BROKEN : UNTAGGED], negated };
   }

@@ -16,6 +16,7 @@ interface Order {
 const ORDERS: Record<Sort, Order> = {
   modified: { columns: ['rank'], descending: true },
   added: { columns: ['added', 'id'], descending: true },
+  oldest: { columns: ['added', 'id'], descending: false },
   title: { columns: ['title_key', 'id'], descending: false },
   site: { columns: ['site', 'age', 'id'], descending: false },
 };
@@ -52,7 +53,7 @@ export async function planQuery(db: Reader, query: BookmarkQuery, page?: PageReq
   const sources = await sourcesOf(db, criteria, !byRank);
   const { params, bind } = statementParams();
   const keys = order.columns.map((_, index) => `key${index}`);
-  const orderBy = keys.map((key) => (order.descending ? `${key} DESC` : key)).join();
+  const orderBy = keys.map((key) => (order.descending !== !!page?.backwards ? `${key} DESC` : key)).join();
 
   function select({ from, conditions, rank }: Walk): string {
     const columns = order.columns.map((column) => (column === 'rank' ? rank : `b.${column}`));

@@ -138,9 +138,9 @@ test('indexed search returns exactly what a plain scan does, in every order and 
     term.map(([typed, holds]) => [`-${typed}`, (b) => !holds(b)]),
   );
   const filter = fc.oneof(
-    fc.constant([{ type: 'none' }, () => true]),
-    tag.map((name) => [{ type: 'tag', name }, hasTag(name)]),
-    fc.constantFrom(...folderIds.slice(1)).map((id) => [{ type: 'folder', id }, isIn(inside[id] ?? [id])]),
+    fc.constant([{}, () => true]),
+    tag.map((name) => [{ tags: [name] }, hasTag(name)]),
+    fc.constantFrom(...folderIds.slice(1)).map((id) => [{ folderId: id }, isIn(inside[id] ?? [id])]),
   );
   const newer = (a, b) => b.modifiedAt - a.modifiedAt || b.id - a.id;
   const byText = (a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b));

@@ -35,6 +35,7 @@ export async function sourcesOf(db: Reader, criteria: Criterion[], listHits: boo
     const proves = criterion.kind === 'site' ? [] : [criterion];
     if (criterion.kind === 'labels') sources.push(await labelled(db, criterion));
     else if (criterion.kind === 'duplicate') sources.push(await listed(db, duplicated, proves));
+    else if (text === '') continue;
     else if ([...text].length < 3) sources.push(await listed(db, startsTrigram(text), proves));
     else {
       phrases.push(`"${text.replace(/"/g, '""')}"`);

@@ -27,7 +27,7 @@ test('ci/cd, c++ and 50% save, filter and can be removed, where paths may not ho
   await expectAgreement();
   expect(web.bookmarks()[0]!.tags.sort()).toEqual([...tags].sort());
   for (const name of tags) {
-    expect(await phone.library.bookmarks.count({ filter: { type: 'tag', name } })).toBe(1);
+    expect(await phone.library.bookmarks.count({ filter: { tags: [name] } })).toBe(1);
     await phone.edit.deleteTag(name);
   }
   await phone.sync.sendPending();

@@ -10,7 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Filter } from '@/core';
+import { isFiltered, type Filter } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
 import { setPreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -55,7 +55,7 @@ export const FilterChips = memo(function FilterChips({ filter, folders, listShow
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <Chip label={t`All`} selected={filter.type === 'none'} onPress={clearFilter} testID="filter-chip" />
+        <Chip label={t`All`} selected={!isFiltered(filter)} onPress={clearFilter} testID="filter-chip" />
         {choices.map((choice) => {
           const key = filterKey(choice.filter);
           return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
@@ -113,8 +113,9 @@ function useMostUsed(folders: Folders | undefined): Choice[] {
 }
 
 function choiceFor(filter: Filter | null, folders: Folders | undefined): Choice | undefined {
-  if (filter?.type === 'tag') return tagChoice({ name: filter.name, count: 0 });
-  const folder = filter?.type === 'folder' ? folders?.byId.get(filter.id) : undefined;
+  const name = filter?.tags?.[0];
+  if (name !== undefined) return tagChoice({ name, count: 0 });
+  const folder = filter?.folderId === undefined ? undefined : folders?.byId.get(filter.folderId);
   return folder && folderChoice(folder);
 }
 

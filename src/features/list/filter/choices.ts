@@ -11,12 +11,12 @@ export interface Choice {
 }
 
 export function tagChoice({ name, count }: Tag): Choice {
-  return { filter: { type: 'tag', name }, label: name, count };
+  return { filter: { tags: [name] }, label: name, count };
 }
 
 export function folderChoice(folder: Folder): Choice {
   return {
-    filter: { type: 'folder', id: folder.id },
+    filter: { folderId: folder.id },
     label: folderTitle(folder),
     count: folder.count,
     icon: folderIcon(folder),

@@ -4,13 +4,13 @@ import type { Folders } from '@/features/folders/useFolders';
 import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 
-export function filterKey(filter: Filter): string {
-  if (filter.type === 'none') return 'none';
-  return filter.type === 'tag' ? `tag ${tagKey(filter.name)}` : `folder ${filter.id}`;
+export function filterKey({ folderId, tags }: Filter): string {
+  if (folderId !== undefined) return `folder ${folderId}`;
+  return tags?.length ? `tag ${tags.map(tagKey).join()}` : 'none';
 }
 
 export function clearFilter(): void {
-  setPreferences({ filter: { type: 'none' } });
+  setPreferences({ filter: {} });
 }
 
 export function toggleFilter(filter: Filter): void {
@@ -21,13 +21,14 @@ export function toggleFilter(filter: Filter): void {
 /** The stored filter. It is dropped when its tag or folder vanishes, which would leave an empty list with no chip. */
 export function useFilter(folders: Folders | undefined): Filter {
   const filter = usePreferences((preferences) => preferences.filter);
+  const tag = filter.tags?.[0];
   const { data: tagExists } = useLibraryQuery(
     ['tags', 'bookmarks'],
     ['filter', filter],
-    async ({ library }) => filter.type === 'tag' && (await library.tags.find(filter.name)) !== null,
-    { enabled: filter.type === 'tag' },
+    async ({ library }) => tag !== undefined && (await library.tags.find(tag)) !== null,
+    { enabled: tag !== undefined },
   );
-  const vanished = filter.type === 'folder' ? folders?.byId.has(filter.id) === false : tagExists === false;
+  const vanished = filter.folderId ? folders?.byId.has(filter.folderId) === false : tagExists === false;
   useEffect(() => {
     if (vanished) clearFilter();
   }, [vanished]);

@@ -12,5 +12,5 @@ export function useAllReadOnly({ query: { filter }, all, ids }: Picks): boolean 
     async ({ library }) => (await library.bookmarks.getMany([...ids])).every((bookmark) => bookmark.readOnly),
     { enabled: !all, keepPrevious: true },
   );
-  return all ? !!folders && filter?.type === 'folder' && isReadOnly(folders, filter.id) : data;
+  return all ? !!folders && filter?.folderId !== undefined && isReadOnly(folders, filter.folderId) : data;
 }

@@ -12,6 +12,7 @@ export function SortButton(): ReactNode {
   const sorts: { sort: Sort; title: string; value: string }[] = [
     { sort: 'modified', title: t`Modified`, value: t`Newest first` },
     { sort: 'added', title: t`Added`, value: t`Newest first` },
+    { sort: 'oldest', title: t`Oldest first`, value: t`By date saved` },
     { sort: 'title', title: t`Title`, value: t`A to Z` },
     { sort: 'site', title: t`Site`, value: t`A to Z` },
   ];

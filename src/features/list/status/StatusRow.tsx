@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { BookmarkQuery } from '@/core';
+import { isFiltered, type BookmarkQuery } from '@/core';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { GUTTER, MenuButton, ProgressBar, Text } from '@/ui';
@@ -57,12 +57,11 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
           items={[
             { label: t`Sync now`, icon: 'sync', onPress: () => void sync.syncNow() },
             { label: t`Select all`, icon: 'checkbox-multiple-marked-outline', onPress: onPickAll },
-            !!filter &&
-              filter.type !== 'none' && {
-                label: filter.type === 'tag' ? t`Keep offline: this tag` : t`Keep offline: this folder`,
-                icon: 'arrow-down-circle-outline',
-                onPress: () => keepOffline({ query: { filter } }),
-              },
+            isFiltered(filter) && {
+              label: filter?.tags ? t`Keep offline: this tag` : t`Keep offline: this folder`,
+              icon: 'arrow-down-circle-outline',
+              onPress: () => keepOffline({ query: { filter } }),
+            },
           ]}
         />
       )}
