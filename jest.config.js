@@ -12,6 +12,7 @@ const project = (platform) => {
     // No test uses snapshots, and Jest crashes when it compiles the resolvers of two projects at once.
     snapshotResolver: undefined,
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    resolver: 'react-native-reanimated/jest/resolver',
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: ['<rootDir>/src/core/'],

@@ -1,6 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './AboveKeyboard';
 import { useRoomForToasts, useToastClearance } from './overlay/toast';
 import { GUTTER, makeStyles, READABLE_WIDTH } from './theme';
 import { TopBar, type TopBarProps } from './TopBar';
@@ -26,7 +27,7 @@ export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: S
       style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
       {/* Android draws edge to edge, so it does not resize the window for the keyboard either. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         {title !== undefined && <TopBar title={title} {...bar} />}
         {scroll ? (
           <ScrollView
@@ -45,7 +46,7 @@ export function Screen({ title, scroll, scrollRef, footer, children, ...bar }: S
             <View style={styles.column}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

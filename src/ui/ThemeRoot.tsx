@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadIconFont } from './Icon';
+import { InputRoot } from './InputRoot';
 import { PAPER_THEMES } from './theme';
 
 export function ThemeRoot({ scheme, children }: { scheme: 'light' | 'dark'; children: ReactNode }): ReactNode {
@@ -11,7 +12,9 @@ export function ThemeRoot({ scheme, children }: { scheme: 'light' | 'dark'; chil
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: theme.colors.background }}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <PaperProvider theme={theme}>{children}</PaperProvider>
+      <InputRoot>
+        <PaperProvider theme={theme}>{children}</PaperProvider>
+      </InputRoot>
     </SafeAreaProvider>
   );
 }

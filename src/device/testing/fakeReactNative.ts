@@ -39,6 +39,13 @@ export function fakeReactNative() {
       showShareActionSheetWithOptions: (content, _fail, succeed) => share(content).then(() => succeed(true)),
     },
     ToastAndroid: { getConstants: () => ({ SHORT: 0 }), show: (text) => record('systemToast', text) },
+    KeyboardController: {
+      getConstants: () => ({ keyboardBorderRadius: 0 }),
+      setInputMode() {},
+      setDefaultMode() {},
+      addListener() {},
+      removeListeners() {},
+    },
     RNCNetInfo: {
       ...(!isAndroid && { configure() {} }),
       getCurrentState: () => inProcess(device.process, netInfoState)(),

@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
 import { device } from './device';
 import { fakeExpoModules } from './fakeExpoModules';
 
@@ -7,8 +8,13 @@ const LOADED_ONCE = [
   'react',
   'react/jsx-runtime',
   'react/jsx-dev-runtime',
+  'react-native-gesture-handler',
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  'react-native-keyboard-controller',
+  'react-native-reanimated',
   'react-native-paper',
   'react-native-screens',
+  '@react-navigation/bottom-tabs',
   '@react-navigation/native',
   '@react-navigation/native-stack',
   '@shopify/flash-list',
@@ -24,6 +30,14 @@ mockOnce('react-native', () => {
   return new Proxy(jest.requireActual('react-native'), { get: (exports, name) => (loaded[name] ??= exports[name]) });
 });
 for (const name of LOADED_ONCE) mockOnce(name, () => jest.requireActual(name));
+// Under Jest worklets run on the one thread, as in a browser, so there is no second runtime to hand over.
+mockOnce('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  __esModule: true,
+  getUIRuntimeHolder: () => ({}),
+}));
+// The test renderer gives its views no native tags.
+jest.doMock('react-native-keyboard-controller/lib/commonjs/utils/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 mockOnce('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 const { createMMKV, fakeReactNative, reportNetworkChanges } = require('./fakeReactNative');

@@ -1,7 +1,8 @@
 import { use, useEffect, useId, useLayoutEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../AboveKeyboard';
 import { unreachableIf } from '../accessibility';
 import { ActiveScreen } from '../activeScreen';
 import { CrashGuard } from '../CrashGuard';
@@ -50,7 +51,7 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
   return (
     <View style={styles.scrim} {...unreachableIf(!onTop)} onAccessibilityEscape={onDismiss}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+      <AboveKeyboard style={styles.passThrough}>
         <View style={[styles.passThrough, dialog ? styles.centre : styles.bottom, { paddingTop }]}>
           <Animated.View
             ref={panel}
@@ -68,7 +69,7 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
             <CrashGuard onClose={onDismiss}>{children}</CrashGuard>
           </Animated.View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <DoubleTapShield />
     </View>
   );

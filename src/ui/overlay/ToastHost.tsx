@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../AboveKeyboard';
 import { useAnnouncement } from '../accessibility';
 import { Text } from '../Text';
 import { FLOATING_SHADOW, GUTTER, makeStyles, RADIUS } from '../theme';
@@ -29,7 +30,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => hideToast, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.layer, atTop && styles.atTop]}>
+    <AboveKeyboard style={[styles.layer, atTop && styles.atTop]}>
       <View
         role="status"
         onLayout={({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height)}
@@ -57,7 +58,7 @@ export function ToastHost(): ReactNode {
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
