@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/core/ports';
 import type { Transaction } from '@/core/db/database';
+import { writePosition } from '@/core/reading';
 import type { Articles } from './api';
 import { capturePage } from './capture';
 import { createChore } from './chore';
@@ -44,7 +45,7 @@ export function createArticles(options: ArticlesOptions): Articles {
     capture: (id, snapshot) => capturePage(context, id, { keep: false, snapshot }),
     rememberPosition: (id, position) =>
       db.write(async (tx) => {
-        await tx.run('UPDATE articles SET position = ? WHERE bookmark_id = ?', [position, id]);
+        await writePosition(tx, id, position, clock.now());
         await markUsed(tx, id, clock.now());
       }),
     remove: (id) => makeRoom((tx) => tx.run('DELETE FROM articles WHERE bookmark_id = ?', [id])),

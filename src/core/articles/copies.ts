@@ -1,5 +1,6 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
+import { readPositions } from '@/core/reading';
 import type { Article, CopyState, StorageUse } from './api';
 import { sanitise } from './sanitise';
 import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
@@ -19,12 +20,9 @@ export type Pictures = Map<string, string>;
 /** A deleted bookmark's copy is out of sight at once, and on disk only while the delete can be undone. */
 const OF_LIVE_BOOKMARKS = 'articles JOIN bookmarks ON bookmarks.id = articles.bookmark_id';
 
-export async function readCopy(
-  db: Reader,
-  id: BookmarkId,
-): Promise<(Body & { position: number; pictures: Pictures }) | null> {
-  const [body] = await db.all<Body & { position: number }>(
-    `SELECT body.url, body.title, byline, language, html, position
+export async function readCopy(db: Reader, id: BookmarkId): Promise<(Body & { pictures: Pictures }) | null> {
+  const [body] = await db.all<Body>(
+    `SELECT body.url, body.title, byline, language, html
      FROM ${OF_LIVE_BOOKMARKS} JOIN article_bodies body USING (bookmark_id) WHERE bookmark_id = ?`,
     [id],
   );
@@ -43,6 +41,7 @@ export async function readArticle(db: Reader, id: BookmarkId): Promise<Article |
   const text = textOf(html);
   return {
     ...details,
+    position: (await readPositions(db, [id])).get(id) ?? 0,
     html: sanitise(html, url, (picture) => pictures.get(picture)),
     direction: directionOf(text),
     minutes: readingMinutes(text),

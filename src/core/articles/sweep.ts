@@ -1,14 +1,13 @@
 import type { Transaction } from '@/core/db/database';
+import { DELETED_FOR_EVER, forgetDeleted } from '@/core/reading';
 
-/** Longer than any delete's offer of Undo. */
+/** Longer than any offer of Undo. */
 export const SWEEP_AFTER_MS = 60_000;
 
-/** Removes what belongs to deleted bookmarks. One that is waiting for its visible row is not deleted. */
+/** Removes what belongs to bookmarks that were deleted for ever. */
 export async function sweep(tx: Transaction): Promise<void> {
   for (const table of ['articles', 'seen_archives', 'article_downloads']) {
-    await tx.run(
-      `DELETE FROM ${table}
-       WHERE bookmark_id NOT IN (SELECT id FROM bookmarks) AND bookmark_id NOT IN (SELECT id FROM stale_bookmarks)`,
-    );
+    await tx.run(`DELETE FROM ${table} WHERE ${DELETED_FOR_EVER}`);
   }
+  await forgetDeleted(tx);
 }

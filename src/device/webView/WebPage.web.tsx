@@ -26,7 +26,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
   useImperativeHandle(ref, () => ({ goBack: () => move(-1), goForward: () => move(1) }));
 
   const opened = useEffectEvent(() => on.onReadable());
-  useEffect(() => opened(), []);
+  useEffect(() => void opened(), []);
 
   function loaded(): void {
     steps.at += steps.moving || 1;

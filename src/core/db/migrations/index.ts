@@ -1,4 +1,5 @@
 import { FORMAT_1 } from './format1';
+import { READING } from './reading';
 
 /** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
-export const MIGRATIONS: readonly string[] = [FORMAT_1];
+export const MIGRATIONS: readonly string[] = [FORMAT_1, READING];
