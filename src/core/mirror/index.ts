@@ -1,3 +1,17 @@
-export { noteWritten } from './fence';
-export { dropBookmark, replaceTag, setBookmarkState, setFolderState, storeFolder } from './results';
-export { readServerBookmarks, type ServerBookmark, type ServerFolder } from './rows';
+// The server's last known state. Whoever changes it refreshes the visible rows in the same transaction.
+export {
+  dropBookmark,
+  forgetBookmarks,
+  readServerBookmarks,
+  releaseRemoteId,
+  replaceTag,
+  serverBookmarksAt,
+  serverBookmarksByRemoteId,
+  setBookmarkState,
+  writeBookmarks,
+  type IdentifiedBookmark,
+  type ServerBookmark,
+} from './bookmarks';
+export * from './fence';
+export * from './folders';
+export * from './listed';

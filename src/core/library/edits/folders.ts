@@ -1,6 +1,6 @@
 import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
-import { reserveIds } from '../ids';
+import { reserveIds } from '@/core/db/ids';
 import { folderLabel } from '../labels';
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
 import type { FolderOp } from '@/core/outbox/ops';

@@ -3,7 +3,7 @@ import { tagKey, uniqueTags } from '@/core/bookmark/tags';
 import { IN_LIST, readList } from '@/core/db/lists';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
-import { reserveIds } from '../ids';
+import { reserveIds } from '@/core/db/ids';
 import {
   ROOT_FOLDER,
   type Bookmark,

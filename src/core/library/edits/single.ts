@@ -4,7 +4,7 @@ import type { Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
-import { reserveIds } from '../ids';
+import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import { addNotice } from '../notices';
 import type { CreateBookmark, QueuedOp, UpdateBookmark } from '@/core/outbox/ops';

@@ -1,7 +1,7 @@
 import { folderContents, listBookmarks, tagCounts } from '@/core/nextcloud/reads';
 import { together } from '@/core/support/together';
 import { endTask } from '../endTask';
-import { fenced, takeMark } from '@/core/mirror/fence';
+import { fenced, takeMark } from '@/core/mirror';
 import { pullFolders } from './folders';
 import { lastSweep } from './memory';
 import { pullNewest } from './newest';

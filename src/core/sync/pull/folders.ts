@@ -1,12 +1,12 @@
-import { reserveIds } from '@/core/library/ids';
+import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
 import { refreshFolders } from '@/core/library/projection';
 import { folderTree } from '@/core/nextcloud/reads';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import type { Reader } from '@/core/db/database';
-import { fenced, takeMark } from '@/core/mirror/fence';
-import { writeFolders } from '@/core/mirror/results';
-import { readServerFolders, type ServerFolder } from '@/core/mirror/rows';
+import { fenced, takeMark } from '@/core/mirror';
+import { writeFolders } from '@/core/mirror';
+import { readServerFolders, type ServerFolder } from '@/core/mirror';
 import type { PullContext } from './run';
 import { accessOf } from './shares';
 

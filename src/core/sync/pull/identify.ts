@@ -1,10 +1,10 @@
-import { reserveIds } from '@/core/library/ids';
+import { reserveIds } from '@/core/db/ids';
 import type { BookmarkId } from '@/core/bookmark/model';
 import { refreshBookmarks } from '@/core/library/projection';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import type { Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
-import type { IdentifiedBookmark } from '@/core/mirror/bookmarks';
+import type { IdentifiedBookmark } from '@/core/mirror';
 
 interface Known {
   id: BookmarkId;

@@ -1,7 +1,7 @@
 import { listBookmarks, type ListFilter, type ListPage, type ListRequest } from '@/core/nextcloud/reads';
 import { firstSortKey, UnexpectedReply, type SortKey } from '@/core/nextcloud/replies';
 import { Outage } from '@/core/nextcloud/server';
-import { takeMark, type Mark } from '@/core/mirror/fence';
+import { takeMark, type Mark } from '@/core/mirror';
 import { windowAfter } from './pageWindow';
 import type { Run } from './run';
 

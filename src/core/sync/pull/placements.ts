@@ -1,6 +1,6 @@
 import type { FolderContents } from '@/core/nextcloud/reads';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
-import { fenced } from '@/core/mirror/fence';
+import { fenced } from '@/core/mirror';
 import { readListing } from './listing';
 import { MAX_REPAIRS, type Round } from './round';
 import { storePage } from './storeRows';

@@ -1,8 +1,8 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
-import { forgetBookmarks } from '@/core/mirror/bookmarks';
-import { Overtaken } from '@/core/mirror/fence';
+import { removeBookmarks } from '@/core/sync/store';
+import { Overtaken } from '@/core/mirror';
 import { compare, type Outcome } from './compare';
 import { pullFolders } from './folders';
 import { isComplete, lastLook, lastSweep, sweepProgress } from './memory';
@@ -63,7 +63,7 @@ export function createPuller(context: PullContext): Puller {
       meteredAnswer = yes;
     } else if (yes) {
       for (const ids of chunks(vanished, CHUNK_ROWS))
-        await db.write(async (tx) => forgetBookmarks(tx, await stillMissing(tx, ids)));
+        await db.write(async (tx) => removeBookmarks(tx, await stillMissing(tx, ids)));
     } else {
       // One transaction: what a crash left over might be too few to ask about, and would then be removed.
       await db.write(async (tx) => {

@@ -3,8 +3,8 @@ import type { Database, Reader } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
-import { forgetBookmarks } from '@/core/mirror/bookmarks';
-import { fenced, type Mark } from '@/core/mirror/fence';
+import { removeBookmarks } from '@/core/sync/store';
+import { fenced, type Mark } from '@/core/mirror';
 import { CHUNK_ROWS } from './run';
 
 /** Fewer than this is tidying up, however small the library. */
@@ -40,7 +40,7 @@ export async function removeVanished(
       // An id that the row has gained meanwhile was written too.
       const rows = await tx.all<Vanished>(`${VANISHED} AND id ${IN_LIST}`, [JSON.stringify(idsOf(chunk))]);
       const ids = idsOf(rows.filter(({ remoteId }) => remoteId === null || !written.has(remoteId)));
-      if (!question) return forgetBookmarks(tx, ids);
+      if (!question) return removeBookmarks(tx, ids);
       await tx.run(`UPDATE server_bookmarks SET missing = 1 WHERE id ${IN_LIST} AND NOT missing`, [
         JSON.stringify(ids),
       ]);
@@ -81,7 +81,7 @@ export async function dropGone(db: Database): Promise<void> {
         `SELECT id FROM server_bookmarks WHERE id ${IN_LIST} AND state = 'gone'`,
         [JSON.stringify(ids)],
       );
-      await forgetBookmarks(tx, idsOf(gone));
+      await removeBookmarks(tx, idsOf(gone));
     });
   }
 }

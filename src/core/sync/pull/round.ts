@@ -1,4 +1,4 @@
-import type { Mark } from '@/core/mirror/fence';
+import type { Mark } from '@/core/mirror';
 import type { Run } from './run';
 import type { Sightings } from './sightings';
 import type { Findings } from './storeRows';

@@ -2,8 +2,8 @@ import { refreshBookmarks } from '@/core/library/projection';
 import { checkRows, type RemoteBookmark } from '@/core/nextcloud/replies';
 import type { Transaction } from '@/core/db/database';
 import { chunks } from '@/core/support/chunks';
-import { writeBookmarks } from '@/core/mirror/bookmarks';
-import { fenced, type Mark } from '@/core/mirror/fence';
+import { storeBookmarks } from '@/core/sync/store';
+import { fenced, type Mark } from '@/core/mirror';
 import { identify } from './identify';
 import type { ListedPage } from './listing';
 import { lastSweep } from './memory';
@@ -57,7 +57,7 @@ export async function storeRows(
   const { rows, rewound } = await identify(tx, [...current.values()], userId);
   // The evidence is about to be overwritten, so a sweep falls due even if this pull gets no further.
   if (rewound) await lastSweep.set(tx, { ...(await lastSweep.get(tx)), at: 0 });
-  const changed = await writeBookmarks(tx, rows, state);
+  const changed = await storeBookmarks(tx, rows, state);
   if (changed.length > 0) await refreshBookmarks(tx, changed);
   return { rewound };
 }

@@ -1,6 +1,6 @@
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import type { Database, Reader } from '@/core/db/database';
-import { IS_LISTED } from '@/core/mirror/rows';
+import { IS_LISTED } from '@/core/mirror';
 
 // What the server should say of the library if the stored state is right. Rows flagged as missing are left out.
 

@@ -1,4 +1,4 @@
-import { reserveIds } from '@/core/library/ids';
+import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkId } from '@/core/bookmark/model';
 import { refreshBookmarks, refreshFolders } from '@/core/library/projection';
 import { trashedBookmarks, trashedFolders } from '@/core/nextcloud/reads';
@@ -6,10 +6,10 @@ import type { CheckedRows, RemoteFolder } from '@/core/nextcloud/replies';
 import type { Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import { chunks } from '@/core/support/chunks';
-import { forgetBookmarks } from '@/core/mirror/bookmarks';
-import { fenced, takeMark, type Mark } from '@/core/mirror/fence';
-import { emptyFolders, writeFolders } from '@/core/mirror/results';
-import { readServerFolders, type ServerFolder } from '@/core/mirror/rows';
+import { removeBookmarks } from '@/core/sync/store';
+import { fenced, takeMark, type Mark } from '@/core/mirror';
+import { emptyFolders, writeFolders } from '@/core/mirror';
+import { readServerFolders, type ServerFolder } from '@/core/mirror';
 import { hasTrash } from './memory';
 import { CHUNK_ROWS, type PullContext } from './run';
 import { storeRows } from './storeRows';
@@ -79,6 +79,6 @@ async function storeTrashedBookmarks(
        WHERE (state <> 'alive' OR remote_id IS NULL) AND state = 'trashed' AND remote_id NOT ${IN_LIST}`,
       [JSON.stringify(kept)],
     );
-    await forgetBookmarks(tx, idsOf(left));
+    await removeBookmarks(tx, idsOf(left));
   });
 }

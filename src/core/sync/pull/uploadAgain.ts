@@ -3,8 +3,8 @@ import type { Op } from '@/core/outbox/ops';
 import { refreshFolders } from '@/core/library/projection';
 import type { Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
-import { forgetBookmarks } from '@/core/mirror/bookmarks';
-import { readServerBookmarks, readServerFolders } from '@/core/mirror/rows';
+import { removeBookmarks } from '@/core/sync/store';
+import { readServerBookmarks, readServerFolders } from '@/core/mirror';
 
 /** Turns bookmarks that the server lost, and the lost folders that they were in, into ones that it has yet to get. */
 export async function uploadAgain(tx: Transaction, ids: readonly BookmarkId[], now: number): Promise<void> {
@@ -49,6 +49,6 @@ export async function uploadAgain(tx: Transaction, ids: readonly BookmarkId[], n
     [JSON.stringify([...folderOps, ...bookmarkOps]), now],
   );
   if (folderOps.size > 0) await refreshFolders(tx);
-  await forgetBookmarks(tx, ids);
+  await removeBookmarks(tx, ids);
   tx.touch('outbox');
 }

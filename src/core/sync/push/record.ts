@@ -3,7 +3,8 @@ import { refreshBookmarks } from '@/core/library/projection';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import type { Transaction } from '@/core/db/database';
 import { dropBookmark, noteWritten, setBookmarkState } from '@/core/mirror';
-import { forgetBookmarks, writeBookmarks, type IdentifiedBookmark } from '@/core/mirror/bookmarks';
+import type { IdentifiedBookmark } from '@/core/mirror';
+import { removeBookmarks, storeBookmarks } from '../store';
 import type { Result } from './attempt';
 
 export const aliveAs =
@@ -14,7 +15,7 @@ export const aliveAs =
 export const trashedAs =
   (id: BookmarkId, remote: RemoteBookmark): Result =>
   async (tx) => {
-    await writeBookmarks(tx, [{ id, remote }], 'trashed');
+    await storeBookmarks(tx, [{ id, remote }], 'trashed');
     await noteWritten(tx, 'bookmark', [remote.id]);
     await refreshBookmarks(tx, [id]);
   };
@@ -23,12 +24,12 @@ export const gone =
   (id: BookmarkId): Result =>
   async (tx) => {
     await setBookmarkState(tx, [id], 'gone');
-    await forgetBookmarks(tx, [id]);
+    await removeBookmarks(tx, [id]);
   };
 
 export async function recordAlive(tx: Transaction, rows: readonly IdentifiedBookmark[]): Promise<void> {
   const twins = await absorbTwins(tx, rows);
-  await writeBookmarks(tx, rows, 'alive');
+  await storeBookmarks(tx, rows, 'alive');
   await noteWritten(
     tx,
     'bookmark',

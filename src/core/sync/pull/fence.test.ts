@@ -1,12 +1,12 @@
 import { expect, test, vi } from 'vitest';
 import { refreshBookmarks, refreshFolders } from '@/core/library/projection';
 import { findByUrl } from '@/core/nextcloud/lookups';
-import { link, oldLibrary, pulling, type Pulling } from '@/core/sync/pull/testing/pulling';
-import { dropBookmark, replaceTag, setBookmarkState, setFolderState, noteWritten, storeFolder } from '.';
-import { writeBookmarks } from './bookmarks';
+import { link, oldLibrary, pulling, type Pulling } from './testing/pulling';
+import { dropBookmark, replaceTag, setBookmarkState, setFolderState, noteWritten, storeFolder } from '@/core/mirror';
+import { storeBookmarks } from '../store';
 
 async function storeBookmark(tx, id, remote) {
-  await writeBookmarks(tx, [{ id, remote }], 'alive');
+  await storeBookmarks(tx, [{ id, remote }], 'alive');
   await noteWritten(tx, 'bookmark', [remote.id]);
 }
 
