@@ -2,3 +2,4 @@ export type * from './api';
 export * from './proxyHeaders';
 export { createSession } from './session';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
+export * from '@/core/log';

@@ -1,7 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { SyncStatus, Topic, Workspace } from '@/core';
 import { watchLibrary } from '@/features/common/watchLibrary';
+import { log } from '@/features/log/log';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -24,6 +25,7 @@ export function WorkspaceProvider({
   const [client] = useState(
     () =>
       new QueryClient({
+        queryCache: new QueryCache({ onError: (error) => void log.failure('read', error) }),
         // The queries read the phone's own database, which says when it has changed.
         defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
       }),

@@ -1,5 +1,8 @@
+import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { EditRefused, type EditRefusal, type Undoable } from '@/core';
+import { FAULT_TEXT } from '@/features/log/faultText';
+import { log } from '@/features/log/log';
 import { showToast } from '@/ui';
 
 function refusalText(reason: EditRefusal): string {
@@ -15,10 +18,11 @@ function refusalText(reason: EditRefusal): string {
   }
 }
 
+/** Call it once for each failure: it also logs what is not a refusal. */
 export function editFailureText(error: unknown): string {
-  return error instanceof EditRefused
-    ? refusalText(error.reason)
-    : t`Couldn't save the change. Is the phone's storage full?`;
+  if (error instanceof EditRefused) return refusalText(error.reason);
+  const cause = i18n._(FAULT_TEXT[log.failure('edit', error)]);
+  return t`Couldn't save the change. ${cause}`;
 }
 
 /** Resolves to whether the edit was saved. A failure has been shown to the user. */

@@ -8,6 +8,7 @@ import { ListRow, Screen, type IconName } from '@/ui';
 import { AccountCard } from './AccountCard';
 import { Group } from './Group';
 import { LockRow } from './LockRow';
+import { LogRow } from './LogRow';
 import { OfflineStorageSettings } from './OfflineStorageSettings';
 import { SignOutRow } from './SignOutRow';
 
@@ -70,6 +71,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           detail={t`Tassel is open source under the MIT licence. It has no analytics, no ads and no third-party servers.`}
           onPress={() => navigation.navigate('Licences')}
         />
+        <LogRow />
       </Group>
       <Group title={t`Account`}>
         <ListRow

@@ -1,0 +1,2 @@
+export { faultOf, type Fault } from './faults';
+export { createLog, type Log, type LogEntry } from './log';
