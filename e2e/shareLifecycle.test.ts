@@ -44,7 +44,7 @@ test('a second tab says why it waits, passes its share on, and takes over when t
   await expect.poll(() => phone.field('Description').inputValue()).toBe('half a thought');
 
   await phone.page.close();
-  await second.getByTestId('bookmark-card').filter({ hasText: 'One' }).waitFor();
+  await expect.poll(() => second.getByLabel('Description', { exact: true }).inputValue()).toBe('half a thought');
 });
 
 test('a half-typed form comes back once after the app has ended, until it is saved', async () => {

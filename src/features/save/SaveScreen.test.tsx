@@ -59,7 +59,7 @@ test('a half-edited bookmark outlives the process, and saving it keeps what the 
   await screen.findByText('Already saved');
   await type('Description', 'half a thought');
   await endApp();
-  server.web.update(server.web.find(LINK).id, { title: 'Rye bread' });
+  server.web.edit(server.web.find(LINK).id, { title: 'Rye bread' });
 
   await launchApp();
   await screen.findByDisplayValue('half a thought');
