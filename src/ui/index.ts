@@ -17,12 +17,12 @@ export { confirm } from './overlay/confirm';
 export { ConfirmDialog } from './overlay/ConfirmDialog';
 export { OverlayHost } from './overlay/OverlayHost';
 export { Sheet } from './overlay/Sheet';
-export { showToast, useToastClearance } from './overlay/toast';
+export { showToast, ToastFloor, useToastClearance } from './overlay/toast';
 export { ProgressBar, Spinner } from './Progress';
 export { Screen } from './Screen';
 export { SectionLabel } from './SectionLabel';
 export { Text, type Tone, type TextProps } from './Text';
-export { TextField, type TextFieldProps } from './TextField';
+export { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
 export {
   FLOATING_SHADOW,
   GUTTER,

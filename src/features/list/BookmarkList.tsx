@@ -1,14 +1,14 @@
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { BookmarkId } from '@/core';
+import type { BookmarkId, BookmarkQuery } from '@/core';
 import { ReadFailed } from '@/features/common/ReadFailed';
+import { useTabPressedAgain } from '@/features/common/tabs';
 import { useWorkspace } from '@/features/account/workspace';
 import { GUTTER, useColors, VirtualList } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
-import { NothingToShow } from './NothingToShow';
 import type { Pager, Results } from './paging/pager';
 import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
@@ -21,19 +21,30 @@ const FIRST_DRAW = { initialDrawBatchSize: 8 };
 /** A jump leaves many more behind, and each is measured whenever a row comes into view. */
 const SPARE_CELLS = 6;
 
-interface Props {
+export interface BookmarkListProps {
   pager: Pager<Row>;
-  onClearSearch(): void;
+  /** Scrolls with the cards, above the first. */
+  leading?: ReactElement;
+  /** What to say when the query has no results. */
+  empty(query: BookmarkQuery): ReactNode;
+  /** The tab was pressed with the list already at its top. */
+  onSeek?(): void;
 }
 
-export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }: Props): ReactNode {
+export const BookmarkList = memo(function BookmarkList({
+  pager,
+  leading,
+  empty,
+  onSeek,
+}: BookmarkListProps): ReactNode {
   const { sync } = useWorkspace();
   const colors = useColors();
   const { query, ids, complete, failed } = useStore(
     pager.results,
     useShallow(({ query, ids, complete, failed }) => ({ query, ids, complete, failed })),
   );
-  const { list, key, rowKey, report } = useViewport(pager);
+  const { list, key, rowKey, report, toTop } = useViewport(pager);
+  useTabPressedAgain(() => toTop() || onSeek?.());
   const inArticles = useArticleHits(complete ? query : null);
   const [refreshing, setRefreshing] = useState(false);
   const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
@@ -59,11 +70,8 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
   if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
     return (
       <ScrollView {...shared} contentContainerStyle={styles.empty}>
-        {failed ? (
-          <ReadFailed onRetry={pager.refresh} />
-        ) : (
-          !inArticles.searching && <NothingToShow query={query} onClearSearch={onClearSearch} />
-        )}
+        {leading}
+        {failed ? <ReadFailed onRetry={pager.refresh} /> : query && !inArticles.searching && empty(query)}
       </ScrollView>
     );
   }
@@ -81,6 +89,7 @@ export const BookmarkList = memo(function BookmarkList({ pager, onClearSearch }:
       renderItem={renderItem}
       onScroll={report}
       onCommitLayoutEffect={report}
+      ListHeaderComponent={leading}
       ListFooterComponent={
         <View style={styles.footer}>
           <ArticleHits {...inArticles} />

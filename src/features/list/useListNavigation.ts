@@ -1,4 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ScreenProps } from '@/features/common/routes';
 
-export const useListNavigation = (): ScreenProps<'List'>['navigation'] => useNavigation();
+export const useListNavigation = (): ScreenProps<'Tabs'>['navigation'] => useNavigation();

@@ -1,4 +1,4 @@
-import { use, useEffect, useId, useState } from 'react';
+import { createContext, use, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 import { ActiveScreen } from '../activeScreen';
 import type { Action } from '../Button';
@@ -15,8 +15,12 @@ export function hideToast(): void {
 
 export const useClearances = create<Record<string, number>>(() => ({}));
 
+/** The height of what lies below the screens inside it, such as the tabs. */
+export const ToastFloor = createContext(0);
+
 /** Keeps toasts above something at the bottom of this screen. */
-export function useToastClearance(height: number): void {
+export function useToastClearance(ownHeight: number): void {
+  const height = use(ToastFloor) + ownHeight;
   const id = useId();
   const active = use(ActiveScreen);
   useEffect(() => {

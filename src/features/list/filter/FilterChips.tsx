@@ -10,11 +10,14 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { isFiltered, type Filter } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
 import { setPreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { Chip, GUTTER, IconButton, makeStyles } from '@/ui';
+import type { Pager } from '../paging/pager';
+import type { Row } from '../paging/usePager';
 import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { FilterSheet } from './FilterSheet';
 import { clearFilter, filterKey, toggleFilter } from './useFilter';
@@ -25,16 +28,17 @@ const TAG_CHIPS = 25;
 interface Props {
   filter: Filter;
   folders: Folders | undefined;
-  listShown: boolean;
+  pager: Pager<Row>;
 }
 
-export const FilterChips = memo(function FilterChips({ filter, folders, listShown }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({ filter, folders, pager }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const [browsing, setBrowsing] = useState(false);
   // A filter that was not tapped in the row is put first, where it can be seen.
   const [pinned, setPinned] = useState(true);
+  const listShown = useStore(pager.results, (results) => results.query !== null || results.failed);
   // They wait for the first cards.
   const mostUsed = useMostUsed(useDeferredValue(listShown) ? folders : undefined);
   const active = filterKey(filter);

@@ -7,6 +7,6 @@ export function useShowFiltered(): (filter: Filter) => void {
   const navigation = useNavigation();
   return (filter) => {
     setPreferences({ filter });
-    navigation.dispatch(StackActions.popTo('List'));
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Bookmarks' }));
   };
 }

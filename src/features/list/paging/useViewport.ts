@@ -11,6 +11,8 @@ interface Viewport {
   /** Differs between queries, so that the list follows no row from one's results into the next's. */
   rowKey(id: BookmarkId): string;
   report(): void;
+  /** False if it was there already. */
+  toTop(): boolean;
 }
 
 const AT_TOP_DP = 8;
@@ -47,5 +49,11 @@ export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
     return (id: BookmarkId) => `${id} ${results}`;
   }, [shown]);
 
-  return { list, key, rowKey, report };
+  const toTop = useCallback(() => {
+    if ((list.current?.getAbsoluteLastScrollOffset() ?? 0) <= AT_TOP_DP) return false;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    return true;
+  }, []);
+
+  return { list, key, rowKey, report, toTop };
 }

@@ -1,36 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { setPreferences } from '@/features/common/preferences';
-import { GUTTER, IconButton, TextField, useIsDark } from '@/ui';
+import { GUTTER, IconButton, useIsDark } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
+import { SearchField } from './SearchField';
 import type { Search } from './useSearch';
 
-export const SearchBar = memo(function SearchBar({ field, clear }: Pick<Search, 'field' | 'clear'>): ReactNode {
+export const SearchBar = memo(function SearchBar(search: Omit<Search, 'settled'>): ReactNode {
   const { t } = useLingui();
   const navigation = useListNavigation();
   const dark = useIsDark();
-  const text = useStore(field, (state) => state.text);
-  // A field that is removed reports no blur.
-  useEffect(() => () => field.setState({ focused: false }), [field]);
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <TextField
-          hideLabel
-          label={t`Search`}
-          icon="magnify"
-          value={text}
-          onChangeText={(typed) => field.setState({ text: typed })}
-          onFocus={() => field.setState({ focused: true })}
-          onBlur={() => field.setState({ focused: false })}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={text !== '' && <IconButton icon="close" label={t`Clear`} onPress={clear} />}
-        />
+        <SearchField {...search} />
       </View>
       <IconButton
         icon={dark ? 'white-balance-sunny' : 'weather-night'}

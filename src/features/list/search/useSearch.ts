@@ -1,12 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { createStore, type StoreApi } from 'zustand';
+import type { TextFieldHandle } from '@/ui';
 
 const DEBOUNCE_MS = 150;
 
 export interface Search {
   /** A store, so that a keystroke draws only the field and its hints again. */
   field: StoreApi<{ text: string; focused: boolean }>;
+  input: RefObject<TextFieldHandle | null>;
   /** The text once typing has paused. */
   settled: string;
   clear(): void;
@@ -14,6 +16,7 @@ export interface Search {
 
 export function useSearch(): Search {
   const [field] = useState(() => createStore(() => ({ text: '', focused: false })));
+  const input = useRef<TextFieldHandle>(null);
   const [clear] = useState(() => () => field.setState({ text: '' }));
   const [settled, setSettled] = useState('');
   const settle = useDebouncedCallback(setSettled, DEBOUNCE_MS);
@@ -26,5 +29,5 @@ export function useSearch(): Search {
       }),
     [field, settle],
   );
-  return { field, settled, clear };
+  return { field, input, settled, clear };
 }

@@ -11,7 +11,6 @@ import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
 import { useMatchCount } from '../useMatchCount';
 import { SortButton } from './SortButton';
-import { SyncIndicator } from './SyncIndicator';
 
 /** Smaller transfers are over before a bar could be read. */
 const PROGRESS_FROM = 100;
@@ -20,9 +19,11 @@ interface Props {
   query: BookmarkQuery;
   pager: Pager<Row>;
   onPickAll(): void;
+  /** Before the count. */
+  indicator?: ReactNode;
 }
 
-export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Props): ReactNode {
+export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indicator }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const keepOffline = useKeepOffline();
   const { sync } = useWorkspace();
@@ -43,8 +44,8 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll }: Pr
   return (
     <View style={styles.row}>
       <View style={styles.facts}>
-        <SyncIndicator />
-        <Text variant="detail" style={styles.summary} testID="list-summary">
+        {indicator}
+        <Text variant="detail" style={[styles.summary, !indicator && styles.first]} testID="list-summary">
           {transfer ? describe(transfer) : summary}
         </Text>
       </View>
@@ -91,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER - 6, paddingEnd: 4 },
   facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   summary: { maxWidth: '100%', paddingHorizontal: 4 },
+  first: { paddingStart: 10 },
   progress: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: 3 },
 });

@@ -1,0 +1,97 @@
+import { useLingui } from '@lingui/react/macro';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BookmarkQuery } from '@/core';
+import { usePreferences } from '@/features/common/preferences';
+import { useFolders } from '@/features/folders/useFolders';
+import { EmptyState, GUTTER, IconButton, Screen, TopBar, useBackButton } from '@/ui';
+import { ListPane } from './ListPane';
+import { SearchField } from './search/SearchField';
+import { SearchHints } from './search/SearchHints';
+import { useSearch } from './search/useSearch';
+import { StatusRow } from './status/StatusRow';
+
+interface ShelfProps {
+  title: string;
+  /** What is on the shelf. Memoised. */
+  query: BookmarkQuery;
+  onBack?(): void;
+  /** Icon buttons after the one that searches. */
+  actions?: ReactNode;
+  /** Stays under the title. */
+  header?: ReactNode;
+  /** Above the cards, except while searching. */
+  leading?: ReactElement;
+  empty: ReactNode;
+  floating?: ReactNode;
+}
+
+/** A whole screen for a named part of the library, such as a folder, with a search inside it. */
+export function Shelf({ query: whole, header, leading, empty, floating, actions, ...bar }: ShelfProps): ReactNode {
+  const { t } = useLingui();
+  const search = useSearch();
+  const { input, settled, clear } = search;
+  const folders = useFolders();
+  const sort = usePreferences((preferences) => preferences.sort);
+  const [searching, setSearching] = useState(false);
+  const query = useMemo(
+    () => ({ sort, ...whole, search: [whole.search, settled].filter(Boolean).join(' ') }),
+    [settled, sort, whole],
+  );
+  const seek = useCallback(() => {
+    setSearching(true);
+    input.current?.focus();
+  }, [input]);
+  function stopSearching(): void {
+    setSearching(false);
+    clear();
+  }
+  useBackButton(stopSearching, searching);
+
+  const searchButton = searching ? (
+    <IconButton icon="magnify-close" label={t`Stop searching`} tone="primary" onPress={stopSearching} />
+  ) : (
+    <IconButton icon="magnify" label={t`Search here`} onPress={seek} />
+  );
+  return (
+    <Screen>
+      <ListPane
+        query={query}
+        bar={
+          <TopBar
+            {...bar}
+            actions={
+              <>
+                {searchButton}
+                {actions}
+              </>
+            }
+          />
+        }
+        header={(list) => (
+          <>
+            {searching ? (
+              <View style={styles.field}>
+                <SearchField {...search} autoFocus />
+              </View>
+            ) : (
+              header
+            )}
+            <StatusRow {...list} />
+          </>
+        )}
+        leading={settled ? undefined : leading}
+        empty={() => (settled ? <EmptyState icon="magnify" title={t`Nothing matches`} /> : empty)}
+        onSeek={seek}
+        floating={
+          <>
+            {floating}
+            {searching && <SearchHints search={search} folders={folders} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { paddingHorizontal: GUTTER } });

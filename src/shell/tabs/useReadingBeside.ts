@@ -1,0 +1,41 @@
+import { use, useCallback, useEffect, useState } from 'react';
+import { isWebLink, type Bookmark } from '@/core';
+import { linkActions } from '@/features/bookmark/linkActions';
+import { usePreferences } from '@/features/common/preferences';
+import type { Routes, ScreenProps } from '@/features/common/routes';
+import type { TabFrame } from '@/features/common/tabs';
+import { ActiveScreen, useBackButton } from '@/ui';
+
+export type Reading = Routes['Reader'];
+
+/** Opens bookmarks. `reading` is the one to show beside the tabs, where there is room for that. */
+export function useReadingBeside(
+  navigation: ScreenProps<'Tabs'>['navigation'],
+  sideBySide: boolean,
+): { reading: Reading | null; open: TabFrame['open']; close(): void } {
+  const active = use(ActiveScreen);
+  const openExternally = usePreferences((preferences) => preferences.openExternally);
+  const [reading, setReading] = useState<Reading | null>(null);
+  const close = (): void => setReading(null);
+  useBackButton(close, reading !== null);
+
+  const open = useCallback(
+    (bookmark: Bookmark, view?: Reading['view']) => {
+      const target = { bookmarkId: bookmark.id, view };
+      // The Reader never loads another kind of link, but shows its details.
+      if (openExternally && !view && isWebLink(bookmark.url)) linkActions.openInBrowser(bookmark);
+      else if (sideBySide) setReading(target);
+      else navigation.navigate('Reader', target);
+    },
+    [navigation, openExternally, sideBySide],
+  );
+
+  // Turning the phone upright keeps what was being read.
+  useEffect(() => {
+    if (sideBySide || !reading || !active) return;
+    navigation.navigate('Reader', reading);
+    setReading(null);
+  }, [active, navigation, reading, sideBySide]);
+
+  return { reading: sideBySide ? reading : null, open, close };
+}
