@@ -4,7 +4,7 @@ export * from './bookmark';
 export * from './images';
 export * from './library';
 export * from './links';
-export * from './outbox';
+export type * from './outbox/ops';
 export * from './ports';
 export * from './sync';
 export * from './text';

@@ -16,7 +16,7 @@ import type {
   Site,
   Tag,
 } from '@/core/bookmark/model';
-import type { QueuedOp } from '@/core/outbox/ops';
+import type { QueuedOp } from '@/core/outbox';
 
 export interface Library {
   bookmarks: BookmarkQueries;
@@ -91,6 +91,9 @@ export interface TrashedBookmark extends BookmarkContent {
 export interface TrashQueries {
   /** Newest first. None of these is alive in any folder. */
   bookmarks(limit: number): Promise<TrashedBookmark[]>;
+  /** By the duplicate rule, preferring the exact URL. */
+  findByUrl(url: string): Promise<TrashedBookmark | null>;
+  /** The user's own. The server keeps nothing of a share in their trash. */
   folders(): Promise<{ id: FolderId; title: string }[]>;
 }
 
@@ -111,7 +114,7 @@ export interface ImportedLink extends Omit<BookmarkContent, 'folderIds'> {
 
 export type ImportOutcome = 'added' | 'merged' | 'unchanged';
 
-export type EditRefusal = 'readOnly' | 'crossesShare' | 'folderInsideItself' | 'urlTaken';
+export type EditRefusal = 'readOnly' | 'crossesShare' | 'folderInsideItself' | 'urlTaken' | 'urlInTrash';
 
 export class EditRefused extends Error {
   constructor(readonly reason: EditRefusal) {
@@ -125,8 +128,10 @@ export interface Edits {
   add(content: BookmarkContent, options: { titleTyped: boolean }): Promise<BookmarkId>;
   /** Saves the difference from what the form opened with, so that a pull in between is not undone. */
   update(id: BookmarkId, opened: BookmarkContent, edited: BookmarkContent): Promise<void>;
-  /** A page title that arrived after Save. It replaces only a title that is still the URL. */
-  supplyTitle(id: BookmarkId, title: string): Promise<void>;
+  /** Takes a bookmark out of the trash, as `edited` has it. */
+  updateTrashed(opened: TrashedBookmark, edited: BookmarkContent): Promise<void>;
+  /** A page title that arrived after Save. It replaces only a title that is still the guess, or the URL. */
+  supplyTitle(id: BookmarkId, title: string, guess?: string): Promise<void>;
   changeTags(selection: Selection, change: { add?: string[]; remove?: string[] }): Promise<Undoable>;
   move(selection: Selection, folderId: FolderId): Promise<Undoable>;
   remove(selection: Selection): Promise<Undoable>;
@@ -145,6 +150,8 @@ export interface Edits {
   updateFolder(id: FolderId, change: { title?: string; parentId?: FolderId }): Promise<void>;
   deleteFolder(id: FolderId): Promise<Undoable>;
   restoreFolder(id: FolderId): Promise<void>;
+  /** Out of the trash for good, with all that is only in it. One that was restored elsewhere meanwhile stays. */
+  purgeFolder(id: FolderId): Promise<void>;
   /** Renaming onto an existing tag merges the two. */
   renameTag(from: string, to: string): Promise<Undoable>;
   deleteTag(name: string): Promise<Undoable>;

@@ -1,6 +1,6 @@
 import { tagKey } from '@/core/bookmark/tags';
 import { ROOT_FOLDER, type BookmarkContent, type FolderId } from '@/core/bookmark/model';
-import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from '@/core/outbox/ops';
+import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from '@/core/outbox';
 
 export interface BookmarkState {
   content: BookmarkContent;
@@ -18,7 +18,7 @@ function applyOp(base: BookmarkState | null, op: BookmarkOp | TagOp): BookmarkSt
     const folderIds = placeAlso(base, op.content.folderIds);
     return { state: 'alive', content: { ...(base ?? op).content, folderIds } };
   }
-  if (!base) return null;
+  if (!base) return op.kind === 'deleteBookmark' && op.refused ? { state: 'trashed', content: op.refused } : null;
   switch (op.kind) {
     case 'updateBookmark':
       return { state: 'alive', content: applyUpdate(base.content, op) };

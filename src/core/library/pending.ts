@@ -1,32 +1,32 @@
 import type { Database, Reader, Transaction } from '@/core/db/database';
 import type { PendingChange, PendingChanges } from './api';
-import type { QueuedOp } from '@/core/outbox/ops';
-import { readOps } from '@/core/outbox/outbox';
+import {
+  countOps,
+  oldestOps,
+  opsNumbered,
+  opsOn,
+  removeOps,
+  retryOp,
+  traitsOf,
+  troubledOps,
+  type QueuedOp,
+} from '@/core/outbox';
 import { markAllStale, refreshBookmarks, refreshFolders } from './projection';
 
-export async function countPending(db: Reader): Promise<{ total: number; parked: number }> {
-  const [row] = await db.all<{ total: number; parked: number }>(
-    'SELECT (SELECT count(*) FROM outbox) AS total, (SELECT count(*) FROM outbox WHERE parked = 1) AS parked',
-  );
-  return row ?? { total: 0, parked: 0 };
-}
+export const countPending = countOps;
 
 export function createPendingChanges(db: Database): PendingChanges {
   return {
-    count: () => db.read(countPending),
+    count: () => db.read(countOps).then(({ total, parked }) => ({ total, parked })),
     list: (limit) => db.read((reader) => listPending(reader, limit)),
-    retry: (seq) =>
-      db.write(async (tx) => {
-        await tx.run('UPDATE outbox SET attempts = 0, retry_at = NULL, parked = 0 WHERE seq = ?', [seq]);
-        tx.touch('outbox');
-      }),
+    retry: (seq) => db.write((tx) => retryOp(tx, seq)),
     discard: (seq) => db.write((tx) => discard(tx, seq)),
   };
 }
 
 async function listPending(db: Reader, limit: number): Promise<PendingChange[]> {
-  const parked = await readOps(db, 'parked = 1 ORDER BY seq LIMIT ?', [limit]);
-  const queued = [...parked, ...(await readOps(db, '+parked = 0 ORDER BY seq LIMIT ?', [limit - parked.length]))];
+  const parked = (await troubledOps(db, limit)).filter((entry) => entry.parked);
+  const queued = [...parked, ...(await oldestOps(db, limit - parked.length))];
   const titles = await db.all<{ id: number; title: string | null }>(
     `SELECT value AS id, coalesce(
        (SELECT iif(title = '', url, title) FROM bookmarks WHERE id = value),
@@ -57,17 +57,13 @@ function needs({ target, op }: QueuedOp, earlier: QueuedOp): boolean {
   return earlier.op.kind === 'createFolder' && (folderIds?.includes(earlier.target) ?? false);
 }
 
-async function discard(tx: Transaction, seq: number): Promise<void> {
-  const [entry] = await readOps(tx, 'seq = ?', [seq]);
+export async function discard(tx: Transaction, seq: number): Promise<void> {
+  const [entry] = await opsNumbered(tx, [seq]);
   if (!entry) return;
   const { target, op } = entry;
-  await tx.run('DELETE FROM outbox WHERE seq = ?', [seq]);
-  tx.touch('outbox');
+  const { creates, subject } = traitsOf(op);
+  await removeOps(tx, creates ? await opsOn(tx, [target!]) : [entry]);
   if (target === null) return markAllStale(tx);
-
-  if (op.kind === 'createBookmark' || op.kind === 'createFolder') {
-    await tx.run('DELETE FROM outbox WHERE target = ?', [target]);
-  }
   if (op.kind === 'createFolder') {
     // Leaves the trace by which whatever was bound for this folder finds its parent.
     await tx.run(
@@ -76,5 +72,5 @@ async function discard(tx: Transaction, seq: number): Promise<void> {
       [target],
     );
   }
-  await (op.kind.endsWith('Folder') ? refreshFolders(tx) : refreshBookmarks(tx, [target]));
+  await (subject === 'folder' ? refreshFolders(tx) : refreshBookmarks(tx, [target]));
 }

@@ -93,6 +93,11 @@ export async function trashFolder(server: Server, id: number): Promise<void> {
   await write(server, { method: 'DELETE', path: `folder/${id}` });
 }
 
+/** Whether it is in the trash or not, and with the bookmarks that are in no other folder. */
+export async function destroyFolder(server: Server, id: number): Promise<void> {
+  await write(server, { method: 'DELETE', path: `folder/${id}?hardDelete=true` });
+}
+
 export async function untrashFolder(server: Server, id: number): Promise<void> {
   await write(server, { method: 'POST', path: `folder/${id}/undelete` });
 }

@@ -1,1 +1,17 @@
-export type * from './ops';
+export type {
+  BookmarkOp,
+  CreateBookmark,
+  FolderOp,
+  NewOp,
+  Op,
+  OpOf,
+  OpProblem,
+  QueuedOp,
+  TagOp,
+  TextChange,
+  UpdateBookmark,
+} from './ops';
+export * from './reads';
+export * from './traits';
+export * from './undo';
+export * from './writes';

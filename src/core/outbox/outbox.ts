@@ -15,7 +15,6 @@ interface OutboxRow {
   problem: string | null;
 }
 
-export const IS_TAG_OP = `kind IN ('renameTag', 'deleteTag')`;
 export const IS_FOLDER_OP = `kind IN ('createFolder', 'updateFolder', 'deleteFolder', 'restoreFolder')`;
 
 /** `where` is all that follows WHERE. Without an ORDER BY of its own, ops come in the order in which they were made. */
@@ -24,7 +23,7 @@ export async function readOps<O extends Op = Op>(
   where: string,
   params: readonly SqlValue[] = [],
 ): Promise<QueuedOp<O>[]> {
-  const rows = await db.all<OutboxRow>(`SELECT * FROM outbox WHERE ${where}`, params);
+  const rows = await db.all<OutboxRow>(`SELECT * FROM (SELECT * FROM outbox WHERE +parked < 2) WHERE ${where}`, params);
   if (!/\bORDER BY\b/i.test(where)) rows.sort((a, b) => a.seq - b.seq);
   return rows.map((row) => ({
     seq: row.seq,

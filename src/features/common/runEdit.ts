@@ -15,6 +15,8 @@ function refusalText(reason: EditRefusal): string {
       return t`A folder can't be moved into itself`;
     case 'urlTaken':
       return t`Another bookmark already has this URL`;
+    case 'urlInTrash':
+      return t`A bookmark in the trash has this URL. Restore it, or delete it for ever first`;
   }
 }
 

@@ -50,6 +50,10 @@ export function describeChange({ op }: PendingChange, folderName: FolderName): C
       return plain('folder-remove-outline', t`Delete folder`);
     case 'restoreFolder':
       return plain('restore', t`Restore folder`);
+    case 'purgeFolder':
+      return plain('delete-forever-outline', t`Delete folder for ever`);
+    case 'unreadable':
+      return { ...plain('cloud-alert-outline', t`Damaged change`), text: op.text };
     case 'renameTag': {
       const title = op.to;
       return plain('pound', t`Rename tag`, t`Rename to “${title}”`);

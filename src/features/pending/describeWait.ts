@@ -25,6 +25,16 @@ function describeProblem(problem: OpProblem): string {
       return t`You don't have permission. The folder may be shared read-only.`;
     case 'urlTaken':
       return t`Another bookmark on the server already has this URL.`;
+    case 'urlInTrash':
+      return t`A bookmark in the trash has this URL, and the server would destroy it. Restore that one, or delete it for ever and retry.`;
+    case 'blocked': {
+      const { status } = problem;
+      return status === null
+        ? t`The connection is cut on this change, while others get through. A firewall may object to its text.`
+        : t`Something in front of the server stops this change with error ${status}. A firewall may object to its text.`;
+    }
+    case 'unreadable':
+      return t`This change was damaged on the phone, and can't be sent.`;
     case 'timeout':
       return t`The server took too long to answer.`;
   }

@@ -96,7 +96,7 @@ export function useBookmarkForm(
       await saveOtherLinks(workspace, alsoSave, { ...content, keepTracking: form.getValues('keepTracking') });
     } catch (error) {
       saving.current = false;
-      const aboutUrl = error instanceof EditRefused && error.reason === 'urlTaken';
+      const aboutUrl = error instanceof EditRefused && ['urlTaken', 'urlInTrash'].includes(error.reason);
       if (aboutUrl) form.setError('url', { message: editFailureText(error) }, { shouldFocus: true });
       else setFailure(editFailureText(error));
       return;

@@ -1,14 +1,16 @@
 import { uniqueTags } from '@/core/bookmark/tags';
-import { IN_LIST } from '@/core/db/lists';
+import { IN_LIST, readList } from '@/core/db/lists';
 import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '@/core/bookmark/model';
-import { markStale } from '../projection';
-import { destination, spelledAsKnown, type Editing } from './editing';
-import { queueForEach, type Change } from './undo';
+import { readServerBookmarks } from '@/core/mirror';
+import { opsOn, removeOps, targetsWithOps } from '@/core/outbox';
+import { destination, markChanged, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
 
 const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = picked.value';
 const CONTENT = `json_object('url', b.url, 'title', b.title, 'description', b.description,
   'tags', json(b.tags), 'folderIds', json(b.folders))`;
+
+const isAmong = (list: string): string => `b.id IN (SELECT value FROM json_each(${list}))`;
 
 const update = (list: 'Tags' | 'Folders', add: string, remove: string): string =>
   `json_object('kind', 'updateBookmark', 'add${list}', json(${add}), 'remove${list}', json(${remove}))`;
@@ -22,10 +24,28 @@ export const listChanges = (list: 'Tags' | 'Folders', select: string): string =>
 export const ownSpelling = (name: string): string =>
   `coalesce((SELECT own.value FROM json_each(b.tags) own WHERE own.value = (${name}) COLLATE NOCASE), ${name})`;
 
-async function countSkipped({ tx }: Editing, ids: string, owner: string | null = null): Promise<number> {
+/** Links that the server does not have, nor has on its way. No share's rules bind them. */
+export async function neverSent({ tx }: Editing, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
+  const waiting = [...(await targetsWithOps(tx, ids))];
+  const unsent = new Set(waiting);
+  for (const { id } of await readServerBookmarks(tx, waiting)) unsent.delete(id);
+  for (const { target, attempted, parked } of await opsOn(tx, [...unsent])) {
+    if (attempted && !parked) unsent.delete(target!);
+  }
+  return [...unsent];
+}
+
+/** Those of them that are in a share, or would have to cross into the share of `owner`. */
+async function freeOfShares(editing: Editing, ids: readonly BookmarkId[], owner = ''): Promise<string> {
+  const sql = `${SELECTED} WHERE b.owner <> '' OR b.owner <> ?2`;
+  const bound = await readList<BookmarkId>(editing.tx, 'b.id', sql, [JSON.stringify(ids), owner]);
+  return JSON.stringify(await neverSent(editing, bound));
+}
+
+async function countSkipped({ tx }: Editing, ids: string, free = '[]', owner: string | null = null): Promise<number> {
   const [row] = await tx.all<{ count: number }>(
-    `SELECT count(*) AS count FROM ${SELECTED} WHERE b.read_only OR b.owner <> ?2`,
-    [ids, owner],
+    `SELECT count(*) AS count FROM ${SELECTED} WHERE (b.read_only OR b.owner <> ?2) AND NOT ${isAmong('?3')}`,
+    [ids, owner, free],
   );
   return row?.count ?? 0;
 }
@@ -60,37 +80,21 @@ export async function move(editing: Editing, ids: BookmarkId[], folderId: Folder
   const except = (list: string, unwanted: string): string =>
     `(SELECT json_group_array(value) FROM json_each(${list}) WHERE value NOT IN (SELECT value FROM json_each(${unwanted})))`;
   const select = `SELECT b.id, ${except('?2', 'b.folders')} AS gains, ${except('b.folders', '?2')} AS loses
-    FROM ${SELECTED} WHERE NOT b.read_only AND b.owner = ?3 LIMIT -1 OFFSET 0`;
-  const skipped = await countSkipped(editing, idList, owner);
-  const params = [idList, JSON.stringify(folderIds), owner];
+    FROM ${SELECTED} WHERE NOT b.read_only AND b.owner = ?3 OR ${isAmong('?4')} LIMIT -1 OFFSET 0`;
+  const free = await freeOfShares(editing, ids, owner);
+  const skipped = await countSkipped(editing, idList, free, owner);
+  const params = [idList, JSON.stringify(folderIds), owner, free];
   return { skipped, changed: await queueForEach(editing, listChanges('Folders', select), params) };
 }
 
-export async function remove(editing: Editing, ids: BookmarkId[]): Promise<Change> {
-  const { tx } = editing;
-  const idList = JSON.stringify(ids);
-  const skipped = await countSkipped(editing, idList);
-
-  // A bookmark that the server has never heard of just leaves the outbox; undoing that makes it again.
-  const neverSent = `NOT EXISTS (SELECT 1 FROM server_bookmarks s WHERE s.id = b.id)
-    AND NOT EXISTS (SELECT 1 FROM outbox o WHERE o.target = b.id AND o.attempted)`;
-  const { changes: cancelled } = await tx.run(
-    `INSERT INTO undo SELECT NULL, b.id, json_object('kind', 'createBookmark', 'content', ${CONTENT},
-       'typed', json(coalesce((SELECT op -> 'typed' FROM outbox o WHERE o.target = b.id ORDER BY seq), '[]')),
-       'addedAt', b.added)
-     FROM ${SELECTED} WHERE ${neverSent}`,
-    [idList],
-  );
-  const trashed = await queueForEach(
-    editing,
-    `SELECT b.id, json_object('kind', 'deleteBookmark'), json_object('kind', 'restoreBookmark', 'content', ${CONTENT})
-     FROM ${SELECTED} WHERE NOT b.read_only AND NOT (${neverSent})`,
-    [idList],
-  );
-  await tx.run('DELETE FROM outbox WHERE target IN (SELECT target FROM undo WHERE reverses ISNULL)');
-  await markStale(tx, 'SELECT target FROM undo WHERE reverses ISNULL');
-  tx.touch('outbox');
-  return { skipped, changed: cancelled + trashed };
+/** `merged` bookmarks live on in a duplicate, and so are spared if they have gained anything by the time this is sent. */
+export async function remove(editing: Editing, ids: BookmarkId[], merged = false): Promise<Change> {
+  const [idList, free] = [JSON.stringify(ids), await freeOfShares(editing, ids)];
+  const skipped = await countSkipped(editing, idList, free);
+  const select = `SELECT b.id, json_object('kind', 'deleteBookmark'${merged ? `, 'mergedAs', ${CONTENT}` : ''}),
+      json_object('kind', 'restoreBookmark', 'content', ${CONTENT})
+    FROM ${SELECTED} WHERE NOT b.read_only OR ${isAmong('?2')}`;
+  return { skipped, changed: await queueForEach(editing, select, [idList, free]) };
 }
 
 const IN_TRASH = `FROM trash WHERE id ${IN_LIST}`;
@@ -104,7 +108,13 @@ export async function restore(editing: Editing, ids: readonly BookmarkId[]): Pro
 }
 
 export async function purge(editing: Editing, ids: readonly BookmarkId[]): Promise<void> {
+  const { tx } = editing;
+  // A link that the server has never heard of just leaves the outbox.
+  const unsent = await neverSent(editing, await readList(tx, 'id', `trash WHERE id ${IN_LIST}`, [JSON.stringify(ids)]));
+  await removeOps(tx, await opsOn(tx, unsent));
+  const cancelled = new Set(unsent);
   await queueForEach(editing, `SELECT id, json_object('kind', 'purgeBookmark'), NULL ${IN_TRASH}`, [
-    JSON.stringify(ids),
+    JSON.stringify(ids.filter((id) => !cancelled.has(id))),
   ]);
+  await markChanged(tx, unsent);
 }

@@ -1,15 +1,17 @@
 import { uniqueTags } from '@/core/bookmark/tags';
 import { applyUpdate, changeTags, hasTag } from '../applyOps';
 import type { BookmarkContent } from '@/core/bookmark/model';
-import type { CreateBookmark, UpdateBookmark } from '@/core/outbox/ops';
+import type { CreateBookmark, UpdateBookmark } from '@/core/outbox';
 
-const TEXT_FIELDS = ['url', 'title', 'description'] as const;
+export const TEXT_FIELDS = ['url', 'title', 'description'] as const;
 
 const without = <T>(items: readonly T[] = [], unwanted: readonly T[] = []): T[] =>
   items.filter((item) => !unwanted.includes(item));
 
-function withLists(op: UpdateBookmark, lists: Partial<UpdateBookmark>): UpdateBookmark {
-  return { ...op, ...Object.fromEntries(Object.entries(lists).filter(([, list]) => (list as unknown[]).length > 0)) };
+/** Without its empty parts, or null if it has no others. */
+export function tidied(op: UpdateBookmark): UpdateBookmark | null {
+  const parts = Object.entries(op).filter(([, part]) => (Array.isArray(part) ? part.length > 0 : part !== undefined));
+  return parts.length > 1 ? (Object.fromEntries(parts) as UpdateBookmark) : null;
 }
 
 /** The op that turns one content into the other, or null when they are the same. */
@@ -18,13 +20,16 @@ export function difference(before: BookmarkContent, after: BookmarkContent): Upd
   for (const field of TEXT_FIELDS) {
     if (before[field] !== after[field]) text[field] = { from: before[field], to: after[field] };
   }
-  const op = withLists(text, {
-    addTags: uniqueTags(after.tags).filter((tag) => !hasTag(before.tags, tag)),
-    removeTags: before.tags.filter((tag) => !hasTag(after.tags, tag)),
+  // A new spelling of a tag takes the old one's place, unless the old one is still there beside it.
+  const newTags = without(after.tags, before.tags);
+  const removeTags = without(before.tags, after.tags).filter((tag) => !hasTag(without(after.tags, newTags), tag));
+  return tidied({
+    ...text,
+    addTags: uniqueTags(newTags).filter((tag) => !hasTag(before.tags, tag) || hasTag(removeTags, tag)),
+    removeTags,
     addFolders: without(after.folderIds, before.folderIds),
     removeFolders: without(before.folderIds, after.folderIds),
   });
-  return Object.keys(op).length > 1 ? op : null;
 }
 
 const typedIn = (op: UpdateBookmark, field: 'title' | 'description'): boolean =>
@@ -45,9 +50,10 @@ export function coalesce(first: CreateBookmark | UpdateBookmark, second: UpdateB
     if (from !== undefined && to !== undefined) text[field] = { from, to };
   }
   if (text.title && !typedIn(first, 'title') && !typedIn(second, 'title')) text.title.fetched = true;
-  return withLists(text, {
+  const both = tidied({
+    ...text,
     addTags: changeTags(first.addTags ?? [], second.addTags ?? [], second.removeTags ?? []),
-    removeTags: changeTags(first.removeTags ?? [], second.removeTags ?? [], second.addTags ?? []),
+    removeTags: without(changeTags(first.removeTags ?? [], second.removeTags ?? [], []), second.addTags),
     addFolders: [
       ...without(without(first.addFolders, second.removeFolders), second.addFolders),
       ...(second.addFolders ?? []),
@@ -57,4 +63,5 @@ export function coalesce(first: CreateBookmark | UpdateBookmark, second: UpdateB
       ...(second.removeFolders ?? []),
     ],
   });
+  return both ?? text;
 }

@@ -2,7 +2,9 @@ import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
 import { tagLabel } from '../labels';
 import type { FolderId } from '@/core/bookmark/model';
-import type { Op } from '@/core/outbox/ops';
+import { appendSelected } from '@/core/outbox';
+import type { SqlValue } from '@/core/ports';
+import { markStale } from '../projection';
 import { nearestAlive, readLineage } from '../projection/placement';
 
 /** One edit in progress. */
@@ -17,19 +19,19 @@ export async function beginEditing(tx: Transaction, clockTime: number): Promise<
   return { tx, now: Math.max(Math.floor(clockTime), ((newest?.modified ?? 0) + 1) * 1000) };
 }
 
-export interface NewOp {
-  target: number | null;
-  op: Op;
+export interface Change {
+  changed: number;
+  skipped: number;
 }
 
-export async function appendOps({ tx, now }: Editing, ops: NewOp[], bulk = false): Promise<void> {
-  if (ops.length === 0) return;
-  await tx.run(
-    `INSERT INTO outbox (kind, target, op, created, bulk)
-     SELECT value ->> '$.op.kind', value ->> 'target', value -> 'op', ?, ? FROM jsonb_each(?)`,
-    [now, Number(bulk), JSON.stringify(ops)],
-  );
-  tx.touch('outbox');
+export const markChanged = (tx: Transaction, ids: readonly number[]): Promise<void> =>
+  markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+
+/** Queues an op for each row of `sql`, whose columns are a bookmark's id, the op and its inverse, both as JSON. */
+export async function queueForEach({ tx, now }: Editing, sql: string, params: SqlValue[]): Promise<number> {
+  const targets = await appendSelected(tx, { sql, params }, now);
+  await markChanged(tx, targets);
+  return targets.length;
 }
 
 export interface Destination {

@@ -3,14 +3,13 @@ import { EditRefused } from '../api';
 import { reserveIds } from '@/core/db/ids';
 import { folderLabel } from '../labels';
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
-import type { FolderOp } from '@/core/outbox/ops';
+import { appendOps, appendWithInverse, type FolderOp } from '@/core/outbox';
 import { refreshFolders } from '../projection';
 import { readLineage, type FolderRow } from '../projection/placement';
-import { appendOps, destination, type Editing } from './editing';
-import { queueWithInverse, type Change } from './undo';
+import { destination, type Change, type Editing } from './editing';
 
 async function queue(editing: Editing, target: FolderId, op: FolderOp): Promise<void> {
-  await appendOps(editing, [{ target, op }]);
+  await appendOps(editing.tx, [{ target, op }], editing);
   await refreshFolders(editing.tx);
 }
 
@@ -52,17 +51,33 @@ export async function updateFolder(
   if (Object.keys(op).length > 1) await queue(editing, id, op);
 }
 
+/** The server restores all that a folder ever held, so what was in the trash before it must be put back there. */
+const BACK_AS_IT_WAS = `
+  WITH RECURSIVE inside (id, state) AS (
+    SELECT ?1, 'alive' UNION SELECT f.id, f.state FROM inside JOIN folders f ON f.parent_id = inside.id
+    WHERE inside.state = 'alive')
+  SELECT ?1, json_object('kind', 'restoreFolder')
+  UNION ALL SELECT id, json_object('kind', 'deleteFolder') FROM inside WHERE state IN ('deleting', 'trashed')
+  UNION ALL SELECT id, json_object('kind', 'deleteBookmark') FROM trash WHERE EXISTS (
+    SELECT 1 FROM json_each(content, '$.folderIds') WHERE value IN (SELECT id FROM inside WHERE state = 'alive'))`;
+
 export async function deleteFolder(editing: Editing, id: FolderId): Promise<Change> {
   const { tx } = editing;
   if ((await writableFolder(tx, id))?.state !== 'alive') return { changed: 0, skipped: 0 };
   const [inside] = await tx.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [folderLabel(id)]);
-  const inverse: FolderOp = { kind: 'restoreFolder' };
-  await queueWithInverse(editing, { target: id, op: { kind: 'deleteFolder' } }, 'SELECT ?, ?', [
-    id,
-    JSON.stringify(inverse),
-  ]);
+  const inverse = { sql: BACK_AS_IT_WAS, params: [id] };
+  await appendWithInverse(tx, { target: id, op: { kind: 'deleteFolder' } }, inverse, editing.now);
   await refreshFolders(tx);
   return { changed: inside?.count ?? 0, skipped: 0 };
+}
+
+/** Only the user's own: the server would destroy a folder in a share for its owner too. */
+export async function purgeFolder(editing: Editing, id: FolderId): Promise<void> {
+  const folder = (await readLineage(editing.tx, [id])).get(id);
+  if (folder?.state !== 'deleting' && folder?.state !== 'trashed') return;
+  if (folder.access !== 'own') throw new EditRefused('readOnly');
+  await queue(editing, id, { kind: 'purgeFolder' });
+  editing.tx.touch('trash');
 }
 
 export const restoreFolder = (editing: Editing, id: FolderId): Promise<void> =>

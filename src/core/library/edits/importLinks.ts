@@ -11,11 +11,11 @@ import {
   type BookmarkId,
   type FolderId,
 } from '@/core/bookmark/model';
-import type { CreateBookmark } from '@/core/outbox/ops';
+import { appendOps, type CreateBookmark, type NewOp } from '@/core/outbox';
 import { refreshBookmarks, refreshFolders } from '../projection';
 import { BOOKMARK_JSON } from '../queries/bookmarkRows';
 import { difference } from './difference';
-import { appendOps, spelledAsKnown, type Editing, type NewOp } from './editing';
+import { spelledAsKnown, type Editing } from './editing';
 import { completed } from './single';
 
 interface Entry {
@@ -72,7 +72,7 @@ export async function importLinks(editing: Editing, links: readonly ImportedLink
     const op = stored ? difference(stored, content) : creation(content, addedAt);
     return op ? [{ target: id, op }] : [];
   });
-  await appendOps(editing, ops, true);
+  await appendOps(tx, ops, { now, bulk: true });
   await refreshBookmarks(
     tx,
     ops.flatMap((entry) => entry.target ?? []),
@@ -109,7 +109,7 @@ export async function importFolders(editing: Editing, paths: readonly string[][]
     }
     idOfPath.set(path, parentId);
   }
-  await appendOps(editing, created, true);
+  await appendOps(tx, created, { now: editing.now, bulk: true });
   if (created.length > 0) await refreshFolders(tx);
   return idOfPath;
 }

@@ -1,3 +1,4 @@
+import { beginUndoable } from '@/core/outbox';
 import type { Clock } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { chunks } from '@/core/support/chunks';
@@ -5,13 +6,14 @@ import type { Edits, ImportOutcome, Undoable } from '../api';
 import type { BookmarkId, Selection } from '@/core/bookmark/model';
 import { selectedIds } from '../queries/bookmarkRows';
 import * as bulk from './bulk';
-import { beginEditing, type Editing } from './editing';
+import { applyCorrections } from './corrections';
+import { beginEditing, type Change, type Editing } from './editing';
 import * as folders from './folders';
 import { importFolders, importLinks } from './importLinks';
 import { mergeAllDuplicates, mergeDuplicates } from './mergeDuplicates';
-import { addBookmark, supplyTitle, updateBookmark } from './single';
+import { addBookmark, supplyTitle, updateBookmark, updateTrashed } from './single';
 import { changeTag } from './tags';
-import { beginUndoable, undo, type Change } from './undo';
+import { undo } from './undo';
 
 type Edit<T> = (editing: Editing) => Promise<T>;
 
@@ -19,7 +21,11 @@ const LINKS_PER_TURN = 250;
 
 export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<void>): Edits {
   const edit = <T>(run: Edit<T>, write = db.write): Promise<T> =>
-    write(async (tx) => run(await beginEditing(tx, clock.now())));
+    write(async (tx) => {
+      const result = await run(await beginEditing(tx, clock.now()));
+      await applyCorrections(tx);
+      return result;
+    });
 
   /** For edits that choose their bookmarks by the visible rows, which an earlier bulk change may still be updating. */
   async function editCaughtUp<T>(run: Edit<T>): Promise<T> {
@@ -39,7 +45,8 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
   return {
     add: (content, { titleTyped }) => edit((editing) => addBookmark(editing, content, titleTyped)),
     update: (id, opened, edited) => edit((editing) => updateBookmark(editing, id, opened, edited)),
-    supplyTitle: (id, title) => edit((editing) => supplyTitle(editing, id, title)),
+    updateTrashed: (opened, edited) => edit((editing) => updateTrashed(editing, opened, edited)),
+    supplyTitle: (id, title, guess) => edit((editing) => supplyTitle(editing, id, title, guess)),
     changeTags: (selection, change) => onSelection(selection, (editing, ids) => bulk.changeTags(editing, ids, change)),
     move: (selection, folderId) => onSelection(selection, (editing, ids) => bulk.move(editing, ids, folderId)),
     remove: (selection) => onSelection(selection, bulk.remove),
@@ -51,6 +58,7 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     updateFolder: (id, change) => edit((editing) => folders.updateFolder(editing, id, change)),
     deleteFolder: (id) => undoable((editing) => folders.deleteFolder(editing, id)),
     restoreFolder: (id) => edit((editing) => folders.restoreFolder(editing, id)),
+    purgeFolder: (id) => edit((editing) => folders.purgeFolder(editing, id)),
     renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
     deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
     importFolders: (paths) => edit(async (editing) => void (await importFolders(editing, paths))),

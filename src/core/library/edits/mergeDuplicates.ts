@@ -8,8 +8,7 @@ import { readBookmarks } from '../queries/bookmarkRows';
 import { duplicateGroups } from '../queries/bookmarks';
 import { remove } from './bulk';
 import { difference } from './difference';
-import type { Editing } from './editing';
-import { queueForEach, type Change } from './undo';
+import { queueForEach, type Change, type Editing } from './editing';
 
 const NO_LIMIT = -1;
 
@@ -60,5 +59,5 @@ async function merge(editing: Editing, merges: readonly Merge[]): Promise<Change
   await queueForEach(editing, 'SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [
     JSON.stringify(updates),
   ]);
-  return remove(editing, idsOf(merges.flatMap(othersOf)));
+  return remove(editing, idsOf(merges.flatMap(othersOf)), true);
 }

@@ -2,17 +2,20 @@ import { uniqueTags } from '@/core/bookmark/tags';
 import { MAX_TEXT_BYTES, shortenToBytes } from '@/core/text/text';
 import type { Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
-import { EditRefused } from '../api';
-import { applyCreate } from '../applyOps';
+import { EditRefused, type TrashedBookmark } from '../api';
+import { applyCreate, hasTag } from '../applyOps';
 import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import { addNotice } from '../notices';
-import type { CreateBookmark, QueuedOp, UpdateBookmark } from '@/core/outbox/ops';
-import { IS_TAG_OP, readOps } from '@/core/outbox/outbox';
+import { appendOps, type CreateBookmark, type TextChange } from '@/core/outbox';
+import { duplicateKey } from '@/core/links/duplicateKey';
 import { refreshBookmarks } from '../projection';
 import { readBookmarks, readByUrl } from '../queries/bookmarkRows';
-import { coalesce, difference } from './difference';
-import { appendOps, destination, spelledAsKnown, type Editing } from './editing';
+import { readTrashedByUrl } from '../queries/trash';
+import { neverSent } from './bulk';
+import { difference } from './difference';
+import { destination, spelledAsKnown, type Editing } from './editing';
+import { queueUpdate } from './queueUpdate';
 
 const fallbackTitle = (url: string): string => shortenToBytes(url, MAX_TEXT_BYTES);
 
@@ -37,7 +40,7 @@ export async function addBookmark(editing: Editing, draft: BookmarkContent, titl
   const known = (await readByUrl(tx, draft.url)).find((match) => match.owner === owner && !match.readOnly);
   const id = known?.id ?? (await reserveIds(tx, 1));
   if (known) await queueUpdate(editing, id, difference(known, applyCreate({ content: known, state: 'alive' }, op)));
-  else await appendOps(editing, [{ target: id, op }]);
+  else await appendOps(tx, [{ target: id, op }], editing);
   await refreshBookmarks(tx, [id]);
   return id;
 }
@@ -53,39 +56,67 @@ export async function updateBookmark(
   const title = edited.title === opened.title ? opened.title : completed(edited).title;
   const op = difference(opened, { ...completed(edited), title });
   if (!op) return;
+  if (op.url && !op.title && title === fallbackTitle(opened.url)) {
+    op.title = { from: title, to: fallbackTitle(edited.url), fetched: true };
+  }
 
   await refreshBookmarks(tx, await staleAmong(tx, [{ id }]));
   const [current] = await tx.all<{ owner: string; readOnly: number }>(
     'SELECT owner, read_only AS readOnly FROM bookmarks WHERE id = ?',
     [id],
   );
-  if (current?.readOnly) throw new EditRefused('readOnly');
-  if (op.addTags) op.addTags = await spelledAsKnown(tx, op.addTags);
+  // A link that a share has refused can still be filed elsewhere.
+  const isBound = async (): Promise<boolean> => (await neverSent(editing, [id])).length === 0;
+  if (current?.readOnly && (await isBound())) throw new EditRefused('readOnly');
+  if (op.addTags) {
+    const known = await spelledAsKnown(tx, op.addTags);
+    op.addTags = op.addTags.map((tag, at) => (hasTag(opened.tags, tag) ? tag : known[at]!));
+  }
   if (op.addFolders) {
     const { folderIds, owner } = await destination(tx, op.addFolders);
-    if (current && owner !== current.owner) throw new EditRefused('crossesShare');
+    if (current && owner !== current.owner && (await isBound())) throw new EditRefused('crossesShare');
     op.addFolders = folderIds;
   }
-  if (op.url && (await readByUrl(tx, edited.url)).some((other) => other.id !== id && other.url === edited.url)) {
-    throw new EditRefused('urlTaken');
+  if (op.url) await requireFreeUrl(tx, id, op.url, current?.owner ?? '');
+  if (!current) {
+    // It was deleted while its form was open.
+    await restore(editing, id, opened);
+    await addNotice(tx, id, { kind: 'broughtBack', title: opened.title });
   }
-  if (!current) await bringBack(editing, id, opened);
   await queueUpdate(editing, id, op);
   await refreshBookmarks(tx, [id]);
 }
 
-/** It was deleted while its form was open. */
-async function bringBack(editing: Editing, id: BookmarkId, opened: BookmarkContent): Promise<void> {
-  const { folderIds } = await destination(editing.tx, opened.folderIds);
-  const content = { ...completed(opened), title: opened.title, folderIds };
-  await appendOps(editing, [{ target: id, op: { kind: 'restoreBookmark', content } }]);
-  await addNotice(editing.tx, id, { kind: 'broughtBack', title: opened.title });
+async function requireFreeUrl(tx: Transaction, id: BookmarkId, url: TextChange, owner: string): Promise<void> {
+  // Copies that are duplicates already may still be tidied.
+  const isNewLink = duplicateKey(url.from) !== duplicateKey(url.to);
+  const others = (await readByUrl(tx, url.to)).filter((other) => other.id !== id);
+  if (others.some((other) => other.url === url.to || (isNewLink && other.owner === owner))) {
+    throw new EditRefused('urlTaken');
+  }
+  // The server would destroy that one.
+  const trashed = await readTrashedByUrl(tx, url.to);
+  if (trashed?.url === url.to && trashed.id !== id) throw new EditRefused('urlInTrash');
 }
 
-export async function supplyTitle(editing: Editing, id: BookmarkId, title: string): Promise<void> {
+async function restore(editing: Editing, id: BookmarkId, was: BookmarkContent): Promise<void> {
+  const { folderIds } = await destination(editing.tx, was.folderIds);
+  const content = { ...completed(was), title: was.title, folderIds };
+  await appendOps(editing.tx, [{ target: id, op: { kind: 'restoreBookmark', content } }], editing);
+}
+
+export async function updateTrashed(editing: Editing, opened: TrashedBookmark, edited: BookmarkContent): Promise<void> {
+  const { folderIds } = completed(edited);
+  await restore(editing, opened.id, { ...opened, folderIds });
+  await refreshBookmarks(editing.tx, [opened.id]);
+  await updateBookmark(editing, opened.id, { ...opened, folderIds }, edited);
+}
+
+export async function supplyTitle(editing: Editing, id: BookmarkId, title: string, guess = ''): Promise<void> {
   const { tx } = editing;
   const [current] = await readBookmarks(tx, [id]);
-  if (!current || current.readOnly || current.title !== fallbackTitle(current.url)) return;
+  if (!current || current.readOnly || current.title !== (guess || fallbackTitle(current.url))) return;
+  if (title === current.title) return;
   await queueUpdate(editing, id, { kind: 'updateBookmark', title: { from: current.title, to: title, fetched: true } });
   await refreshBookmarks(tx, [id]);
 }
@@ -95,32 +126,4 @@ async function staleAmong(tx: Transaction, rows: { id: BookmarkId }[]): Promise<
     JSON.stringify(idsOf(rows)),
   ]);
   return idsOf(stale);
-}
-
-/** Joins the bookmark's last op if that was never sent, or is parked and so waits for exactly such a correction. */
-async function queueUpdate(editing: Editing, id: BookmarkId, op: UpdateBookmark | null): Promise<void> {
-  if (!op) return;
-  const { tx } = editing;
-  const [last] = await readOps(tx, 'target = ? ORDER BY seq DESC LIMIT 1', [id]);
-  if (last && (last.op.kind === 'createBookmark' || last.op.kind === 'updateBookmark')) {
-    const wasRefused = last.parked && last.problem?.kind !== 'timeout' && last.problem?.kind !== 'serverError';
-    const [barrier] = await tx.all(
-      `SELECT 1 FROM outbox WHERE (${IS_TAG_OP} OR kind IN ('deleteFolder', 'restoreFolder')) AND seq > ?`,
-      [last.seq],
-    );
-    // A create can only add. Once a pull has found its link on the server, there is more that an edit can take away.
-    const [met] =
-      last.op.kind === 'createBookmark' ? await tx.all('SELECT 1 FROM server_bookmarks WHERE id = ?', [id]) : [];
-    // Moved back in the queue, a change of link would come after the op that takes the link that it frees.
-    const staysPut = last.attempted || last.bulk || met || 'url' in last.op;
-    if (!barrier && (wasRefused || !staysPut)) return replaceOp(editing, last, coalesce(last.op, op));
-  }
-  await appendOps(editing, [{ target: id, op }]);
-}
-
-/** Under a new number, so that it follows any folder that it now needs, and a push that has read the old one lets go. */
-async function replaceOp(editing: Editing, old: QueuedOp, op: CreateBookmark | UpdateBookmark): Promise<void> {
-  await editing.tx.run('DELETE FROM outbox WHERE seq = ?', [old.seq]);
-  await appendOps(editing, [{ target: old.target, op }]);
-  if (old.attempted) await editing.tx.run('UPDATE outbox SET attempted = 1 WHERE target = ?', [old.target]);
 }

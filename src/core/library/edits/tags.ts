@@ -1,9 +1,8 @@
 import { tagLabel } from '../labels';
-import type { TagOp } from '@/core/outbox/ops';
+import { appendWithInverse, type TagOp } from '@/core/outbox';
 import { indexNow, markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
-import type { Editing } from './editing';
-import { queueForEach, queueWithInverse, type Change } from './undo';
+import { markChanged, queueForEach, type Change, type Editing } from './editing';
 
 const TAGGED = 'labels tagged CROSS JOIN bookmarks b USING (rank) WHERE tagged.label = ?1';
 
@@ -25,13 +24,10 @@ export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
   const [readOnly] = await tx.all<{ count: number }>(`SELECT count(*) AS count FROM ${TAGGED} AND b.read_only`, [
     tagLabel(name),
   ]);
-  const own = await queueWithInverse(
-    editing,
-    { target: null, op },
-    `WITH own (id, op, inverse) AS (${changes(`b.owner = ''`)}) SELECT id, inverse FROM own`,
-    params,
-  );
+  const sql = `WITH own (id, op, inverse) AS (${changes(`b.owner = ''`)}) SELECT id, inverse FROM own`;
+  const own = await appendWithInverse(tx, { target: null, op }, { sql, params }, editing.now);
   const shared = await queueForEach(editing, changes(`b.owner <> '' AND NOT b.read_only`), params);
-  await markStale(tx, 'SELECT target FROM undo UNION ALL SELECT id FROM trash');
-  return { changed: own + shared, skipped: readOnly?.count ?? 0 };
+  await markChanged(tx, own);
+  await markStale(tx, 'SELECT id FROM trash');
+  return { changed: own.length + shared, skipped: readOnly?.count ?? 0 };
 }

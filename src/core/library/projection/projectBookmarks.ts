@@ -2,8 +2,16 @@ import type { Reader } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import { applyOps, type BookmarkState } from '../applyOps';
 import type { BookmarkContent, BookmarkId, FolderId } from '@/core/bookmark/model';
-import type { BookmarkOp, QueuedOp, TagOp } from '@/core/outbox/ops';
-import { IS_TAG_OP, readOps } from '@/core/outbox/outbox';
+import {
+  foldersEntered,
+  foldersLeft,
+  opsOn,
+  tagOps as readTagOps,
+  traitsOf,
+  type BookmarkOp,
+  type QueuedOp,
+  type TagOp,
+} from '@/core/outbox';
 import { placeBookmark, readLineage } from './placement';
 import { ownerOf, visibleRow, type BookmarkFacts, type VisibleRow } from './visibleRow';
 
@@ -24,7 +32,10 @@ export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): 
      FROM server_bookmarks WHERE id ${IN_LIST}`,
     [idList],
   );
-  const queued = await readOps<BookmarkOp | TagOp>(db, `target ${IN_LIST} OR ${IS_TAG_OP}`, [idList]);
+  const queued = [
+    ...(await opsOn(db, ids)).filter(({ op }) => traitsOf(op).subject === 'bookmark'),
+    ...(await readTagOps(db)),
+  ] as QueuedOp<BookmarkOp | TagOp>[];
   const serverRowOf = new Map(serverRows.map((row) => [row.id, row]));
   const opsOf = new Map<BookmarkId | null, typeof queued>();
   for (const entry of queued) opsOf.set(entry.target, [...(opsOf.get(entry.target) ?? []), entry]);
@@ -49,7 +60,7 @@ export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): 
     if (result.state === 'trashed') {
       projected.trashed.push({ id: facts.id, modified: facts.modified, content });
     } else {
-      const bound = ops.length > 0 ? ops.flatMap(boundFor) : null;
+      const bound = ops.length > 0 ? ops.flatMap(({ op }) => foldersEntered(op)) : null;
       const placed = withoutLeft(placeBookmark(folders, content.folderIds, bound), content, ops);
       if (placed.length > 0) projected.alive.push(visibleRow(facts, { ...content, folderIds: placed }, folders));
     }
@@ -68,14 +79,9 @@ const baseState = ({ state, url, title, description, tags, folders }: ServerRow)
   content: { url, title, description, tags: JSON.parse(tags) as string[], folderIds: JSON.parse(folders) as number[] },
 });
 
-function boundFor({ op }: QueuedOp): FolderId[] {
-  if (op.kind === 'updateBookmark') return op.addFolders ?? [];
-  return 'content' in op ? op.content.folderIds : [];
-}
-
 /** A parent that shows in place of a gone folder is not in the content, but a move out of it counts all the same. */
 function withoutLeft(placed: FolderId[], { folderIds }: BookmarkContent, ops: QueuedOp[]): FolderId[] {
-  const left = ops.flatMap(({ op }) => (op.kind === 'updateBookmark' ? (op.removeFolders ?? []) : []));
+  const left = ops.flatMap(({ op }) => foldersLeft(op));
   const kept = placed.filter((id) => folderIds.includes(id) || !left.includes(id));
   return kept.length > 0 ? kept : placed;
 }

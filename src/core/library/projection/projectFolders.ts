@@ -1,5 +1,5 @@
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
-import type { FolderOp, QueuedOp } from '@/core/outbox/ops';
+import type { FolderOp, QueuedOp } from '@/core/outbox';
 import { ancestry, type FolderRow } from './placement';
 
 /** The server's folders with the outbox applied. The result has no cycle, whatever the two sides moved. */
@@ -25,7 +25,7 @@ export function projectFolders(server: FolderRow[], queued: QueuedOp<FolderOp>[]
       }
     } else if (op.kind === 'deleteFolder') {
       for (const row of subtree(target)) if (row.state === 'alive') row.state = 'deleting';
-    } else {
+    } else if (op.kind === 'restoreFolder') {
       for (const row of subtree(target)) if (row.state !== 'gone') row.state = 'alive';
     }
   }

@@ -3,8 +3,7 @@ import { IN_LIST } from '@/core/db/lists';
 import { fold } from '@/core/text/fold';
 import { folderLabel } from '../labels';
 import type { FolderId } from '@/core/bookmark/model';
-import type { FolderOp } from '@/core/outbox/ops';
-import { IS_FOLDER_OP, readOps } from '@/core/outbox/outbox';
+import { folderOps, targetsBoundFor } from '@/core/outbox';
 import { indexNow } from './indexing';
 import { FOLDER_COLUMNS, type FolderRow } from './placement';
 import { projectFolders } from './projectFolders';
@@ -13,7 +12,7 @@ import { markStale } from './stale';
 /** Brings the visible tree up to date. Call it in the transaction that changed a folder's ops or server state. */
 export async function refreshFolders(tx: Transaction): Promise<void> {
   const server = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM server_folders`);
-  const projected = projectFolders(server, await readOps<FolderOp>(tx, IS_FOLDER_OP));
+  const projected = projectFolders(server, await folderOps(tx));
   const stored = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM folders`);
   const remaining = new Map(stored.map((row) => [row.id, row]));
 
@@ -53,9 +52,8 @@ async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: F
     await markStale(
       tx,
       `SELECT s.id FROM server_bookmarks s, json_each(s.folders) f WHERE f.value ${IN_LIST}
-       UNION SELECT o.target FROM outbox o, json_each(coalesce(o.op -> '$.content.folderIds', o.op -> 'addFolders')) f
-       WHERE f.value ${IN_LIST}`,
-      [JSON.stringify(wasDead)],
+       UNION SELECT value FROM json_each(?2)`,
+      [JSON.stringify(wasDead), JSON.stringify(await targetsBoundFor(tx, wasDead))],
     );
   }
 }

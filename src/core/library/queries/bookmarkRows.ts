@@ -2,13 +2,14 @@ import { duplicateKey } from '@/core/links/duplicateKey';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import type { Bookmark, BookmarkId, Selection } from '@/core/bookmark/model';
+import { firstOpKind } from '@/core/outbox';
 import { planQuery } from '../search/plan';
 
 const flag = (column: string): string => `json(iif(${column}, 'true', 'false'))`;
 
-const SYNC_STATE = `CASE WHEN EXISTS (SELECT 1 FROM notices WHERE bookmark_id = b.id) THEN 'conflict' ELSE coalesce((
-    SELECT iif(kind = 'createBookmark', 'pendingCreate', 'pendingUpdate') FROM outbox WHERE target = b.id ORDER BY seq
-  ), 'synced') END`;
+const SYNC_STATE = `CASE WHEN EXISTS (SELECT 1 FROM notices WHERE bookmark_id = b.id) THEN 'conflict' ELSE 
+  CASE coalesce(${firstOpKind('b.id')}, '') WHEN '' THEN 'synced' WHEN 'createBookmark' THEN 'pendingCreate'
+  ELSE 'pendingUpdate' END END`;
 
 /** The row `b` as a `Bookmark` in JSON. */
 export const BOOKMARK_JSON = `json_object('id', b.id, 'url', b.url, 'title', b.title, 'description', b.description,

@@ -1,7 +1,7 @@
 import { openTestDatabase } from '@/core/testing/nodeStorage';
-import { reserveIds } from '../ids';
+import { reserveIds } from '@/core/db/ids';
 import { createLibrary } from '../library';
-import { readOps } from '@/core/outbox/outbox';
+import { opsBefore } from '@/core/outbox';
 import { refreshBookmarks, refreshFolders } from '../projection';
 
 export const content = (fields = {}) => ({
@@ -71,7 +71,7 @@ export async function testLibrary(path?: string) {
         await refreshFolders(tx);
         await refreshBookmarks(tx, ids);
       }),
-    ops: async () => (await db.read((reader) => readOps(reader, 'true'))).map((entry) => entry.op),
+    ops: async () => (await db.read((reader) => opsBefore(reader, Infinity, 1e6, 'anything'))).map((entry) => entry.op),
     titles: async (query = {}) => (await library.bookmarks.page(query, { limit: 5000 })).bookmarks.map((b) => b.title),
   };
 }

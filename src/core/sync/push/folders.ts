@@ -3,7 +3,7 @@ import type { FolderOp } from '@/core/outbox/ops';
 import { markStale, refreshFolders } from '@/core/library/projection';
 import { trashedFolders } from '@/core/nextcloud/reads';
 import { REMOTE_ROOT, type RemoteFolder } from '@/core/nextcloud/replies';
-import { postFolder, putFolder, trashFolder, untrashFolder } from '@/core/nextcloud/writes';
+import { destroyFolder, postFolder, putFolder, trashFolder, untrashFolder } from '@/core/nextcloud/writes';
 import type { Transaction } from '@/core/db/database';
 import { hasTrash } from '../pull/puller';
 import { setFolderState, storeFolder, type ServerFolder } from '@/core/mirror';
@@ -111,6 +111,20 @@ export async function deleteFolder(attempt: Attempt): Promise<Result> {
   }
   const state = remoteId !== null && (await db.read(hasTrash.get)) ? 'trashed' : 'gone';
   return async (tx) => refresh(tx, await setFolderState(tx, target, state));
+}
+
+export async function purgeFolder(attempt: Attempt): Promise<Result> {
+  const { server, survey, target } = attempt;
+  const remoteId = (await readFolder(attempt, target))?.remoteId ?? null;
+  const inTrash = await trashedFolders(server);
+  // The server destroys it even if it has been restored, so the tree is read last.
+  survey.forgetTree();
+  const isAlive = remoteId !== null && (await survey.tree()).has(remoteId);
+  if (remoteId !== null && !isAlive && (inTrash?.some(({ id }) => id === remoteId) ?? true)) {
+    await attempt.claim();
+    await destroyFolder(server, remoteId);
+  }
+  return async (tx) => refresh(tx, await setFolderState(tx, target, isAlive ? 'alive' : 'gone'));
 }
 
 export async function restoreFolder(attempt: Attempt): Promise<Result> {

@@ -5,7 +5,7 @@ import { Outage } from '@/core/nextcloud/server';
 import { WriteRefused } from '@/core/nextcloud/writes';
 import { Hopeless, MustWait, Postponed, Superseded, type Attempt, type PushContext, type Result } from './attempt';
 import { deleteBookmark, purgeBookmark } from './deleteBookmark';
-import { createFolder, deleteFolder, restoreFolder, updateFolder } from './folders';
+import { createFolder, deleteFolder, purgeFolder, restoreFolder, updateFolder } from './folders';
 import { addNoticeOnce, claim, fail, postpone, remove, unchanged, type Failure } from './queue';
 import { createBookmark, restoreBookmark } from './saveBookmark';
 import { changeTag } from './tags';
@@ -21,6 +21,8 @@ const SENDERS: { [Kind in Op['kind']]: (attempt: Attempt<Extract<Op, { kind: Kin
   updateFolder,
   deleteFolder,
   restoreFolder,
+  purgeFolder,
+  unreadable: () => Promise.reject(new Hopeless({ kind: 'unreadable' })),
   renameTag: changeTag,
   deleteTag: changeTag,
 };

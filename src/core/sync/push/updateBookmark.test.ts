@@ -71,10 +71,10 @@ describe('an edit during a push', () => {
     const held = nextcloud.hold(/^GET bookmark\?/);
     const sending = phone.sync.sendPending();
     await held.arrived;
-    await phone.edit.remove({ ids: [id] });
+    await phone.change(id, { url: link('b') });
     held.release();
     await sending;
-    expect(writes()).toEqual([]);
+    expect([writes(), nextcloud.web.bookmarks()]).toMatchObject([['POST bookmark'], [{ url: link('b') }]]);
   });
 });
 

@@ -1,0 +1,77 @@
+import type { Transaction } from '@/core/db/database';
+import { readServerBookmarks } from '@/core/mirror';
+import {
+  opsOn,
+  removeOps,
+  rewriteOp,
+  tagOps,
+  tagsAdded,
+  tagsRemoved,
+  targetsToCorrect,
+  traitsOf,
+  type Op,
+  type QueuedOp,
+  type UpdateBookmark,
+} from '@/core/outbox';
+import { applyUpdate, hasTag } from '../applyOps';
+import { discard } from '../pending';
+import { refreshBookmarks } from '../projection';
+import { coalesce } from './difference';
+
+const isShelved = (op: Op): boolean => 'refused' in op;
+
+/** Behind a failed op, its correction would never get a turn. So it takes that op's place, and keeps the rest of it. */
+export async function applyCorrections(tx: Transaction): Promise<void> {
+  for (const target of await targetsToCorrect(tx)) {
+    let ops = await opsOn(tx, [target]);
+    const failed = ops.find(({ op, problem, parked }) => problem !== null || parked || isShelved(op));
+    for (let at = ops.indexOf(failed!); failed && ops[at]?.seq === failed.seq && ops[at + 1];) {
+      if (!(await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!))) break;
+      ops = await opsOn(tx, [target]);
+    }
+    if (failed && traitsOf(failed.op).subject === 'bookmark') await refreshBookmarks(tx, [target]);
+  }
+}
+
+/** Resolves to whether the op after `next` may correct it too. */
+async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promise<boolean> {
+  const { op } = failed;
+  const isKnownUndone = !failed.attempted || failed.parked;
+  const isNew = (await readServerBookmarks(tx, [failed.target!])).length === 0;
+  const become = async (corrected: Op): Promise<true> => {
+    await rewriteOp(tx, failed.seq, corrected);
+    await removeOps(tx, [next]);
+    return true;
+  };
+
+  if (isShelved(op)) {
+    await removeOps(tx, next.op.kind === 'purgeBookmark' ? [failed, next] : [failed]);
+  } else if (next.op.kind === 'updateBookmark') {
+    // New text is right whether or not the server has the old.
+    if (!(isKnownUndone || isOnlyText(next.op)) || (await hasTagOpBetween(tx, failed, next))) return false;
+    if (op.kind === 'updateBookmark' || (op.kind === 'createBookmark' && isNew)) return become(coalesce(op, next.op));
+    if (!('content' in op)) return false;
+    // These only add to what the server has, so the edit stays as well.
+    const amended = { ...op, content: { ...applyUpdate(op.content, next.op), url: op.content.url } };
+    if (JSON.stringify(amended) !== JSON.stringify(op)) await rewriteOp(tx, failed.seq, amended);
+  } else if (next.op.kind === 'updateFolder') {
+    if (op.kind !== 'updateFolder' && !(op.kind === 'createFolder' && isKnownUndone)) return false;
+    return become({ ...op, ...next.op, kind: op.kind } as Op);
+  } else if (next.op.kind === 'deleteBookmark' || next.op.kind === 'deleteFolder') {
+    const isEdit = op.kind === 'updateBookmark' || op.kind === 'updateFolder';
+    if (traitsOf(op).deletes || !(isKnownUndone || (isEdit && failed.attempts > 1))) return false;
+    if ('content' in op && isNew) return become({ kind: 'deleteBookmark', refused: op.content });
+    await (op.kind === 'createFolder' ? discard(tx, failed.seq) : removeOps(tx, [failed]));
+  }
+  return false;
+}
+
+const isOnlyText = (op: UpdateBookmark): boolean =>
+  Object.keys(op).every((field) => ['kind', 'title', 'description'].includes(field));
+
+async function hasTagOpBetween(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promise<boolean> {
+  const named = (op: Op): string[] => [...tagsAdded(op), ...tagsRemoved(op)];
+  return (await tagOps(tx)).some(
+    ({ seq, op }) => seq > failed.seq && seq < next.seq && named(op).some((name) => hasTag(named(next.op), name)),
+  );
+}

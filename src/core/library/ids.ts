@@ -1,1 +1,0 @@
-export { reserveIds } from '@/core/db/ids';

@@ -1,0 +1,90 @@
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST, readList } from '@/core/db/lists';
+import { storedValue } from '@/core/db/values';
+import type { SqlValue } from '@/core/ports';
+import type { NewOp } from './ops';
+import { ON_TAG } from './reads';
+import { appendOps } from './writes';
+
+// The table `undo` holds the inverse of the last change that can be undone, with the op that each row reverses.
+
+/** Up to this many ops are sent as promptly as a single edit. */
+const MAX_PROMPT_OPS = 25;
+
+const undoToken = storedValue('undoToken', 0);
+
+/** A query of the caller's own tables. SQLite does the looping, so 10,000 rows cost JavaScript no more than one. */
+export interface Select {
+  sql: string;
+  params: SqlValue[];
+}
+
+/** Forgets the change before, and returns the token that undoes this one. */
+export async function beginUndoable(tx: Transaction): Promise<number> {
+  const token = (await undoToken.get(tx)) + 1;
+  await undoToken.set(tx, token);
+  await tx.run('DELETE FROM undo');
+  return token;
+}
+
+/** Queues an op for each row, whose columns are a target, the op, and its inverse or NULL. Returns the targets. */
+export async function appendSelected(tx: Transaction, { sql, params }: Select, now: number): Promise<number[]> {
+  await tx.run(
+    `CREATE TEMP TABLE IF NOT EXISTS planned (n INTEGER PRIMARY KEY, target INTEGER, op TEXT, inverse TEXT)`,
+  );
+  const { changes } = await tx.run(`INSERT INTO planned (target, op, inverse) ${sql}`, params);
+  if (changes === 0) return [];
+  await tx.run(
+    `INSERT INTO outbox (kind, target, op, created, bulk) SELECT op ->> 'kind', target, op, ?, ? FROM planned ORDER BY n`,
+    [now, Number(changes > MAX_PROMPT_OPS)],
+  );
+  await tx.run(
+    `INSERT INTO undo SELECT (SELECT max(seq) FROM outbox) - ? + n, target, inverse FROM planned WHERE inverse NOTNULL`,
+    [changes],
+  );
+  const targets = await readList<number>(tx, 'target', 'planned');
+  await tx.run('DELETE FROM planned');
+  tx.touch('outbox');
+  return targets;
+}
+
+/** Queues one op whose inverse is many: the rows are targets and ops. Returns those targets. */
+export async function appendWithInverse(
+  tx: Transaction,
+  entry: NewOp,
+  inverse: Select,
+  now: number,
+): Promise<number[]> {
+  await appendOps(tx, [entry], { now });
+  await tx.run(`INSERT INTO undo SELECT (SELECT max(seq) FROM outbox), * FROM (${inverse.sql})`, inverse.params);
+  return readList(tx, 'target', 'undo WHERE reverses = (SELECT max(seq) FROM outbox)');
+}
+
+/** The targets of the change that this token undoes, or null if a later one has taken its place. */
+export const undoTargets = async (tx: Transaction, token: number): Promise<number[] | null> =>
+  (await undoToken.get(tx)) === token ? readList(tx, 'target', 'undo') : null;
+
+/**
+ * An op that was never sent is taken back. One that was, or that later ops may build on, is answered by its inverse,
+ * though not by an edit of a `deleted` bookmark, which would bring that back.
+ */
+export async function undoLast(
+  tx: Transaction,
+  deleted: readonly number[],
+  now: number,
+): Promise<{ tookBackTagOp: boolean }> {
+  const retractable = `SELECT seq FROM outbox o WHERE seq IN (SELECT reverses FROM undo) AND NOT attempted
+    AND NOT EXISTS (SELECT 1 FROM outbox later WHERE later.target = o.target AND later.seq > o.seq)`;
+  await tx.run(
+    `INSERT INTO outbox (kind, target, op, created, bulk)
+     SELECT op ->> 'kind', target, op, ?2, (SELECT count(*) FROM undo) > ${MAX_PROMPT_OPS} FROM undo
+     WHERE reverses NOT IN (${retractable}) AND NOT (op ->> 'kind' = 'updateBookmark' AND target ${IN_LIST})
+     ORDER BY rowid`,
+    [JSON.stringify(deleted), now],
+  );
+  const tagOps = await tx.all(`SELECT 1 FROM outbox WHERE ${ON_TAG} AND seq IN (${retractable})`);
+  await tx.run(`DELETE FROM outbox WHERE seq IN (${retractable})`);
+  await beginUndoable(tx);
+  tx.touch('outbox');
+  return { tookBackTagOp: tagOps.length > 0 };
+}
