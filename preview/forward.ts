@@ -11,7 +11,7 @@ import { sendText } from './files';
 
 const BROWSER_ONLY = /^(host|connection|cookie|origin|referer|sec-.*)$/;
 const SERVER_ONLY = /^(connection|transfer-encoding|set-cookie|www-authenticate|access-control-.*)$/;
-const APPROVAL_PAGE = /^(\/index\.php)?\/login\/v2\/flow\//;
+const SERVERS_OWN_PAGE = /^(\/index\.php)?\/(login\/v2\/flow\/|apps\/bookmarks\/public\/\w+$)/;
 
 const without = (names: RegExp, headers: IncomingHttpHeaders) =>
   Object.fromEntries(Object.entries(headers).filter(([name]) => !names.test(name)));
@@ -28,8 +28,8 @@ export async function forward(
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
-  // The user signs in on the server's own pages, never through the preview.
-  if (request.method === 'GET' && APPROVAL_PAGE.test(path))
+  // The user signs in, and opens a public link, on the server's own pages, never through the preview.
+  if (request.method === 'GET' && SERVERS_OWN_PAGE.test(path))
     return void response.writeHead(303, { location: server + path }).end();
   if (request.headers['sec-fetch-site'] !== 'same-origin' || request.headers['sec-fetch-dest'] !== 'empty') {
     return sendText(response, 403, 'The preview forwards requests only for its own page.');

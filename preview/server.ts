@@ -1,4 +1,5 @@
 import {
+  Cores,
   createNextcloud,
   listenOnLoopback,
   serveNextcloud,
@@ -9,6 +10,7 @@ import {
 import { articlePage, isArticle } from './articles';
 import { PAGES, sendBody, sendFile, sendText, WEB_BUILD } from './files';
 import { forward } from './forward';
+import { addPartner } from './partner';
 import { sampleLibrary } from './sampleLibrary';
 
 const NEXTCLOUD = '/nextcloud';
@@ -18,6 +20,8 @@ export interface PreviewOptions extends Omit<NextcloudOptions, 'basePath'> {
   port?: number;
   /** A real Nextcloud, which then answers in the stand-in's place. */
   server?: string;
+  /** Adds the second user, as `npm start` does. */
+  partner?: boolean;
 }
 
 export interface Preview extends Listening {
@@ -25,8 +29,9 @@ export interface Preview extends Listening {
 }
 
 /** Serves the web build, the sample articles and a Nextcloud from one origin. Without a `library`, it has the sample one. */
-export async function startPreview({ port = 0, server, ...options }: PreviewOptions = {}): Promise<Preview> {
+export async function startPreview({ port = 0, server, partner, ...options }: PreviewOptions = {}): Promise<Preview> {
   const nextcloud = createNextcloud({ ...options, basePath: NEXTCLOUD });
+  const cores = new Cores();
   const listening = await listenOnLoopback(port, async (request, response) => {
     // A site whose name is made to point at this machine would otherwise count as the preview's own page.
     if (!LOOPBACK_HOST.test(request.headers.host ?? ''))
@@ -36,7 +41,7 @@ export async function startPreview({ port = 0, server, ...options }: PreviewOpti
       // The server names the app password after this, and a page cannot set it.
       request.headers['user-agent'] = 'Tassel (preview)';
       if (server) return forward(server, pathname.slice(NEXTCLOUD.length) + search, request, response);
-      return serveNextcloud(nextcloud, request, response);
+      return serveNextcloud(nextcloud, cores, request, response);
     }
     if (pathname.startsWith('/pages/')) {
       const name = pathname.slice('/pages/'.length);
@@ -46,5 +51,6 @@ export async function startPreview({ port = 0, server, ...options }: PreviewOpti
     return sendFile(response, WEB_BUILD, pathname === '/' || pathname === '/share' ? 'index.html' : pathname);
   });
   if (!options.library) nextcloud.web.load(sampleLibrary(listening.origin));
+  if (partner) addPartner(nextcloud);
   return { ...listening, nextcloud };
 }

@@ -1,3 +1,4 @@
+import { davError } from './files/xml';
 import { empty, HTML, json, reply, withHeaders, type Call, type Reply } from './protocol';
 
 /** Stands between client and server. `pass` lets the server act, and gives its reply. */
@@ -18,6 +19,8 @@ export const faults = {
     (location: string, status = 302): Interceptor =>
     () =>
       withHeaders(empty(status), { location }),
+  /** Another request is writing the file, which stops readers too. */
+  fileLocked: (): Reply => davError(423),
   /** The request never arrives. */
   dropRequest: (): Reply => ({ ...empty(200), connection: 'dropped' }),
   /** The server acts, and its reply is lost. */

@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Cores } from './cores';
 import { createNextcloud, type Nextcloud, type NextcloudOptions } from './nextcloud';
 
 export interface Listening {
@@ -31,22 +32,23 @@ export async function listenOnLoopback(port: number, handle: Handler): Promise<L
   };
 }
 
-/** Carries one HTTP request to the stand-in, and acts out its reply's delay and faults. */
+/** Carries one HTTP request to the stand-in, and acts out its reply's cost, delay and faults. */
 export async function serveNextcloud(
   nextcloud: Nextcloud,
+  cores: Cores,
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
   const body = await buffer(request);
-  const startedAt = performance.now();
-  const reply = nextcloud.handle({
-    method: request.method ?? 'GET',
-    url: `http://${request.headers.host}${request.url}`,
-    headers: request.headers as Record<string, string>,
-    body,
-  });
-  const remainingMs = reply.delayMs - (performance.now() - startedAt);
-  if (remainingMs > 0) await sleep(remainingMs, undefined, { ref: false });
+  const reply = await cores.run(() =>
+    nextcloud.handle({
+      method: request.method ?? 'GET',
+      url: `http://${request.headers.host}${request.url}`,
+      headers: request.headers as Record<string, string>,
+      body,
+    }),
+  );
+  if (reply.delayMs > 0) await sleep(reply.delayMs, undefined, { ref: false });
   await reply.heldUntil;
   if (reply.connection === 'silent') return;
   if (reply.connection === 'dropped') return void response.destroy();
@@ -60,13 +62,26 @@ export async function serveNextcloud(
   else response.end(reply.body);
 }
 
-export type StandIn = Nextcloud & Listening & { /** The server's address, base path included. */ url: string };
+export interface StandIn extends Nextcloud, Listening {
+  /** The server's address, base path included. */
+  url: string;
+  /** Milliseconds, with the time that `speed` skipped put back. */
+  clock(): number;
+}
 
-export async function startStandIn({
-  port = 0,
-  ...options
-}: NextcloudOptions & { port?: number } = {}): Promise<StandIn> {
-  const nextcloud = createNextcloud(options);
-  const listening = await listenOnLoopback(port, (request, response) => serveNextcloud(nextcloud, request, response));
-  return Object.assign(nextcloud, listening, { url: listening.origin + nextcloud.basePath });
+export interface StandInOptions extends NextcloudOptions {
+  port?: number;
+  /** With `realCosts`, the server works them off this many times faster. Time the client by `clock`. */
+  speed?: number;
+}
+
+export async function startStandIn({ port = 0, speed, ...options }: StandInOptions = {}): Promise<StandIn> {
+  const [nextcloud, cores] = [createNextcloud(options), new Cores(speed)];
+  const listening = await listenOnLoopback(port, (request, response) =>
+    serveNextcloud(nextcloud, cores, request, response),
+  );
+  return Object.assign(nextcloud, listening, {
+    url: listening.origin + nextcloud.basePath,
+    clock: () => cores.clock(),
+  });
 }

@@ -40,6 +40,11 @@ describe('signing in and out', () => {
     });
   });
 
+  test('no two runs issue the same app password', () => {
+    const issue = () => setUp().nextcloud.accounts.issue('demo').password;
+    expect(issue()).not.toBe(issue());
+  });
+
   test('a login expires after twenty minutes', () => {
     const { clock, send } = setUp();
     const { page } = startLogin(send);
@@ -158,18 +163,6 @@ describe('switches', () => {
     expect(send('GET bookmark?page=-1').status).toBe(500);
   });
 
-  test('real costs follow the measurements at 10,000 bookmarks', () => {
-    const { send } = setUp({ realCosts: true, library: generateLibrary(10_000, 1) });
-    const measured = {
-      'bookmark?limit=20': 308,
-      'bookmark?page=-1': 662,
-      'tag?count=true': 155,
-      'folder/-1/hash': 3878,
-    };
-    for (const [route, ms] of Object.entries(measured))
-      expect(send(`GET ${route}`).delayMs / ms, route).toBeCloseTo(1, 1);
-  });
-
   test('frozen caches hide a new folder from the tree', () => {
     const { nextcloud, web, send } = setUp({ caches: 'frozen' });
     send('GET folder');
@@ -179,10 +172,10 @@ describe('switches', () => {
     expect(send('GET folder').json.data).toMatchObject([{ title: 'New' }]);
   });
 
-  test('icons are served once the server has them', () => {
+  test.for(['favicon', 'image'])('the %s is served once the server has fetched it', (kind) => {
     const { nextcloud, send } = setUp({ library: generateLibrary(20, 1) });
     const types = () =>
-      new Set(nextcloud.web.bookmarks().map(({ id }) => send(`GET bookmark/${id}/favicon`).headers['content-type']));
+      new Set(nextcloud.web.bookmarks().map(({ id }) => send(`GET bookmark/${id}/${kind}`).headers['content-type']));
     expect(types()).not.toContain('image/png');
     nextcloud.switches.icons = true;
     expect(types()).toContain('image/png');

@@ -1,17 +1,25 @@
+import { LEAST_MS } from './costs';
 import { Store } from './data/store';
+import { Files } from './files/files';
+import { handleWebDav } from './files/webdav';
+import { davError } from './files/xml';
 import type { Library } from './library';
 import { Accounts, sessionCookie } from './platform/accounts';
 import { LoginFlows } from './platform/loginFlow';
 import { handleOcs, statusReply } from './platform/ocs';
+import { People, type Person } from './platform/people';
 import { Throttle } from './platform/throttle';
 import { empty, page, withHeaders, type Call, type Reply, type Request } from './protocol';
 import { handleBookmarks } from './routes';
+import { publicList, publicPage } from './routes/publicLinks';
 import { refuse } from './routes/route';
-import { COST, DEFAULT_SWITCHES, type Switches } from './switches';
+import { handleWebApp } from './routes/webApp';
+import { DEFAULT_SWITCHES, type Switches } from './switches';
 import { Traffic } from './traffic';
 import { WebUser } from './webUser';
 
 const REST_ROOT = 'apps/bookmarks/public/rest/v2/';
+const PUBLIC_PAGE = /^apps\/bookmarks\/public\/(\w+)$/;
 
 /** The account that every stand-in starts with. */
 export const DEMO = { loginName: 'demo', appPassword: 'demo' };
@@ -26,7 +34,7 @@ export interface NextcloudOptions extends Partial<Switches> {
   keepsLog?: boolean;
 }
 
-/** Nextcloud 32 with Bookmarks 16.2, in memory. It opens no socket and sets no timer. */
+/** Nextcloud 32 with Bookmarks, in memory. It opens no socket and sets no timer. */
 export class Nextcloud extends Traffic {
   readonly switches: Switches;
   readonly basePath: string;
@@ -35,6 +43,8 @@ export class Nextcloud extends Traffic {
   readonly logins: LoginFlows;
   /** The demo account's owner. */
   readonly web: WebUser;
+  private readonly people = new People();
+  private readonly filesByUser = new Map<string, Files>();
   private readonly store: Store;
   private readonly now: () => number;
 
@@ -43,18 +53,34 @@ export class Nextcloud extends Traffic {
     this.now = now;
     this.basePath = basePath;
     this.switches = { ...DEFAULT_SWITCHES, ...switches };
-    this.store = new Store(now, this.switches);
+    this.store = new Store(now, this.switches, this.people);
     this.throttle = new Throttle(now, this.switches);
-    this.accounts = new Accounts(this.throttle);
+    this.accounts = new Accounts(this.throttle, this.people);
     this.logins = new LoginFlows(this.accounts, now, DEMO.loginName);
     this.web = this.addUser(DEMO.loginName, DEMO.appPassword);
     if (library) this.web.load(library);
   }
 
   /** For a user who exists, this only adds the app password. */
-  addUser(id: string, appPassword = id): WebUser {
+  addUser(id: string, appPassword = id, details: Partial<Omit<Person, 'id'>> = {}): WebUser {
+    this.people.add(id, details);
     this.accounts.issue(id, { password: appPassword });
     return new WebUser(this.store, id);
+  }
+
+  addGroup(name: string, members: string[]): void {
+    this.people.groups.set(name, members);
+  }
+
+  /** What WebDAV serves to a user. */
+  files(user = DEMO.loginName): Files {
+    if (!this.filesByUser.has(user)) this.filesByUser.set(user, new Files(this.now));
+    return this.filesByUser.get(user)!;
+  }
+
+  /** As a restart of PHP does, after which the hash is cold. */
+  dropCaches(): void {
+    this.store.dropCaches();
   }
 
   /** Revokes all of a user's app passwords. */
@@ -66,7 +92,9 @@ export class Nextcloud extends Traffic {
     const call = this.toCall(request);
     const reply = this.carry(call, () => this.answer(call));
     reply.headers.date ??= new Date(this.now()).toUTCString();
-    reply.delayMs += this.switches.delayMs + (this.switches.realCosts ? COST.request : 0);
+    const { delayMs, realCosts, slowdown } = this.switches;
+    reply.delayMs += delayMs;
+    reply.costMs = realCosts ? (reply.costMs ?? LEAST_MS) * slowdown : 0;
     return reply;
   }
 
@@ -92,9 +120,23 @@ export class Nextcloud extends Traffic {
       return this.logins.handle(call, (switches.reportedOrigin ?? call.url.origin) + this.basePath);
     }
     const caller = this.accounts.authenticate(call);
-    if (caller && 'status' in caller) return caller;
-    if (!call.isBookmarks || !switches.addOn) return notFound();
-    if (!caller) return refuse(401, 'Please authenticate first');
+    const isFiles = call.route.startsWith('remote.php/');
+    if (caller && 'status' in caller) return isFiles && caller.status === 401 ? davError(401) : caller;
+    if (isFiles) {
+      return caller
+        ? handleWebDav(call, this.people.find(caller.user)!, this.files(caller.user), switches)
+        : davError(401);
+    }
+    if (!switches.addOn) return notFound();
+    if (!call.isBookmarks) {
+      const token = PUBLIC_PAGE.exec(call.route)?.[1];
+      if (token) return publicPage(this.store, token);
+      return (caller && handleWebApp(call, caller.user, this.store)) ?? notFound();
+    }
+    if (!caller) {
+      const token = call.method === 'GET' && call.route === 'bookmark' && call.url.searchParams.get('token');
+      return token ? publicList(this.store, token) : refuse(401, 'Please authenticate first');
+    }
     const reply = handleBookmarks(call, caller.user, this.store, this.throttle);
     return withHeaders(reply, { 'set-cookie': `${sessionCookie(caller)}; path=${this.basePath || '/'}; HttpOnly` });
   }

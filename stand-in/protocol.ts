@@ -25,8 +25,10 @@ export interface Reply {
   status: number;
   headers: Record<string, string>;
   body: Uint8Array;
-  /** How long the server would take over it. Whoever carries the reply does the waiting. */
+  /** How long the reply is under way. Whoever carries it does the waiting. */
   delayMs: number;
+  /** With `realCosts`, how long it keeps one of the server's cores busy. */
+  costMs?: number;
   /** The reply is held back until this settles. */
   heldUntil?: Promise<void>;
   /** The connection closes before the reply, closes in the middle of its body, or stays open and silent. */
@@ -48,7 +50,8 @@ export const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (si
 
 const PAGE_STYLE = `body{font:17px/1.5 system-ui;margin:0;min-height:100vh;display:grid;place-items:center;background:#00679e}
 main{background:#fff;color:#222;border-radius:16px;padding:8px 28px 24px;margin:20px;max-width:22em}
-button{font:inherit;font-weight:600;width:100%;min-height:48px;border:0;border-radius:24px;background:#00679e;color:#fff}`;
+button{font:inherit;font-weight:600;width:100%;min-height:48px;border:0;border-radius:24px;background:#00679e;color:#fff}
+button+button{margin-top:12px;background:#e5eff5;color:#00486e}`;
 
 export function page(status: number, title: string, content = ''): Reply {
   return reply(

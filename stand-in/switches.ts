@@ -1,17 +1,35 @@
+import type { Release } from './releases';
+
 /** What a test may change at any time. */
 export interface Switches {
   /** Whether the Bookmarks add-on is installed. */
   addOn: boolean;
+  release: Release;
   maintenance: boolean;
   /** Off plays a Bookmarks older than 14.1, where every delete is permanent. */
   trash: boolean;
   throttling: boolean;
-  /** Whether the server has fetched site icons. By default a real one has not. */
+  /** The admin lets the server fetch pages. By default a real one may not. */
+  scraping: boolean;
+  /** Scraping is on, and the server has already fetched the sites' icons and pictures. */
   icons: boolean;
+  /** The admin's switches, which the capabilities report. Only `publicLinks` is enforced. */
+  sharing: boolean;
+  groupSharing: boolean;
+  resharing: boolean;
+  publicLinks: boolean;
+  /** Off plays an app password that may not use files: they look empty, and writes are refused. */
+  fileAccess: boolean;
+  /** For each user's files. */
+  quotaBytes: number;
+  /** The web server compresses files, which makes their `ETag` weak. */
+  compressesFiles: boolean;
   /** `real` goes stale just where the real server's do, `frozen` never refreshes, `off` keeps none. */
   caches: 'real' | 'frozen' | 'off';
-  /** Each reply takes as long as the real server's did. */
+  /** Each request costs what it cost the real server. */
   realCosts: boolean;
+  /** Multiplies those costs, for a smaller machine. */
+  slowdown: number;
   /** Added to every reply. */
   delayMs: number;
   /** The origin that login replies name, as behind a badly set up proxy. */
@@ -20,22 +38,22 @@ export interface Switches {
 
 export const DEFAULT_SWITCHES: Switches = {
   addOn: true,
+  release: '16.2',
   maintenance: false,
   trash: true,
   throttling: true,
+  scraping: false,
   icons: false,
+  sharing: true,
+  groupSharing: true,
+  resharing: true,
+  publicLinks: true,
+  fileAccess: true,
+  quotaBytes: Infinity,
+  compressesFiles: false,
   caches: 'real',
   realCosts: false,
+  slowdown: 1,
   delayMs: 0,
   reportedOrigin: null,
-};
-
-/** Milliseconds, measured on the real server. */
-export const COST = {
-  request: 50,
-  listPerStoredBookmark: 0.026,
-  listPerRow: 0.035,
-  tagsPerStoredBookmark: 0.0105,
-  hashPerBookmark: 0.38,
-  importPerLink: 1.5,
 };

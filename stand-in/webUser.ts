@@ -2,9 +2,10 @@ import { addToFolder, clickBookmark, createBookmark, editBookmark, type Bookmark
 import * as folders from './data/folders';
 import { isListed, isReachable, liveBookmarks, trashedBookmarks } from './data/listing';
 import { destroyBookmark, parentsOf, setTrashed, unplace } from './data/rows';
-import { ROOT, type Bookmark, type Store } from './data/store';
+import { endShare, shareFolder } from './data/shares';
+import { mountsOf, ROOT, type Bookmark, type Store } from './data/store';
 import { countTags, renameTag } from './data/tags';
-import { bookmarkItem, folderRow, type BookmarkRow, type FolderRow } from './data/wire';
+import { bookmarkItem, folderRow, shareRow, type BookmarkRow, type FolderRow, type ShareRow } from './data/wire';
 import { loadLibrary, type Library } from './library';
 
 /** Someone using Nextcloud's own pages. Nothing here is logged, throttled or intercepted, and no read is stale. */
@@ -38,7 +39,10 @@ export class WebUser {
   folders(): FolderRow[] {
     return [...this.store.folders.values()]
       .filter((folder) => folder.parent && isReachable(folder, this.id))
-      .map((folder) => folderRow(this.store, this.id, folders.asSeenBy(folder, this.id)));
+      .map((folder) => {
+        const mount = mountsOf(folder).find(({ user, parent, trashed }) => user === this.id && parent && !trashed);
+        return folderRow(this.store, this.id, mount ?? folder);
+      });
   }
 
   tags(): { name: string; count: number }[] {
@@ -114,12 +118,32 @@ export class WebUser {
     folders.destroyFolder(this.store, this.entry(id));
   }
 
-  share(folderId: number, participant: string, { canWrite = false } = {}): void {
-    folders.shareFolder(this.store, this.folder(folderId), participant, canWrite);
+  emptyTrash(): void {
+    folders.emptyTrash(this.store, this.id);
   }
 
-  unshare(folderId: number): void {
-    for (const share of this.folder(folderId).shares) folders.destroyFolder(this.store, share);
+  /** Gives the share's id. */
+  share(folderId: number, participant: string, { canWrite = false, canShare = false, group = false } = {}): number {
+    return shareFolder(this.store, this.folder(folderId), { participant, isGroup: group, canWrite, canShare }).id;
+  }
+
+  shares(folderId: number): ShareRow[] {
+    return this.folder(folderId).shares.map((share) => shareRow(this.store, share));
+  }
+
+  changeShare(shareId: number, rights: { canWrite?: boolean; canShare?: boolean }): void {
+    Object.assign(this.store.shares.get(shareId)!, rights);
+  }
+
+  /** With one participant, or else with all. */
+  unshare(folderId: number, participant?: string): void {
+    for (const share of this.folder(folderId).shares) {
+      if (share.participant === (participant ?? share.participant)) endShare(this.store, share);
+    }
+  }
+
+  publicToken(folderId: number): string | undefined {
+    return this.folder(folderId).publicToken;
   }
 
   renameTag(from: string, to: string): void {

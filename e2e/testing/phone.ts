@@ -39,7 +39,7 @@ export async function createPhone(
   /** Presses a button that starts the login flow, and grants access in the tab that it opens. */
   async function approveLogin(buttonName: string | RegExp = 'Connect') {
     const [tab] = await Promise.all([context.waitForEvent('page'), button(buttonName).click()]);
-    await tab.getByRole('button', { name: 'Grant access' }).click({ noWaitAfter: true });
+    await tab.getByRole('button', { name: 'Grant access', exact: true }).click({ noWaitAfter: true });
     await page.bringToFront();
   }
 

@@ -1,5 +1,5 @@
-import { shareAbove } from './access';
 import * as rows from './rows';
+import { isSharedWith } from './shares';
 import { fail, type Bookmark, type Folder, type Store } from './store';
 import { addTags } from './tags';
 import { hasKnownScheme, normaliseUrl } from './values';
@@ -74,7 +74,7 @@ export function editBookmark(store: Store, user: string, id: number, fields: Boo
       addFor(store, owner, { url, title, description, tags }, [folder]);
     }
     const current = rows.parentsOf(bookmark);
-    const outOfReach = owner === user ? [] : current.filter((folder) => !shareAbove(folder, user));
+    const outOfReach = owner === user ? [] : current.filter((folder) => !isSharedWith(folder, user));
     const kept = [...outOfReach, ...named.filter((folder) => folder.owner === bookmark.owner)];
     if (kept.length === 0) {
       rows.deleteRow(store, bookmark);

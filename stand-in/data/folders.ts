@@ -1,48 +1,55 @@
-import { shareAbove, shareOf } from './access';
+import { isBefore } from '../releases';
 import { unplace, updateRow } from './rows';
-import { fail, type Folder, type Share, type Store } from './store';
+import { allMounts, endShare, isSharedWith, mountOf, unmount } from './shares';
+import { fail, isWithin, mountsOf, type Folder, type Mount, type Store } from './store';
 
 /** What the user has in their own tree: their mount of a shared folder, or else the folder. */
-export const asSeenBy = (folder: Folder, user: string): Folder | Share => shareOf(folder, user) ?? folder;
+export const asSeenBy = (folder: Folder, user: string): Folder | Mount =>
+  (folder.owner === user ? undefined : mountOf(folder, user)) ?? folder;
 
-export const targetOf = (entry: Folder | Share): Folder => (entry.type === 'share' ? entry.folder : entry);
-
-const isWithin = (folder: Folder | null, ancestor: Folder): boolean =>
-  folder !== null && (folder === ancestor || isWithin(folder.parent, ancestor));
+export const targetOf = (entry: Folder | Mount): Folder => (entry.type === 'mount' ? entry.share.folder : entry);
 
 /** Marks all inside it too, so restoring a folder revives what was trashed there before. */
-export function setFolderTrashed(store: Store, entry: Folder | Share, trashed: boolean): void {
+export function setFolderTrashed(store: Store, entry: Folder | Mount, trashed: boolean): void {
   store.changed(entry.type === 'folder' ? entry : entry.parent);
-  const mark = (marked: Folder | Share) => {
+  const mark = (marked: Folder | Mount) => {
     marked.trashed = trashed;
-    if (marked.type === 'share') return;
+    if (marked.type === 'mount') return;
     for (const child of marked.children) {
       if (child.type === 'bookmark') child.trashed = trashed;
-      else mark(child);
+      // The server looks for received shares only in the folder's direct subfolders.
+      else if (child.type === 'folder' || marked.parent === entry) mark(child);
     }
   };
   mark(entry);
 }
 
-export function destroyFolder(store: Store, entry: Folder | Share): void {
+export function destroyFolder(store: Store, entry: Folder | Mount): void {
+  if (entry.type === 'mount') return unmount(store, entry);
   store.changed(entry.parent);
   entry.parent?.children.delete(entry);
-  if (entry.type === 'share') {
-    store.shares.delete(entry.id);
-    entry.folder.shares = entry.folder.shares.filter((share) => share !== entry);
-    return;
-  }
-  for (const child of [...entry.children, ...entry.shares]) {
+  for (const child of [...entry.children]) {
     if (child.type === 'bookmark') unplace(store, child.bookmark, [entry]);
     else destroyFolder(store, child);
   }
+  for (const share of entry.shares) endShare(store, share);
   store.folders.delete(entry.id);
 }
 
-/** Renaming a share refreshes no cache, so the tree goes on showing its old title. */
-export function renameFolder(store: Store, entry: Folder | Share, title: string): void {
+/** As the web app does it: a placement in a trashed folder is removed twice, which destroys a bookmark alive elsewhere. */
+export function emptyTrash(store: Store, user: string): void {
+  const placements = [...store.byUrl(user).values()].flatMap((bookmark) => bookmark.placements);
+  for (const folder of store.folders.values()) {
+    if (folder.owner === user && folder.trashed) destroyFolder(store, folder);
+  }
+  for (const { bookmark, parent, trashed } of placements) if (trashed) unplace(store, bookmark, [parent]);
+}
+
+/** Renaming a mount refreshes no cache, so the tree goes on showing its old title. */
+export function renameFolder(store: Store, entry: Folder | Mount, title: string): void {
   if (entry.type === 'folder') {
-    for (const share of entry.shares) if (share.title === entry.title) share.title = title;
+    const followers = isBefore(store.switches.release, '16.2') ? [] : mountsOf(entry);
+    for (const mount of followers) if (mount.title === entry.title) mount.title = title;
     store.changed(entry);
   }
   entry.title = title;
@@ -56,26 +63,19 @@ function handOver(store: Store, folder: Folder, owner: string) {
   }
 }
 
-export function moveFolder(store: Store, entry: Folder | Share, parent: Folder): void {
-  const { owner } = targetOf(entry);
+export function moveFolder(store: Store, entry: Folder | Mount, parent: Folder): void {
   if (isWithin(parent, targetOf(entry))) fail('unsupported');
-  if (entry.type === 'share' && (parent.owner === owner || shareAbove(parent, owner))) fail('unsupported');
-  if (entry.type === 'folder' && parent.owner !== owner) handOver(store, entry, parent.owner);
+  if (entry.type === 'mount' && isSharedWith(parent, entry.share.owner)) fail('unsupported');
+  if (entry.type === 'folder' && parent.owner !== entry.owner) {
+    const wouldLoop = allMounts(store).some(
+      ({ user, share }) => user === parent.owner && isWithin(share.folder, entry),
+    );
+    if (wouldLoop) fail('unsupported');
+    handOver(store, entry, parent.owner);
+  }
   store.changed(entry.parent);
   entry.parent?.children.delete(entry);
   entry.parent = parent;
   parent.children.add(entry);
   store.changed(parent);
-}
-
-export function shareFolder(store: Store, folder: Folder, participant: string, canWrite: boolean): Share {
-  if (participant === folder.owner || shareOf(folder, participant)) fail('unsupported');
-  const parent = store.root(participant);
-  const terms = { id: ++store.lastId.share, participant, canWrite, createdAt: store.seconds() };
-  const share: Share = { type: 'share', ...terms, folder, title: folder.title, parent, trashed: false };
-  store.shares.set(share.id, share);
-  folder.shares.push(share);
-  parent.children.add(share);
-  store.changed(parent);
-  return share;
 }

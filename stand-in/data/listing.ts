@@ -1,6 +1,7 @@
 import { targetOf } from './folders';
 import { parentsOf } from './rows';
-import type { Bookmark, Folder, Store } from './store';
+import { allMounts } from './shares';
+import { mountsOf, type Bookmark, type Folder, type Store } from './store';
 
 type Order = (a: Bookmark, b: Bookmark) => number;
 
@@ -19,38 +20,52 @@ export function sortBookmarks(bookmarks: Bookmark[], sortBy = ''): Bookmark[] {
   return bookmarks.sort((a, b) => order(a, b) || a.id - b.id);
 }
 
-/** Whether a path without a trashed folder leads from the user's root to this one. */
-export function isReachable(folder: Folder, user: string): boolean {
-  if (folder.trashed) return false;
+/** On PostgreSQL and SQLite, lists leave out a share that is inside another share. */
+const SHARES_A_LIST_ENTERS = 1;
+
+/** Whether a path without a trashed folder, and through at most so many shares, leads from the user's root to this one. */
+export function isReachable(folder: Folder | null, user: string, shares = Infinity): boolean {
+  if (!folder || folder.trashed) return false;
   if (folder.parent === null) return folder.owner === user;
+  if (isReachable(folder.parent, user, shares)) return true;
   return (
-    isReachable(folder.parent, user) || folder.shares.some((share) => !share.trashed && isReachable(share.parent, user))
+    shares > 0 && mountsOf(folder).some(({ trashed, parent }) => !trashed && isReachable(parent, user, shares - 1))
   );
 }
 
 export const isListed = (bookmark: Bookmark, user: string): boolean =>
-  parentsOf(bookmark).some((folder) => isReachable(folder, user));
+  parentsOf(bookmark).some((folder) => isReachable(folder, user, SHARES_A_LIST_ENTERS));
+
+/** The user's own bookmark with this URL, and those in shares. */
+export function listedAt(store: Store, user: string, url: string, sortBy = ''): Bookmark[] {
+  const owners = new Set([user, ...allMounts(store).map(({ share }) => share.folder.owner)]);
+  const holders = [...owners].flatMap((owner) => store.byUrl(owner).get(url) ?? []);
+  return sortBookmarks(holders, sortBy).filter((bookmark) => isListed(bookmark, user));
+}
 
 interface Scope {
   /** Placements in the trash instead of live ones. */
   trashed?: boolean;
+  /** Also into shares that the user has left, but never into one whose owner has trashed it. */
   intoTrashedFolders?: boolean;
+  intoShares?: boolean;
   recursive?: boolean;
 }
 
 export function bookmarksUnder(store: Store, top: Folder, scope: Scope = {}): Bookmark[] {
-  const { trashed = false, intoTrashedFolders = false, recursive = true } = scope;
+  const { trashed = false, intoTrashedFolders = false, intoShares = true, recursive = true } = scope;
   const found = new Set<Bookmark>();
-  const visit = (folder: Folder) => {
+  const visit = (folder: Folder, shares: number) => {
     for (const child of folder.children) {
       if (child.type === 'bookmark') {
         if (child.trashed === trashed && store.bookmarks.has(child.bookmark.id)) found.add(child.bookmark);
-      } else if (recursive && (intoTrashedFolders || !(child.trashed || targetOf(child).trashed))) {
-        visit(targetOf(child));
+      } else if (recursive && (intoTrashedFolders || !child.trashed)) {
+        if (child.type === 'folder') visit(child, shares);
+        else if (shares > 0 && !targetOf(child).trashed) visit(targetOf(child), shares - 1);
       }
     }
   };
-  visit(top);
+  visit(top, intoShares ? SHARES_A_LIST_ENTERS : 0);
   return [...found];
 }
 

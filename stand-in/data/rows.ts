@@ -68,7 +68,7 @@ export function place(store: Store, bookmark: Bookmark, parent: Folder): void {
   const placement: Placement = { type: 'bookmark', bookmark, parent, trashed: false };
   bookmark.placements.push(placement);
   parent.children.add(placement);
-  store.changed(parent);
+  store.bookmarkChanged(bookmark);
 }
 
 export function setTrashed(store: Store, bookmark: Bookmark, folder: Folder | undefined, trashed: boolean): void {

@@ -1,3 +1,4 @@
+import type { People } from '../platform/people';
 import type { Switches } from '../switches';
 
 export const ROOT = -1;
@@ -16,6 +17,8 @@ export interface Bookmark {
   placements: Placement[];
   /** The archived page. A function keeps a large library's pages out of memory. */
   html?: string | (() => string);
+  /** Cached, by the fields that went into each. */
+  hashes?: Record<string, string>;
 }
 
 /** A bookmark in one folder. The real server can leave these behind when the bookmark is gone. */
@@ -35,25 +38,44 @@ export interface Folder {
   trashed: boolean;
   children: Set<Entry>;
   shares: Share[];
+  publicToken?: string;
   cache: Map<string, unknown>;
 }
 
-/** Someone else's folder, mounted in the participant's tree under a title of their own. */
+/** What an owner grants to a user or a group. */
 export interface Share {
-  type: 'share';
   id: number;
   folder: Folder;
+  owner: string;
   participant: string;
+  isGroup: boolean;
   canWrite: boolean;
+  canShare: boolean;
   createdAt: number;
+  mounts: Mount[];
+}
+
+/** A shared folder in one recipient's tree, under a title of their own. */
+export interface Mount {
+  type: 'mount';
+  share: Share;
+  user: string;
   title: string;
-  parent: Folder;
+  /** Null once they have left it for good. */
+  parent: Folder | null;
   trashed: boolean;
 }
 
-export type Entry = Placement | Folder | Share;
+export type Entry = Placement | Folder | Mount;
 
-export type FailureKind = 'missing' | 'badUrl' | 'exists' | 'database' | 'unsupported';
+export const mountsOf = (folder: Folder): Mount[] => folder.shares.flatMap(({ mounts }) => mounts);
+
+export const isWithin = (folder: Folder | null, ancestor: Folder): boolean =>
+  folder !== null && (folder === ancestor || isWithin(folder.parent, ancestor));
+
+/** `crash` is an error that the server does not catch, so the reply is an HTML page. */
+export type FailureKind =
+  'missing' | 'badUrl' | 'exists' | 'database' | 'unsupported' | 'ambiguous' | 'oneself' | 'loop' | 'crash';
 
 /** Nothing is rolled back: as on the real server, what was written before a failure stays. */
 export class Failure extends Error {
@@ -68,12 +90,14 @@ export class Store {
   readonly shares = new Map<number, Share>();
   /** Sorted lists, kept until the next write so that paging through a large library stays quick. */
   readonly listings = new Map<string, Bookmark[]>();
+  readonly lockHolders = new Set<string>();
   readonly lastId = { bookmark: 0, folder: 0, share: 0 };
   private readonly owners = new Map<string, { root: Folder; byUrl: Map<string, Bookmark> }>();
 
   constructor(
     private readonly nowMs: () => number,
     readonly switches: Switches,
+    readonly people: People,
   ) {}
 
   seconds(): number {
@@ -126,10 +150,16 @@ export class Store {
     if (!folder || this.switches.caches === 'frozen') return;
     if (folder.cache.size) folder.cache.clear();
     this.changed(folder.parent);
-    for (const share of folder.shares) this.changed(share.parent);
+    for (const { mounts } of folder.shares) for (const { parent } of mounts) this.changed(parent);
+  }
+
+  dropCaches(): void {
+    for (const folder of this.folders.values()) folder.cache.clear();
+    for (const bookmark of this.bookmarks.values()) bookmark.hashes = undefined;
   }
 
   bookmarkChanged(bookmark: Bookmark): void {
+    if (bookmark.hashes && this.switches.caches !== 'frozen') bookmark.hashes = undefined;
     for (const { parent } of bookmark.placements) this.changed(parent);
   }
 

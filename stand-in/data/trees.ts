@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { targetOf } from './folders';
-import { fail, type Entry, type Folder, type Share, type Store } from './store';
+import { fail, type Bookmark, type Entry, type Folder, type Mount, type Store } from './store';
 import { bookmarkItem, folderRow, type FolderRow } from './wire';
 
 export interface FolderNode extends FolderRow {
@@ -23,11 +23,11 @@ function layered<Value>(store: Store, folder: Folder, key: string, layers: numbe
 export function folderTree(store: Store, folder: Folder, layers = -1, trashed = false): FolderNode[] {
   return layered(store, folder, `folders ${trashed}`, layers, () => {
     const own: Folder[] = [];
-    const shared: Share[] = [];
+    const shared: Mount[] = [];
     for (const child of folder.children) {
       if (child.trashed !== trashed) continue;
       if (child.type === 'folder') own.push(child);
-      else if (child.type === 'share' && !child.folder.trashed) shared.push(child);
+      else if (child.type === 'mount' && !targetOf(child).trashed) shared.push(child);
     }
     return [...own, ...shared].map((entry) => ({
       ...folderRow(store, folder.owner, entry),
@@ -36,20 +36,23 @@ export function folderTree(store: Store, folder: Folder, layers = -1, trashed = 
   });
 }
 
-/** A share whose folder its owner has trashed comes out as a folder with the id 0. */
+/**
+ * Every share in a folder comes out as the first one whose owner has not trashed it, so a second share is never listed.
+ * Where there is none, it comes out as a folder with the id 0.
+ */
 export function childOrder(store: Store, folder: Folder, layers: number): Child[] {
-  return layered(store, folder, 'order', layers, () =>
-    liveChildren(folder).map((child): Child => {
+  return layered(store, folder, 'order', layers, () => {
+    const entries = liveChildren(folder);
+    const firstShared = entries
+      .flatMap((child) => (child.type === 'mount' ? targetOf(child) : []))
+      .find(({ trashed }) => !trashed);
+    return entries.map((child): Child => {
       if (child.type === 'bookmark') return { type: 'bookmark', id: child.bookmark.id };
-      const target = targetOf(child);
-      if (target.trashed) return { type: 'folder', id: 0, children: layers === 0 ? undefined : [] };
-      return {
-        type: 'folder',
-        id: target.id,
-        children: layers === 0 ? undefined : childOrder(store, target, layers - 1),
-      };
-    }),
-  );
+      const target = child.type === 'folder' ? child : firstShared;
+      const below = () => (target ? childOrder(store, target, layers - 1) : []);
+      return { type: 'folder', id: target?.id ?? 0, children: layers === 0 ? undefined : below() };
+    });
+  });
 }
 
 export function children(store: Store, folder: Folder, layers: number): object[] {
@@ -75,18 +78,28 @@ export function countPlacements(store: Store, folder: Folder): number {
 
 const sha256 = (value: unknown) => createHash('sha256').update(JSON.stringify(value)).digest('hex');
 
-/** Fails on a dead id, as the real one does. `onBookmark` is called for each one that was not cached. */
+function hashBookmark(store: Store, bookmark: Bookmark, fields: string[]): string {
+  const { folders, ...row } = bookmarkItem(store, bookmark.owner, bookmark);
+  const values = new Map(Object.entries(row));
+  return sha256(
+    Object.fromEntries(fields.map((name) => [name, values.has(name) ? values.get(name) : fail('unsupported')])),
+  );
+}
+
+/**
+ * Goes by `childOrder`, so it is blind to a second share, and fails on a dead id.
+ * `onBookmark` is called for each bookmark whose hash was not cached.
+ */
 export function hashFolder(store: Store, folder: Folder, fields: string[], onBookmark: () => void): string {
+  const key = `hash ${fields}`;
   const hashChild = ({ type, id }: Child) => {
     if (type === 'folder') return hashFolder(store, store.folder(folder.owner, id), fields, onBookmark);
-    const { folders, ...row } = bookmarkItem(store, folder.owner, store.bookmark(id));
-    const values = new Map(Object.entries(row));
-    onBookmark();
-    return sha256(
-      Object.fromEntries(fields.map((name) => [name, values.has(name) ? values.get(name) : fail('unsupported')])),
-    );
+    const bookmark = store.bookmark(id);
+    const hashes = store.switches.caches === 'off' ? {} : (bookmark.hashes ??= {});
+    if (!hashes[key]) onBookmark();
+    return (hashes[key] ??= hashBookmark(store, bookmark, fields));
   };
-  return store.cached(folder, `hash ${fields}`, () =>
+  return store.cached(folder, key, () =>
     sha256({ title: folder.parent ? folder.title : undefined, children: childOrder(store, folder, 0).map(hashChild) }),
   );
 }

@@ -1,6 +1,6 @@
 import { targetOf } from './folders';
 import { parentsOf } from './rows';
-import type { Bookmark, Folder, Share, Store } from './store';
+import { fail, type Bookmark, type Folder, type Mount, type Share, type Store } from './store';
 
 export interface BookmarkRow {
   id: number;
@@ -60,13 +60,30 @@ export function bookmarkListRow(store: Store, user: string, bookmark: Bookmark, 
   return row;
 }
 
-export function folderRow(store: Store, user: string, entry: Folder | Share): FolderRow {
-  const { id, owner } = targetOf(entry);
-  const parent = store.externalId(user, entry.parent ?? targetOf(entry));
-  return { id, title: entry.title, userId: owner, parent_folder: parent, userDisplayName: owner };
+export interface ShareRow {
+  id: number;
+  folderId: number;
+  owner: string;
+  participant: string;
+  /** 0 for a user, 1 for a group. */
+  type: number;
+  canWrite: boolean;
+  canShare: boolean;
+  createdAt: number;
+  participantDisplayName: string;
 }
 
-export function shareRow({ id, folder, participant, canWrite, createdAt }: Share): object {
-  const terms = { type: 0, canWrite, canShare: false, createdAt };
-  return { id, folderId: folder.id, owner: folder.owner, participant, ...terms, participantDisplayName: participant };
+export function folderRow(store: Store, user: string, entry: Folder | Mount): FolderRow {
+  const { id, owner } = targetOf(entry);
+  const parent = store.externalId(user, entry.parent ?? fail('missing'));
+  const userDisplayName = store.people.find(owner)?.displayName ?? owner;
+  return { id, title: entry.title, userId: owner, parent_folder: parent, userDisplayName };
+}
+
+/** A share with a user who does not exist breaks every reply that it is in. */
+export function shareRow(store: Store, share: Share): ShareRow {
+  const { id, folder, owner, participant, isGroup, canWrite, canShare, createdAt } = share;
+  const participantDisplayName = isGroup ? participant : (store.people.find(participant) ?? fail('crash')).displayName;
+  const terms = { type: isGroup ? 1 : 0, canWrite, canShare, createdAt };
+  return { id, folderId: folder.id, owner, participant, ...terms, participantDisplayName };
 }

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { json, type Call, type Reply } from '../protocol';
+import type { People } from './people';
 import type { Throttle } from './throttle';
 
 export interface AppPassword {
@@ -13,12 +15,16 @@ export interface AppPassword {
 export class Accounts {
   appPasswords: AppPassword[] = [];
   readonly disabled = new Set<string>();
-  private issued = 0;
 
-  constructor(private readonly throttle: Throttle) {}
+  constructor(
+    private readonly throttle: Throttle,
+    readonly people: People,
+  ) {}
 
+  /** The password is random, so that no later run issues it again. */
   issue(user: string, options: Partial<AppPassword> = {}): AppPassword {
-    const issued = { user, loginName: user, password: `app-password-${++this.issued}`, client: '', ...options };
+    this.people.add(user);
+    const issued = { user, loginName: user, password: `app-password-${randomUUID()}`, client: '', ...options };
     this.appPasswords.push(issued);
     return issued;
   }

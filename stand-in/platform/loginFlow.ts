@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { empty, escapeHtml, json, page, type Call, type Reply } from '../protocol';
 import type { Accounts, AppPassword } from './accounts';
 import { Params } from './params';
@@ -14,6 +15,8 @@ interface Flow {
 
 /** Login Flow v2, for a browser in which the user is already signed in. */
 export class LoginFlows {
+  /** Whom else the approval page offers to grant access for. */
+  readonly otherUsers: string[] = [];
   private flows: Flow[] = [];
   private started = 0;
 
@@ -44,7 +47,7 @@ export class LoginFlows {
   }
 
   private start(call: Call, serverUrl: string) {
-    const [pollToken, loginToken] = [`poll-token-${++this.started}`, `login-token-${this.started}`];
+    const [pollToken, loginToken] = [`poll-token-${randomUUID()}`, `login-token-${++this.started}`];
     this.flows.push({ pollToken, loginToken, client: call.headers['user-agent'] ?? '', startedAt: this.now() });
     const poll = { token: pollToken, endpoint: `${serverUrl}/login/v2/poll` };
     return json({ poll, login: `${serverUrl}/login/v2/flow/${loginToken}` });
@@ -62,14 +65,18 @@ export class LoginFlows {
   private approvalPage(call: Call, token: string) {
     const flow = this.current().find(({ loginToken }) => loginToken === token);
     if (!flow) return page(403, 'Access forbidden', '<p>Your login token is invalid or has expired.</p>');
-    if (call.method === 'POST') flow.granted ??= this.accounts.issue(this.browserUser, { client: flow.client });
+    const user = this.otherUsers.find((other) => other === new Params(call).text('user')) ?? this.browserUser;
+    if (call.method === 'POST') flow.granted ??= this.accounts.issue(user, { client: flow.client });
     if (flow.granted) return page(200, 'Account connected', '<p>You can close this window and go back to the app.</p>');
+    const others = this.otherUsers
+      .map(escapeHtml)
+      .map((other) => `<button name="user" value="${other}">Grant access as ${other}</button>`);
     return page(
       200,
       'Account access',
       `<p>Signed in as <b>${escapeHtml(this.browserUser)}</b> on a stand-in for Nextcloud.</p>
 <p>An app asks to use your account:<br><small>${escapeHtml(flow.client)}</small></p>
-<form method="post"><button>Grant access</button></form>`,
+<form method="post"><button>Grant access</button>${others.join('')}</form>`,
     );
   }
 }

@@ -1,6 +1,8 @@
 import { json, reply, type Call, type Reply } from '../protocol';
 import type { Switches } from '../switches';
 import { sessionCookie, type Accounts } from './accounts';
+import { Params } from './params';
+import { autocomplete, sharees, USERS } from './peopleSearch';
 
 const VERSION = { major: 32, minor: 0, micro: 5, string: '32.0.5', edition: '', extendedSupport: false };
 const BOOKMARKS = { 'javascript-bookmarks': true, 'hash-functions': ['xxh32', 'murmur3a', 'sha256'] };
@@ -8,6 +10,11 @@ const BOOKMARKS = { 'javascript-bookmarks': true, 'hash-functions': ['xxh32', 'm
 export function statusReply({ maintenance }: Switches): Reply {
   const product = { version: '32.0.5.0', versionstring: VERSION.string, edition: '', productname: 'Nextcloud' };
   return json({ installed: true, maintenance, needsDbUpgrade: false, ...product, extendedSupport: false });
+}
+
+function sharingCapability({ sharing, groupSharing, resharing, publicLinks }: Switches): object {
+  if (!sharing) return { api_enabled: false, public: { enabled: false }, resharing: false };
+  return { api_enabled: true, public: { enabled: publicLinks }, resharing, group_sharing: groupSharing };
 }
 
 /** OCS answers in XML unless it is asked for JSON. */
@@ -26,13 +33,27 @@ export function handleOcs(call: Call, accounts: Accounts, switches: Switches): R
   if (caller && 'status' in caller) return envelope(call, caller.status, 'Unauthorised');
   const route = `${call.method} ${call.route.replace(/^ocs\/v[12]\.php\//, '')}`;
   if (route === 'GET cloud/capabilities') {
-    const capabilities = { theming: { name: 'Nextcloud' }, bookmarks: switches.addOn ? BOOKMARKS : undefined };
+    const capabilities = {
+      theming: { name: 'Nextcloud' },
+      bookmarks: switches.addOn ? BOOKMARKS : undefined,
+      files_sharing: caller ? sharingCapability(switches) : undefined,
+    };
     return envelope(call, 200, 'OK', { version: VERSION, capabilities });
   }
   if (!caller) return envelope(call, 401, 'Unauthorised');
   if (call.headers['ocs-apirequest'] !== 'true') return json({ message: 'CSRF check failed' }, 412);
   if (route === 'GET cloud/user') {
-    return envelope(call, 200, 'OK', { enabled: true, id: caller.user, email: null, displayname: caller.user });
+    const { id, email, displayName } = accounts.people.find(caller.user)!;
+    return envelope(call, 200, 'OK', { enabled: true, id, email, displayname: displayName });
+  }
+  const params = new Params(call);
+  const search = params.text('search') ?? '';
+  if (route === 'GET core/autocomplete/get') {
+    return envelope(call, 200, 'OK', autocomplete(accounts.people, search, params.list('shareTypes') ?? [USERS]));
+  }
+  if (route === 'GET apps/files_sharing/api/v1/sharees') {
+    if (params.text('itemType') === undefined) return envelope(call, 400, 'Missing itemType');
+    return envelope(call, 200, 'OK', sharees(accounts.people, search, params.list('shareType') ?? [USERS]));
   }
   if (route !== 'DELETE core/apppassword') return envelope(call, 404, 'Invalid query');
   // A session cookie outranks the credentials, so a shared cookie jar signs out someone else.

@@ -1,12 +1,17 @@
 import { mayUseBookmark, mayUseFolder, type Right } from '../data/access';
 import { clickBookmark, createBookmark, editBookmark, type BookmarkFields } from '../data/bookmarks';
+import { listedAt } from '../data/listing';
 import { destroyBookmark } from '../data/rows';
 import type { Bookmark } from '../data/store';
 import { normaliseUrl, shorten } from '../data/values';
 import { bookmarkItem } from '../data/wire';
-import { iconFor } from '../icons';
-import { page, type Reply } from '../protocol';
+import { iconFor, pictureFor } from '../icons';
+import { page, withHeaders, type Reply } from '../protocol';
 import { idAt, refuse, success, type Context, type Route } from './route';
+
+/** The real page's size, which is what asking for a missing image costs. */
+const NO_IMAGE_FILLER = `<!--${' '.repeat(14_500)}-->`;
+const A_WEEK = 'private, max-age=604800, must-revalidate';
 
 function sentFields({ params }: Context): BookmarkFields {
   return {
@@ -22,8 +27,8 @@ const mayWriteAll = ({ store, user }: Context, folders: number[] = []) =>
   folders.every((id) => mayUseFolder(store, user, id, 'write'));
 
 function permitted(context: Context, right: Right): Bookmark | undefined {
-  const bookmark = context.store.bookmarks.get(idAt(context));
-  return mayUseBookmark(bookmark, context.user, right) ? bookmark : undefined;
+  const { store, user } = context;
+  return mayUseBookmark(store, user, idAt(context), right) ? store.bookmarks.get(idAt(context)) : undefined;
 }
 
 /** The reply to a write repeats the text that was sent, even where the database kept less of it. */
@@ -32,6 +37,20 @@ function written({ store, user }: Context, bookmark: Bookmark | null, { title, d
   if (item && title) item.title = shorten(title);
   if (item && description) item.description = shorten(description);
   return item;
+}
+
+function imageRoute(name: string, draw: (url: string) => Reply | undefined): Route {
+  return {
+    name,
+    run(context: Context): Reply {
+      const { store, user } = context;
+      const none = page(404, 'Page not found', NO_IMAGE_FILLER);
+      if (!mayUseBookmark(store, user, idAt(context), 'read')) return context.suspicious(none);
+      const bookmark = store.bookmarks.get(idAt(context));
+      const image = bookmark && store.switches.icons && draw(bookmark.url);
+      return image ? withHeaders(image, { 'cache-control': A_WEEK }) : none;
+    },
+  };
 }
 
 export const bookmarkRoutes: Route[] = [
@@ -69,7 +88,7 @@ export const bookmarkRoutes: Route[] = [
     run(context: Context): Reply {
       const { store, user } = context;
       const fields = sentFields(context);
-      if (!mayUseBookmark(store.bookmarks.get(idAt(context)), user, 'edit')) {
+      if (!mayUseBookmark(store, user, idAt(context), 'edit')) {
         return context.suspicious(refuse(404, 'Could not edit bookmark'));
       }
       if (!mayWriteAll(context, fields.folders)) return refuse(403, 'Insufficient permissions');
@@ -89,19 +108,12 @@ export const bookmarkRoutes: Route[] = [
     name: 'POST bookmark/click',
     failures: { badUrl: [400, 'Failed to parse URL'] },
     run({ store, user, params, suspicious }: Context): Reply {
-      const bookmark = store.byUrl(user).get(normaliseUrl(params.text('url') ?? ''));
-      if (!bookmark) return suspicious(refuse(400, 'Not found'));
+      const [bookmark] = listedAt(store, user, normaliseUrl(params.text('url') ?? ''));
+      if (bookmark?.owner !== user) return suspicious(refuse(400, 'Not found'));
       clickBookmark(store, bookmark);
       return success();
     },
   },
-  {
-    name: 'GET bookmark/{id}/favicon',
-    run(context: Context): Reply {
-      const bookmark = context.store.bookmarks.get(idAt(context));
-      if (!mayUseBookmark(bookmark, context.user, 'read')) return context.suspicious(page(404, 'Page not found'));
-      return (bookmark && context.store.switches.icons && iconFor(bookmark.url)) || page(404, 'Page not found');
-    },
-  },
-  { name: 'GET bookmark/{id}/image', run: () => page(404, 'Page not found') },
+  imageRoute('GET bookmark/{id}/favicon', iconFor),
+  imageRoute('GET bookmark/{id}/image', pictureFor),
 ];

@@ -5,7 +5,6 @@ import { ROOT, type Folder } from '../data/store';
 import { childOrder, children, countPlacements, folderTree, hashFolder } from '../data/trees';
 import { folderRow } from '../data/wire';
 import { json, type Reply } from '../protocol';
-import { COST } from '../switches';
 import { idAt, isPermanent, refuse, success, type Context, type Refusal, type Route } from './route';
 
 const NOT_FOUND: Refusal = [404, 'Not found'];
@@ -22,7 +21,11 @@ function folderRoute(
   const refused = () => (refusal ? refuse(...refusal) : success());
   return {
     name,
-    failures: { missing: refusal ?? undefined, unsupported: [400, 'Unsupported operation'] },
+    failures: {
+      missing: refusal ?? undefined,
+      unsupported: [400, 'Unsupported operation'],
+      ambiguous: [500, 'Multiple objects found'],
+    },
     needsTrash: name.endsWith('undelete'),
     run(context: Context): Reply {
       if (!mayUseFolder(context.store, context.user, idAt(context), right)) return context.suspicious(refused());
@@ -38,14 +41,16 @@ function importRoute({ store, user, params, spend, suspicious }: Context, folder
   if (file.type !== 'text/html') return refuse(200, `Unsupported file type for import: ${file.type}`);
   if (folder.owner !== user) return suspicious(refuse(400, 'Folder not found'));
   const { imported, errors, links } = importFile(store, folder, file.content);
-  spend(links * COST.importPerLink);
+  spend('write');
+  spend('importedLink', links);
   return errors.length ? json({ status: 'error', data: errors }) : success({ data: imported });
 }
 
 export const folderRoutes: Route[] = [
   {
     name: 'GET folder',
-    run({ store, user, params, suspicious }: Context): Reply {
+    run({ store, user, params, spend, suspicious }: Context): Reply {
+      spend('tree');
       const id = params.number('root') ?? ROOT;
       if (!mayUseFolder(store, user, id, 'read')) return suspicious(refuse(...NOT_FOUND));
       const top = store.findFolder(user, id);
@@ -66,6 +71,7 @@ export const folderRoutes: Route[] = [
   },
   {
     name: 'GET folder/deleted',
+    since: '16.1.3',
     needsTrash: true,
     run({ store, user }: Context): Reply {
       const tops = [...store.folders.values()].filter(
@@ -91,7 +97,7 @@ export const folderRoutes: Route[] = [
     if (parentId !== undefined) moveFolder(store, entry, store.folder(user, parentId));
     return success({ item: folderRow(store, user, entry) });
   }),
-  folderRoute('DELETE folder/{digits}', 'edit', null, (context, folder) => {
+  folderRoute('DELETE folder/{id}', 'edit', null, (context, folder) => {
     const entry = asSeenBy(folder, context.user);
     if (isPermanent(context)) destroyFolder(context.store, entry);
     else setFolderTrashed(context.store, entry, true);
@@ -101,19 +107,21 @@ export const folderRoutes: Route[] = [
     setFolderTrashed(store, asSeenBy(folder, user), false);
     return success();
   }),
-  folderRoute('GET folder/{id}/childorder', 'read', NOT_FOUND, ({ store, params }, folder) =>
-    success({ data: childOrder(store, folder, params.number('layers') ?? 0) }),
-  ),
+  folderRoute('GET folder/{id}/childorder', 'read', NOT_FOUND, ({ store, params, spend }, folder) => {
+    spend('childOrder');
+    return success({ data: childOrder(store, folder, params.number('layers') ?? 0) });
+  }),
   folderRoute('GET folder/{id}/children', 'read', NOT_FOUND, ({ store, params }, folder) =>
     success({ data: children(store, folder, params.number('layers') ?? 0) }),
   ),
-  folderRoute('GET folder/{id}/count', 'read', NOT_FOUND, ({ store }, folder) =>
-    success({ item: countPlacements(store, folder) }),
-  ),
-  folderRoute('GET folder/{id}/hash', 'read', NO_FOLDER, ({ store, params, spend }, folder) =>
-    success({
-      data: hashFolder(store, folder, params.list('fields') ?? ['title', 'url'], () => spend(COST.hashPerBookmark)),
-    }),
-  ),
+  folderRoute('GET folder/{id}/count', 'read', NOT_FOUND, ({ store, spend }, folder) => {
+    spend('count');
+    return success({ item: countPlacements(store, folder) });
+  }),
+  folderRoute('GET folder/{id}/hash', 'read', NO_FOLDER, ({ store, params, spend }, folder) => {
+    spend('hash');
+    const fields = params.list('fields') ?? ['title', 'url'];
+    return success({ data: hashFolder(store, folder, fields, () => spend('hashedBookmark')) });
+  }),
   folderRoute('POST folder/{id}/import', 'write', [400, 'Folder not found'], importRoute),
 ];

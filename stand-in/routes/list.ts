@@ -1,10 +1,10 @@
+import type { Work } from '../costs';
 import { mayUseFolder } from '../data/access';
-import { bookmarksUnder, isListed, isReachable, liveBookmarks, sortBookmarks, trashedBookmarks } from '../data/listing';
+import { bookmarksUnder, isReachable, listedAt, liveBookmarks, sortBookmarks, trashedBookmarks } from '../data/listing';
 import type { Bookmark } from '../data/store';
 import { normaliseUrl } from '../data/values';
 import { bookmarkListRow, type BookmarkRow } from '../data/wire';
 import { page, type Reply } from '../protocol';
-import { COST } from '../switches';
 import { refuse, success, type Context, type Route } from './route';
 
 /** PHP runs out of memory somewhere below the 199 MB at which the real server failed. */
@@ -15,15 +15,17 @@ function candidates({ store, user, params }: Context): Bookmark[] {
   const trashed = params.flag('deleted');
   const url = sentUrl === undefined ? undefined : normaliseUrl(sentUrl);
   if (folderId === undefined && !trashed) {
-    if (url === undefined) return liveBookmarks(store, user, sortBy);
-    const owners = new Set([user, ...[...store.shares.values()].map(({ folder }) => folder.owner)]);
-    const holders = [...owners].flatMap((owner) => store.byUrl(owner).get(url) ?? []);
-    return sortBookmarks(holders, sortBy).filter((bookmark) => isListed(bookmark, user));
+    return url === undefined ? liveBookmarks(store, user, sortBy) : listedAt(store, user, url, sortBy);
   }
   const folder = folderId === undefined ? store.root(user) : store.folder(user, folderId);
   if (!trashed && !isReachable(folder, folder.owner)) return [];
   const recursive = folderId === undefined || params.flag('recursive');
-  const inside = bookmarksUnder(store, folder, { trashed, intoTrashedFolders: trashed, recursive });
+  const inside = bookmarksUnder(store, folder, {
+    trashed,
+    intoTrashedFolders: trashed,
+    intoShares: folderId === undefined,
+    recursive,
+  });
   return sortBookmarks(inside, sortBy).filter((bookmark) => url === undefined || bookmark.url === url);
 }
 
@@ -42,8 +44,15 @@ function filters({ params }: Context): ((bookmark: Bookmark) => boolean)[] {
   ];
 }
 
-function listReply({ store, user, spend }: Context, bookmarks: Bookmark[], trashed: boolean): Reply {
-  spend(store.byUrl(user).size * COST.listPerStoredBookmark + bookmarks.length * COST.listPerRow);
+function listWork({ params }: Context): Work {
+  if (params.text('url') !== undefined) return 'listByUrl';
+  return params.text('folder') === undefined ? 'list' : 'listByFolder';
+}
+
+function listReply(context: Context, bookmarks: Bookmark[], trashed: boolean): Reply {
+  const { store, user, spend } = context;
+  spend(listWork(context));
+  spend('listedRow', bookmarks.length);
   const data: BookmarkRow[] = [];
   let archivedBytes = 0;
   for (const bookmark of bookmarks) {
@@ -81,7 +90,15 @@ export const listRoutes: Route[] = [
   },
   {
     name: 'GET bookmark/deleted',
+    since: '16.1.3',
     needsTrash: true,
     run: (context) => listReply(context, trashedBookmarks(context.store, context.user), true),
+  },
+  {
+    name: 'GET bookmark/deletedCount',
+    since: '16.1.3',
+    needsTrash: true,
+    run: ({ store, user }) =>
+      success({ item: bookmarksUnder(store, store.root(user), { trashed: true, intoTrashedFolders: true }).length }),
   },
 ];

@@ -12,8 +12,10 @@ function placementRoute(name: string, denied: Refusal, missing: Refusal, act: (c
     needsTrash: name.endsWith('undelete'),
     run(context: Context): Reply {
       const { store, user } = context;
-      const bookmark = store.bookmarks.get(idAt(context, 1));
-      if (!mayUseFolder(store, user, idAt(context), 'write') || !mayUseBookmark(bookmark, user, 'edit')) {
+      if (
+        !mayUseFolder(store, user, idAt(context), 'write') ||
+        !mayUseBookmark(store, user, idAt(context, 1), 'edit')
+      ) {
         return context.suspicious(refuse(...denied));
       }
       act(context);

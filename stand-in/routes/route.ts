@@ -1,6 +1,8 @@
+import type { Work } from '../costs';
 import type { FailureKind, Store } from '../data/store';
 import type { Params } from '../platform/params';
 import { json, type Reply } from '../protocol';
+import type { Release } from '../releases';
 
 /** The real server's tickets open the account for an hour, so a client must not keep them. */
 export const TICKET = 'ticket-never-to-be-stored';
@@ -11,8 +13,8 @@ export interface Context {
   params: Params;
   /** What the path's `{…}` parts matched, in order. */
   path: string[];
-  /** Adds to what the request would cost the real server. */
-  spend(ms: number): void;
+  /** Adds to what the request would cost the real server. With nothing spent, it costs a plain read or write. */
+  spend(work: Work, times?: number): void;
   /** Counts the request as a failed attempt, towards throttling. */
   suspicious(reply: Reply): Reply;
 }
@@ -25,6 +27,8 @@ export interface Route {
   run(context: Context): Reply;
   failures?: Partial<Record<FailureKind, Refusal>>;
   needsTrash?: boolean;
+  /** The oldest release that has it. */
+  since?: Release;
 }
 
 export const success = (content: { item?: unknown; data?: unknown } = {}): Reply =>

@@ -1,7 +1,6 @@
 import { liveBookmarks } from '../data/listing';
 import { countTags, renameTag } from '../data/tags';
 import { json, type Reply } from '../protocol';
-import { COST } from '../switches';
 import { refuse, success, type Context, type Route } from './route';
 
 const oldName = ({ path, params }: Context) => path[0] ?? params.text('old_name');
@@ -13,10 +12,8 @@ function rename(context: Context): Reply {
   return success();
 }
 
-function remove(context: Context): Reply {
-  const name = oldName(context);
-  if (!name) return json([], 400);
-  renameTag(context.store, context.user, name, null);
+function remove({ store, user, path }: Context): Reply {
+  renameTag(store, user, path[0] ?? '', null);
   return success();
 }
 
@@ -24,12 +21,14 @@ export const tagRoutes: Route[] = [
   {
     name: 'GET tag',
     run({ store, user, params, spend }: Context): Reply {
-      const bookmarks = liveBookmarks(store, user);
-      spend(bookmarks.length * COST.tagsPerStoredBookmark);
-      const counts = countTags(bookmarks);
+      spend('tags');
+      const counts = countTags(liveBookmarks(store, user));
       return json(params.flag('count') ? counts : counts.map(({ name }) => name).sort());
     },
   },
-  ...['POST tag', 'POST tag/{name}', 'PUT tag/{name}'].map((name) => ({ name, run: rename })),
-  ...['DELETE tag', 'DELETE tag/{name}'].map((name) => ({ name, run: remove })),
+  // Of several routes to one action only the last works, unless each has a name of its own. `DELETE tag` never has.
+  { name: 'POST tag', since: '16.2', run: rename },
+  { name: 'POST tag/{name}', since: '16.2', run: rename },
+  { name: 'PUT tag/{name}', run: rename },
+  { name: 'DELETE tag/{name}', run: remove },
 ];

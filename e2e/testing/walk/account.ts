@@ -16,7 +16,7 @@ export async function connect({ phone, stop, press, button, text, field }: Walke
 
   const [tab] = await Promise.all([phone.context.waitForEvent('page'), press('Connect')]);
   await stop('Connect, waiting', text('Waiting for approval'));
-  await tab.getByRole('button', { name: 'Grant access' }).click({ noWaitAfter: true });
+  await tab.getByRole('button', { name: 'Grant access', exact: true }).click({ noWaitAfter: true });
   await phone.page.bringToFront();
   await button('synced').waitFor();
 }

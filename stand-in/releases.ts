@@ -1,0 +1,7 @@
+/** The releases of Bookmarks that the stand-in can play. Every Nextcloud before 32 runs 15 or less. */
+export const RELEASES = ['15.2', '16.1.3', '16.2'] as const;
+
+export type Release = (typeof RELEASES)[number];
+
+export const isBefore = (release: Release, other: Release): boolean =>
+  RELEASES.indexOf(release) < RELEASES.indexOf(other);
