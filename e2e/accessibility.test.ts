@@ -28,7 +28,7 @@ test.for([{ device: 'phone' }, { device: 'tablet', viewport: VIEWPORTS.tablet, l
 
 test('a target that is too small, and a text that is too pale, are found', async () => {
   const phone = await openPhone();
-  await phone.button('Connect').evaluate(({ style }) => void (style.cssText = 'min-height: 0; height: 47px'));
+  await phone.button('Connect').evaluate(({ style }) => void (style.cssText = 'height: 47px'));
   expect(await smallTargets(phone)).toEqual([expect.stringMatching(/^"Connect" is \d+ by 47$/)]);
   await phone
     .button('Connect')

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLargeText } from './accessibility';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { unreachableIf, useLargeText } from './accessibility';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { makeStyles } from './theme';
+import { useColors } from './theme';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -34,7 +35,6 @@ const MAX_LINES = 5;
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, detail, icon, value, onPress, kind = 'button', checked = false, destructive, disabled } = props;
-  const styles = useStyles();
   const large = useLargeText();
   const valueBelow = large && (value?.length ?? 0) > SHORT_VALUE;
   const valueText = !!value && <Text variant="detail">{value}</Text>;
@@ -83,7 +83,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 }
 
 function Mark({ kind, checked }: Required<Pick<ListRowProps, 'kind' | 'checked'>>): ReactNode {
-  const styles = useStyles();
+  const { outline } = useColors();
   const tone = checked ? 'primary' : 'secondaryText';
   switch (kind) {
     case 'link':
@@ -93,10 +93,10 @@ function Mark({ kind, checked }: Required<Pick<ListRowProps, 'kind' | 'checked'>
     case 'checkbox':
       return <Icon name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={tone} />;
     case 'switch':
-      // Only a drawing: the whole row is the switch, and a real one inside it would be a second control.
+      // Only a drawing: the whole row is the switch, and must be the only control.
       return (
-        <View style={[styles.track, checked && styles.trackOn]}>
-          <View style={checked ? styles.thumbOn : styles.thumb} />
+        <View {...unreachableIf(true)} style={styles.untouchable}>
+          <Switch value={checked} {...(!checked && { trackColor: { false: outline } })} />
         </View>
       );
     default:
@@ -104,22 +104,12 @@ function Mark({ kind, checked }: Required<Pick<ListRowProps, 'kind' | 'checked'>
   }
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
   // As wide as its text, so that a right-to-left name stays beside its icon.
   title: { alignSelf: 'flex-start', maxWidth: '100%' },
   content: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 14, paddingEnd: 16, paddingVertical: 10 },
   disabled: { opacity: 0.38 },
-  track: {
-    width: 48,
-    height: 28,
-    borderRadius: 14,
-    borderWidth: 2,
-    borderColor: colors.outline,
-    justifyContent: 'center',
-  },
-  trackOn: { backgroundColor: colors.primary, borderColor: colors.primary },
-  thumb: { width: 14, height: 14, borderRadius: 7, marginStart: 5, backgroundColor: colors.outline },
-  thumbOn: { width: 20, height: 20, borderRadius: 10, marginStart: 22, backgroundColor: colors.onPrimary },
-}));
+  untouchable: { pointerEvents: 'none' },
+});

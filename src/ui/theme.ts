@@ -79,6 +79,10 @@ function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       outline: colors.outline,
       outlineVariant: colors.hairline,
       error: colors.error,
+      surfaceDisabled: colors.hairline,
+      inverseSurface: colors.inverse,
+      inverseOnSurface: colors.onInverse,
+      inversePrimary: colors.inversePrimary,
     },
   };
 }

@@ -6,7 +6,7 @@ const TARGET = 48;
 export function smallTargets({ page }: Phone): Promise<string[]> {
   const roles = ['button', 'link', 'checkbox', 'radio', 'switch', 'menuitem', 'tab'].map((role) => `[role=${role}]`);
   return page
-    .locator(`:is(button, a, input, textarea, ${roles}):not([data-testid=article] *)`)
+    .locator(`:is(button, a, input, textarea, ${roles}):not([data-testid=article] *, [role=switch] [inert] *)`)
     .filter({ visible: true })
     .evaluateAll(
       (controls: HTMLElement[], least) =>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { heading, useLargeText } from '../accessibility';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -26,22 +27,26 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const large = useLargeText();
   return (
     <Overlay label={title} shape="dialog" onDismiss={onDismiss}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text variant={large ? 'title' : 'heading'} numberOfLines={5} {...heading(2)}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Dialog.Title numberOfLines={5} {...heading(2)} style={[styles.title, large && styles.smallTitle]}>
           {title}
-        </Text>
-        {!!message && <Text tone="secondaryText">{message}</Text>}
-        {children}
-        <View style={styles.actions}>
+        </Dialog.Title>
+        <Dialog.Content style={styles.content}>
+          {!!message && <Text tone="secondaryText">{message}</Text>}
+          {children}
+        </Dialog.Content>
+        <Dialog.Actions style={styles.actions}>
           <Button mode="text" label={cancelLabel ?? t`Cancel`} onPress={onDismiss} />
           <Button label={confirmLabel} destructive={destructive} onPress={onConfirm} />
-        </View>
+        </Dialog.Actions>
       </ScrollView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: 20, paddingBottom: 16, gap: 12 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 8 },
+  title: { marginTop: 20, marginBottom: 12, marginHorizontal: 20, fontSize: 20, lineHeight: 26, fontWeight: '600' },
+  smallTitle: { fontSize: 16, lineHeight: 21 },
+  content: { paddingHorizontal: 20, paddingBottom: 20, gap: 12 },
+  actions: { flexWrap: 'wrap', rowGap: 8, paddingHorizontal: 20, paddingBottom: 16 },
 });

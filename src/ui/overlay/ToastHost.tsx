@@ -1,91 +1,92 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../AboveKeyboard';
-import { useAnnouncement } from '../accessibility';
+import { useAnnouncement, useLargeText } from '../accessibility';
 import { Text } from '../Text';
-import { FLOATING_SHADOW, GUTTER, makeStyles, RADIUS } from '../theme';
-import { Touchable } from '../Touchable';
+import { GUTTER, RADIUS, TOUCH_TARGET } from '../theme';
 import { useOverlayStack } from './stack';
-import { hideToast, useClearances, useToast, useToastHeight } from './toast';
+import { hideAllToasts, hideToast, useClearances, useToastHeight, useToasts, type Toast } from './toast';
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_ACTION_MS = 10_000;
+/** One toast often takes another's place, which a fade would turn into a flicker. */
+const AT_ONCE = { animation: { scale: 0 } };
 
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
-  const { toast } = useToast();
+  const { toasts } = useToasts();
   const insets = useSafeAreaInsets();
   const clearance = useClearances((heights) => Math.max(0, ...Object.values(heights)));
   // At the bottom it would cover a sheet's last row.
   const atTop = useOverlayStack(({ ids }) => ids.length > 0);
-  const action = toast?.action;
-  useAnnouncement(toast?.text);
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
   // Each account has a host of its own, and an Undo must not outlive its library.
-  useEffect(() => hideToast, []);
+  useEffect(() => hideAllToasts, []);
 
   return (
     <AboveKeyboard style={[styles.layer, atTop && styles.atTop]}>
       <View
         role="status"
         onLayout={({ nativeEvent }) => useToastHeight.setState(nativeEvent.layout.height)}
-        style={[styles.slot, { marginTop: insets.top, marginBottom: insets.bottom + clearance }]}
+        style={[
+          styles.slot,
+          atTop && styles.downwards,
+          { marginTop: insets.top, marginBottom: insets.bottom + clearance },
+        ]}
       >
-        {toast && (
-          <View style={[styles.toast, !action && styles.untouchable]} testID="toast">
-            <Text tone="onInverse" style={styles.text}>
-              {toast.text}
-            </Text>
-            {action && (
-              <Touchable
-                label={action.label}
-                style={styles.action}
-                onPress={() => {
-                  hideToast();
-                  action.onPress();
-                }}
-              >
-                <Text variant="label" tone="inversePrimary">
-                  {action.label}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        )}
+        {toasts.map((toast) => (
+          <ShownToast key={toast.id} {...toast} />
+        ))}
       </View>
     </AboveKeyboard>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  layer: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    right: 0,
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+function ShownToast({ id, text, action }: Toast): ReactNode {
+  const large = useLargeText();
+  useAnnouncement(text);
+  return (
+    <View style={[styles.toast, !action && styles.untouchable]} testID="toast">
+      <Snackbar
+        visible
+        duration={action ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
+        onDismiss={() => hideToast(id)}
+        action={
+          action && {
+            label: action.label,
+            onPress: () => void action.onPress(),
+            style: styles.action,
+            contentStyle: styles.target,
+            labelStyle: styles.label,
+          }
+        }
+        accessibilityLiveRegion="none"
+        theme={AT_ONCE}
+        wrapperStyle={styles.inFlow}
+        style={[styles.bar, large && styles.stacked]}
+        contentStyle={[styles.words, large && styles.ownHeight]}
+      >
+        <Text tone="onInverse" style={styles.text}>
+          {text}
+        </Text>
+      </Snackbar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   atTop: { justifyContent: 'flex-start' },
-  slot: { alignItems: 'center', padding: GUTTER, pointerEvents: 'box-none' },
-  toast: {
-    width: '100%',
-    maxWidth: 480,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.inverse,
-    boxShadow: FLOATING_SHADOW,
-  },
+  // The first is nearest to the edge, so that an Undo does not move when a message comes and goes.
+  slot: { flexDirection: 'column-reverse', alignItems: 'center', gap: 8, padding: GUTTER, pointerEvents: 'box-none' },
+  downwards: { flexDirection: 'column' },
+  toast: { width: '100%', maxWidth: 480 },
   untouchable: { pointerEvents: 'none' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, fontSize: 15, paddingHorizontal: 16, paddingVertical: 13 },
-  action: { paddingHorizontal: 16, borderRadius: RADIUS.button },
-}));
+  inFlow: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
+  bar: { margin: 0, borderRadius: RADIUS.button },
+  stacked: { flexDirection: 'column' },
+  words: { marginVertical: 13 },
+  ownHeight: { flex: 0, flexBasis: 'auto' },
+  text: { fontSize: 15 },
+  action: { marginRight: 0, borderRadius: RADIUS.button },
+  target: { minHeight: TOUCH_TARGET, paddingHorizontal: 4 },
+  label: { fontWeight: '600' },
+});

@@ -3,14 +3,34 @@ import { create } from 'zustand';
 import { ActiveScreen } from '../activeScreen';
 import type { Action } from '../Button';
 
-export const useToast = create<{ toast: { text: string; action?: Action } | null }>(() => ({ toast: null }));
-
-export function showToast(text: string, action?: Action): void {
-  useToast.setState({ toast: { text, action } });
+export interface Toast {
+  id: number;
+  text: string;
+  action?: Action;
 }
 
-export function hideToast(): void {
-  useToast.setState({ toast: null });
+/** Those with an action come first. */
+export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+
+let lastId = 0;
+
+/**
+ * Takes the place of the message on show, but leaves an action on offer, unless it offers the same one: only the last
+ * change can be undone, so there is never more than one Undo.
+ */
+export function showToast(text: string, action?: Action): void {
+  useToasts.setState(({ toasts }) => {
+    const offers = toasts.filter((shown) => shown.action && shown.action.label !== action?.label);
+    return { toasts: [...offers, { id: ++lastId, text, action }] };
+  });
+}
+
+export function hideToast(id: number): void {
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((shown) => shown.id !== id) }));
+}
+
+export function hideAllToasts(): void {
+  useToasts.setState({ toasts: [] });
 }
 
 export const useClearances = create<Record<string, number>>(() => ({}));
@@ -30,7 +50,7 @@ export function useToastClearance(ownHeight: number): void {
   }, [active, height, id]);
 }
 
-/** Of the toast on show with its margins, or else of the margins alone. */
+/** Of the toasts on show with their margins, or else of the margins alone. */
 export const useToastHeight = create(() => 0);
 
 /** The room to leave for toasts. It never shrinks, so that no row moves from under a finger. */
