@@ -70,22 +70,13 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: FACE_ID_TEXT, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ICON_BLUE }],
     ['expo-sqlite', { useSQLCipher: true }],
-    [
-      'expo-share-intent',
-      {
-        androidIntentFilters: ['text/plain'],
-        iosShareExtensionName: 'Save to Tassel',
-        iosActivationRules: {
-          NSExtensionActivationSupportsText: true,
-          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
-          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
-        },
-      },
-    ],
     './plugins/withAndroidPrivacy.js',
+    './plugins/withHttpClient.js',
     './plugins/withIosPrivacy.js',
     './plugins/withNetworkSecurity.js',
+    './plugins/withoutDownloads.js',
     './plugins/withShareActivity.js',
+    './plugins/withShareTarget.js',
   ],
 };
 

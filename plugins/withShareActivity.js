@@ -2,6 +2,8 @@ const { withMainActivity } = require('expo/config-plugins');
 const { replaceOrFail } = require('./editing');
 
 const IMPORTS = `import android.content.Intent
+import android.net.Uri
+import android.os.Parcelable
 import expo.modules.shareintent.ExpoShareIntentSingleton
 `;
 
@@ -18,17 +20,25 @@ const METHODS = `override fun onNewIntent(intent: Intent) {
   // Both name this activity: opened inside another app's task, expo-share-intent sends them on to the app's own.
   private fun holdShare(source: Intent, isReplay: Boolean): Intent {
     if (source.action != Intent.ACTION_SEND) return source
-    if (!isReplay) {
-      val text: String = source.getCharSequenceExtra(Intent.EXTRA_TEXT)?.toString() ?: ""
-      val subject: String = source.getCharSequenceExtra(Intent.EXTRA_SUBJECT)?.toString() ?: ""
-      val title: String = source.getCharSequenceExtra(Intent.EXTRA_TITLE)?.toString() ?: ""
-      ExpoShareIntentSingleton.intent = Intent(Intent.ACTION_SEND)
-        .setComponent(componentName)
-        .setType("text/plain")
-        .putExtra(Intent.EXTRA_TEXT, text)
-        .putExtra(Intent.EXTRA_TITLE, if (subject.isBlank()) title else subject)
-    }
+    if (!isReplay) ExpoShareIntentSingleton.intent = plainShare(source).setComponent(componentName)
     return Intent(Intent.ACTION_MAIN).setComponent(componentName)
+  }
+
+  // A file becomes a VIEW, whose address the library passes on unread. A link may come with a picture of its page.
+  private fun plainShare(source: Intent): Intent {
+    val text: String = source.getCharSequenceExtra(Intent.EXTRA_TEXT)?.toString() ?: ""
+    val subject: String = source.getCharSequenceExtra(Intent.EXTRA_SUBJECT)?.toString() ?: ""
+    val title: String = source.getCharSequenceExtra(Intent.EXTRA_TITLE)?.toString() ?: ""
+    val stream: Uri? = source.getParcelableExtra<Parcelable>(Intent.EXTRA_STREAM) as? Uri
+    if (stream != null && !text.contains("://")) {
+      return Intent(Intent.ACTION_VIEW)
+        .setDataAndType(stream, "text/plain")
+        .addFlags(Intent.FLAG_GRANT_READ_URI_PERMISSION)
+    }
+    return Intent(Intent.ACTION_SEND)
+      .setType("text/plain")
+      .putExtra(Intent.EXTRA_TEXT, text)
+      .putExtra(Intent.EXTRA_TITLE, if (subject.isBlank()) title else subject)
   }
 
   // Finishing the activity would lose a form that is open under the share.
