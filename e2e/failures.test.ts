@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { connectedPhone, expectAccessible, type Phone } from './testing';
 import { libraryOf, onServer } from './testing/libraries';
 import { listOf } from './testing/list';
-import { openFromSettings, pressInDialog } from './testing/steps';
+import { openFromBrowse, pressInDialog } from './testing/steps';
 
 const LIBRARY = libraryOf(
   [
@@ -35,7 +35,7 @@ test('each screen says when the library cannot be read, and tries again', async 
   await expect.poll(() => phone.nextcloud.web.trashed().length).toBe(1);
   const fail = await breakableDatabase(phone);
   await phone.synced();
-  await phone.button('Settings').click();
+  await openFromBrowse(phone);
   const screens = {
     Tags: 'bread',
     Duplicates: 'No duplicates',
@@ -43,6 +43,11 @@ test('each screen says when the library cannot be read, and tries again', async 
     'Pending changes': 'Nothing is waiting',
   };
   for (const [row, content] of Object.entries(screens)) {
+    if (row === 'Pending changes') {
+      await phone.page.getByTestId('tab-bookmarks').click();
+      await phone.button('Settings').click();
+    }
+    await phone.button(row).waitFor();
     await fail('.');
     await phone.button(row).click();
     await phone.see(READ_FAILED);
@@ -67,7 +72,7 @@ test('a link can be saved while the folders cannot be read', async () => {
   await phone.button('Save').click();
   await expect.poll(() => onServer(phone, 'https://example.org/oats')?.folders).toEqual(['']);
 
-  await openFromSettings(phone, 'Folders');
+  await openFromBrowse(phone);
   await phone.see(READ_FAILED);
   await expectAccessible(phone);
   await fail('');
@@ -84,7 +89,7 @@ test('a screen or sheet that throws while it is drawn leaves the rest of the app
       Object.defineProperty(numbers, 'format', value ? { get: () => undefined } : window.format);
     }, broken);
 
-  await phone.button('Settings').click();
+  await openFromBrowse(phone);
   await phone.button('Tags').waitFor();
   await breakNumbers(true);
   await phone.button('Tags').click();
@@ -95,6 +100,7 @@ test('a screen or sheet that throws while it is drawn leaves the rest of the app
   await phone.button('bread').click();
 
   await phone.see('1 bookmark');
+  await phone.page.getByTestId('tab-bookmarks').click();
   await breakNumbers(true);
   await phone.button('Browse filters').click();
   await phone.see(CRASHED);

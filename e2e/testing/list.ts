@@ -11,9 +11,11 @@ export function listOf({ page, cards }: Phone) {
     chip: (name: string) => page.getByTestId('filter-chip').and(exactly('button', name)),
     status: () => page.getByTestId('sync-status').innerText(),
     titles: () =>
-      cards.evaluateAll((elements) =>
-        elements.map((element) => element.querySelector('[aria-label]')?.getAttribute('aria-label')),
-      ),
+      cards
+        .filter({ visible: true })
+        .evaluateAll((elements) =>
+          elements.map((element) => element.querySelector('[aria-label]')?.getAttribute('aria-label')),
+        ),
     openMenu: (title: string) => card(title).getByRole('button', { name: 'More actions' }).click(),
     async choose(title: string, item: string) {
       await this.openMenu(title);

@@ -13,5 +13,11 @@ export async function openFromSettings(phone: Phone, row: string) {
   await phone.button(row).click();
 }
 
+/** Goes to Browse, and from there into each of these in turn. */
+export async function openFromBrowse(phone: Phone, ...rows: string[]) {
+  await phone.page.getByTestId('tab-browse').click();
+  for (const row of rows) await phone.button(row).click();
+}
+
 export const pressInDialog = (phone: Phone, name: string) =>
   phone.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

@@ -3,8 +3,9 @@ import { scaleFonts } from '../fontScale';
 import type { Language } from '../language';
 import { VIEWPORTS, type Phone } from '../phone';
 import { connect, lock, signOut } from './account';
+import { explore, organise } from './browse';
 import { browse, read, select } from './list';
-import { organise, settings, transfer } from './settings';
+import { settings, transfer } from './settings';
 import { readOnly, save, syncTrouble } from './editing';
 import { cannotOpen, changeAccount, massChanges } from './rare';
 import { usersWords } from './usersWords';
@@ -14,12 +15,12 @@ import { createWalker } from './walker';
 export const WALK_TIMEOUT = 600_000;
 
 const EVERY_LEG = [
-  ...[connect, browse, select, read, save, readOnly, syncTrouble, settings, organise, transfer, lock, signOut],
+  ...[connect, browse, select, read, explore, save, readOnly, syncTrouble, organise, settings, transfer, lock, signOut],
   ...[massChanges, changeAccount, cannotOpen],
 ];
 
 /** What a wide screen lays out differently: the list with the Reader beside it. */
-export const TWO_PANE_LEGS = [connect, select, read];
+export const TWO_PANE_LEGS = [connect, select, read, explore];
 
 export interface Stop {
   name: string;

@@ -2,18 +2,17 @@ import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
 /** Starts from an empty library. */
-export async function massChanges({ phone, say, stop, press, button, dialog }: Walker) {
+export async function massChanges({ phone, say, stop, press, tab, button, dialog }: Walker) {
   const { web } = phone.nextcloud;
   for (let at = 0; at < 60; at++) web.add({ url: `${TYPED.url}/${at % 30}?utm_source=${at}`, title: TYPED.title });
   await phone.page.reload();
   await phone.cards.first().waitFor();
-  await press('Settings');
+  await tab('browse');
   await press('Duplicates');
   await press('Merge all');
   await stop('Merge all?', dialog);
   await press('Cancel');
-  await press('Back');
-  await press('Back');
+  await tab('bookmarks');
   await phone.page.getByRole('button', { name: say('synced') }).waitFor();
 
   for (const { id } of web.bookmarks()) web.destroy(id);

@@ -20,46 +20,6 @@ export async function settings({ phone, stop, press, button, dialog }: Walker) {
   await press('Back');
 }
 
-export async function organise({ phone, stop, press, choose, field, text, dialog }: Walker) {
-  async function tidy(screen: string, search: string, name: string, sheets: string[]) {
-    const openMenu = () => press('Actions for {name}', { name });
-    await press(screen);
-    await stop(screen, field(search));
-    await field(search).fill(name);
-    await openMenu();
-    await stop(`${screen}, menu`, dialog);
-    for (const sheet of sheets) {
-      await choose(sheet);
-      await stop(`${screen}, ${sheet}`, dialog);
-      await press('Close');
-      await openMenu();
-    }
-    await choose('Delete');
-    await stop(`${screen}, Delete?`, dialog);
-    await press('Delete');
-    await press('Back');
-  }
-  await tidy('Folders', 'Find a folder', 'Garden', ['Rename', 'Move']);
-  await tidy('Tags', 'Find a tag', 'reading', ['Rename', 'Merge']);
-
-  await press('Duplicates');
-  await stop('Duplicates', text('Review'));
-  await text('Review').click();
-  await stop('Duplicates, merge', dialog);
-  await press('Merge');
-  await stop('Duplicates, none', text('No duplicates'));
-  await press('Back');
-
-  await press('Trash');
-  await stop('Trash', phone.page.getByTestId('trash-item'));
-  await press('Empty the trash');
-  await stop('Empty the trash?', text('Folders stay in the trash. Delete those in Nextcloud on the web.'));
-  await press('Delete for ever');
-  await press('Restore {name}', { name: 'Garden' });
-  await stop('Trash, empty', text('The trash is empty'));
-  await press('Back');
-}
-
 export async function transfer({ phone, stop, press, button, text }: Walker) {
   async function chooseFile(pressing: string, content: string) {
     const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), press(pressing)]);

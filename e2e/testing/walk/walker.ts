@@ -36,6 +36,7 @@ export function createWalker(phone: Phone, { say }: Language, onStop: (name: str
     field,
     dialog,
     press: (message: string, values?: object) => button(message, values).click(),
+    tab: (name: string) => page.getByTestId(`tab-${name}`).click(),
     choose: (message: string) => control('menuitem', say(message)).click(),
     type: (message: string, value: string) => field(message).fill(value),
     /** Has the screen inspected, once it shows `sign`. */

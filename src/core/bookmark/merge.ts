@@ -5,8 +5,20 @@ import { removeTracking } from '@/core/links/tracking';
 /** Every note once. One that another already holds as a whole paragraph is not repeated. */
 export function joinNotes(notes: readonly string[]): string {
   const distinct = [...new Set(notes.map((note) => note.trim()))].filter(Boolean);
+  const notesWithLine = new Map<string, string[]>();
+  for (const note of distinct) {
+    for (const line of new Set(note.split('\n'))) {
+      if (!notesWithLine.has(line)) notesWithLine.set(line, []);
+      notesWithLine.get(line)!.push(note);
+    }
+  }
+  // Only those that share its rarest line can hold it, which spares comparing each with all.
   const heldByAnother = (note: string): boolean =>
-    distinct.some((other) => other !== note && `\n${other}\n`.includes(`\n${note}\n`));
+    note
+      .split('\n')
+      .map((line) => notesWithLine.get(line)!)
+      .reduce((fewest, others) => (others.length < fewest.length ? others : fewest))
+      .some((other) => other !== note && `\n${other}\n`.includes(`\n${note}\n`));
   return distinct.filter((note) => !heldByAnother(note)).join('\n\n');
 }
 

@@ -1,4 +1,4 @@
-import { tagKey } from '@/core/bookmark/tags';
+import { addTags, tagKey } from '@/core/bookmark/tags';
 import { ROOT_FOLDER, type BookmarkContent, type FolderId } from '@/core/bookmark/model';
 import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from '@/core/outbox';
 
@@ -67,9 +67,11 @@ function applyTagOp(tags: string[], op: TagOp): string[] {
 export const hasTag = (tags: readonly string[], name: string): boolean => tags.map(tagKey).includes(tagKey(name));
 
 export function changeTags(tags: readonly string[], add: readonly string[], remove: readonly string[]): string[] {
-  const result = tags.filter((tag) => !hasTag(remove, tag));
-  for (const tag of add) if (!hasTag(result, tag)) result.push(tag);
-  return result;
+  const removed = new Set(remove.map(tagKey));
+  return addTags(
+    tags.filter((tag) => !removed.has(tagKey(tag))),
+    add,
+  );
 }
 
 /** The top level is where a link goes when no folder is chosen, so it adds nothing to a link that is filed. */

@@ -1,22 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, TextField, useLargeText } from '@/ui';
+import { GUTTER, TextField, useLargeText, type TextFieldHandle } from '@/ui';
 
 /** Narrows the list under it. */
 export function FindField({
   label,
   value,
   onChange,
+  ref,
 }: {
   label: string;
   value: string;
   onChange(text: string): void;
+  ref?: Ref<TextFieldHandle>;
 }): ReactNode {
   // Enlarged, the label would not fit into the field.
   const hideLabel = !useLargeText();
   return (
     <View style={styles.field}>
       <TextField
+        ref={ref}
         label={label}
         hideLabel={hideLabel}
         icon="magnify"

@@ -1,30 +1,39 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BookmarkId, Selection } from '@/core';
+import type { BookmarkId, BookmarkQuery, FolderId, Selection } from '@/core';
 import type { SharedText } from '@/device/types';
 
 export type { SharedText };
 
+export type BrowseRoutes = {
+  Overview: undefined;
+  Folder: { folderId: FolderId };
+  Filtered: { collection: 'starred' | 'unfiled' | 'untagged' | 'broken' } | { title: string; query: BookmarkQuery };
+  Tags: undefined;
+  Sites: undefined;
+  Duplicates: undefined;
+  Trash: undefined;
+};
+
 export type TabRoutes = {
   Bookmarks: undefined;
   ReadLater: undefined;
-  Browse: undefined;
+  Browse: NavigatorScreenParams<BrowseRoutes> | undefined;
 };
 
 export type Routes = {
   Connect: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Save: { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | undefined;
+  Save:
+    { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | { folderId?: FolderId } | undefined;
   Reader: { bookmarkId: BookmarkId; view?: 'article' };
   Settings: undefined;
   Pending: undefined;
   Licences: undefined;
-  Folders: undefined;
-  Tags: undefined;
-  Duplicates: undefined;
-  Trash: undefined;
   Import: undefined;
   Export: { selection: Selection } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type BrowseScreenProps<Name extends keyof BrowseRoutes> = NativeStackScreenProps<BrowseRoutes, Name>;

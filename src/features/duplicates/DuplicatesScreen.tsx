@@ -6,7 +6,7 @@ import { parseText, proposeMerge, type Copies } from '@/core';
 import { Column } from '@/features/common/Column';
 import { BookmarkSummary } from '@/features/bookmark/BookmarkSummary';
 import { Loaded } from '@/features/common/Loaded';
-import type { ScreenProps } from '@/features/common/routes';
+import type { BrowseScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { Button, Card, Divider, EmptyState, GUTTER, Screen, Text, VirtualList } from '@/ui';
 import { MergeAllButton } from './MergeAllButton';
@@ -15,20 +15,27 @@ import { MergeSheet } from './MergeSheet';
 const FIRST_PAGE = 40;
 const COPIES_SHOWN = 4;
 
-const notesFit = (copies: Copies): boolean => parseText(proposeMerge(copies).description).ok;
+interface Duplicate {
+  copies: Copies;
+  notesFit: boolean;
+}
 
-export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): ReactNode {
+export function DuplicatesScreen({ navigation }: BrowseScreenProps<'Duplicates'>): ReactNode {
   const { t } = useLingui();
   const [limit, setLimit] = useState(FIRST_PAGE);
   const [merging, setMerging] = useState<Copies>();
   const read = useLibraryQuery(
     ['bookmarks'],
     ['duplicates', limit],
-    ({ library }) => library.bookmarks.duplicateGroups(limit),
+    async ({ library }): Promise<Duplicate[]> =>
+      (await library.bookmarks.duplicateGroups(limit)).map((copies) => ({
+        copies,
+        notesFit: parseText(proposeMerge(copies).description).ok,
+      })),
     { keepPrevious: true },
   );
 
-  const several = (read.data ?? []).filter(notesFit).length > 1;
+  const several = (read.data ?? []).filter(({ notesFit }) => notesFit).length > 1;
 
   return (
     <Screen title={t`Duplicates`} onBack={navigation.goBack} footer={several && <MergeAllButton />}>
@@ -44,8 +51,8 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
             ) : (
               <VirtualList
                 data={groups}
-                keyExtractor={([first]) => String(first.id)}
-                renderItem={({ item }) => <Group copies={item} onReview={() => setMerging(item)} />}
+                keyExtractor={({ copies: [first] }) => String(first.id)}
+                renderItem={({ item }) => <Group {...item} onReview={() => setMerging(item.copies)} />}
                 onEndReached={() => groups.length === limit && setLimit(limit * 2)}
                 maintainVisibleContentPosition={{ disabled: true }}
               />
@@ -58,7 +65,7 @@ export function DuplicatesScreen({ navigation }: ScreenProps<'Duplicates'>): Rea
   );
 }
 
-function Group({ copies, onReview }: { copies: Copies; onReview(): void }): ReactNode {
+function Group({ copies, notesFit, onReview }: Duplicate & { onReview(): void }): ReactNode {
   const { t } = useLingui();
   const count = copies.length;
   const name = copies[0].title || copies[0].url;
@@ -73,7 +80,7 @@ function Group({ copies, onReview }: { copies: Copies; onReview(): void }): Reac
         ))}
         <View style={styles.footer}>
           <Text variant="label" tone="secondaryText">
-            {notesFit(copies) ? plural(count, { one: '# copy', other: '# copies' }) : t`The descriptions won't fit`}
+            {notesFit ? plural(count, { one: '# copy', other: '# copies' }) : t`The descriptions won't fit`}
           </Text>
           <Button
             label={t`Review`}

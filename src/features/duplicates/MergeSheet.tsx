@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { hasOwnTitle, joinNotes, parseText, proposeMerge, uniqueTags, type BookmarkId, type Copies } from '@/core';
 import { Filing } from '@/features/bookmark/BookmarkSummary';
 import { textProblemText } from '@/features/bookmark/problemText';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
 import { useSheetText, type SheetText } from '@/features/common/useSheetText';
 import { useWorkspace } from '@/features/account/workspace';
-import { Button, Card, Chip, ListRow, Sheet, showToast, Text, TextField } from '@/ui';
-
-// Copies differ at the end of their address, so a long one loses its middle.
-const withoutMiddle = (url: string): string => url.replace(/^(.{30}).{2,}(.{40})$/su, '$1…$2');
+import { Button, Sheet, showToast, Text, TextField } from '@/ui';
+import { OtherTitles, UrlChoice } from './MergeChoices';
 
 interface Merge {
   keepId: BookmarkId;
@@ -25,7 +23,7 @@ interface MergeSheetProps {
 
 export function MergeSheet({ copies, onDismiss }: MergeSheetProps): ReactNode {
   const { t } = useLingui();
-  const { keep, ...proposed } = proposeMerge(copies);
+  const { keep, ...proposed } = useMemo(() => proposeMerge(copies), [copies]);
   const text = useSheetText<Merge>({ keepId: keep.id, ...proposed }, onDismiss);
   return (
     <Sheet title={t`Make one bookmark`} tall onDismiss={text.dismiss}>
@@ -38,12 +36,23 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
   const { t } = useLingui();
   const { library, sync } = useWorkspace();
   const [merge, setMerge] = useState(text.read);
-  const [seenNotes, setSeenNotes] = useState(() => copies.map((copy) => copy.description));
+  const [proposedId] = useState(merge.keepId);
+  const [seenNotes, setSeenNotes] = useState(() => new Set(copies.map((copy) => copy.description)));
   const [busy, setBusy] = useState(false);
   const title = parseText(merge.title);
   const description = parseText(merge.description);
-  const otherTitles = [...new Set(copies.filter(hasOwnTitle).map((copy) => copy.title))].filter(
-    (other) => other !== merge.title,
+  const offered = useMemo(
+    () => ({
+      copies: [...new Set([...copies.filter(({ id }) => id === proposedId), ...copies])],
+      titles: [...new Set(copies.filter(hasOwnTitle).map((copy) => copy.title))],
+      filing: (
+        <Filing
+          tags={uniqueTags(copies.flatMap(({ tags }) => tags))}
+          folderIds={[...new Set(copies.flatMap(({ folderIds }) => folderIds))]}
+        />
+      ),
+    }),
+    [copies, proposedId],
   );
 
   function change(part: Partial<Merge>): void {
@@ -57,9 +66,9 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
     await runEdit(async () => {
       const ids = copies.map(({ id }) => id);
       const now = await library.bookmarks.getMany(ids);
-      const unseen = now.map((copy) => copy.description).filter((note) => note !== '' && !seenNotes.includes(note));
+      const unseen = now.map((copy) => copy.description).filter((note) => note !== '' && !seenNotes.has(note));
       if (unseen.length > 0) {
-        setSeenNotes([...seenNotes, ...unseen]);
+        setSeenNotes(new Set([...seenNotes, ...unseen]));
         change({ description: joinNotes([merge.description, ...unseen]) });
         return showToast(t`A description changed on the server and has been added. Check it, then merge.`);
       }
@@ -78,30 +87,14 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         <Text variant="label" tone="secondaryText" aria-hidden>{t`URL to keep`}</Text>
-        <Card role="radiogroup" aria-label={t`URL to keep`}>
-          {copies.map(({ id, url }) => (
-            <ListRow
-              key={id}
-              kind="radio"
-              title={withoutMiddle(url)}
-              checked={id === merge.keepId}
-              onPress={() => change({ keepId: id })}
-            />
-          ))}
-        </Card>
+        <UrlChoice copies={offered.copies} chosen={merge.keepId} onChoose={(keepId) => change({ keepId })} />
         <TextField
           label={t`Title`}
           value={merge.title}
           onChangeText={(typed) => change({ title: typed })}
           error={title.ok ? null : textProblemText(title.problem, merge.title)}
         />
-        {otherTitles.length > 0 && (
-          <View style={styles.titles}>
-            {otherTitles.map((other) => (
-              <Chip key={other} label={other} icon="swap-vertical" onPress={() => change({ title: other })} />
-            ))}
-          </View>
-        )}
+        <OtherTitles titles={offered.titles} chosen={merge.title} onChoose={(other) => change({ title: other })} />
         <TextField
           label={t`Description`}
           multiline
@@ -109,10 +102,7 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
           onChangeText={(typed) => change({ description: typed })}
           error={description.ok ? null : textProblemText(description.problem, merge.description)}
         />
-        <Filing
-          tags={uniqueTags(copies.flatMap(({ tags }) => tags))}
-          folderIds={[...new Set(copies.flatMap(({ folderIds }) => folderIds))]}
-        />
+        {offered.filing}
         <Text variant="detail">
           {sync.status().hasTrash
             ? t`It gets every tag and folder. The other copies go to the trash.`
@@ -132,6 +122,5 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
 
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: 16, paddingVertical: 8, gap: 10 },
-  titles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -8 },
   merge: { marginHorizontal: 16, marginVertical: 8 },
 });

@@ -1,11 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ROOT_FOLDER, type FolderId } from '@/core';
 import { useFoldersRead, type Folders } from './useFolders';
-import { ListRow, type ListRowProps } from '@/ui';
+import { GUTTER, ListRow, SectionLabel, type ListRowProps } from '@/ui';
 import { Loaded } from '@/features/common/Loaded';
-import { ancestry, isReadOnly } from './folderNames';
-import { FolderTree } from './FolderTree';
+import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+import { ancestry, folderPath, folderTitle, isReadOnly } from './folderNames';
+import { FolderTree, SEARCHABLE_FROM } from './FolderTree';
+
+const RECENT_SHOWN = 4;
 
 export interface FolderChoicesProps {
   /** Marked as the present choice. */
@@ -19,20 +23,26 @@ export interface FolderChoicesProps {
 
 export function FolderChoices(props: FolderChoicesProps): ReactNode {
   const { t } = useLingui();
+  const { data: folders, isError } = useFoldersRead();
+  // Read once and waited for, so that no row moves from under a finger.
+  const recent = useLibraryQuery([], ['recent folders to choose'], ({ library }) =>
+    library.folders.recent(RECENT_SHOWN),
+  );
   return (
-    <Loaded read={useFoldersRead()} label={t`Loading folders`}>
-      {(folders) => <Choices {...props} folders={folders} />}
+    <Loaded read={{ data: recent.isPending ? undefined : folders, isError }} label={t`Loading folders`}>
+      {(read) => <Choices {...props} folders={read} recentIds={recent.data ?? []} />}
     </Loaded>
   );
 }
 
 function Choices({
   folders,
+  recentIds,
   chosen = [],
   moving,
   onChoose,
   onNewFolder,
-}: FolderChoicesProps & { folders: Folders }): ReactNode {
+}: FolderChoicesProps & { folders: Folders; recentIds: FolderId[] }): ReactNode {
   const { t } = useLingui();
   const option = (id: FolderId): Partial<ListRowProps> => ({
     testID: 'folder-option',
@@ -40,6 +50,12 @@ function Choices({
     onPress: () => onChoose(id),
     ...(chosen.includes(id) && { icon: 'check', value: t`Chosen` }),
   });
+  const recent = folders.tree.length < SEARCHABLE_FROM ? [] : recentIds.flatMap((id) => folders.byId.get(id) ?? []);
+  const label = (text: string): ReactNode => (
+    <View style={styles.label}>
+      <SectionLabel>{text}</SectionLabel>
+    </View>
+  );
   return (
     <FolderTree
       folders={folders}
@@ -50,9 +66,31 @@ function Choices({
           {onNewFolder && (
             <ListRow title={t`New folder`} icon="folder-plus-outline" onPress={() => onNewFolder(search)} />
           )}
+          {!search && recent.length > 0 && (
+            <>
+              {label(t`Recent`)}
+              {recent.map((folder) => {
+                const name = folderTitle(folder);
+                return (
+                  <ListRow
+                    key={folder.id}
+                    title={name}
+                    accessibleName={t`Recent: ${name}`}
+                    detail={folder.depth > 0 ? folderPath(folders, folder.parentId) : undefined}
+                    icon="history"
+                    {...option(folder.id)}
+                    testID="recent-folder"
+                  />
+                );
+              })}
+              {label(t`All folders`)}
+            </>
+          )}
           {!search && <ListRow title={t`Top level`} icon="home-outline" {...option(ROOT_FOLDER)} />}
         </>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ label: { paddingHorizontal: GUTTER, paddingBottom: 4 } });

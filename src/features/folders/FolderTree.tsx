@@ -9,7 +9,7 @@ import { accessText, folderIcon, folderPath, folderTitle } from './folderNames';
 import { useBranches } from './useBranches';
 import { useFolderSearch } from './useFolderSearch';
 
-const SEARCHABLE_FROM = 8;
+export const SEARCHABLE_FROM = 8;
 
 interface FolderTreeProps {
   folders: Folders;

@@ -3,12 +3,13 @@ import type { Folder, FolderId } from '@/core';
 import type { Folders } from './useFolders';
 import { ancestry } from './folderNames';
 
-const COLLAPSED_FROM = 60;
+/** A smaller tree is seen at a glance. */
+const COLLAPSED_FROM = 16;
 
 interface Branches {
   shown: Folder[];
   /** Null for a tree that is small enough to show whole. */
-  hasChildren: ReadonlySet<FolderId> | null;
+  hasChildren: Folders['children'] | null;
   isOpen(id: FolderId): boolean;
   toggle(id: FolderId): void;
 }
@@ -20,7 +21,6 @@ export function useBranches(folders: Folders, reveal: readonly FolderId[]): Bran
   const [opened, setOpened] = useState(
     () => new Set(reveal.flatMap((id) => ancestry(folders, id).map(({ parentId }) => parentId))),
   );
-  const hasChildren = useMemo(() => (large ? new Set(tree.map(({ parentId }) => parentId)) : null), [tree, large]);
   const shown = useMemo(() => {
     if (!large) return tree;
     const visible = new Set<FolderId>();
@@ -30,7 +30,7 @@ export function useBranches(folders: Folders, reveal: readonly FolderId[]): Bran
   }, [tree, large, opened]);
   return {
     shown,
-    hasChildren,
+    hasChildren: large ? folders.children : null,
     isOpen: (id) => opened.has(id),
     toggle(id) {
       const next = new Set(opened);

@@ -5,13 +5,24 @@ import { useLibraryQuery, type Read } from '@/features/common/useLibraryQuery';
 export interface Folders {
   tree: Folder[];
   byId: ReadonlyMap<FolderId, Folder>;
+  /** By name. A folder with none has no entry. */
+  children: ReadonlyMap<FolderId, Folder[]>;
+}
+
+function indexed(tree: Folder[]): Folders {
+  const children = new Map<FolderId, Folder[]>();
+  for (const folder of tree) {
+    if (!children.has(folder.parentId)) children.set(folder.parentId, []);
+    children.get(folder.parentId)!.push(folder);
+  }
+  return { tree, byId: new Map(tree.map((folder) => [folder.id, folder])), children };
 }
 
 export function useFoldersRead(): Read<Folders> {
   const { data: tree, isError } = useLibraryQuery(['folders', 'bookmarks'], ['folders'], ({ library }) =>
     library.folders.tree(),
   );
-  const data = useMemo(() => tree && { tree, byId: new Map(tree.map((folder) => [folder.id, folder])) }, [tree]);
+  const data = useMemo(() => tree && indexed(tree), [tree]);
   return { data, isError };
 }
 

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
+import type { FolderId } from '@/core';
 import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, Touchable, useToastClearance } from '@/ui';
 import { useListNavigation } from './useListNavigation';
 
@@ -7,13 +8,14 @@ const SIZE = 56;
 const MARGIN = 16;
 export const ADD_BUTTON_SPACE = SIZE + MARGIN;
 
-export const AddButton = memo(function AddButton(): ReactNode {
+/** The form offers the folder. */
+export const AddButton = memo(function AddButton({ folderId }: { folderId?: FolderId }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const navigation = useListNavigation();
   useToastClearance(ADD_BUTTON_SPACE);
   return (
-    <Touchable label={t`Add bookmark`} onPress={() => navigation.navigate('Save')} style={styles.button}>
+    <Touchable label={t`Add bookmark`} onPress={() => navigation.navigate('Save', { folderId })} style={styles.button}>
       <Icon name="plus" size={28} tone="onAccent" />
     </Touchable>
   );

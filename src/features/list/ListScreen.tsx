@@ -50,7 +50,7 @@ export function ListScreen(): ReactNode {
         onSeek={focusSearch}
         floating={
           <>
-            <AddButton />
+            <AddButton folderId={filter.folderId} />
             <SearchHints search={search} folders={folders} />
           </>
         }

@@ -13,6 +13,7 @@ import { StatusRow } from './status/StatusRow';
 
 interface ShelfProps {
   title: string;
+  subtitle?: string;
   /** What is on the shelf. Memoised. */
   query: BookmarkQuery;
   onBack?(): void;

@@ -20,8 +20,9 @@ export function SaveScreen({ route, navigation }: ScreenProps<'Save'>): ReactNod
   );
   const shared = params && 'share' in params ? params.share : unfinished?.shared;
   const bookmarkId = params && 'bookmarkId' in params ? params.bookmarkId : undefined;
+  const folderId = params && 'folderId' in params ? params.folderId : undefined;
   const share = useMemo(() => shared && readShare(shared), [shared]);
-  const read = useOpening(route.key, bookmarkId, share?.ok ? share.first : undefined);
+  const read = useOpening(route.key, bookmarkId, share?.ok ? share.first : undefined, folderId);
   const [reopened, reopen] = useState<Opening>();
   const [typingInstead, setTypingInstead] = useState(false);
   const opening = reopened ?? unfinished?.opening ?? read.data;

@@ -7,6 +7,7 @@ import {
   type Bookmark,
   type BookmarkId,
   type Draft,
+  type FolderId,
   type SharedLink,
   type Workspace,
 } from '@/core';
@@ -27,10 +28,15 @@ export interface Opening {
 }
 
 /** Null when the bookmark to edit is gone. */
-export function useOpening(visit: string, bookmarkId?: BookmarkId, link?: SharedLink): UseQueryResult<Opening | null> {
+export function useOpening(
+  visit: string,
+  bookmarkId?: BookmarkId,
+  link?: SharedLink,
+  folderId?: FolderId,
+): UseQueryResult<Opening | null> {
   const { data: folders, isError: noFolders } = useFoldersRead();
-  const { lastFolderId, filter } = usePreferences.getState();
-  const offered = (link ? lastFolderId : filter.folderId) ?? ROOT_FOLDER;
+  const { lastFolderId } = usePreferences.getState();
+  const offered = (link ? lastFolderId : folderId) ?? ROOT_FOLDER;
 
   async function read({ library }: Workspace): Promise<Opening | null> {
     if (bookmarkId !== undefined) {

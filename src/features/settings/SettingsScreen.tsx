@@ -13,10 +13,6 @@ import { OfflineStorageSettings } from './OfflineStorageSettings';
 import { SignOutRow } from './SignOutRow';
 
 const LIBRARY_SCREENS = [
-  ['Folders', 'folder-outline', msg`Folders`],
-  ['Tags', 'pound', msg`Tags`],
-  ['Duplicates', 'content-duplicate', msg`Duplicates`],
-  ['Trash', 'trash-can-outline', msg`Trash`],
   ['Import', 'file-import-outline', msg`Import`],
   ['Export', 'file-export-outline', msg`Export`],
 ] as const;

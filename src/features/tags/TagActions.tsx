@@ -7,7 +7,7 @@ import { RenameSheet } from '@/features/common/RenameSheet';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
-import { ActionMenu, confirm, Sheet } from '@/ui';
+import { ActionMenu, confirm, ListRow, Sheet } from '@/ui';
 import { TagList } from './TagList';
 
 export interface TagTask {
@@ -17,7 +17,7 @@ export interface TagTask {
 
 /** A tag's menu, and the sheets that it leads to. */
 export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: TagTask): void }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { edit, tags } = useWorkspace().library;
   const keepOffline = useKeepOffline();
   const { name, count } = tag;
@@ -81,7 +81,17 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
     case 'merge':
       return (
         <Sheet title={t`Merge “${name}” into`} tall onDismiss={close}>
-          <TagList row={(other) => ({ disabled: other.name === name, onPress: () => void merge(other.name) })} />
+          <TagList
+            row={(other) => (
+              <ListRow
+                title={other.name}
+                icon="pound"
+                value={i18n.number(other.count)}
+                disabled={other.name === name}
+                onPress={() => void merge(other.name)}
+              />
+            )}
+          />
         </Sheet>
       );
     case 'menu':

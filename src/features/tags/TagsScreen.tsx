@@ -1,34 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { Column } from '@/features/common/Column';
-import { useShowFiltered } from '@/features/list/filter/useShowFiltered';
-import type { ScreenProps } from '@/features/common/routes';
-import { IconButton, Screen } from '@/ui';
+import type { BrowseScreenProps } from '@/features/common/routes';
+import { Screen } from '@/ui';
 import { TagActions, type TagTask } from './TagActions';
 import { TagList } from './TagList';
+import { TagRow } from './TagRow';
 
-export function TagsScreen({ navigation }: ScreenProps<'Tags'>): ReactNode {
+export function TagsScreen({ navigation }: BrowseScreenProps<'Tags'>): ReactNode {
   const { t } = useLingui();
-  const showFiltered = useShowFiltered();
   const [task, setTask] = useState<TagTask>();
   return (
     <Screen title={t`Tags`} onBack={navigation.goBack}>
       <Column>
-        <TagList
-          row={(tag) => {
-            const { name } = tag;
-            return {
-              onPress: () => showFiltered({ tags: [name] }),
-              trailing: (
-                <IconButton
-                  icon="dots-vertical"
-                  label={t`Actions for ${name}`}
-                  onPress={() => setTask({ tag, step: 'menu' })}
-                />
-              ),
-            };
-          }}
-        />
+        <TagList row={(tag) => <TagRow tag={tag} onTask={setTask} />} />
       </Column>
       {task && <TagActions {...task} onChange={setTask} />}
     </Screen>

@@ -27,15 +27,13 @@ export function TrashRow({ item, actions }: { item: TrashItem; actions: TrashAct
           </View>
         </View>
         <View style={styles.actions}>
-          {bookmark && (
-            <Button
-              label={t`Delete for ever`}
-              accessibleName={t`Delete for ever: ${name}`}
-              mode="text"
-              destructive
-              onPress={() => actions.purge(item.id, name)}
-            />
-          )}
+          <Button
+            label={t`Delete for ever`}
+            accessibleName={t`Delete for ever: ${name}`}
+            mode="text"
+            destructive
+            onPress={() => (bookmark ? actions.purge : actions.purgeFolder)(item.id, name)}
+          />
           <Button
             label={t`Restore`}
             accessibleName={t`Restore ${name}`}

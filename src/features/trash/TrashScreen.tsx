@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/features/common/Column';
 import { ReadFailed } from '@/features/common/ReadFailed';
-import type { ScreenProps } from '@/features/common/routes';
+import type { BrowseScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useSyncStatus } from '@/features/account/workspace';
 import { Banner, EmptyState, GUTTER, IconButton, Screen, Spinner, VirtualList } from '@/ui';
@@ -12,7 +12,7 @@ import { useTrashActions } from './useTrashActions';
 
 const FIRST_PAGE = 200;
 
-export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
+export function TrashScreen({ navigation }: BrowseScreenProps<'Trash'>): ReactNode {
   const { t } = useLingui();
   const { hasTrash } = useSyncStatus();
   const actions = useTrashActions();
@@ -68,9 +68,8 @@ export function TrashScreen({ navigation }: ScreenProps<'Trash'>): ReactNode {
       title={t`Trash`}
       onBack={navigation.goBack}
       actions={
-        items?.some((item) => 'url' in item) && (
-          <IconButton icon="delete-sweep-outline" label={t`Empty the trash`} onPress={actions.empty} />
-        )
+        hasTrash &&
+        !!items?.length && <IconButton icon="delete-sweep-outline" label={t`Empty the trash`} onPress={actions.empty} />
       }
     >
       <Column>

@@ -20,7 +20,7 @@ const Tabs = createBottomTabNavigator<TabRoutes, typeof TABS_ID>();
 const SCREENS: Record<keyof TabRoutes, () => () => ReactNode> = {
   Bookmarks: () => require('@/features/list/ListScreen').ListScreen,
   ReadLater: () => require('@/features/readLater/ReadLaterScreen').ReadLaterScreen,
-  Browse: () => require('@/features/browse/BrowseScreen').BrowseScreen,
+  Browse: () => require('./BrowseStack').BrowseStack,
 };
 
 /** The three tabs over a bottom bar, or on a wide screen between a rail and the Reader. */

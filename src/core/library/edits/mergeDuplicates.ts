@@ -3,7 +3,7 @@ import { parseText } from '@/core/text/text';
 import { idsOf } from '@/core/db/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
-import type { Bookmark, BookmarkContent, BookmarkId } from '@/core/bookmark/model';
+import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
 import { readBookmarks } from '../queries/bookmarkRows';
 import { duplicateGroups } from '../queries/bookmarks';
 import { remove } from './bulk';
@@ -47,11 +47,13 @@ const othersOf = ({ keep, copies }: Merge): Bookmark[] => copies.filter(({ id })
 async function merge(editing: Editing, merges: readonly Merge[]): Promise<Change> {
   const updates = merges.flatMap((each) => {
     const { keep, text } = each;
-    const joined = othersOf(each).reduce<BookmarkContent>(
-      (content, other) =>
-        applyCreate({ content, state: 'alive' }, { kind: 'createBookmark', content: other, typed: [] }),
-      keep,
-    );
+    const others = othersOf(each);
+    const content = {
+      ...keep,
+      tags: others.flatMap(({ tags }) => tags),
+      folderIds: others.flatMap(({ folderIds }) => folderIds),
+    };
+    const joined = applyCreate({ content: keep, state: 'alive' }, { kind: 'createBookmark', content, typed: [] });
     const merged = { ...joined, ...text };
     const op = difference(keep, merged);
     return op ? [[keep.id, op, difference(merged, keep)]] : [];

@@ -1,0 +1,40 @@
+import { useLingui } from '@lingui/react/macro';
+import { Fragment, useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ROOT_FOLDER, type Folder, type FolderId } from '@/core';
+import { folderTitle } from '@/features/folders/folderNames';
+import { Icon, RADIUS, Text, Touchable } from '@/ui';
+
+/** The way up from a folder, one tap to any level. A long one shows its end. */
+export function FolderPath({ parents, onOpen }: { parents: Folder[]; onOpen(id: FolderId): void }): ReactNode {
+  const { t } = useLingui();
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const steps = [{ id: ROOT_FOLDER, title: t`Top level` }, ...parents];
+  return (
+    <View role="group" aria-label={t`Path`}>
+      <ScrollView
+        ref={row}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
+        contentContainerStyle={styles.steps}
+      >
+        {steps.map((step) => (
+          <Fragment key={step.id}>
+            <Touchable label={folderTitle(step)} onPress={() => onOpen(step.id)} style={styles.step}>
+              <Text variant="label" tone="primary" numberOfLines={1}>
+                {folderTitle(step)}
+              </Text>
+            </Touchable>
+            <Icon name="chevron-right" size={16} />
+          </Fragment>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { alignItems: 'center', paddingHorizontal: 10 },
+  step: { maxWidth: 240, alignItems: 'center', paddingHorizontal: 6, borderRadius: RADIUS.button },
+});
