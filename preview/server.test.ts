@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { get } from 'node:http';
+import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { faults, startStandIn } from '../stand-in';
@@ -13,8 +13,8 @@ async function start(options?) {
   const preview = await startPreview(options);
   onTestFinished(preview.close);
   // Unlike fetch, this sends the path and every header exactly as given.
-  const read = async (path, headers = {}) => {
-    const [reply] = await once(get(preview.origin, { path, headers }), 'response');
+  const read = async (path, headers = {}, method = 'GET', body?) => {
+    const [reply] = await once(request(preview.origin, { path, headers, method }).end(body), 'response');
     return { status: reply.statusCode, headers: reply.headers, body: await text(reply) };
   };
   return { preview, read };
@@ -38,6 +38,22 @@ test('the demo login reads the sample library, whose articles and pictures are a
     expect(body).toContain(`<title>${title}</title>`);
     for (const [, path] of body.matchAll(/(?:src|href)="(\/.*?)"/g)) expect((await read(path)).status, path).toBe(200);
   }
+});
+
+test.for([
+  ['', 'demo'],
+  ['user=partner', 'partner'],
+])('the approval page’s form "%s" signs in %s, who has bookmarks of their own', async ([body, user]) => {
+  const { preview, read } = await start({ partner: true });
+  const post = (url, form?) => fetch(url, { method: 'POST', body: new URLSearchParams(form) });
+  const { login, poll } = await (await post(`${preview.origin}/nextcloud/index.php/login/v2`)).json();
+  expect(await (await fetch(login)).text()).toContain('<button name="user" value="partner">Grant access as partner<');
+
+  await post(login, body);
+
+  expect(await (await post(poll.endpoint, { token: poll.token })).json()).toMatchObject({ loginName: user });
+  const { data } = JSON.parse((await read(`/nextcloud${REST}bookmark`, { authorization: basic(user) })).body);
+  expect(new Set(data.map(({ userId }) => userId))).toEqual(new Set([user]));
 });
 
 test('a file that the browser holds is not sent again, unless it differs', async () => {
@@ -73,6 +89,25 @@ describe('with a real server', () => {
       undefined,
       undefined,
     ]);
+  });
+
+  test('forwards WebDAV, with its methods and conditions', async () => {
+    const { server, read } = await startForwarding();
+    const folder = '/nextcloud/remote.php/webdav/.tassel';
+    await read(folder, OWN_PAGE, 'MKCOL');
+    const { headers } = await read(`${folder}/a.json`, OWN_PAGE, 'PUT', '{}');
+
+    const unchanged = await read(`${folder}/a.json`, { ...OWN_PAGE, 'if-none-match': headers['oc-etag'] });
+    const listing = await read(folder, { ...OWN_PAGE, depth: '1' }, 'PROPFIND');
+
+    expect([server.files().read('.tassel/a.json'), unchanged.status, listing.status]).toEqual(['{}', 304, 207]);
+    expect(listing.body).toContain('/.tassel/a.json<');
+  });
+
+  test('sends a browser to the server’s own page for a public link', async () => {
+    const { server, read } = await startForwarding();
+    const path = '/index.php/apps/bookmarks/public/abc123';
+    expect(await read(`/nextcloud${path}`)).toMatchObject({ status: 303, headers: { location: server.url + path } });
   });
 
   test.for([

@@ -12,7 +12,10 @@ export interface Row {
   tags: string[];
   folders: number[];
   added: number;
+  userId: string;
 }
+
+const API = BOOKMARKS_API.replace(/^\//, '');
 
 export type Account = Awaited<ReturnType<typeof openEmptyAccount>>;
 
@@ -34,9 +37,21 @@ export async function openEmptyAccount(address: string, loginName: string, appPa
   const list = async <Item>(path: string) => (await call<{ data: Item[] }>('GET', path)).data;
   const bookmarks = async () =>
     (await list<Row>('bookmark?page=-1&sortby=id')).map((row) => ({ ...row, tags: row.tags.sort() }));
-  const trash = () => list<Row>('bookmark/deleted');
+  const trash = () => list<Row>('bookmark?deleted=true&page=-1');
   const folders = () => list<{ id: number; title: string; children: { id: number; title: string }[] }>('folder');
-  const allFolders = async () => [...(await folders()), ...(await list<{ id: number }>('folder/deleted'))];
+  /** Any request, with a path below the server's address. */
+  const send = (method: string, path: string, headers: Record<string, string> = {}, body?: string) =>
+    fetch(`${url}/${path}`, {
+      method,
+      headers: { authorization: `Basic ${Buffer.from(`${loginName}:${appPassword}`).toString('base64')}`, ...headers },
+      body,
+    });
+  async function allFolders() {
+    // Before Bookmarks 16.1 nothing lists the trashed ones, and this answers 400.
+    const trashed = await send('GET', `${API}/folder/deleted`);
+    return [...(await folders()), ...(trashed.status === 400 ? [] : (await trashed.json()).data)];
+  }
+  const madeFolders = new Set<number>();
 
   if ([await bookmarks(), await trash(), await allFolders()].flat().length > 0) {
     throw new Error(`The account ${loginName} holds bookmarks or folders, maybe in its trash. Use an empty one.`);
@@ -46,18 +61,31 @@ export async function openEmptyAccount(address: string, loginName: string, appPa
     url,
     login: { loginName, appPassword, userId },
     call,
+    send,
+    bookmark: async (id: number) => (await call<{ item: Row }>('GET', `bookmark/${id}`)).item,
     bookmarks,
     trash,
     folders,
     add: async (fields: Partial<Row>) =>
       (await call<{ item: Row }>('POST', 'bookmark', { title: 'Title', description: 'Note', ...fields })).item,
-    addFolder: async (title: string, parent = -1) =>
-      (await call<{ item: { id: number } }>('POST', 'folder', { title, parent_folder: parent })).item.id,
+    async addFolder(title: string, parent = -1) {
+      const { item } = await call<{ item: { id: number } }>('POST', 'folder', { title, parent_folder: parent });
+      madeFolders.add(item.id);
+      return item.id;
+    },
+    /** Gives the share's id. */
+    async share(folder: number, { login }: { login: { userId: string } }, canWrite: boolean) {
+      const terms = { participant: login.userId, type: 0, canWrite };
+      return (await call<{ item: { id: number } }>('POST', `folder/${folder}/shares`, terms)).item.id;
+    },
     async wipe() {
-      for (const id of new Set([...(await bookmarks()), ...(await trash())].map((row) => row.id))) {
+      const own = [...(await bookmarks()), ...(await trash())].filter((row) => row.userId === userId);
+      for (const id of new Set(own.map((row) => row.id))) {
         await call('DELETE', `bookmark/${id}`);
       }
-      for (const { id } of await allFolders()) await call('DELETE', `folder/${id}?hardDelete=true`);
+      for (const { id } of await allFolders()) madeFolders.add(id);
+      for (const id of madeFolders) await call('DELETE', `folder/${id}?hardDelete=true`);
+      madeFolders.clear();
     },
   };
 }
