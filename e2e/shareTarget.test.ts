@@ -79,3 +79,14 @@ test("the page's own title replaces the words around a shared or pasted link", a
   await phone.share(`Check this out ${page}`);
   await expect.poll(() => phone.field('Title').inputValue()).toMatch(/sourdough loaf/);
 });
+
+test('a file dropped on the page opens in Import', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.page.evaluate((link) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([link], 'links.txt'));
+    document.body.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
+  }, LINK);
+  await phone.page.getByTestId('import-confirm').click();
+  await expect.poll(() => onServer(phone, LINK)).toBeTruthy();
+});

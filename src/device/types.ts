@@ -16,6 +16,14 @@ export interface SharedText {
   subject?: string;
 }
 
+/** For `readSharedFile`. The name is empty where the other app gives none. */
+export interface SharedFile {
+  uri: string;
+  name: string;
+}
+
+export type Share = SharedText | SharedFile;
+
 export type TaskOutcome = 'handedOver' | 'notInstalled';
 
 /** `unprotected` means that the device has neither a PIN nor biometrics to ask for. */

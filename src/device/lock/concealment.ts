@@ -1,5 +1,10 @@
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import type { ViewProps } from 'react-native';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform, type ViewProps } from 'react-native';
 import type { Unsubscribe } from '@/core/ports';
 import { onPresenceChange } from '../app/appState';
 
@@ -10,14 +15,18 @@ export const CONCEALED: ViewProps = {
   importantForAccessibility: 'no-hide-descendants',
 };
 
-/** Blanks the app in the app switcher, and with that in screenshots. */
+const FULL_BLUR = 1;
+
+/** Blanks the app in screenshots and the app switcher. iOS does the latter by a blur, which needs no JavaScript. */
 export function hideFromAppSwitcher(): Unsubscribe {
   // It rejects while the app has no window, so it is asked again at each return.
   const hide = () => void preventScreenCaptureAsync().catch(() => undefined);
   const unsubscribe = onPresenceChange((presence) => presence === 'active' && hide());
   hide();
+  if (Platform.OS === 'ios') void enableAppSwitcherProtectionAsync(FULL_BLUR);
   return () => {
     unsubscribe();
+    if (Platform.OS === 'ios') void disableAppSwitcherProtectionAsync();
     allowScreenCaptureAsync().catch(() => undefined);
   };
 }

@@ -4,11 +4,14 @@ import type { Network, NetworkState } from '@/core/ports';
 // Left on, the reachability check calls Google, and fails on a home network that has no uplink.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** An unknown state counts as online: trying costs one request, and not trying stalls sync. */
-const stateOf = ({ isConnected, details }: NetInfoState): NetworkState => ({
-  online: isConnected !== false,
-  metered: details?.isConnectionExpensive ?? false,
-});
+/**
+ * Android starts out as unknown and not connected. That counts as online, since trying costs one request and not trying
+ * stalls sync, and as metered, so that nothing large is fetched on a guess.
+ */
+const stateOf = ({ type, isConnected, details }: NetInfoState): NetworkState =>
+  type === 'unknown'
+    ? { online: true, metered: true }
+    : { online: isConnected, metered: details?.isConnectionExpensive ?? false };
 
 export const network: Network = {
   // `fetch` would answer from a copy that goes stale while iOS suspends the app.

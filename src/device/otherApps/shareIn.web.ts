@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/core/ports';
 import { isOpenElsewhere } from '../app/otherInstance';
-import type { SharedText } from '../types';
+import type { Share, SharedText } from '../types';
 
 const TAKEN = 'taken';
 
@@ -13,7 +13,7 @@ function shareInAddress(): SharedText | null {
 const clearAddress = () => history.replaceState(null, '', '/');
 
 /** `/share?text=…&subject=…` plays the share sheet. A second tab passes it to the one that is running. */
-export function onShare(listener: (share: SharedText) => void): Unsubscribe {
+function onSharedText(listener: (share: SharedText) => void): Unsubscribe {
   const tabs = new BroadcastChannel('shares');
   void isOpenElsewhere().then((isSecondTab) => {
     const share = shareInAddress();
@@ -30,6 +30,24 @@ export function onShare(listener: (share: SharedText) => void): Unsubscribe {
     clearAddress();
   });
   return () => tabs.close();
+}
+
+/** Dropping a file on the page plays sharing it. */
+function onDroppedFile(listener: (share: Share) => void): Unsubscribe {
+  function take(event: DragEvent): void {
+    if (!event.dataTransfer?.types.includes('Files')) return;
+    event.preventDefault();
+    const [file] = event.type === 'drop' ? event.dataTransfer.files : [];
+    if (file) listener({ uri: URL.createObjectURL(file), name: file.name });
+  }
+  const events = ['dragover', 'drop'] as const;
+  events.forEach((name) => addEventListener(name, take));
+  return () => events.forEach((name) => removeEventListener(name, take));
+}
+
+export function onShare(listener: (share: Share) => void): Unsubscribe {
+  const subscriptions = [onSharedText(listener), onDroppedFile(listener)];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
 export function returnToSharingApp(_message: string): void {}

@@ -22,7 +22,7 @@ export async function addTask(link: TitledLink): Promise<TaskOutcome> {
     });
     return 'handedOver';
   } catch (error) {
-    const isSecondTap = (error as { code?: string }).code === 'ERR_ACTIVITY_ALREADY_STARTED';
+    const isSecondTap = (error as { code?: string }).code === 'E_ACTIVITY_ALREADY_STARTED';
     return isSecondTap ? 'handedOver' : 'notInstalled';
   }
 }

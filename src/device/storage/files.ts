@@ -2,20 +2,24 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PickedFile, TextFile } from '../types';
+import type { PickedFile, SharedFile, TextFile } from '../types';
 
 const sharedFiles = () => new Directory(Paths.cache, 'shared');
 
 export async function pickFile(maxBytes: number): Promise<PickedFile> {
   // No type filter: providers label the same export as text, HTML, CSV or plain bytes.
   const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-  if (!asset) return { kind: 'cancelled' };
-  const copy = new File(asset.uri);
+  return asset ? readSharedFile(asset, maxBytes) : { kind: 'cancelled' };
+}
+
+/** Reads a file once. A copy that was made for Tassel is then removed; what Android lends by address is not ours. */
+export async function readSharedFile({ uri, name }: SharedFile, maxBytes: number): Promise<PickedFile> {
+  const file = new File(uri);
   try {
-    if (copy.size > maxBytes) return { kind: 'tooLarge', name: asset.name, size: copy.size };
-    return { kind: 'picked', name: asset.name, bytes: await copy.bytes() };
+    if (file.size > maxBytes) return { kind: 'tooLarge', name, size: file.size };
+    return { kind: 'picked', name, bytes: await file.bytes() };
   } finally {
-    copy.delete();
+    if (uri.startsWith('file:') && file.exists) file.delete();
   }
 }
 
@@ -25,7 +29,8 @@ export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<
   try {
     folder = await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (/CANCELLED$/.test((error as { code?: string }).code ?? '')) return false;
+    // Its code comes from a class's name, which Android's release builds change.
+    if (String(error).includes('cancelled by the user')) return false;
     throw error;
   }
   await folder.createFile(Platform.OS === 'ios' ? freeName(folder, name) : name, mimeType).write(text);

@@ -1,5 +1,5 @@
 import { shareText } from '../otherApps/shareOut';
-import type { PickedFile, TextFile } from '../types';
+import type { PickedFile, SharedFile, TextFile } from '../types';
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -11,9 +11,18 @@ export async function pickFile(maxBytes: number): Promise<PickedFile> {
   });
   input.remove();
   const file = input.files?.[0];
-  if (!file) return { kind: 'cancelled' };
-  if (file.size > maxBytes) return { kind: 'tooLarge', name: file.name, size: file.size };
-  return { kind: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+  return file ? read(file, file.name, maxBytes) : { kind: 'cancelled' };
+}
+
+export async function readSharedFile({ uri, name }: SharedFile, maxBytes: number): Promise<PickedFile> {
+  const file = await (await fetch(uri)).blob();
+  URL.revokeObjectURL(uri);
+  return read(file, name, maxBytes);
+}
+
+async function read(file: Blob, name: string, maxBytes: number): Promise<PickedFile> {
+  if (file.size > maxBytes) return { kind: 'tooLarge', name, size: file.size };
+  return { kind: 'picked', name, bytes: new Uint8Array(await file.arrayBuffer()) };
 }
 
 export async function saveTextFile({ name, mimeType, text }: TextFile): Promise<boolean> {

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,7 +9,7 @@ export const codedError = (code, message) => Object.assign(new Error(message), {
 
 function newState() {
   const disk = mkdtempSync(join(tmpdir(), 'tassel-'));
-  for (const folder of ['documents', 'cache', 'picked']) mkdirSync(join(disk, folder));
+  for (const folder of ['documents', 'cache', 'picked', 'lent', 'group']) mkdirSync(join(disk, folder));
   return {
     disk,
     keychain: new Map(),
@@ -17,6 +17,7 @@ function newState() {
     unreadableSecrets: new Set(),
     mmkv: new Map(),
     presence: 'active',
+    /** With `isUnknown`, the system has not yet told the app. */
     network: { isConnected: true, isConnectionExpensive: false },
     languages: ['en-US'],
     /** 'none', 'pin' or 'biometrics'. */
@@ -26,6 +27,7 @@ function newState() {
     /** Answers the open prompt. */
     prompt: null,
     isScreenSecure: false,
+    blursWhenInactive: false,
     installedApps: new Set(['org.tasks', 'browser', 'store']),
     clipboard: '',
     /** What the file picker answers: `{ name, bytes }`, null for cancel, or a promise of either. */
@@ -74,8 +76,22 @@ export const device = {
       const type = /^https?:\S+$/.test(text) ? 'weburl' : 'text';
       const meta = subject ? JSON.stringify({ title: subject }) : '';
       device.waitingShare = JSON.stringify(type === 'text' ? { text, type } : { weburls: [{ url: text, meta }], type });
-      const url = `tassel://dataUrl=tasselShareKey?nonce=${Math.random().toString(16).slice(2)}#${type}`;
-      if (!device.emit('url', { url })) device.launchUrl = url;
+      openFromExtension(type);
+    }
+    device.returnToApp();
+  },
+
+  /** Android lends the other app's file, which is in `lent`. iOS copies it to `group`. */
+  shareFile(name, content) {
+    device.leaveApp();
+    const path = join(device.disk, isAndroid ? 'lent' : 'group', name);
+    writeFileSync(path, content);
+    if (isAndroid) {
+      device.waitingShare = { text: `content://files${encodeURI(path)}`, type: 'text' };
+    } else {
+      const files = [{ path: `file://${encodeURI(path)}`, fileName: name, mimeType: 'text/plain' }];
+      device.waitingShare = JSON.stringify({ files, type: 'file' });
+      openFromExtension('file');
     }
     device.returnToApp();
   },
@@ -91,7 +107,13 @@ export const device = {
   endProcess() {
     device.process.isAlive = false;
     device.emit('exit');
-    Object.assign(device, { process: newProcess(), prompt: null, launchUrl: null, isScreenSecure: false });
+    Object.assign(device, {
+      process: newProcess(),
+      prompt: null,
+      launchUrl: null,
+      isScreenSecure: false,
+      blursWhenInactive: false,
+    });
   },
 
   reset() {
@@ -101,6 +123,11 @@ export const device = {
   },
   remove: () => rmSync(device.disk, { recursive: true, force: true }),
 };
+
+function openFromExtension(type) {
+  const url = `tassel://dataUrl=tasselShareKey?nonce=${Math.random().toString(16).slice(2)}#${type}`;
+  if (!device.emit('url', { url })) device.launchUrl = url;
+}
 
 export const record = (name, ...values) => void device.calls.push([name, ...values]);
 

@@ -1,14 +1,32 @@
 import { randomFillSync } from 'node:crypto';
-import { codedError, device, inProcess, isAndroid, record } from './device';
+import { device, inProcess, isAndroid, record } from './device';
 import { fakeFetch } from './fakeFetch';
 import { fakeFiles } from './fakeFiles';
 import { fakeSqlite } from './fakeSqlite';
+import { fromSource, kotlinOf, nativeError, swiftOf } from './librarySource';
+
+const AUTHENTICATION = (isAndroid ? kotlinOf : swiftOf)('expo-local-authentication', 'LocalAuthenticationModule');
+const levelOf = (name) =>
+  Number(fromSource(AUTHENTICATION, new RegExp(`(?:LEVEL_|case )${name}(?:_STRONG)? = (\\d)`, 'i')));
+const LEVELS = { none: levelOf('none'), pin: levelOf('secret'), biometrics: levelOf('biometric') };
+const refusal = (error) => ({ success: false, error: fromSource(AUTHENTICATION, new RegExp(`"(${error})"`)) });
+const TASK_EVENT = fromSource(swiftOf('expo-task-manager', 'TaskManagerModule'), /EXECUTE_TASK_EVENT_NAME = "(.+)"/);
+const TASKS_AVAILABLE = Number(
+  fromSource(swiftOf('expo-background-task', 'BackgroundTaskRecords'), /available = (\d)/),
+);
 
 const emitter = (members) => Object.assign(new globalThis.expo.NativeModule(), members);
 
 function secureStore(process) {
   function get(name) {
-    if (device.unreadableSecrets.has(name)) throw codedError('ERR_DECRYPT', `Could not decrypt '${name}'`);
+    if (device.unreadableSecrets.has(name)) {
+      const exceptions = (isAndroid ? kotlinOf : swiftOf)('expo-secure-store', 'SecureStoreExceptions');
+      throw nativeError(
+        exceptions,
+        isAndroid ? 'DecryptException' : 'KeyChainException',
+        `Could not decrypt '${name}'`,
+      );
+    }
     return device.keychain.get(name)?.value ?? null;
   }
   const set = (value, name, options) => void device.keychain.set(name, { value, ...options });
@@ -23,18 +41,18 @@ function secureStore(process) {
 }
 
 const localAuthentication = (process) => ({
-  getEnrolledLevelAsync: inProcess(process, () => ({ none: 0, pin: 1, biometrics: 3 })[device.protection]),
+  getEnrolledLevelAsync: inProcess(process, () => LEVELS[device.protection]),
   authenticateAsync: inProcess(process, (options) => {
     record('authenticate', options);
-    if (device.protection === 'none') return { success: false, error: isAndroid ? 'not_enrolled' : 'passcode_not_set' };
-    if (device.prompt) return { success: false, error: 'app_cancel' };
+    if (device.protection === 'none') return refusal(isAndroid ? 'not_enrolled' : 'passcode_not_set');
+    if (device.prompt) return refusal('app_cancel');
     if (!isAndroid) device.setPresence('inactive');
     else if (device.promptLeavesApp) device.setPresence('background');
     return new Promise((resolve) => {
       // The result comes first, and then the app is active again.
       device.prompt = async (success, { comesBack = true } = {}) => {
         device.prompt = null;
-        resolve(success ? { success } : { success, error: 'user_cancel' });
+        resolve(success ? { success } : refusal('user_cancel'));
         await new Promise(setImmediate);
         if (comesBack) device.returnToApp();
       };
@@ -45,10 +63,17 @@ const localAuthentication = (process) => ({
 function intentLauncher(process) {
   let isWaiting = false;
   const start = inProcess(process, (action, params) => {
-    if (isWaiting) throw codedError('ERR_ACTIVITY_ALREADY_STARTED', 'IntentLauncher activity is already started');
+    if (isWaiting) {
+      const name = 'ActivityAlreadyStartedException';
+      throw nativeError(kotlinOf('expo-intent-launcher', `exceptions/${name}`), name);
+    }
     record('startActivity', action, params);
     if (params.className && !device.installedApps.has(params.packageName))
-      throw codedError('ERR_UNEXPECTED', 'android.content.ActivityNotFoundException');
+      throw nativeError(
+        kotlinOf('expo-modules-core', 'exception/CodedException'),
+        'UnexpectedException',
+        'android.content.ActivityNotFoundException',
+      );
     isWaiting = true;
     // Only an activity in a new task answers without the user's coming back from it.
     return new Promise((resolve) => {
@@ -62,13 +87,15 @@ function webBrowser(process) {
   let dismiss;
   return {
     openBrowserAsync: inProcess(process, (url) => {
-      if (!device.installedApps.has('browser')) throw codedError('ERR_NO_MATCHING_ACTIVITY', 'No browser');
+      if (!device.installedApps.has('browser'))
+        throw nativeError(kotlinOf('expo-web-browser', 'WebBrowserExceptions'), 'NoMatchingActivityException');
       record('openTab', url);
       return isAndroid ? { type: 'opened' } : new Promise((resolve) => (dismiss = resolve));
     }),
     ...(!isAndroid && {
       dismissBrowser: inProcess(process, () => {
-        if (!dismiss) throw codedError('ERR_WEB_BROWSER_NOT_OPEN', 'There is no browser to dismiss');
+        if (!dismiss)
+          throw nativeError(swiftOf('expo-web-browser', 'WebBrowserExceptions'), 'WebBrowserNotOpenException');
         record('closeTab');
         dismiss = void dismiss({ type: 'dismiss' });
       }),
@@ -93,7 +120,7 @@ function shareIntent(process) {
 function taskManager(process) {
   const module = emitter({
     __expo_module_name__: 'ExpoTaskManager',
-    EVENT_NAME: 'TaskManager.executeTask',
+    EVENT_NAME: TASK_EVENT,
     isTaskRegisteredAsync: inProcess(process, (name) => device.backgroundTasks.has(name)),
     notifyTaskFinishedAsync: inProcess(process, (_name, { result }) => device.emit('taskFinished', result)),
   });
@@ -113,13 +140,17 @@ export const fakeExpoModules = (process) => ({
   ExpoShareIntentModule: shareIntent(process),
   ExpoTaskManager: taskManager(process),
   ExpoBackgroundTask: {
-    getStatusAsync: async () => 2,
+    getStatusAsync: async () => TASKS_AVAILABLE,
     registerTaskAsync: inProcess(process, (name) => void device.backgroundTasks.add(name)),
     unregisterTaskAsync: inProcess(process, (name) => void device.backgroundTasks.delete(name)),
   },
   ExpoScreenCapture: {
     preventScreenCapture: inProcess(process, () => void (device.isScreenSecure = true)),
     allowScreenCapture: inProcess(process, () => void (device.isScreenSecure = false)),
+    ...(!isAndroid && {
+      enableAppSwitcherProtection: inProcess(process, () => void (device.blursWhenInactive = true)),
+      disableAppSwitcherProtection: inProcess(process, () => void (device.blursWhenInactive = false)),
+    }),
   },
   ExpoClipboard: { setStringAsync: inProcess(process, (text) => Boolean((device.clipboard = text))) },
   ExpoCrypto: { getRandomValues: randomFillSync },

@@ -1,9 +1,10 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { codedError, device, inProcess, isAndroid, record } from './device';
+import { device, inProcess, isAndroid, record } from './device';
+import { kotlinOf, nativeError, swiftOf } from './librarySource';
 
 const uriOf = (...parts) => `file://${join(device.disk, ...parts)}`;
-const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
+const pathOf = (uri) => decodeURIComponent(uri.replace(/^(file:\/\/|content:\/\/files)/, ''));
 
 class Entry {
   constructor(uri) {
@@ -65,7 +66,9 @@ export const fakeFiles = (process) => ({
     },
     pickDirectoryAsync: inProcess(process, () => {
       if (device.picksFolder) return { uri: uriOf('picked/') };
-      throw codedError(isAndroid ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED', 'Cancelled');
+      throw isAndroid
+        ? nativeError(kotlinOf('expo-file-system', 'FileSystemExceptions'), 'PickerCancelledException')
+        : nativeError(swiftOf('expo-file-system', 'FileSystemExceptions'), 'FilePickingCancelledException');
     }),
   },
   ExpoDocumentPicker: {

@@ -1,5 +1,8 @@
 import { AppRegistry, AppState, BackHandler, DeviceEventEmitter, Linking, NativeModules } from 'react-native';
 import { device, inProcess, isAndroid, record } from './device';
+import { fromSource } from './librarySource';
+
+const NETWORK_EVENT = fromSource('@react-native-community/netinfo/ios/RNCNetInfo.mm', /sendEventWithName:@"(.+?)"/);
 
 function listen(event, listener) {
   const { events } = device.process;
@@ -8,7 +11,8 @@ function listen(event, listener) {
 }
 
 function netInfoState() {
-  const { isConnected, isConnectionExpensive } = device.network;
+  const { isConnected, isConnectionExpensive, isUnknown } = device.network;
+  if (isUnknown) return { type: 'unknown', isConnected: false, details: {} };
   const type = isConnectionExpensive ? 'cellular' : 'wifi';
   return isConnected ? { type, isConnected, details: { isConnectionExpensive } } : { type: 'none', isConnected };
 }
@@ -61,9 +65,8 @@ export function fakeReactNative() {
 }
 
 export function reportNetworkChanges(process) {
-  const event = 'netInfo.networkStatusDidChange';
-  process.events.on('network', () => DeviceEventEmitter.emit(event, netInfoState()));
-  process.events.on('exit', () => DeviceEventEmitter.removeAllListeners(event));
+  process.events.on('network', () => DeviceEventEmitter.emit(NETWORK_EVENT, netInfoState()));
+  process.events.on('exit', () => DeviceEventEmitter.removeAllListeners(NETWORK_EVENT));
 }
 
 export const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');

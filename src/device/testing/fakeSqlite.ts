@@ -1,11 +1,16 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { codedError, device, inProcess, isAndroid } from './device';
+import { device, inProcess, isAndroid } from './device';
+import { kotlinOf, nativeError, swiftOf } from './librarySource';
+
+const EXCEPTIONS = isAndroid ? kotlinOf('expo-sqlite', 'SQLExceptions') : swiftOf('expo-sqlite', 'Exceptions');
+const CORE_EXCEPTIONS = kotlinOf('expo-modules-core', 'exception/CodedException');
 
 /** Android binds whole numbers as integers. iOS binds all numbers as floats, and cuts text at a NUL. */
 function bound(value) {
-  if (isAndroid && typeof value === 'bigint') throw codedError('ERR_ARGUMENT_CAST', 'Cannot convert a bigint');
+  if (isAndroid && typeof value === 'bigint')
+    throw nativeError(CORE_EXCEPTIONS, 'ArgumentCastException', 'Cannot convert a bigint');
   if (isAndroid) return Number.isInteger(value) ? BigInt(value) : value;
   return typeof value === 'string' ? value.split('\0')[0] : value;
 }
@@ -59,8 +64,9 @@ export function fakeSqlite(process) {
     },
     ensureDatabasePathExistsAsync: inProcess(process, (path) => void mkdirSync(dirname(path), { recursive: true })),
     deleteDatabaseAsync: inProcess(process, (path) => {
-      if ([...open].some((database) => database.path === path)) throw codedError('ERR_DELETE_DATABASE', 'It is open');
-      if (!existsSync(path)) throw codedError('ERR_DATABASE_NOT_FOUND', `Database '${path}' not found`);
+      if ([...open].some((database) => database.path === path))
+        throw nativeError(EXCEPTIONS, 'DeleteDatabaseException', 'It is open');
+      if (!existsSync(path)) throw nativeError(EXCEPTIONS, 'DatabaseNotFoundException', `Database '${path}' not found`);
       for (const suffix of ['', '-journal', '-wal', '-shm']) rmSync(path + suffix, { force: true });
     }),
   };

@@ -63,6 +63,8 @@ fakeReactNative();
 
 beforeEach(() => device.reset());
 afterAll(() => device.remove());
+// Reanimated tidies up after an unmount in the next frame, which must not find Jest's globals gone.
+afterAll(() => new Promise((resolve) => startTimer(resolve, 20)));
 
 // An ended process leaves its timers behind, and they must not keep Jest waiting.
 const startTimer = setTimeout;

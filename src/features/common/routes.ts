@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BookmarkId, BookmarkQuery, FolderId, Selection } from '@/core';
-import type { SharedText } from '@/device/types';
+import type { SharedFile, SharedText } from '@/device/types';
 
 export type { SharedText };
 
@@ -30,7 +30,7 @@ export type Routes = {
   Settings: undefined;
   Pending: undefined;
   Licences: undefined;
-  Import: undefined;
+  Import: { file: SharedFile } | undefined;
   Export: { selection: Selection } | undefined;
 };
 

@@ -2,25 +2,25 @@ import { create } from 'zustand';
 import { onPresenceChange } from '@/device/app/appState';
 import { preferences } from '@/device/storage/preferences';
 import { onShare, returnToSharingApp } from '@/device/otherApps/shareIn';
-import type { SharedText } from '@/device/types';
+import type { Share } from '@/device/types';
 import { useLock } from '@/features/lock/lock';
 
 const STORED_AS = 'shares';
 
 /** What was shared and is neither saved nor dismissed, oldest first. It outlives the process. */
-export const useShares = create<{ shares: SharedText[] }>(() => ({ shares: [] }));
+export const useShares = create<{ shares: Share[] }>(() => ({ shares: [] }));
 
 /** The share whose app is still right behind this one. */
-let justShared: SharedText | undefined;
+let justShared: Share | undefined;
 
-function store(shares: SharedText[]): void {
+function store(shares: Share[]): void {
   useShares.setState({ shares });
   preferences.set(STORED_AS, JSON.stringify(shares));
 }
 
 /** Takes shares in whatever the app shows, locked or not connected. */
 export function collectShares(): () => void {
-  useShares.setState({ shares: JSON.parse(preferences.get(STORED_AS) ?? '[]') as SharedText[] });
+  useShares.setState({ shares: JSON.parse(preferences.get(STORED_AS) ?? '[]') as Share[] });
   const stopWatching = onPresenceChange((presence) => {
     if (presence === 'background' && !useLock.getState().prompting) justShared = undefined;
   });
@@ -35,12 +35,12 @@ export function collectShares(): () => void {
 }
 
 /** Shares are told apart by identity, so pass the object from the route. */
-export function forgetShare(share: SharedText): void {
+export function forgetShare(share: Share): void {
   store(useShares.getState().shares.filter((other) => other !== share));
 }
 
 /** Call it once the share is saved. On Android it goes back to the app that shared, showing `message` over it. */
-export function finishShare(share: SharedText, message: string): void {
+export function finishShare(share: Share, message: string): void {
   forgetShare(share);
   if (share === justShared) returnToSharingApp(message);
 }

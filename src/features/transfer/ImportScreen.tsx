@@ -5,10 +5,11 @@ import { Banner, Button, DoubleTapShield, EmptyState, Screen, Spinner } from '@/
 import { ImportReport } from './ImportReport';
 import { useImport } from './useImport';
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
   const { t } = useLingui();
   const { step, choose, start, cancel } = useImport();
-  useEffect(() => void choose(), [choose]);
+  const shared = route.params?.file;
+  useEffect(() => void choose(shared), [choose, shared]);
 
   function mainAction(): ReactNode {
     if (step.kind === 'reading' || step.kind === 'importing') {

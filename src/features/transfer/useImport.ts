@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ImportRefused, MAX_IMPORT_BYTES, readImportFile, runImport, type ImportFile, type ImportTally } from '@/core';
-import { pickFile } from '@/device/storage/files';
+import { pickFile, readSharedFile } from '@/device/storage/files';
+import type { SharedFile } from '@/device/types';
 import { editFailureText } from '@/features/common/runEdit';
 import { useWorkspace } from '@/features/account/workspace';
 import { refusalText } from './importText';
@@ -18,7 +19,8 @@ export type ImportStep =
 
 interface Import {
   step: ImportStep;
-  choose(): Promise<void>;
+  /** Without a file that was shared, it opens the picker. */
+  choose(shared?: SharedFile): Promise<void>;
   start(chosen: ChosenFile): Promise<void>;
   cancel(): void;
 }
@@ -43,10 +45,10 @@ export function useImport(): Import {
   const cancel = useCallback(() => job.current?.abort(), []);
   useEffect(() => cancel, [cancel]);
 
-  const choose = useCallback(async () => {
+  const choose = useCallback(async (shared?: SharedFile) => {
     const { signal } = (job.current = new AbortController());
     try {
-      const picked = await pickFile(MAX_IMPORT_BYTES);
+      const picked = await (shared ? readSharedFile(shared, MAX_IMPORT_BYTES) : pickFile(MAX_IMPORT_BYTES));
       if (picked.kind === 'cancelled') return;
       if (picked.kind === 'tooLarge') throw new ImportRefused('tooLarge');
       setStep({ kind: 'reading' });

@@ -26,6 +26,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 function Gate({ children }: { children: ReactNode }): ReactNode {
   const enabled = useLock((state) => state.enabled);
   const locked = useLock((state) => state.locked);
+  // iOS shows an app that is only inactive in its app switcher, and its blur takes a moment.
+  const concealed = useLock((state) => state.locked || (!!state.enabled && state.presence === 'inactive'));
   // Once mounted the screens stay so, which keeps the user's place, a half-typed form and a picker's result.
   const [hasOpened, setOpened] = useState(false);
   if (!locked && !hasOpened) setOpened(true);
@@ -33,7 +35,7 @@ function Gate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View style={styles.fill}>
-      <View collapsable={false} {...(locked && CONCEALED)} style={[styles.fill, locked && CONCEALED.style]}>
+      <View collapsable={false} {...(concealed && CONCEALED)} style={[styles.fill, concealed && CONCEALED.style]}>
         {hasOpened && children}
       </View>
       {locked && enabled && <LockScreen />}

@@ -132,7 +132,7 @@ test('removing the device’s PIN turns the lock off and strands nothing', async
   await screen.findByText(TITLE);
   await screen.findByText(/The app lock is off/);
   expect(device.keychain.has('lockEnabled')).toBe(false);
-  await waitFor(() => expect(device.isScreenSecure).toBe(false));
+  await waitFor(() => expect(device).toMatchObject({ isScreenSecure: false, blursWhenInactive: false }));
 });
 
 test('the lock takes a PIN alone, and stays off if its first prompt is cancelled', async () => {
@@ -144,3 +144,15 @@ test('the lock takes a PIN alone, and stays off if its first prompt is cancelled
   await leaveAndReturn();
   expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
 });
+
+if (!isAndroid) {
+  test('the app switcher shows no bookmark, and a glance at it asks for nothing', async () => {
+    await launchWithLock();
+    await happens(() => device.setPresence('inactive'));
+    expect(device.blursWhenInactive).toBe(true);
+    expect(screen.getByText(TITLE, HIDDEN_TOO)).not.toBeVisible();
+    await happens(device.returnToApp);
+    expect(screen.getByText(TITLE)).toBeVisible();
+    expect(device.callsTo('authenticate')).toEqual([]);
+  });
+}

@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { isAndroid } from '@/device/testing/device';
 import { answerPrompt, device, endApp, happens, launchApp, launchConnected, startServer } from '../testing/app';
 import { button, expectField, leaveAndReturn, press, share, turnLockOn, type } from '../testing/steps';
@@ -128,7 +130,38 @@ test('an offline share is saved, and sent when the network returns', async () =>
   await waitFor(() => expect(urlsOn(server)).toEqual([ONE]));
 });
 
+test('a file shared while locked opens in Import, once, and only Tassel’s copy of it is removed', async () => {
+  const { server } = await launchConnected();
+  await turnLockOn();
+  await endApp();
+  device.shareFile('my links.txt', `${ONE}\n${TWO}\n`);
+  await launchApp();
+  await answerPrompt(true);
+  await screen.findByText(/my links\.txt/);
+  await press('Import');
+  await waitFor(() => expect(urlsOn(server).sort()).toEqual([ONE, TWO]));
+  const left = ['lent', 'group'].flatMap((folder) => readdirSync(join(device.disk, folder)));
+  expect(left).toEqual(isAndroid ? ['my links.txt'] : []);
+  await endApp();
+  await launchApp();
+  await answerPrompt(true);
+  await expectListOnly();
+});
+
+test('a text that names a file stays a text', async () => {
+  await launchConnected();
+  await share(isAndroid ? 'content://files/secret.txt' : 'file:///secret.txt');
+  await button('Type a link');
+});
+
 if (!isAndroid) {
+  test('a sentence that comes with its link is not taken for the title whole', async () => {
+    await launchConnected();
+    await share(ONE, `Sourdough basics ${ONE}`);
+    await expectField('URL', ONE);
+    await expectField('Title', 'Sourdough basics');
+  });
+
   test('a link from another app never reaches the library, which would crash on it', async () => {
     await launchConnected();
     await happens(() => device.emit('url', { url: 'tassel://dataUrl=tasselShareKey' }));

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { onClosedByUser } from '@/device/otherApps/shareIn';
-import type { SharedText } from '@/device/types';
+import type { Share, SharedFile, SharedText } from '@/device/types';
 import { useLock } from '@/features/lock/lock';
 import { session } from '@/features/account/session';
 import type { Routes } from '@/features/common/routes';
@@ -12,7 +13,7 @@ import { unfinishedForms } from '@/features/save/unfinished';
 export function useShareIntake(navigation: NavigationContainerRefWithCurrent<Routes>, ready: boolean): void {
   useEffect(() => {
     if (!ready) return;
-    const opened = new WeakSet<SharedText>();
+    const opened = new WeakSet<Share>();
     let onStack: SharedText[] = [];
     const state = session.state();
     const left = state.kind === 'connected' ? unfinishedForms(state.workspace.account) : [];
@@ -20,10 +21,18 @@ export function useShareIntake(navigation: NavigationContainerRefWithCurrent<Rou
     function openWaiting() {
       if (useLock.getState().locked || !navigation.isReady()) return;
       for (const { id } of left.splice(0)) navigation.dispatch(StackActions.push('Save', { unfinished: id }));
-      for (const share of useShares.getState().shares.filter((waiting) => !opened.has(waiting))) {
+      for (const share of useShares.getState().shares) {
+        if (opened.has(share)) continue;
         opened.add(share);
-        navigation.dispatch(StackActions.push('Save', { share }));
+        if ('uri' in share) openImport(share);
+        else navigation.dispatch(StackActions.push('Save', { share }));
       }
+    }
+
+    /** A file can be read only once, so it does not wait to be dismissed. */
+    function openImport(file: SharedFile) {
+      navigation.dispatch(StackActions.push('Import', { file: { ...file, name: file.name || t`Shared file` } }));
+      forgetShare(file);
     }
 
     function forgetDismissed() {
