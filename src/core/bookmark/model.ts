@@ -131,6 +131,10 @@ export type Notice =
   | { kind: 'textReplaced'; title: string; field: 'url' | 'title' | 'description'; replaced: string }
   /** An edit met a bookmark that had been deleted elsewhere. */
   | { kind: 'broughtBack'; title: string }
+  /** A duplicate was edited elsewhere after it had been merged into another, so it was not deleted. */
+  | { kind: 'copyKept'; title: string }
+  /** The server dated this many imported links to the day of their upload. `title` is the latest one's. */
+  | { kind: 'datesLost'; title: string; count: number }
   /** The folder that something was bound for is gone, so it went to the nearest surviving parent. */
   | { kind: 'folderGone'; title: string; folder: string };
 

@@ -164,13 +164,15 @@ export interface Edits {
 export interface PendingChange extends QueuedOp {
   /** The title of its bookmark or folder, or the tag's name. */
   subject: string;
-  /** An earlier change that it needs is parked. */
+  /** It is parked, was refused, or has failed twice. */
+  needsAttention: boolean;
+  /** It waits for a change that needs attention. */
   blocked: boolean;
 }
 
 export interface PendingChanges {
   count(): Promise<{ total: number; parked: number }>;
-  /** Parked changes first, then in the order in which they were made. */
+  /** Those that need attention first, then in the order in which they were made. */
   list(limit: number): Promise<PendingChange[]>;
   retry(seq: number): Promise<void>;
   /** Discarding a new bookmark also discards its later edits. */

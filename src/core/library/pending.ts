@@ -1,5 +1,6 @@
-import type { Database, Reader, Transaction } from '@/core/db/database';
-import type { PendingChange, PendingChanges } from './api';
+import type { Database, Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import { readServerBookmarks, readServerFolder, writeFolders } from '@/core/mirror';
 import {
   countOps,
   oldestOps,
@@ -7,70 +8,83 @@ import {
   opsOn,
   removeOps,
   retryOp,
+  tagsRemoved,
   traitsOf,
   troubledOps,
   type QueuedOp,
 } from '@/core/outbox';
+import type { PendingChange, PendingChanges } from './api';
+import { addNotices } from './notices';
 import { markAllStale, refreshBookmarks, refreshFolders } from './projection';
+import { readLineage } from './projection/placement';
+import { findBlockers } from './waiting';
 
 export const countPending = countOps;
 
 export function createPendingChanges(db: Database): PendingChanges {
   return {
     count: () => db.read(countOps).then(({ total, parked }) => ({ total, parked })),
-    list: (limit) => db.read((reader) => listPending(reader, limit)),
+    list: (limit) => listPending(db, limit),
     retry: (seq) => db.write((tx) => retryOp(tx, seq)),
     discard: (seq) => db.write((tx) => discard(tx, seq)),
   };
 }
 
-async function listPending(db: Reader, limit: number): Promise<PendingChange[]> {
-  const parked = (await troubledOps(db, limit)).filter((entry) => entry.parked);
-  const queued = [...parked, ...(await oldestOps(db, limit - parked.length))];
-  const titles = await db.all<{ id: number; title: string | null }>(
-    `SELECT value AS id, coalesce(
-       (SELECT iif(title = '', url, title) FROM bookmarks WHERE id = value),
-       (SELECT content ->> 'title' FROM trash WHERE id = value),
-       (SELECT title FROM folders WHERE id = value),
-       (SELECT title FROM server_bookmarks WHERE id = value)) AS title FROM (SELECT value FROM json_each(?))`,
-    [JSON.stringify(queued.map((entry) => entry.target))],
+async function listPending(db: Database, limit: number): Promise<PendingChange[]> {
+  const troubled = await db.read((reader) => troubledOps(reader, limit));
+  const isTroubled = new Set(troubled.map(({ seq }) => seq));
+  const others = (await db.read((reader) => oldestOps(reader, limit))).filter(({ seq }) => !isTroubled.has(seq));
+  const listed = [...troubled, ...others].slice(0, limit);
+
+  const stuck = new Set(isTroubled);
+  const blockers = stuck.size > 0 ? await findBlockers(db, others) : new Map<number, number>();
+  for (const { seq } of others) if (stuck.has(blockers.get(seq) ?? 0)) stuck.add(seq);
+
+  const titles = await titlesOf(
+    db,
+    listed.flatMap(({ target }) => target ?? []),
   );
-  const titleOf = new Map(titles.map(({ id, title }) => [id, title]));
-  return queued.map((entry) => ({
-    ...entry,
-    subject: titleOf.get(entry.target ?? 0) ?? subjectOf(entry),
-    blocked: !entry.parked && parked.some((earlier) => earlier.seq < entry.seq && needs(entry, earlier)),
+  return listed.map((queued) => ({
+    ...queued,
+    subject: titles.get(queued.target ?? 0) ?? subjectOf(queued),
+    needsAttention: isTroubled.has(queued.seq),
+    blocked: stuck.has(queued.seq) && !isTroubled.has(queued.seq),
   }));
 }
 
-function subjectOf({ op }: QueuedOp): string {
-  if (op.kind === 'renameTag') return op.from;
-  if (op.kind === 'deleteTag') return op.name;
-  return 'content' in op ? op.content.title : '';
-}
+const titlesOf = (db: Database, ids: number[]): Promise<Map<number, string>> =>
+  db.read(async (reader) => {
+    const shown = await reader.all<{ id: number; title: string }>(
+      `SELECT id, iif(title = '', url, title) AS title FROM bookmarks WHERE id ${IN_LIST}
+       UNION ALL SELECT id, content ->> 'title' FROM trash WHERE id ${IN_LIST}
+       UNION ALL SELECT id, title FROM folders WHERE id ${IN_LIST}`,
+      [JSON.stringify(ids)],
+    );
+    return new Map([...(await readServerBookmarks(reader, ids)), ...shown].map(({ id, title }) => [id, title]));
+  });
 
-function needs({ target, op }: QueuedOp, earlier: QueuedOp): boolean {
-  if (earlier.target === null) return false;
-  if (target === earlier.target) return true;
-  const folderIds =
-    'content' in op ? op.content.folderIds : 'addFolders' in op ? op.addFolders : 'parentId' in op ? [op.parentId] : [];
-  return earlier.op.kind === 'createFolder' && (folderIds?.includes(earlier.target) ?? false);
-}
+const subjectOf = ({ op }: QueuedOp): string => ('content' in op ? op.content.title : (tagsRemoved(op)[0] ?? ''));
 
 export async function discard(tx: Transaction, seq: number): Promise<void> {
-  const [entry] = await opsNumbered(tx, [seq]);
-  if (!entry) return;
-  const { target, op } = entry;
+  const [queued] = await opsNumbered(tx, [seq]);
+  if (!queued) return;
+  const { target, op } = queued;
   const { creates, subject } = traitsOf(op);
-  await removeOps(tx, creates ? await opsOn(tx, [target!]) : [entry]);
+  const notices = await removeOps(tx, creates ? await opsOn(tx, [target!]) : [queued]);
   if (target === null) return markAllStale(tx);
-  if (op.kind === 'createFolder') {
-    // Leaves the trace by which whatever was bound for this folder finds its parent.
-    await tx.run(
-      `INSERT OR IGNORE INTO server_folders (id, state, owner, title, parent_id, access)
-       SELECT id, 'gone', owner, title, parent_id, access FROM folders WHERE id = ?`,
-      [target],
-    );
-  }
-  await (subject === 'folder' ? refreshFolders(tx) : refreshBookmarks(tx, [target]));
+
+  // Its write may have happened all the same, and a notice then holds the only copy of the text that it replaced.
+  const [onServer] = await readServerBookmarks(tx, [target]);
+  await addNotices(
+    tx,
+    target,
+    notices.filter((each) => each.kind === 'textReplaced' && onServer?.[each.field] !== each.replaced),
+  );
+
+  const folder = creates && (await readLineage(tx, [target])).get(target);
+  // Leaves the trace by which whatever was bound for this folder finds its parent.
+  if (folder && !(await readServerFolder(tx, target)))
+    await writeFolders(tx, [{ ...folder, remoteId: null, state: 'gone' }]);
+  if (subject !== 'bookmark') await refreshFolders(tx);
+  if (subject !== 'folder') await refreshBookmarks(tx, [target]);
 }

@@ -17,7 +17,7 @@ export async function exchange(http: Http, request: Exchange): Promise<HttpRespo
       throw new Outage(error instanceof HttpFailure ? error.kind : 'unreachable');
     });
   const outage = outageOf(response);
-  if (outage) throw new Outage(outage, retryAfterMs(response));
+  if (outage) throw new Outage(outage, retryAfterMs(response), response.status);
   return response;
 }
 

@@ -43,6 +43,8 @@ export class Outage extends Error {
   constructor(
     readonly kind: OutageKind,
     readonly retryAfterMs: number | null = null,
+    /** Of the reply that came instead, if any did. */
+    readonly status: number | null = null,
   ) {
     super(kind);
   }

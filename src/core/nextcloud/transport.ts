@@ -62,7 +62,7 @@ export function createServer(
       const response = await send(request, 'application/json');
       const json = withoutTicket(jsonOf(response));
       if (json === undefined && !REFUSALS_WITHOUT_JSON.has(response.status)) {
-        throw new Outage(strangerOf(request, response));
+        throw new Outage(strangerOf(request, response), null, response.status);
       }
       return replyOf(response, json);
     },

@@ -102,9 +102,20 @@ export async function untrashFolder(server: Server, id: number): Promise<void> {
   await write(server, { method: 'POST', path: `folder/${id}/undelete` });
 }
 
-/** Acts on the user's own bookmarks. Renaming a tag to itself would remove it from all of them. */
-export async function renameTag(server: Server, from: string, to: string): Promise<void> {
-  if (from !== to) await write(server, { method: 'POST', path: 'tag', json: { old_name: from, new_name: to } });
+/**
+ * Acts on the user's own bookmarks. Renaming a tag to itself would remove it from all of them. Resolves to false where
+ * the server cannot do it: before Bookmarks 16.1.4 the name travels in the path, which cannot carry every name.
+ */
+export async function renameTag(server: Server, from: string, to: string): Promise<boolean> {
+  if (from === to) return true;
+  try {
+    await write(server, { method: 'POST', path: 'tag', json: { old_name: from, new_name: to } });
+  } catch (error) {
+    if (!(error instanceof WriteRefused) || error.status !== 405) throw error;
+    if (/[/\\%]|^\.+$/.test(from)) return false;
+    await write(server, { method: 'PUT', path: `tag/${encodeURIComponent(from)}`, json: { name: to } });
+  }
+  return true;
 }
 
 /** The name travels in the path, where web servers refuse or rewrite slashes, dots and percent signs. */

@@ -120,7 +120,7 @@ export function opsBefore(
 }
 
 /** An op that is refused, or has failed twice, is the user's business even while it is still retried. */
-const FAILING = `retry_at NOTNULL AND problem NOTNULL AND (attempts > 1 OR NOT attempted AND problem ->> 'kind' IN ('refused', 'blocked'))`;
+const FAILING = `retry_at NOTNULL AND problem NOTNULL AND (attempts > 1 OR problem ->> 'status' BETWEEN 400 AND 499)`;
 
 /** The parked and the failing ops. */
 export async function troubledOps(db: Reader, limit: number): Promise<QueuedOp[]> {

@@ -1,3 +1,4 @@
+import type { Fault } from '@/core/log';
 import type { OutageKind } from '@/core/nextcloud/server';
 import type { Unsubscribe } from '@/core/ports';
 
@@ -16,9 +17,12 @@ export interface SyncStatus {
   /** `offline` covers a server that cannot be reached; `revoked` lasts until the user reconnects. */
   activity: 'idle' | 'syncing' | 'offline' | 'revoked';
   /** Why the last run stopped early. */
-  trouble: OutageKind | 'storageFailed' | 'serverError' | null;
+  trouble: OutageKind | Fault | 'serverError' | null;
   pending: number;
+  /** Changes that wait for the user. */
   parked: number;
+  /** Changes that were refused or have failed twice, and are still retried. */
+  failing: number;
   progress: SyncProgress | null;
   question: SyncQuestion | null;
   /** The last pull stopped at the allowance for a metered network, so the library is not up to date. */
@@ -36,8 +40,10 @@ export interface Sync {
   subscribe(listener: () => void): Unsubscribe;
   /** Syncs now, and from then on after every edit, on coming online and when a retry is due. */
   start(): void;
-  /** Push, then pull: for foreground, pull to refresh and "Sync now". */
+  /** Push, then check thoroughly: for pull to refresh and "Sync now". */
   syncNow(): Promise<void>;
+  /** The same when the user did not ask, which spares the server where nothing seems to have changed. */
+  syncLightly(): Promise<void>;
   /** Push only, for the background task. Works without `start`. */
   sendPending(): Promise<void>;
   /** The trash is fetched only when the user looks at it. Resolves to whether that worked. */

@@ -133,7 +133,7 @@ describe('a disk that is full', () => {
     const phone = await anotherPhone({ db });
     phone.sync.start();
     await wait(3_600_000);
-    expect(phone.sync.status().trouble).toBe('storageFailed');
+    expect(phone.sync.status().trouble).toBe('diskFull');
     expect(writes()).toHaveLength(Math.min(allowed, 1));
     expect(await phone.pending()).toMatchObject(Array(allowed < 2 ? 2 : 1).fill({ attempts: 0 }));
 

@@ -1,14 +1,16 @@
-import type { Server } from '@/core/nextcloud/server';
-import type { Clock, Network, Unsubscribe } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
+import type { Log } from '@/core/log';
+import type { Server } from '@/core/nextcloud/server';
+import { countOps, nextRetryAfter } from '@/core/outbox';
+import type { Clock, Network, Unsubscribe } from '@/core/ports';
+import { oneAtATime } from '@/core/support/oneAtATime';
 import type { Sync } from './api';
-import { createLane, type Lane } from './lane';
+import { LONGEST_DELAY_MS } from './backoff';
 import { createPuller, hasTrash, isComplete } from './pull/puller';
-import { createPusher, type Turn } from './push/pusher';
-import { createStatusBoard } from './status';
-import { createSupervisor } from './supervisor';
-import { createTally, LONG_UPLOAD } from './tally';
+import { createScheduler } from './push/scheduler';
+import { createRunner } from './runner';
+import { createStatusBoard, LONG_UPLOAD } from './status';
 
 export interface SyncParts {
   db: Database;
@@ -16,37 +18,48 @@ export interface SyncParts {
   clock: Clock;
   network: Network;
   userId: string;
+  log?: Log;
 }
 
 const lastSyncAt = storedValue<number | null>('sync.lastSyncAt', null);
 
-/** Three lanes run side by side, so that a single edit waits for neither a bulk change nor a pull. */
+/** From the least effort to the most. */
+const CHECKS = ['afterSave', 'quick', 'thorough'] as const;
+type Check = (typeof CHECKS)[number];
+
+/** How long a pull lets a push go first. */
+const HEAD_START_MS = 3000;
+/** Counting visits the whole outbox, so a long one is counted only this often. */
+const RECOUNT_MS = 250;
+
+/** Decides when to push and when to pull. At most one of each runs, and they may overlap. */
 export function createSync(parts: SyncParts): Sync {
   const { clock, network } = parts;
-  const board = createStatusBoard();
-  const supervisor = createSupervisor({ ...parts, board, load, resume });
-  const { db, connection, run, during } = supervisor;
-  const puller = createPuller({
-    ...parts,
-    db,
-    server: connection,
-    onProgress: (download) => board.update({ download }),
-  });
-  const pusher = createPusher({ ...parts, db, server: connection, catchUp });
-  const tally = createTally(db, clock, board, () => pusher.sent.bulk);
+  const board = createStatusBoard(clock);
+  const runner = createRunner({ ...parts, board, load, resume });
+  const { db, connection: server, run, during, after } = runner;
+  const puller = createPuller({ ...parts, db, server, onProgress: (download) => board.update({ download }) });
+  const scheduler = createScheduler({ ...parts, db, server, catchUp, onSent });
   const subscriptions: Unsubscribe[] = [db.subscribe((topics) => topics.has('outbox') && outboxChanged())];
-  let started = false;
-  let pullOwed = false;
+  let [started, sentSome, recountPlanned] = [false, false, false];
+  let bulkSent = 0;
+  let owed: Check | null = null;
 
-  const pushLanes: Record<Turn, Lane> = {
-    single: createLane(() => run(() => push('single'))),
-    bulk: createLane(() => run(() => tally.follow(() => push('bulk')))),
-  };
-  const pullLane = createLane(() => run(pull));
+  function owe(check: Check): void {
+    if (owed === null || CHECKS.indexOf(check) > CHECKS.indexOf(owed)) owed = check;
+  }
+
+  const count = async (): Promise<void> => board.update({ counts: await db.read(countOps), bulkSent });
+  const recount = oneAtATime(() =>
+    count().then(
+      () => true,
+      () => false,
+    ),
+  );
 
   async function load(): Promise<void> {
     // First, since a time of last sync with nothing pending reads as "synced".
-    if (!(await tally.recount())) throw new Error('The outbox cannot be counted');
+    await count();
     board.update(
       await db.read(async (reader) => ({
         lastSyncAt: await lastSyncAt.get(reader),
@@ -55,86 +68,93 @@ export function createSync(parts: SyncParts): Sync {
     );
   }
 
-  async function push(turn: Turn): Promise<void> {
-    const [before, startedAt] = [pusher.sent[turn], clock.now()];
-    try {
-      await pusher.send(turn);
-    } finally {
-      if (pusher.sent[turn] > before) {
-        pullOwed = true;
-        await tally.recount();
-      }
-    }
-    supervisor.resumeAfter(turn, await pusher.nextRetryIn(startedAt));
-    if (started && pusher.sent[turn] > before) void pullLane();
+  function onSent({ count: sent, bulk }: { count: number; bulk: boolean }): void {
+    if (sent === 0) return;
+    sentSome = true;
+    owe('afterSave');
+    if (bulk) bulkSent += sent;
   }
 
-  async function pull(): Promise<void> {
-    if (!pullOwed) return;
-    pullOwed = false;
-    try {
-      const question = await puller.pull();
-      const waitsForWifi = puller.waitsForWifi();
-      board.update({ question, waitsForWifi });
-      if (!question && !waitsForWifi && (await db.read(isComplete.get)))
-        await db.write((tx) => lastSyncAt.set(tx, clock.now()));
-      await load();
-    } catch (error) {
-      pullOwed = true;
-      throw error;
-    } finally {
-      board.update({ download: null });
-    }
-  }
+  const push = oneAtATime(() =>
+    run(async () => {
+      const startedAt = clock.now();
+      [sentSome, bulkSent] = [false, 0];
+      board.update({ pushingSince: startedAt, bulkSent });
+      await scheduler.sendAll().finally(async () => {
+        board.update({ pushingSince: null });
+        if (sentSome) await recount();
+      });
+      const due = await db.read((reader) => nextRetryAfter(reader, startedAt));
+      after('retry', due === null ? null : Math.min(Math.max(due - clock.now(), 0), LONGEST_DELAY_MS), resume);
+      if (started && sentSome) void pull();
+    }),
+  );
+
+  const pull = oneAtATime(() =>
+    run(async () => {
+      const check = owed;
+      if (!check) return;
+      owed = null;
+      try {
+        const question = await puller.pull();
+        board.update({ question, waitsForWifi: puller.waitsForWifi() });
+        if (await isUpToDate()) await db.write((tx) => lastSyncAt.set(tx, clock.now()));
+        await load();
+      } catch (error) {
+        owe(check);
+        throw error;
+      } finally {
+        board.update({ download: null });
+      }
+    }),
+  );
+
+  const isUpToDate = async (): Promise<boolean> =>
+    !board.facts().question && !board.facts().waitsForWifi && db.read(isComplete.get);
 
   async function catchUp(): Promise<boolean> {
     if (board.facts().question) return false;
-    pullOwed = true;
-    await pullLane();
-    const { question, waitsForWifi } = board.facts();
-    return !pullOwed && !question && !waitsForWifi && (await db.read(isComplete.get));
+    owe('thorough');
+    return (await pull()) && owed !== 'thorough' && isUpToDate();
   }
 
-  /** What one lane sends can free ops in the other, so they go round until a round changes nothing. */
-  async function drain(turns: Turn[]): Promise<boolean> {
-    for (;;) {
-      const before = turns.map((turn) => pusher.moves[turn]);
-      const results = await Promise.all(turns.map((turn) => pushLanes[turn]()));
-      if (results.includes(false)) return false;
-      if (turns.every((turn, index) => pusher.moves[turn] === before[index])) return true;
-    }
-  }
-
-  /** A long upload carries on behind the pull, and behind the caller. */
+  /** Sends, then fetches. The pull waits for no push that is slow or fails, and a long upload goes on behind the caller. */
   const sync = (): Promise<void> =>
     during(async () => {
-      await tally.recount();
-      const long = tally.bulkWaiting() >= LONG_UPLOAD;
-      if (long) void during(() => drain(['single', 'bulk']));
-      if (await drain(long ? ['single'] : ['single', 'bulk'])) await pullLane();
-      await tally.recount();
+      await recount();
+      const isLong = board.facts().counts.bulk >= LONG_UPLOAD;
+      const pushed = push();
+      let stopWaiting: Unsubscribe | undefined;
+      const late = new Promise<boolean>((resolve) => (stopWaiting = clock.after(HEAD_START_MS, () => resolve(true))));
+      const mayPull = isLong || (await Promise.race([pushed, late])) || !runner.metOutage();
+      stopWaiting?.();
+      if (mayPull) await pull();
+      if (!isLong) await pushed;
+      await recount();
     });
 
   function resume(): void {
     // Only a reply ends the trouble, and the job that failed may have left nothing to send.
-    if (board.facts().trouble) pullOwed = true;
+    if (board.facts().trouble) owe('quick');
     if (started) void sync();
   }
 
   function outboxChanged(): void {
-    tally.outboxChanged();
-    if (started) Object.values(pushLanes).forEach((lane) => void lane());
+    scheduler.outboxChanged();
+    if (started) void push();
+    if (board.facts().counts.total < LONG_UPLOAD) return void recount();
+    if (!recountPlanned) after('recount', RECOUNT_MS, () => ((recountPlanned = false), void recount()));
+    recountPlanned = true;
   }
 
-  function syncNow(): Promise<void> {
-    return during(async () => {
+  const syncWith = (check: Check): Promise<void> =>
+    during(async () => {
       board.update({ talking: true });
-      pullOwed = true;
-      pusher.skipBackoffOnce();
-      await connection.lift('maintenance');
+      owe(check);
+      scheduler.retryEarly();
+      await server.lift('maintenance');
       await sync();
     });
-  }
 
   // A run with nothing to do fills in the status before the first sync.
   void run(async () => undefined);
@@ -149,18 +169,15 @@ export function createSync(parts: SyncParts): Sync {
         network.subscribe(({ online }) => {
           board.update({ online });
           if (!online) return;
-          supervisor.forgetFailures();
-          void syncNow();
+          runner.forgetFailures();
+          void syncWith('quick');
         }),
       );
-      void syncNow();
+      void syncWith('quick');
     },
-    syncNow,
-    sendPending: () =>
-      during(async () => {
-        await drain(['single', 'bulk']);
-        await tally.recount();
-      }),
+    syncNow: () => syncWith('thorough'),
+    syncLightly: () => syncWith('quick'),
+    sendPending: () => during(async () => void (await push().then(recount))),
     async refreshTrash() {
       let refreshed = false;
       await run(async () => {
@@ -173,20 +190,19 @@ export function createSync(parts: SyncParts): Sync {
     async answer(yes) {
       const { question } = board.facts();
       if (!question) return;
-      board.update({ question: null });
-      if (await supervisor.guard(() => puller.answer(question, yes))) await syncNow();
+      board.update({ question: null, talking: true });
+      if (await runner.guard(() => puller.answer(question, yes))) await syncWith('thorough');
       else board.update({ question });
     },
     async reconnected() {
-      await supervisor.guard(() => connection.lift('revoked'));
-      supervisor.forgetFailures();
-      if (started) void syncNow();
+      await runner.guard(() => server.lift('revoked'));
+      runner.forgetFailures();
+      if (started) void syncWith('quick');
     },
     async stop() {
       started = false;
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-      tally.stop();
-      await supervisor.stop();
+      await runner.stop();
     },
   };
 }

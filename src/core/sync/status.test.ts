@@ -31,7 +31,7 @@ describe('the status does not read as synced', () => {
     next.sync.subscribe(() => seen.push(next.sync.status()));
     await settled();
     expect(seen.filter(readsAsSynced)).toEqual([]);
-    expect(seen.at(-1)).toMatchObject(sql ? { trouble: 'storageFailed' } : { pending: 1 });
+    expect(seen.at(-1)).toMatchObject(sql ? { trouble: 'bug' } : { pending: 1 });
   });
 
   test('between asking for a sync and its first request', async () => {
@@ -54,7 +54,7 @@ describe('trouble ends by itself', () => {
     storage.failing = /./;
     await (left === 'a change' ? editor.add(link('a')) : phone.sync.sendPending());
     await settled();
-    expect(phone.sync.status().trouble).toBe('storageFailed');
+    expect(phone.sync.status().trouble).toBe('bug');
     storage.failing = undefined;
     await wait(5000);
     expect([readsAsSynced(phone.sync.status()), web.bookmarks().length]).toEqual([true, left === 'a change' ? 1 : 0]);

@@ -18,18 +18,19 @@ interface Props {
 export function ChangeCard({ change, folders, onEdit }: Props): ReactNode {
   const { t } = useLingui();
   const { library } = useWorkspace();
-  const { seq, op, target, subject, parked, problem } = change;
+  const { seq, op, target, subject, needsAttention, problem } = change;
   const folderName = (id: FolderId): string =>
     id === ROOT_FOLDER ? t`the top level` : (folders?.byId.get(id)?.title ?? t`a deleted folder`);
   const { icon, action, details, text } = describeChange(change, folderName);
   const wait = describeWait(change);
-  const correctable = parked && target !== null && (op.kind === 'createBookmark' || op.kind === 'updateBookmark');
+  const correctable = needsAttention && target !== null && ('content' in op || op.kind === 'updateBookmark');
 
   async function discard(): Promise<void> {
     const sure = await confirm({
       title: t`Discard this change?`,
-      message:
-        op.kind === 'createBookmark'
+      message: change.attempted
+        ? t`It won't be sent again. If it has already reached the server, it stays there.`
+        : op.kind === 'createBookmark'
           ? t`“${subject}” is only on this phone, and will be lost with any later edits to it.`
           : t`It won't be sent, and is undone on this phone.`,
       confirmLabel: t`Discard`,
@@ -41,27 +42,28 @@ export function ChangeCard({ change, folders, onEdit }: Props): ReactNode {
   const actions = [
     correctable && { label: t`Edit`, onPress: () => onEdit(target) },
     { label: t`Discard`, onPress: discard, destructive: true },
-    (parked || problem !== null) && { label: t`Retry`, onPress: () => runEdit(() => library.pending.retry(seq)) },
+    (needsAttention || problem !== null) &&
+      op.kind !== 'unreadable' && { label: t`Retry`, onPress: () => runEdit(() => library.pending.retry(seq)) },
   ];
   return (
     <ItemCard
       icon={icon}
-      tone={parked ? 'error' : 'accent'}
+      tone={needsAttention ? 'error' : 'accent'}
       caption={action}
       subject={subject}
-      keptText={parked ? text : undefined}
+      keptText={needsAttention ? text : undefined}
       actions={actions.filter((offered) => offered !== false)}
       testID="pending-change"
     >
       {details
-        .filter((detail) => detail !== subject && !(parked && text.includes(detail)))
+        .filter((detail) => detail !== subject && !(needsAttention && text.includes(detail)))
         .map((detail) => (
           <Text key={detail} variant="detail" numberOfLines={2}>
             {detail}
           </Text>
         ))}
       {wait && (
-        <Text variant="detail" tone={parked ? 'error' : 'text'}>
+        <Text variant="detail" tone={needsAttention ? 'error' : 'text'}>
           {wait}
         </Text>
       )}

@@ -17,6 +17,8 @@ const HEADINGS = {
   textReplaced: ['source-merge', msg`Edited in two places`],
   broughtBack: ['restore', msg`Brought back`],
   folderGone: ['folder-alert-outline', msg`Filed elsewhere`],
+  copyKept: ['source-merge', msg`Duplicate kept`],
+  datesLost: ['cloud-alert-outline', msg`Dates not kept`],
 } as const;
 
 export function NoticeCard({ notice, onEdit }: Props): ReactNode {
@@ -30,7 +32,7 @@ export function NoticeCard({ notice, onEdit }: Props): ReactNode {
       icon={icon}
       tone="primary"
       caption={t(caption)}
-      subject={notice.title}
+      subject={notice.kind === 'datesLost' ? t`Imported links` : notice.title}
       keptText={replaced}
       actions={[
         ...(bookmarkId === null ? [] : [{ label: t`Edit`, onPress: () => onEdit(bookmarkId) }]),

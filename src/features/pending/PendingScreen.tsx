@@ -28,8 +28,8 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
     { keepPrevious: true },
   );
   const { changes = [], notices = [] } = read.data ?? {};
-  const failed = changes.filter(({ parked }) => parked);
-  const waiting = changes.filter(({ parked }) => !parked);
+  const failed = changes.filter(({ needsAttention }) => needsAttention);
+  const waiting = changes.filter(({ needsAttention }) => !needsAttention);
   const trouble = syncTrouble(status);
   const edit = (bookmarkId: BookmarkId): void => navigation.navigate('Save', { bookmarkId });
   const card = (change: PendingChange): ReactNode => (

@@ -11,7 +11,7 @@ const edit = (change) => ({ kind: 'updateBookmark', ...change });
 
 test.each([
   [{ kind: 'createBookmark', content }, ['New bookmark', URL], `Bread {0}\n${URL}\nFeed it\nrye, slow`],
-  [edit({ title: to('Rye'), url: to(URL) }), ['Edit bookmark', 'New URL', 'New title'], `Rye\n${URL}`],
+  [edit({ title: to('Rye'), url: to(URL) }), ['Edit bookmark', `New URL: ${URL}`, 'New title: Rye'], `Rye\n${URL}`],
   [edit({ description: to('') }), ['Edit bookmark', 'Remove the description'], ''],
   [
     edit({ addTags: ['c#', '{x}'], removeTags: ['old'] }),
@@ -31,6 +31,8 @@ test.each([
     'Soon',
   ],
   [{ kind: 'deleteFolder' }, ['Delete folder'], ''],
+  [{ kind: 'purgeFolder' }, ['Delete folder for ever'], ''],
+  [{ kind: 'unreadable', text: '{"ti' }, ['Damaged change'], '{"ti'],
   [{ kind: 'restoreFolder' }, ['Restore folder'], ''],
   [{ kind: 'renameTag', from: 'a', to: 'b' }, ['Rename tag', 'Rename to “b”'], ''],
   [{ kind: 'deleteTag', name: 'a' }, ['Delete tag'], ''],

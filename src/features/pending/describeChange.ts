@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import type { FolderId, PendingChange, TextChange, UpdateBookmark } from '@/core';
+import type { FolderId, PendingChange, UpdateBookmark } from '@/core';
 import type { IconName } from '@/ui';
 
 export interface ChangeDescription {
@@ -67,11 +67,11 @@ function editDetails(op: UpdateBookmark, folderName: FolderName): string[] {
   const { addTags = [], removeTags = [], addFolders = [], removeFolders = [] } = op;
   const [added, removed] = [addTags.join(', '), removeTags.join(', ')];
   const [folders, left] = [addFolders.map(folderName).join(', '), removeFolders.map(folderName).join(', ')];
-  const emptied = (change: TextChange): boolean => change.to === '';
+  const [url, title, description] = [op.url?.to, op.title?.to, op.description?.to];
   return lines(
-    op.url && t`New URL`,
-    op.title && t`New title`,
-    op.description && (emptied(op.description) ? t`Remove the description` : t`New description`),
+    url && t`New URL: ${url}`,
+    title && t`New title: ${title}`,
+    op.description && (description ? t`New description: ${description}` : t`Remove the description`),
     added && plural(addTags.length, { one: `Add the tag ${added}`, other: `Add the tags ${added}` }),
     removed && plural(removeTags.length, { one: `Remove the tag ${removed}`, other: `Remove the tags ${removed}` }),
     folders && (left ? t`Move to ${folders}` : t`Add to ${folders}`),

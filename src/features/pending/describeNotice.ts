@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { Notice } from '@/core';
 
 export function describeNotice(notice: Notice): string {
@@ -12,6 +12,13 @@ export function describeNotice(notice: Notice): string {
       }[notice.field];
     case 'broughtBack':
       return t`“${title}” had been deleted elsewhere. Your edit brought it back.`;
+    case 'copyKept':
+      return t`This copy of “${title}” was edited elsewhere after you merged it, so it was not deleted.`;
+    case 'datesLost':
+      return plural(notice.count, {
+        one: `The server wouldn't take the date of “${title}”. It is saved with the date of its upload.`,
+        other: "The server wouldn't take the dates of # links. They are saved with the date of their upload.",
+      });
     case 'folderGone': {
       const { folder } = notice;
       return t`The folder “${folder}” is gone, so “${title}” went to the nearest folder above it.`;

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { SyncStatus } from '@/core';
+import { FAULT_TEXT } from '@/features/log/faultText';
 
 const OUT_OF_REACH = msg`The server is out of reach. Tassel keeps trying.`;
 
@@ -18,7 +19,7 @@ const TROUBLES: Record<NonNullable<SyncStatus['trouble']>, MessageDescriptor> = 
   addonMissing: msg`The Bookmarks app is disabled on the server. Sync resumes once it is enabled.`,
   tooLarge: msg`The server sent a reply that is too large to read.`,
   serverError: msg`The server answered with an error. Tassel will try again later.`,
-  storageFailed: msg`Tassel can't write to the phone's storage. Free some space.`,
+  ...FAULT_TEXT,
 };
 
 /** Why nothing is being synced, or null when nothing is in the way. */

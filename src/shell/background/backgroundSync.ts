@@ -32,7 +32,7 @@ export function startBackgroundSync(): void {
 
   let wasAway = false;
   onPresenceChange((presence) => {
-    if (presence === 'active' && wasAway) void sync?.syncNow();
+    if (presence === 'active' && wasAway) void sync?.syncLightly();
     // Android holds timers back from here on, so a push must not wait for one.
     if (presence === 'background') void sync?.sendPending();
     if (presence !== 'inactive') wasAway = presence === 'background';

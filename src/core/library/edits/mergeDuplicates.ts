@@ -1,5 +1,6 @@
 import { proposeMerge } from '@/core/bookmark/merge';
 import { parseText } from '@/core/text/text';
+import { followMerges } from '@/core/db/merges';
 import { idsOf } from '@/core/db/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
@@ -61,5 +62,9 @@ async function merge(editing: Editing, merges: readonly Merge[]): Promise<Change
   await queueForEach(editing, 'SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [
     JSON.stringify(updates),
   ]);
+  await followMerges(
+    editing.tx,
+    merges.flatMap((each) => othersOf(each).map(({ id }) => [id, each.keep.id] as const)),
+  );
   return remove(editing, idsOf(merges.flatMap(othersOf)), true);
 }

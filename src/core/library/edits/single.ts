@@ -6,7 +6,7 @@ import { EditRefused, type TrashedBookmark } from '../api';
 import { applyCreate, hasTag } from '../applyOps';
 import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
-import { addNotice } from '../notices';
+import { addNotices } from '../notices';
 import { appendOps, type CreateBookmark, type TextChange } from '@/core/outbox';
 import { duplicateKey } from '@/core/links/duplicateKey';
 import { refreshBookmarks } from '../projection';
@@ -81,7 +81,7 @@ export async function updateBookmark(
   if (!current) {
     // It was deleted while its form was open.
     await restore(editing, id, opened);
-    await addNotice(tx, id, { kind: 'broughtBack', title: opened.title });
+    await addNotices(tx, id, [{ kind: 'broughtBack', title: opened.title }]);
   }
   await queueUpdate(editing, id, op);
   await refreshBookmarks(tx, [id]);

@@ -11,6 +11,7 @@ onEachServer((scene) => {
     await phone.add(link('k%C3%A4se?x=1#oben'), { title: '日本語 🍞', tags: ['ci/cd', '50%'], folderIds: [folder] });
     for (let step = 0; step < 3; step++) {
       scene.loseNextReply = true;
+      for (const { seq } of await phone.pending()) await phone.library.pending.retry(seq);
       await phone.sync.sendPending();
     }
     await sync();

@@ -1,18 +1,18 @@
 import type { Notice } from '@/core/bookmark/model';
-import type { Op, OpProblem, QueuedOp } from '@/core/outbox/ops';
+import type { Database, Reader, Transaction } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import { earlierOpOn } from '@/core/library/waiting';
 import type { Server } from '@/core/nextcloud/server';
+import type { Op, OpProblem, QueuedOp } from '@/core/outbox';
 import type { Clock } from '@/core/ports';
-import type { Database, Transaction } from '@/core/db/database';
-import type { Strikes } from './strikes';
-import type { Survey } from './survey';
+import type { ServerView } from './serverView';
 
 export interface PushContext {
   db: Database;
   server: Server;
   clock: Clock;
   userId: string;
-  strikes: Strikes;
-  survey: Survey;
+  view: ServerView;
 }
 
 /** One try at one op: read, `claim`, write, and return what to record. It must be safe to repeat from any point. */
@@ -20,17 +20,20 @@ export interface Attempt<O extends Op = Op> extends PushContext {
   queued: QueuedOp<O>;
   /** The local id of the op's bookmark or folder. */
   target: number;
-  /**
-   * Call before each write. Throws `Superseded` if an edit has changed the op since it was read.
-   * Notices are stored now, since after a lost reply the text that was replaced can no longer be read.
-   */
+  /** Many like it follow, so a read of the whole account pays. */
+  inBulk: boolean;
+  /** Call before each write, with what the user must be told once it has happened. Throws `Superseded`. */
   claim(notices?: readonly Notice[]): Promise<void>;
 }
 
 /** Records an op's result, in the transaction that takes it out of the outbox. */
 export type Result = (tx: Transaction) => Promise<void>;
 
+/** An edit has changed the op since it was read. */
 export class Superseded extends Error {}
+
+/** Going on now could get the route throttled. It costs no attempt. */
+export class Postponed extends Error {}
 
 /** Trying again cannot help, so the op is parked at once. */
 export class Hopeless extends Error {
@@ -39,15 +42,20 @@ export class Hopeless extends Error {
   }
 }
 
-/** Only the server could tell that the op depends on an earlier one. */
+export const notFound = (): Hopeless => new Hopeless({ kind: 'refused', status: 404, detail: 'Not found' });
+export const noPermission = (): Hopeless => new Hopeless({ kind: 'noPermission' });
+
 export class MustWait extends Error {
   constructor(readonly seq: number) {
     super(`Waits for op ${seq}`);
   }
 }
 
-/** Going on now could get the route throttled. It costs no attempt. */
-export class Postponed extends Error {}
-
-export const notFound = (): Hopeless => new Hopeless({ kind: 'refused', status: 404, detail: 'Not found' });
-export const noPermission = (): Hopeless => new Hopeless({ kind: 'noPermission' });
+/** Throws `MustWait` if any of these other cards, which stand for the same link, has an earlier op. */
+export async function waitForCards(
+  { db, queued }: Attempt,
+  cards: (db: Reader) => Promise<{ id: number }[]>,
+): Promise<void> {
+  const seq = await db.read(async (reader) => earlierOpOn(reader, idsOf(await cards(reader)), queued));
+  if (seq !== null) throw new MustWait(seq);
+}

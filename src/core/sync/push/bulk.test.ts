@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { faults } from '../../../../stand-in';
+import { faults, RELEASES } from '../../../../stand-in';
 import type { ImportedLink } from '@/core/library/api';
 import type { SyncProgress } from '../api';
 import { link, openWorld, settled } from './testing/world';
@@ -13,6 +13,9 @@ const imported = (name: string | number, fields: Partial<ImportedLink> = {}): Im
   addedAt: 1_600_000_000,
   ...fields,
 });
+
+/** Enough links to go by the file. */
+const many = (count = 20) => Array.from({ length: count }, (_, n) => imported(`filler${n}`));
 
 async function withBookmarks(count: number) {
   const world = await openWorld();
@@ -40,8 +43,9 @@ describe('a bulk change', () => {
     const held = nextcloud.hold(/childorder/);
     await phone.edit.changeTags({ query: {} }, { add: ['x'] });
     const [last] = (await phone.pending()).slice(-1);
-    phone.sync.start();
+    void phone.sync.sendPending();
     await held.arrived;
+    phone.sync.start();
     await phone.add(link('new'));
     await phone.change(last!.target!, { title: 'Edited' });
     await settled();
@@ -92,20 +96,23 @@ describe('imported links', () => {
     expect(web.find(link('odd?a=1&copy=2'))).toMatchObject({ ...odd, folders: { length: 2 } });
   });
 
-  test.each(['alive', 'in the trash', 'in a trashed folder'])(
-    'never overwrite a bookmark that is %s',
-    async (where) => {
-      const { phone, web, synced, expectAgreement } = await openWorld();
-      await synced();
-      await phone.edit.importLinks([imported('known', { tags: ['new'] }), imported('other')]);
-      const folder = web.addFolder('F');
-      const { id, added } = web.add({ url: link('known'), title: 'Theirs', description: 'Note', folders: [folder] });
-      if (where === 'in the trash') web.trash(id);
-      if (where === 'in a trashed folder') web.trashFolder(folder);
-      await expectAgreement();
-      expect(web.find(id)).toMatchObject({ title: 'Theirs', description: 'Note', tags: ['new'], added });
-    },
-  );
+  test.each(
+    RELEASES.flatMap((release) =>
+      ['alive', 'in the trash', 'in a trashed folder'].flatMap((where) =>
+        [0, 20].map((others) => [where, release, others]),
+      ),
+    ),
+  )('never overwrite a bookmark that is %s (Bookmarks %s, %i other links)', async (where, release, others) => {
+    const { phone, web, synced, expectAgreement } = await openWorld({ release });
+    await synced();
+    await phone.edit.importLinks([imported('known', { tags: ['new'] }), ...many(others)]);
+    const folder = web.addFolder('F');
+    const { id, added } = web.add({ url: link('known'), title: 'Theirs', description: 'Note', folders: [folder] });
+    if (where === 'in the trash') web.trash(id);
+    if (where === 'in a trashed folder') web.trashFolder(folder);
+    await expectAgreement();
+    expect(web.find(id)).toMatchObject({ title: 'Theirs', description: 'Note', tags: ['new'], added });
+  });
 
   test('survive a lost reply, and are not sent again', async () => {
     const { phone, web, nextcloud, writes, requests, expectAgreement } = await openWorld();
@@ -118,15 +125,46 @@ describe('imported links', () => {
     expect(requests().filter((request) => request.includes('url='))).toEqual([]);
   });
 
-  test('go one by one where the route keeps failing', async () => {
+  const dates = (web) => new Set(web.bookmarks().map(({ added }) => added));
+
+  test('keep their dates when they are tagged or edited first, or cannot go in a file', async () => {
+    const { phone, web, expectAgreement } = await openWorld();
+    await phone.edit.importLinks([
+      imported('a'),
+      imported('b'),
+      imported('c|d^e'),
+      imported('f', { title: 'a\u0001b' }),
+      ...many(),
+    ]);
+    await phone.edit.changeTags({ ids: [(await phone.at(link('a'))).id] }, { add: ['x'] });
+    await phone.change((await phone.at(link('b'))).id, { title: 'Edited' });
+    await expectAgreement();
+    expect([web.bookmarks().length, dates(web), await phone.notices()]).toEqual([24, new Set([1_600_000_000]), []]);
+    expect([web.find(link('a')).tags, web.find(link('b')).title]).toEqual([['x'], 'Edited']);
+  });
+
+  test.each([5000, 1000])('keep their dates behind a proxy that takes %i bytes', async (limit) => {
     const { phone, web, nextcloud, wait, expectAgreement } = await openWorld();
-    nextcloud.intercept(faults.proxyPage(413), { when: /import$/ });
-    await phone.edit.importLinks([imported(1), imported(2)]);
+    nextcloud.intercept(faults.proxyPage(413), { when: ({ body }) => body.length > limit });
+    await phone.edit.importLinks(many(100));
     phone.sync.start();
     await wait(40_000);
-    expect(web.bookmarks()).toHaveLength(2);
+    expect([web.bookmarks().length, dates(web)]).toEqual([100, new Set([1_600_000_000])]);
     await expectAgreement();
   });
+
+  test.each([413, 403])(
+    'arrive without their dates, and with one notice, where the route answers %i',
+    async (status) => {
+      const { phone, web, nextcloud, wait, expectAgreement } = await openWorld();
+      nextcloud.intercept(faults.proxyPage(status), { when: /import$/ });
+      await phone.edit.importLinks(many());
+      phone.sync.start();
+      await wait(3_600_000);
+      expect([web.bookmarks().length, await phone.notices()]).toMatchObject([20, [{ kind: 'datesLost', count: 20 }]]);
+      await expectAgreement();
+    },
+  );
 
   test('wait for Wi-Fi with a download that the user has put off', async () => {
     const { phone, web, synced, wait, writes, expectAgreement } = await openWorld();
@@ -139,9 +177,9 @@ describe('imported links', () => {
     phone.network.set({ metered: true });
     await phone.sync.syncNow();
     await phone.sync.answer(false);
-    await phone.edit.importLinks([imported('known')]);
+    await phone.edit.importLinks([imported('known'), ...many()]);
     await phone.sync.sendPending();
-    expect([phone.sync.status(), writes()]).toMatchObject([{ waitsForWifi: true, pending: 1 }, []]);
+    expect([phone.sync.status(), writes()]).toMatchObject([{ waitsForWifi: true, pending: 21 }, []]);
 
     phone.network.set({ metered: false });
     await expectAgreement();
@@ -151,8 +189,8 @@ describe('imported links', () => {
   test('wait while no pull can show which of them the server has', async () => {
     const { phone, nextcloud, writes } = await openWorld();
     nextcloud.intercept(faults.status(500), { when: /sortby=lastmodified/ });
-    await phone.edit.importLinks([imported(1), imported(2)]);
+    await phone.edit.importLinks(many());
     await phone.sync.sendPending();
-    expect([writes(), phone.sync.status().pending]).toEqual([[], 2]);
+    expect([writes(), phone.sync.status().pending]).toEqual([[], 20]);
   });
 });

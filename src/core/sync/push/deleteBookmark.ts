@@ -1,13 +1,18 @@
+import { hasTag } from '@/core/library/applyOps';
+import { readByUrl } from '@/core/library/queries/bookmarkRows';
+import type { OpOf } from '@/core/outbox';
+import { splitTags } from '@/core/bookmark/tags';
+import type { BookmarkContent } from '@/core/bookmark/model';
+import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { destroyBookmark, trashBookmark } from '@/core/nextcloud/writes';
 import { hasTrash } from '../pull/puller';
-import type { Attempt, Result } from './attempt';
+import { waitForCards, type Attempt, type Result } from './attempt';
 import { lastKnown, locate, readById, trashedAt } from './locate';
 import { aliveAmong } from './places';
 import { aliveAs, gone, trashedAs } from './record';
 import { requirePermission, writeTo } from './sharing';
-import { waitForNewcomer } from './twins';
 
-export async function deleteBookmark(attempt: Attempt): Promise<Result> {
+export async function deleteBookmark(attempt: Attempt<OpOf<'deleteBookmark'>>): Promise<Result> {
   const { db, server, target, userId } = attempt;
   const known = await lastKnown(attempt);
   const found = known && (await locate(attempt, known));
@@ -16,6 +21,11 @@ export async function deleteBookmark(attempt: Attempt): Promise<Result> {
   if (found?.state !== 'alive') return gone(target);
 
   const { row } = found;
+  const { mergedAs } = attempt.queued.op;
+  if (mergedAs && hasGained(row, mergedAs)) {
+    await attempt.claim([{ kind: 'copyKept', title: row.title || row.url }]);
+    return aliveAs(target, row);
+  }
   const folders = row.owner === userId ? row.folders : await aliveAmong(attempt, row.folders);
   await attempt.claim();
   for (const folder of folders) {
@@ -24,11 +34,22 @@ export async function deleteBookmark(attempt: Attempt): Promise<Result> {
   return (await db.read(hasTrash.get)) ? trashedAs(target, row) : gone(target);
 }
 
+function hasGained(row: RemoteBookmark, before: BookmarkContent): boolean {
+  const isNewText = (field: 'url' | 'title' | 'description'): boolean =>
+    row[field] !== '' && row[field] !== before[field];
+  const tags = splitTags(before.tags.join());
+  return (
+    (['url', 'title', 'description'] as const).some(isNewText) ||
+    splitTags(row.tags.join()).some((tag) => !hasTag(tags, tag))
+  );
+}
+
 export async function purgeBookmark(attempt: Attempt): Promise<Result> {
   const { server, target, userId } = attempt;
   const known = await lastKnown(attempt);
   if (!known) return gone(target);
-  await waitForNewcomer(attempt, known.url);
+  // An earlier save of this URL brings the bookmark back to life, and it is then spared.
+  await waitForCards(attempt, (db) => readByUrl(db, known.url));
   let trashed = await trashedAt(attempt, known);
   if (!trashed) {
     const { state, row } = await locate(attempt, known);

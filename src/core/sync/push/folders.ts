@@ -1,19 +1,24 @@
 import type { BookmarkId } from '@/core/bookmark/model';
-import type { FolderOp } from '@/core/outbox/ops';
+import { rewriteOp, targetsWithOps, type OpOf } from '@/core/outbox';
 import { markStale, refreshFolders } from '@/core/library/projection';
 import { trashedFolders } from '@/core/nextcloud/reads';
 import { REMOTE_ROOT, type RemoteFolder } from '@/core/nextcloud/replies';
-import { destroyFolder, postFolder, putFolder, trashFolder, untrashFolder } from '@/core/nextcloud/writes';
+import {
+  destroyFolder,
+  postFolder,
+  putFolder,
+  trashFolder,
+  untrashFolder,
+  WriteRefused,
+} from '@/core/nextcloud/writes';
+import { idsOf } from '@/core/db/lists';
 import type { Transaction } from '@/core/db/database';
 import { hasTrash } from '../pull/puller';
-import { setFolderState, storeFolder, type ServerFolder } from '@/core/mirror';
+import { serverFoldersByRemoteId, setFolderState, storeFolder, type ServerFolder } from '@/core/mirror';
 import { Hopeless, noPermission, notFound, Superseded, type Attempt, type Result } from './attempt';
 import { folderGoneNotices, placeFor, readFolder, type Place } from './places';
-import { rewrite } from './queue';
 import { requirePermission, shareOf, writeTo } from './sharing';
-import type { Tree } from './survey';
-
-type FolderAttempt<Kind> = Attempt<Extract<FolderOp, { kind: Kind }>>;
+import type { Tree } from './serverView';
 
 async function refresh(tx: Transaction, bookmarkIds: BookmarkId[]): Promise<void> {
   await refreshFolders(tx);
@@ -31,14 +36,14 @@ async function writablePlace(attempt: Attempt, id: number): Promise<Place> {
   return place;
 }
 
-export async function createFolder(attempt: FolderAttempt<'createFolder'>): Promise<Result> {
-  const { server, survey, queued } = attempt;
+export async function createFolder(attempt: Attempt<OpOf<'createFolder'>>): Promise<Result> {
+  const { server, view, queued } = attempt;
   const { title } = queued.op;
   const parent = await writablePlace(attempt, queued.op.parentId);
   if (parent.id !== queued.op.parentId) {
     // After a lost reply it must be looked for here, even if the parent that was meant has come back by then.
     await attempt.claim(folderGoneNotices([parent], title));
-    await attempt.db.write((tx) => rewrite(tx, { ...queued, op: { ...queued.op, parentId: parent.id } }));
+    await attempt.db.write((tx) => rewriteOp(tx, queued.seq, { ...queued.op, parentId: parent.id }));
     throw new Superseded();
   }
   let folder = await namesake(attempt, parent, title);
@@ -47,34 +52,31 @@ export async function createFolder(attempt: FolderAttempt<'createFolder'>): Prom
     folder = await writeTo(attempt, { owner: parent.owner, folders: [parent.remoteId] }, () =>
       postFolder(server, title, parent.remoteId),
     );
-    (await survey.tree()).set(folder.id, folder);
+    (await view.tree()).set(folder.id, folder);
   }
   const { id: remoteId, owner } = folder;
   return stored(attempt, { remoteId, owner, title: folder.title, parentId: parent.id, access: parent.access });
 }
 
 /** The folder that a lost reply or another device made. One that is about to be renamed or deleted is not it. */
-async function namesake({ db, survey, target }: Attempt, parent: Place, title: string): Promise<RemoteFolder | null> {
-  for (const folder of (await survey.tree()).values()) {
+async function namesake({ db, view, target }: Attempt, parent: Place, title: string): Promise<RemoteFolder | null> {
+  for (const folder of (await view.tree()).values()) {
     if (folder.parentId !== parent.remoteId || folder.title !== title || folder.owner !== parent.owner) continue;
-    const ops = await db.read((reader) =>
-      reader.all(
-        'SELECT 1 FROM server_folders f JOIN outbox o ON o.target = f.id WHERE f.remote_id = ? AND f.id <> ? LIMIT 1',
-        [folder.id, target],
-      ),
+    const others = (await db.read((reader) => serverFoldersByRemoteId(reader, [folder.id]))).filter(
+      ({ id }) => id !== target,
     );
-    if (ops.length === 0) return folder;
+    if ((await db.read((reader) => targetsWithOps(reader, idsOf(others)))).size === 0) return folder;
   }
   return null;
 }
 
-export async function updateFolder(attempt: FolderAttempt<'updateFolder'>): Promise<Result> {
-  const { server, survey, queued, target } = attempt;
+export async function updateFolder(attempt: Attempt<OpOf<'updateFolder'>>): Promise<Result> {
+  const { server, view, queued, target } = attempt;
   const known = await readFolder(attempt, target);
-  const folder = known?.remoteId == null ? undefined : await survey.folder(known.remoteId);
+  const folder = known?.remoteId == null ? undefined : await view.folder(known.remoteId);
   if (!known || !folder) throw notFound();
 
-  const tree = await survey.tree();
+  const tree = await view.tree();
   const parent = queued.op.parentId === undefined ? undefined : await writablePlace(attempt, queued.op.parentId);
   const title = queued.op.title ?? folder.title;
   const moves = parent !== undefined && parent.remoteId !== folder.parentId;
@@ -89,7 +91,6 @@ export async function updateFolder(attempt: FolderAttempt<'updateFolder'>): Prom
   await writeTo(attempt, { owner, folders: [folder.id] }, () =>
     putFolder(server, folder.id, { title: queued.op.title, parentId: moves ? parent.remoteId : undefined }),
   );
-  survey.forgetTree();
   return stored(attempt, { ...known, owner: folder.owner, title, parentId: parent?.id ?? known.parentId });
 }
 
@@ -99,12 +100,12 @@ function isInside(tree: Tree, id: number, ancestor: number): boolean {
 }
 
 export async function deleteFolder(attempt: Attempt): Promise<Result> {
-  const { db, server, survey, target, userId } = attempt;
+  const { db, server, view, target, userId } = attempt;
   const remoteId = (await readFolder(attempt, target))?.remoteId ?? null;
-  const folder = remoteId === null ? undefined : await survey.folder(remoteId);
+  const folder = remoteId === null ? undefined : await view.folder(remoteId);
   if (folder) {
     // Without permission the server answers 200 and deletes nothing.
-    const isInShare = folder.owner !== userId && shareOf(await survey.tree(), folder.id) !== folder.id;
+    const isInShare = folder.owner !== userId && shareOf(await view.tree(), folder.id) !== folder.id;
     if (isInShare) await requirePermission(attempt, [folder.id]);
     await attempt.claim();
     await trashFolder(server, folder.id);
@@ -114,12 +115,12 @@ export async function deleteFolder(attempt: Attempt): Promise<Result> {
 }
 
 export async function purgeFolder(attempt: Attempt): Promise<Result> {
-  const { server, survey, target } = attempt;
+  const { server, view, target } = attempt;
   const remoteId = (await readFolder(attempt, target))?.remoteId ?? null;
   const inTrash = await trashedFolders(server);
   // The server destroys it even if it has been restored, so the tree is read last.
-  survey.forgetTree();
-  const isAlive = remoteId !== null && (await survey.tree()).has(remoteId);
+  view.forgetTree();
+  const isAlive = remoteId !== null && (await view.tree()).has(remoteId);
   if (remoteId !== null && !isAlive && (inTrash?.some(({ id }) => id === remoteId) ?? true)) {
     await attempt.claim();
     await destroyFolder(server, remoteId);
@@ -128,21 +129,28 @@ export async function purgeFolder(attempt: Attempt): Promise<Result> {
 }
 
 export async function restoreFolder(attempt: Attempt): Promise<Result> {
-  const { server, survey, target } = attempt;
+  const { server, view, target } = attempt;
   const known = await readFolder(attempt, target);
   if (known?.remoteId == null) throw notFound();
   const { remoteId } = known;
   let { parentId } = known;
 
-  let folder = await survey.folder(remoteId);
+  let folder = await view.folder(remoteId);
   if (!folder) {
     const parent = await placeFor(attempt, parentId);
-    folder = (await trashedFolders(server))?.find(({ id }) => id === remoteId);
-    if (!folder) throw notFound();
+    // No trash lists what was in a share, and none lists folders before Bookmarks 16.1.
+    const inTrash = known.access === 'own' ? await trashedFolders(server) : null;
+    if (inTrash?.some(({ id }) => id === remoteId) === false) throw notFound();
     await attempt.claim(folderGoneNotices([parent], known.title));
     // Restored inside a trashed parent, it would be in neither the tree nor the trash.
     if (parent.id !== parentId) await putFolder(server, remoteId, { parentId: parent.remoteId });
-    await untrashFolder(server, remoteId);
+    await untrashFolder(server, remoteId).catch((error: unknown) => {
+      throw error instanceof WriteRefused && error.status === 404 ? notFound() : error;
+    });
+    // For a share that was left for good, the server answers 200 and does nothing.
+    view.forgetTree();
+    folder = await view.folder(remoteId);
+    if (!folder) throw notFound();
     parentId = parent.id;
   }
   const { owner } = folder;

@@ -1,20 +1,25 @@
 import { findById, findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { hasTrash } from '../pull/puller';
-import { readServerBookmarks, type ServerBookmark } from '@/core/mirror';
-import { Postponed, type Attempt, type PushContext } from './attempt';
+import { readServerBookmarks, serverBookmarksByRemoteId, type ServerBookmark } from '@/core/mirror';
+import { Postponed, waitForCards, type Attempt, type PushContext } from './attempt';
 import { aliveAmong } from './places';
-import { STRIKE_BUDGET } from './strikes';
+import { MAX_MISSES, noteMiss, recentMisses } from './throttling';
 
 export type Whereabouts =
   /** `replaced`: the bookmark is gone, and `row` is another one with its URL. */
-  { state: 'alive' | 'trashed' | 'replaced'; row: RemoteBookmark } | { state: 'gone'; row?: undefined };
+  | { state: 'alive' | 'trashed' | 'replaced'; row: RemoteBookmark; readById?: true }
+  | { state: 'gone'; row?: undefined; readById?: undefined };
 
 export const lastKnown = async ({ db, target }: Attempt): Promise<ServerBookmark | undefined> =>
   (await db.read((reader) => readServerBookmarks(reader, [target])))[0];
 
 export const findInTrash = async ({ db, server }: PushContext, url: string): Promise<RemoteBookmark[]> =>
   (await db.read(hasTrash.get)) ? findByUrl(server, url, 'trashed') : [];
+
+/** The URL that an op needs is held by another bookmark. If that one is about to be deleted or changed, it goes first. */
+export const waitForHolder = (attempt: Attempt, holder: RemoteBookmark): Promise<void> =>
+  waitForCards(attempt, (db) => serverBookmarksByRemoteId(db, [holder.id]));
 
 /** A server restored from a backup gives old ids to new bookmarks, so the id alone proves nothing. */
 export const isSame = (known: ServerBookmark, row: RemoteBookmark): boolean =>
@@ -28,14 +33,15 @@ export const trashedAt = async (
 ): Promise<RemoteBookmark | undefined> => (await findInTrash(context, url)).find((row) => isSame(known, row));
 
 /** Reads what the server holds now. It asks by id only for a bookmark that the server has just listed. */
-export async function locate(context: PushContext, known: ServerBookmark): Promise<Whereabouts> {
-  const { server, survey, strikes } = context;
-  const isListed = async (): Promise<boolean> => known.remoteId !== null && survey.lists(known.remoteId);
+export async function locate(context: Attempt, known: ServerBookmark): Promise<Whereabouts> {
+  const { server, view } = context;
+  const isListed = async (): Promise<boolean> => known.remoteId !== null && view.lists(known.remoteId);
 
   // A read by id costs the server a sixth of one by URL, which repays the list once many ops share it.
-  const byIdFirst = survey.shared && (await isListed()) && (await strikes.recent()) < STRIKE_BUDGET;
+  const byIdFirst = context.inBulk && (await isListed()) && (await recentMisses(context)) < MAX_MISSES;
   let byId = byIdFirst ? await readById(context, known) : null;
-  if (byId && (await aliveAmong(context, byId.folders)).length > 0) return { state: 'alive', row: byId };
+  if (byId && (await aliveAmong(context, byId.folders)).length > 0)
+    return { state: 'alive', row: byId, readById: true };
 
   const atUrl = await findByUrl(server, known.url, 'alive');
   const alive = atUrl.find((row) => isSame(known, row));
@@ -53,17 +59,14 @@ export async function locate(context: PushContext, known: ServerBookmark): Promi
 
 async function trashedElsewhere(context: PushContext, known: ServerBookmark): Promise<RemoteBookmark | undefined> {
   if (known.remoteId === null || !(await context.db.read(hasTrash.get))) return undefined;
-  const url = await context.survey.urlInTrash(known.remoteId);
+  const url = await context.view.urlInTrash(known.remoteId);
   return url === undefined ? undefined : trashedAt(context, known, url);
 }
 
-export async function readById(
-  { server, strikes }: PushContext,
-  known: ServerBookmark,
-): Promise<RemoteBookmark | null> {
+export async function readById(context: PushContext, known: ServerBookmark): Promise<RemoteBookmark | null> {
   if (known.remoteId === null) return null;
-  if ((await strikes.recent()) >= STRIKE_BUDGET) throw new Postponed();
-  const row = await findById(server, known.remoteId);
-  if (!row) await strikes.add();
+  if ((await recentMisses(context)) >= MAX_MISSES) throw new Postponed();
+  const row = await findById(context.server, known.remoteId);
+  if (!row) await noteMiss(context);
   return row && isSame(known, row) ? row : null;
 }

@@ -42,6 +42,9 @@ export function sendableText(text: string, typed: boolean): string {
 export const sendableTags = (tags: readonly string[]): string[] =>
   [...new Set(tags.map((tag) => withoutBrokenCharacters(tag).trim()))].filter((tag) => tag !== '');
 
+/** The import route replaces any other date with the time of the import. */
+export const sendableDate = (seconds: number): number => Math.min(Math.max(Math.floor(seconds), 1), 2 ** 31 - 2);
+
 type TextField = 'url' | 'title' | 'description';
 
 /** A notice for each text that the user had not seen and that is about to be overwritten. */

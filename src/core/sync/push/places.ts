@@ -1,4 +1,5 @@
 import { ROOT_FOLDER, type FolderAccess, type FolderId, type Notice } from '@/core/bookmark/model';
+import { readServerFolder, type ServerFolder } from '@/core/mirror';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import type { PushContext } from './attempt';
 
@@ -12,28 +13,19 @@ export interface Place {
   insteadOf: string | null;
 }
 
-export interface FolderRow {
-  remoteId: number | null;
-  title: string;
-  parentId: FolderId;
-  access: FolderAccess;
-}
-
-export async function readFolder({ db }: PushContext, id: FolderId): Promise<FolderRow | undefined> {
-  const sql = 'SELECT remote_id AS remoteId, title, parent_id AS parentId, access FROM server_folders WHERE id = ?';
-  return (await db.read((reader) => reader.all<FolderRow>(sql, [id])))[0];
-}
+export const readFolder = ({ db }: PushContext, id: FolderId): Promise<ServerFolder | undefined> =>
+  db.read((reader) => readServerFolder(reader, id));
 
 /** The folder itself or, when it is gone or was discarded, its nearest surviving parent. */
 export async function placeFor(context: PushContext, wanted: FolderId): Promise<Place> {
   const visited = new Set<FolderId>();
-  let meant: FolderRow | undefined;
+  let meant: ServerFolder | undefined;
   for (let id = wanted; id !== ROOT_FOLDER && !visited.has(id);) {
     visited.add(id);
     const row = await readFolder(context, id);
     if (!row) break;
     meant ??= row;
-    const remote = row.remoteId === null ? undefined : await context.survey.folder(row.remoteId);
+    const remote = row.remoteId === null ? undefined : await context.view.folder(row.remoteId);
     if (remote) {
       // Two folders of one name that were merged are no news.
       const insteadOf = meant.title === row.title ? null : meant.title;
@@ -52,7 +44,7 @@ export const folderGoneNotices = (places: readonly Place[], title: string): Noti
   places.flatMap(({ insteadOf }) => (insteadOf === null ? [] : [{ kind: 'folderGone', title, folder: insteadOf }]));
 
 /** A bookmark's folders can include trashed ones, and the private folders of whoever shared it. */
-export async function aliveAmong({ survey }: PushContext, remoteIds: readonly number[]): Promise<number[]> {
-  const alive = await Promise.all(remoteIds.map((id) => id === REMOTE_ROOT || survey.folder(id)));
+export async function aliveAmong({ view }: PushContext, remoteIds: readonly number[]): Promise<number[]> {
+  const alive = await Promise.all(remoteIds.map((id) => id === REMOTE_ROOT || view.folder(id)));
   return remoteIds.filter((_, index) => alive[index]);
 }

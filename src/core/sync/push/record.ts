@@ -2,10 +2,14 @@ import type { BookmarkId } from '@/core/bookmark/model';
 import { refreshBookmarks } from '@/core/library/projection';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import type { Transaction } from '@/core/db/database';
-import { dropBookmark, noteWritten, setBookmarkState } from '@/core/mirror';
+import { followMerges } from '@/core/db/merges';
+import { moveNotices } from '@/core/library/notices';
+import { dropBookmark, noteWritten, releaseRemoteId, serverBookmarksByRemoteId, setBookmarkState } from '@/core/mirror';
+import { opsOn, removeOps, retargetOps, traitsOf } from '@/core/outbox';
 import type { IdentifiedBookmark } from '@/core/mirror';
 import { removeBookmarks, storeBookmarks } from '../store';
 import type { Result } from './attempt';
+import { isSame } from './locate';
 
 export const aliveAs =
   (id: BookmarkId, remote: RemoteBookmark): Result =>
@@ -40,22 +44,27 @@ export async function recordAlive(tx: Transaction, rows: readonly IdentifiedBook
 
 /** A pull may already have given a remote id to another local row. Returns those rows. */
 async function absorbTwins(tx: Transaction, rows: readonly IdentifiedBookmark[]): Promise<BookmarkId[]> {
-  const twins = await tx.all<{ twin: BookmarkId; id: BookmarkId; same: number }>(
-    `SELECT b.id AS twin, value ->> 0 AS id, b.added = value ->> 2 OR b.url = value ->> 3 AS same
-     FROM json_each(?) CROSS JOIN server_bookmarks b ON b.remote_id = value ->> 1 WHERE b.id <> value ->> 0`,
-    [JSON.stringify(rows.map(({ id, remote }) => [id, remote.id, remote.added, remote.url]))],
+  const byRemoteId = new Map<number | null, IdentifiedBookmark>(rows.map((row) => [row.remote.id, row]));
+  const holders = await serverBookmarksByRemoteId(
+    tx,
+    rows.map(({ remote }) => remote.id),
   );
-  for (const { twin, id, same } of twins) {
-    if (!same) {
-      // A restored server has reused the id.
-      await tx.run('UPDATE server_bookmarks SET remote_id = NULL WHERE id = ?', [twin]);
+  const twins = holders.filter(({ id, remoteId }) => id !== byRemoteId.get(remoteId)!.id);
+  for (const twin of twins) {
+    const { id, remote } = byRemoteId.get(twin.remoteId)!;
+    if (!isSame(twin, remote)) {
+      await releaseRemoteId(tx, twin.id);
       continue;
     }
     // Whoever deleted the twin saw two cards, and meant to keep one.
-    await tx.run(`DELETE FROM outbox WHERE target = ? AND kind IN ('deleteBookmark', 'purgeBookmark')`, [twin]);
-    await tx.run('UPDATE outbox SET target = ? WHERE target = ?', [id, twin]);
-    await tx.run('UPDATE notices SET bookmark_id = ? WHERE bookmark_id = ?', [id, twin]);
-    await dropBookmark(tx, twin);
+    await removeOps(
+      tx,
+      (await opsOn(tx, [twin.id])).filter(({ op }) => traitsOf(op).deletes),
+    );
+    await retargetOps(tx, twin.id, id);
+    await moveNotices(tx, twin.id, id);
+    await followMerges(tx, [[twin.id, id]]);
+    await dropBookmark(tx, twin.id);
   }
-  return twins.map(({ twin }) => twin);
+  return twins.map(({ id }) => id);
 }

@@ -1,24 +1,26 @@
 import { applyCreate, type BookmarkState } from '@/core/library/applyOps';
 import type { BookmarkContent, Notice } from '@/core/bookmark/model';
-import type { BookmarkOp, CreateBookmark } from '@/core/outbox/ops';
+import type { BookmarkOp, CreateBookmark } from '@/core/outbox';
 import { findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
-import { postBookmark } from '@/core/nextcloud/writes';
+import { importFile, postBookmark, WriteRefused } from '@/core/nextcloud/writes';
+import { isWebLink } from '@/core/links/webAddress';
+import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
 import { noPermission, type Attempt, type Result } from './attempt';
-import { findInTrash, lastKnown, locate, trashedAt } from './locate';
+import { findInTrash, lastKnown, locate, trashedAt, waitForHolder } from './locate';
 import {
   asFolderId,
   asFolderList,
   contentOf,
   replacedTextNotices,
   sameContent,
+  sendableDate,
   sendableTags,
   sendableText,
 } from './merge';
 import { folderGoneNotices, placesFor } from './places';
 import { aliveAs } from './record';
 import { writeTo } from './sharing';
-import { waitForHolder } from './twins';
 
 export async function createBookmark(attempt: Attempt<CreateBookmark>): Promise<Result> {
   return aliveAs(attempt.target, await save(attempt, attempt.queued.op));
@@ -40,6 +42,30 @@ export const bringBack = (
   content: BookmarkContent,
   notices: Notice[] = [],
 ): Promise<RemoteBookmark> => save(attempt, { kind: 'createBookmark', content, typed: [] }, notices);
+
+/** After this many failures the link matters more than its date. */
+const ATTEMPTS_FOR_DATE = 5;
+
+/**
+ * Only the import route takes a date, and it garbles some text. So it gets the bare link, which the save then fills in.
+ * Resolves to the URL as the server spells it, or to undefined if the route won't have it.
+ */
+async function makeWithDate(
+  attempt: Attempt,
+  { url }: BookmarkContent,
+  folder: number,
+  date: number,
+): Promise<string | undefined> {
+  if (!isWebLink(url) || attempt.queued.attempts >= ATTEMPTS_FOR_DATE) return undefined;
+  await attempt.claim();
+  const html = writeBrowserHtml([{ url, title: '', description: '', tags: [], addedAt: sendableDate(date) }]);
+  try {
+    return [...(await importFile(attempt.server, folder, html)).idsByUrl.keys()][0];
+  } catch (error) {
+    if (error instanceof WriteRefused && error.status < 500) return undefined;
+    throw error;
+  }
+}
 
 /** Makes the bookmark, or merges it into the one that has its URL. The reads go side by side: two round trips in all. */
 async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []): Promise<RemoteBookmark> {
@@ -69,6 +95,11 @@ async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []
   const merged = applyCreate(known, { ...op, content });
   if (row && known?.state === 'alive' && sameContent(known.content, merged)) return row;
 
+  if (!row && op.addedAt !== undefined) {
+    const url = owner === userId ? await makeWithDate(attempt, merged, folders[0]!, op.addedAt) : undefined;
+    if (url) merged.url = url;
+    else notices = [{ kind: 'datesLost', title: merged.title, count: 1 }];
+  }
   const replaced = known ? replacedTextNotices(known.content, merged, {}) : [];
   await attempt.claim([...notices, ...replaced, ...folderGoneNotices(places, merged.title)]);
   // The request adds folders, so it needs to name only one in which the bookmark belongs.

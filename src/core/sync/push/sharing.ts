@@ -1,7 +1,7 @@
 import { WriteRefused } from '@/core/nextcloud/writes';
 import { noPermission, Postponed, type PushContext } from './attempt';
-import { STRIKE_BUDGET } from './strikes';
-import type { Tree } from './survey';
+import { MAX_MISSES, noteMiss, recentMisses } from './throttling';
+import type { Tree } from './serverView';
 
 /** The topmost folder of the share that holds this folder. Only that one has permissions. */
 export function shareOf(tree: Tree, folderId: number): number {
@@ -10,10 +10,10 @@ export function shareOf(tree: Tree, folderId: number): number {
   return top?.id ?? folderId;
 }
 
-export async function requirePermission({ survey }: PushContext, folderIds: readonly number[]): Promise<void> {
-  const tree = await survey.tree();
+export async function requirePermission({ view }: PushContext, folderIds: readonly number[]): Promise<void> {
+  const tree = await view.tree();
   const shares = folderIds.filter((id) => tree.has(id)).map((id) => shareOf(tree, id));
-  if (!(await Promise.all(shares.map(survey.mayWrite))).includes(true)) throw noPermission();
+  if (!(await Promise.all(shares.map(view.mayWrite))).includes(true)) throw noPermission();
 }
 
 /**
@@ -26,14 +26,14 @@ export async function writeTo<T>(
   write: () => Promise<T>,
 ): Promise<T> {
   if (owner === context.userId) return write();
-  const strikes = await context.strikes.recent();
-  if (strikes > 0) await requirePermission(context, folders);
-  if (strikes > STRIKE_BUDGET) throw new Postponed();
+  const misses = await recentMisses(context);
+  if (misses > 0) await requirePermission(context, folders);
+  if (misses > MAX_MISSES) throw new Postponed();
   try {
     return await write();
   } catch (error) {
     if (!(error instanceof WriteRefused) || error.status >= 500) throw error;
-    await context.strikes.add();
+    await noteMiss(context);
     throw noPermission();
   }
 }

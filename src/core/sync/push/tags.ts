@@ -1,8 +1,10 @@
-import type { TagOp } from '@/core/outbox/ops';
+import type { TagOp } from '@/core/outbox';
 import { markStale } from '@/core/library/projection';
 import { tagKey } from '@/core/bookmark/tags';
-import { tagCounts } from '@/core/nextcloud/reads';
-import { deleteTag, isDeletableTag, renameTag } from '@/core/nextcloud/writes';
+import { listBookmarks, tagCounts } from '@/core/nextcloud/reads';
+import { findById } from '@/core/nextcloud/lookups';
+import { checkRows } from '@/core/nextcloud/replies';
+import { deleteTag, isDeletableTag, putBookmark, renameTag } from '@/core/nextcloud/writes';
 import { replaceTag } from '@/core/mirror';
 import type { Attempt, Result } from './attempt';
 
@@ -16,7 +18,7 @@ export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
 
   await attempt.claim();
   if (op.kind === 'renameTag') {
-    for (const spelling of spellings) await renameTag(server, spelling, op.to);
+    for (const spelling of spellings) await rename(attempt, spelling, op.to);
   } else {
     await remove(attempt, spellings);
   }
@@ -26,11 +28,28 @@ export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
   };
 }
 
+const PAGE = 100;
+
+/** One bookmark at a time where the server has no other way. */
+async function rename({ server, userId }: Attempt, from: string, to: string): Promise<void> {
+  if (await renameTag(server, from, to)) return;
+  const ids: number[] = [];
+  for (let page = 0, more = true; more; page++) {
+    const { rows } = await listBookmarks(server, { tag: from, sortBy: 'id', page, limit: PAGE });
+    ids.push(...checkRows(rows).bookmarks.flatMap(({ id, owner }) => (owner === userId ? id : [])));
+    more = rows.length === PAGE;
+  }
+  for (const id of ids) {
+    const tags = (await findById(server, id))?.tags.map((tag) => (tag === from ? to : tag));
+    if (tags) await putBookmark(server, id, { tags: [...new Set(tags)] });
+  }
+}
+
 /** A name that a path cannot carry is first renamed, to one that a repeated attempt will find again. */
-async function remove({ server, queued }: Attempt, spellings: string[]): Promise<void> {
-  const plainName = `tassel-deleted-${queued.seq}`;
+async function remove(attempt: Attempt, spellings: string[]): Promise<void> {
+  const plainName = `tassel-deleted-${attempt.queued.seq}`;
   for (const spelling of spellings) {
-    if (!isDeletableTag(spelling)) await renameTag(server, spelling, plainName);
-    await deleteTag(server, isDeletableTag(spelling) ? spelling : plainName);
+    if (!isDeletableTag(spelling)) await rename(attempt, spelling, plainName);
+    await deleteTag(attempt.server, isDeletableTag(spelling) ? spelling : plainName);
   }
 }

@@ -1,12 +1,13 @@
-import { applyUpdate } from '@/core/library/applyOps';
+import { applyUpdate, hasTag } from '@/core/library/applyOps';
+import { splitTags } from '@/core/bookmark/tags';
 import type { FolderId } from '@/core/bookmark/model';
-import type { UpdateBookmark } from '@/core/outbox/ops';
-import { findByUrl } from '@/core/nextcloud/lookups';
+import type { UpdateBookmark } from '@/core/outbox';
+import { findById, findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { putBookmark, WriteRefused, type BookmarkFields } from '@/core/nextcloud/writes';
 import type { ServerBookmark } from '@/core/mirror';
 import { Hopeless, noPermission, notFound, type Attempt, type Result } from './attempt';
-import { isSame, lastKnown, locate, type Whereabouts } from './locate';
+import { findInTrash, isSame, lastKnown, locate, waitForHolder, type Whereabouts } from './locate';
 import {
   asFolderId,
   asFolderList,
@@ -20,7 +21,6 @@ import { aliveAmong, folderGoneNotices, placeFor, placesFor, readFolder } from '
 import { aliveAs } from './record';
 import { bringBack } from './saveBookmark';
 import { writeTo } from './sharing';
-import { waitForHolder } from './twins';
 
 export async function updateBookmark(attempt: Attempt<UpdateBookmark>): Promise<Result> {
   const { op } = attempt.queued;
@@ -28,8 +28,11 @@ export async function updateBookmark(attempt: Attempt<UpdateBookmark>): Promise<
   if (!known) throw notFound();
 
   const alreadyMoved = op.url && (await claimUrl(attempt, known, op.url.to));
-  const found = alreadyMoved ? ({ state: 'alive', row: alreadyMoved } as const) : await locate(attempt, known);
-  const row = found.state === 'alive' ? found.row : await revive(attempt, known, found);
+  const found: Whereabouts = alreadyMoved ? { state: 'alive', row: alreadyMoved } : await locate(attempt, known);
+  let row = found.state === 'alive' ? found.row : await revive(attempt, known, found);
+  // Lists split a tag at its commas, and writing those back would split it for good.
+  const mayBeSplit = (op.addTags?.length || op.removeTags?.length) && row.tags.length > 1 && !found.readById;
+  if (mayBeSplit) row = { ...row, tags: (await findById(attempt.server, row.id))?.tags ?? row.tags };
   return aliveAs(attempt.target, await edit(attempt, row, alreadyMoved ? { ...op, url: undefined } : op));
 }
 
@@ -51,20 +54,30 @@ async function revive(
   return row;
 }
 
-/** Returns the bookmark if it has this URL already. The server would refuse a taken one after writing the tags. */
+/**
+ * Returns the bookmark if it has this URL already. The server would refuse a taken one only after writing the tags,
+ * and would destroy a bookmark that has it in the trash.
+ */
 async function claimUrl(attempt: Attempt, known: ServerBookmark, url: string): Promise<RemoteBookmark | undefined> {
-  const rows = await findByUrl(attempt.server, url, 'alive');
-  const holder = rows.find((row) => !isSame(known, row) && [known.owner, attempt.userId].includes(row.owner));
-  if (!holder) return rows.find((row) => isSame(known, row));
+  const [alive, trashed] = await Promise.all([findByUrl(attempt.server, url, 'alive'), findInTrash(attempt, url)]);
+  const isRival = (row: RemoteBookmark): boolean =>
+    !isSame(known, row) && [known.owner, attempt.userId].includes(row.owner);
+  const holder = [...alive, ...trashed].find(isRival);
+  if (!holder) return alive.find((row) => isSame(known, row));
   await waitForHolder(attempt, holder);
-  throw new Hopeless({ kind: 'urlTaken' });
+  throw new Hopeless({ kind: alive.includes(holder) ? 'urlTaken' : 'urlInTrash' });
 }
 
 /** Applies the op to the row that was just read, and sends only the fields that then differ. */
 async function edit(attempt: Attempt, row: RemoteBookmark, op: UpdateBookmark): Promise<RemoteBookmark> {
   const places = await placesFor(attempt, op.addFolders ?? []);
   const theirs = contentOf(row);
-  const merged = applyUpdate(theirs, op);
+  // The phone can show a tag with a comma as its parts, and the user can remove one of those.
+  const partsOf = (tag: string): string[] =>
+    splitTags(tag).some((part) => hasTag(op.removeTags ?? [], part)) && !hasTag(op.removeTags!, tag)
+      ? splitTags(tag)
+      : [tag];
+  const merged = applyUpdate({ ...theirs, tags: theirs.tags.flatMap(partsOf) }, op);
   const changes: Partial<BookmarkFields> = {};
   if (merged.url !== theirs.url) changes.url = merged.url;
   if (merged.title !== theirs.title) changes.title = sendableText(merged.title, merged.title !== merged.url);
@@ -88,7 +101,7 @@ async function edit(attempt: Attempt, row: RemoteBookmark, op: UpdateBookmark): 
   const result = await writeTo(attempt, row, () => putBookmark(attempt.server, row.id, changes));
   if (result) return result;
   // Its folder vanished after it was read, and the bookmark with it. The next attempt brings it back.
-  attempt.survey.forgetTree();
+  attempt.view.forgetTree();
   throw new WriteRefused(404, 'Could not find folder');
 }
 

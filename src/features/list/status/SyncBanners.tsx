@@ -2,6 +2,9 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { FAULT_TEXT } from '@/features/log/faultText';
+import type { Notice } from '@/core';
+import { describeNotice } from '@/features/pending/describeNotice';
 import { runEdit } from '@/features/common/runEdit';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
@@ -10,13 +13,15 @@ import { useListNavigation } from '../useListNavigation';
 import { questionBanner } from './questionBanner';
 
 const MAX_NOTICES = 100;
+/** "Your edit was kept" would not be true of these. */
+const ABOUT_NO_EDIT: Notice['kind'][] = ['copyKept', 'datesLost'];
 
 /** What sync needs the user to know or decide, the most urgent first. */
 export const SyncBanners = memo(function SyncBanners(): ReactNode {
   const { t } = useLingui();
   const navigation = useListNavigation();
   const { library, sync } = useWorkspace();
-  const { activity, trouble, parked, question } = useSyncStatus();
+  const { activity, trouble, parked, failing, question } = useSyncStatus();
   const { data: notices = [] } = useLibraryQuery(['notices'], ['notices banner'], () =>
     library.notices.list(MAX_NOTICES),
   );
@@ -27,30 +32,40 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
     const reconnect = { label: t`Reconnect`, onPress: () => navigation.navigate('Connect') };
     banners.push({ tone: 'error', text: t`Session revoked — reconnect`, actions: [reconnect] });
   }
-  if (trouble === 'storageFailed') {
-    banners.push({
-      tone: 'error',
-      text: t`Sync couldn't write to this phone`,
-      detail: t`Free some storage space, then sync again.`,
-    });
+  if (trouble === 'diskFull' || trouble === 'damaged' || trouble === 'bug') {
+    banners.push({ tone: 'error', text: t`Sync stopped on this phone`, detail: t(FAULT_TEXT[trouble]) });
   }
   if (question) banners.push(questionBanner(question, (yes) => void sync.answer(yes)));
-  if (parked > 0) {
-    const text = plural(parked, { one: "# change couldn't be sent", other: "# changes couldn't be sent" });
+  const unsent = parked + failing;
+  if (unsent > 0) {
+    const text = plural(unsent, { one: "# change couldn't be sent", other: "# changes couldn't be sent" });
     banners.push({ tone: 'error', text, actions: [review] });
   }
-  if (notices.length > 0) {
-    const dismiss = () => void runEdit(() => library.notices.dismiss(notices.map(({ id }) => id)));
+  const dismissal = (shown: typeof notices) => ({
+    label: t`Dismiss`,
+    onPress: () => void runEdit(() => library.notices.dismiss(shown.map(({ id }) => id))),
+  });
+  const conflicts = notices.filter(({ kind }) => !ABOUT_NO_EDIT.includes(kind));
+  if (conflicts.length > 0) {
     banners.push({
       icon: 'source-merge',
-      text: plural(notices.length, {
+      text: plural(conflicts.length, {
         one: 'A conflict came up. Your edit was kept.',
         other: '# conflicts came up. Your edits were kept.',
       }),
-      detail: notices.length === 1 ? notices[0]?.title : undefined,
-      actions: [review, { label: t`Dismiss`, onPress: dismiss }],
+      detail: conflicts.length === 1 ? conflicts[0]?.title : undefined,
+      actions: [review, dismissal(conflicts)],
       testID: 'conflict-banner',
     });
+  }
+  for (const kind of ABOUT_NO_EDIT) {
+    const shown = notices.filter((notice) => notice.kind === kind);
+    if (shown[0])
+      banners.push({
+        icon: 'information-outline',
+        text: describeNotice(shown[0]),
+        actions: [review, dismissal(shown)],
+      });
   }
 
   if (banners.length === 0) return null;

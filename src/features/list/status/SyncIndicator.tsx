@@ -6,18 +6,24 @@ import { useSyncStatus } from '@/features/account/workspace';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
 
-function describe({ activity, trouble, pending, parked, lastSyncAt, waitsForWifi }: SyncStatus): {
+function describe({ activity, trouble, pending, parked, failing, question, lastSyncAt, waitsForWifi }: SyncStatus): {
   text: string;
   icon: IconName;
   tone: Tone;
 } {
   const cutOff = activity !== 'idle' || trouble !== null || waitsForWifi;
+  if (question && activity !== 'syncing')
+    return { text: t`needs an answer`, icon: 'cloud-alert-outline', tone: 'accent' };
   const aboutToStart = !cutOff && lastSyncAt === null && pending === 0;
   if (activity === 'syncing' || aboutToStart) return { text: t`syncing`, icon: 'sync', tone: 'primary' };
   if (pending > 0) {
     const text = t`pending ${pending}`;
-    if (parked > 0) return { text, icon: 'cloud-alert-outline', tone: 'error' };
+    if (parked + failing > 0) return { text, icon: 'cloud-alert-outline', tone: 'error' };
     return { text, icon: cutOff ? 'cloud-off-outline' : 'cloud-upload-outline', tone: 'accent' };
+  }
+  if (activity === 'idle' && trouble !== null) {
+    const isOnPhone = trouble === 'diskFull' || trouble === 'damaged' || trouble === 'bug';
+    return { text: isOnPhone ? t`paused` : t`server error`, icon: 'cloud-alert-outline', tone: 'error' };
   }
   if (cutOff) return { text: t`offline`, icon: 'cloud-off-outline', tone: 'secondaryText' };
   return { text: t`synced`, icon: 'cloud-check-outline', tone: 'secondaryText' };

@@ -1,12 +1,14 @@
 import { Outage, type Server } from '@/core/nextcloud/server';
 import type { Clock, Network, Unsubscribe } from '@/core/ports';
+import { faultOf, type Log } from '@/core/log';
+import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { backoffMs } from './backoff';
 import { createConnection, type Connection } from './connection';
 import type { Database, Write } from '@/core/db/database';
-import { isOutOfReach, troubleOf, type StatusBoard } from './status';
+import { isOutOfReach, type StatusBoard } from './status';
 
 /** Runs the engine's jobs: decides whether they may talk to the server, and what follows when one fails. */
-export interface Supervisor {
+export interface Runner {
   connection: Connection;
   /** Refuses writes once stopped: a job can fail while others that it started are still running. */
   db: Database;
@@ -16,8 +18,10 @@ export interface Supervisor {
   run(job: () => Promise<void>): Promise<boolean>;
   /** Keeps the status at "syncing" between the jobs of one task, and makes `stop` wait for it. */
   during<T>(task: () => Promise<T>): Promise<T>;
-  /** Calls `resume` after this long. Each name has one timer, and null cancels it. */
-  resumeAfter(name: string, ms: number | null): void;
+  /** Each name has one timer, and null cancels it. */
+  after(name: string, ms: number | null, run: () => void): void;
+  /** Whether the latest failure was of a kind that any other request would meet too. */
+  metOutage(): boolean;
   /** After a change of network or credentials, earlier failures say nothing about the next try. */
   forgetFailures(): void;
   stop(): Promise<void>;
@@ -28,20 +32,22 @@ interface Parts {
   server: Server;
   clock: Clock;
   network: Network;
+  log?: Log;
   board: StatusBoard;
   /** Reads the stored part of the status. */
   load(): Promise<void>;
   resume(): void;
 }
 
-export function createSupervisor({ db: database, server, clock, network, board, load, resume }: Parts): Supervisor {
+export function createRunner({ db: database, server, clock, network, log, board, load, resume }: Parts): Runner {
   const tasks = new Set<Promise<unknown>>();
   const timers = new Map<string, Unsubscribe>();
   let loading: Promise<unknown> | undefined;
   let stopped = false;
-  // A spell lasts from the start of a task until none is left.
-  let spell = { replied: false, failed: false };
-  let failedSpells = 0;
+  let metOutage = false;
+  // A run lasts from the start of a task until none is left.
+  let thisRun = { replied: false, failed: false };
+  let failedRuns = 0;
 
   const untilStopped =
     (write: Write): Write =>
@@ -58,22 +64,28 @@ export function createSupervisor({ db: database, server, clock, network, board, 
     clock,
     onRequest: () => board.update({ talking: true }),
     onReply() {
-      spell.replied = true;
-      if (!spell.failed && isOutOfReach(board.facts().trouble)) board.update({ trouble: null });
+      thisRun.replied = true;
+      if (!thisRun.failed && isOutOfReach(board.facts().trouble)) board.update({ trouble: null });
     },
   });
 
-  function resumeAfter(name: string, ms: number | null): void {
+  function after(name: string, ms: number | null, run: () => void): void {
     timers.get(name)?.();
-    if (ms !== null && !stopped) timers.set(name, clock.after(ms, resume));
+    if (ms !== null && !stopped) timers.set(name, clock.after(ms, run));
   }
 
   function report(error: unknown): void {
-    const trouble = troubleOf(error);
+    metOutage = error instanceof Outage;
+    const trouble =
+      error instanceof Outage
+        ? error.kind
+        : error instanceof UnexpectedReply
+          ? 'serverError'
+          : (log?.failure('sync', error) ?? faultOf(error));
     board.update({ trouble, revoked: connection.held()?.kind === 'revoked' });
     if (trouble === 'revoked') return;
     const wait = error instanceof Outage ? error.retryAfterMs : null;
-    resumeAfter('outage', wait ?? backoffMs(Math.max(failedSpells, 1)));
+    after('outage', wait ?? backoffMs(Math.max(failedRuns, 1)), resume);
   }
 
   async function during<T>(task: () => Promise<T>): Promise<T> {
@@ -84,9 +96,9 @@ export function createSupervisor({ db: database, server, clock, network, board, 
     } finally {
       tasks.delete(running);
       if (tasks.size === 0) {
-        const healed = spell.replied && !spell.failed;
-        if (healed) failedSpells = 0;
-        spell = { replied: false, failed: false };
+        const healed = thisRun.replied && !thisRun.failed;
+        if (healed) failedRuns = 0;
+        thisRun = { replied: false, failed: false };
         board.update({ talking: false, ...(healed && { trouble: null }) });
       }
     }
@@ -102,14 +114,14 @@ export function createSupervisor({ db: database, server, clock, network, board, 
       return true;
     } catch (error) {
       if (stopped) return false;
-      if (!spell.failed) failedSpells++;
-      spell.failed = true;
+      if (!thisRun.failed) failedRuns++;
+      thisRun.failed = true;
       report(error);
       return false;
     }
   }
 
-  const guard: Supervisor['guard'] = async (job) => !stopped && during(() => attempt(job));
+  const guard: Runner['guard'] = async (job) => !stopped && during(() => attempt(job));
 
   async function whenReachable(job: () => Promise<void>): Promise<void> {
     const { online } = await network.current();
@@ -126,9 +138,10 @@ export function createSupervisor({ db: database, server, clock, network, board, 
     guard,
     run: (job) => guard(() => whenReachable(job)),
     during,
-    resumeAfter,
+    after,
+    metOutage: () => metOutage,
     forgetFailures() {
-      failedSpells = 0;
+      failedRuns = 0;
       board.update({ trouble: null, revoked: connection.held()?.kind === 'revoked' });
     },
     async stop() {

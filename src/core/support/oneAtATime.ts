@@ -1,8 +1,8 @@
-/** Resolves once a run that began after the call has finished, or to false as soon as a run fails. */
-export type Lane = () => Promise<boolean>;
-
-/** One run of `job` at a time. Calls made during a run share the next one. */
-export function createLane(job: () => Promise<boolean>): Lane {
+/**
+ * One run of `job` at a time; calls made during a run share the next one. A call resolves once a run that began after
+ * it has finished, or to false as soon as a run fails.
+ */
+export function oneAtATime(job: () => Promise<boolean>): () => Promise<boolean> {
   let running: Promise<boolean> | undefined;
   let wanted = false;
 

@@ -2,12 +2,16 @@ import { expect, test } from 'vitest';
 import type { SqlValue } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { openTestDatabase } from '@/core/testing/nodeStorage';
-import { findBlockers } from './dependencies';
-import { nextDeadline, opsAfter } from './queue';
+import { nextRetryAfter, opsAfter } from '@/core/outbox';
+import { findBlockers } from './waiting';
 
 test('picking the next op searches indexes and never walks the outbox', async () => {
   const db = await openTestDatabase();
-  const op = { kind: 'createBookmark', content: { url: 'https://example.org/', tags: [], folderIds: [7] }, typed: [] };
+  const op = {
+    kind: 'createBookmark',
+    content: { url: 'https://example.org/', title: '', description: '', tags: [], folderIds: [7] },
+    typed: [],
+  };
   await db.write((tx) =>
     tx.run(`INSERT INTO outbox (kind, target, op, created, bulk) VALUES (?, 1, ?, 0, 0)`, [
       op.kind,
@@ -29,11 +33,10 @@ test('picking the next op searches indexes and never walks the outbox', async ()
       ),
   };
 
-  await findBlockers(explaining, await explaining.read((reader) => opsAfter(reader, false, 0, 50)));
-  await explaining.read((reader) => nextDeadline(reader, 0));
+  await findBlockers(explaining, await explaining.read((reader) => opsAfter(reader, 'single', 0, 50)));
+  await explaining.read((reader) => nextRetryAfter(reader, 0));
   expect(steps.map((step) => step.replace(/^SEARCH outbox USING (COVERING )?INDEX /, ''))).toEqual([
     'outbox_by_turn (parked=? AND bulk=? AND rowid>?)',
-    'outbox_by_target (target=?)',
     'outbox_by_target (target=?)',
     'outbox_by_url (<expr>=?)',
     'outbox_by_kind (kind=?)',

@@ -1,0 +1,145 @@
+import { describe, expect, test } from 'vitest';
+import { faults } from '../../../stand-in';
+import { link, openWorld, settled, worldWithBookmark } from './push/testing/world';
+
+const HOUR = 3_600_000;
+const BAD = { when: ({ method, body }) => method !== 'GET' && body.includes('DROP TABLE') };
+
+describe.each([
+  ['403', faults.proxyPage(403), { kind: 'blocked', status: 403 }],
+  ['406', faults.proxyPage(406), { kind: 'blocked', status: 406 }],
+  ['502', faults.proxyPage(502), { kind: 'blocked', status: 502 }],
+  ['dropped connection', faults.dropRequest, { kind: 'blocked', status: null }],
+  ["the server's own 400", faults.status(400), { kind: 'refused', status: 400 }],
+])('one write that meets a %s', (_name, fault, problem) => {
+  async function refused(isNew: boolean) {
+    const world = await worldWithBookmark();
+    const { phone, nextcloud, web } = world;
+    nextcloud.intercept(fault, BAD);
+    const fields = { description: 'DROP TABLE', tags: ['kept'] };
+    const id = isNew ? await phone.add(link('new'), fields) : await phone.change(world.id, fields).then(() => world.id);
+    await phone.add(link('fine'));
+    web.add({ url: link('theirs'), title: 'T' });
+    phone.sync.start();
+    await settled();
+    // Only a refusal says that trying again is unlikely to help.
+    if (!(problem.status >= 400 && problem.status < 500)) await world.wait(5000);
+    return { ...world, id, url: link(isNew ? 'new' : 'a') };
+  }
+
+  test('is named, while the rest is sent and fetched', async () => {
+    const { phone, web } = await refused(true);
+    expect(phone.sync.status()).toMatchObject({ activity: 'idle', trouble: null, pending: 1, failing: 1 });
+    expect(await phone.pending()).toMatchObject([{ needsAttention: true, problem }]);
+    expect([web.find(link('fine')), await phone.at(link('theirs'))]).not.toContain(undefined);
+  });
+
+  test.each([true, false])('is replaced by its correction, which keeps the rest of it (new: %s)', async (isNew) => {
+    const { phone, web, id, url } = await refused(isNew);
+    await phone.change(id, { description: 'Harmless' });
+    await settled();
+    expect([web.find(url), await phone.pending(), await phone.notices()]).toMatchObject([
+      { description: 'Harmless', tags: ['kept'] },
+      [],
+      [],
+    ]);
+  });
+
+  test.each([true, false])('ends in the trash when it is deleted (new: %s)', async (isNew) => {
+    const { phone, id, url, wait, expectAgreement } = await refused(isNew);
+    await phone.edit.remove({ ids: [id] });
+    // A new link that got no answer may be on the server, so it is tried until that is settled.
+    await wait(isNew ? 2 * HOUR : 0);
+    await expectAgreement();
+    expect(await phone.library.trash.bookmarks(9)).toMatchObject([{ url }]);
+    await phone.edit.restore([id]);
+    await phone.change(id, { description: 'Harmless' });
+    await expectAgreement();
+    expect((await phone.at(url)).description).toBe('Harmless');
+  });
+
+  test('gives no notice of a conflict until the write has happened', async () => {
+    const { phone, web, nextcloud, id, remoteId } = await worldWithBookmark();
+    const heal = nextcloud.intercept(fault, BAD);
+    await phone.change(id, { description: 'DROP TABLE' });
+    web.edit(remoteId, { description: 'Theirs' });
+    await phone.sync.syncNow();
+    expect(await phone.notices()).toEqual([]);
+    heal();
+    await phone.sync.syncNow();
+    expect(await phone.notices()).toMatchObject([{ kind: 'textReplaced', replaced: 'Theirs' }]);
+  });
+});
+
+test('a firewall that objects to a lookup holds up only that link', async () => {
+  const { phone, web, nextcloud } = await openWorld();
+  nextcloud.intercept(faults.proxyPage(403), { when: /passwd/ });
+  for (const name of ['etc/passwd', 'fine']) await phone.add(link(name));
+  await phone.sync.syncNow();
+  expect([web.bookmarks().length, phone.sync.status()]).toMatchObject([1, { trouble: null, failing: 1 }]);
+});
+
+test('a pull does not wait for a write that hangs', async () => {
+  const { phone, web, nextcloud, wait } = await openWorld();
+  const held = nextcloud.hold(/^POST bookmark/);
+  await phone.add(link('mine'));
+  web.add({ url: link('theirs'), title: 'T' });
+  const syncing = phone.sync.syncNow();
+  await wait(3000);
+  expect(await phone.bookmarks()).toHaveLength(2);
+  held.release();
+  await syncing;
+});
+
+test('a refused move of a folder holds up only a delete that would take that folder along', async () => {
+  const { phone, web, nextcloud, synced } = await openWorld();
+  web.addFolder('Moved', web.addFolder('Old home'));
+  for (const title of ['New home', 'Unrelated']) web.addFolder(title);
+  await synced();
+  nextcloud.intercept(faults.status(400), { when: /^PUT folder/ });
+  await phone.edit.updateFolder(await phone.folderId('Moved'), { parentId: await phone.folderId('New home') });
+  for (const title of ['Unrelated', 'Old home']) await phone.edit.deleteFolder(await phone.folderId(title));
+  await phone.sync.syncNow();
+  expect(
+    web
+      .folders()
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['Moved', 'New home', 'Old home']);
+  expect(await phone.pending()).toMatchObject([{ subject: 'Moved' }, { subject: 'Old home', blocked: true }]);
+});
+
+test('an hour of 500 on every route is an outage of the server, and spends no attempts', async () => {
+  const { phone, web, nextcloud, wait } = await openWorld();
+  const heal = nextcloud.intercept(faults.status(500));
+  await phone.add(link('a'));
+  phone.sync.start();
+  await wait(2 * HOUR);
+  expect([phone.sync.status(), await phone.pending()]).toMatchObject([
+    { activity: 'idle', trouble: 'serverError' },
+    [{ attempts: 0 }],
+  ]);
+  heal();
+  await wait(600_000);
+  expect([web.bookmarks().length, phone.sync.status().trouble]).toEqual([1, null]);
+});
+
+test('"Sync now" retries a bulk change too', async () => {
+  const { phone, web, nextcloud, synced } = await openWorld();
+  for (let n = 0; n < 30; n++) web.add({ url: link(n), title: 'T' });
+  await synced();
+  nextcloud.intercept(faults.status(500), { when: /^PUT/, times: 3 });
+  await phone.edit.changeTags({ query: {} }, { add: ['x'] });
+  await phone.sync.syncNow();
+  expect(phone.sync.status().pending).toBe(3);
+  await phone.sync.syncNow();
+  expect(phone.sync.status().pending).toBe(0);
+});
+
+test('many new links share one read of the folder tree', async () => {
+  const { phone, requests } = await openWorld();
+  const folder = await phone.edit.createFolder('F', 0);
+  for (let n = 0; n < 10; n++) await phone.add(link(n), { folderIds: [folder] });
+  await phone.sync.sendPending();
+  expect(requests().filter((request) => request === 'GET folder')).toHaveLength(1);
+});
