@@ -71,9 +71,13 @@ it('signing out offline warns of unsent changes, still erases, and says how to r
   await phone.see('1 unsynced change will be lost');
   await pressInDialog(phone, 'Sign out');
   await phone.see('revoke “Tassel” under Devices & sessions');
-  expect(await storedNames(phone)).toEqual([]);
+  expect(await storedNames(phone)).toEqual(['secret.unrevoked']);
 
   await phone.setOffline(false);
+  await phone.page.reload();
+  await phone.see('Signed out, but the app password is still valid');
+  await phone.button('Dismiss').click();
+  await expect.poll(() => storedNames(phone)).toEqual([]);
   await phone.connect();
   expect([await phone.cards.count(), phone.nextcloud.web.bookmarks().length]).toEqual([0, 0]);
 });

@@ -1,6 +1,6 @@
 /** Everything that the core needs from a device. `src/device` supplies it for phones and the browser. */
 export interface Ports {
-  storage: SqlStorage;
+  databases: Databases;
   http: Http;
   secrets: Secrets;
   clock: Clock;
@@ -21,7 +21,13 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
-/** The one database file and its side files. */
+export interface Databases {
+  file(name: string): SqlStorage;
+  /** Null if this installation of the app has never made one. */
+  names(): Promise<string[] | null>;
+}
+
+/** One database file and its side files. */
 export interface SqlStorage {
   exists(): Promise<boolean>;
   /** Creates the file if it is missing. `key` is a raw 256-bit key in hex; a wrong one fails at the first read. */

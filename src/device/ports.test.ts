@@ -7,7 +7,7 @@ import { CONTRACTS } from './testing/contracts';
 import { startAwkwardServer } from './testing/contracts/awkwardServer';
 import { device, isAndroid } from './testing/device';
 
-const { http, network, secrets, storage } = devicePorts;
+const { databases, http, network, secrets } = devicePorts;
 
 let server;
 beforeAll(async () => (server = await startAwkwardServer()));
@@ -69,6 +69,7 @@ if (!isAndroid) {
 }
 
 test('the database opens with no other key', async () => {
+  const storage = databases.file('tassel.db');
   const db = await storage.open('11'.repeat(32));
   await db.exec('CREATE TABLE t (a)');
   const other = await storage.open('22'.repeat(32));

@@ -2,8 +2,8 @@ import type { Clock, Ports, Random } from '@/core/ports';
 import { http } from './network/http';
 import { network } from './network/network';
 import { getRandomValues } from './random';
+import { databases } from './storage/databases';
 import { secrets } from './storage/secrets';
-import { sqlStorage } from './storage/sqlStorage';
 
 /** Android holds timers back while the app is in the background. Promises and requests go on. */
 const clock: Clock = {
@@ -19,4 +19,4 @@ const random: Random = {
     Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join(''),
 };
 
-export const devicePorts: Ports = { storage: sqlStorage, http, secrets, clock, random, network };
+export const devicePorts: Ports = { databases, http, secrets, clock, random, network };

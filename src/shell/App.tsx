@@ -7,6 +7,9 @@ import { onPresenceChange } from '@/device/app/appState';
 import { deviceLanguages } from '@/device/app/locale';
 import { activateLanguage } from '@/locales/activate';
 import { BlockedScreen } from '@/features/blocked/BlockedScreen';
+import { PreparingScreen } from '@/features/blocked/PreparingScreen';
+import { resumeSignIn } from '@/features/connect/signIn';
+import { SignInSheets } from '@/features/connect/SignInSheets';
 import { usePreferences } from '@/features/common/preferences';
 import { session, useSession } from '@/features/account/session';
 import { WorkspaceProvider } from '@/features/account/workspace';
@@ -23,6 +26,7 @@ export function App(): ReactNode {
   useEffect(() => matchSystemTo(theme, PAPER_THEMES[scheme].colors.background), [scheme, theme]);
   useEffect(() => {
     void session.start();
+    void session.open().then(resumeSignIn);
     // Android keeps the app running when the system's language changes.
     return onPresenceChange(() => activateLanguage(deviceLanguages()));
   }, []);
@@ -41,10 +45,10 @@ export function App(): ReactNode {
 
 function Content(): ReactNode {
   const state = useSession();
-  if (state.kind === 'opening') return null;
+  if (state.kind === 'opening') return state.preparation && <PreparingScreen {...state.preparation} />;
   const workspace = state.kind === 'connected' ? state.workspace : null;
   // Another account starts from a fresh tree, with nothing left open from the last one.
-  const key = workspace ? `${workspace.account.serverUrl} ${workspace.account.userId}` : state.kind;
+  const key = workspace?.accountId ?? state.kind;
   return (
     <WorkspaceProvider key={key} workspace={workspace}>
       <OverlayHost>
@@ -53,6 +57,7 @@ function Content(): ReactNode {
         ) : (
           <Navigation connected={workspace !== null} />
         )}
+        {workspace && <SignInSheets />}
       </OverlayHost>
     </WorkspaceProvider>
   );

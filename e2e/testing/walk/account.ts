@@ -31,6 +31,7 @@ export async function lock({ phone, say, stop, press, button, control }: Walker)
   await phone.toForeground();
   await phone.button('Approve').click();
   await control('switch', say('App lock')).click();
+  await phone.button('Approve').click();
   await press('Back');
 }
 

@@ -1,9 +1,13 @@
 import type { Articles } from '@/core/articles/api';
 import type { Icons } from '@/core/images';
 import type { Library } from '@/core/library/api';
+import type { Fault } from '@/core/log';
 import type { OutageKind } from '@/core/nextcloud/server';
 import type { Unsubscribe } from '@/core/ports';
 import type { Sync } from '@/core/sync/api';
+
+/** An account's number on this phone. It may be given to another once the account has been erased. */
+export type AccountId = number;
 
 export interface Account {
   serverUrl: string;
@@ -17,6 +21,7 @@ export interface Account {
 
 /** Everything that exists only while an account is connected. */
 export interface Workspace {
+  accountId: AccountId;
   account: Account;
   library: Library;
   sync: Sync;
@@ -26,27 +31,68 @@ export interface Workspace {
   fetchTitle(url: string, signal?: AbortSignal): Promise<string | null>;
 }
 
-export type BlockedReason = 'secretsUnreadable' | 'keyLost' | 'newerFormat' | 'damaged' | 'storageFailed';
+export type BlockedReason = 'secretsUnreadable' | 'keyLost' | 'newerFormat' | Fault;
 
+/** Work that has to finish before an account can be shown. `fraction` is null while its size is unknown. */
+export interface Preparation {
+  task: 'upgrade' | 'repair';
+  fraction: number | null;
+}
+
+/** Of the account on show. */
 export type SessionState =
-  | { kind: 'opening' }
-  /** After a sign-out that could not reach the server, `unrevokedAt` is its address. */
-  | { kind: 'signedOut'; unrevokedAt?: string }
+  | { kind: 'opening'; preparation?: Preparation }
+  | { kind: 'signedOut' }
   /** Something is stored that cannot be opened. It has been left untouched. */
   | { kind: 'blocked'; reason: BlockedReason }
   | { kind: 'connected'; workspace: Workspace };
 
-export interface ConnectRequest {
-  /** As `parseServerAddress` gives it. */
-  serverUrl: string;
-  headers: Record<string, string>;
+export interface AccountSummary {
+  id: AccountId;
+  /** Null while its login cannot be read. */
+  account: Account | null;
+  /** Unsent changes. Null while there may be some that have not been counted. */
+  pending: number | null;
+  /** What only the user can mend, as far as is known without opening it. */
+  trouble: 'revoked' | 'blocked' | null;
+}
+
+export interface Overview {
+  /** In the order in which they were added. */
+  accounts: readonly AccountSummary[];
+  shownId: AccountId | null;
+  /** The servers that a sign-out could not tell to revoke the app password. */
+  unrevoked: readonly string[];
+}
+
+/** The user set out to sign in again as `from`, and signed in as `to`. */
+export interface AccountChange {
+  from: Account;
+  to: Account;
+  unsent: number;
+  /** The same user id at another address, where the bookmarks have the ids and dates that this phone knows. */
+  mayHaveMoved: boolean;
+}
+
+/** `moved` counts only where `mayHaveMoved`. */
+export type AccountChoice = 'moved' | 'keepBoth' | 'replace' | 'cancel';
+
+/** The user's side of a sign-in. */
+export interface SignInDialogue {
   signal: AbortSignal;
   /** Shows the server's approval page. Polling goes on whether or not this has returned. */
   showApproval(url: string): void;
   /** The user has approved, so the page can be closed. */
   onApproved(): void;
-  /** Asked before another account replaces one that still has unsent changes. */
-  confirmSwitch(change: { from: Account; to: Account; unsent: number }): Promise<boolean>;
+  choose(change: AccountChange): Promise<AccountChoice>;
+}
+
+export interface SignInTarget {
+  /** As `parseServerAddress` gives it. */
+  serverUrl: string;
+  headers: Record<string, string>;
+  /** The account that is signing in again, or null to add one. */
+  accountId: AccountId | null;
 }
 
 export type ConnectProblem =
@@ -59,25 +105,46 @@ export type ConnectProblem =
   | 'insecureRedirect'
   | 'untrustedDomain'
   | 'serverError'
-  | 'storageFailed';
+  | Exclude<Fault, 'damaged'>;
 
 export type ConnectResult = { kind: 'connected' } | { kind: 'cancelled' } | { kind: 'failed'; problem: ConnectProblem };
 
-/** No call rejects: what goes wrong shows in the state or the result. */
+/** A sign-in that the end of the process cut short. */
+export interface InterruptedSignIn extends SignInTarget {
+  resume(dialogue: SignInDialogue): Promise<ConnectResult>;
+}
+
+/** What the app keeps outside the core: preferences, waiting shares, caches and cookies. Both are safe to repeat. */
+export interface DeviceData {
+  forgetAccount(id: AccountId): Promise<void>;
+  /** Follows when that was the last account. */
+  erase(): Promise<void>;
+}
+
+/** Every account on the phone, one of which is on show. No call rejects: trouble shows in the state or the result. */
 export interface Session {
-  /** The same object until something changes. */
+  /** Each is the same object until something in it changes. */
   state(): SessionState;
+  overview(): Overview;
   subscribe(listener: () => void): Unsubscribe;
-  /** Opens what is stored, and starts no work. */
+  /** Opens the account on show, and starts no work. */
   open(): Promise<void>;
-  /** For the app's screens: opens what is stored, without waiting for the network, and keeps it in sync. Retries when blocked. */
+  /**
+   * For the app's screens: opens the account on show, without waiting for the network, and keeps it in sync.
+   * Any other is opened only if it has changes to send. Retries when blocked.
+   */
   start(): Promise<void>;
-  /** For the background task: opens what is stored, sends what waits, and fetches nothing. */
+  /** For the background: sends what waits in every account, and fetches nothing. */
   sendPending(): Promise<void>;
-  /** Runs the login flow, for a first connection or to replace a revoked password. */
-  connect(request: ConnectRequest): Promise<ConnectResult>;
-  /** The stored access-proxy headers, to offer again when reconnecting. */
+  show(id: AccountId): Promise<void>;
+  /** For saving into an account without showing it. Null if it cannot be opened. */
+  workspaceOf(id: AccountId): Promise<Workspace | null>;
+  /** Runs the login flow, and shows the account that it ends in. */
+  connect(request: SignInTarget & SignInDialogue): Promise<ConnectResult>;
+  interruptedSignIn(): Promise<InterruptedSignIn | null>;
+  /** The access-proxy headers of the account on show, to offer again when reconnecting. */
   headers(): Record<string, string>;
-  /** Revokes the app password and erases everything. This is also the way out of `blocked`. */
+  /** Revokes the app password of the account on show and erases it. This is also the way out of `blocked`. */
   signOut(): Promise<void>;
+  dismissUnrevoked(serverUrl: string): Promise<void>;
 }

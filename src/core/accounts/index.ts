@@ -1,5 +1,6 @@
 export type * from './api';
 export * from './proxyHeaders';
 export { createSession } from './session';
+export { FIRST_ACCOUNT } from './vault';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
 export * from '@/core/log';

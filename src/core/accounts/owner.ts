@@ -15,9 +15,10 @@ export const accountOf = ({ serverUrl, loginName, userId, connectedAt }: Account
 /** A server that has gained a certificate is still the same server. */
 const identity = ({ serverUrl, userId }: Account): string => `${serverUrl.replace(/^https?:/, '')} ${userId}`;
 
-/** A database belongs to the first account that uses it. Resolves to its owner when that is somebody else. */
-export async function claimDatabase(db: Database, account: Account): Promise<Account | null> {
-  const owner = await db.read(OWNER.get);
-  if (!owner) await db.write((tx) => OWNER.set(tx, accountOf(account)));
-  return owner && identity(owner) !== identity(account) ? owner : null;
-}
+export const isSameAccount = (one: Account, other: Account): boolean => identity(one) === identity(other);
+
+/** A database names its own account, so that no mix-up in secure storage can send its changes to another. */
+export const readOwner = (db: Database): Promise<Account | null> => db.read(OWNER.get);
+
+export const setOwner = (db: Database, account: Account): Promise<void> =>
+  db.write((tx) => OWNER.set(tx, accountOf(account)));

@@ -41,8 +41,8 @@ it('opens an installation of format 1 whole', async () => {
   expect(await library.pending.count()).toMatchObject({ total: 13, parked: 1 });
   expect(await library.notices.list(5)).toMatchObject([{ kind: 'textReplaced', replaced: 'From the web' }]);
   expect(await library.bookmarks.count({ search: 'creme' })).toBe(1);
-  expect(await library.bookmarks.count({ filter: { type: 'tag', name: 'baking' } })).toBe(2);
-  expect(await library.bookmarks.count({ filter: { type: 'folder', id: 1 } })).toBe(4);
+  expect(await library.bookmarks.count({ filter: { tags: ['baking'] } })).toBe(2);
+  expect(await library.bookmarks.count({ filter: { folderId: 1 } })).toBe(4);
 
   const { id } = await library.bookmarks.findByUrl(page('article'));
   expect(await articles.states([id])).toEqual({ [id]: 'kept' });

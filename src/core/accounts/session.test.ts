@@ -17,6 +17,7 @@ describe('at start', () => {
     await app.session.start();
     expect(app.session.state()).toEqual({ kind: 'signedOut' });
     expectErased(app);
+    expect(app.device.forgetAccount).not.toHaveBeenCalled();
   });
 
   it('the library opens while the server stays silent', async () => {
@@ -29,11 +30,23 @@ describe('at start', () => {
   it('a lost cache is pulled again, and nothing is deleted', async () => {
     const { nextcloud, app } = await connected();
     await app.quit();
-    await app.ports.storage.destroy();
+    await app.storage.destroy();
     nextcloud.log.length = 0;
     await app.session.start();
     await vi.waitFor(async () => expect(await app.urls()).toEqual([OLD]), 20_000);
     expect(nextcloud.log.filter(({ method }) => method !== 'GET')).toEqual([]);
+  });
+
+  it('a reinstall that finds the old secrets is signed out, and revokes their password', async () => {
+    const { nextcloud, app } = await connected();
+    await app.quit();
+    await app.storage.destroy();
+    app.ports.databases.names = async () => null;
+    await app.session.start();
+    expect(app.session.state()).toEqual({ kind: 'signedOut' });
+    expect(app.device.erase).toHaveBeenCalledOnce();
+    await vi.waitFor(() => expectErased(app), 20_000);
+    expect(livePasswords(nextcloud)).toEqual([]);
   });
 
   it('the background task sends what waits and pulls nothing', async () => {
@@ -58,7 +71,7 @@ describe('what cannot be opened is left alone', () => {
     keyLost: (app) => secretsOf(app).values.clear(),
     damaged: (app) => writeFileSync(app.databasePath, readFileSync(app.databasePath).fill(0, 50, 500)),
     async newerFormat(app) {
-      const db = await app.ports.storage.open(secretsOf(app).values.get('databaseKey'));
+      const db = await app.storage.open(secretsOf(app).values.get('databaseKey'));
       await db.exec('PRAGMA user_version = 999').then(db.close);
     },
   };
@@ -98,7 +111,7 @@ describe('signing out', () => {
     await app.session.signOut();
     expect(app.session.state()).toEqual({ kind: 'signedOut' });
     expect(livePasswords(nextcloud)).toEqual([]);
-    expect(app.eraseDevice).toHaveBeenCalledOnce();
+    expect(app.device.erase).toHaveBeenCalledOnce();
     expectErased(app);
   });
 
@@ -118,14 +131,29 @@ describe('signing out', () => {
     const { nextcloud, app } = await connected();
     nextcloud.intercept(faults.dropRequest);
     await app.session.signOut();
-    expect(app.session.state()).toEqual({ kind: 'signedOut', unrevokedAt: nextcloud.url });
+    expect(app.session.overview().unrevoked).toEqual([nextcloud.url]);
+    await app.restart();
+    expect(app.session.state()).toEqual({ kind: 'signedOut' });
+    expect(app.session.overview().unrevoked).toEqual([nextcloud.url]);
+    await app.session.dismissUnrevoked(nextcloud.url);
+    expect(app.session.overview().unrevoked).toEqual([]);
     expectErased(app);
+  });
+
+  it('warns of the password also when the app ends before the server has answered', async () => {
+    const { nextcloud, app } = await connected();
+    nextcloud.intercept(() => faults.hang(null, faults.dropRequest), { when: /apppassword/ });
+    void app.session.signOut();
+    await vi.waitFor(() => expect(app.session.state().kind).toBe('signedOut'), 20_000);
+    expect(app.session.overview().unrevoked).toEqual([]);
+    await app.restart();
+    expect(app.session.overview().unrevoked).toEqual([nextcloud.url]);
   });
 
   it.each([
     ['the login', (app) => vi.spyOn(app.ports.secrets, 'remove')],
-    ['the database', (app) => vi.spyOn(app.ports.storage, 'destroy')],
-    ['the cookies', (app) => app.eraseDevice],
+    ['the database', (app) => vi.spyOn(app.storage, 'destroy')],
+    ['the cookies', (app) => app.device.erase],
   ])('is finished at the next start when it broke off at %s', async (_, step) => {
     const { nextcloud, app } = await connected();
     step(app).mockRejectedValueOnce(new Error('interrupted'));
@@ -133,8 +161,8 @@ describe('signing out', () => {
     expect(app.session.state().kind).toBe('blocked');
     await app.restart();
     expect(app.session.state()).toEqual({ kind: 'signedOut' });
-    expect(app.eraseDevice).toHaveLastResolvedWith(undefined);
-    expectErased(app);
-    await vi.waitFor(() => expect(livePasswords(nextcloud)).toEqual([]), 20_000);
+    expect(app.device.erase).toHaveLastResolvedWith(undefined);
+    await vi.waitFor(() => expectErased(app), 20_000);
+    expect(livePasswords(nextcloud)).toEqual([]);
   });
 });

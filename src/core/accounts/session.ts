@@ -1,135 +1,148 @@
 import pLimit from 'p-limit';
-import { createStore } from 'zustand/vanilla';
-import { countPending } from '@/core/library/pending';
-import { createServer } from '@/core/nextcloud/transport';
-import { revokePassword } from '@/core/nextcloud/user';
+import type { Log } from '@/core/log';
 import type { Ports } from '@/core/ports';
-import type { Database } from '@/core/db/database';
-import type { ConnectRequest, Session, SessionState } from './api';
-import { accountOf, claimDatabase } from './owner';
-import { signIn } from './signIn';
-import { blockedReason, createVault, type Login } from './vault';
-import { createWorkspace, type RunningWorkspace } from './workspace';
+import { createAccountSet } from './accountSet';
+import type { AccountChoice, DeviceData, Session, SignInDialogue } from './api';
+import { accountOf, isSameAccount } from './owner';
+import { createSignIn, type Adopter } from './signIn';
+import type { StoredAccount } from './storedAccount';
+import type { Login } from './vault';
 
-type Current = RunningWorkspace & { login: Login };
-
-/** `eraseDevice` removes what the app keeps outside the core: preferences, caches and cookies. */
-export function createSession(ports: Ports, eraseDevice: () => Promise<void>): Session {
-  const vault = createVault(ports, eraseDevice);
-  const store = createStore<SessionState>(() => ({ kind: 'opening' }));
-  /** Opening, adopting an account and signing out never overlap. */
+export function createSession(ports: Ports, log: Log, device: DeviceData): Session {
+  const accounts = createAccountSet(ports, log, device);
+  /** Opening the account on show, switching, adopting and signing out never overlap. */
   const inTurn = pLimit(1);
-  let db: Database | null = null;
-  let current: Current | null = null;
   let onScreen = false;
-  let revoking: Promise<void> | undefined;
 
-  const show = (state: SessionState): void => store.setState(state, true);
+  /** An erasure that fails leaves its account blocked, and opening it again finishes the job. */
+  const remove = (account: StoredAccount, signsOut: boolean): Promise<void> =>
+    accounts.remove(account, { signsOut }).catch(() => undefined);
 
-  async function close(): Promise<void> {
-    const [running, database] = [current, db];
-    current = db = null;
-    await running?.stop();
-    await database?.close();
+  async function open(account: StoredAccount): Promise<void> {
+    const found = await account.open();
+    if (found === 'vacant' || found === 'abandoned') return remove(account, found === 'abandoned');
+    if (!onScreen) return;
+    if (account === accounts.shown()) account.running()?.start();
+    else account.running()?.workspace.sync.start();
   }
 
-  async function block(error: unknown): Promise<void> {
-    await close().catch(() => undefined);
-    show({ kind: 'blocked', reason: blockedReason(error) });
+  /** Goes on to the next account when one turns out to be gone. */
+  async function openShown(): Promise<void> {
+    const shown = accounts.shown();
+    if (shown) await open(shown);
+    if (shown !== accounts.shown()) await openShown();
   }
 
-  function assemble(database: Database, login: Login): Current {
-    const server = createServer(ports.http, () => assembled.login, rememberRefusal);
-    const assembled: Current = { ...createWorkspace(ports, database, server, accountOf(login)), login };
-    return assembled;
-  }
-
-  function enter(entered: Current): void {
-    current = entered;
-    show({ kind: 'connected', workspace: { ...entered.workspace, account: accountOf(entered.login) } });
-    if (onScreen) entered.start();
-  }
-
-  function rememberRefusal(appPassword: string): void {
-    // If this cannot be saved, the sync engine's own record of the 401 still holds.
-    inTurn(async () => {
-      if (current?.login.appPassword !== appPassword) return;
-      current.login = { ...current.login, refused: true };
-      await vault.saveLogin(current.login);
-    }).catch(() => undefined);
-  }
-
-  async function open(): Promise<void> {
-    const { kind } = store.getState();
-    if (kind !== 'opening' && kind !== 'blocked') return;
-    if (await vault.isErasing()) return signOut();
-    const login = await vault.readLogin();
-    if (login || (await vault.hasDatabase())) db = await vault.openDatabase();
-    if (db && login && !(await claimDatabase(db, login))) enter(assemble(db, login));
-    else show({ kind: 'signedOut' });
-  }
-
-  /** Resolves once the phone is clean. The server's answer is left to `revoking`. */
-  async function erase(): Promise<void> {
-    const login = current?.login ?? (await vault.readLogin().catch(() => null));
-    show({ kind: 'opening' });
-    await vault.beginErasing();
-    await close();
-    if (login) revoking = revoke(login);
-    await vault.erase();
-  }
-
-  async function revoke(login: Login): Promise<void> {
-    if (await revokePassword(ports.http, login)) return;
-    await inTurn(() => {
-      if (store.getState().kind === 'signedOut') show({ kind: 'signedOut', unrevokedAt: login.serverUrl });
-    });
-  }
-
-  async function signOut(): Promise<void> {
-    await erase();
-    show({ kind: 'signedOut' });
-  }
-
-  async function adopt(login: Login, request: ConnectRequest): Promise<boolean> {
-    db ??= await vault.openDatabase();
-    const owner = await claimDatabase(db, login);
-    if (owner) {
-      const { total: unsent } = await db.read(countPending);
-      if (unsent > 0 && !(await request.confirmSwitch({ from: owner, to: accountOf(login), unsent }))) return false;
-      return erase()
-        .then(() => adopt(login, request))
-        .catch((error: unknown) => block(error).then(() => false));
+  async function load(): Promise<void> {
+    if (!accounts.all().some((account) => account.running()) && accounts.state().kind !== 'signedOut') {
+      await accounts.load();
     }
-    await vault.saveLogin(login);
-    if (current) void revokePassword(ports.http, current.login);
-    const adopted = current ?? assemble(db, login);
-    adopted.login = login;
-    await adopted.workspace.sync.reconnected();
-    enter(adopted);
-    return true;
+    await openShown();
+    await Promise.all(accounts.all().flatMap((account) => (account.login() ? [] : [account.readLogin()])));
   }
 
-  const opened = (): Promise<void> => inTurn(() => open().catch(block));
+  const loaded = (): Promise<void> => inTurn(() => (accounts.state().kind === 'opening' ? load() : undefined));
+
+  async function show(account: StoredAccount): Promise<void> {
+    await accounts.show(account);
+    await openShown();
+  }
+
+  async function add(login: Login): Promise<void> {
+    const account = await accounts.add();
+    try {
+      await account.signIn(login);
+    } catch (error) {
+      await remove(account, false);
+      throw error;
+    }
+    await show(account);
+  }
+
+  async function signInAgain(account: StoredAccount, login: Login): Promise<void> {
+    await account.open();
+    await account.signIn(login);
+    await show(account);
+  }
+
+  async function ask(current: StoredAccount, login: Login, dialogue: SignInDialogue): Promise<AccountChoice> {
+    const [from, running] = [current.login(), current.running()];
+    if (!from || !running) return 'keepBoth';
+    const { total: unsent } = await running.workspace.library.pending.count();
+    const mayHaveMoved = from.userId === login.userId && (await current.isHeldBy(login));
+    if (dialogue.signal.aborted) return 'cancel';
+    const choice = await dialogue.choose({ from: accountOf(from), to: accountOf(login), unsent, mayHaveMoved });
+    return choice === 'moved' && !mayHaveMoved ? 'cancel' : choice;
+  }
+
+  const having = (test: (login: Login) => boolean): StoredAccount | undefined =>
+    accounts.all().find((account) => account.login() && test(account.login()!));
+
+  const adopter: Adopter = {
+    async adopt(login, accountId, dialogue) {
+      await loaded();
+      const known = having((other) => isSameAccount(other, login));
+      const current = accounts.get(accountId);
+      const choice = known || !current ? 'keepBoth' : await ask(current, login, dialogue);
+      if (choice === 'cancel') return false;
+      const returning = known ?? (choice === 'moved' ? current : undefined);
+      await inTurn(async () => {
+        await (returning && accounts.all().includes(returning) ? signInAgain(returning, login) : add(login));
+        // The new one comes first, so the phone is never without an account, and its lock and settings stay.
+        if (current && choice === 'replace') await remove(current, true);
+      });
+      return true;
+    },
+    isInUse: ({ appPassword, serverUrl }) =>
+      !!having((login) => login.appPassword === appPassword && login.serverUrl === serverUrl),
+  };
+
+  async function sendPending(account: StoredAccount): Promise<void> {
+    if (account.state().kind === 'opening') await open(account);
+    await account.running()?.workspace.sync.sendPending();
+    await accounts.review(account);
+  }
 
   return {
-    state: store.getState,
-    subscribe: store.subscribe,
-    open: opened,
+    ...createSignIn(ports, log, adopter),
+    state: accounts.state,
+    overview: accounts.overview,
+    subscribe: accounts.subscribe,
+    open: loaded,
     async start() {
       onScreen = true;
-      await opened();
-      current?.start();
+      const busy = await inTurn(() => load().then(accounts.busy));
+      await Promise.all(busy.map((account) => open(account).then(() => accounts.review(account))));
     },
     async sendPending() {
-      await opened();
-      await current?.workspace.sync.sendPending();
+      await loaded();
+      const busy = await inTurn(accounts.busy);
+      await Promise.all(accounts.all().map((one) => (one.running() || busy.includes(one) ? sendPending(one) : null)));
     },
-    connect: (request) => signIn(ports, request, (login) => inTurn(() => adopt(login, request))),
-    headers: () => current?.login.headers ?? {},
+    show: (id) =>
+      inTurn(async () => {
+        const account = accounts.get(id);
+        // One that was not running syncs as it starts.
+        void account?.running()?.workspace.sync.syncNow();
+        if (account) await show(account);
+      }),
+    async workspaceOf(id) {
+      const account = accounts.get(id);
+      if (!account) return null;
+      await open(account);
+      await accounts.markBusy(account);
+      const state = account.state();
+      return state.kind === 'connected' ? state.workspace : null;
+    },
+    headers: () => accounts.shown()?.login()?.headers ?? {},
     async signOut() {
-      await inTurn(() => signOut().catch(block));
-      await revoking;
+      await inTurn(async () => {
+        const shown = accounts.shown();
+        if (shown) await remove(shown, true);
+        if (shown !== accounts.shown()) await openShown();
+      });
+      await accounts.revocations.settled();
     },
+    dismissUnrevoked: accounts.revocations.dismiss,
   };
 }

@@ -22,7 +22,7 @@ describe('the login flow', () => {
     const key = app.ports.secrets.values.get('databaseKey');
     await app.quit();
     expect(readFileSync(app.databasePath).includes('example.org')).toBe(false);
-    const db = await app.ports.storage.open(key);
+    const db = await app.storage.open(key);
     const tables = await db.all(`SELECT name FROM sqlite_schema WHERE type = 'table' AND rootpage > 0`);
     const everything = JSON.stringify(await Promise.all(tables.map(({ name }) => db.all(`SELECT * FROM ${name}`))));
     expect(everything).toContain('example.org/old');
@@ -61,6 +61,46 @@ describe('the login flow', () => {
   });
 });
 
+describe('a sign-in that the end of the process cut short', () => {
+  const dialogue = () => ({ signal: new AbortController().signal, showApproval: vi.fn(), onApproved() {} });
+
+  async function cutShortInTheBrowser() {
+    const [nextcloud, app] = [await standIn(), install()];
+    await new Promise((showApproval) => app.connect(nextcloud, { showApproval }));
+    await app.restart();
+    return { nextcloud, app, interrupted: await app.session.interruptedSignIn() };
+  }
+
+  it('collects the approval at the next start', async () => {
+    const { nextcloud, app, interrupted } = await cutShortInTheBrowser();
+    nextcloud.logins.approve();
+    expect(interrupted.serverUrl).toBe(nextcloud.url);
+    expect(await interrupted.resume(dialogue())).toEqual({ kind: 'connected' });
+    expect(app.workspace.account.userId).toBe('demo');
+    await app.restart();
+    expect(await app.session.interruptedSignIn()).toBeNull();
+  });
+
+  it('keeps a password that it had already collected', async () => {
+    const [nextcloud, app] = [await standIn(), install()];
+    const { arrived } = nextcloud.hold(/cloud\/user/);
+    void app.connect(nextcloud);
+    await arrived;
+    await app.restart();
+    expect(await (await app.session.interruptedSignIn()).resume(dialogue())).toEqual({ kind: 'connected' });
+    expect(livePasswords(nextcloud)).toHaveLength(1);
+  });
+
+  it('asks once more after its 20 minutes, without showing the page', async () => {
+    const { app, interrupted } = await cutShortInTheBrowser();
+    const late = dialogue();
+    app.ports.clock.skipped += 21 * 60_000;
+    expect(await interrupted.resume(late)).toEqual({ kind: 'failed', problem: 'expired' });
+    expect(late.showApproval).not.toHaveBeenCalled();
+    expect([...app.ports.secrets.values.keys()]).toEqual([]);
+  });
+});
+
 describe('an app password that ends up unused is revoked', () => {
   async function expectNothingKept(nextcloud, app) {
     expect(nextcloud.log.at(-1)).toMatchObject({ method: 'DELETE', status: 200 });
@@ -88,8 +128,8 @@ describe('an app password that ends up unused is revoked', () => {
 
   it('when the phone cannot store it', async () => {
     const [nextcloud, app] = [await standIn(), install()];
-    vi.spyOn(app.ports.secrets, 'set').mockRejectedValue(new Error('disk full'));
-    expect(await app.connect(nextcloud)).toEqual({ kind: 'failed', problem: 'storageFailed' });
+    vi.spyOn(app.ports.secrets, 'set').mockRejectedValue(new Error('No space left on device'));
+    expect(await app.connect(nextcloud)).toEqual({ kind: 'failed', problem: 'diskFull' });
     await expectNothingKept(nextcloud, app);
   });
 

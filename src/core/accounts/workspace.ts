@@ -6,7 +6,7 @@ import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { createSync } from '@/core/sync/engine';
-import type { Account, Workspace } from './api';
+import type { Account, AccountId, Workspace } from './api';
 
 export interface RunningWorkspace {
   workspace: Workspace;
@@ -16,7 +16,13 @@ export interface RunningWorkspace {
   stop(): Promise<void>;
 }
 
-export function createWorkspace(ports: Ports, db: Database, server: Server, account: Account): RunningWorkspace {
+export function createWorkspace(
+  ports: Ports,
+  db: Database,
+  server: Server,
+  accountId: AccountId,
+  account: Account,
+): RunningWorkspace {
   const { http, clock, network } = ports;
   const library = createLibrary(db, clock);
   const articles = createArticles({ db, library, http, clock, network });
@@ -24,6 +30,7 @@ export function createWorkspace(ports: Ports, db: Database, server: Server, acco
   let started = false;
   return {
     workspace: {
+      accountId,
       account,
       library,
       sync,

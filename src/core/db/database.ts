@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { faultOf } from '@/core/log';
 import type { SqlConnection, Unsubscribe } from '@/core/ports';
 
 /** What a transaction changed, so that screens know which queries to repeat. */
@@ -49,15 +50,21 @@ interface Batch {
   undoneBy?: { error: unknown };
 }
 
-export function createDatabase(connection: SqlConnection): Database {
+/** `onDamage` hears of each job that meets damage, whoever goes on to catch its error. */
+export function createDatabase(connection: SqlConnection, onDamage?: (error: unknown) => void): Database {
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   const inTurn = pLimit(1);
   let closing: Promise<void> | undefined;
   /** The transaction in progress, and the batch that is holding it open. */
   let open: { batch?: Batch; shown: Set<Topic>; lastJobs: Set<LastJob> } | undefined;
 
+  function reportDamage(error: unknown): never {
+    if (faultOf(error) === 'damaged') onDamage?.(error);
+    throw error;
+  }
+
   const enqueue = <T>(job: () => Promise<T>): Promise<T> =>
-    closing ? Promise.reject(new DatabaseClosed()) : inTurn(job);
+    closing ? Promise.reject(new DatabaseClosed()) : inTurn(job).catch(reportDamage);
 
   function announce(topics: Set<Topic>): void {
     if (topics.size > 0) listeners.forEach((listener) => listener(topics));

@@ -1,3 +1,4 @@
+import { faultOf } from '@/core/log';
 import type { SqlConnection, SqlStorage } from '@/core/ports';
 import { createDatabase, USUAL_SETTINGS, type Database } from './database';
 import { MIGRATIONS } from './migrations';
@@ -21,7 +22,18 @@ const SETTINGS = `
   PRAGMA journal_size_limit = 8000000;
 `;
 
-export async function openDatabase(storage: SqlStorage, key: string, migrations = MIGRATIONS): Promise<Database> {
+export interface DatabaseEvents {
+  /** A file of an older format is about to be migrated. */
+  onUpgrade?(from: number): void;
+  onDamage?(error: unknown): void;
+}
+
+export async function openDatabase(
+  storage: SqlStorage,
+  key: string,
+  migrations = MIGRATIONS,
+  { onUpgrade, onDamage }: DatabaseEvents = {},
+): Promise<Database> {
   const connection = await storage.open(key);
   try {
     const version = await formatVersion(connection);
@@ -29,7 +41,8 @@ export async function openDatabase(storage: SqlStorage, key: string, migrations 
     // Can be set only on an empty file. It lets clearing offline copies give the space back.
     if (version === 0) await connection.exec('PRAGMA auto_vacuum = INCREMENTAL');
     await connection.exec(SETTINGS);
-    const db = createDatabase(connection);
+    if (version > 0 && version < migrations.length) onUpgrade?.(version);
+    const db = createDatabase(connection, onDamage);
     for (const [index, script] of migrations.entries()) {
       if (index >= version) await db.write((tx) => tx.exec(`${script}; PRAGMA user_version = ${index + 1}`));
     }
@@ -48,6 +61,6 @@ async function formatVersion(connection: SqlConnection): Promise<number> {
     );
     return row?.version ?? 0;
   } catch (error) {
-    throw new DatabaseUnusable('damaged', error);
+    throw faultOf(error) === 'damaged' ? new DatabaseUnusable('damaged', error) : error;
   }
 }

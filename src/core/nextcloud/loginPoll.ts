@@ -5,7 +5,7 @@ import { LOGIN_PATH, LoginRefused, type LoginAttempt } from './loginStart';
 import type { Credentials } from './transport';
 
 const POLL_EVERY_MS = 2000;
-const POLL_FOR_MS = 20 * 60_000;
+export const POLL_FOR_MS = 20 * 60_000;
 
 const Granted = v.object({ loginName: v.string(), appPassword: v.string() });
 
@@ -16,9 +16,9 @@ const Granted = v.object({ loginName: v.string(), appPassword: v.string() });
 export async function awaitApproval(
   { http, clock }: Pick<Ports, 'http' | 'clock'>,
   { serverUrl, headers, pollToken }: LoginAttempt,
+  deadline: number,
   signal: AbortSignal,
 ): Promise<Credentials | null> {
-  const deadline = clock.now() + POLL_FOR_MS;
   // Counting ends the wait even when the clock is set back.
   for (let polls = 0; polls < POLL_FOR_MS / POLL_EVERY_MS; polls++) {
     await pause(clock, signal);

@@ -22,11 +22,13 @@ export function createServer(
   credentials: () => Credentials,
   onRefused?: (appPassword: string) => void,
 ): Server {
-  let refusedPassword: string | undefined;
+  // By sign-in, since a password that a new one has granted deserves a try even if it reads the same.
+  const refusedPasswords = new WeakMap<Credentials, string>();
 
   async function send(request: ServerRequest, accept: string): Promise<HttpResponse> {
-    const { serverUrl, loginName, appPassword, headers, refused } = credentials();
-    if (refused || appPassword === refusedPassword) throw new Outage('revoked');
+    const used = credentials();
+    const { serverUrl, loginName, appPassword, headers, refused } = used;
+    if (refused || appPassword === refusedPasswords.get(used)) throw new Outage('revoked');
     const { method, path, json, timeoutMs, maxBytes, signal } = request;
     const content = json === undefined ? request.raw : { contentType: 'application/json', body: JSON.stringify(json) };
     const response = await exchange(http, {
@@ -47,7 +49,7 @@ export function createServer(
     if (response.status === 401) {
       // A late reply to a password that has since been replaced says nothing about the new one.
       if (appPassword !== credentials().appPassword) throw new Outage('aborted');
-      refusedPassword = appPassword;
+      refusedPasswords.set(used, appPassword);
       onRefused?.(appPassword);
       throw new Outage('revoked');
     }

@@ -13,7 +13,7 @@ import {
   type Random,
   type Secrets,
 } from '@/core/ports';
-import { nodeStorage } from './nodeStorage';
+import { nodeDatabases } from './nodeStorage';
 
 /** Real HTTP and TLS. `ca` plays a private certificate authority installed on the phone. */
 export function nodeHttp({ ca }: { ca?: string } = {}): Http {
@@ -97,10 +97,10 @@ export function switchableNetwork(): Network & { set(change: Partial<NetworkStat
   };
 }
 
-/** The database is an encrypted file at `databasePath`, or in memory without one. */
-export function nodePorts(databasePath?: string) {
+/** The databases are encrypted files in `folder`, or in memory without one. */
+export function nodePorts(folder?: string) {
   return {
-    storage: nodeStorage(databasePath),
+    databases: nodeDatabases(folder),
     http: nodeHttp(),
     secrets: memorySecrets(),
     clock: nodeClock,

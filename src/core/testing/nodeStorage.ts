@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
-import { existsSync, rmSync } from 'node:fs';
-import type { SqlConnection, SqlStorage, SqlValue } from '@/core/ports';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Databases, SqlConnection, SqlStorage, SqlValue } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { openDatabase } from '@/core/db/openDatabase';
 
@@ -20,6 +21,11 @@ export function nodeStorage(path?: string): SqlStorage {
     },
   };
 }
+
+export const nodeDatabases = (folder?: string): Databases => ({
+  file: (name) => nodeStorage(folder && join(folder, name)),
+  names: async () => (folder ? readdirSync(folder) : []),
+});
 
 export const openTestDatabase = (path?: string): Promise<Database> => openDatabase(nodeStorage(path), TEST_KEY);
 

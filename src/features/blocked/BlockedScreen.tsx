@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { BlockedReason } from '@/core';
 import { session } from '@/features/account/session';
+import { FAULT_TEXT } from '@/features/log/faultText';
 import { Button, confirm, EmptyState, Screen, showToast } from '@/ui';
 
 const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: MessageDescriptor }> = {
@@ -23,10 +24,8 @@ const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: Me
     title: msg`The copy on this phone is damaged`,
     advice: msg`It has been left as it is. Your server is not affected, and starting over downloads everything again.`,
   },
-  storageFailed: {
-    title: msg`The phone's storage isn't working`,
-    advice: msg`It may be full. Free some space and try again.`,
-  },
+  diskFull: { title: msg`The phone's storage isn't working`, advice: FAULT_TEXT.diskFull },
+  bug: { title: msg`Something went wrong while opening them`, advice: FAULT_TEXT.bug },
 };
 
 export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode {

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { FLAGS, SORTS, type Filter } from '@/core';
+import { FIRST_ACCOUNT, FLAGS, SORTS, type AccountId, type Filter } from '@/core';
 import { preferences as stored } from '@/device/storage/preferences';
+import { log } from '@/features/log/log';
 
 const NAME = 'preferences';
 
@@ -26,18 +27,28 @@ const filter = v.union([
   filterSchema,
 ]);
 
+/** Whatever names something in a library goes here, so that it never shows in another account. */
+const ofAnAccount = v.object({
+  filter: v.fallback(filter, {}),
+  lastFolderId: v.fallback(v.nullable(v.number()), null),
+});
+
 /** A value that is missing or unreadable falls back alone. */
 const schema = v.object({
   theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
-  filter: v.fallback(filter, {}),
   sort: v.fallback(v.picklist(SORTS), 'modified'),
-  lastFolderId: v.fallback(v.nullable(v.number()), null),
   openExternally: v.fallback(v.boolean(), false),
   readerTextSize: v.fallback(v.number(), 19),
+  /** Those of the account on show. */
+  ...ofAnAccount.entries,
+  accountId: v.fallback(v.number(), FIRST_ACCOUNT),
+  otherAccounts: v.fallback(v.record(v.string(), ofAnAccount), {}),
 });
 
 export type Preferences = v.InferOutput<typeof schema>;
+type AccountPreferences = v.InferOutput<typeof ofAnAccount>;
 
+const ACCOUNT_DEFAULTS = v.parse(ofAnAccount, {});
 const DEFAULTS = v.parse(schema, {});
 const storedText = v.pipe(v.string(), v.parseJson(), schema);
 
@@ -48,8 +59,33 @@ export const usePreferences = create<Preferences>(() => {
 
 export function setPreferences(change: Partial<Preferences>): void {
   usePreferences.setState(change);
-  stored.set(NAME, JSON.stringify(usePreferences.getState()));
+  try {
+    stored.set(NAME, JSON.stringify(usePreferences.getState()));
+  } catch (error) {
+    log.failure('storing the settings', error);
+  }
 }
+
+export function preferencesOf(id: AccountId): AccountPreferences {
+  const all = usePreferences.getState();
+  return id === all.accountId ? v.parse(ofAnAccount, all) : (all.otherAccounts[id] ?? ACCOUNT_DEFAULTS);
+}
+
+export function setPreferencesOf(id: AccountId, change: Partial<AccountPreferences>): void {
+  const { accountId, otherAccounts } = usePreferences.getState();
+  setPreferences(
+    id === accountId ? change : { otherAccounts: { ...otherAccounts, [id]: { ...preferencesOf(id), ...change } } },
+  );
+}
+
+export function showPreferencesOf(id: AccountId): void {
+  const { accountId, otherAccounts } = usePreferences.getState();
+  if (id === accountId) return;
+  const { [id]: shown = ACCOUNT_DEFAULTS, ...others } = otherAccounts;
+  setPreferences({ ...shown, accountId: id, otherAccounts: { ...others, [accountId]: preferencesOf(accountId) } });
+}
+
+export const forgetPreferencesOf = (id: AccountId): void => setPreferencesOf(id, ACCOUNT_DEFAULTS);
 
 export function resetPreferences(): void {
   stored.remove(NAME);

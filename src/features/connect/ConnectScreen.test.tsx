@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { isAndroid } from '@/device/testing/device';
-import { device, happens, launchApp, startServer } from '@/shell/testing/app';
+import { device, endApp, happens, launchApp, startServer } from '@/shell/testing/app';
 import { button, expectField, press, type } from '@/shell/testing/steps';
 
 async function connectTo(address) {
@@ -42,4 +42,19 @@ test('a phone with no browser says so, and the wait can be cancelled', async () 
   await screen.findByText("Couldn't open a browser");
   await press('Cancel');
   expect(await button('Connect')).toBeVisible();
+  expect(await screen.findByText('Sign-in cancelled')).toBeVisible();
+});
+
+test('a sign-in goes on after the system has ended the app behind the browser', async () => {
+  const server = await startServer();
+  server.web.add({ url: 'https://example.org/', title: 'Sourdough basics' });
+  await connectTo(server.url);
+  await screen.findByText('Waiting for approval');
+  await endApp();
+
+  await launchApp();
+  await screen.findByText('Waiting for approval');
+  server.logins.approve();
+  await screen.findByText('Sourdough basics');
+  expect(device.callsTo('openTab')).toHaveLength(1);
 });

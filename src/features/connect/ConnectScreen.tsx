@@ -1,51 +1,64 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { headerProblem, headersOf, parseServerAddress, type HeaderRow } from '@/core';
 import { defaultServer } from '@/device/network/defaultServer';
 import { accountName, serverName } from '@/features/account/accountName';
 import type { ScreenProps } from '@/features/common/routes';
 import { session, useSession } from '@/features/account/session';
+import { UnrevokedNotices } from '@/features/account/UnrevokedNotices';
 import { useShares } from '@/features/save/shares';
 import { Banner, Button, DoubleTapShield, Screen, Text, TextField } from '@/ui';
 import { Assurances } from './Assurances';
 import { Hero } from './Hero';
 import { Progress } from './Progress';
 import { ProxyHeaders } from './ProxyHeaders';
-import { UnrevokedNotice } from './UnrevokedNotice';
-import { useConnect } from './useConnect';
+import { cancelSignIn, startSignIn, useSignIn } from './signIn';
 import { ADDRESS_PROBLEMS } from './wording';
 
 /** Leaves the address in sight above a failure. */
 const ROOM_ABOVE_FAILURE = 140;
 
-const storedHeaders = (): HeaderRow[] => Object.entries(session.headers()).map(([name, value]) => ({ name, value }));
+const rowsOf = (headers: Record<string, string> = {}): HeaderRow[] =>
+  Object.entries(headers).map(([name, value]) => ({ name, value }));
 
 export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
   const { t } = useLingui();
   const state = useSession();
-  const [account] = useState(state.kind === 'connected' ? state.workspace.account : null);
-  const [typed, setTyped] = useState(account?.serverUrl ?? defaultServer);
+  const [workspace] = useState(state.kind === 'connected' ? state.workspace : null);
+  const account = workspace?.account;
+  const { step, target } = useSignIn();
+  const [editedAddress, setTyped] = useState<string>();
+  const typed = editedAddress ?? target?.serverUrl ?? account?.serverUrl ?? defaultServer;
   const [editedHeaders, setHeaders] = useState<HeaderRow[]>();
   const [submitted, setSubmitted] = useState(false);
-  const { step, connect, cancel } = useConnect(() => account && navigation.goBack());
   const address = parseServerAddress(typed);
   // The stored headers are secrets of one server, and are not offered to another.
-  const headers = editedHeaders ?? (address.ok && address.value === account?.serverUrl ? storedHeaders() : []);
-  const sharing = useShares(({ shares }) => shares.length > 0) && !account;
-  const editing = step.kind === 'editing';
+  const known = [target, account && { ...account, headers: session.headers() }];
+  const headers =
+    editedHeaders ?? rowsOf(known.find((place) => address.ok && place?.serverUrl === address.value)?.headers);
+  const sharing = useShares(({ shares }) => shares.length > 0) && !workspace;
+  const editing = step.kind === 'idle';
   const failure = editing && step.failure;
   const name = account && accountName(account);
+
+  // Going back cancels. Where the screen is taken away instead, the sign-in goes on in a sheet.
+  useEffect(() => navigation.addListener('beforeRemove', cancelSignIn), [navigation]);
+  useEffect(() => () => useSignIn.setState({ hasScreen: false }), []);
 
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - ROOM_ABOVE_FAILURE });
 
-  function submit(): void {
+  async function submit(): Promise<void> {
     setSubmitted(true);
     if (!address.ok || headers.some((_, index) => headerProblem(headers, index))) return;
     Keyboard.dismiss();
-    void connect(address.value, headersOf(headers));
+    setTyped(typed);
+    const accountId = workspace?.accountId ?? null;
+    const connected = await startSignIn({ serverUrl: address.value, headers: headersOf(headers), accountId });
+    // Another account has a navigator of its own.
+    if (connected && session.overview().shownId === accountId) navigation.goBack();
   }
 
   return (
@@ -58,7 +71,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
           <Button label={t`Connect`} onPress={submit} />
         ) : (
           <>
-            <Button mode="outlined" label={t`Cancel`} onPress={cancel} />
+            <Button mode="outlined" label={t`Cancel`} onPress={cancelSignIn} />
             <DoubleTapShield />
           </>
         )
@@ -74,13 +87,13 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
       {sharing && <Banner icon="share-variant-outline" text={t`What you shared will open once you have signed in`} />}
       {editing ? (
         <>
-          {state.kind === 'signedOut' && state.unrevokedAt && <UnrevokedNotice serverUrl={state.unrevokedAt} />}
+          {!workspace && <UnrevokedNotices />}
           <TextField
             label={t`Server address`}
             icon="server-outline"
             value={typed}
             onChangeText={setTyped}
-            onSubmitEditing={submit}
+            onSubmitEditing={() => void submit()}
             error={submitted && !address.ok ? t(ADDRESS_PROBLEMS[address.problem]) : null}
             hint={
               address.ok && address.value.startsWith('http:')

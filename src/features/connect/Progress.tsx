@@ -2,16 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Spinner, Text, useAnnouncement } from '@/ui';
-import type { ConnectStep } from './useConnect';
+import type { SignInStep } from './signIn';
 
-export function Progress({ step, server }: { step: ConnectStep; server: string }): ReactNode {
+export function Progress({ step, server }: { step: SignInStep; server: string }): ReactNode {
   const { t } = useLingui();
   const title =
     step.kind === 'waiting'
       ? t`Waiting for approval`
-      : step.kind === 'checking'
-        ? t`Looking for your bookmarks`
-        : t`Contacting the server`;
+      : step.kind === 'reaching'
+        ? t`Contacting the server`
+        : t`Looking for your bookmarks`;
   useAnnouncement(title);
   return (
     <Card style={styles.card}>

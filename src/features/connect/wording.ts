@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { ConnectProblem, HeaderProblem, ServerAddressProblem } from '@/core';
+import { FAULT_TEXT } from '@/features/log/faultText';
 
 export const ADDRESS_PROBLEMS: Record<ServerAddressProblem, MessageDescriptor> = {
   empty: msg`Enter your server's address, such as cloud.example.org`,
@@ -63,10 +64,8 @@ const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
     title: msg`The server refused the new app password`,
     cause: msg`Your account may be disabled, or a proxy may be removing the Authorization header.`,
   },
-  storageFailed: {
-    title: msg`Can't save the account on this phone`,
-    cause: msg`Free some storage space and try again.`,
-  },
+  diskFull: { title: msg`Can't save the account on this phone`, cause: FAULT_TEXT.diskFull },
+  bug: { title: msg`Can't save the account on this phone`, cause: FAULT_TEXT.bug },
 };
 
 export function explain(problem: ConnectProblem, serverUrl: string): Explanation {

@@ -69,7 +69,7 @@ async function prompt(message: string): Promise<AuthenticationOutcome> {
 /** A device that has lost its PIN can prove nothing, so the lock gives way rather than strand unsent changes. */
 export async function unlock(message: string): Promise<AuthenticationOutcome> {
   const outcome = await prompt(message);
-  if (outcome === 'unprotected') await disableLock().catch(() => useLock.setState({ locked: false }));
+  if (outcome === 'unprotected') await removeLock().catch(() => useLock.setState({ locked: false }));
   if (outcome === 'approved') {
     if (useLock.getState().presence === 'background') approvedAt = Date.now();
     else useLock.setState({ locked: false });
@@ -85,7 +85,12 @@ export async function enableLock(message: string): Promise<boolean> {
   return true;
 }
 
-export async function disableLock(): Promise<void> {
+/** Takes the prompt, so that whoever is handed the open app cannot leave it open for good. */
+export async function disableLock(message: string): Promise<void> {
+  if ((await prompt(message)) !== 'refused') await removeLock();
+}
+
+export async function removeLock(): Promise<void> {
   await secrets.remove(SECRET_NAME);
   useLock.setState({ enabled: false, locked: false });
 }

@@ -6,5 +6,5 @@ import type { Fault } from '@/core';
 export const FAULT_TEXT: Record<Fault, MessageDescriptor> = {
   diskFull: msg`The phone's storage is full or can't be written. Free some space, then try again.`,
   damaged: msg`The copy on this phone is damaged and needs repair.`,
-  bug: msg`This is a fault in Tassel. The log in Settings helps to report it.`,
+  bug: msg`This is a fault in Tassel. Its log helps to report it.`,
 };

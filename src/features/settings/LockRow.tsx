@@ -20,7 +20,9 @@ export function LockRow(): ReactNode {
       }
       checked={enabled}
       disabled={!available && !enabled}
-      onPress={() => runEdit(() => (enabled ? disableLock() : enableLock(t`Turn on the app lock`)))}
+      onPress={() =>
+        runEdit(() => (enabled ? disableLock(t`Turn off the app lock`) : enableLock(t`Turn on the app lock`)))
+      }
     />
   );
 }

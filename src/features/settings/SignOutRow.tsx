@@ -1,16 +1,22 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { session } from '@/features/account/session';
-import { useSyncStatus } from '@/features/account/workspace';
+import { accountName } from '@/features/account/accountName';
+import { session, useOverview } from '@/features/account/session';
+import { useWorkspace } from '@/features/account/workspace';
 import { confirm, ListRow } from '@/ui';
 
 export function SignOutRow(): ReactNode {
   const { t } = useLingui();
-  const { pending } = useSyncStatus();
+  const { account, sync } = useWorkspace();
+  const isLast = useOverview(({ accounts }) => accounts.length === 1);
 
   async function signOut(): Promise<void> {
-    const erased = t`This erases your bookmarks, offline articles and settings from this phone. Your server keeps its bookmarks.`;
+    const { pending } = sync.status();
+    const name = accountName(account);
+    const erased = isLast
+      ? t`This erases your bookmarks, offline articles and settings from this phone. Your server keeps its bookmarks.`
+      : t`This erases the bookmarks and offline articles of ${name} from this phone. Its server keeps its bookmarks, and your other accounts stay.`;
     const lost =
       pending > 0
         ? plural(pending, { one: '# unsynced change will be lost.', other: '# unsynced changes will be lost.' })

@@ -1,4 +1,6 @@
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { DEMO, startStandIn } from '../../../stand-in';
 import { device } from '@/device/testing/device';
 
@@ -67,6 +69,7 @@ export async function launchConnected({ server: given, prepare, ...options } = {
   prepare?.(server.web);
   const login = { ...DEMO, serverUrl: server.url, userId: DEMO.loginName, connectedAt: Date.now(), headers: {} };
   device.keychain.set('login', { value: JSON.stringify(login) });
+  mkdirSync(join(device.disk, 'documents/SQLite'), { recursive: true });
   const app = await launchApp();
   await waitFor(() =>
     expect(app.workspace.sync.status()).toMatchObject({ activity: 'idle', lastSyncAt: expect.any(Number) }),

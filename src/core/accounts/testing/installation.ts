@@ -1,10 +1,11 @@
+import { dirname } from 'node:path';
 import { expect, onTestFinished, vi } from 'vitest';
 import { startStandIn, type Nextcloud, type NextcloudOptions } from '../../../../stand-in';
 import { ROOT_FOLDER } from '@/core/bookmark/model';
+import { memoryLog } from '@/core/log/testing/memoryLog';
 import type { Clock } from '@/core/ports';
 import { nodeClock, nodePorts } from '@/core/testing/nodePorts';
 import { temporaryFile } from '@/core/testing/temporaryFile';
-import type { ConnectRequest } from '../api';
 import { createSession } from '../session';
 
 export async function standIn(options: NextcloudOptions = {}) {
@@ -36,38 +37,74 @@ function hurriedClock(): Clock & { skipped: number } {
 
 /** The app on a phone: an encrypted file and secrets that outlive `restart`. */
 export function install() {
-  const databasePath = temporaryFile('library.db');
-  const ports = { ...nodePorts(databasePath), clock: hurriedClock() };
-  const eraseDevice = vi.fn(async () => {});
+  const databasePath = temporaryFile('tassel.db');
+  const ports = { ...nodePorts(dirname(databasePath)), clock: hurriedClock() };
+  const device = { forgetAccount: vi.fn(async () => {}), erase: vi.fn(async () => {}) };
+  const log = memoryLog();
   const connections = [];
-  const { open } = ports.storage;
-  ports.storage.open = async (key) => connections[connections.push(await open(key)) - 1];
+  const files = new Map();
+  const { file } = ports.databases;
+  ports.databases.file = (name) => {
+    const storage = file(name);
+    const open = async (key) => connections[connections.push({ name, ...(await storage.open(key)) }) - 1];
+    return files.get(name) ?? files.set(name, { ...storage, open }).get(name);
+  };
+
+  /** Once it has ended, nothing that it asks of the network or of secure storage is answered. */
+  function newProcess() {
+    const process = { alive: true };
+    const gated = (port) =>
+      new Proxy(
+        {},
+        {
+          get:
+            (_, call) =>
+            (...values) =>
+              process.alive ? ports[port][call](...values) : new Promise(() => {}),
+        },
+      );
+    const clock = {
+      ...ports.clock,
+      now: () => ports.clock.now(),
+      after: (ms, run) => ports.clock.after(ms, () => process.alive && run()),
+    };
+    const session = createSession({ ...ports, clock, http: gated('http'), secrets: gated('secrets') }, log, device);
+    return Object.assign(process, { session });
+  }
+  let process = newProcess();
 
   const app = {
     databasePath,
     ports,
-    eraseDevice,
-    session: createSession(ports, eraseDevice),
+    device,
+    log,
+    storage: ports.databases.file('tassel.db'),
+    /** The files that this process has opened. */
+    opened: () => connections.map(({ name }) => name),
+    get session() {
+      return process.session;
+    },
     get workspace() {
       const state = app.session.state();
       expect(state.kind).toBe('connected');
       return state.workspace;
     },
     /** The user approves at once, as `user`, unless the request brings its own `showApproval`. */
-    async connect(nextcloud, { user = 'demo', loginName = user, ...request }: Partial<ConnectRequest> = {}) {
+    async connect(nextcloud, { user = 'demo', loginName = user, ...request } = {}) {
       await app.session.start();
       return app.session.connect({
         serverUrl: nextcloud.url,
         headers: {},
+        accountId: app.session.overview().shownId,
         signal: new AbortController().signal,
         showApproval: () => nextcloud.logins.approve(user, loginName),
         onApproved() {},
-        confirmSwitch: async () => expect.unreachable('nothing should be at stake'),
+        choose: async () => expect.unreachable('nothing should be asked'),
         ...request,
       });
     },
-    save: (url: string) =>
-      app.workspace.library.edit.add(
+    save: (url: string, workspace = app.workspace) =>
+      workspace.library.edit.add(
         { url, title: 'Saved', description: '', tags: [], folderIds: [ROOT_FOLDER] },
         { titleTyped: true },
       ),
@@ -79,8 +116,9 @@ export function install() {
     async quit() {
       const { workspace } = app.session.state();
       await Promise.all([workspace?.sync.stop(), workspace?.articles.stop()]);
+      process.alive = false;
       for (const connection of connections.splice(0)) await connection.close();
-      app.session = createSession(ports, eraseDevice);
+      process = newProcess();
     },
     async restart() {
       await app.quit();

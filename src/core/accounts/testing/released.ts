@@ -24,6 +24,7 @@ export async function releasedInstallation() {
   for (const [name, value] of Object.entries(stored.secrets)) await app.ports.secrets.set(name, value);
   const { send } = app.ports.http;
   app.ports.http.send = (request) => {
+    if (request.url.startsWith('http://127.0.0.1:')) return send(request);
     expect(request).toMatchObject({ url: expect.stringContaining(serverUrl), headers });
     return send({ ...request, url: request.url.replace(serverUrl, nextcloud.url) });
   };

@@ -2,14 +2,15 @@ import initSqlite, { type Database, type PreparedStatement, type SAHPoolUtil } f
 import type { SqlValue } from '@/core/ports';
 import type { Call, Reply, TurnCalls, WorkerCalls } from './protocol';
 
-const FILE = '/tassel.db';
+const LOCK = '/tassel.db';
+const FILE_SUFFIXES = ['', '-journal', '-wal'];
 const MAX_STATEMENTS = 300;
 /** After a reload, the old page's worker takes a moment to end. */
 const RELOAD_GRACE_MS = 1500;
 
 /** The lock is held for the worker's life: starting the pool beside another one fails. */
 const turn = new Promise<void>((resolve) => {
-  void navigator.locks.request(FILE, () => {
+  void navigator.locks.request(LOCK, () => {
     resolve();
     return new Promise(() => undefined);
   });
@@ -24,50 +25,63 @@ const turnCalls: TurnCalls = {
   awaitTurn: () => turn,
 };
 
+interface Connection {
+  db: Database;
+  statements: Map<string, PreparedStatement>;
+}
+
+function forgetStatements({ statements }: Connection): void {
+  statements.forEach((statement) => statement.finalize());
+  statements.clear();
+}
+
+function query(connection: Connection, sql: string, params: readonly SqlValue[] = []): unknown[] {
+  const { db, statements } = connection;
+  if (statements.size > MAX_STATEMENTS) forgetStatements(connection);
+  const statement = statements.get(sql) ?? db.prepare(sql);
+  statements.set(sql, statement);
+  try {
+    if (params.length > 0) statement.bind(params);
+    const rows: unknown[] = [];
+    while (statement.step()) rows.push(statement.get({}));
+    statement.reset(true);
+    return rows;
+  } catch (error) {
+    statements.delete(sql);
+    statement.finalize();
+    throw error;
+  }
+}
+
 function callsOn(pool: SAHPoolUtil): WorkerCalls {
-  const statements = new Map<string, PreparedStatement>();
-  let db: Database;
-
-  function forgetStatements() {
-    statements.forEach((statement) => statement.finalize());
-    statements.clear();
-  }
-
-  function query<Row>(sql: string, params: readonly SqlValue[] = []): Row[] {
-    if (statements.size > MAX_STATEMENTS) forgetStatements();
-    const statement = statements.get(sql) ?? db.prepare(sql);
-    statements.set(sql, statement);
-    try {
-      if (params.length > 0) statement.bind(params);
-      const rows: Row[] = [];
-      while (statement.step()) rows.push(statement.get({}) as Row);
-      statement.reset(true);
-      return rows;
-    } catch (error) {
-      statements.delete(sql);
-      statement.finalize();
-      throw error;
-    }
-  }
+  const connections = new Map<string, Connection>();
+  const to = (name: string): Connection => connections.get(name)!;
+  const opening = new Set<string>();
 
   return {
-    exists: async () => pool.getFileNames().includes(FILE),
-    async open() {
-      db = new pool.OpfsSAHPoolDb(FILE);
+    names: async () => pool.getFileNames().map((path) => path.slice(1)),
+    async open(name) {
+      // The pool has a fixed number of files, and an open database may take one more at any time.
+      const mayGrow = opening.add(name).size + connections.size;
+      await pool.reserveMinimumCapacity(pool.getFileCount() + mayGrow * FILE_SUFFIXES.length);
+      opening.delete(name);
+      const db = new pool.OpfsSAHPoolDb(`/${name}`);
       // Without shared memory, SQLite allows a write-ahead log only under an exclusive lock.
       db.exec('PRAGMA locking_mode = EXCLUSIVE');
+      connections.set(name, { db, statements: new Map() });
     },
-    exec: async (script) => void db.exec(script),
-    async run(sql, params) {
-      query(sql, params);
-      return { changes: db.changes() };
+    exec: async (name, script) => void to(name).db.exec(script),
+    async run(name, sql, params) {
+      query(to(name), sql, params);
+      return { changes: to(name).db.changes() };
     },
-    all: async (sql, params) => query(sql, params),
-    async close() {
-      forgetStatements();
-      db.close();
+    all: async (name, sql, params) => query(to(name), sql, params),
+    async close(name) {
+      forgetStatements(to(name));
+      to(name).db.close();
+      connections.delete(name);
     },
-    destroy: () => pool.wipeFiles(),
+    destroy: async (name) => FILE_SUFFIXES.forEach((suffix) => pool.unlink(`/${name}${suffix}`)),
   };
 }
 

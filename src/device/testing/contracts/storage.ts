@@ -8,7 +8,8 @@ const fails = (promise) =>
 
 const withConnection =
   (job) =>
-  async ({ storage }) => {
+  async ({ databases }) => {
+    const storage = databases.file('tassel.db');
     const db = await storage.open(KEY);
     try {
       return await job(db);
@@ -21,7 +22,8 @@ const withConnection =
 export const STORAGE = {
   'keeps rows from one opening to the next, until it is destroyed': [
     { before: false, mode: 'wal', kept: [{ a: 1 }], stored: true, destroyed: false, tablesLeft: [] },
-    async ({ storage }) => {
+    async ({ databases }) => {
+      const storage = databases.file('tassel.db');
       await storage.destroy();
       const before = await storage.exists();
       let db = await storage.open(KEY);
@@ -34,8 +36,26 @@ export const STORAGE = {
       await db.close();
       await storage.destroy();
       const destroyed = await storage.exists();
-      const tablesLeft = await withConnection((again) => again.all('SELECT name FROM sqlite_schema'))({ storage });
+      const tablesLeft = await withConnection((again) => again.all('SELECT name FROM sqlite_schema'))({ databases });
       return { before, mode, kept, stored, destroyed, tablesLeft };
+    },
+  ],
+  'keeps several files open and apart, and destroys one alone': [
+    { read: [0, 1, 2, 3, 4], left: ['1.db', '2.db', '3.db', '4.db'], stillOpen: [{ a: 4 }] },
+    async ({ databases }) => {
+      const files = [0, 1, 2, 3, 4].map((number) => databases.file(`${number}.db`));
+      const open = await Promise.all(files.map((file) => file.open(KEY)));
+      for (const [number, db] of open.entries()) {
+        await db.exec(`PRAGMA journal_mode = WAL; CREATE TABLE t (a); INSERT INTO t VALUES (${number})`);
+      }
+      const read = await Promise.all(open.map(async (db) => (await db.all('SELECT a FROM t'))[0].a));
+      await open[0].close();
+      await files[0].destroy();
+      const left = (await databases.names()).filter((name) => /^0|^\d\.db$/.test(name)).sort();
+      const stillOpen = await open[4].all('SELECT a FROM t');
+      for (const db of open.slice(1)) await db.close();
+      for (const file of files) await file.destroy();
+      return { read, left, stillOpen };
     },
   ],
   'binds each value with its own type, and reads it back': [

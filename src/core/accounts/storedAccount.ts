@@ -1,0 +1,193 @@
+import pLimit from 'p-limit';
+import type { Database } from '@/core/db/database';
+import { MIGRATIONS } from '@/core/db/migrations';
+import { DatabaseUnusable, openDatabase } from '@/core/db/openDatabase';
+import type { Log } from '@/core/log';
+import { createServer } from '@/core/nextcloud/transport';
+import { revokePassword } from '@/core/nextcloud/user';
+import type { Ports, Unsubscribe } from '@/core/ports';
+import type { SyncStatus } from '@/core/sync/api';
+import type { AccountId, BlockedReason, Preparation, SessionState } from './api';
+import { accountOf, isSameAccount, readOwner, setOwner } from './owner';
+import { holdsSameLibrary } from './sameServer';
+import { createVault, VaultUnusable, type Login } from './vault';
+import { createWorkspace, type RunningWorkspace } from './workspace';
+
+/** `vacant`: no account is stored under this number. `abandoned`: the remains of one that has to be erased. */
+export type Finding = 'opened' | 'blocked' | 'vacant' | 'abandoned';
+
+/** One account, from its first sign-in to its erasure. Its calls take turns, and no other account waits for them. */
+export interface StoredAccount {
+  readonly id: AccountId;
+  /** `opening` until it is asked to open. */
+  state(): SessionState;
+  login(): Login | null;
+  /** Null until sync has had something to report. */
+  status(): SyncStatus | null;
+  running(): RunningWorkspace | null;
+  /** Learns whose it is, without opening the database. */
+  readLogin(): Promise<void>;
+  open(): Promise<Finding>;
+  /** Takes a new password, at whichever address, and revokes the one before it. Makes the database if there is none. */
+  signIn(login: Login): Promise<void>;
+  isHeldBy(login: Login): Promise<boolean>;
+  /** `revoke` is given the password before it goes, and `alsoErase` runs before the erasure counts as finished. */
+  signOut(revoke: (login: Login) => Promise<void>, alsoErase: () => Promise<void>): Promise<void>;
+  /** Removes whatever was stored for an account that never came to be. */
+  discard(): Promise<void>;
+}
+
+export function blockedReason(log: Log, error: unknown): BlockedReason {
+  if (!(error instanceof VaultUnusable || error instanceof DatabaseUnusable)) return log.failure('opening', error);
+  log.note(`opening failed: ${error.reason}`);
+  return error.reason;
+}
+
+export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onChange: () => void): StoredAccount {
+  const vault = createVault(ports, id);
+  const inTurn = pLimit(1);
+  let state: SessionState = { kind: 'opening' };
+  let login: Login | null = null;
+  let status: SyncStatus | null = null;
+  let db: Database | null = null;
+  let running: (RunningWorkspace & { unsubscribe: Unsubscribe }) | null = null;
+
+  function show(next: SessionState): void {
+    state = next;
+    onChange();
+  }
+
+  const prepare = (preparation: Preparation): void => show({ kind: 'opening', preparation });
+
+  async function close(): Promise<void> {
+    const [workspace, database] = [running, db];
+    running = db = status = null;
+    workspace?.unsubscribe();
+    await workspace?.stop();
+    await database?.close();
+  }
+
+  async function block(error: unknown): Promise<Finding> {
+    await close().catch(() => undefined);
+    show({ kind: 'blocked', reason: blockedReason(log, error) });
+    return 'blocked';
+  }
+
+  async function openFile(): Promise<Database> {
+    const { key, current, spare } = await vault.files();
+    // What a repair left, whether or not it got as far as the swap.
+    if (await current.exists()) await spare.destroy();
+    const opened: Database = await openDatabase(current, key, MIGRATIONS, {
+      onUpgrade(from) {
+        log.note('upgrading from and to format', from, MIGRATIONS.length);
+        prepare({ task: 'upgrade', fraction: null });
+      },
+      // After one bad page, SQLCipher answers nothing more on that connection.
+      onDamage: (error) => void inTurn(() => (running && db === opened ? block(error) : undefined)),
+    });
+    return (db = opened);
+  }
+
+  function enter(database: Database, entered: Login): void {
+    login = entered;
+    running ??= assemble(database, entered);
+    show({ kind: 'connected', workspace: { ...running.workspace, account: accountOf(entered) } });
+  }
+
+  function assemble(database: Database, first: Login): NonNullable<typeof running> {
+    const server = createServer(ports.http, () => login ?? first, rememberRefusal);
+    const assembled = createWorkspace(ports, database, server, id, accountOf(first));
+    const { sync } = assembled.workspace;
+    const unsubscribe = sync.subscribe(() => {
+      const { trouble, parked } = sync.status();
+      if (trouble && trouble !== status?.trouble) log.note(`sync stopped: ${trouble}`);
+      if (status && parked > status.parked) log.note('changes that could not be sent:', parked);
+      status = sync.status();
+      onChange();
+    });
+    return { ...assembled, unsubscribe };
+  }
+
+  function rememberRefusal(): void {
+    const refused = login;
+    // If this cannot be saved, the sync engine's own record of the 401 still holds.
+    inTurn(async () => {
+      if (running && refused && login === refused) await vault.saveLogin((login = { ...refused, refused: true }));
+    }).catch(() => undefined);
+  }
+
+  async function open(): Promise<Finding> {
+    if (running) return 'opened';
+    const [isErasing, saved] = await Promise.all([vault.isErasing(), vault.readLogin()]);
+    login = saved;
+    // iOS keeps secure storage when the app is deleted.
+    if (isErasing || (saved && !(await ports.databases.names()))) return 'abandoned';
+    if (!saved && !(await vault.hasDatabase())) return 'vacant';
+    const database = await openFile();
+    const owner = await readOwner(database);
+    if (saved && !owner) await setOwner(database, saved);
+    if (saved && (!owner || isSameAccount(owner, saved))) enter(database, saved);
+    // Without its own login it is as good as revoked: the library stays, and signing in again sends what waits.
+    else if (owner) enter(database, { ...owner, appPassword: '', headers: {}, refused: true });
+    else return 'vacant';
+    return 'opened';
+  }
+
+  async function signIn(next: Login): Promise<void> {
+    const before = login;
+    const database = state.kind === 'blocked' ? null : (db ?? (await openFile()));
+    if (database) await setOwner(database, next);
+    await vault.saveLogin(next);
+    login = next;
+    if (before && before.appPassword !== next.appPassword) {
+      void revokePassword(ports.http, { ...before, serverUrl: next.serverUrl, headers: next.headers });
+    }
+    if (!database) return;
+    enter(database, next);
+    await running?.workspace.sync.reconnected();
+  }
+
+  const erasing = (steps: () => Promise<void>): Promise<void> =>
+    inTurn(async () => {
+      show({ kind: 'opening' });
+      try {
+        await steps();
+      } catch (error) {
+        await block(error);
+        throw error;
+      }
+    });
+
+  return {
+    id,
+    state: () => state,
+    login: () => login,
+    status: () => status,
+    running: () => running,
+    readLogin: () =>
+      inTurn(async () => {
+        login ??= await vault.readLogin().catch(() => null);
+        onChange();
+      }),
+    open: () => inTurn(() => open().catch(block)),
+    signIn: (next) => inTurn(() => signIn(next)),
+    isHeldBy: async (other) =>
+      db !== null &&
+      holdsSameLibrary(
+        db,
+        createServer(ports.http, () => other),
+      ),
+    signOut: (revoke, alsoErase) =>
+      erasing(async () => {
+        const last = login ?? (await vault.readLogin().catch(() => null));
+        await vault.beginErasing();
+        await close();
+        if (last) await revoke(last);
+        login = null;
+        await vault.erase();
+        await alsoErase();
+        await vault.endErasing();
+      }),
+    discard: () => erasing(() => close().then(vault.erase)),
+  };
+}

@@ -1,0 +1,18 @@
+import type { DeviceData } from '@/core';
+import { preferences } from '@/device/storage/preferences';
+import { clearTraces } from '@/device/storage/traces';
+import { forgetPreferencesOf, resetPreferences } from '@/features/common/preferences';
+import { removeLock } from '@/features/lock/lock';
+
+/** The part of a sign-out that lies outside the core. */
+export const deviceData: DeviceData = {
+  async forgetAccount(id) {
+    forgetPreferencesOf(id);
+    await clearTraces();
+  },
+  async erase() {
+    resetPreferences();
+    await preferences.clear();
+    await removeLock();
+  },
+};
