@@ -10,9 +10,13 @@ import { refuse, success, type Context, type Route } from './route';
 /** PHP runs out of memory somewhere below the 199 MB at which the real server failed. */
 const MAX_ARCHIVED_BYTES = 128 * 2 ** 20;
 
-function candidates({ store, user, params }: Context): Bookmark[] {
+/** A release with no trash ignores the filter. */
+const wantsTrash = ({ store, params }: Context): boolean => store.switches.trash && params.flag('deleted');
+
+function candidates(context: Context): Bookmark[] {
+  const { store, user, params } = context;
   const [sortBy, folderId, sentUrl] = [params.text('sortby'), params.number('folder'), params.text('url')];
-  const trashed = params.flag('deleted');
+  const trashed = wantsTrash(context);
   const url = sentUrl === undefined ? undefined : normaliseUrl(sentUrl);
   if (folderId === undefined && !trashed) {
     return url === undefined ? liveBookmarks(store, user, sortBy) : listedAt(store, user, url, sortBy);
@@ -85,7 +89,7 @@ export const listRoutes: Route[] = [
       const matching = filters(context).reduce((rest, keeps) => rest.filter(keeps), candidates(context));
       const isAll = pageNumber === -1 || limit === -1;
       const shown = isAll ? matching : matching.slice(pageNumber * limit, (pageNumber + 1) * limit);
-      return listReply(context, shown, params.flag('deleted'));
+      return listReply(context, shown, wantsTrash(context));
     },
   },
   {

@@ -2,6 +2,7 @@ import type { BookmarkContent, BookmarkId, FolderId } from '@/core/bookmark/mode
 import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST, readList } from '@/core/db/lists';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
+import { targetsWithOps } from '@/core/outbox';
 import { noteManyWritten, noteWritten } from './fence';
 
 export type ServerRowState = 'alive' | 'trashed' | 'gone';
@@ -65,13 +66,21 @@ export async function writeBookmarks(
 
 /** The server no longer has these. One that an op waits on stays as `gone`, so that the op can bring it back. */
 export async function forgetBookmarks(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
-  const list = [JSON.stringify(ids)];
-  await tx.run(
-    `DELETE FROM server_bookmarks AS b WHERE id ${IN_LIST} AND NOT EXISTS (SELECT 1 FROM outbox WHERE target = b.id)`,
-    list,
+  const awaited = await targetsWithOps(tx, ids);
+  await dropBookmarks(
+    tx,
+    ids.filter((id) => !awaited.has(id)),
   );
-  await tx.run(`UPDATE server_bookmarks SET state = 'gone', missing = 0 WHERE id ${IN_LIST} AND state <> 'gone'`, list);
+  await tx.run(`UPDATE server_bookmarks SET state = 'gone', missing = 0 WHERE id ${IN_LIST} AND state <> 'gone'`, [
+    JSON.stringify([...awaited]),
+  ]);
 }
+
+/** Leaves no trace of them. Returns their remote ids. */
+export const dropBookmarks = async (tx: Transaction, ids: readonly BookmarkId[]): Promise<number[]> =>
+  idsOf(
+    await tx.all(`DELETE FROM server_bookmarks WHERE id ${IN_LIST} RETURNING remote_id AS id`, [JSON.stringify(ids)]),
+  );
 
 /** For a bookmark whose id a restored server has given to another. */
 export async function releaseRemoteId(tx: Transaction, id: BookmarkId): Promise<void> {
@@ -93,10 +102,7 @@ export async function setBookmarkState(
 }
 
 export async function dropBookmark(tx: Transaction, id: BookmarkId): Promise<void> {
-  const rows = await tx.all<{ id: number }>('DELETE FROM server_bookmarks WHERE id = ? RETURNING remote_id AS id', [
-    id,
-  ]);
-  await noteWritten(tx, 'bookmark', idsOf(rows));
+  await noteWritten(tx, 'bookmark', await dropBookmarks(tx, [id]));
 }
 
 /** Replaces these exact names, or removes them when `name` is null. As on the server, only the user's own bookmarks change; they are returned. */

@@ -30,18 +30,12 @@ export async function noteManyWritten(tx: Transaction): Promise<void> {
 /** A reply is older than a write that could have changed any of its rows, so it must be asked for again. */
 export class Overtaken extends Error {}
 
-/** Remote ids. */
-async function writtenSince(db: Reader, kind: 'bookmark' | 'folder', mark: Mark): Promise<Set<number>> {
+/** The remote ids that a reply must leave alone. Throws `Overtaken` if that is all of them. */
+export async function fenced(db: Reader, kind: 'bookmark' | 'folder', mark: Mark): Promise<Set<number>> {
   const rows = await db.all<{ kind: string; remote_id: number }>(
     'SELECT kind, remote_id FROM own_writes WHERE seq > ?',
     [mark],
   );
+  if (rows.some((row) => row.kind === 'many')) throw new Overtaken();
   return new Set(rows.filter((row) => row.kind === kind).map((row) => row.remote_id));
-}
-
-/** The remote ids of the bookmarks that a reply must leave alone. Throws `Overtaken` if that is all of them. */
-export async function fenced(db: Reader, kind: 'bookmark' | 'folder', mark: Mark): Promise<Set<number>> {
-  const many = await db.all(`SELECT 1 FROM own_writes WHERE kind = 'many' AND seq > ?`, [mark]);
-  if (many.length > 0) throw new Overtaken();
-  return writtenSince(db, kind, mark);
 }

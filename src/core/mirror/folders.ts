@@ -37,6 +37,10 @@ export async function writeFolders(tx: Transaction, folders: readonly ServerFold
   );
 }
 
+export async function dropFolders(tx: Transaction, ids: readonly FolderId[]): Promise<void> {
+  await tx.run(`DELETE FROM server_folders WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
 /**
  * Gives the local form of each list of remote folders. A row can name folders that the tree lacks: the private ones of
  * whoever shared it, or new ones. These count only where it has no other, and are then added as `gone` until seen.

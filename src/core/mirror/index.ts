@@ -1,6 +1,7 @@
 // The server's last known state. Whoever changes it refreshes the visible rows in the same transaction.
 export {
   dropBookmark,
+  dropBookmarks,
   forgetBookmarks,
   readServerBookmarks,
   releaseRemoteId,
@@ -14,4 +15,6 @@ export {
 } from './bookmarks';
 export * from './fence';
 export * from './folders';
-export * from './listed';
+export * from './facts';
+export * from './identify';
+export * from './presence';

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { toUrl } from '@/core/links/webAddress';
+import { Pager } from './pager';
 import { get } from './reads';
 import { BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
 import type { Server } from './server';
@@ -9,7 +10,6 @@ import type { Server } from './server';
 /** nginx and Apache refuse a request line of about 8,000 bytes. */
 const MAX_ENCODED_URL = 6000;
 const SEARCHED_PREFIX = 1000;
-const TRASH_PAGE = 1000;
 
 /**
  * Never throttled. There can be several: the user's own, and those in shared folders.
@@ -34,13 +34,12 @@ export async function findById(server: Server, id: number): Promise<RemoteBookma
   return reply.status === 404 ? null : parseReply(Item, reply).item;
 }
 
-/** The URL of everything in the trash, by id. */
+/** The URL of everything in the trash, by id. Each row comes with its archive, so `findByUrl` is better for a few. */
 export async function trashedUrls(server: Server): Promise<Map<number, string>> {
   const urls = new Map<number, string>();
-  for (let page = 0; ; page++) {
-    const reply = await get(server, `bookmark?deleted=true&sortby=id&page=${page}&limit=${TRASH_PAGE}`);
-    const rows = parseReply(List, reply).data;
-    for (const { id, url } of checkRows(rows).bookmarks) urls.set(id, url);
-    if (rows.length < TRASH_PAGE) return urls;
-  }
+  await new Pager(server).read({ sortBy: 'id', filter: { trashed: true }, firstRows: 100 }, async ({ rows }) => {
+    const { bookmarks, unreadable } = checkRows(rows);
+    for (const { id, url } of [...bookmarks, ...unreadable]) if (id !== null && url !== null) urls.set(id, url);
+  });
+  return urls;
 }

@@ -36,28 +36,42 @@ export class UnexpectedReply extends Error {
   }
 }
 
-export const Integer = v.pipe(v.number(), v.safeInteger());
-export const Id = v.pipe(Integer, v.minValue(1));
-const Text = v.pipe(
-  v.nullable(v.string()),
-  v.transform((text) => text ?? ''),
+// Values come straight from the server's database driver, and some drivers give numbers as text.
+export const Integer = v.pipe(
+  v.union([v.number(), v.pipe(v.string(), v.regex(/^-?\d+$/), v.transform(Number))]),
+  v.safeInteger(),
 );
+export const Id = v.pipe(Integer, v.minValue(1));
+export const Flag = v.union([
+  v.boolean(),
+  v.pipe(
+    Integer,
+    v.transform((flag) => flag !== 0),
+  ),
+]);
+/** PHP turns a name such as "2024" into a number wherever it has been an array's key. */
+export const Name = v.union([v.string(), v.pipe(v.number(), v.transform(String))]);
+const Text = v.nullable(Name, '');
+
+/** PHP writes a list with a gap in it as an object. */
+const listOf = <T>(item: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T[]> =>
+  v.union([v.array(item), v.pipe(v.record(v.pipe(v.string(), v.digits()), item), v.transform(Object.values))]);
 
 export const BookmarkRow: v.GenericSchema<unknown, RemoteBookmark> = v.pipe(
   v.object({
     id: Id,
-    userId: v.string(),
+    userId: Name,
     url: v.string(),
     // The real address: `url` is blank for a script.
     target: v.nullish(v.string()),
     title: Text,
     description: Text,
-    tags: v.array(v.string()),
-    folders: v.array(Integer),
+    tags: listOf(Name),
+    folders: listOf(Integer),
     added: Integer,
     lastmodified: Integer,
-    available: v.nullish(v.boolean()),
-    htmlContent: v.nullish(v.string()),
+    available: v.nullish(Flag),
+    htmlContent: v.fallback(v.nullish(v.string()), null),
   }),
   v.transform((row) => ({
     id: row.id,
@@ -74,7 +88,7 @@ export const BookmarkRow: v.GenericSchema<unknown, RemoteBookmark> = v.pipe(
   })),
 );
 
-const folderFields = { id: Id, userId: v.string(), title: Text };
+const folderFields = { id: Id, userId: Name, title: Text };
 
 export const FolderItem: v.GenericSchema<unknown, RemoteFolder> = v.pipe(
   v.object({ ...folderFields, parent_folder: Integer }),
@@ -98,20 +112,28 @@ export function parseReply<T>(schema: v.GenericSchema<unknown, T>, reply: Server
   return parseAs(schema, reply.json);
 }
 
-export interface CheckedRows {
-  bookmarks: RemoteBookmark[];
-  /** One entry for each row that made no sense: its id, if it has one. */
-  unreadable: (number | null)[];
+/** What little is known of a row that made no sense. */
+export interface UnreadableRow {
+  id: number | null;
+  url: string | null;
 }
 
-const Identified = v.object({ id: Id });
+export interface CheckedRows {
+  bookmarks: RemoteBookmark[];
+  unreadable: UnreadableRow[];
+}
+
+const Remains = v.fallback(
+  v.object({ id: v.fallback(v.nullable(Id), null), url: v.fallback(v.nullable(v.string()), null) }),
+  { id: null, url: null },
+);
 
 export function checkRows(rows: readonly unknown[]): CheckedRows {
   const checked: CheckedRows = { bookmarks: [], unreadable: [] };
   for (const row of rows) {
     const result = v.safeParse(BookmarkRow, row, { abortEarly: true });
     if (result.success) checked.bookmarks.push(result.output);
-    else checked.unreadable.push(v.is(Identified, row) ? row.id : null);
+    else checked.unreadable.push(v.parse(Remains, row));
   }
   return checked;
 }
@@ -119,8 +141,8 @@ export function checkRows(rows: readonly unknown[]): CheckedRows {
 const SortKey = v.object({ id: Id, lastmodified: Integer });
 export type SortKey = v.InferOutput<typeof SortKey>;
 
-/** Where the first of these unchecked rows that makes sense stands in a list's order. */
-export function firstSortKey(rows: readonly unknown[]): SortKey | null {
-  const row = rows.find((candidate) => v.is(SortKey, candidate));
-  return row === undefined ? null : v.parse(SortKey, row);
+/** Where an unchecked row stands in a list's order, if that much of it makes sense. */
+export function sortKeyOf(row: unknown): SortKey | null {
+  const result = v.safeParse(SortKey, row);
+  return result.success ? result.output : null;
 }

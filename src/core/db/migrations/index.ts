@@ -1,6 +1,7 @@
 import { FORMAT_1 } from './format1';
 import { HELD_NOTICES } from './heldNotices';
 import { READING } from './reading';
+import { SERVER_FACTS } from './serverFacts';
 
 /** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
-export const MIGRATIONS: readonly string[] = [FORMAT_1, READING, HELD_NOTICES];
+export const MIGRATIONS: readonly string[] = [FORMAT_1, READING, HELD_NOTICES, SERVER_FACTS];

@@ -19,7 +19,9 @@ export async function queueUpdate({ tx, now }: Editing, id: BookmarkId, edit: Up
   if (!edit) return;
   const [onServer] = await readServerBookmarks(tx, [id]);
   const reaching = await reachingOps(tx);
-  const op = await cancelReverted(tx, id, edit, reaching.length === 0 ? onServer : undefined);
+  // One that was deleted elsewhere shows only while an edit waits on it.
+  const isDeleted = onServer !== undefined && onServer.state !== 'alive';
+  const op = isDeleted ? edit : await cancelReverted(tx, id, edit, reaching.length === 0 ? onServer : undefined);
   if (!op) return;
 
   const last = (await opsOn(tx, [id])).at(-1);

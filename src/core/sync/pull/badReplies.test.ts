@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { faults } from '../../../../stand-in';
+import { countUnreadable, maybeUnreadable } from '@/core/mirror';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { Outage } from '@/core/nextcloud/server';
 import { link, oldLibrary, pulling } from './testing/pulling';
@@ -71,7 +73,7 @@ test('gives up on a server that answers every page with the same rows', async ()
     const length = Number(call.url.searchParams.get('limit'));
     return rewriting((body) => ({
       ...body,
-      data: Array(length).fill({ id: 5, lastmodified: 1, padding: 'x'.repeat(20) }),
+      data: Array(length).fill({ id: 5, lastmodified: 1, padding: 'x'.repeat(20_000) }),
     }))(call, pass);
   };
   phone.nc.intercept(sameRows, { when: /^GET bookmark\?/ });
@@ -88,4 +90,94 @@ test('reads a tree nested deeper than any stack', async () => {
   phone.nc.intercept((_call, pass) => ({ ...pass(), body }), { when: /childorder/ });
   await phone.pull();
   await phone.expectSameAsServer();
+});
+
+test.each([
+  ['childorder', /childorder/],
+  ['the tag counts', /^GET tag/],
+])('falls back to the list when %s answer 500', async (_name, when) => {
+  const phone = await pulling({ library: oldLibrary(40, () => ({ tags: ['old'] })) });
+  const { web, idOf } = phone;
+  phone.nc.intercept(faults.status(500), { when });
+  await phone.pull();
+  web.edit(idOf(0), { title: 'Edited' });
+  await phone.pull('quick');
+  expect(await phone.shownAt(0)).toMatchObject({ title: 'Edited' });
+  expect(phone.downloadedAll()).toBe(false);
+
+  web.trash(idOf(1));
+  await phone.pull('quick');
+  await phone.expectSameAsServer();
+  web.move(idOf(2), -1, web.addFolder('Moved'));
+  web.renameTag('old', 'new');
+  await phone.pull();
+  await phone.expectSameAsServer();
+});
+
+test('reads numbers that arrive as text, and text that arrives as numbers', async () => {
+  const phone = await pulling({ library: oldLibrary(40, (index) => ({ tags: ['2024'], available: index !== 3 })) });
+  const { web, idOf } = phone;
+  const swap = (_key, value) =>
+    value === '2024' ? 2024 : typeof value === 'number' || typeof value === 'boolean' ? String(Number(value)) : value;
+  phone.nc.intercept(rewriting((body) => JSON.parse(JSON.stringify(body, swap))));
+  await phone.pull();
+  web.move(idOf(2), -1, web.addFolder('Moved'));
+  web.trash(idOf(1));
+  await phone.pull();
+  await phone.expectSameAsServer();
+  expect(phone.downloadedAll()).toBe(false);
+});
+
+test.each([
+  ['its tags', (row) => ({ ...row, tags: 'broken' }), [link(3)]],
+  ['all of it', () => null, [link(3), link('new')]],
+])('counts a row when it cannot read %s, and keeps imports off it until it can', async (_name, spoil, guarded) => {
+  const phone = await pulling({ library: oldLibrary(40) });
+  const heal = phone.nc.intercept(
+    rewriting((body) => ({ ...body, data: body.data.map((row) => (row.url === link(3) ? spoil(row) : row)) })),
+    { when: /^GET bookmark\?/ },
+  );
+  await phone.pull();
+  await phone.pull();
+  expect(phone.downloadedAll()).toBe(false);
+  expect(await phone.shown()).toHaveLength(39);
+  expect(await phone.db.read(countUnreadable)).toBe(1);
+  expect([...(await phone.db.read((db) => maybeUnreadable(db, [link(3), link('new')])))]).toEqual(guarded);
+
+  heal();
+  phone.web.edit(phone.idOf(3), { title: 'Mended' });
+  await phone.pull();
+  await phone.expectSameAsServer();
+  expect(await phone.db.read(countUnreadable)).toBe(0);
+});
+
+test.each([20, -20])("misses no edit when a proxy's clock is %i minutes off", async (minutes) => {
+  const phone = await pulling({ library: oldLibrary(60) });
+  phone.nc.intercept((_call, pass) => {
+    const reply = pass();
+    return {
+      ...reply,
+      headers: { ...reply.headers, date: new Date(phone.clock.now() + minutes * 60_000).toUTCString() },
+    };
+  });
+  await phone.pull();
+  phone.wait(1);
+  for (let name = 0; name < 30; name++) phone.web.edit(phone.idOf(name), { title: 'Edited' });
+  await phone.pull();
+  await phone.expectSameAsServer();
+  expect(phone.downloadedAll()).toBe(false);
+});
+
+test('passes over rows dated 2100, and still sees their edits and the others', async () => {
+  const phone = await pulling({
+    library: oldLibrary(600, (index) => (index % 6 ? { lastmodified: 4_102_444_800 } : {})),
+  });
+  await phone.pull();
+  await phone.pull();
+  for (const name of [0, 1, 2]) phone.web.edit(phone.idOf(name), { title: 'Edited' });
+  for (let pulls = 0; pulls < 2; pulls++) {
+    await phone.pull();
+    await phone.expectSameAsServer();
+    expect(phone.lists().reduce((sum, { responseBytes }) => sum + responseBytes, 0)).toBeLessThan(50_000);
+  }
 });

@@ -1,93 +1,220 @@
-import { folderContents, listBookmarks, tagCounts } from '@/core/nextcloud/reads';
+import { idsOf } from '@/core/db/lists';
+import { storedValue } from '@/core/db/values';
+import {
+  countTags,
+  fenced,
+  missingBookmarks,
+  modifiedBetween,
+  namelessRows,
+  readPlacements,
+  serverBookmarksByRemoteId,
+  takeMark,
+  unreadableIds,
+} from '@/core/mirror';
+import { listHasTotal, optional, tagCounts, type FolderContents, type TagCount } from '@/core/nextcloud/reads';
+import { contentsWithShares, type Contents } from '@/core/nextcloud/receivedShares';
+import { REMOTE_ROOT, UnexpectedReply } from '@/core/nextcloud/replies';
 import { together } from '@/core/support/together';
 import { endTask } from '../endTask';
-import { fenced, takeMark } from '@/core/mirror';
-import { pullFolders } from './folders';
-import { lastSweep } from './memory';
-import { pullNewest } from './newest';
-import { windowAtEnd } from './pageWindow';
-import { mendPlacements } from './placements';
-import { flaggedMissing, removeVanished, withRemoteIds, type MassDeletion } from './removal';
-import type { Round } from './round';
+import { countKnown, downloadNewest, Findings, horizon, storePage } from './download';
+import type { Tree } from './folders';
+import { removeVanished, type MassDeletion } from './removal';
 import type { Run } from './run';
-import { Sightings } from './sightings';
-import { Findings } from './storeRows';
-import { tally } from './survey';
-import { findMiscounted, mendTags } from './tags';
-
-export type Outcome =
-  | 'agreed'
-  /** The totals differ, as they also do when somebody edits between two requests. */
-  | 'unsettled'
-  /** This phone wrote in the meantime, so the summaries say nothing sure. */
-  | 'raced'
-  | 'needsSweep'
-  | MassDeletion;
 
 /**
- * The pull that fetches only what changed: five requests, and more only to mend what they show to differ.
- * Straight after a sweep, the stored rows are better evidence than the server's cached summaries.
+ * `quick` looks for what the hash can show. `thorough` adds the tag counts and the total, which come from no cache.
+ * `afterDownload` does too, but takes the stored rows for better evidence than any summary.
  */
-export async function compare(run: Run, afterSweep: boolean): Promise<Outcome> {
+export type Comparison = 'quick' | 'thorough' | 'afterDownload';
+
+export type Outcome =
+  | { kind: 'agreed'; hashIsBlind?: boolean }
+  /** The counts differ, as they also do when somebody edits between two requests. */
+  | { kind: 'mismatch' }
+  /** This phone wrote in the meantime, so the summaries say nothing sure. */
+  | { kind: 'raced' }
+  /** Nothing was found amiss, but the server failed to give a summary. */
+  | { kind: 'noSummary' }
+  | { kind: 'beyondRepair' }
+  | MassDeletion;
+
+/** Past this many listings by folder or by tag, downloading everything is quicker. */
+const MAX_REPAIRS = 12;
+
+/**
+ * How often each difference has outlasted its repair, as when the server's cache is out of date. Once could be an edit
+ * between two requests; after twice, pulls spare themselves the repair. One that stops showing is forgotten.
+ */
+const lastingDifferences = storedValue<[string, number][]>('pull.sightings', []);
+
+/** Fetches what was edited, holds the stored state against the server's summaries, and repairs what differs. */
+export async function compare(run: Run, tree: Tree, comparison: Comparison): Promise<Outcome> {
   const { db, server } = run;
-  // Alone, so that a revoked password costs one failed login and not four.
-  const inTree = await pullFolders(run);
-  const round: Round = {
-    run,
-    mark: await db.read(takeMark),
-    findings: new Findings(),
-    sightings: await Sightings.load(db),
-  };
-  const { mark, findings, sightings } = round;
-  const [listed, counts, seenAfter] = await together([
-    folderContents(server, () => endTask(db)),
-    tagCounts(server),
-    pullNewest(run, findings),
+  const mayDownload = comparison !== 'afterDownload';
+  const mark = await db.read(takeMark);
+  const lasting = new Map(await db.read(lastingDifferences.get));
+  const needsRepair = ({ key }: { key: string }): boolean => (lasting.get(key) ?? 0) < 2;
+  const findings = new Findings();
+  const expectedTotal = async (placements: FolderContents): Promise<number> =>
+    (await countKnown(run, placements)) + (await db.read(namelessRows.get));
+
+  // 1. Side by side. The total is asked for on the guess that nothing has changed.
+  const storedBefore = readPlacements(db);
+  const guess = comparison === 'thorough' ? storedBefore.then(expectedTotal) : undefined;
+  const maxShares = comparison === 'quick' ? MAX_REPAIRS : Infinity;
+  const [seenAfter, contents, counts, guessHolds] = await together([
+    downloadNewest(run, findings),
+    optional(contentsWithShares(server, tree.folders, run.userId, { maxShares, endTask: () => endTask(db) })),
+    comparison === 'quick' ? undefined : optional(tagCounts(server)),
+    guess?.then((total) => listHasTotal(server, total)),
+    storedBefore,
   ]);
 
-  const { misplaced, mended } = await mendPlacements(round, listed, inTree);
-  if ((!mended || findings.rewound) && !afterSweep) return 'needsSweep';
+  // 2. Moves and restores change no date, and show only in the folders' contents.
+  const exempt = async (): Promise<Set<number>> =>
+    db.read(async (reader) => new Set([...(await fenced(reader, 'bookmark', mark)), ...(await unreadableIds(reader))]));
+  let stored = await (findings.changed ? readPlacements(db) : storedBefore);
+  let misplaced = findMisplaced(stored, contents, await exempt());
+  const toRead = misplaced.filter((row) => row.listedIn.length > 0 && !findings.seen.has(row.id) && needsRepair(row));
+  if (contents && toRead.length > 0) {
+    if (!(await readMisplaced(run, tree, contents, toRead, findings)) && mayDownload) return { kind: 'beyondRepair' };
+    stored = await readPlacements(db);
+    misplaced = findMisplaced(stored, contents, await exempt());
+  }
+  if (findings.rewound && mayDownload) return { kind: 'beyondRepair' };
 
-  const unlisted = misplaced
-    .filter(({ id, key, listedIn }) => listedIn.length === 0 && !findings.seen.has(id) && !sightings.wasSeen(key))
-    .map(({ id }) => id);
-  const stored = await tally(db, unlisted, seenAfter);
-  const missing = await db.read(flaggedMissing);
-  const justCounted = afterSweep && missing.length + misplaced.length === 0;
-  const totalAgrees = justCounted || (await serverHolds(run, stored.total + (await db.read(lastSweep.get)).uncounted));
+  // 3. Absence takes two witnesses out of three: a download's pages, the folders' contents and the total.
+  const unlisted = misplaced.filter(
+    ({ id, key, listedIn }) => !listedIn.length && !findings.seen.has(id) && !lasting.has(key),
+  );
+  const missing = await db.read(missingBookmarks);
+  const wholeView = contents?.unknown.size === 0;
+  const inDoubt = misplaced.length + missing.length > 0;
+  const total = (await expectedTotal(stored)) - unlisted.length;
+  let totalAgrees = true;
+  if (total === (await guess) && unlisted.length + missing.length === 0) totalAgrees = guessHolds!;
+  else if (inDoubt || comparison === 'thorough' || (!wholeView && mayDownload))
+    totalAgrees = await listHasTotal(server, total);
   const raced = (await db.read(takeMark)) !== mark;
-  if (!totalAgrees && (raced || !afterSweep)) return raced ? 'raced' : 'unsettled';
+  if (!totalAgrees && (raced || mayDownload)) return { kind: raced ? 'raced' : 'mismatch' };
 
-  // Absence takes two witnesses out of three: the sweep's pages, the folders' contents and the total.
-  const stillListed = new Set(misplaced.map(({ id }) => id));
+  const stillListed = new Set<number | null>(idsOf(misplaced));
   const vanished = totalAgrees
-    ? [...missing, ...(await db.read((reader) => withRemoteIds(reader, unlisted)))]
-    : missing.filter(({ remoteId }) => remoteId === null || !stillListed.has(remoteId));
-  const massDeletion = await removeVanished(db, vanished, mark);
+    ? [...missing, ...(await db.read((reader) => serverBookmarksByRemoteId(reader, idsOf(unlisted))))]
+    : missing.filter(({ remoteId }) => remoteId === null || (wholeView && !stillListed.has(remoteId)));
+  const massDeletion = await removeVanished(db, idsOf(vanished), mark);
   if (massDeletion) return massDeletion;
-  if (!afterSweep && (await hasLostEdits(round, stored.recent))) return 'needsSweep';
 
-  const miscounted = findMiscounted(counts, totalAgrees ? stored.tags : (await tally(db, [], Infinity)).tags);
-  const toMend = miscounted.filter(({ key }) => !sightings.isLasting(key));
-  if (toMend.length > 0 && raced) return 'raced';
-  if (!(await mendTags(round, toMend)) && !afterSweep) return 'needsSweep';
+  // 4. A stored row that belongs among the newest, and was not among them, has been put back to an older version.
+  if (comparison === 'thorough' && !findings.nameless) {
+    const [recent, written] = [await modifiedBetween(db, seenAfter, await horizon(run)), await exempt()];
+    if (recent.some((id) => !findings.seen.has(id) && !written.has(id))) return { kind: 'beyondRepair' };
+  }
+
+  // 5. Renaming or deleting a tag changes no date either. Reading a tag's new name also mends its old one.
+  let miscounted = counts ? findMiscounted(counts, await countTags(db)) : [];
+  const toMend = miscounted.filter(needsRepair);
+  if (counts && toMend.length > 0) {
+    if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
+    if (toMend.length > MAX_REPAIRS && mayDownload) return { kind: 'beyondRepair' };
+    for (const { name } of toMend.filter(({ listed }) => listed > 0).slice(0, MAX_REPAIRS)) {
+      await run.pager.read({ sortBy: 'id', filter: { tag: name } }, (page) => storePage(run, page, findings));
+    }
+    miscounted = findMiscounted(counts, await countTags(db));
+    const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
+    if (lostTag && mayDownload) return { kind: 'mismatch' };
+  }
 
   const removed = new Set(vanished.map(({ remoteId }) => remoteId));
-  await sightings.save(db, [
-    ...misplaced.filter(({ id }) => !removed.has(id)),
-    ...(toMend.length > 0 ? findMiscounted(counts, (await tally(db, [], Infinity)).tags) : miscounted),
-  ]);
-  return 'agreed';
+  const remaining = [...misplaced.filter(({ id }) => !removed.has(id)), ...miscounted];
+  const unchecked = [...lasting].filter(([key]) => (key.includes(' tagged ') ? !counts : !wholeView));
+  const times = remaining.map(({ key }): [string, number] => [key, lasting.has(key) ? 2 : 1]);
+  if (lasting.size + times.length > 0)
+    await db.write((tx) => lastingDifferences.set(tx, [...new Map([...unchecked, ...times])]));
+  if (!contents || counts === null) return { kind: 'noSummary' };
+  return { kind: 'agreed', hashIsBlind: contents.leftOutShares };
 }
 
-/** A stored row that belongs among the newest, and was not among them, has been put back to an older version. */
-async function hasLostEdits({ run, mark, findings }: Round, recent: readonly number[]): Promise<boolean> {
-  const written = await run.db.read((db) => fenced(db, 'bookmark', mark));
-  return findings.nameless === 0 && recent.some((id) => !findings.seen.has(id) && !written.has(id));
+/** A bookmark that the server's summary has in other folders than the stored state does. Ids are remote. */
+interface Misplaced {
+  id: number;
+  key: string;
+  /** Empty when the summary has it nowhere. */
+  listedIn: number[];
 }
 
-/** No reply gives a total, but the length of the last page does. */
-async function serverHolds({ server }: Run, total: number): Promise<boolean> {
-  const { page, limit, rows } = windowAtEnd(Math.max(0, total));
-  return (await listBookmarks(server, { sortBy: 'id', page, limit })).rows.length === rows;
+function findMisplaced(stored: FolderContents, contents: Contents | null, exempt: ReadonlySet<number>): Misplaced[] {
+  if (!contents) return [];
+  const differences = new Map<number, { left: number[]; listedIn: number[] }>();
+  const differenceOf = (id: number): { left: number[]; listedIn: number[] } =>
+    differences.get(id) ?? differences.set(id, { left: [], listedIn: [] }).get(id)!;
+
+  for (const folder of new Set([...stored.keys(), ...contents.byFolder.keys()])) {
+    if (contents.unknown.has(folder)) continue;
+    const [here, there] = [stored.get(folder), contents.byFolder.get(folder)];
+    for (const id of here ?? []) if (!there?.has(id)) differenceOf(id).left.push(folder);
+    for (const id of there ?? []) if (!here?.has(id)) differenceOf(id);
+  }
+  for (const [folder, ids] of contents.byFolder) for (const id of ids) differences.get(id)?.listedIn.push(folder);
+  return [...differences]
+    .filter(([id]) => !exempt.has(id))
+    .map(([id, { left, listedIn }]) => ({ id, listedIn, key: `${id} in ${listedIn} not ${left}` }));
+}
+
+/**
+ * Reads them from the folders that list them: the summary may be stale, and asking by id for one that is gone counts
+ * towards throttling. Resolves to false when downloading everything would do better.
+ */
+async function readMisplaced(
+  run: Run,
+  tree: Tree,
+  { byFolder }: Contents,
+  misplaced: readonly Misplaced[],
+  findings: Findings,
+): Promise<boolean> {
+  const inTree = new Set([REMOTE_ROOT, ...idsOf(tree.folders)]);
+  const spans = new Map<number, { lowest: number; highest: number }>();
+  for (const { id, listedIn } of misplaced) {
+    const folder = listedIn.find((one) => spans.has(one)) ?? listedIn.find((one) => inTree.has(one));
+    if (folder === undefined) continue;
+    const span = spans.get(folder) ?? { lowest: id, highest: id };
+    spans.set(folder, { lowest: Math.min(span.lowest, id), highest: Math.max(span.highest, id) });
+  }
+  if (spans.size > MAX_REPAIRS) return false;
+
+  // One folder can hold the whole library, so only the stretch of it that has these ids is read.
+  for (const [folder, { lowest, highest }] of spans) {
+    const ids = [...byFolder.get(folder)!];
+    const rowsRead = ids.filter((id) => id > highest).length;
+    const firstRows = 2 * (ids.filter((id) => id >= lowest).length - rowsRead) + 8;
+    const from = { rowsRead, last: { id: highest, lastmodified: 0 } };
+    try {
+      await run.pager.read(
+        { sortBy: 'id', filter: { folder }, from, firstRows, isEnough: (last) => last.id <= lowest },
+        (page) => storePage(run, page, findings),
+      );
+    } catch (error) {
+      // The folder has gone since the tree was read. Each such refusal counts towards throttling, so no more are risked.
+      if (error instanceof UnexpectedReply && error.status === 400) return false;
+      throw error;
+    }
+  }
+  return true;
+}
+
+function findMiscounted(
+  counts: readonly TagCount[],
+  stored: ReadonlyMap<string, number>,
+): { name: string; key: string; listed: number; stored: number }[] {
+  // Rows come with such a tag split at its commas, so only a lower bound is known for each part.
+  const split = new Set(counts.flatMap(({ name }) => (name.includes(',') ? [name, ...name.split(',')] : [])));
+  const listed = new Map(counts.map(({ name, count }) => [name, count]));
+  return [...new Set([...listed.keys(), ...stored.keys()])]
+    .map((name) => ({
+      name,
+      listed: listed.get(name) ?? 0,
+      stored: Math.min(...name.split(',').map((part) => stored.get(part) ?? 0)),
+    }))
+    .filter((tag) => (split.has(tag.name) ? tag.stored < tag.listed : tag.stored !== tag.listed))
+    .map((tag) => ({ ...tag, key: `${tag.listed - tag.stored} more tagged ${tag.name}` }));
 }

@@ -87,5 +87,5 @@ test.each(cases)('%s, read before %s, does not undo it even for a moment', async
   await pulled;
 
   expect(changes).toEqual([]);
-  expect(phone.swept()).toBe(reply === 'a page of a full pull');
+  expect(phone.downloadedAll()).toBe(reply === 'a page of a full pull');
 });

@@ -1,52 +1,93 @@
-import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
+import { reserveIds } from '@/core/db/ids';
+import { storedValue } from '@/core/db/values';
 import { refreshFolders } from '@/core/library/projection';
-import { folderTree } from '@/core/nextcloud/reads';
+import { fenced, readServerFolders, takeMark, writeFolders, type Mark, type ServerFolder } from '@/core/mirror';
+import { folderTree, optional, type TreeFolder } from '@/core/nextcloud/reads';
+import { forEachShare, shareRights, shareRoots, shareTitle, type ShareRights } from '@/core/nextcloud/receivedShares';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
-import type { Reader } from '@/core/db/database';
-import { fenced, takeMark } from '@/core/mirror';
-import { writeFolders } from '@/core/mirror';
-import { readServerFolders, type ServerFolder } from '@/core/mirror';
-import type { PullContext } from './run';
-import { accessOf } from './shares';
+import { folderOps } from '@/core/outbox';
+import { HOUR_MS, isOlderThan, type Run } from './run';
 
-/** Stores the server's tree, and returns the remote ids of the folders in it. */
-export async function pullFolders(context: PullContext): Promise<Set<number>> {
-  const mark = await context.db.read(takeMark);
-  const tree = await folderTree(context.server);
-  const access = await accessOf(context, tree);
-  const inTree = new Set([REMOTE_ROOT, ...tree.map((folder) => folder.id)]);
+export interface Tree {
+  folders: TreeFolder[];
+  /** From before it was asked for. */
+  mark: Mark;
+}
 
-  await context.db.write(async (tx) => {
+type Rights = ShareRights & { checkedAt: number };
+
+/** By the remote id of each share's topmost folder. */
+const knownRights = storedValue<Record<number, Rights>>('pull.sharePermissions', {});
+
+const RECHECKS_PER_PULL = 20;
+
+export async function pullFolders(run: Run): Promise<Tree> {
+  const tree = { mark: await run.db.read(takeMark), folders: await folderTree(run.server) };
+  await storeTree(run, tree);
+  return tree;
+}
+
+/**
+ * The tree has no share's rights, and may have an old name for it. New shares are asked about at once and the others
+ * hourly, or when the user asks. One that was refused waits out the hour, since that counts towards throttling.
+ */
+export async function refreshShares(run: Run, tree: Tree, asked: boolean): Promise<void> {
+  const { db, server, clock, userId } = run;
+  const roots = [...shareRoots(tree.folders, userId)];
+  const known = { ...(await db.read(knownRights.get)) };
+  const due = roots
+    .filter((id) => known[id] && ((asked && known[id].shareId) || isOlderThan(run, known[id].checkedAt, HOUR_MS)))
+    .sort((a, b) => known[a]!.checkedAt - known[b]!.checkedAt);
+  const toAsk = [...roots.filter((id) => !known[id]), ...due.slice(0, RECHECKS_PER_PULL)];
+  if (toAsk.length === 0) return;
+
+  const titles = new Map<number, string>();
+  await forEachShare(toAsk, async (id) => {
+    const rights = await shareRights(server, id, userId);
+    known[id] = { writable: known[id]?.writable ?? false, ...rights, checkedAt: clock.now() };
+    const current = roots.flatMap((root) => (known[root] ? [[root, known[root]] as const] : []));
+    await db.write((tx) => knownRights.set(tx, Object.fromEntries(current)));
+    const title = rights?.shareId ? await optional(shareTitle(server, id)) : null;
+    if (title !== null) titles.set(id, title);
+    return { refused: !rights?.shareId && !rights?.writable };
+  });
+  await storeTree(run, tree, titles);
+}
+
+async function storeTree({ db, userId }: Run, { folders, mark }: Tree, titles?: Map<number, string>): Promise<void> {
+  const roots = shareRoots(folders, userId);
+  await db.write(async (tx) => {
     const written = await fenced(tx, 'folder', mark);
+    const rights = rightsByFolder(folders, roots, await knownRights.get(tx));
     const stored = await readServerFolders(tx);
     const known = new Map(stored.map((folder) => [folder.remoteId, folder]));
-    const waiting = await foldersToCreate(tx);
+    const storedIds = new Set(stored.map(({ id }) => id));
+    // The server's folder of the same parent and title is the same folder, perhaps from a create whose reply was lost.
+    const toCreate = new Map<string, FolderId[]>();
+    for (const { target, op } of await folderOps(tx)) {
+      if (op.kind !== 'createFolder' || storedIds.has(target!)) continue;
+      const place = `${op.parentId} ${op.title}`;
+      toCreate.set(place, [...(toCreate.get(place) ?? []), target!]);
+    }
     const localIds = new Map([[REMOTE_ROOT, ROOT_FOLDER]]);
     const changed: ServerFolder[] = [];
-    const newCount = tree.filter((folder) => !known.has(folder.id)).length;
-    let nextId = newCount > 0 ? await reserveIds(tx, newCount) : 0;
+    let nextId = await reserveIds(tx, folders.filter(({ id }) => !known.has(id)).length);
 
-    for (const { id: remoteId, owner, title, parentId: remoteParent } of tree) {
+    for (const { id: remoteId, owner, ...remote } of folders) {
       const before = known.get(remoteId);
-      const parentId = localIds.get(remoteParent)!;
-      const id = before?.id ?? waiting.get(`${parentId} ${title}`)?.shift() ?? nextId++;
+      const parentId = localIds.get(remote.parentId)!;
+      const title = titles?.get(remoteId) ?? (roots.has(remoteId) && before?.owner ? before.title : remote.title);
+      const id = before?.id ?? toCreate.get(`${parentId} ${title}`)?.shift() ?? nextId++;
       localIds.set(remoteId, id);
-      const folder: ServerFolder = {
-        id,
-        remoteId,
-        state: 'alive',
-        owner,
-        title,
-        parentId,
-        access: access.get(remoteId)!,
-      };
+      const access = owner === userId ? 'own' : rights.get(remoteId)?.writable ? 'sharedWritable' : 'sharedReadOnly';
+      const folder: ServerFolder = { id, remoteId, state: 'alive', owner, title, parentId, access };
       if (!written.has(remoteId) && JSON.stringify(before) !== JSON.stringify(folder)) changed.push(folder);
     }
     // Whether it is in the trash shows only there. Its bookmarks stay in view until their own absence is confirmed.
     for (const folder of stored) {
       const { state, remoteId } = folder;
-      if (state === 'alive' && remoteId !== null && !inTree.has(remoteId) && !written.has(remoteId)) {
+      if (state === 'alive' && remoteId !== null && !localIds.has(remoteId) && !written.has(remoteId)) {
         changed.push({ ...folder, state: 'gone' });
       }
     }
@@ -54,14 +95,17 @@ export async function pullFolders(context: PullContext): Promise<Set<number>> {
     await writeFolders(tx, changed);
     await refreshFolders(tx);
   });
-  return inTree;
 }
 
-/** By parent and title. The server's folder of that name is the same folder, perhaps from a create whose reply was lost. */
-async function foldersToCreate(db: Reader): Promise<Map<string, FolderId[]>> {
-  const rows = await db.all<{ place: string; ids: string }>(
-    `SELECT (op ->> 'parentId') || ' ' || (op ->> 'title') AS place, json_group_array(target) AS ids FROM outbox
-     WHERE kind = 'createFolder' AND target NOT IN (SELECT id FROM server_folders) GROUP BY place`,
-  );
-  return new Map(rows.map((row) => [row.place, JSON.parse(row.ids)]));
+/** Of the shares that reach a folder, the oldest decides. */
+function rightsByFolder(folders: TreeFolder[], roots: Set<number>, known: Record<number, Rights>): Map<number, Rights> {
+  const rights = new Map<number, Rights>();
+  // Twice, since a folder's other parents may come after it.
+  for (const { id, parentId, alsoIn } of [...folders, ...folders]) {
+    const [oldest] = [roots.has(id) ? known[id] : undefined, ...[parentId, ...alsoIn].map((one) => rights.get(one))]
+      .filter((one) => one !== undefined)
+      .sort((a, b) => (a.shareId ?? Number.MAX_VALUE) - (b.shareId ?? Number.MAX_VALUE));
+    if (oldest) rights.set(id, oldest);
+  }
+  return rights;
 }

@@ -1,109 +1,138 @@
-import type { BookmarkId } from '@/core/bookmark/model';
-import { chunks } from '@/core/support/chunks';
+import type { Reader } from '@/core/db/database';
+import { storedValue } from '@/core/db/values';
+import { abilities, Overtaken } from '@/core/mirror';
+import { findAbilities, optional } from '@/core/nextcloud/reads';
+import { together } from '@/core/support/together';
 import type { SyncQuestion } from '../api';
-import { removeBookmarks } from '@/core/sync/store';
-import { Overtaken } from '@/core/mirror';
-import { compare, type Outcome } from './compare';
-import { pullFolders } from './folders';
-import { isComplete, lastLook, lastSweep, sweepProgress } from './memory';
-import { AllowanceReached, Meter } from './meter';
-import { pullNewest } from './newest';
-import { dropGone, stillMissing } from './removal';
-import { CHUNK_ROWS, type PullContext, type Run } from './run';
-import { Findings } from './storeRows';
-import { sweep } from './sweep';
+import { compare, type Comparison, type Outcome } from './compare';
+import { downloadAge, downloadAll, downloadNewest, downloadProgress, Findings, isComplete } from './download';
+import { pullFolders, refreshShares } from './folders';
+import { askHash } from './hash';
+import { answerMassDeletion, dropGone, type MassDeletion } from './removal';
+import { AllowanceReached, HOUR_MS, isOlderThan, startRun, type PullContext, type Run } from './run';
 import { pullTrash } from './trash';
-import { uploadAgain } from './uploadAgain';
 
-export { hasTrash, isComplete } from './memory';
+export { isComplete };
 
-/** A few changes show in no summary, such as two tags of equal count swapping names. */
-const SWEEP_EVERY_SECONDS = 14 * 24 * 3600;
-const TYPICAL_ROW_BYTES = 600;
+export const hasTrash = { get: async (db: Reader): Promise<boolean> => (await abilities.get(db)).trash };
+
+/**
+ * `thorough` is for when the user asks, and before an import. `quick` trusts the server's hash, and `afterSave` also a
+ * check of a moment ago. Both turn thorough once an hour.
+ */
+export type Depth = 'thorough' | 'quick' | 'afterSave';
 
 /** Each call rejects with an `Outage`, an `UnexpectedReply` or the storage's error, and can then simply be repeated. */
 export interface Puller {
   /** One at a time. Pushes may run alongside. */
-  pull(): Promise<SyncQuestion | null>;
+  pull(depth?: Depth): Promise<SyncQuestion | null>;
   answer(question: SyncQuestion, yes: boolean): Promise<void>;
   refreshTrash(): Promise<void>;
   /** Whether the last pull that ended stopped at the allowance for a metered network. */
   waitsForWifi(): boolean;
 }
 
+const A_MOMENT_MS = 2 * 60_000;
+const DAY_MS = 24 * HOUR_MS;
+/** A few changes show in no summary, such as two tags of equal count swapping names. */
+const DOWNLOAD_EVERY_MS = 14 * DAY_MS;
+
+/** By the phone's clock. */
+const lastCheck = storedValue('pull.lastCheck', { at: 0, thoroughAt: 0 });
+
+/** A pull, from top to bottom. */
+async function bringUpToDate(run: Run, depth: Depth): Promise<MassDeletion | null> {
+  const { db } = run;
+  const asked = depth === 'thorough';
+  const last = await db.read(lastCheck.get);
+  const interrupted = (await db.read(downloadProgress.get)) !== null;
+
+  if (interrupted || !(await db.read(isComplete.get))) {
+    const tree = await pullFolders(run);
+    await downloadNewest(run, new Findings());
+    await together([downloadAll(run), refreshShares(run, tree, asked), learnAbilities(run)]);
+    return finish(run, interrupted ? await check(run, 'afterDownload', asked) : { kind: 'agreed' }, true);
+  }
+
+  if (depth === 'afterSave' && !isOlderThan(run, last.at, A_MOMENT_MS)) return null;
+  const thorough = asked || isOlderThan(run, last.thoroughAt, HOUR_MS);
+  const hash = await askHash(run, asked);
+  if (hash.isUnchanged && !thorough) return null;
+
+  let outcome = await check(run, thorough ? 'thorough' : 'quick', asked);
+  if (await needsDownload(run, outcome, asked)) {
+    await downloadAll(run);
+    outcome = await check(run, 'afterDownload', false);
+  }
+  await hash.settle(outcome.kind === 'agreed' && !outcome.hashIsBlind);
+  return finish(run, outcome, thorough);
+}
+
+/** An edit between two requests is far more common than a fault, so anything doubtful gets a second look. */
+async function check(run: Run, comparison: Comparison, asked: boolean): Promise<Outcome> {
+  // Alone, so that a revoked password costs one failed login and not four.
+  const tree = await pullFolders(run);
+  const [outcome] = await together([compare(run, tree, comparison), refreshShares(run, tree, asked)]);
+  const doubtful = outcome.kind === 'mismatch' || outcome.kind === 'raced' || outcome.kind === 'noSummary';
+  return doubtful ? compare(run, await pullFolders(run), comparison) : outcome;
+}
+
+async function needsDownload(run: Run, { kind }: Outcome, asked: boolean): Promise<boolean> {
+  if (kind === 'mismatch' || kind === 'beyondRepair' || (kind === 'noSummary' && asked)) return true;
+  if (kind === 'raced' || kind === 'massDeletion' || (await run.network.current()).metered) return false;
+  return (await run.db.read(downloadAge)) > (kind === 'noSummary' ? DAY_MS : DOWNLOAD_EVERY_MS);
+}
+
+async function finish({ db, clock }: Run, outcome: Outcome, thorough: boolean): Promise<MassDeletion | null> {
+  // While the question stands, no pull is skipped.
+  const at = outcome.kind === 'massDeletion' ? 0 : clock.now();
+  await db.write(async (tx) => {
+    const { thoroughAt } = await lastCheck.get(tx);
+    await lastCheck.set(tx, { at, thoroughAt: thorough && outcome.kind !== 'raced' ? at : thoroughAt });
+  });
+  await dropGone(db);
+  return outcome.kind === 'massDeletion' ? outcome : null;
+}
+
+async function learnAbilities(run: Run): Promise<void> {
+  if (!isOlderThan(run, (await run.db.read(abilities.get)).learnedAt, DAY_MS)) return;
+  const found = await optional(findAbilities(run.server));
+  if (found) await run.db.write((tx) => abilities.set(tx, { ...found, learnedAt: run.clock.now() }));
+}
+
 export function createPuller(context: PullContext): Puller {
-  const { db, network, clock } = context;
   /** Holds until the download is done or the network changes. */
   let meteredAnswer: boolean | undefined;
   let waitsForWifi = false;
-  let vanished: BookmarkId[] = [];
-
-  async function pull(): Promise<SyncQuestion | null> {
-    if (!(await network.current()).metered) meteredAnswer = undefined;
-    const meter = new Meter(network, meteredAnswer === true);
-    try {
-      const outcome = await untilNotOvertaken(() =>
-        bringUpToDate({ ...context, meter, bytesPerRow: TYPICAL_ROW_BYTES }),
-      );
-      meteredAnswer = undefined;
-      waitsForWifi = false;
-      await dropGone(db);
-      if (typeof outcome === 'string') return null;
-      vanished = outcome.ids;
-      return outcome.question;
-    } catch (error) {
-      if (!(error instanceof AllowanceReached)) throw error;
-      waitsForWifi = true;
-      return meteredAnswer === false ? null : { kind: 'meteredDownload', downloadedBytes: error.downloadedBytes };
-    }
-  }
-
-  async function answer(question: SyncQuestion, yes: boolean): Promise<void> {
-    if (question.kind === 'meteredDownload') {
-      meteredAnswer = yes;
-    } else if (yes) {
-      for (const ids of chunks(vanished, CHUNK_ROWS))
-        await db.write(async (tx) => removeBookmarks(tx, await stillMissing(tx, ids)));
-    } else {
-      // One transaction: what a crash left over might be too few to ask about, and would then be removed.
-      await db.write(async (tx) => {
-        for (const ids of chunks(vanished, 1000)) await uploadAgain(tx, await stillMissing(tx, ids), clock.now());
-      });
-    }
-  }
+  let massDeletion: MassDeletion | null = null;
 
   return {
-    pull,
-    answer,
+    async pull(depth = 'thorough') {
+      if (!(await context.network.current()).metered) meteredAnswer = undefined;
+      const run = startRun(context, meteredAnswer === true);
+      try {
+        massDeletion = await untilNotOvertaken(() => bringUpToDate(run, depth));
+        await learnAbilities(run);
+        meteredAnswer = undefined;
+        waitsForWifi = false;
+        return massDeletion?.question ?? null;
+      } catch (error) {
+        if (!(error instanceof AllowanceReached)) throw error;
+        waitsForWifi = true;
+        return meteredAnswer === false ? null : { kind: 'meteredDownload', downloadedBytes: run.meteredBytes };
+      }
+    },
+    async answer(question, yes) {
+      if (question.kind === 'meteredDownload') meteredAnswer = yes;
+      else await answerMassDeletion(context, massDeletion?.ids ?? [], yes);
+    },
+    async refreshTrash() {
+      const run = startRun(context, false);
+      await learnAbilities(run);
+      await untilNotOvertaken(() => pullTrash(run));
+    },
     waitsForWifi: () => waitsForWifi,
-    refreshTrash: () => untilNotOvertaken(() => pullTrash(context)),
   };
-}
-
-async function bringUpToDate(run: Run): Promise<Outcome> {
-  const { db } = run;
-  if ((await db.read(isComplete.get)) && !(await db.read(sweepProgress.get))) {
-    const outcome = await settle(run, false);
-    const needsSweep =
-      outcome === 'needsSweep' || outcome === 'unsettled' || (outcome === 'agreed' && (await isSweepDue(run)));
-    if (!needsSweep) return outcome;
-  } else {
-    await pullFolders(run);
-    await pullNewest(run, new Findings());
-  }
-  await sweep(run);
-  return settle(run, true);
-}
-
-/** An edit between two requests is far more common than a fault that needs a sweep, so a mismatch gets a second look. */
-async function settle(run: Run, afterSweep: boolean): Promise<Outcome> {
-  const outcome = await compare(run, afterSweep);
-  return outcome === 'unsettled' || outcome === 'raced' ? compare(run, afterSweep) : outcome;
-}
-
-async function isSweepDue({ db, network }: Run): Promise<boolean> {
-  const age = ((await db.read(lastLook.get))?.since ?? 0) - (await db.read(lastSweep.get)).at;
-  return Math.abs(age) > SWEEP_EVERY_SECONDS && !(await network.current()).metered;
 }
 
 /** Ends, because each repeat takes another of the user's own changes to a whole tag or folder. */

@@ -36,7 +36,7 @@ test('keeps a bookmark that only a page lacks', async () => {
 });
 
 test.each([
-  ['a title that is no text', (row) => ({ ...row, title: 7 })],
+  ['a title that is no text', (row) => ({ ...row, title: {} })],
   ['nothing at all', () => null],
 ])('takes a row with %s for neither a deletion nor a reason to pull everything again', async (_name, spoil) => {
   const phone = await synced();
@@ -48,11 +48,10 @@ test.each([
   );
   phone.web.edit(phone.idOf(4), { title: 'Edited' });
   await phone.pull();
-  expect(phone.swept()).toBe(true);
   expect(await phone.shownAt(3)).toMatchObject({ title: 'Page 3', tags: ['kept'] });
   expect(await phone.shownAt(4)).toMatchObject({ title: 'Edited' });
   await phone.pull();
-  expect(phone.swept()).toBe(false);
+  expect(phone.downloadedAll()).toBe(false);
 });
 
 test('keeps a vanished bookmark for as long as an edit waits on it', async () => {
@@ -84,7 +83,7 @@ async function mostlyGone() {
 
 test('keeps the copies and asks, also after a restart, when most of the library vanishes', async () => {
   const phone = await mostlyGone();
-  expect(await phone.restart().pull()).toEqual(phone.question);
+  expect(await phone.restart().pull('thorough')).toEqual(phone.question);
   expect((await phone.shown()).map(({ id, tags }) => [id, tags])).toEqual(phone.before.map(({ id }) => [id, ['kept']]));
 
   await phone.puller.answer(phone.question, true);

@@ -1,87 +1,110 @@
-import type { BookmarkId } from '@/core/bookmark/model';
-import type { Database, Reader } from '@/core/db/database';
-import { idsOf, IN_LIST } from '@/core/db/lists';
+import { ROOT_FOLDER, type BookmarkId, type FolderId } from '@/core/bookmark/model';
+import type { Database, Reader, Transaction } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import { refreshFolders } from '@/core/library/projection';
+import {
+  abilities,
+  bookmarksThatAre,
+  countShown,
+  dropBookmarks,
+  dropFolders,
+  fenced,
+  markMissing,
+  noteDeparted,
+  readServerBookmarks,
+  readServerFolders,
+  type Mark,
+  type ServerBookmark,
+} from '@/core/mirror';
+import { appendOps, targetsWithOps, type NewOp } from '@/core/outbox';
 import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
-import { removeBookmarks } from '@/core/sync/store';
-import { fenced, type Mark } from '@/core/mirror';
-import { CHUNK_ROWS } from './run';
+import { removeBookmarks } from '../store';
+import { CHUNK_ROWS, type PullContext } from './run';
 
 /** Fewer than this is tidying up, however small the library. */
 const SMALLEST_MASS_DELETION = 10;
 
-export interface Vanished {
-  id: BookmarkId;
-  remoteId: number | null;
-}
-
 export interface MassDeletion {
+  kind: 'massDeletion';
   question: SyncQuestion;
   ids: BookmarkId[];
 }
 
-const VANISHED = `SELECT id, remote_id AS remoteId FROM server_bookmarks WHERE state = 'alive'`;
-
-export const flaggedMissing = (db: Reader): Promise<Vanished[]> => db.all(`${VANISHED} AND missing`);
-
-export const withRemoteIds = (db: Reader, remoteIds: readonly number[]): Promise<Vanished[]> =>
-  db.all(`${VANISHED} AND remote_id ${IN_LIST}`, [JSON.stringify(remoteIds)]);
-
 /** Removes bookmarks whose absence is confirmed, unless they are most of the library: that is for the user to decide. */
-export async function removeVanished(
-  db: Database,
-  vanished: readonly Vanished[],
-  mark: Mark,
-): Promise<MassDeletion | null> {
-  const question = await db.read((reader) => questionAbout(reader, idsOf(vanished)));
-  for (const chunk of chunks(vanished, CHUNK_ROWS)) {
+export async function removeVanished(db: Database, ids: BookmarkId[], mark: Mark): Promise<MassDeletion | null> {
+  const shown = ids.length < SMALLEST_MASS_DELETION ? null : await db.read((reader) => countShown(reader, ids));
+  const ask = shown !== null && shown.ofThese >= SMALLEST_MASS_DELETION && shown.ofThese * 2 > shown.total;
+  for (const chunk of chunks(ids, CHUNK_ROWS)) {
     await db.write(async (tx) => {
-      const written = await fenced(tx, 'bookmark', mark);
-      // An id that the row has gained meanwhile was written too.
-      const rows = await tx.all<Vanished>(`${VANISHED} AND id ${IN_LIST}`, [JSON.stringify(idsOf(chunk))]);
-      const ids = idsOf(rows.filter(({ remoteId }) => remoteId === null || !written.has(remoteId)));
-      if (!question) return removeBookmarks(tx, ids);
-      await tx.run(`UPDATE server_bookmarks SET missing = 1 WHERE id ${IN_LIST} AND NOT missing`, [
-        JSON.stringify(ids),
-      ]);
+      const written: Set<number | null> = await fenced(tx, 'bookmark', mark);
+      const rows = await readServerBookmarks(tx, chunk);
+      const vanished = idsOf(rows.filter(({ state, remoteId }) => state === 'alive' && !written.has(remoteId)));
+      await (ask ? markMissing : remove)(tx, vanished);
     });
   }
-  return question && { question, ids: idsOf(vanished) };
+  if (!ask) return null;
+  return { kind: 'massDeletion', ids, question: { kind: 'massDeletion', missing: shown.ofThese, total: shown.total } };
 }
 
-async function questionAbout(db: Reader, ids: readonly BookmarkId[]): Promise<SyncQuestion | null> {
-  if (ids.length < SMALLEST_MASS_DELETION) return null;
-  // Only what the user can see counts: not what they have deleted themselves, nor what the server has yet to get.
-  const [counts] = await db.all<{ missing: number; total: number }>(
-    `SELECT count(*) AS total, count(*) FILTER (WHERE id ${IN_LIST}) AS missing
-     FROM bookmarks WHERE id IN (SELECT id FROM server_bookmarks)`,
-    [JSON.stringify(ids)],
-  );
-  const { missing, total } = counts!;
-  return missing >= SMALLEST_MASS_DELETION && missing * 2 > total ? { kind: 'massDeletion', missing, total } : null;
+export async function answerMassDeletion({ db, clock }: PullContext, ids: BookmarkId[], yes: boolean): Promise<void> {
+  if (yes) {
+    for (const chunk of chunks(ids, CHUNK_ROWS)) {
+      await db.write(async (tx) => remove(tx, idsOf(await stillMissing(tx, chunk))));
+    }
+    return;
+  }
+  // One transaction: what a crash left over might be too few to ask about, and would then be removed.
+  await db.write(async (tx) => {
+    for (const chunk of chunks(ids, 1000)) await uploadAgain(tx, await stillMissing(tx, chunk), clock.now());
+  });
 }
 
-/** Those of `ids` that no pull or push has come across since the question was asked. */
-export async function stillMissing(db: Reader, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
-  return idsOf(await db.all(`${VANISHED} AND missing AND id ${IN_LIST}`, [JSON.stringify(ids)]));
+async function remove(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
+  if ((await abilities.get(tx)).trash) await noteDeparted(tx, ids);
+  await removeBookmarks(tx, ids);
+}
+
+/** Those that no pull or push has come across since the question was asked. */
+const stillMissing = async (db: Reader, ids: readonly BookmarkId[]): Promise<ServerBookmark[]> =>
+  (await readServerBookmarks(db, ids)).filter(({ state, missing }) => state === 'alive' && missing);
+
+/** Turns bookmarks that the server lost, and the lost folders that they were in, into ones that it has yet to get. */
+async function uploadAgain(tx: Transaction, bookmarks: readonly ServerBookmark[], now: number): Promise<void> {
+  const folders = new Map((await readServerFolders(tx)).map((folder) => [folder.id, folder]));
+  const busy = await targetsWithOps(tx, [...folders.keys(), ...idsOf(bookmarks)]);
+  const ops: (NewOp & { target: number })[] = [];
+
+  function bringBack(id: FolderId): void {
+    const folder = folders.get(id);
+    // One that no tree ever had has no owner, and no name to make it by.
+    if (id === ROOT_FOLDER || folder?.state !== 'gone' || folder.owner === '' || busy.has(id)) return;
+    folders.delete(id);
+    bringBack(folder.parentId);
+    ops.push({ target: id, op: { kind: 'createFolder', title: folder.title, parentId: folder.parentId } });
+  }
+  for (const { folderIds } of bookmarks) folderIds.forEach(bringBack);
+  // An edit that waits brings its bookmark back by itself.
+  for (const { id, url, title, description, tags, folderIds, added } of bookmarks.filter(({ id }) => !busy.has(id))) {
+    const content = { url, title, description, tags, folderIds };
+    ops.push({ target: id, op: { kind: 'createBookmark', content, typed: [], addedAt: added } });
+  }
+
+  const targets = ops.map(({ target }) => target);
+  await dropFolders(tx, targets);
+  await dropBookmarks(tx, targets);
+  await appendOps(tx, ops, { now, bulk: true });
+  await refreshFolders(tx);
+  await removeBookmarks(tx, idsOf(bookmarks));
 }
 
 /** Drops the `gone` rows that no op waits on any more. */
 export async function dropGone(db: Database): Promise<void> {
-  const rows = await db.read((reader) =>
-    reader.all<{ id: BookmarkId }>(
-      `SELECT id FROM server_bookmarks b INDEXED BY server_bookmarks_adrift
-       WHERE (state <> 'alive' OR remote_id IS NULL) AND state = 'gone'
-         AND NOT EXISTS (SELECT 1 FROM outbox WHERE target = b.id)`,
-    ),
-  );
-  for (const ids of chunks(idsOf(rows), CHUNK_ROWS)) {
+  for (const chunk of chunks(idsOf(await db.read((reader) => bookmarksThatAre(reader, 'gone'))), CHUNK_ROWS)) {
     await db.write(async (tx) => {
-      const gone = await tx.all<{ id: BookmarkId }>(
-        `SELECT id FROM server_bookmarks WHERE id ${IN_LIST} AND state = 'gone'`,
-        [JSON.stringify(ids)],
-      );
-      await removeBookmarks(tx, idsOf(gone));
+      const awaited = await targetsWithOps(tx, chunk);
+      const rows = await readServerBookmarks(tx, chunk);
+      await dropBookmarks(tx, idsOf(rows.filter(({ id, state }) => state === 'gone' && !awaited.has(id))));
     });
   }
 }

@@ -1,28 +1,80 @@
-import { reserveIds } from '@/core/db/ids';
-import { ROOT_FOLDER, type BookmarkId } from '@/core/bookmark/model';
-import { refreshBookmarks, refreshFolders } from '@/core/library/projection';
-import { trashedBookmarks, trashedFolders } from '@/core/nextcloud/reads';
-import type { CheckedRows, RemoteFolder } from '@/core/nextcloud/replies';
+import { ROOT_FOLDER } from '@/core/bookmark/model';
 import type { Transaction } from '@/core/db/database';
-import { idsOf, IN_LIST } from '@/core/db/lists';
+import { reserveIds } from '@/core/db/ids';
+import { idsOf } from '@/core/db/lists';
+import { storedValue } from '@/core/db/values';
+import { refreshBookmarks, refreshFolders } from '@/core/library/projection';
+import {
+  abilities,
+  bookmarksThatAre,
+  emptyFolders,
+  fenced,
+  keepDeparted,
+  readServerFolders,
+  serverBookmarksByRemoteId,
+  takeMark,
+  writeFolders,
+  type Mark,
+  type ServerFolder,
+} from '@/core/mirror';
+import { listHasTotal, trashedFolders } from '@/core/nextcloud/reads';
+import { checkRows, type RemoteFolder } from '@/core/nextcloud/replies';
 import { chunks } from '@/core/support/chunks';
-import { removeBookmarks } from '@/core/sync/store';
-import { fenced, takeMark, type Mark } from '@/core/mirror';
-import { emptyFolders, writeFolders } from '@/core/mirror';
-import { readServerFolders, type ServerFolder } from '@/core/mirror';
-import { hasTrash } from './memory';
-import { CHUNK_ROWS, type PullContext } from './run';
-import { storeRows } from './storeRows';
+import { removeBookmarks } from '../store';
+import { storeRows } from './download';
+import { CHUNK_ROWS, HOUR_MS, isOlderThan, type Run } from './run';
 
-export async function pullTrash(context: PullContext): Promise<void> {
-  const { db, server } = context;
+/** Rows come with their archives. A trash heavier than this is read again only once a day, or when its total is off. */
+const HEAVY_BYTES = 2_000_000;
+
+/** `unstored` is how many of its rows are not in the trash here: those in trashed folders, or alive in another. */
+const lastHeavyRead = storedValue('pull.lastHeavyTrash', { at: 0, unstored: 0 });
+
+export async function pullTrash(run: Run): Promise<void> {
+  const { db, server, userId } = run;
+  const { trash, listsTrashedFolders } = await db.read(abilities.get);
+  if (!trash) return;
   const mark = await db.read(takeMark);
-  const folders = await trashedFolders(server);
-  await db.write((tx) => hasTrash.set(tx, folders !== null));
-  if (!folders) return;
-  const rows = await trashedBookmarks(server);
-  await db.write((tx) => storeTrashedFolders(tx, folders, mark));
-  await storeTrashedBookmarks(context, rows, mark);
+  const folders = listsTrashedFolders ? await trashedFolders(server) : null;
+  if (folders) await db.write((tx) => storeTrashedFolders(tx, folders, mark));
+
+  const last = await db.read(lastHeavyRead.get);
+  if (!isOlderThan(run, last.at, 24 * HOUR_MS)) {
+    const stored = await db.read((reader) => bookmarksThatAre(reader, 'trashed'));
+    if (await listHasTotal(server, stored.length + last.unstored, { trashed: true })) return;
+  }
+
+  const inTrash = (await db.read(readServerFolders)).filter(({ state }) => state === 'trashed');
+  const trashedFolderIds = new Set(inTrash.map(({ remoteId }) => remoteId));
+  const seen = new Set<number | null>();
+  let bytes = 0;
+  await run.pager.read({ sortBy: 'id', filter: { trashed: true }, firstRows: 100 }, async (page) => {
+    bytes += page.bytes;
+    for (const chunk of chunks(page.rows, CHUNK_ROWS)) {
+      const { bookmarks, unreadable } = checkRows(chunk);
+      for (const { id } of [...bookmarks, ...unreadable]) seen.add(id);
+      await db.write(async (tx) => {
+        // What went with its folder shows as that folder. What lives on in another, only a pull can tell.
+        const known = await serverBookmarksByRemoteId(tx, idsOf(bookmarks));
+        const alive = new Set(known.filter(({ state }) => state === 'alive').map(({ remoteId }) => remoteId));
+        const rows = bookmarks.filter(
+          (row) => !alive.has(row.id) && row.folders.some((id) => !trashedFolderIds.has(id)),
+        );
+        await storeRows(tx, rows, page.mark, userId, 'trashed');
+      });
+    }
+  });
+  if (seen.has(null)) return;
+
+  await db.write(async (tx) => {
+    const written: Set<number | null> = await fenced(tx, 'bookmark', mark);
+    const stored = await bookmarksThatAre(tx, 'trashed');
+    const left = stored.filter(({ remoteId }) => !seen.has(remoteId) && !written.has(remoteId));
+    await removeBookmarks(tx, idsOf(left));
+    await keepDeparted(tx, [...seen] as number[]);
+    const unstored = seen.size - stored.length + left.length;
+    await lastHeavyRead.set(tx, { at: bytes > HEAVY_BYTES ? run.clock.now() : 0, unstored });
+  });
 }
 
 async function storeTrashedFolders(tx: Transaction, trashed: readonly RemoteFolder[], mark: Mark): Promise<void> {
@@ -45,40 +97,4 @@ async function storeTrashedFolders(tx: Transaction, trashed: readonly RemoteFold
   await writeFolders(tx, [...changed, ...left.map((folder) => ({ ...folder, state: 'gone' as const }))]);
   await refreshFolders(tx);
   if (left.length > 0) await refreshBookmarks(tx, await emptyFolders(tx, idsOf(left)));
-}
-
-async function storeTrashedBookmarks(
-  { db, userId }: PullContext,
-  { bookmarks, unreadable }: CheckedRows,
-  mark: Mark,
-): Promise<void> {
-  for (const chunk of chunks(bookmarks, CHUNK_ROWS)) {
-    await db.write(async (tx) => {
-      // The trash also lists what was taken out of one folder and lives on in another. Only a pull can tell.
-      const alive = new Set(
-        idsOf(
-          await tx.all(`SELECT remote_id AS id FROM server_bookmarks WHERE remote_id ${IN_LIST} AND state = 'alive'`, [
-            JSON.stringify(idsOf(chunk)),
-          ]),
-        ),
-      );
-      await storeRows(
-        tx,
-        chunk.filter(({ id }) => !alive.has(id)),
-        mark,
-        userId,
-        'trashed',
-      );
-    });
-  }
-  if (unreadable.includes(null)) return;
-  await db.write(async (tx) => {
-    const kept = [...idsOf(bookmarks), ...unreadable, ...(await fenced(tx, 'bookmark', mark))];
-    const left = await tx.all<{ id: BookmarkId }>(
-      `SELECT id FROM server_bookmarks INDEXED BY server_bookmarks_adrift
-       WHERE (state <> 'alive' OR remote_id IS NULL) AND state = 'trashed' AND remote_id NOT ${IN_LIST}`,
-      [JSON.stringify(kept)],
-    );
-    await removeBookmarks(tx, idsOf(left));
-  });
 }

@@ -5,7 +5,7 @@ import { createServer } from '@/core/nextcloud/transport';
 import { nodeClock, nodeHttp, switchableNetwork } from '@/core/testing/nodePorts';
 import { openTestDatabase } from '@/core/testing/nodeStorage';
 import type { SyncProgress } from '../../api';
-import { createPuller } from '../puller';
+import { createPuller, type Depth } from '../puller';
 
 export const link = (name: string | number) => `https://example.org/${name}`;
 
@@ -48,10 +48,10 @@ export async function pulling(options: NextcloudOptions = {}) {
   const shownAt = async (name: string | number) => (await shown()).find(({ url }) => url === link(name));
 
   /** The log then holds this pull's requests alone. */
-  function pull() {
+  function pull(depth: Depth = 'thorough') {
     wait(5);
     nc.log.length = 0;
-    return puller.pull();
+    return puller.pull(depth);
   }
 
   async function expectSameAsServer() {
@@ -90,7 +90,8 @@ export async function pulling(options: NextcloudOptions = {}) {
     web: nc.web,
     idOf: (name: string | number) => nc.web.find(link(name))!.id,
     sql: (sql: string) => db.read((reader) => reader.all<Record<string, unknown>>(sql)),
-    swept: () => nc.log.some(({ route }) => route === 'folder/-1/count'),
+    downloadedAll: () => nc.log.some(({ route }) => route === 'folder/-1/count'),
+    lists: () => nc.log.filter(({ route }) => route.startsWith('bookmark?')),
     downloaded: () => nc.log.reduce((sum, entry) => sum + entry.responseBytes, 0),
   };
 }
