@@ -117,7 +117,7 @@ describe('signing out', () => {
 
   it('aborts a sync, whose late reply writes nothing', async () => {
     const { nextcloud, app } = await connected();
-    const { arrived, release } = nextcloud.hold(/^GET bookmark/);
+    const { arrived, release } = nextcloud.hold(/^GET folder$/);
     const syncing = app.workspace.sync.syncNow();
     await arrived;
     await app.session.signOut();
