@@ -149,3 +149,24 @@ test("the browser's Back closes a sheet, asks about a form, leaves a screen, and
   await back();
   await phone.page.waitForURL('about:blank');
 });
+
+test('a sheet follows a pull on its title, and closes when that goes far enough', async () => {
+  const phone = await connectedPhone();
+  const { page } = phone;
+  const sheet = page.getByRole('dialog');
+  const top = async () => Math.round((await sheet.boundingBox()).y);
+  async function pull(distance: number) {
+    await sheet.getByRole('heading').first().hover();
+    const { x, y, width, height } = await sheet.getByRole('heading').first().boundingBox();
+    const before = await top();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + distance);
+    await expect.poll(top).toBeGreaterThan(before);
+    await page.mouse.up();
+    return before;
+  }
+  await phone.button('More actions').first().click();
+  await expect.poll(top).toBe(await pull(6));
+  await pull(120);
+  await sheet.waitFor({ state: 'detached' });
+});

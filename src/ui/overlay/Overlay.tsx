@@ -1,5 +1,5 @@
-import { use, useEffect, useId, useLayoutEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Animated, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { use, useEffect, useId, useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../AboveKeyboard';
@@ -12,11 +12,14 @@ import { useBackButton } from '../useBackButton';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
 import { useRoomForToasts } from './toast';
+import { useSlide } from './useSlide';
 
 interface OverlayProps {
   label: string;
   shape: 'sheet' | 'tallSheet' | 'dialog';
   onDismiss(): void;
+  /** Stays at the top of a sheet, which is pulled down by it. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,12 +39,12 @@ function OpenOverlay(props: OverlayProps): ReactNode {
   );
 }
 
-function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: string }): ReactNode {
+function Panel({ id, label, shape, onDismiss, header, children }: OverlayProps & { id: string }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const panel = useRef<ComponentRef<typeof View>>(null);
   const onTop = useOverlayStack(({ ids }) => ids.at(-1) === id);
-  const rise = useRise();
+  const { offset, handle } = useSlide(onDismiss);
   const paddingTop = insets.top + Math.max(24, useRoomForToasts());
   const dialog = shape === 'dialog';
   useBackButton(onDismiss, onTop);
@@ -63,9 +66,15 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
               styles.panel,
               dialog ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom + 8 }],
               shape === 'tallSheet' && styles.tall,
-              { transform: [{ translateY: rise }] },
+              { transform: [{ translateY: offset }] },
             ]}
           >
+            {!!header && (
+              <View {...handle} style={HANDLE}>
+                <View style={styles.grip} />
+                {header}
+              </View>
+            )}
             <CrashGuard onClose={onDismiss}>{children}</CrashGuard>
           </Animated.View>
         </View>
@@ -75,21 +84,8 @@ function Panel({ id, label, shape, onDismiss, children }: OverlayProps & { id: s
   );
 }
 
-function useRise(): Animated.Value {
-  const [offset] = useState(() => new Animated.Value(24));
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    const animation = Animated.timing(offset, {
-      toValue: 0,
-      duration: 140,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [offset]);
-  return offset;
-}
+/** A browser would otherwise select the title, or scroll the page. */
+const HANDLE: object = Platform.select({ web: { userSelect: 'none', touchAction: 'none' }, default: {} });
 
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
@@ -106,5 +102,14 @@ const useStyles = makeStyles((colors) => ({
   },
   dialog: { maxWidth: 420, borderRadius: RADIUS.sheet },
   sheet: { maxWidth: 560, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
   tall: { height: 680 },
 }));

@@ -21,12 +21,14 @@ export interface SheetProps {
 /** Render it while it is open. */
 export function Sheet({ title, subtitle, onDismiss, tall, padded, footer, children }: SheetProps): ReactNode {
   const { t } = useLingui();
+  const header = (
+    <View style={styles.header}>
+      <Titles title={title} subtitle={subtitle} level={2} lines={2} style={styles.titles} />
+      <IconButton icon="close" label={t`Close`} onPress={onDismiss} />
+    </View>
+  );
   return (
-    <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss}>
-      <View style={styles.header}>
-        <Titles title={title} subtitle={subtitle} level={2} lines={2} style={styles.titles} />
-        <IconButton icon="close" label={t`Close`} onPress={onDismiss} />
-      </View>
+    <Overlay label={title} shape={tall ? 'tallSheet' : 'sheet'} onDismiss={onDismiss} header={header}>
       {tall ? (
         <View style={[styles.fill, padded && styles.padded]}>{children}</View>
       ) : (
@@ -45,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: 16,
     paddingEnd: 4,
-    paddingTop: 8,
+    paddingTop: 12,
     paddingBottom: 4,
   },
   titles: { flex: 1, paddingVertical: 6 },

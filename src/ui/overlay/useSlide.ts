@@ -1,0 +1,40 @@
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Easing, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
+
+const RISE = 24;
+const SLOP = 8;
+const FAR = 96;
+/** In dp a millisecond. */
+const FLICK = 1;
+
+/** A panel's offset from its place. It rises as it appears, and pulling `handle` down far or fast dismisses it. */
+export function useSlide(onDismiss: () => void): { offset: Animated.Value; handle: GestureResponderHandlers } {
+  const dismiss = useRef(onDismiss);
+  useEffect(() => void (dismiss.current = onDismiss));
+  const [{ offset, settle, handle }] = useState(() => {
+    const offset = new Animated.Value(RISE);
+    const settle = (): void =>
+      Animated.timing(offset, {
+        toValue: 0,
+        duration: 140,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: Platform.OS !== 'web',
+      }).start();
+    const { panHandlers } = PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(dy, 0)),
+      onPanResponderRelease(_event, { dy, vy }) {
+        // Also when it is dismissed, since a form may ask first and stay.
+        settle();
+        if (dy > FAR || (dy > SLOP && vy > FLICK)) dismiss.current();
+      },
+      onPanResponderTerminate: settle,
+    });
+    return { offset, settle, handle: panHandlers };
+  });
+  useEffect(() => {
+    settle();
+    return () => offset.stopAnimation();
+  }, [offset, settle]);
+  return { offset, handle };
+}
