@@ -39,6 +39,10 @@ export interface Folder {
   title: string;
   parentId: FolderId;
   access: FolderAccess;
+  /** Who shared it with the user; blank for the user's own. */
+  owner: string;
+  /** It is the folder that was shared, and not one inside it. */
+  isShareRoot: boolean;
   /** 0 for a folder at the top level. */
   depth: number;
   /** Bookmarks in this folder and its subfolders. */
@@ -81,7 +85,8 @@ export const isFiltered = ({ folderId, tags, site, flags }: Filter = {}): boolea
 
 /** `modified` and `added` are newest first, and `oldest` is `added` reversed. */
 export const SORTS = ['modified', 'added', 'oldest', 'title', 'site'] as const;
-export type Sort = (typeof SORTS)[number];
+/** `best` is for a search with words, and is `modified` for any other query. */
+export type Sort = (typeof SORTS)[number] | 'best';
 
 export interface BookmarkQuery {
   /** As typed, operators included. */

@@ -44,6 +44,12 @@ export interface Totals {
   trash: number;
 }
 
+export interface NearMatches {
+  /** `search` is the words that found it. */
+  matches: { bookmark: Bookmark; search: string }[];
+  more: boolean;
+}
+
 export interface BookmarkQueries {
   get(id: BookmarkId): Promise<Bookmark | null>;
   /** In the order asked for; missing ones are left out. */
@@ -54,12 +60,17 @@ export interface BookmarkQueries {
   count(query: BookmarkQuery): Promise<number>;
   /** Changes with the topics `bookmarks` and `trash`. */
   totals(): Promise<Totals>;
-  /** The months that have matches, in list order, by the date that the sort uses. None in an order by title or site. */
+  /** The months that have matches, in list order, by the date that the sort uses. None in any other order. */
   months(query: BookmarkQuery): Promise<Month[]>;
+  /**
+   * What the search would find with a word's singular or plural, or with its spelling corrected, best first. None of
+   * them matches the query itself. Once the signal is aborted, it does no more work and rejects.
+   */
+  nearMatches(query: BookmarkQuery, limit: number, signal?: AbortSignal): Promise<NearMatches>;
   ids(selection: Selection): Promise<BookmarkId[]>;
   /** The tags and the folder that recent bookmarks of this link's site use most. */
   usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
-  /** Editable bookmarks that are one link by the duplicate rule, oldest first in each group. */
+  /** Editable bookmarks that are one link by the duplicate rule, or but for `www.` and https. Oldest first in each group. */
   duplicateGroups(limit: number): Promise<Copies[]>;
 }
 

@@ -4,6 +4,7 @@ import type { Library } from './api';
 import { createEdits } from './edits';
 import { createNotices } from './notices';
 import { createPendingChanges } from './pending';
+import { keepCompact } from './projection/reclaim';
 import { keepCaughtUp } from './projection/stale';
 import { bookmarkQueries } from './queries/bookmarks';
 import { folderQueries } from './queries/folders';
@@ -13,6 +14,7 @@ import { trashQueries } from './queries/trash';
 
 export function createLibrary(db: Database, clock: Clock): Library {
   const caughtUp = keepCaughtUp(db);
+  keepCompact(db);
   return {
     bookmarks: bookmarkQueries(db),
     tags: tagQueries(db),

@@ -3,7 +3,7 @@ import { collapseSpaces } from '@/core/text/text';
 import { fold } from '@/core/text/fold';
 
 export type SearchTerm = { negated: boolean } & (
-  | { kind: 'text'; value: string }
+  | { kind: 'text'; value: string; quoted?: boolean }
   | { kind: 'tag' | 'folder' | 'site'; value: string }
   | { kind: 'is'; value: Flag }
   | { kind: 'before' | 'after'; value: string; seconds: number }
@@ -11,7 +11,7 @@ export type SearchTerm = { negated: boolean } & (
 
 export interface ParsedSearch {
   terms: SearchTerm[];
-  /** The folded words and phrases that a match must contain. */
+  /** The folded words and phrases that a match must contain, a tag without its `#`. */
   words: string[];
 }
 
@@ -30,10 +30,14 @@ export function parseSearch(text: string): ParsedSearch {
     if (terms.length === MAX_SEARCH_TERMS) break;
     const value = collapseSpaces(quoted ?? bare ?? '');
     const term = toTerm(token, minus !== undefined, operator?.toLowerCase(), value);
+    if (term.kind === 'text') Object.assign(term, { value: term.value.trim(), quoted: quoted !== undefined });
     // An operator whose value has yet to be typed must not empty the list.
     if (term.value !== '' && !UNFINISHED_OPERATOR.test(token)) terms.push(term);
   }
-  return { terms, words: terms.flatMap((term) => (term.kind === 'text' && !term.negated ? [term.value] : [])) };
+  return {
+    terms,
+    words: terms.flatMap((term) => (term.kind === 'text' && !term.negated ? [term.value.replace(/^#(?=.)/, '')] : [])),
+  };
 }
 
 function toTerm(token: string, negated: boolean, operator: string | undefined, value: string): SearchTerm {

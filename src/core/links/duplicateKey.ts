@@ -1,3 +1,4 @@
+import { readableHost } from './readableHost';
 import { removeTracking } from './tracking';
 import { isWebLink, toUrl } from './webAddress';
 
@@ -38,7 +39,7 @@ export function duplicateKey(url: string): string {
   );
 }
 
-/** The host without `www.`, or blank for anything but a web link. */
+/** The host as people read it and without `www.`, or blank for anything but a web link. */
 export function siteOf(url: string): string {
-  return HOST.exec(normalised(url) ?? '')?.[1] ?? '';
+  return readableHost(HOST.exec(normalised(url) ?? '')?.[1] ?? '');
 }

@@ -15,7 +15,7 @@ export interface Editing {
 }
 
 export async function beginEditing(tx: Transaction, clockTime: number): Promise<Editing> {
-  const [newest] = await tx.all<{ modified: number }>('SELECT modified FROM bookmarks ORDER BY rank DESC LIMIT 1');
+  const [newest] = await tx.all<{ modified: number }>('SELECT modified FROM bookmarks ORDER BY modified DESC LIMIT 1');
   return { tx, now: Math.max(Math.floor(clockTime), ((newest?.modified ?? 0) + 1) * 1000) };
 }
 

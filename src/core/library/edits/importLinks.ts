@@ -1,19 +1,13 @@
 import { duplicateKey } from '@/core/links/duplicateKey';
 import { tagKey, uniqueTags } from '@/core/bookmark/tags';
-import { IN_LIST, readList } from '@/core/db/lists';
+import { IN_LIST } from '@/core/db/lists';
 import type { ImportedLink, ImportOutcome } from '../api';
 import { applyCreate } from '../applyOps';
 import { reserveIds } from '@/core/db/ids';
-import {
-  ROOT_FOLDER,
-  type Bookmark,
-  type BookmarkContent,
-  type BookmarkId,
-  type FolderId,
-} from '@/core/bookmark/model';
+import { ROOT_FOLDER, type BookmarkContent, type BookmarkId, type FolderId } from '@/core/bookmark/model';
 import { appendOps, type CreateBookmark, type NewOp } from '@/core/outbox';
 import { refreshBookmarks, refreshFolders } from '../projection';
-import { BOOKMARK_JSON } from '../queries/bookmarkRows';
+import { readOwnByUrls } from '../queries/bookmarkRows';
 import { difference } from './difference';
 import { spelledAsKnown, type Editing } from './editing';
 import { completed } from './single';
@@ -35,14 +29,12 @@ export async function importLinks(editing: Editing, links: readonly ImportedLink
   const tags = uniqueTags(links.flatMap((link) => link.tags));
   const spellings = new Map((await spelledAsKnown(tx, tags)).map((tag) => [tagKey(tag), tag]));
   const keys = links.map((link) => duplicateKey(link.url));
-  const known = await readList<[string, Bookmark]>(
+  const known = await readOwnByUrls(
     tx,
-    `json_array(duplicate_key, ${BOOKMARK_JSON}) ORDER BY b.id DESC`,
-    `bookmarks b WHERE duplicate_key ${IN_LIST} AND owner = ''`,
-    [JSON.stringify(keys)],
+    links.map((link) => link.url),
   );
   const entries = new Map<string, Entry>(
-    known.map(([key, stored]) => [key, { id: stored.id, stored, content: stored }]),
+    known.map((stored) => [duplicateKey(stored.url), { id: stored.id, stored, content: stored }]),
   );
   let nextId = await reserveIds(tx, new Set(keys.filter((key) => !entries.has(key))).size);
 

@@ -4,7 +4,7 @@ import type { Database } from '@/core/db/database';
 import { chunks } from '@/core/support/chunks';
 import type { Edits, ImportOutcome, Undoable } from '../api';
 import type { BookmarkId, Selection } from '@/core/bookmark/model';
-import { selectedIds } from '../queries/bookmarkRows';
+import { selectedIds } from '../queries/matches';
 import * as bulk from './bulk';
 import { applyCorrections } from './corrections';
 import { beginEditing, type Change, type Editing } from './editing';

@@ -1,23 +1,22 @@
-import { tagLabel } from '../labels';
+import { tagLabel, withAnyLabel } from '../labels';
 import { appendWithInverse, type TagOp } from '@/core/outbox';
-import { indexNow, markStale } from '../projection';
+import { markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
 import { markChanged, queueForEach, type Change, type Editing } from './editing';
 
-const TAGGED = 'labels tagged CROSS JOIN bookmarks b USING (rank) WHERE tagged.label = ?1';
+const TAGGED = `(${withAnyLabel('json_array(?1)')}) tagged CROSS JOIN bookmarks b WHERE b.id = +tagged.id`;
 
 /** One op covers all of the user's own bookmarks. Those in writable shares need one each. */
 export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
   const { tx } = editing;
   const [name, newName] = op.kind === 'renameTag' ? [op.from, op.to] : [op.name, null];
   if (name === newName) return { changed: 0, skipped: 0 };
-  await indexNow(tx);
   const params = [tagLabel(name), name, newName, newName === null ? null : tagLabel(newName)];
   const changes = (condition: string): string =>
     listChanges(
       'Tags',
       `SELECT b.id, json_array(${ownSpelling('?2')}) AS loses, iif(?3 ISNULL OR (?4 <> ?1 AND EXISTS (
-         SELECT 1 FROM labels l WHERE l.label = ?4 AND l.rank = b.rank)), '[]', json_array(?3)) AS gains
+         SELECT 1 FROM json_each(b.labels) WHERE value = ?4)), '[]', json_array(?3)) AS gains
        FROM ${TAGGED} AND ${condition}`,
     );
 

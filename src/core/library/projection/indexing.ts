@@ -1,49 +1,69 @@
-import type { Transaction, Writer } from '@/core/db/database';
-import type { BookmarkId } from '@/core/bookmark/model';
-
-/** Queries read each waiting row, so no more than this outlast a commit. */
-const MAX_WAITING = 50;
-
-/** Each waiting bookmark that is in the index (`old`) or is to be (`new`), beside its other version. */
-const HAVING = {
-  old: 'unindexed old LEFT JOIN bookmarks new USING (id)',
-  new: 'unindexed old CROSS JOIN bookmarks new USING (id)',
-};
-const textsOf = (version: keyof typeof HAVING): string =>
-  `${version}.rank, ${version}.search_text FROM ${HAVING[version]}
-   WHERE ${version}.rank NOTNULL AND (old.rank, old.search_text) IS NOT (new.rank, new.search_text)`;
-const labelsOf = (version: keyof typeof HAVING): string =>
-  `SELECT label.value, ${version}.rank FROM ${HAVING[version]}, json_each(${version}.labels) label`;
+import type { Transaction } from '@/core/db/database';
+import { IN_LIST } from '@/core/db/lists';
+import { labelWords } from '../labels';
+import type { Entry } from './entry';
+import { searchText, spacedOut } from './searchText';
+import type { VisibleRow } from './visibleRow';
 
 /**
- * Call it before these rows change. Indexing one bookmark writes dozens of pages, most of which the next would
- * write again, so changes wait to be indexed together.
+ * Full-text tables whose rowid is the bookmark's id. `search` finds any three or more characters of a bookmark's text
+ * and `short_search` any one or two. `words` finds its keywords, and `labels` its labels.
  */
-export async function indexLater(tx: Transaction, ids: readonly BookmarkId[]): Promise<void> {
-  await tx.run(
-    `INSERT INTO unindexed SELECT value, rank, labels, search_text FROM json_each(?) LEFT JOIN bookmarks b ON b.id = value
-     WHERE value NOT IN (SELECT id FROM unindexed)`,
-    [JSON.stringify(ids)],
+export const INDEXES = ['search', 'short_search', 'words', 'labels'] as const;
+
+/** Entries are in the order of their ids. */
+export async function reindex(tx: Transaction, before: Entry[], after: Entry[]): Promise<void> {
+  const text = changesIn(['url', 'title', 'description', 'tags'], before, after);
+  const texts = text.fresh.map(
+    ({ row, tags }) => [row.id, searchText(row.url, row.title, row.description, tags)] as const,
   );
-  tx.beforeCommit(leaveFewWaiting);
+  await replace(tx, 'search', text.outdated, texts);
+  await replace(
+    tx,
+    'short_search',
+    text.outdated,
+    texts.map(([id, folded]) => [id, spacedOut(folded)]),
+  );
+  await replace(
+    tx,
+    'words',
+    text.outdated,
+    text.fresh.map(({ row, words }) => [row.id, words.join(' ')]),
+  );
+
+  const { outdated, fresh } = changesIn(['labels'], before, after);
+  await replace(
+    tx,
+    'labels',
+    outdated,
+    fresh.map(({ row }) => [row.id, row.labels]),
+    labelWords('entry.value ->> 1', ' '),
+  );
 }
 
-const leaveFewWaiting = (tx: Writer): Promise<void> => indexIfMoreThan(tx, MAX_WAITING);
+function changesIn(
+  columns: (keyof VisibleRow)[],
+  before: Entry[],
+  after: Entry[],
+): { outdated: number[]; fresh: Entry[] } {
+  const outdated = new Map(before.map(({ row }) => [row.id, row]));
+  const fresh = after.filter(({ row }) => {
+    const old = outdated.get(row.id);
+    return !(old && columns.every((column) => old[column] === row[column]) && outdated.delete(row.id));
+  });
+  return { outdated: [...outdated.keys()], fresh };
+}
 
-/** For statements that must find every bookmark of a label in `labels` alone. */
-export const indexNow = (tx: Writer): Promise<void> => indexIfMoreThan(tx, 0);
-
-async function indexIfMoreThan(tx: Writer, waiting: number): Promise<void> {
-  if ((await tx.all('SELECT 1 FROM unindexed LIMIT 1 OFFSET ?', [waiting])).length === 0) return;
-  // FTS5 starts a new segment with each statement, and whenever a rowid is lower than the last.
-  await tx.run(
-    `INSERT INTO search (search, rowid, search_text)
-     SELECT 'delete', ${textsOf('old')} UNION ALL SELECT NULL, ${textsOf('new')} ORDER BY 2, 1 DESC`,
-  );
-  await tx.run(
-    `DELETE FROM labels WHERE (label, rank) IN (${labelsOf('old')}
-     WHERE old.rank IS NOT new.rank OR label.value NOT IN (SELECT value FROM json_each(new.labels)))`,
-  );
-  await tx.run(`INSERT OR IGNORE INTO labels ${labelsOf('new')} ORDER BY 1, 2`);
-  await tx.run('DELETE FROM unindexed');
+async function replace(
+  tx: Transaction,
+  index: (typeof INDEXES)[number],
+  outdated: number[],
+  fresh: (readonly [id: number, text: string])[],
+  text = 'entry.value ->> 1',
+): Promise<void> {
+  if (outdated.length > 0) await tx.run(`DELETE FROM ${index} WHERE rowid ${IN_LIST}`, [JSON.stringify(outdated)]);
+  if (fresh.length === 0) return;
+  await tx.run(`INSERT INTO ${index} (rowid, text) SELECT entry.value ->> 0, ${text} FROM jsonb_each(?) entry`, [
+    JSON.stringify(fresh),
+  ]);
 }

@@ -1,5 +1,5 @@
 import type { Reader } from '@/core/db/database';
-import { IN_LIST } from '@/core/db/lists';
+import { readServerBookmarks, type ServerBookmark } from '@/core/mirror';
 import { applyOps, type BookmarkState } from '../applyOps';
 import type { BookmarkContent, BookmarkId, FolderId } from '@/core/bookmark/model';
 import {
@@ -20,18 +20,9 @@ export interface Projected {
   trashed: { id: BookmarkId; modified: number; content: BookmarkContent }[];
 }
 
-type ServerRow = BookmarkFacts &
-  Pick<BookmarkState, 'state'> &
-  Pick<VisibleRow, 'url' | 'title' | 'description' | 'tags' | 'folders'>;
-
 /** Works out how these bookmarks look once the outbox is applied to the server's state. */
 export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): Promise<Projected> {
-  const idList = JSON.stringify(ids);
-  const serverRows = await db.all<ServerRow>(
-    `SELECT id, state, url, title, description, tags, folders, added, modified, broken
-     FROM server_bookmarks WHERE id ${IN_LIST}`,
-    [idList],
-  );
+  const serverRows = await readServerBookmarks(db, ids);
   const queued = [
     ...(await opsOn(db, ids)).filter(({ op }) => traitsOf(op).subject === 'bookmark'),
     ...(await readTagOps(db)),
@@ -74,9 +65,9 @@ const apply = (base: BookmarkState | null, ops: QueuedOp<BookmarkOp | TagOp>[]):
     ops.sort((a, b) => a.seq - b.seq).map((entry) => entry.op),
   );
 
-const baseState = ({ state, url, title, description, tags, folders }: ServerRow): BookmarkState => ({
+const baseState = ({ state, url, title, description, tags, folderIds }: ServerBookmark): BookmarkState => ({
   state,
-  content: { url, title, description, tags: JSON.parse(tags) as string[], folderIds: JSON.parse(folders) as number[] },
+  content: { url, title, description, tags, folderIds },
 });
 
 /** A parent that shows in place of a gone folder is not in the content, but a move out of it counts all the same. */
@@ -87,7 +78,7 @@ function withoutLeft(placed: FolderId[], { folderIds }: BookmarkContent, ops: Qu
 }
 
 /** A single edit moves a bookmark to the top at once. A bulk change leaves the list's order alone. */
-function factsOf(id: BookmarkId, row: ServerRow | undefined, ops: QueuedOp[]): BookmarkFacts {
+function factsOf(id: BookmarkId, row: ServerBookmark | undefined, ops: QueuedOp[]): BookmarkFacts {
   const seconds = ({ op, createdAt }: QueuedOp): number =>
     (op.kind === 'createBookmark' ? op.addedAt : undefined) ?? Math.floor(createdAt / 1000);
   const added = row?.added ?? (ops[0] ? seconds(ops[0]) : 0);

@@ -1,17 +1,17 @@
 import type { Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import { fold } from '@/core/text/fold';
-import { folderLabel } from '../labels';
+import { folderLabel, withAnyLabel } from '../labels';
 import type { FolderId } from '@/core/bookmark/model';
+import { bookmarksInFolders, readServerFolders } from '@/core/mirror';
 import { folderOps, targetsBoundFor } from '@/core/outbox';
-import { indexNow } from './indexing';
 import { FOLDER_COLUMNS, type FolderRow } from './placement';
 import { projectFolders } from './projectFolders';
 import { markStale } from './stale';
 
 /** Brings the visible tree up to date. Call it in the transaction that changed a folder's ops or server state. */
 export async function refreshFolders(tx: Transaction): Promise<void> {
-  const server = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM server_folders`);
+  const server = await readServerFolders(tx);
   const projected = projectFolders(server, await folderOps(tx));
   const stored = await tx.all<FolderRow>(`SELECT ${FOLDER_COLUMNS} FROM folders`);
   const remaining = new Map(stored.map((row) => [row.id, row]));
@@ -41,19 +41,10 @@ const samePlace = (a: FolderRow, b: FolderRow): boolean =>
   a.parentId === b.parentId && a.state === b.state && a.access === b.access && a.owner === b.owner;
 
 async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: FolderId[]): Promise<void> {
-  if (wasAlive.length > 0) {
-    await indexNow(tx);
-    await markStale(tx, `SELECT b.id FROM labels l CROSS JOIN bookmarks b USING (rank) WHERE l.label ${IN_LIST}`, [
-      JSON.stringify(wasAlive.map(folderLabel)),
-    ]);
-  }
+  if (wasAlive.length > 0) await markStale(tx, withAnyLabel('?'), [JSON.stringify(wasAlive.map(folderLabel))]);
   // Nothing carries the label of a folder that was not showing, so its bookmarks have to be looked for.
   if (wasDead.length > 0) {
-    await markStale(
-      tx,
-      `SELECT s.id FROM server_bookmarks s, json_each(s.folders) f WHERE f.value ${IN_LIST}
-       UNION SELECT value FROM json_each(?2)`,
-      [JSON.stringify(wasDead), JSON.stringify(await targetsBoundFor(tx, wasDead))],
-    );
+    const ids = [...(await bookmarksInFolders(tx, wasDead)), ...(await targetsBoundFor(tx, wasDead))];
+    await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
   }
 }

@@ -1,17 +1,22 @@
+import { siteOf } from '@/core/links/duplicateKey';
 import { fold } from '@/core/text/fold';
 
 const ESCAPED_BYTES = /(?:%[0-9a-f]{2})+/gi;
 
-/**
- * What search looks in: one folded field a line, so that no phrase matches across two.
- * The two empty lines at the end make every one- or two-letter piece the start of some trigram.
- */
-export function searchText(url: string, site: string, title: string, description: string, tags: string[]): string {
-  const fields = [title, url, description, ...tags];
-  if (url.includes('%')) fields.push(url.replace(ESCAPED_BYTES, unescaped));
+/** What search looks in: one folded field a line, so that no phrase matches across two. A tag follows its `#`. */
+export function searchText(url: string, title: string, description: string, tags: string[]): string {
+  const site = siteOf(url);
+  const fields = [title, url, description, ...tags.map((tag) => `#${tag}`)];
+  if (url.includes('%')) fields.push(decodeEscapes(url));
   if (!url.includes(site)) fields.push(site);
-  return fold(fields.map((field) => field.replace(/\s{2,}|[^\S ]/g, ' ')).join('\n')) + '\n\n';
+  return fold([...new Set(fields)].map((field) => field.replace(/\s{2,}|[^\S ]/g, ' ')).join('\n'));
 }
+
+/** With a space around each character, every one or two of them make a trigram: " a " and "a b". */
+export const spacedOut = (text: string): string =>
+  ` ${text.split('').join(' ')} `.replace(/([\ud800-\udbff]) (?=[\udc00-\udfff])/g, '$1');
+
+export const decodeEscapes = (url: string): string => url.replace(ESCAPED_BYTES, unescaped);
 
 function unescaped(bytes: string): string {
   try {

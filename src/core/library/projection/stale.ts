@@ -14,7 +14,7 @@ export async function markStale(tx: Transaction, selectIds: string, params: read
   const { changes } = await tx.run(
     `WITH changed (id) AS (${selectIds})
      INSERT OR IGNORE INTO stale_bookmarks
-     SELECT id, coalesce((SELECT rank FROM bookmarks b WHERE b.id = changed.id), (1 << 53) - id)
+     SELECT id, coalesce((SELECT modified FROM bookmarks b WHERE b.id = changed.id), (1 << 53) - id)
      FROM changed WHERE id IS NOT NULL`,
     params,
   );
@@ -26,10 +26,10 @@ export const markAllStale = (tx: Transaction): Promise<void> =>
   markStale(tx, 'SELECT id FROM bookmarks UNION ALL SELECT id FROM trash');
 
 /** Resolves to whether more may be left. */
-async function refreshNewestStale(tx: Transaction): Promise<boolean> {
-  const rows = await tx.all<{ id: number }>(`SELECT id FROM stale_bookmarks ORDER BY rank DESC LIMIT ${ROWS_PER_TURN}`);
+export async function refreshNewestStale(tx: Transaction, limit = ROWS_PER_TURN): Promise<boolean> {
+  const rows = await tx.all<{ id: number }>('SELECT id FROM stale_bookmarks ORDER BY rank DESC LIMIT ?', [limit]);
   await refreshBookmarks(tx, idsOf(rows));
-  return rows.length === ROWS_PER_TURN;
+  return rows.length === limit;
 }
 
 /** Works off stale rows, also those that the last run left. The function returned resolves when none are left. */

@@ -1,11 +1,10 @@
-import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
-import type { BookmarkContent, BookmarkId } from '@/core/bookmark/model';
+import { BROKEN, directlyInLabel, folderLabel, tagLabel, UNFILED, UNTAGGED } from '../labels';
+import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import { ancestry, type FolderMap } from './placement';
 
 /** The columns that decide whether a stored row is out of date. The rest follow from them. */
 export interface VisibleRow {
   id: BookmarkId;
-  rank: number;
   added: number;
   modified: number;
   broken: number;
@@ -21,7 +20,6 @@ export interface VisibleRow {
 
 export const VISIBLE_COLUMNS = [
   'id',
-  'rank',
   'added',
   'modified',
   'broken',
@@ -35,13 +33,6 @@ export const VISIBLE_COLUMNS = [
   'labels',
 ] as const satisfies (keyof VisibleRow)[];
 
-// 32 bits of seconds and 21 of the id make the largest integer that JavaScript holds exactly.
-export const RANKS_PER_SECOND = 2 ** 21;
-const LAST_SECOND = 2 ** 32 - 1;
-
-const rankOf = (modified: number, id: BookmarkId): number =>
-  Math.min(Math.max(Math.floor(modified), 0), LAST_SECOND) * RANKS_PER_SECOND + (id % RANKS_PER_SECOND);
-
 export interface BookmarkFacts {
   id: BookmarkId;
   added: number;
@@ -52,10 +43,14 @@ export interface BookmarkFacts {
 export function visibleRow(facts: BookmarkFacts, content: BookmarkContent, folders: FolderMap): VisibleRow {
   const labels = new Set(content.tags.length > 0 ? content.tags.map(tagLabel) : [UNTAGGED]);
   if (facts.broken) labels.add(BROKEN);
-  for (const id of content.folderIds) for (const folder of ancestry(folders, id)) labels.add(folderLabel(folder.id));
+  const filedIn = content.folderIds.filter((id) => id !== ROOT_FOLDER);
+  if (filedIn.length === 0) labels.add(UNFILED);
+  for (const id of filedIn) {
+    labels.add(directlyInLabel(id));
+    for (const folder of ancestry(folders, id)) labels.add(folderLabel(folder.id));
+  }
   return {
     id: facts.id,
-    rank: rankOf(facts.modified, facts.id),
     added: facts.added,
     modified: facts.modified,
     broken: facts.broken,

@@ -1,9 +1,8 @@
-import { duplicateKey } from '@/core/links/duplicateKey';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import type { Bookmark, BookmarkId, Selection } from '@/core/bookmark/model';
+import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
 import { firstOpKind } from '@/core/outbox';
-import { planQuery } from '../search/plan';
+import { linkKey } from '../linkKey';
 
 const flag = (column: string): string => `json(iif(${column}, 'true', 'false'))`;
 
@@ -12,7 +11,7 @@ const SYNC_STATE = `CASE WHEN EXISTS (SELECT 1 FROM notices WHERE bookmark_id = 
   ELSE 'pendingUpdate' END END`;
 
 /** The row `b` as a `Bookmark` in JSON. */
-export const BOOKMARK_JSON = `json_object('id', b.id, 'url', b.url, 'title', b.title, 'description', b.description,
+const BOOKMARK_JSON = `json_object('id', b.id, 'url', b.url, 'title', b.title, 'description', b.description,
   'tags', json(b.tags), 'folderIds', json(b.folders), 'site', b.site, 'addedAt', b.added, 'modifiedAt', b.modified,
   'broken', ${flag('b.broken')}, 'readOnly', ${flag('b.read_only')}, 'syncState', ${SYNC_STATE})`;
 
@@ -26,13 +25,18 @@ export const readByUrl = (db: Reader, url: string): Promise<(Bookmark & { owner:
   readList(
     db,
     `json_set(${BOOKMARK_JSON}, '$.owner', b.owner)`,
-    `(SELECT * FROM bookmarks WHERE duplicate_key = ? ORDER BY owner <> '', read_only, url <> ?, id LIMIT 50) b`,
-    [duplicateKey(url), url],
+    `(SELECT * FROM bookmarks WHERE link = ?1 ->> 'link' AND variant = ?1 ->> 'variant'
+      ORDER BY owner <> '', read_only, url <> ?2, id LIMIT 50) b`,
+    [JSON.stringify(linkKey(url)), url],
   );
 
-export async function selectedIds(db: Reader, selection: Selection): Promise<BookmarkId[]> {
-  if ('ids' in selection) return [...new Set(selection.ids)];
-  const { select, params } = await planQuery(db, selection.query);
-  const except = new Set(selection.except);
-  return (await readList<BookmarkId>(db, 'id', `(${select})`, params)).filter((id) => !except.has(id));
-}
+/** For each link that the user has saved, the oldest of their own bookmarks that are that link by the duplicate rule. */
+export const readOwnByUrls = (db: Reader, urls: readonly string[]): Promise<Bookmark[]> =>
+  readList(
+    db,
+    BOOKMARK_JSON,
+    `jsonb_each(?) wanted CROSS JOIN bookmarks b ON b.id = (
+       SELECT min(id) FROM bookmarks WHERE link = wanted.value ->> 'link' AND owner = '' AND variant = wanted.value ->> 'variant'
+     )`,
+    [JSON.stringify([...new Set(urls)].map(linkKey))],
+  );

@@ -1,23 +1,14 @@
-import { siteOf } from '@/core/links/duplicateKey';
+import { ROOT_FOLDER, type BookmarkId, type Copies } from '@/core/bookmark/model';
 import type { Database, Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import type { BookmarkQueries, Totals } from '../api';
-import {
-  ROOT_FOLDER,
-  STARRED_TAG,
-  type Filter,
-  type Bookmark,
-  type BookmarkQuery,
-  type Copies,
-  type Cursor,
-  type Page,
-  type PageRequest,
-} from '@/core/bookmark/model';
-import { criteriaOf } from '../search/criteria';
-import { planQuery } from '../search/plan';
-import { librarySize, sourcesOf } from '../search/sources';
-import { BOOKMARK_JSON, readBookmarks, readByUrl, selectedIds } from './bookmarkRows';
+import { siteOf } from '@/core/links/duplicateKey';
+import type { BookmarkQueries } from '../api';
+import { DUPLICATES } from '../search/idSets';
+import { nearMatches } from '../search/nearMatches';
+import { readBookmarks, readByUrl } from './bookmarkRows';
+import { countMatches, readPage, selectedIds } from './matches';
 import { readMonths } from './months';
+import { readTotals } from './totals';
 
 export function bookmarkQueries(db: Database): BookmarkQueries {
   return {
@@ -26,54 +17,12 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
     findByUrl: (url) => db.read(async (reader) => (await readByUrl(reader, url))[0] ?? null),
     page: (query, request) => db.read((reader) => readPage(reader, query, request)),
     count: (query) => db.read((reader) => countMatches(reader, query)),
-    totals: () => db.read(totals),
+    totals: () => db.read(readTotals),
     months: (query) => db.read((reader) => readMonths(reader, query)),
+    nearMatches: (query, limit, signal) => nearMatches(db, query, limit, signal),
     ids: (selection) => db.read((reader) => selectedIds(reader, selection)),
     usedForSite: (url) => db.read((reader) => usedForSite(reader, siteOf(url))),
     duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
-  };
-}
-
-async function readPage(db: Reader, query: BookmarkQuery, request: PageRequest): Promise<Page> {
-  const { select, params, keys } = await planQuery(db, query, { ...request, limit: request.limit + 1 });
-  const rows = await readList<[Bookmark, Cursor]>(
-    db,
-    `json_array(${BOOKMARK_JSON}, json_array(${keys}))`,
-    `(${select}) CROSS JOIN bookmarks b USING (id)`,
-    params,
-  );
-  const shown = rows.slice(0, request.limit);
-  if (request.backwards) shown.reverse();
-  return {
-    bookmarks: shown.map(([bookmark]) => bookmark),
-    end: shown.at(-1)?.[1] ?? null,
-    before: request.backwards ? rows[request.limit]?.[1] : undefined,
-    more: rows.length > shown.length,
-  };
-}
-
-async function countMatches(db: Reader, { search, filter }: BookmarkQuery): Promise<number> {
-  const criteria = await criteriaOf(db, [], filter);
-  if (!search?.trim() && criteria.length < 2 && criteria.every(({ kind }) => kind === 'labels')) {
-    const [label] = await sourcesOf(db, criteria, false);
-    return label?.size ?? librarySize(db);
-  }
-  const { select, params } = await planQuery(db, { search, filter });
-  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM (${select})`, params);
-  return row?.count ?? 0;
-}
-
-async function totals(db: Reader): Promise<Totals> {
-  const count = (filter: Filter): Promise<number> => countMatches(db, { filter });
-  const [trash] = await db.all<{ count: number }>('SELECT count(*) AS count FROM trash');
-  return {
-    all: await count({}),
-    starred: await count({ tags: [STARRED_TAG] }),
-    unfiled: await count({ flags: ['unfiled'] }),
-    untagged: await count({ flags: ['untagged'] }),
-    broken: await count({ flags: ['broken'] }),
-    duplicates: (await duplicateGroups(db, -1)).length,
-    trash: trash?.count ?? 0,
   };
 }
 
@@ -92,15 +41,15 @@ async function usedForSite(db: Reader, site: string): ReturnType<BookmarkQueries
   return { tags: await mostUsed('tags', 5), folderId: (await mostUsed<number>('folders', 1))[0] ?? null };
 }
 
-/** The user's copy of a link and a colleague's in a shared folder are not duplicates: neither can take the other's place. */
 export async function duplicateGroups(db: Reader, limit: number): Promise<Copies[]> {
-  const groups = await db.all<{ ids: string }>(
-    `SELECT json_group_array(id ORDER BY added, id) AS ids FROM duplicated_keys CROSS JOIN bookmarks USING (duplicate_key)
-     WHERE NOT read_only GROUP BY duplicated_keys.duplicate_key, owner HAVING count(*) > 1 LIMIT ?`,
+  const groups = await readList<BookmarkId[]>(
+    db,
+    'json(ids)',
+    `(SELECT json_group_array(id ORDER BY added, id) AS ids FROM ${DUPLICATES}
+      GROUP BY duplicated_links.link, duplicated_links.owner LIMIT ?)`,
     [limit],
   );
-  const idGroups = groups.map((group) => JSON.parse(group.ids) as number[]);
-  const bookmarks = await readBookmarks(db, idGroups.flat());
+  const bookmarks = await readBookmarks(db, groups.flat());
   let end = 0;
-  return idGroups.map((ids) => bookmarks.slice(end, (end += ids.length)) as Copies);
+  return groups.map((ids) => bookmarks.slice(end, (end += ids.length)) as Copies);
 }

@@ -5,7 +5,8 @@ import { FOLDER_LABELS } from '../labels';
 import { ROOT_FOLDER, type Folder, type FolderId } from '@/core/bookmark/model';
 
 const FOLDER_JSON = `json_object(
-  'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'depth', 0, 'count', coalesce(count, 0)
+  'id', id, 'title', title, 'parentId', parent_id, 'access', access, 'owner', owner,
+  'isShareRoot', json(iif(access = 'own', 'false', 'true')), 'depth', 0, 'count', coalesce(count, 0)
 ) ORDER BY title_key DESC, id DESC`;
 const ALIVE = `folders LEFT JOIN label_counts ON label = '${FOLDER_LABELS}' || id WHERE state = 'alive'`;
 
@@ -18,9 +19,9 @@ export function folderQueries(db: Database): FolderQueries {
 
 async function recentFolders(db: Reader, limit: number): Promise<FolderId[]> {
   const rows = await db.all<{ id: FolderId }>(
-    `SELECT f.id FROM (SELECT rank, folders FROM bookmarks ORDER BY rank DESC LIMIT 200) b, json_each(b.folders)
+    `SELECT f.id FROM (SELECT modified, folders FROM bookmarks ORDER BY modified DESC LIMIT 200) b, json_each(b.folders)
      CROSS JOIN folders f ON f.id = value WHERE state = 'alive' AND access <> 'sharedReadOnly'
-     GROUP BY f.id ORDER BY max(rank) DESC LIMIT ?`,
+     GROUP BY f.id ORDER BY max(modified) DESC LIMIT ?`,
     [limit],
   );
   return idsOf(rows);
@@ -40,6 +41,7 @@ function parentsFirst(folders: Folder[]): Folder[] {
     ordered.push(folder);
     for (const child of children.get(folder.id) ?? []) {
       child.depth = folder.depth + 1;
+      if (folder.access !== 'own') child.isShareRoot = false;
       stack.push(child);
     }
   }

@@ -6,11 +6,10 @@ export function siteQueries(db: Database): SiteQueries {
   return {
     list: ({ containing = '', limit }) =>
       db.read((reader) =>
-        reader.all<Site>(
-          `SELECT site AS name, count(*) AS count FROM bookmarks WHERE site <> '' AND instr(site, ?)
-           GROUP BY site ORDER BY count DESC, site LIMIT ?`,
-          [containing.toLowerCase(), limit],
-        ),
+        reader.all<Site>('SELECT name, count FROM sites WHERE instr(name, ?) ORDER BY count DESC, name LIMIT ?', [
+          containing.toLowerCase(),
+          limit,
+        ]),
       ),
   };
 }

@@ -30,19 +30,16 @@ export function trashQueries(db: Database): TrashQueries {
       return rows.map(({ id, content }) => ({ id, ...(JSON.parse(content) as BookmarkContent) }));
     },
     findByUrl: (url) => db.read((reader) => readTrashedByUrl(reader, url)),
-    folders: () =>
-      db.read(async (reader) =>
-        reader.all(
-          `SELECT f.id, f.title FROM folders f LEFT JOIN folders parent ON parent.id = f.parent_id
+    folders: () => db.read(trashedFolders),
+  };
+}
+
+export async function trashedFolders(reader: Reader): ReturnType<TrashQueries['folders']> {
+  return reader.all(
+    `SELECT f.id, f.title FROM folders f LEFT JOIN folders parent ON parent.id = f.parent_id
            WHERE f.state IN ('deleting', 'trashed') AND coalesce(parent.state, 'alive') IN ('alive', 'gone')
              AND f.access = 'own' AND f.id NOT IN (SELECT value FROM json_each(?))
            ORDER BY f.title_key`,
-          [
-            JSON.stringify(
-              (await folderOps(reader)).flatMap(({ op, target }) => (op.kind === 'purgeFolder' ? target : [])),
-            ),
-          ],
-        ),
-      ),
-  };
+    [JSON.stringify((await folderOps(reader)).flatMap(({ op, target }) => (op.kind === 'purgeFolder' ? target : [])))],
+  );
 }

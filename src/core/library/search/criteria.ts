@@ -1,55 +1,67 @@
+import { ROOT_FOLDER, type BookmarkQuery, type Filter, type Flag } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
-import { idsOf } from '@/core/db/lists';
+import { readList } from '@/core/db/lists';
+import { siteOf } from '@/core/links/duplicateKey';
 import { fold } from '@/core/text/fold';
-import { BROKEN, folderLabel, tagLabel, UNTAGGED } from '../labels';
-import { ROOT_FOLDER, type Filter, type FolderId } from '@/core/bookmark/model';
-import type { SearchTerm } from '../searchQuery';
+import { BROKEN, directlyInLabel, folderLabel, IS_TAG, tagLabel, UNFILED, UNTAGGED } from '../labels';
+import { parseSearch, type SearchTerm } from '../searchQuery';
+import { addedBetween, containing, duplicated, labelled, onSite, underSite, type Criteria, type IdSet } from './idSets';
 
-/** One thing that a bookmark must have or, when negated, must not have. */
-export type Criterion = { negated: boolean } & (
-  | { kind: 'labels'; anyOf: string[] }
-  | { kind: 'text'; text: string }
-  | { kind: 'site'; site: string }
-  | { kind: 'duplicate' }
-  | { kind: 'exactSite'; site: string }
-  | { kind: 'directlyIn'; id: FolderId }
-  | { kind: 'addedBefore'; seconds: number }
-);
+const FLAGGED: Record<Flag, IdSet> = {
+  unfiled: labelled([UNFILED]),
+  untagged: labelled([UNTAGGED]),
+  broken: labelled([BROKEN]),
+  duplicate: duplicated,
+};
 
-export async function criteriaOf(db: Reader, terms: readonly SearchTerm[], filter: Filter = {}): Promise<Criterion[]> {
-  const { folderId, withoutSubfolders, tags = [], site, flags = [] } = filter;
-  const criteria: Criterion[] = [];
-  for (const name of tags) criteria.push({ kind: 'labels', anyOf: [tagLabel(name)], negated: false });
-  if (folderId) criteria.push({ kind: 'labels', anyOf: [folderLabel(folderId)], negated: false });
-  if (folderId !== undefined && withoutSubfolders) criteria.push({ kind: 'directlyIn', id: folderId, negated: false });
-  if (site !== undefined) criteria.push({ kind: 'exactSite', site, negated: false });
-  for (const value of flags) criteria.push(await criterionOf(db, { kind: 'is', value, negated: false }));
-  for (const term of terms) criteria.push(await criterionOf(db, term));
-  return criteria;
+export const criteriaOfQuery = (db: Reader, { search = '', filter }: BookmarkQuery): Promise<Criteria> =>
+  criteriaOf(db, parseSearch(search).terms, filter);
+
+export async function criteriaOf(db: Reader, terms: readonly SearchTerm[], filter: Filter = {}): Promise<Criteria> {
+  const texts: string[] = [];
+  const narrowing = setsOfFilter(filter);
+  const excluded: IdSet[] = [];
+  let [from, before] = [Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER];
+  for (const term of terms) {
+    if (term.kind === 'text' && !term.negated) texts.push(term.value);
+    else if (!('seconds' in term)) (term.negated ? excluded : narrowing).push(...(await setsOfTerm(db, term)));
+    else if ((term.kind === 'before') !== term.negated) before = Math.min(before, term.seconds);
+    else from = Math.max(from, term.seconds);
+  }
+  if (terms.some((term) => 'seconds' in term)) narrowing.push(addedBetween(from, before));
+  return { required: [...containing(texts), ...narrowing], excluded };
 }
 
-async function criterionOf(db: Reader, term: SearchTerm): Promise<Criterion> {
-  const { kind, value, negated } = term;
+function setsOfFilter({ folderId, withoutSubfolders, tags = [], site, flags = [] }: Filter): IdSet[] {
+  const labels = tags.map(tagLabel);
+  if (folderId) labels.push(withoutSubfolders ? directlyInLabel(folderId) : folderLabel(folderId));
+  if (folderId === ROOT_FOLDER && withoutSubfolders) labels.push(UNFILED);
+  return [
+    ...labels.map((label) => labelled([label])),
+    ...flags.map((flag) => FLAGGED[flag]),
+    ...(site === undefined ? [] : [onSite(site)]),
+  ];
+}
+
+async function setsOfTerm(db: Reader, { kind, value }: Exclude<SearchTerm, { seconds: number }>): Promise<IdSet[]> {
   switch (kind) {
     case 'text':
-      return { kind, text: value, negated };
+      return containing([value]);
     case 'site':
-      return { kind, site: value.toLowerCase().replace(/^(https?:\/\/)?(www\.)?\.?|\/.*$/g, ''), negated };
+      return [underSite(typedSite(value))];
     case 'tag':
-      return { kind: 'labels', anyOf: [tagLabel(value)], negated };
+      return [labelled(await readList(db, 'label', `label_counts WHERE ${IS_TAG} AND folded = ?`, [fold(value)]))];
     case 'folder':
-      return { kind: 'labels', anyOf: (await foldersNamed(db, value)).map(folderLabel), negated };
-    case 'before':
-    case 'after':
-      return { kind: 'addedBefore', seconds: term.seconds, negated: negated !== (kind === 'after') };
+      return [
+        labelled((await readList<number>(db, 'id', 'folders WHERE title_key = ?', [fold(value)])).map(folderLabel)),
+      ];
     case 'is':
-      if (value === 'unfiled') return { kind: 'directlyIn', id: ROOT_FOLDER, negated };
-      if (value === 'duplicate') return { kind: 'duplicate', negated };
-      return { kind: 'labels', anyOf: [value === 'broken' ? BROKEN : UNTAGGED], negated };
+      return [FLAGGED[value]];
   }
 }
 
-async function foldersNamed(db: Reader, name: string): Promise<FolderId[]> {
-  const rows = await db.all<{ id: FolderId }>('SELECT id FROM folders WHERE title_key = ?', [fold(name)]);
-  return idsOf(rows);
+/** As `Bookmark.site` would spell it, whether it was typed as an address, in punycode or in its own letters. */
+function typedSite(typed: string): string {
+  const host = typed.toLowerCase().replace(/^(https?:\/\/)?\*?\.?|\.?([/?#].*)?$/g, '');
+  return siteOf(`https://${host}/`) || host;
 }

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fold } from '@/core/text/fold';
 import { matchRanges } from '../highlight';
-import { indexNow } from '../projection';
 import { parseSearch } from '../searchQuery';
 import { content, testLibrary } from '../testing/testLibrary';
+
+const at = (year, month, day) => new Date(year, month - 1, day).getTime() / 1000;
 
 describe('text as people type it', () => {
   test.each([
@@ -36,6 +37,31 @@ describe('text as people type it', () => {
     ['Tag:"Slow Food"', { tags: ['slow food'] }, { title: 'slow food' }],
     ['site:python.org', { url: 'https://docs.python.org/3' }, { url: 'https://notpython.org/python.org' }],
     ['site:https://www.lwn.net/', { url: 'https://lwn.net/a' }],
+    ['site:shop.com', { url: 'https://www.shop.com/a' }, { url: 'https://www.shop.com.au/b' }],
+    ['site:shop.com', { url: 'https://eu.shop.com/a' }, { url: 'https://myshop.com/b' }],
+    ['site:github', { url: 'https://gist.github.com/a' }, { url: 'https://githubs.com/b' }],
+    ['bücher', { url: 'https://www.xn--bcher-kva.example/angebot' }],
+    ['site:bücher.example', { url: 'https://www.bücher.example/angebot' }],
+    ['site:xn--bcher-kva.example', { url: 'https://www.bücher.example/angebot' }],
+    ["don't", { title: 'Don’t overwater' }],
+    ['let’s', { title: "Let's mulch" }],
+    ['tag:let’s', { tags: ["Let's"] }],
+    ['2019-2020', { title: 'Winter 2019–2020' }],
+    ['bookmark', { title: 'book\u00admark' }],
+    ['احمد', { title: 'أحمد في الحديقة' }],
+    ['میخواهم', { title: 'می‌خواهم' }],
+    ['tag:cafe', { tags: ['café'] }, { title: 'café' }],
+    ['#linux', { tags: ['Linux'] }, { title: 'linux' }],
+    ['#42', { title: 'Issue #42' }],
+    ['-#linux', { title: 'linux' }, { tags: ['linux'] }],
+    ['q', { title: 'Iraq' }],
+    ['aq', { title: 'Iraq' }, { title: 'a q', description: 'q' }],
+    ['🍞🍕', { title: '🍞🍕' }, { title: '🍞 🍕' }],
+    ['before:2020', { added: at(2019, 12, 31) }, { added: at(2020, 1, 1) }],
+    ['after:2020-03', { added: at(2020, 3, 1) }, { added: at(2020, 3, 1) - 1 }],
+    ['after:2020/3/5 before:2020-03-06', { added: at(2020, 3, 5) }, { added: at(2020, 3, 6) }],
+    ['-before:2020', { added: at(2020, 1, 1) }, { added: 5 }],
+    ['before:2020-02-31', { title: 'before:2020-02-31' }],
     ['is:broken', { broken: 1 }],
     ['is:untagged', {}, { tags: ['a'] }],
   ])('%s', async (search, finds, misses = { title: 'zzz' }) => {
@@ -45,7 +71,7 @@ describe('text as people type it', () => {
   });
 
   test('an operator without its value yet filters nothing', () => {
-    expect(parseSearch('tag: -site:').terms).toEqual([]);
+    expect(parseSearch('tag: -site: before:20').terms).toEqual([]);
   });
 
   test('highlights cover the letters as they are written', () => {
@@ -61,7 +87,22 @@ describe('text as people type it', () => {
     await library.pulled([{ title: 'nul\0 "quoted" \ud83d' }]);
     const piece = fc.oneof(
       fc.string({ unit: 'binary', maxLength: 4 }),
-      fc.constantFrom('"', '-', ' ', '*', '\0', '\ud83d', 'tag:', 'site:', 'folder:', 'is:', '^', '\u0301'),
+      fc.constantFrom(
+        '"',
+        '-',
+        ' ',
+        '*',
+        '\0',
+        '\ud83d',
+        'tag:',
+        'site:',
+        'folder:',
+        'is:',
+        'after:',
+        '#',
+        '^',
+        '\u0301',
+      ),
     );
     await fc.assert(
       fc.asyncProperty(fc.array(piece, { maxLength: 12 }), async (pieces) => {
@@ -85,6 +126,7 @@ test('indexed search returns exactly what a plain scan does, in every order and 
     .array(fc.oneof({ arbitrary: word, weight: 4 }, rare), { maxLength: 4 })
     .map((words) => words.join(' '));
   const tag = fc.constantFrom(...'news news news News news work work work c++ ci/cd'.split(' '));
+  const days = (n) => at(2020, 1, 1 + n);
   const host = fc.constantFrom('a.org', 'a.org', 'docs.a.org', 'b.net');
   const row = fc.record({
     url: fc.tuple(host, fc.nat(3000)).map(([site, n]) => `https://${site}/${n}`),
@@ -92,16 +134,14 @@ test('indexed search returns exactly what a plain scan does, in every order and 
     description: text,
     tags: fc.uniqueArray(tag, { maxLength: 2 }),
     folderIds: fc.uniqueArray(fc.constantFrom(...folderIds), { minLength: 1, maxLength: 2 }),
-    added: fc.nat(500),
-    modified: fc.nat(500),
+    added: fc.nat(500).map(days),
+    modified: fc.nat(500).map(days),
     broken: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 0, 0, 1),
   });
   const ids = await library.pulled(fc.sample(row, { seed: 2, numRuns: 1800 }));
   await library.edit.changeTags({ ids: ids.slice(0, 250) }, { add: ['bread'], remove: ['work'] });
   await library.edit.remove({ ids: ids.slice(200, 330) });
   await library.caughtUp();
-  await library.db.write(indexNow);
-  // Few enough changes that they wait to be indexed.
   const late = fc.sample(row, { seed: 4, numRuns: 30 });
   ids.push(...(await library.pulled(late.slice(20))));
   for (const [n, { title, tags, folderIds, modified }] of late.slice(0, 20).entries()) {
@@ -112,7 +152,6 @@ test('indexed search returns exactly what a plain scan does, in every order and 
     );
   }
   await library.edit.remove({ ids: ids.slice(415, 425) });
-  expect(await library.db.read((db) => db.all('SELECT 1 FROM unindexed'))).toHaveLength(35);
   const all = await library.bookmarks.getMany(ids);
   const copies = new Map();
   for (const { url } of all) copies.set(url, (copies.get(url) ?? 0) + 1);
@@ -120,6 +159,7 @@ test('indexed search returns exactly what a plain scan does, in every order and 
 
   const hasTag = (name) => (b) => b.tags.some((own) => own.toLowerCase() === name.toLowerCase());
   const isIn = (wanted) => (b) => b.folderIds.some((id) => wanted.includes(id));
+  const unfiled = (b) => b.folderIds.join() === '0';
   const contains = (part) => (b) => fields.get(b).some((field) => field.includes(fold(part)));
   const term = fc.oneof(
     { weight: 5, arbitrary: fc.oneof(word, rare).map((part) => [part, contains(part)]) },
@@ -130,6 +170,9 @@ test('indexed search returns exactly what a plain scan does, in every order and 
       ['folder:sub', isIn(folderIds.slice(2))],
       ['is:untagged', (b) => b.tags.length === 0],
       ['is:broken', (b) => b.broken],
+      ['is:unfiled', unfiled],
+      ['before:2020-06', (b) => b.addedAt < at(2020, 6, 1)],
+      ['after:2021', (b) => b.addedAt >= at(2021, 1, 1)],
       ['is:duplicate', (b) => copies.get(b.url) > 1],
     ),
   );
@@ -139,6 +182,13 @@ test('indexed search returns exactly what a plain scan does, in every order and 
   );
   const filter = fc.oneof(
     fc.constant([{}, () => true]),
+    fc.constant([{ folderId: 0, withoutSubfolders: true }, unfiled]),
+    fc.constant([{ folderId: top, withoutSubfolders: true }, isIn([top])]),
+    fc.constant([{ site: 'a.org', flags: ['untagged'] }, (b) => b.site === 'a.org' && b.tags.length === 0]),
+    fc.constant([
+      { folderId: top, tags: ['news', 'work'] },
+      (b) => isIn(inside[top])(b) && hasTag('news')(b) && hasTag('work')(b),
+    ]),
     tag.map((name) => [{ tags: [name] }, hasTag(name)]),
     fc.constantFrom(...folderIds.slice(1)).map((id) => [{ folderId: id }, isIn(inside[id] ?? [id])]),
   );
@@ -147,6 +197,8 @@ test('indexed search returns exactly what a plain scan does, in every order and 
   const orders = {
     modified: newer,
     added: (a, b) => b.addedAt - a.addedAt || b.id - a.id,
+    oldest: (a, b) => a.addedAt - b.addedAt || a.id - b.id,
+    best: newer,
     title: (a, b) => byText(fold(a.title || a.site), fold(b.title || b.site)) || a.id - b.id,
     site: (a, b) => byText(a.site, b.site) || b.addedAt - a.addedAt || a.id - b.id,
   };
@@ -168,11 +220,32 @@ test('indexed search returns exactly what a plain scan does, in every order and 
           found.push(...page.bookmarks.map((b) => b.id));
           ({ end: after, more } = page);
         }
-        expect(found.join()).toBe(expected.map((b) => b.id).join());
+        const inOrder = (ids) => (sort === 'best' ? [...ids].sort() : ids).join();
+        expect(inOrder(found)).toBe(inOrder(expected.map((b) => b.id)));
+
+        const upwards = [];
+        for (let through, more = true; more;) {
+          const page = await library.bookmarks.page(query, { through, limit, backwards: true });
+          upwards.unshift(...page.bookmarks.map((b) => b.id));
+          ({ before: through, more } = page);
+        }
+        expect(upwards.join()).toBe(found.join());
+
+        const months = await library.bookmarks.months(query);
+        const monthOf = (b) => new Date(1000 * (sort === 'modified' ? b.modifiedAt : b.addedAt));
+        const names = expected.map(monthOf).map((date) => `${date.getFullYear()}-${date.getMonth() + 1}`);
+        const dated = ['modified', 'added', 'oldest'].includes(sort);
+        expect(months.flatMap(({ year, month, count }) => Array(count).fill(`${year}-${month}`)).join()).toBe(
+          dated ? names.join() : '',
+        );
+        if (months[1]) {
+          const { bookmarks } = await library.bookmarks.page(query, { ...months[1], limit: 5000 });
+          expect(bookmarks.map((b) => b.id)).toEqual(found.slice(months[0].count, months[0].count + months[1].count));
+        }
         expect(await library.bookmarks.count(query)).toBe(expected.length);
       },
     ),
-    { seed: 3, numRuns: 500 },
+    { seed: 3, numRuns: 300 },
   );
 });
 

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Sort } from '@/core';
 import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { IconButton, ListRow, Sheet } from '@/ui';
 
@@ -9,7 +8,7 @@ export function SortButton(): ReactNode {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const current = usePreferences((preferences) => preferences.sort);
-  const sorts: { sort: Sort; title: string; value: string }[] = [
+  const sorts: { sort: typeof current; title: string; value: string }[] = [
     { sort: 'modified', title: t`Modified`, value: t`Newest first` },
     { sort: 'added', title: t`Added`, value: t`Newest first` },
     { sort: 'oldest', title: t`Oldest first`, value: t`By date saved` },
