@@ -4,6 +4,7 @@ export * from './bookmark';
 export * from './images';
 export * from './library';
 export * from './links';
+export * from './log';
 export type * from './outbox/ops';
 export * from './ports';
 export * from './sync';

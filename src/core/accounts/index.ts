@@ -3,4 +3,3 @@ export * from './proxyHeaders';
 export { createSession } from './session';
 export { FIRST_ACCOUNT } from './vault';
 export { parseServerAddress, type ServerAddressProblem } from './serverAddress';
-export * from '@/core/log';

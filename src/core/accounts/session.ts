@@ -123,7 +123,7 @@ export function createSession(ports: Ports, log: Log, device: DeviceData): Sessi
       inTurn(async () => {
         const account = accounts.get(id);
         // One that was not running syncs as it starts.
-        void account?.running()?.workspace.sync.syncNow();
+        void account?.running()?.workspace.sync.syncLightly();
         if (account) await show(account);
       }),
     async workspaceOf(id) {

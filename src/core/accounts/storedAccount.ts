@@ -96,7 +96,7 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
 
   function assemble(database: Database, first: Login): NonNullable<typeof running> {
     const server = createServer(ports.http, () => login ?? first, rememberRefusal);
-    const assembled = createWorkspace(ports, database, server, id, accountOf(first));
+    const assembled = createWorkspace(ports, log, database, server, id, accountOf(first));
     const { sync } = assembled.workspace;
     const unsubscribe = sync.subscribe(() => {
       const { trouble, parked } = sync.status();

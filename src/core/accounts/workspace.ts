@@ -2,6 +2,7 @@ import { createArticles } from '@/core/articles/articles';
 import { createIcons } from '@/core/images/icons';
 import { createLibrary } from '@/core/library/library';
 import { fetchTitle } from '@/core/pages/fetchTitle';
+import type { Log } from '@/core/log';
 import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
@@ -18,6 +19,7 @@ export interface RunningWorkspace {
 
 export function createWorkspace(
   ports: Ports,
+  log: Log,
   db: Database,
   server: Server,
   accountId: AccountId,
@@ -26,7 +28,7 @@ export function createWorkspace(
   const { http, clock, network } = ports;
   const library = createLibrary(db, clock);
   const articles = createArticles({ db, library, http, clock, network });
-  const sync = createSync({ db, server, clock, network, userId: account.userId });
+  const sync = createSync({ db, server, clock, network, log, userId: account.userId });
   let started = false;
   return {
     workspace: {

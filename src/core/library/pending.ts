@@ -19,8 +19,6 @@ import { markAllStale, refreshBookmarks, refreshFolders } from './projection';
 import { readLineage } from './projection/placement';
 import { findBlockers } from './waiting';
 
-export const countPending = countOps;
-
 export function createPendingChanges(db: Database): PendingChanges {
   return {
     count: () => db.read(countOps).then(({ total, parked }) => ({ total, parked })),

@@ -3,9 +3,11 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import type { BlockedReason } from '@/core';
-import { session } from '@/features/account/session';
+import { AccountOptions } from '@/features/account/AccountOptions';
+import { session, useOverview } from '@/features/account/session';
 import { FAULT_TEXT } from '@/features/log/faultText';
-import { Button, confirm, EmptyState, Screen, showToast } from '@/ui';
+import { LogSheet } from '@/features/log/LogSheet';
+import { Button, Card, confirm, IconButton, SectionLabel, EmptyState, Screen, showToast } from '@/ui';
 
 const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: MessageDescriptor }> = {
   secretsUnreadable: {
@@ -31,6 +33,8 @@ const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: Me
 export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode {
   const { t } = useLingui();
   const [retrying, setRetrying] = useState(false);
+  const [showsLog, setShowsLog] = useState(false);
+  const hasSeveral = useOverview(({ accounts }) => accounts.length > 1);
   const { title, advice } = EXPLANATIONS[reason];
 
   async function retry(): Promise<void> {
@@ -43,7 +47,7 @@ export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode 
   async function startOver(): Promise<void> {
     const sure = await confirm({
       title: t`Erase and start over?`,
-      message: t`This signs you out and erases the copy on this phone. Changes that never reached your server are lost for good.`,
+      message: t`This signs you out of this account and erases its copy on this phone. Changes that never reached your server are lost for good.`,
       confirmLabel: t`Erase`,
       destructive: true,
     });
@@ -54,6 +58,7 @@ export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode 
     <Screen
       scroll
       title={t`Can't open your bookmarks`}
+      actions={<IconButton icon="text-box-outline" label={t`Log`} onPress={() => setShowsLog(true)} />}
       footer={
         <>
           <Button label={t`Try again`} busy={retrying} onPress={retry} />
@@ -62,6 +67,15 @@ export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode 
       }
     >
       <EmptyState icon="database-alert-outline" title={t(title)} message={t(advice)} />
+      {hasSeveral && (
+        <>
+          <SectionLabel>{t`Accounts`}</SectionLabel>
+          <Card>
+            <AccountOptions />
+          </Card>
+        </>
+      )}
+      {showsLog && <LogSheet onDismiss={() => setShowsLog(false)} />}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  Connect: undefined;
+  Connect: { adding: true } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Save:
     { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | { folderId?: FolderId } | undefined;

@@ -22,11 +22,12 @@ const ROOM_ABOVE_FAILURE = 140;
 const rowsOf = (headers: Record<string, string> = {}): HeaderRow[] =>
   Object.entries(headers).map(([name, value]) => ({ name, value }));
 
-export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
+export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): ReactNode {
   const { t } = useLingui();
   const state = useSession();
   const [workspace] = useState(state.kind === 'connected' ? state.workspace : null);
-  const account = workspace?.account;
+  const returning = route.params?.adding ? null : workspace;
+  const account = returning?.account;
   const { step, target } = useSignIn();
   const [editedAddress, setTyped] = useState<string>();
   const typed = editedAddress ?? target?.serverUrl ?? account?.serverUrl ?? defaultServer;
@@ -55,17 +56,17 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
     if (!address.ok || headers.some((_, index) => headerProblem(headers, index))) return;
     Keyboard.dismiss();
     setTyped(typed);
-    const accountId = workspace?.accountId ?? null;
+    const accountId = returning?.accountId ?? null;
     const connected = await startSignIn({ serverUrl: address.value, headers: headersOf(headers), accountId });
     // Another account has a navigator of its own.
-    if (connected && session.overview().shownId === accountId) navigation.goBack();
+    if (connected && session.overview().shownId === workspace?.accountId) navigation.goBack();
   }
 
   return (
     <Screen
       scroll
       scrollRef={scroller}
-      {...(account && { title: t`Reconnect`, onBack: navigation.goBack })}
+      {...(workspace && { title: account ? t`Reconnect` : t`Add account`, onBack: navigation.goBack })}
       footer={
         editing ? (
           <Button label={t`Connect`} onPress={submit} />
@@ -80,6 +81,10 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
       {name ? (
         <Text tone="secondaryText">
           <Trans>Sign in again as {name}. Your bookmarks and pending changes stay on this phone.</Trans>
+        </Text>
+      ) : workspace ? (
+        <Text tone="secondaryText">
+          {t`Each account keeps its own bookmarks on this phone. For a second user of the same server, sign out of Nextcloud in your browser first.`}
         </Text>
       ) : (
         <Hero />

@@ -15,7 +15,8 @@ let justShared: Share | undefined;
 
 function store(shares: Share[]): void {
   useShares.setState({ shares });
-  preferences.set(STORED_AS, JSON.stringify(shares));
+  if (shares.length > 0) preferences.set(STORED_AS, JSON.stringify(shares));
+  else preferences.remove(STORED_AS);
 }
 
 /** Takes shares in whatever the app shows, locked or not connected. */
@@ -38,6 +39,8 @@ export function collectShares(): () => void {
 export function forgetShare(share: Share): void {
   store(useShares.getState().shares.filter((other) => other !== share));
 }
+
+export const forgetAllShares = (): void => store([]);
 
 /** Call it once the share is saved. On Android it goes back to the app that shared, showing `message` over it. */
 export function finishShare(share: Share, message: string): void {

@@ -2,6 +2,9 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { AccountOptions } from '@/features/account/AccountOptions';
+import { useOverview } from '@/features/account/session';
+import { UnrevokedNotices } from '@/features/account/UnrevokedNotices';
 import { setPreferences, usePreferences, type Preferences } from '@/features/common/preferences';
 import type { ScreenProps } from '@/features/common/routes';
 import { ListRow, Screen, type IconName } from '@/ui';
@@ -26,10 +29,21 @@ const THEMES: [Preferences['theme'], IconName, MessageDescriptor][] = [
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useLingui();
   const { theme, openExternally } = usePreferences();
+  const hasSeveral = useOverview(({ accounts }) => accounts.length > 1);
   const reconnect = (): void => navigation.navigate('Connect');
   return (
     <Screen scroll title={t`Settings`} onBack={navigation.goBack}>
+      <UnrevokedNotices />
       <AccountCard onPending={() => navigation.navigate('Pending')} onReconnect={reconnect} />
+      <Group title={t`Accounts`}>
+        {hasSeveral && <AccountOptions />}
+        <ListRow
+          kind="link"
+          icon="account-plus-outline"
+          title={t`Add account`}
+          onPress={() => navigation.navigate('Connect', { adding: true })}
+        />
+      </Group>
       <Group title={t`Library`}>
         {LIBRARY_SCREENS.map(([route, icon, title]) => (
           <ListRow key={route} kind="link" icon={icon} title={t(title)} onPress={() => navigation.navigate(route)} />
@@ -69,7 +83,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         />
         <LogRow />
       </Group>
-      <Group title={t`Account`}>
+      <Group title={t`This account`}>
         <ListRow
           kind="link"
           icon="key-outline"

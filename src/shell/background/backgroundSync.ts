@@ -1,4 +1,3 @@
-import type { Sync } from '@/core';
 import { onPresenceChange } from '@/device/app/appState';
 import { defineBackgroundTask, scheduleBackgroundTask } from '@/device/app/backgroundTask';
 import { forgetSharedFiles } from '@/device/storage/files';
@@ -11,30 +10,25 @@ export function startBackgroundSync(): void {
   forgetSharedFiles();
   forgetSiteData();
 
-  let sync: Sync | undefined;
-  let stopFollowing: (() => void) | undefined;
   let isScheduled: boolean | undefined;
-
-  function schedule() {
-    const status = sync?.status();
-    const isNeeded = status !== undefined && status.pending > 0 && status.activity !== 'revoked';
-    if (isNeeded !== isScheduled) scheduleBackgroundTask(isNeeded);
-    isScheduled = isNeeded;
-  }
-
   session.subscribe(() => {
-    const state = session.state();
-    stopFollowing?.();
-    sync = state.kind === 'connected' ? state.workspace.sync : undefined;
-    stopFollowing = sync?.subscribe(schedule);
-    if (state.kind === 'signedOut' || (sync?.status().pending ?? 0) > 0) schedule();
+    const { accounts } = session.overview();
+    const isNeeded = accounts.some(({ pending, trouble }) => !!pending && !trouble);
+    // A blocked account may open later: secure storage is unreadable before an iPhone's first unlock.
+    const isUnknown =
+      session.state().kind === 'opening' ||
+      accounts.some(({ pending, trouble }) => pending === null || trouble === 'blocked');
+    if (isNeeded === isScheduled || (!isNeeded && isUnknown)) return;
+    isScheduled = isNeeded;
+    scheduleBackgroundTask(isNeeded);
   });
 
   let wasAway = false;
   onPresenceChange((presence) => {
-    if (presence === 'active' && wasAway) void sync?.syncLightly();
+    const state = session.state();
+    if (presence === 'active' && wasAway && state.kind === 'connected') void state.workspace.sync.syncLightly();
     // Android holds timers back from here on, so a push must not wait for one.
-    if (presence === 'background') void sync?.sendPending();
+    if (presence === 'background') void session.sendPending();
     if (presence !== 'inactive') wasAway = presence === 'background';
   });
 }
