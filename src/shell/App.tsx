@@ -11,13 +11,16 @@ import { PreparingScreen } from '@/features/blocked/PreparingScreen';
 import { resumeSignIn } from '@/features/connect/signIn';
 import { SignInSheets } from '@/features/connect/SignInSheets';
 import { usePreferences } from '@/features/common/preferences';
+import { log } from '@/features/log/log';
 import { session, useSession } from '@/features/account/session';
 import { WorkspaceProvider } from '@/features/account/workspace';
-import { CrashGuard, OverlayHost, PAPER_THEMES, Screen, ThemeRoot } from '@/ui';
+import { CrashGuard, OnCrash, OverlayHost, PAPER_THEMES, Screen, ThemeRoot } from '@/ui';
 import { LockGate } from './lock/LockGate';
 import { Navigation } from './Navigation';
 
 activateLanguage(deviceLanguages());
+
+const logCrash = (error: unknown): void => void log.failure('drawing', error);
 
 export function App(): ReactNode {
   const theme = usePreferences((preferences) => preferences.theme);
@@ -33,11 +36,13 @@ export function App(): ReactNode {
   return (
     <I18nProvider i18n={i18n}>
       <ThemeRoot scheme={scheme}>
-        <CrashGuard frame={(message) => <Screen scroll>{message}</Screen>}>
-          <LockGate>
-            <Content />
-          </LockGate>
-        </CrashGuard>
+        <OnCrash value={logCrash}>
+          <CrashGuard frame={(message) => <Screen scroll>{message}</Screen>}>
+            <LockGate>
+              <Content />
+            </LockGate>
+          </CrashGuard>
+        </OnCrash>
       </ThemeRoot>
     </I18nProvider>
   );

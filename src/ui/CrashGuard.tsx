@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -12,10 +12,14 @@ interface CrashGuardProps {
   children: ReactNode;
 }
 
+/** Told of each error that a guard catches. */
+export const OnCrash = createContext<((error: unknown) => void) | undefined>(undefined);
+
 /** React removes the whole app when drawing throws. This keeps the loss to its children, and offers them again. */
 export function CrashGuard({ onClose, frame = (message) => message, children }: CrashGuardProps): ReactNode {
   return (
     <ErrorBoundary
+      onError={use(OnCrash)}
       fallbackRender={({ resetErrorBoundary }) => frame(<Crashed onRetry={resetErrorBoundary} onClose={onClose} />)}
     >
       {children}

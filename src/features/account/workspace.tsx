@@ -1,8 +1,9 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { SyncStatus, Topic, Workspace } from '@/core';
 import { watchLibrary } from '@/features/common/watchLibrary';
 import { log } from '@/features/log/log';
+import { OverlayProviders } from '@/ui';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,11 +37,19 @@ export function WorkspaceProvider({
       client.invalidateQueries({ predicate: ({ meta }) => !!meta?.topics.some((topic) => changed.has(topic)) }),
     );
   }, [client, library, sync]);
-  return (
-    <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
-    </WorkspaceContext>
+  const provide = useCallback(
+    function provide(content: ReactNode): ReactNode {
+      return (
+        <WorkspaceContext value={workspace}>
+          <QueryClientProvider client={client}>
+            <OverlayProviders value={provide}>{content}</OverlayProviders>
+          </QueryClientProvider>
+        </WorkspaceContext>
+      );
+    },
+    [client, workspace],
   );
+  return provide(children);
 }
 
 /** For the screens that exist only while an account is connected. */

@@ -9,6 +9,7 @@ import { CrashGuard } from '../CrashGuard';
 import { DoubleTapShield } from '../DoubleTapShield';
 import { FLOATING_SHADOW, makeStyles, RADIUS } from '../theme';
 import { useBackButton } from '../useBackButton';
+import { OverlayProviders } from './context';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
 import { useRoomForToasts } from './toast';
@@ -32,11 +33,8 @@ function OpenOverlay(props: OverlayProps): ReactNode {
   const id = useId();
   useLayoutEffect(releaseFocus, []);
   useStackEntry(id);
-  return (
-    <Portal>
-      <Panel {...props} id={id} />
-    </Portal>
-  );
+  const provide = use(OverlayProviders);
+  return <Portal>{provide(<Panel {...props} id={id} />)}</Portal>;
 }
 
 function Panel({ id, label, shape, onDismiss, header, children }: OverlayProps & { id: string }): ReactNode {
