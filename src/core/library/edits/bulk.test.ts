@@ -186,3 +186,15 @@ test('an import merges into known links without overwriting, and a second one ch
   expect(await library.edit.importLinks(links)).toEqual(['unchanged', 'unchanged', 'unchanged']);
   expect(await library.ops()).toEqual(ops);
 });
+
+test('a change that is refused whole leaves the one before it to be undone', async () => {
+  const library = await testLibrary();
+  const [kept, other] = await library.pulled([{ title: 'Kept' }, { title: 'Other' }]);
+  const removal = await library.edit.remove({ ids: [kept] });
+  expect(await library.edit.mergeDuplicates(kept, [other], { title: '', description: '' })).toMatchObject({
+    changed: 0,
+    skipped: 1,
+  });
+  expect(await removal.undo()).toBe(true);
+  expect((await library.titles()).sort()).toEqual(['Kept', 'Other']);
+});

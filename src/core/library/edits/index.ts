@@ -35,8 +35,12 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
 
   const undoable = (run: Edit<Change>): Promise<Undoable> =>
     editCaughtUp(async (editing) => {
+      await editing.tx.run('SAVEPOINT undoable');
       const token = await beginUndoable(editing.tx);
-      return { ...(await run(editing)), undo: () => edit((later) => undo(later, token)) };
+      const change = await run(editing);
+      // One that was refused whole offers no Undo, so the Undo on offer must still work.
+      if (change.changed === 0 && change.skipped > 0) await editing.tx.run('ROLLBACK TO undoable');
+      return { ...change, undo: () => edit((later) => undo(later, token)) };
     });
 
   const onSelection = (selection: Selection, run: (editing: Editing, ids: BookmarkId[]) => Promise<Change>) =>
