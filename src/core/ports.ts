@@ -45,6 +45,8 @@ export interface HttpRequest {
   timeoutMs: number;
   /** Reading stops here, and the response is marked `truncated`. */
   maxBytes?: number;
+  /** The system may ask the user to allow this host, and the request is safe to repeat after that. */
+  isFirstContact?: boolean;
   signal?: AbortSignal;
 }
 

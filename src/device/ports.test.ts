@@ -6,6 +6,7 @@ import { preferences } from './storage/preferences';
 import { CONTRACTS } from './testing/contracts';
 import { startAwkwardServer } from './testing/contracts/awkwardServer';
 import { device, isAndroid } from './testing/device';
+import { AFTER_FIRST_UNLOCK_HERE } from './testing/fakeExpoModules';
 
 const { databases, http, network, secrets } = devicePorts;
 
@@ -27,7 +28,7 @@ test('the native fetch is told to use no cookie jar, no cache and no redirect', 
     method: 'GET',
     credentials: 'omit',
     redirect: 'manual',
-    headers: { 'Cache-Control': 'no-store' },
+    headers: { 'Cache-Control': 'no-store', 'User-Agent': 'Tassel' },
   });
 });
 
@@ -64,7 +65,7 @@ test('a secret that cannot be read rejects', async () => {
 if (!isAndroid) {
   test('secrets can be read while the phone is locked, and are in no backup', async () => {
     await secrets.set('a', 'b');
-    expect(device.keychain.get('a').keychainAccessible).toBe('afterFirstUnlockThisDeviceOnly');
+    expect(device.keychain.get('a').keychainAccessible).toBe(AFTER_FIRST_UNLOCK_HERE);
   });
 }
 

@@ -54,6 +54,15 @@ describe('the login flow', () => {
     expect(await app.connect(nextcloud)).toEqual({ kind: 'connected' });
   });
 
+  it.each([
+    [3, { kind: 'connected' }],
+    [600, { kind: 'failed', problem: 'accessDenied' }],
+  ])('tells a firewall that refuses %i polls from one that always will', async (times, result) => {
+    const [nextcloud, app] = [await standIn(), install()];
+    nextcloud.intercept(faults.proxyPage(403), { when: POLL, times });
+    expect(await app.connect(nextcloud)).toEqual(result);
+  });
+
   it('stops polling when cancelled', async () => {
     const [nextcloud, app, cancel] = [await standIn(), install(), new AbortController()];
     const result = await app.connect(nextcloud, { signal: cancel.signal, showApproval: () => cancel.abort() });

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import type { Clock, Ports } from '@/core/ports';
 import { exchange, jsonOf } from './exchange';
-import { LOGIN_PATH, LoginRefused, type LoginAttempt } from './loginStart';
+import { isTurnedAway, LOGIN_PATH, LoginRefused, type LoginAttempt } from './loginStart';
 import type { Credentials } from './transport';
 
 const POLL_EVERY_MS = 2000;
 export const POLL_FOR_MS = 20 * 60_000;
+/** Nextcloud's "not yet" is a 404. A firewall's refusal may pass, but not after half a minute. */
+const MAX_REFUSALS_IN_A_ROW = 15;
 
 const Granted = v.object({ loginName: v.string(), appPassword: v.string() });
 
@@ -19,6 +21,7 @@ export async function awaitApproval(
   deadline: number,
   signal: AbortSignal,
 ): Promise<Credentials | null> {
+  let refusals = 0;
   // Counting ends the wait even when the clock is set back.
   for (let polls = 0; polls < POLL_FOR_MS / POLL_EVERY_MS; polls++) {
     await pause(clock, signal);
@@ -29,10 +32,12 @@ export async function awaitApproval(
       url: `${serverUrl}${LOGIN_PATH}/poll`,
       headers: { ...headers, Accept: 'application/json', 'Content-Type': 'application/x-www-form-urlencoded' },
       body: `token=${encodeURIComponent(pollToken)}`,
-    }).then(jsonOf, () => undefined);
-    const granted = v.safeParse(Granted, reply);
+    }).catch(() => undefined);
+    const granted = v.safeParse(Granted, reply && jsonOf(reply));
     if (granted.success) return { serverUrl, headers, ...granted.output };
     if (cancelled) return null;
+    refusals = reply && isTurnedAway(reply) ? refusals + 1 : 0;
+    if (refusals === MAX_REFUSALS_IN_A_ROW) throw new LoginRefused('accessDenied');
     if (late) break;
   }
   throw new LoginRefused('expired');

@@ -31,6 +31,8 @@ const MAX_PAGE_BYTES = 200_000;
 const APP_NAME = 'Tassel';
 const APPROVAL_PATH = /(?:\/index\.php)?\/login\/v2\/flow\/[\w-]+(?:\?.*)?$/;
 
+export const isTurnedAway = ({ status }: HttpResponse): boolean => [401, 403, 407].includes(status);
+
 const Started = v.object({ poll: v.object({ token: v.string() }), login: v.pipe(v.string(), v.regex(APPROVAL_PATH)) });
 const UntrustedDomain = v.object({ code: v.literal(15) });
 
@@ -47,6 +49,7 @@ export async function startLogin(http: Http, typed: Address, signal: AbortSignal
       headers: { ...address.headers, Accept: 'application/json', 'User-Agent': APP_NAME },
       body: method === 'POST' ? '' : undefined,
       maxBytes: MAX_PAGE_BYTES,
+      isFirstContact: true,
       signal,
     });
 
@@ -58,7 +61,7 @@ export async function startLogin(http: Http, typed: Address, signal: AbortSignal
       const { login, poll } = started.output;
       return { ...address, pollToken: poll.token, approvalUrl: address.serverUrl + APPROVAL_PATH.exec(login)![0] };
     }
-    if ([401, 403, 407].includes(response.status)) throw new LoginRefused('accessDenied');
+    if (isTurnedAway(response)) throw new LoginRefused('accessDenied');
     if (response.status === 500) throw new LoginRefused('serverError');
     if (response.status === 400 && v.is(UntrustedDomain, jsonOf(await ask('GET', '/status.php')))) {
       throw new LoginRefused('untrustedDomain');

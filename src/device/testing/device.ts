@@ -19,6 +19,8 @@ function newState() {
     presence: 'active',
     /** With `isUnknown`, the system has not yet told the app. */
     network: { isConnected: true, isConnectionExpensive: false },
+    /** iOS's permission: 'allowed', 'unasked' or 'denied'. Asking makes the app inactive. */
+    localNetwork: 'allowed',
     languages: ['en-US'],
     /** 'none', 'pin' or 'biometrics'. */
     protection: 'biometrics',

@@ -5,6 +5,9 @@ import { fakeFiles } from './fakeFiles';
 import { fakeSqlite } from './fakeSqlite';
 import { fromSource, kotlinOf, nativeError, swiftOf } from './librarySource';
 
+export const AFTER_FIRST_UNLOCK_HERE = Number(
+  fromSource(swiftOf('expo-secure-store', 'SecureStoreAccessible'), /afterFirstUnlockThisDeviceOnly = (\d)/),
+);
 const AUTHENTICATION = (isAndroid ? kotlinOf : swiftOf)('expo-local-authentication', 'LocalAuthenticationModule');
 const levelOf = (name) =>
   Number(fromSource(AUTHENTICATION, new RegExp(`(?:LEVEL_|case )${name}(?:_STRONG)? = (\\d)`, 'i')));
@@ -31,7 +34,7 @@ function secureStore(process) {
   }
   const set = (value, name, options) => void device.keychain.set(name, { value, ...options });
   return {
-    ...(!isAndroid && { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly' }),
+    ...(!isAndroid && { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: AFTER_FIRST_UNLOCK_HERE }),
     getValueWithKeySync: get,
     setValueWithKeySync: set,
     getValueWithKeyAsync: inProcess(process, get),

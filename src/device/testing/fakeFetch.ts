@@ -59,6 +59,8 @@ export function fakeFetch(process) {
       if (this.isCancelled) throw new Error('Fetch request has been canceled');
       if (!device.network.isConnected) throw new Error(MESSAGES.other);
       if (new URL(url).hostname !== '127.0.0.1') throw new Error(MESSAGES.unknownHost);
+      if (device.localNetwork === 'unasked') setImmediate(() => device.setPresence('inactive'));
+      if (device.localNetwork !== 'allowed') throw new Error('The Internet connection appears to be offline.');
       return new Promise((resolve, reject) => {
         const send = url.startsWith('https:') ? secureRequest : plainRequest;
         const length = body ? { 'Content-Length': body.byteLength } : {};

@@ -64,7 +64,7 @@ export function WebPage({ ref, url, label, ...on }: WebPageProps): ReactNode {
     if (!visit.token || token !== visit.token) return;
     visit.token = '';
     const html = data.slice(token.length + address.length + 2);
-    // Android gives a PDF to the download manager, and stays on a blank page.
+    // Android stays on a blank page when the link is a file.
     if (!isWebLink(address)) on.onFailure('file');
     else if (html) on.onReadable({ url: address, html });
   }

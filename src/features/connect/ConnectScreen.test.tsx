@@ -58,3 +58,28 @@ test('a sign-in goes on after the system has ended the app behind the browser', 
   await screen.findByText('Sourdough basics');
   expect(device.callsTo('openTab')).toHaveLength(1);
 });
+
+test('every request names Tassel, so what let the login start lets the rest through', async () => {
+  const server = await startServer();
+  await connectTo(server.url);
+  await screen.findByText('Waiting for approval');
+  server.logins.approve();
+  await button('Add bookmark');
+  const agents = device.callsTo('fetch').map(([, { headers }]) => headers['User-Agent']);
+  expect(agents.length).toBeGreaterThan(2);
+  expect([...new Set(agents)]).toEqual(['Tassel']);
+});
+
+if (!isAndroid) {
+  test.each([
+    ['allowed', /Waiting for approval/],
+    ['denied', /allow Local Network for Tassel/],
+  ])('Connect waits for the prompt about the local network, which is %s', async (answer, outcome) => {
+    device.localNetwork = 'unasked';
+    await connectTo((await startServer()).url);
+    await waitFor(() => expect(device.presence).toBe('inactive'));
+    device.localNetwork = answer;
+    await happens(device.returnToApp);
+    await screen.findByText(outcome);
+  });
+}

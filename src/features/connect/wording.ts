@@ -1,5 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { Platform } from 'react-native';
 import type { ConnectProblem, HeaderProblem, ServerAddressProblem } from '@/core';
 import { FAULT_TEXT } from '@/features/log/faultText';
 
@@ -69,6 +70,12 @@ const CONNECT_PROBLEMS: Record<ConnectProblem, Explanation> = {
 };
 
 export function explain(problem: ConnectProblem, serverUrl: string): Explanation {
+  // iOS tells an app of no difference between a refused permission and a server that is off.
+  if (problem === 'unreachable' && Platform.OS === 'ios') {
+    return cantReach(
+      msg`Nothing answered. For a server at home, allow Local Network for Tassel in the phone's settings. Then check the address and port, and whether it starts with https:// or http://`,
+    );
+  }
   return problem === 'unreachable' && serverUrl.startsWith('http:')
     ? cantReach(msg`Nothing answered. Check the address and port, and that the server is running.`)
     : CONNECT_PROBLEMS[problem];
