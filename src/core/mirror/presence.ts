@@ -55,6 +55,28 @@ export async function countTags(db: Database): Promise<Map<string, number>> {
   return counts;
 }
 
+export const bookmarksTagged = (db: Reader, name: string): Promise<BookmarkId[]> =>
+  readList(
+    db,
+    'id',
+    `server_bookmarks b WHERE instr(tags, json_quote(?1)) AND ?1 IN (SELECT value FROM json_each(tags))
+       AND NOT missing AND ${IS_LISTED}`,
+    [name],
+  );
+
+export async function removeTag(
+  tx: Transaction,
+  ids: readonly BookmarkId[],
+  name: string,
+  sparedRemoteIds: readonly number[],
+): Promise<void> {
+  await tx.run(
+    `UPDATE server_bookmarks AS b SET tags = (SELECT json_group_array(value) FROM json_each(b.tags) WHERE value <> ?2)
+     WHERE id ${IN_LIST} AND remote_id NOT IN (SELECT value FROM json_each(?3))`,
+    [JSON.stringify(ids), name, JSON.stringify(sparedRemoteIds)],
+  );
+}
+
 /** Remote ids. */
 export const modifiedBetween = (db: Database, after: number, before: number): Promise<number[]> =>
   inSlices(

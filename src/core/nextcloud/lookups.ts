@@ -10,6 +10,8 @@ import type { Server } from './server';
 /** nginx and Apache refuse a request line of about 8,000 bytes. */
 const MAX_ENCODED_URL = 6000;
 const SEARCHED_PREFIX = 1000;
+/** A lookup goes through the whole library, in under half the time of a list. */
+const LOOKUP_TIMEOUT_MS = 60_000;
 
 /**
  * Never throttled. There can be several: the user's own, and those in shared folders.
@@ -19,7 +21,9 @@ export async function findByUrl(server: Server, url: string, among: 'alive' | 't
   const encoded = encodeURIComponent(url);
   const exact = encoded.length <= MAX_ENCODED_URL;
   const filter = exact ? `url=${encoded}` : `search%5B%5D=${encodeURIComponent(url.slice(0, SEARCHED_PREFIX))}`;
-  const reply = await get(server, `bookmark?page=-1&${filter}${among === 'trashed' ? '&deleted=true' : ''}`);
+  const reply = await get(server, `bookmark?page=-1&${filter}${among === 'trashed' ? '&deleted=true' : ''}`, {
+    timeoutMs: LOOKUP_TIMEOUT_MS,
+  });
   // Other clients can store addresses that the server's own parser refuses.
   if (reply.status === 400) return [];
   const rows = parseReply(List, reply).data.map((row) => parseAs(BookmarkRow, row));

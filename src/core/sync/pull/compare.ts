@@ -11,14 +11,14 @@ import {
   takeMark,
   unreadableIds,
 } from '@/core/mirror';
-import { listHasTotal, optional, tagCounts, type FolderContents, type TagCount } from '@/core/nextcloud/reads';
-import { contentsWithShares, type Contents } from '@/core/nextcloud/receivedShares';
-import { REMOTE_ROOT, UnexpectedReply } from '@/core/nextcloud/replies';
+import { listHasTotal, optional, tagCounts, type FolderContents } from '@/core/nextcloud/reads';
+import { contentsWithShares } from '@/core/nextcloud/receivedShares';
 import { together } from '@/core/support/together';
 import { endTask } from '../endTask';
-import { countKnown, downloadNewest, Findings, horizon, storePage } from './download';
+import { countKnown, downloadNewest, Findings, horizon } from './download';
 import type { Tree } from './folders';
 import { removeVanished, type MassDeletion } from './removal';
+import { findMiscounted, findMisplaced, MAX_REPAIRS, readMisplaced, repairTags } from './repair';
 import type { Run } from './run';
 
 /**
@@ -37,9 +37,6 @@ export type Outcome =
   | { kind: 'noSummary' }
   | { kind: 'beyondRepair' }
   | MassDeletion;
-
-/** Past this many listings by folder or by tag, downloading everything is quicker. */
-const MAX_REPAIRS = 12;
 
 /**
  * How often each difference has outlasted its repair, as when the server's cache is out of date. Once could be an edit
@@ -111,15 +108,13 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     if (recent.some((id) => !findings.seen.has(id) && !written.has(id))) return { kind: 'beyondRepair' };
   }
 
-  // 5. Renaming or deleting a tag changes no date either. Reading a tag's new name also mends its old one.
+  // 5. Renaming or deleting a tag changes no date either.
   let miscounted = counts ? findMiscounted(counts, await countTags(db)) : [];
   const toMend = miscounted.filter(needsRepair);
   if (counts && toMend.length > 0) {
     if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
     if (toMend.length > MAX_REPAIRS && mayDownload) return { kind: 'beyondRepair' };
-    for (const { name } of toMend.filter(({ listed }) => listed > 0).slice(0, MAX_REPAIRS)) {
-      await run.pager.read({ sortBy: 'id', filter: { tag: name } }, (page) => storePage(run, page, findings));
-    }
+    await repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark);
     miscounted = findMiscounted(counts, await countTags(db));
     const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
     if (lostTag && mayDownload) return { kind: 'mismatch' };
@@ -133,88 +128,4 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     await db.write((tx) => lastingDifferences.set(tx, [...new Map([...unchecked, ...times])]));
   if (!contents || counts === null) return { kind: 'noSummary' };
   return { kind: 'agreed', hashIsBlind: contents.leftOutShares };
-}
-
-/** A bookmark that the server's summary has in other folders than the stored state does. Ids are remote. */
-interface Misplaced {
-  id: number;
-  key: string;
-  /** Empty when the summary has it nowhere. */
-  listedIn: number[];
-}
-
-function findMisplaced(stored: FolderContents, contents: Contents | null, exempt: ReadonlySet<number>): Misplaced[] {
-  if (!contents) return [];
-  const differences = new Map<number, { left: number[]; listedIn: number[] }>();
-  const differenceOf = (id: number): { left: number[]; listedIn: number[] } =>
-    differences.get(id) ?? differences.set(id, { left: [], listedIn: [] }).get(id)!;
-
-  for (const folder of new Set([...stored.keys(), ...contents.byFolder.keys()])) {
-    if (contents.unknown.has(folder)) continue;
-    const [here, there] = [stored.get(folder), contents.byFolder.get(folder)];
-    for (const id of here ?? []) if (!there?.has(id)) differenceOf(id).left.push(folder);
-    for (const id of there ?? []) if (!here?.has(id)) differenceOf(id);
-  }
-  for (const [folder, ids] of contents.byFolder) for (const id of ids) differences.get(id)?.listedIn.push(folder);
-  return [...differences]
-    .filter(([id]) => !exempt.has(id))
-    .map(([id, { left, listedIn }]) => ({ id, listedIn, key: `${id} in ${listedIn} not ${left}` }));
-}
-
-/**
- * Reads them from the folders that list them: the summary may be stale, and asking by id for one that is gone counts
- * towards throttling. Resolves to false when downloading everything would do better.
- */
-async function readMisplaced(
-  run: Run,
-  tree: Tree,
-  { byFolder }: Contents,
-  misplaced: readonly Misplaced[],
-  findings: Findings,
-): Promise<boolean> {
-  const inTree = new Set([REMOTE_ROOT, ...idsOf(tree.folders)]);
-  const spans = new Map<number, { lowest: number; highest: number }>();
-  for (const { id, listedIn } of misplaced) {
-    const folder = listedIn.find((one) => spans.has(one)) ?? listedIn.find((one) => inTree.has(one));
-    if (folder === undefined) continue;
-    const span = spans.get(folder) ?? { lowest: id, highest: id };
-    spans.set(folder, { lowest: Math.min(span.lowest, id), highest: Math.max(span.highest, id) });
-  }
-  if (spans.size > MAX_REPAIRS) return false;
-
-  // One folder can hold the whole library, so only the stretch of it that has these ids is read.
-  for (const [folder, { lowest, highest }] of spans) {
-    const ids = [...byFolder.get(folder)!];
-    const rowsRead = ids.filter((id) => id > highest).length;
-    const firstRows = 2 * (ids.filter((id) => id >= lowest).length - rowsRead) + 8;
-    const from = { rowsRead, last: { id: highest, lastmodified: 0 } };
-    try {
-      await run.pager.read(
-        { sortBy: 'id', filter: { folder }, from, firstRows, isEnough: (last) => last.id <= lowest },
-        (page) => storePage(run, page, findings),
-      );
-    } catch (error) {
-      // The folder has gone since the tree was read. Each such refusal counts towards throttling, so no more are risked.
-      if (error instanceof UnexpectedReply && error.status === 400) return false;
-      throw error;
-    }
-  }
-  return true;
-}
-
-function findMiscounted(
-  counts: readonly TagCount[],
-  stored: ReadonlyMap<string, number>,
-): { name: string; key: string; listed: number; stored: number }[] {
-  // Rows come with such a tag split at its commas, so only a lower bound is known for each part.
-  const split = new Set(counts.flatMap(({ name }) => (name.includes(',') ? [name, ...name.split(',')] : [])));
-  const listed = new Map(counts.map(({ name, count }) => [name, count]));
-  return [...new Set([...listed.keys(), ...stored.keys()])]
-    .map((name) => ({
-      name,
-      listed: listed.get(name) ?? 0,
-      stored: Math.min(...name.split(',').map((part) => stored.get(part) ?? 0)),
-    }))
-    .filter((tag) => (split.has(tag.name) ? tag.stored < tag.listed : tag.stored !== tag.listed))
-    .map((tag) => ({ ...tag, key: `${tag.listed - tag.stored} more tagged ${tag.name}` }));
 }

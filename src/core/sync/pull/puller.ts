@@ -27,7 +27,8 @@ export interface Puller {
   /** One at a time. Pushes may run alongside. */
   pull(depth?: Depth): Promise<SyncQuestion | null>;
   answer(question: SyncQuestion, yes: boolean): Promise<void>;
-  refreshTrash(): Promise<void>;
+  /** Resolves to false if it stopped at the allowance for a metered network. */
+  refreshTrash(): Promise<boolean>;
   /** Whether the last pull that ended stopped at the allowance for a metered network. */
   waitsForWifi(): boolean;
 }
@@ -129,7 +130,10 @@ export function createPuller(context: PullContext): Puller {
     async refreshTrash() {
       const run = startRun(context, false);
       await learnAbilities(run);
-      await untilNotOvertaken(() => pullTrash(run));
+      return untilNotOvertaken(() => pullTrash(run)).then(
+        () => true,
+        (error: unknown) => (error instanceof AllowanceReached ? false : Promise.reject(error)),
+      );
     },
     waitsForWifi: () => waitsForWifi,
   };

@@ -100,7 +100,7 @@ const CHANGES: [string, boolean, (scene: Scene) => unknown][] = [
   ['a tag renamed to something odd', PART, (s) => s.web.renameTag('red', 'c++ & "c#"/ü')],
   ['a tag renamed to have a comma', PART, (s) => s.web.renameTag('red', 'x,y')],
   ['two tags merged', PART, (s) => s.web.renameTag('green', 'red')],
-  ['a tag deleted', ALL, (s) => s.web.deleteTag('red')],
+  ['a tag deleted', PART, (s) => s.web.deleteTag('red')],
   [
     'a tag deleted and its name given to another',
     ALL,

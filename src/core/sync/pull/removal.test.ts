@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readOps } from '@/core/outbox/outbox';
+import { oldestOps } from '@/core/outbox';
 import { link, oldLibrary, pulling } from './testing/pulling';
 import { rewriting } from './testing/rewriting';
 
@@ -98,7 +98,7 @@ test('queues them for upload, with their folders, when the user says no', async 
   const content = ({ id, url, title, tags, folderIds, addedAt }) => ({ id, url, title, tags, folderIds, addedAt });
   const byId = (bookmarks) => bookmarks.map(content).sort((a, b) => a.id - b.id);
   expect(byId(await phone.shown())).toEqual(byId(phone.before));
-  const ops = await phone.db.read((db) => readOps(db, 'true'));
+  const ops = await phone.db.read((db) => oldestOps(db, 100));
   expect(ops.map(({ op }) => op.title ?? op.kind)).toEqual(['Outer', 'Inner', ...Array(30).fill('createBookmark')]);
 });
 
