@@ -10,6 +10,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'native-tests/**
 const MAY_IMPORT = {
   core: [],
   locales: [],
+  sandbox: ['core/articles/jobs.ts', 'core/articles/text.ts', 'core/links', 'core/pages', 'core/text'],
   device: ['core/ports.ts', 'core/links/webAddress.ts'],
   ui: ['locales'],
   features: ['core/index.ts', 'device', 'locales', 'ui'],

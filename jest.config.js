@@ -1,3 +1,5 @@
+require('./scripts/buildSandbox.cjs').buildSandbox();
+
 const SOURCE = '\\.[jt]sx?$';
 
 const project = (platform) => {

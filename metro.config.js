@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { buildSandbox } = require('./scripts/buildSandbox.cjs');
+
+buildSandbox();
 
 const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { WALLS } from '@/core/articles/testing/walls';
 import { connectedPhone, expectAccessible, VIEWPORTS, type Phone } from './testing';
 import { pressInDialog } from './testing/steps';
 
@@ -170,4 +171,39 @@ it('resumes the download of a selection after a restart, and says why a PDF was 
   await phone.button('Close').click();
   await open(phone, 'timetable.pdf');
   await phone.see('No offline copy');
+});
+
+it('follows a link in the article view, and goes back to the article', async () => {
+  const phone = await connectedPhone();
+  const { web } = phone.nextcloud;
+  const { id } = web.add({ url: `${phone.origin}/pages/backups?linking`, title: 'With a link' });
+  web.patch(id, { html: `<p>See also <a href="/pages/sourdough">the loaf</a>. ${'Rye is dense. '.repeat(50)}</p>` });
+  await phone.page.reload();
+  await open(phone, 'With a link');
+  await phone.button('Article view').click();
+  await article(phone).getByText('the loaf').click();
+  await livePage(phone).getByText('Bread asks for four things').waitFor();
+  await phone.button('Previous page').click();
+  await article(phone).getByText('the loaf').waitFor();
+});
+
+it('marks a kept page that may be a wall, and draws formulas', async () => {
+  const phone = await connectedPhone();
+  const url = `${phone.origin}/pages/baking-with-rye`;
+  const formula = '<math display="block"><mfrac><mn>1</mn><mn>2</mn></mfrac><msup><mi>x</mi><mn>2</mn></msup></math>';
+  const body = `<title>Your choices</title><article>${formula}${WALLS.consent}</article>`;
+  await phone.context.route(url, (route) => route.fulfill({ contentType: 'text/html', body }));
+  phone.nextcloud.web.add({ url, title: 'Behind a notice' });
+  await phone.page.reload();
+  await card(phone, 'Behind a notice').getByRole('button', { name: 'More actions' }).click();
+  await phone.page.getByRole('menuitem', { name: 'Keep offline' }).click();
+  await phone.see('it may be a cookie notice');
+  await open(phone, 'Behind a notice');
+  await phone.button('Article view').click();
+  await phone.see('This may not be the article');
+  const [above, below] = await Promise.all(
+    [0, 1].map((at) => article(phone).locator('mfrac mn').nth(at).boundingBox()),
+  );
+  expect(above.y + above.height).toBeLessThanOrEqual(below.y);
+  await expectAccessible(phone);
 });

@@ -41,6 +41,17 @@ it("restores, holds and reports the place in the phone's article view, and repor
   expect(page.url()).toBe('about:blank');
 });
 
+it("starts the phone's article view at a match, without taking that for the reader's place", async () => {
+  const { page, listen, posted } = await webView();
+  const html = `${'<p>Rye</p>'.repeat(200)}<mark id="found">Spelt</mark>${'<p>Rye</p>'.repeat(200)}`;
+  await page.setContent(articlePage({ html, css: '', variables: {} }));
+  await listen();
+  await page.evaluate(articleScript(0.1, 'found'));
+  await expect.poll(() => page.evaluate('found.getBoundingClientRect().top / innerHeight')).toBeCloseTo(0.33, 1);
+  await page.evaluate('scrollTo(0, 0)');
+  await expect.poll(posted).toEqual(['{"position":0}']);
+});
+
 it('takes a snapshot of a page as it stands, without its styles, and leaves the page alone', async () => {
   const { phone, page, listen, posted } = await webView();
   await page.goto('/pages/sourdough');

@@ -9,8 +9,9 @@ import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
 const SOURCES = [
   ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
   ...['lingui.config.js', 'tsconfig.json', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
+  'scripts/buildSandbox.cjs',
 ];
-const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql/;
+const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql|sandboxScript.*\.json$/;
 const WEB = join(ROOT, 'dist/web');
 
 function filesUnder(path) {

@@ -1,6 +1,4 @@
 import * as core from '@/core';
-import { extractArticle } from '@/core/articles/extract';
-import { sanitise } from '@/core/articles/sanitise';
 import { applyOps } from '@/core/library/applyOps';
 import { fold } from '@/core/text/fold';
 import { fetchTitle } from '@/core/pages/fetchTitle';
@@ -11,7 +9,6 @@ import { createServer } from '@/core/nextcloud/transport';
 const CONTENT = { url: 'https://example.org/', title: 'Old', description: '', tags: ['Brot', 'web'], folderIds: [0] };
 const ROW = { id: 42, userId: 'demo', ...CONTENT, title: 'Grüße 🔖', folders: [-1], added: 1, lastmodified: 2 };
 const SHIFT_JIS_TITLE = [...'<title>'].map((letter) => letter.charCodeAt(0)).concat(0x93, 0xfa, 0x96, 0x7b);
-const PAGE = `<html><title>Brot</title><body><article style="color: red">${'<p>Mehl, Wasser und Salz: mehr braucht ein gutes Brot nicht.</p>'.repeat(30)}`;
 const IMPORTS = [
   '<!DOCTYPE NETSCAPE-Bookmark-file-1><DL><DT><A HREF="https://example.org/" ADD_DATE="1700000000">A &amp; B</A></DL>',
   '\ufeffURL;Title\r\nhttps://example.org/;Grüße\r\n',
@@ -56,8 +53,6 @@ export const run = async () => ({
     },
     'https://example.org/',
   ),
-  article: sanitise('<p onclick="x()">Text<script>x()</script><a href="/b">b</a></p>', CONTENT.url, () => undefined),
-  extracted: extractArticle({ url: CONTENT.url, html: PAGE }),
   imported: await Promise.all(
     IMPORTS.map((text) => core.readImportFile(new TextEncoder().encode(text), async () => undefined)),
   ),

@@ -29,5 +29,5 @@ globalThis.AbortController = class {
   signal = { aborted: false };
 };
 
-// The phones' Intl has only Collator, DateTimeFormat and NumberFormat. linkedom makes one of the last as it loads.
-globalThis.Intl = { NumberFormat: class {}, getCanonicalLocales: (locales) => [locales ?? []].flat() };
+// The phones' Intl has only Collator, DateTimeFormat and NumberFormat.
+globalThis.Intl = { getCanonicalLocales: (locales) => [locales ?? []].flat() };

@@ -1,5 +1,6 @@
 import { createArticles } from '@/core/articles/articles';
 import { nodeClock } from '@/core/testing/nodePorts';
+import { startNodeSandbox } from '@/core/testing/nodeSandbox';
 import { directHttp, openPhone } from '@/core/testing/phone';
 import { createNextcloud, generateLibrary } from '../../stand-in';
 
@@ -19,7 +20,14 @@ export async function useEverything(db) {
   const clock = { ...nodeClock, now: () => NOW };
   const phone = await openPhone(nextcloud, { db, clock });
   const { edit, library, sync, network } = phone;
-  const articles = createArticles({ db, library, clock, network, http: directHttp(nextcloud) });
+  const articles = createArticles({
+    db,
+    library,
+    clock,
+    network,
+    http: directHttp(nextcloud),
+    startSandbox: startNodeSandbox,
+  });
   await sync.syncNow();
 
   const ids = (await phone.bookmarks()).map(({ id }) => id).slice(10, 20);

@@ -6,6 +6,8 @@ export interface Ports {
   clock: Clock;
   random: Random;
   network: Network;
+  /** Rejects if none can be started, as in a background task, or once the signal aborts. */
+  startSandbox(signal: AbortSignal): Promise<Sandbox>;
 }
 
 export type Unsubscribe = () => void;
@@ -96,4 +98,11 @@ export interface NetworkState {
 export interface Network {
   current(): Promise<NetworkState>;
   subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+}
+
+/** The program in `src/sandbox`, on a thread of its own. A page given to it runs no script and makes no request. */
+export interface Sandbox {
+  /** One job at a time. Rejects if the sandbox has ended, or ends first. */
+  ask(job: object): Promise<unknown>;
+  end(): void;
 }

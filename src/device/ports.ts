@@ -4,6 +4,7 @@ import { network } from './network/network';
 import { getRandomValues } from './random';
 import { databases } from './storage/databases';
 import { secrets } from './storage/secrets';
+import { startSandbox } from './webView/sandbox';
 
 /** Android holds timers back while the app is in the background. Promises and requests go on. */
 const clock: Clock = {
@@ -19,4 +20,4 @@ const random: Random = {
     Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join(''),
 };
 
-export const devicePorts: Ports = { databases, http, secrets, clock, random, network };
+export const devicePorts: Ports = { databases, http, secrets, clock, random, network, startSandbox };

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 import { matchSystemTo } from '@/device/app/appearance';
 import { onPresenceChange } from '@/device/app/appState';
 import { deviceLanguages } from '@/device/app/locale';
+import { SandboxViews } from '@/device/webView/SandboxViews';
 import { activateLanguage } from '@/locales/activate';
 import { BlockedScreen } from '@/features/blocked/BlockedScreen';
 import { PreparingScreen } from '@/features/blocked/PreparingScreen';
@@ -41,6 +42,7 @@ export function App(): ReactNode {
             <LockGate>
               <Content />
             </LockGate>
+            <SandboxViews />
           </CrashGuard>
         </OnCrash>
       </ThemeRoot>

@@ -27,7 +27,7 @@ export function createWorkspace(
 ): RunningWorkspace {
   const { http, clock, network } = ports;
   const library = createLibrary(db, clock);
-  const articles = createArticles({ db, library, http, clock, network });
+  const articles = createArticles({ db, library, http, clock, network, startSandbox: ports.startSandbox });
   const sync = createSync({ db, server, clock, network, log, userId: account.userId });
   let started = false;
   return {

@@ -8,11 +8,25 @@ export interface Article {
   byline: string;
   language: string;
   direction: 'ltr' | 'rtl';
-  /** Sanitised, with its pictures inline: showing it runs nothing and requests nothing. */
+  /** Sanitised: showing it runs nothing and requests nothing. A picture has its address as `data-src`. */
   html: string;
+  /** Data URLs by address, of the pictures that are on the phone. They can be megabytes, so put them in last. */
+  pictures: Record<string, string>;
   minutes: number;
   /** How far down the user got, from 0 to 1. */
   position: number;
+  /** It reads like a cookie notice, paywall or sign-in page, and may not be the article. */
+  doubtful: boolean;
+}
+
+/** What a card can say of a copy. Reading it touches no text. */
+export interface CopyDetails extends Pick<Article, 'position' | 'doubtful'> {
+  /** Null for a moment after the server's archive has arrived. */
+  minutes: number | null;
+  bytes: number;
+  /** The addresses that the page gives for its own picture and icon, or blank. */
+  picture: string;
+  icon: string;
 }
 
 /** `kept` was asked for and is never evicted; `cached` came from the server's archive or from reading. */
@@ -29,6 +43,7 @@ export type CopyProblem =
   | 'media'
   | 'notAPage'
   | 'tooLarge'
+  | 'tooSlow'
   | 'notStored';
 
 /** A page as the web view rendered it. */
@@ -41,6 +56,8 @@ export interface ArticleHit {
   bookmark: Bookmark;
   /** Plain text around the first match. */
   excerpt: string;
+  /** The folded word or phrase to open the article at. */
+  match: string;
 }
 
 export interface ArticleSettings {
@@ -76,7 +93,7 @@ export interface Downloads {
   /** Queues the web links of a selection, and resolves to those that are not yet kept. */
   keep(selection: Selection): Promise<BookmarkId[]>;
   /** Resolves when a queued page is done or has to wait; to null if it was taken off the queue. */
-  outcomeOf(id: BookmarkId): Promise<'saved' | CopyProblem | DownloadStatus['waitingFor']>;
+  outcomeOf(id: BookmarkId): Promise<'saved' | 'doubtful' | CopyProblem | DownloadStatus['waitingFor']>;
   /** Lets what is queued now go ahead on a metered network. */
   allowMetered(): Promise<void>;
   failures(limit: number): Promise<FailedDownload[]>;
@@ -87,9 +104,10 @@ export interface Downloads {
 
 /** Every change touches the `articles` topic. */
 export interface Articles {
-  open(id: BookmarkId): Promise<Article | null>;
-  /** In bytes, or null without a copy. */
-  sizeOf(id: BookmarkId): Promise<number | null>;
+  /** With a `match` from a search, the text has a mark with `MATCH_ID` around it. */
+  open(id: BookmarkId, match?: string): Promise<Article | null>;
+  /** Bookmarks without a copy are left out. */
+  details(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>>;
   /** Bookmarks with neither a copy nor a queued download are left out. */
   states(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>>;
   /** Bookmarks that pass the query's filter and operators, and have its words only in their article. */
@@ -102,7 +120,7 @@ export interface Articles {
   storage(): Promise<StorageUse>;
   configure(change: Partial<ArticleSettings>): Promise<void>;
   downloads: Downloads;
-  /** Resumes downloads, and from then on indexes new copies and removes those of deleted bookmarks. */
+  /** Resumes downloads, and from then on prepares new archives and follows what happens to bookmarks. */
   start(): void;
   /** Aborts requests. Once it resolves, nothing more is fetched or written. */
   stop(): Promise<void>;

@@ -5,7 +5,7 @@ it("shows the server's archive sanitised, and fetches none of its pictures", asy
   const { articles, archived, site, indexed } = await shelf();
   const id = await archived(`<p onclick="x()">Rye</p><script>x()</script><img src="${site.url}/loaf.png">`);
   await indexed();
-  expect((await articles.open(id)).html).toBe('<p>Rye</p><img>');
+  expect((await articles.open(id)).html).toBe(`<p>Rye</p><img data-src="${site.url}/loaf.png">`);
   expect(site.heard).toEqual([]);
 });
 
@@ -54,4 +54,18 @@ it('stops at the limit, and takes the rest from a later pull once there is room'
   await articles.configure({ limitBytes: 1e6 });
   await archive(two, prose('two'));
   expect(await articles.open(two)).not.toBeNull();
+});
+
+it('opens at what a search found, as the article spells it', async () => {
+  const { articles, archived } = await shelf();
+  const id = await archived(
+    '<p title="creme">Écremer &lt;b&gt; la Straße, <i>puis</i> la Cr&egrave;me. 吾輩は猫である</p>',
+  );
+  const marked = async (match) =>
+    /.{3}<mark id="search-match">.*<\/mark>/.exec((await articles.open(id, match)).html)?.[0];
+  expect(await marked('creme')).toBe('la <mark id="search-match">Crème</mark>');
+  expect(await marked('strasse, puis')).toBe('la <mark id="search-match">Straße,</mark>');
+  expect(await marked('猫')).toBe('吾輩は<mark id="search-match">猫</mark>');
+  expect(await marked('absent')).toBeUndefined();
+  expect((await articles.open(id, 'strasse')).html).toContain('&lt;b&gt;');
 });

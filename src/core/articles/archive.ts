@@ -1,11 +1,13 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Transaction } from '@/core/db/database';
-import { getsPastWall, hasText, mayReplace } from './quality';
+import { collapseSpaces } from '@/core/text/text';
 import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
-import type { Subject } from './walls';
+import { textOf } from './text';
 
 export interface ArchivedPage {
   bookmarkId: BookmarkId;
+  /** The bookmark's link on the server. */
+  url: string;
   html: string;
 }
 
@@ -14,10 +16,7 @@ const FINGERPRINT_SAMPLES = 200;
 /** Past this length, an archive is taken to have text without looking. */
 const SHORT_ARCHIVE_CHARACTERS = 1000;
 
-/**
- * Stores what the server archived, after the bookmarks' rows in `server_bookmarks`.
- * It runs inside a pull, so it parses no new copy: copies are indexed later, and sanitised when shown.
- */
+/** Stores what the server archived. It runs inside a pull, so it parses nothing: see `preparing.ts`. */
 export async function storeArchivedPages(tx: Transaction, pages: readonly ArchivedPage[]): Promise<void> {
   if (pages.length === 0) return;
   const known = await tx.all<{ fingerprint: number | null; source: string | null }>(
@@ -27,22 +26,25 @@ export async function storeArchivedPages(tx: Transaction, pages: readonly Archiv
     [JSON.stringify(pages.map((page) => page.bookmarkId))],
   );
   const seen: [BookmarkId, number][] = [];
-  const sizes: [BookmarkId, number][] = [];
+  const added: [BookmarkId, string, number][] = [];
   let room: number | undefined;
 
-  for (const [index, page] of pages.entries()) {
-    const fingerprint = fingerprintOf(page.html);
+  for (const [index, { bookmarkId, url, html }] of pages.entries()) {
+    const fingerprint = fingerprintOf(html);
     if (known[index]?.fingerprint === fingerprint) continue;
     room ??= await roomLeft(tx, 'all');
     // Left unseen, so that a later pull stores it if there is room by then.
-    if (page.html.length * SPACE_PER_TEXT_BYTE > room) continue;
-    seen.push([page.bookmarkId, fingerprint]);
-    const source = known[index]?.source ?? null;
-    if (!(await isWanted(tx, page, source))) continue;
-    if (source === 'page') await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [page.bookmarkId]);
-    const bytes = await storeBody(tx, page);
-    sizes.push([page.bookmarkId, bytes]);
-    room -= bytes;
+    if (html.length * SPACE_PER_TEXT_BYTE > room) continue;
+    seen.push([bookmarkId, fingerprint]);
+    if (!isUsable(html)) continue;
+    tx.touch('articles');
+    if (known[index]?.source) {
+      await tx.run('INSERT OR REPLACE INTO rival_archives VALUES (?, ?, ?)', [bookmarkId, url, html]);
+    } else {
+      const bytes = await storeBody(tx, bookmarkId, html);
+      added.push([bookmarkId, url, bytes]);
+      room -= bytes;
+    }
   }
 
   if (seen.length === 0) return;
@@ -50,33 +52,20 @@ export async function storeArchivedPages(tx: Transaction, pages: readonly Archiv
     JSON.stringify(seen),
   ]);
   await tx.run(
-    `INSERT INTO articles (bookmark_id, source, bytes)
-     SELECT value ->> 0, 'server', value ->> 1 FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET source = 'server', bytes = excluded.bytes, indexed = 0`,
-    [JSON.stringify(sizes)],
+    `INSERT OR IGNORE INTO articles (bookmark_id, source, url, bytes)
+     SELECT value ->> 0, 'server', value ->> 1, value ->> 2 FROM json_each(?)`,
+    [JSON.stringify(added)],
   );
-  if (sizes.length > 0) tx.touch('articles');
 }
 
-async function isWanted(tx: Transaction, { bookmarkId, html }: ArchivedPage, source: string | null): Promise<boolean> {
-  if (html.length > MAX_ARCHIVE_CHARACTERS) return false;
-  if (html.length < SHORT_ARCHIVE_CHARACTERS && !hasText(html)) return false;
-  if (source === null) return true;
-  const [old] = await tx.all<Subject & { html: string }>(
-    `SELECT body.html, body.url, coalesce(bookmarks.title, '') AS title
-     FROM article_bodies body LEFT JOIN bookmarks ON bookmarks.id = bookmark_id WHERE bookmark_id = ?`,
-    [bookmarkId],
-  );
-  // A copy of the page itself has pictures, so it gives way only if it is no article.
-  return !old || (source === 'page' ? getsPastWall : mayReplace)(old.html, html, old);
-}
+const isUsable = (html: string): boolean =>
+  html.length < SHORT_ARCHIVE_CHARACTERS ? collapseSpaces(textOf(html)) !== '' : html.length <= MAX_ARCHIVE_CHARACTERS;
 
-async function storeBody(tx: Transaction, { bookmarkId, html }: ArchivedPage): Promise<number> {
+async function storeBody(tx: Transaction, id: BookmarkId, html: string): Promise<number> {
   const [row] = await tx.all<{ bytes: number }>(
-    `INSERT OR REPLACE INTO article_bodies (bookmark_id, url, html)
-     VALUES (?1, coalesce((SELECT url FROM server_bookmarks WHERE id = ?1), ''), ?2)
+    `INSERT OR REPLACE INTO article_bodies (bookmark_id, html) VALUES (?, ?)
      RETURNING round(octet_length(html) * ${SPACE_PER_TEXT_BYTE}) AS bytes`,
-    [bookmarkId, html],
+    [id, html],
   );
   return row?.bytes ?? 0;
 }

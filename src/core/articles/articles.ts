@@ -5,24 +5,27 @@ import type { Articles } from './api';
 import { capturePage } from './capture';
 import { createChore } from './chore';
 import type { ArticlesOptions, Context } from './context';
-import { evict, markUsed, readArticle, readSize, readStates, readStorageUse } from './copies';
+import { evict, markUsed } from './copies';
 import { createDownloads } from './downloads';
-import { indexSome } from './indexing';
+import { openArticle } from './opening';
+import { prepareSome } from './preparing';
+import { readDetails, readStates, readStorageUse } from './queries';
+import { createRunner } from './runner';
 import { searchArticles } from './search';
 import { articleSettings } from './settings';
 import { sweep, SWEEP_AFTER_MS } from './sweep';
 
 /** Lets the first cards, and the next page of a pull, go first. */
-const INDEX_AFTER_MS = 300;
+const CHORES_AFTER_MS = 300;
 /** No Undo survives a restart, so the first sweep only has to stay clear of start-up. */
 const FIRST_SWEEP_AFTER_MS = 10_000;
 
 export function createArticles(options: ArticlesOptions): Articles {
   const { db, clock, network } = options;
   const lifetime = new AbortController();
-  const context: Context = { ...options, signal: lifetime.signal };
-  const { downloads, chore: downloading } = createDownloads(context);
-  const indexing = createChore(context, () => indexSome(db));
+  const context: Context = { ...options, run: createRunner(options, lifetime.signal), signal: lifetime.signal };
+  const { downloads, downloading, following } = createDownloads(context);
+  const preparing = createChore(context, () => prepareSome(context));
   const sweeping = createChore(context, () => db.write(sweep).then(() => false));
   let subscriptions: Unsubscribe[] = [];
 
@@ -38,11 +41,15 @@ export function createArticles(options: ArticlesOptions): Articles {
 
   return {
     downloads,
-    open: (id) => db.read((reader) => readArticle(reader, id)),
-    sizeOf: (id) => db.read((reader) => readSize(reader, id)),
+    open: (id, match) => openArticle(context, id, match),
+    details: (ids) => db.read((reader) => readDetails(reader, ids)),
     states: (ids) => db.read((reader) => readStates(reader, ids)),
     search: (query, limit) => searchArticles(context, query, limit),
-    capture: (id, snapshot) => capturePage(context, id, { keep: false, snapshot }),
+    capture: (id, snapshot) =>
+      capturePage(context, id, { keep: false, snapshot }).catch((error: unknown) => {
+        if (lifetime.signal.aborted) return 'unreachable';
+        throw error;
+      }),
     rememberPosition: (id, position) =>
       db.write(async (tx) => {
         await writePosition(tx, id, position, clock.now());
@@ -67,18 +74,18 @@ export function createArticles(options: ArticlesOptions): Articles {
       subscriptions = [
         network.subscribe(() => downloading.schedule()),
         db.subscribe((topics) => {
-          if (topics.has('articles')) indexing.schedule(INDEX_AFTER_MS);
-          if (topics.has('bookmarks')) sweeping.schedule(SWEEP_AFTER_MS);
+          if (topics.has('articles')) preparing.schedule(CHORES_AFTER_MS);
+          if (topics.has('bookmarks')) following.schedule(CHORES_AFTER_MS);
+          if (topics.has('bookmarks') || topics.has('trash')) sweeping.schedule(SWEEP_AFTER_MS);
         }),
       ];
-      downloading.schedule(INDEX_AFTER_MS);
-      indexing.schedule(INDEX_AFTER_MS);
+      [downloading, preparing, following].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
       sweeping.schedule(FIRST_SWEEP_AFTER_MS);
     },
     async stop() {
       lifetime.abort();
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      await Promise.all([downloading, indexing, sweeping].map((chore) => chore.settled()));
+      await Promise.all([downloading, preparing, following, sweeping].map((chore) => chore.settled()));
     },
   };
 }

@@ -1,61 +1,80 @@
-import type { BookmarkId } from '@/core/bookmark/model';
-import { duplicateKey } from '@/core/links/duplicateKey';
+import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Context } from './context';
-import { evict, hasBody, markUsed, readCopy, writeBody, writePictures, type Pictures } from './copies';
-import { fetchPictures, fetchSnapshot, MAX_PAGE_BYTES } from './fetching';
-import { mayReplace } from './quality';
-import { sanitise } from './sanitise';
-import { textOf } from './text';
-import { isWall } from './walls';
+import { addPictures, draftOf, evict, hasBody, markUsed, readPictures, storedCopy, writeCopy } from './copies';
+import { extractArticle } from './extracting';
+import { fetchPictures } from './fetching';
+import type { Extracted, Prepared } from './jobs';
+import { isSamePage } from './links';
+
+interface Request {
+  /** The user asked for it, so it is never evicted, and is tried although it took too long before. */
+  keep: boolean;
+  snapshot?: PageSnapshot;
+}
 
 /** Copies a bookmark's page: the text at once, then its pictures. Resolves to null when that worked. */
-export async function capturePage(
-  context: Context,
-  id: BookmarkId,
-  { keep, snapshot }: { keep: boolean; snapshot?: PageSnapshot },
-): Promise<CopyProblem | null> {
-  const { db, library, clock, network, signal } = context;
+export async function capturePage(context: Context, id: BookmarkId, request: Request): Promise<CopyProblem | null> {
+  const { db, library, signal } = context;
   const bookmark = await library.bookmarks.get(id);
   if (!bookmark) return 'notAPage';
+  const link = [id, bookmark.url];
+  const slow = await db.read((reader) =>
+    reader.all('SELECT 1 FROM slow_pages WHERE (bookmark_id, url) = (?, ?)', link),
+  );
+  if (slow.length > 0 && !request.keep) return 'tooSlow';
 
-  const [page, extractor] = await Promise.all([
-    snapshot ?? fetchSnapshot(context, bookmark.url, signal),
-    // Loaded on first use, to keep the DOM and Readability out of start-up.
-    import('./extract'),
-  ]);
-  if (typeof page === 'string') return page;
+  const article = await extractArticle(context, request.snapshot ?? bookmark.url);
   if (signal.aborted) return 'unreachable';
-  if (page.html.length > MAX_PAGE_BYTES) return 'tooLarge';
-  const extraction = extractor.extractArticle(page);
-  if (!extraction.ok) return extraction.problem;
-  // What the user has seen is stored even so, which is the way out for an article that only reads like a wall.
-  if (!snapshot && isWall(textOf(extraction.body.html), bookmark)) return 'wall';
+  const stored = typeof article === 'string' ? article : await storeText(context, bookmark, article, request);
+  if (stored === 'tooSlow') await db.write((tx) => tx.run('INSERT OR REPLACE INTO slow_pages VALUES (?, ?)', link));
+  return typeof stored === 'string' ? stored : storePictures(context, id, stored);
+}
 
-  const wanted = new Set<string>();
-  const html = sanitise(extraction.body.html, page.url, (url) => (wanted.add(url), url));
-  const stored = await db.write(async (tx): Promise<Pictures | null> => {
-    const old = await readCopy(tx, id);
+async function storeText(
+  context: Context,
+  { id, url, title }: Bookmark,
+  article: Extracted & { url: string },
+  request: Request,
+): Promise<Prepared | CopyProblem> {
+  const { db, run, clock } = context;
+  for (;;) {
+    const old = await db.read((reader) => storedCopy(reader, id));
     // Once the link has been edited, the old copy says nothing about what the page should hold.
-    const samePage = old !== null && duplicateKey(old.url) === duplicateKey(bookmark.url);
-    if (samePage && !mayReplace(old.html, html, bookmark)) return null;
-    if (!samePage || old.html !== html) await writeBody(tx, id, { ...extraction.body, url: bookmark.url, html });
-    if (keep) await tx.run('UPDATE articles SET kept = 1 WHERE bookmark_id = ?', [id]);
-    await markUsed(tx, id, clock.now());
-    await evict(tx);
-    return old?.pictures ?? new Map();
-  });
-  if (!stored) return 'noArticle';
+    const isRival = old && old.state !== 'givenUp' && isSamePage(old.url, url);
+    const rival = isRival ? { ...draftOf(old), onlyIfWall: false } : undefined;
+    const prepared = await run('prepare', { draft: article, url: article.url, subject: { url, title }, rival });
+    if (!prepared) return 'tooSlow';
+    if (!prepared.wins) return prepared.doubtful ? 'wall' : 'noArticle';
 
-  const pictures = await fetchPictures(context, [...wanted], stored, signal);
-  if (signal.aborted) return 'unreachable';
-  if (pictures.size !== stored.size || [...pictures.keys()].some((url) => !stored.has(url))) {
-    await db.write(async (tx) => {
-      if (!(await hasBody(tx, id, html))) return;
-      await writePictures(tx, id, pictures);
+    const written = await db.write(async (tx) => {
+      // Another copy came meanwhile, and has to be compared in its turn.
+      if ((await storedCopy(tx, id))?.html !== old?.html) return false;
+      await writeCopy(tx, { ...article, ...prepared, id, url, source: 'page' });
+      if (request.keep) await tx.run('UPDATE articles SET kept = 1 WHERE bookmark_id = ?', [id]);
+      await tx.run('DELETE FROM slow_pages WHERE bookmark_id = ?', [id]);
+      await markUsed(tx, id, clock.now());
       await evict(tx);
+      tx.touch('articles');
+      return true;
+    });
+    if (written) return prepared;
+  }
+}
+
+async function storePictures(context: Context, id: BookmarkId, text: Prepared): Promise<CopyProblem | null> {
+  const { db, network, signal } = context;
+  const stored = await db.read((reader) => readPictures(reader, id));
+  const fetched = await fetchPictures(context, text.pictures, stored, signal);
+  if (signal.aborted) return 'unreachable';
+  if (fetched.size > 0) {
+    await db.write(async (tx) => {
+      if (!(await hasBody(tx, id, text.html))) return;
+      await addPictures(tx, id, fetched);
+      await evict(tx);
+      tx.touch('articles');
     });
   }
   // So that a download that the network cut short is taken up again.
-  return pictures.size < wanted.size && !(await network.current()).online ? 'unreachable' : null;
+  return stored.size + fetched.size < text.pictures.length && !(await network.current()).online ? 'unreachable' : null;
 }

@@ -1,73 +1,97 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
-import { readPositions } from '@/core/reading';
-import type { Article, CopyState, StorageUse } from './api';
-import { sanitise } from './sanitise';
-import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
-import { directionOf, readingMinutes, textOf } from './text';
+import { IN_LIST } from '@/core/db/lists';
+import type { Draft, Extracted, Prepared } from './jobs';
+import { isSamePage } from './links';
+import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 
-export interface Body {
+export type Heading = Pick<Extracted, 'title' | 'byline' | 'language'>;
+
+/** All that is known of a copy without reading its text. */
+export interface CopyRow extends Pick<Extracted, 'direction' | 'picture' | 'icon'> {
+  id: BookmarkId;
   url: string;
-  title: string;
-  byline: string;
-  language: string;
-  html: string;
+  source: 'server' | 'page';
+  state: 'raw' | 'ready' | 'givenUp';
+  kept: number;
+  doubtful: number;
+  bytes: number;
+  minutes: number | null;
 }
 
 /** Data URLs by the picture's address. */
 export type Pictures = Map<string, string>;
 
-/** A deleted bookmark's copy is out of sight at once, and on disk only while the delete can be undone. */
-const OF_LIVE_BOOKMARKS = 'articles JOIN bookmarks ON bookmarks.id = articles.bookmark_id';
+const COLUMNS = `bookmark_id AS id, articles.url, source, state, kept, doubtful, bytes, minutes, direction,
+  articles.picture, articles.icon`;
 
-export async function readCopy(db: Reader, id: BookmarkId): Promise<(Body & { pictures: Pictures }) | null> {
-  const [body] = await db.all<Body>(
-    `SELECT body.url, body.title, byline, language, html
-     FROM ${OF_LIVE_BOOKMARKS} JOIN article_bodies body USING (bookmark_id) WHERE bookmark_id = ?`,
-    [id],
+/** The copies that these bookmarks have. One in the trash has none, nor has one whose link was edited. */
+export async function currentCopies(db: Reader, ids: readonly BookmarkId[]): Promise<CopyRow[]> {
+  const rows = await db.all<CopyRow & { link: string }>(
+    `SELECT ${COLUMNS}, b.url AS link FROM articles CROSS JOIN bookmarks b ON b.id = bookmark_id
+     WHERE bookmark_id ${IN_LIST}`,
+    [JSON.stringify(ids)],
   );
-  if (!body) return null;
-  const pictures = await db.all<{ url: string; data_url: string }>(
-    'SELECT url, data_url FROM article_pictures WHERE bookmark_id = ?',
-    [id],
-  );
-  return { ...body, pictures: new Map(pictures.map((picture) => [picture.url, picture.data_url])) };
+  return rows.filter((row) => isSamePage(row.url, row.link));
 }
 
-export async function readArticle(db: Reader, id: BookmarkId): Promise<Article | null> {
-  const copy = await readCopy(db, id);
-  if (!copy) return null;
-  const { url, html, pictures, ...details } = copy;
-  const text = textOf(html);
-  return {
-    ...details,
-    position: (await readPositions(db, [id])).get(id) ?? 0,
-    html: sanitise(html, url, (picture) => pictures.get(picture)),
-    direction: directionOf(text),
-    minutes: readingMinutes(text),
-  };
-}
-
-export async function writeBody(tx: Transaction, id: BookmarkId, body: Body): Promise<void> {
-  const { url, title, byline, language, html } = body;
-  const values = [id, url, title, byline, language, html];
-  await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?, ?)', values);
-  await tx.run(
-    `INSERT INTO articles (bookmark_id, source, bytes) VALUES (?, 'page', 0)
-     ON CONFLICT DO UPDATE SET source = 'page', indexed = 0`,
+/** What is on disk, whether or not it is in sight. */
+export async function storedCopy(
+  db: Reader,
+  id: BookmarkId,
+): Promise<(CopyRow & Heading & { html: string }) | undefined> {
+  const [copy] = await db.all<CopyRow & Heading & { html: string }>(
+    `SELECT ${COLUMNS}, title, byline, language, html FROM articles JOIN article_bodies USING (bookmark_id)
+     WHERE bookmark_id = ?`,
     [id],
   );
-  await measure(tx, id);
+  return copy;
 }
 
-/** A copy can be removed or replaced while its pictures are on their way. */
+export const draftOf = (copy: CopyRow & { html: string }): Draft => ({
+  html: copy.html,
+  direction: copy.direction,
+  doubtful: copy.doubtful === 1,
+});
+
+/** Work on a copy takes time, in which it can be removed or replaced. */
 export async function hasBody(db: Reader, id: BookmarkId, html: string): Promise<boolean> {
   return (await db.all('SELECT 1 FROM article_bodies WHERE bookmark_id = ? AND html = ?', [id, html])).length > 0;
 }
 
-export async function writePictures(tx: Transaction, id: BookmarkId, pictures: Pictures): Promise<void> {
-  await tx.run('DELETE FROM article_pictures WHERE bookmark_id = ?', [id]);
-  for (const picture of pictures) await tx.run('INSERT INTO article_pictures VALUES (?, ?, ?)', [id, ...picture]);
+export type NewCopy = Pick<CopyRow, 'id' | 'url' | 'source' | 'picture' | 'icon'> & Heading & Prepared;
+
+/** Stores a text and indexes it. The pictures that it still shows stay. */
+export async function writeCopy(tx: Transaction, copy: NewCopy): Promise<void> {
+  const { id, url, source, minutes, direction, doubtful, picture, icon, title, byline, language, html } = copy;
+  await tx.run(
+    `INSERT INTO articles (bookmark_id, bytes, state, url, source, minutes, direction, doubtful, picture, icon)
+     VALUES (?1, 0, 'ready', ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+     ON CONFLICT DO UPDATE SET (state, url, source, minutes, direction, doubtful, picture, icon) =
+       ('ready', ?2, ?3, ?4, ?5, ?6, ?7, ?8)`,
+    [id, url, source, minutes, direction, Number(doubtful), picture, icon],
+  );
+  await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?)', [id, title, byline, language, html]);
+  await tx.run('INSERT OR REPLACE INTO article_words (rowid, words) VALUES (?, ?)', [id, copy.words]);
+  await tx.run(`DELETE FROM article_pictures WHERE bookmark_id = ?2 AND url NOT ${IN_LIST}`, [
+    JSON.stringify(copy.pictures),
+    id,
+  ]);
+  await measure(tx, id);
+}
+
+export async function readPictures(db: Reader, id: BookmarkId): Promise<Pictures> {
+  const rows = await db.all<{ url: string; data_url: string }>(
+    'SELECT url, data_url FROM article_pictures WHERE bookmark_id = ?',
+    [id],
+  );
+  return new Map(rows.map((row) => [row.url, row.data_url]));
+}
+
+export async function addPictures(tx: Transaction, id: BookmarkId, pictures: Pictures): Promise<void> {
+  for (const picture of pictures) {
+    await tx.run('INSERT OR REPLACE INTO article_pictures VALUES (?, ?, ?)', [id, ...picture]);
+  }
   await measure(tx, id);
 }
 
@@ -79,16 +103,10 @@ async function measure(tx: Transaction, id: BookmarkId): Promise<void> {
      WHERE bookmark_id = ?1`,
     [id],
   );
-  tx.touch('articles');
 }
 
 export async function markUsed(tx: Transaction, id: BookmarkId, now: number): Promise<void> {
   await tx.run('UPDATE articles SET used = ? WHERE bookmark_id = ?', [now, id]);
-}
-
-export async function readSize(db: Reader, id: BookmarkId): Promise<number | null> {
-  const [row] = await db.all<{ bytes: number }>(`SELECT bytes FROM ${OF_LIVE_BOOKMARKS} WHERE bookmark_id = ?`, [id]);
-  return row?.bytes ?? null;
 }
 
 /** Removes the copies that nobody asked for, least recently used first, until the limit holds. */
@@ -104,23 +122,4 @@ export async function evict(tx: Transaction): Promise<void> {
     [excess],
   );
   tx.touch('articles');
-}
-
-export async function readStates(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>> {
-  const rows = await db.all<{ id: BookmarkId; state: CopyState }>(
-    `SELECT value AS id, CASE kept WHEN 1 THEN 'kept' WHEN 0 THEN 'cached' ELSE 'queued' END AS state
-     FROM json_each(?)
-     LEFT JOIN articles ON articles.bookmark_id = value
-     LEFT JOIN article_downloads download ON download.bookmark_id = value
-     WHERE kept IS NOT NULL OR download.state = 'queued'`,
-    [JSON.stringify(ids)],
-  );
-  return Object.fromEntries(rows.map((row) => [row.id, row.state]));
-}
-
-export async function readStorageUse(db: Reader): Promise<StorageUse> {
-  const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
-    `SELECT total(bytes) AS bytes, count(*) AS copies, total(kept) AS kept FROM ${OF_LIVE_BOOKMARKS}`,
-  );
-  return { bytes: 0, copies: 0, kept: 0, ...totals, ...(await articleSettings.get(db)) };
 }

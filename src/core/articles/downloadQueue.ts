@@ -3,23 +3,40 @@ import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import type { CopyProblem, DownloadStatus, FailedDownload } from './api';
 
-/** A copy from the server's archive is fetched again although it is kept, since it has no pictures. */
+/** A kept copy is fetched again if it may be a wall, or is the server's archive, which has no pictures. */
 export async function enqueue(tx: Transaction, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
   await tx.run(
     "DELETE FROM article_downloads WHERE NOT EXISTS (SELECT 1 FROM article_downloads WHERE state = 'queued')",
   );
-  const queued = await tx.all<{ id: BookmarkId }>(
-    `INSERT OR REPLACE INTO article_downloads (bookmark_id, bulk)
-     SELECT bookmarks.id, ?2 FROM json_each(?1) JOIN bookmarks ON bookmarks.id = value
-     WHERE (url LIKE 'http://%' OR url LIKE 'https://%')
-       AND NOT EXISTS (SELECT 1 FROM articles WHERE bookmark_id = value AND kept AND source = 'page')
-     RETURNING bookmark_id AS id`,
-    [JSON.stringify(ids), Number(ids.length > 1)],
+  const wanted = await tx.all<{ id: BookmarkId }>(
+    `SELECT value AS id FROM json_each(?) WHERE NOT EXISTS
+       (SELECT 1 FROM articles WHERE bookmark_id = value AND kept AND source = 'page' AND NOT doubtful)`,
+    [JSON.stringify(ids)],
   );
   // What is already here is safe from eviction at once, however long the queue waits.
   await tx.run(`UPDATE articles SET kept = 1 WHERE bookmark_id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return addToQueue(tx, idsOf(wanted), ids.length > 1);
+}
+
+/** Takes the web links among these. Earlier failures stay on show. */
+export async function addToQueue(tx: Transaction, ids: readonly BookmarkId[], bulk: boolean): Promise<BookmarkId[]> {
+  const queued = await tx.all<{ id: BookmarkId }>(
+    `INSERT OR REPLACE INTO article_downloads (bookmark_id, bulk)
+     SELECT bookmarks.id, ?2 FROM json_each(?1) JOIN bookmarks ON bookmarks.id = value
+     WHERE url LIKE 'http://%' OR url LIKE 'https://%'
+     RETURNING bookmark_id AS id`,
+    [JSON.stringify(ids), Number(bulk)],
+  );
   tx.touch('articles');
   return idsOf(queued);
+}
+
+export async function queuedAmong(db: Reader, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
+  return idsOf(
+    await db.all(`SELECT bookmark_id AS id FROM article_downloads WHERE bookmark_id ${IN_LIST} AND +state = 'queued'`, [
+      JSON.stringify(ids),
+    ]),
+  );
 }
 
 /** Single pages come before bulk ones. */
@@ -30,24 +47,35 @@ export function nextInQueue(db: Reader, limit: number): Promise<{ id: BookmarkId
 }
 
 /** A page that cannot be fetched still counts as saved when an earlier copy is there to keep. */
-export async function finish(tx: Transaction, id: BookmarkId, problem: CopyProblem | null): Promise<void> {
-  await tx.run(
-    'UPDATE articles SET kept = 1 WHERE bookmark_id = (SELECT bookmark_id FROM article_downloads WHERE bookmark_id = ?)',
-    [id],
-  );
-  await tx.run(
-    `UPDATE article_downloads SET problem = coalesce(?2, 'notStored'),
-       state = iif(EXISTS (SELECT 1 FROM articles WHERE bookmark_id = ?1), 'saved', 'failed')
-     WHERE bookmark_id = ?1`,
-    [id, problem],
-  );
+export async function finish(
+  tx: Transaction,
+  id: BookmarkId,
+  problem: CopyProblem | null,
+  hasCopy: boolean,
+): Promise<void> {
+  const { changes } = await tx.run('UPDATE article_downloads SET state = ?, problem = ? WHERE bookmark_id = ?', [
+    hasCopy ? 'saved' : 'failed',
+    problem ?? 'notStored',
+    id,
+  ]);
+  // A copy that is left of an old link is kept no longer. One that is in the trash stays as it is.
+  if (changes > 0) {
+    await tx.run('UPDATE articles SET kept = ?2 WHERE bookmark_id = ?1 AND ?1 IN (SELECT id FROM bookmarks)', [
+      id,
+      Number(hasCopy),
+    ]);
+  }
   await tx.run('DELETE FROM article_downloads WHERE bookmark_id = ?1 AND ?1 NOT IN (SELECT id FROM bookmarks)', [id]);
   tx.touch('articles');
 }
 
-export async function readOutcome(db: Reader, id: BookmarkId): Promise<'queued' | 'saved' | CopyProblem | null> {
-  const [row] = await db.all<{ outcome: 'queued' | 'saved' | CopyProblem }>(
-    "SELECT iif(state = 'failed', problem, state) AS outcome FROM article_downloads WHERE bookmark_id = ?",
+type Outcome = 'queued' | 'saved' | 'doubtful' | CopyProblem;
+
+export async function readOutcome(db: Reader, id: BookmarkId): Promise<Outcome | null> {
+  const [row] = await db.all<{ outcome: Outcome }>(
+    `SELECT CASE WHEN d.state = 'failed' THEN problem WHEN d.state = 'saved' AND doubtful THEN 'doubtful' ELSE d.state END
+       AS outcome
+     FROM article_downloads d LEFT JOIN articles USING (bookmark_id) WHERE bookmark_id = ?`,
     [id],
   );
   return row?.outcome ?? null;

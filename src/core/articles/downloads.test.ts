@@ -97,7 +97,7 @@ it("adds pictures to the server's archive, and keeps the archive of a page that 
   routes['/1'] = html(404);
   await downloads.keep(TRAIN);
   await reaches(downloads, { saved: 2 });
-  expect((await articles.open(ids[0])).html).toContain('data:image/png');
+  expect(Object.keys((await articles.open(ids[0])).pictures)).toHaveLength(1);
   expect(Object.values(await articles.states(ids))).toEqual(['kept', 'kept']);
 });
 

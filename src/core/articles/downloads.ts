@@ -7,12 +7,14 @@ import type { Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';
 import type { Context } from './context';
-import { countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
+import { currentCopies } from './copies';
+import { addToQueue, countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
+import { keptOfOldLinks, releaseOldLinks } from './links';
 import { articleSettings, roomLeft } from './settings';
 
 const PAGES_AT_ONCE = 3;
 
-export function createDownloads(context: Context): { downloads: Downloads; chore: Chore } {
+export function createDownloads(context: Context): { downloads: Downloads; downloading: Chore; following: Chore } {
   const { db, library, network, signal } = context;
   const status = createStore<DownloadStatus>(() => ({ total: 0, saved: 0, failed: 0, waitingFor: null }));
   let batch = new AbortController();
@@ -32,9 +34,13 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
   }
 
   async function download(id: BookmarkId, signal: AbortSignal): Promise<void> {
+    const link = async (): Promise<string | undefined> => (await library.bookmarks.get(id))?.url;
+    const asked = await link();
     const problem = await capturePage({ ...context, signal }, id, { keep: true });
     if (signal.aborted || (problem === 'unreachable' && !(await network.current()).online)) return;
-    await db.write((tx) => finish(tx, id, problem));
+    // Edited meanwhile, so it stays in the queue for its new link.
+    if (asked !== (await link())) return;
+    await db.write(async (tx) => finish(tx, id, problem, (await currentCopies(tx, [id])).length > 0));
   }
 
   const chore = createChore(context, async () => {
@@ -54,6 +60,13 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
     chore.schedule();
     return result;
   }
+
+  // What was kept is asked for again when its link is edited.
+  const following = createChore(context, async () => {
+    const ids = await db.read(keptOfOldLinks);
+    if (ids.length > 0) await change((tx) => addToQueue(tx, ids, ids.length > 1));
+    return false;
+  });
 
   const downloads: Downloads = {
     status: status.getState,
@@ -78,9 +91,9 @@ export function createDownloads(context: Context): { downloads: Downloads; chore
     failures: (limit) => db.read((reader) => readFailures(reader, limit)),
     retryFailed: () => change((tx) => tx.exec("UPDATE article_downloads SET state = 'queued' WHERE state = 'failed'")),
     async cancel() {
-      await change((tx) => tx.exec('DELETE FROM article_downloads'));
+      await change((tx) => tx.exec('DELETE FROM article_downloads').then(() => releaseOldLinks(tx)));
       abandon();
     },
   };
-  return { downloads, chore };
+  return { downloads, downloading: chore, following };
 }

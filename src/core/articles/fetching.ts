@@ -2,6 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import pLimit from 'p-limit';
 import { decodePage } from '@/core/pages/decodePage';
 import { fetchPage, isHtml, type PagePorts } from '@/core/pages/fetchPage';
+import { pictureType } from '@/core/pages/pictureType';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Pictures } from './copies';
 
@@ -12,7 +13,8 @@ const MAX_PICTURES = 60;
 const MAX_PICTURE_CHARACTERS = 10e6;
 const PICTURES_AT_ONCE = 4;
 const WITHIN_MS = 45_000;
-const PICTURE_TYPE = /^image\/[\w.+-]+/i;
+/** Hermes encodes in JavaScript, so taps get a turn between parts. A multiple of three, so that the parts join. */
+const ENCODED_AT_ONCE = 30_000;
 
 function problemOfType(contentType: string): CopyProblem | null {
   if (isHtml({ contentType })) return null;
@@ -43,22 +45,29 @@ export async function fetchPictures(
   stored: Pictures,
   signal: AbortSignal,
 ): Promise<Pictures> {
-  const pictures: Pictures = new Map();
-  let room = MAX_PICTURE_CHARACTERS;
+  const fetched: Pictures = new Map();
+  let room = [...stored.values()].reduce((left, data) => left - data.length, MAX_PICTURE_CHARACTERS);
   await pLimit(PICTURES_AT_ONCE).map(urls.slice(0, MAX_PICTURES), async (url) => {
-    if (room <= 0) return;
-    const data = stored.get(url) ?? (await fetchPicture(ports, url, signal));
-    if (data === null) return;
+    const data = room > 0 && !stored.has(url) && (await fetchPicture(ports, url, signal));
+    if (!data) return;
     room -= data.length;
-    if (room >= 0) pictures.set(url, data);
+    if (room >= 0) fetched.set(url, data);
   });
-  return pictures;
+  return fetched;
 }
 
 async function fetchPicture(ports: PagePorts, url: string, signal: AbortSignal): Promise<string | null> {
   const accept = 'image/webp,image/png,image/jpeg,image/*;q=0.8';
   const result = await fetchPage(ports, url, { maxBytes: MAX_PICTURE_BYTES, withinMs: WITHIN_MS, accept, signal });
   if (!result.ok || result.page.truncated) return null;
-  const type = PICTURE_TYPE.exec(result.page.contentType)?.[0].toLowerCase();
-  return type ? `data:${type};base64,${toBase64(result.page.body as Uint8Array<ArrayBuffer>)}` : null;
+  const type = pictureType(result.page);
+  if (!type) return null;
+
+  const body = result.page.body as Uint8Array<ArrayBuffer>;
+  let data = `data:${type};base64,`;
+  for (let at = 0; at < body.length; at += ENCODED_AT_ONCE) {
+    if (at > 0) await new Promise<void>((resume) => ports.clock.after(0, resume));
+    data += toBase64(body.subarray(at, at + ENCODED_AT_ONCE));
+  }
+  return data;
 }

@@ -1,2 +1,3 @@
 export type * from './api';
 export { createArticles } from './articles';
+export { MATCH_ID } from './jobs';

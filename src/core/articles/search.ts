@@ -9,6 +9,7 @@ import { parseSearch, type SearchTerm } from '@/core/library/searchQuery';
 import { spaceOutLetters } from '@/core/text/words';
 import type { ArticleHit } from './api';
 import type { Context } from './context';
+import { currentCopies } from './copies';
 import { excerptOf } from './excerpt';
 
 const HAS_LETTERS = /[\p{L}\p{N}]/u;
@@ -49,9 +50,9 @@ async function hitIn(db: Reader, bookmark: Bookmark, words: string[]): Promise<A
   const own = searchText(bookmark.url, bookmark.title, bookmark.description, bookmark.tags);
   const [match] = words.filter((word) => !own.includes(word)).sort((a, b) => b.length - a.length);
   const [body] = await db.all<{ html: string }>('SELECT html FROM article_bodies WHERE bookmark_id = ?', [bookmark.id]);
-  if (!body || !match) return null;
+  if (!body || !match || (await currentCopies(db, [bookmark.id])).length === 0) return null;
   const excerpt = excerptOf(body.html, match);
-  return excerpt ? { bookmark, excerpt } : null;
+  return excerpt ? { bookmark, excerpt, match } : null;
 }
 
 function phrase(word: string): string {

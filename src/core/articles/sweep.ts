@@ -1,13 +1,15 @@
 import type { Transaction } from '@/core/db/database';
-import { DELETED_FOR_EVER, forgetDeleted } from '@/core/reading';
+import { forgetDeleted, removeDeletedForEver } from '@/core/reading';
+import { removeOfOldLinks } from './links';
 
 /** Longer than any offer of Undo. */
 export const SWEEP_AFTER_MS = 60_000;
 
-/** Removes what belongs to bookmarks that were deleted for ever. */
+/** Removes what belongs to bookmarks that were deleted for ever, and the copies of links that were edited. */
 export async function sweep(tx: Transaction): Promise<void> {
-  for (const table of ['articles', 'seen_archives', 'article_downloads']) {
-    await tx.run(`DELETE FROM ${table} WHERE ${DELETED_FOR_EVER}`);
+  for (const table of ['articles', 'seen_archives', 'rival_archives', 'slow_pages', 'article_downloads']) {
+    await removeDeletedForEver(tx, table);
   }
+  await removeOfOldLinks(tx);
   await forgetDeleted(tx);
 }

@@ -40,10 +40,15 @@ describe.each(Object.entries(WALLS))('a long %s page', (_, wall) => {
     },
   );
 
-  it('is not passed off as a download', async () => {
-    const { copyBy, shown } = await bookmark();
-    expect(await copyBy.download(wall)).toBe('wall');
-    expect(await shown()).toBeUndefined();
+  it('is kept with a mark, and fetched again when asked', async () => {
+    const { articles, id, routes } = await bookmark();
+    const keep = async () => (await articles.downloads.keep({ ids: [id] }), articles.downloads.outcomeOf(id));
+    routes[PATH] = html(200, page('A page', wall));
+    expect(await keep()).toBe('doubtful');
+    expect(await articles.open(id)).toMatchObject({ doubtful: true });
+    routes[PATH] = html(200, page('A page', ARTICLE));
+    expect(await keep()).toBe('saved');
+    expect(await articles.open(id)).toMatchObject({ doubtful: false, html: expect.stringContaining('rye0x0') });
   });
 });
 
@@ -69,7 +74,7 @@ it.each([
 });
 
 it("gives an article none of a wall's pictures, however late they come", async () => {
-  const { copyBy, routes, shown, count } = await bookmark();
+  const { articles, id, site, copyBy, routes } = await bookmark();
   let deliver;
   routes['/logo.png'] = () => new Promise((resolve) => (deliver = () => resolve(PICTURE)));
   routes['/loaf.png'] = PICTURE;
@@ -78,8 +83,7 @@ it("gives an article none of a wall's pictures, however late they come", async (
   await copyBy.reader(`${ARTICLE}<p><img src="/loaf.png"></p>`);
   deliver();
   await wallCopied;
-  expect(await shown()).toContain('data:image/png');
-  expect(await count('article_pictures')).toBe(1);
+  expect(Object.keys((await articles.open(id)).pictures)).toEqual([`${site.url}/loaf.png`]);
 });
 
 it("keeps a wall's place among the kept pages for the archive, and then fetches the page's pictures", async () => {

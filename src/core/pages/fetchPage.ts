@@ -3,6 +3,8 @@ import { isWebLink, toUrl } from '@/core/links/webAddress';
 
 const MAX_REDIRECTS = 8;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
+/** How many pages in a row may send the browser on with a `<meta>` refresh. */
+export const MAX_REFRESHES = 3;
 
 export type PagePorts = Pick<Ports, 'http' | 'clock'>;
 

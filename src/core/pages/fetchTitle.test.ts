@@ -2,7 +2,7 @@ import { createServer } from 'node:http';
 import { afterEach, expect, test } from 'vitest';
 import { nodeClock, nodeHttp } from '@/core/testing/nodePorts';
 import { fetchPage } from './fetchPage';
-import { fetchTitle } from './fetchTitle';
+import { fetchPreview, fetchTitle } from './fetchTitle';
 import { byteLength } from '@/core/text/text';
 
 const ports = { http: nodeHttp(), clock: nodeClock };
@@ -105,4 +105,53 @@ test('can be called off', async () => {
   const caller = new AbortController();
   const { url } = await serve(() => caller.abort());
   expect(await fetchPage(ports, url, { ...limits, signal: caller.signal })).toEqual({ ok: false, problem: 'aborted' });
+});
+
+const ARTICLE = `<p>${'Water early, and seldom. '.repeat(40)}</p>`;
+const refresh = (content) =>
+  `<title>Wrapper</title><noscript><meta http-equiv="Refresh" content="${content}"></noscript>`;
+
+test.each([
+  ['Watering', refresh("0;URL='/watering'")],
+  ['Watering', refresh('1; url=watering')],
+  ['Wrapper', refresh('300; url=/watering')],
+  ['Wrapper', refresh('0; url=/watering') + ARTICLE],
+  ['Wrapper', refresh('0; url=javascript:x')],
+  ['Wrapper', refresh('0; url=/')],
+])('gives %s for %s', async (title, first) => {
+  const { url } = await serve((response, path) => response.end(path === '/' ? first : '<title>Watering</title>'));
+  expect(await fetchTitle(ports, url)).toBe(title);
+});
+
+test.each([
+  ['Are you a robot?', null],
+  ['Daily News - Are you a robot?', null],
+  ['Just a moment...', null],
+  ['Sign in to Example', null],
+  ['Just a moment of calm', 'Just a moment of calm'],
+])('after a redirect, takes "%s" as %s', async (title, expected) => {
+  const { url } = await serve((response, path) =>
+    path === '/' ? response.writeHead(302, { Location: '/check' }).end() : response.end(`<title>${title}</title>`),
+  );
+  expect(await fetchTitle(ports, url)).toBe(expected);
+});
+
+test.each([
+  ['Are you a robot?', ARTICLE],
+  ['Sign in to Example', ''],
+])('keeps "%s" where that is the page itself', async (title, body) => {
+  expect(await titleOf(`<title>${title}</title>${body}`)).toBe(title);
+});
+
+test("reports the page's own picture and icon, and fetches neither", async () => {
+  const { url, requests } = await serve((response) =>
+    response.end(`<title>Rye</title><base href="/art/"><link rel="Shortcut Icon" href="i.png">
+      <meta name="twitter:image" content="small.jpg"><meta property="og:image" content="loaf.jpg?w=1&amp;h=2">`),
+  );
+  expect(await fetchPreview(ports, url)).toEqual({
+    title: 'Rye',
+    picture: `${url}art/loaf.jpg?w=1&h=2`,
+    icon: `${url}art/i.png`,
+  });
+  expect(requests).toHaveLength(1);
 });

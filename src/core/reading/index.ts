@@ -1,2 +1,2 @@
-export { DELETED_FOR_EVER, forgetDeleted } from './deleted';
+export { forgetDeleted, removeDeletedForEver } from './deleted';
 export { readPositions, writePosition } from './positions';

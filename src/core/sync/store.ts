@@ -17,7 +17,7 @@ export async function storeBookmarks(
   const archived = rows.filter(({ remote }) => state === 'alive' && remote.html !== '');
   await storeArchivedPages(
     tx,
-    archived.map(({ id, remote }) => ({ bookmarkId: id, html: remote.html })),
+    archived.map(({ id, remote }) => ({ bookmarkId: id, url: remote.url, html: remote.html })),
   );
   return changed;
 }

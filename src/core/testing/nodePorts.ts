@@ -14,6 +14,7 @@ import {
   type Secrets,
 } from '@/core/ports';
 import { nodeDatabases } from './nodeStorage';
+import { startNodeSandbox } from './nodeSandbox';
 
 /** Real HTTP and TLS. `ca` plays a private certificate authority installed on the phone. */
 export function nodeHttp({ ca }: { ca?: string } = {}): Http {
@@ -106,5 +107,6 @@ export function nodePorts(folder?: string) {
     clock: nodeClock,
     random: nodeRandom,
     network: switchableNetwork(),
+    startSandbox: startNodeSandbox,
   } satisfies Ports;
 }

@@ -8,7 +8,7 @@ import type { ArticleViewProps } from './types';
 
 export function ArticleView(props: ArticleViewProps): ReactNode {
   const view = useRef<WebView<object>>(null);
-  const position = useRef(props.initialPosition);
+  const place = useRef({ position: props.initialPosition, target: props.initialTarget });
   // A new source reloads the view, so new colours and sizes go in by script.
   const [shown, setShown] = useState(() => ({ of: props.html, source: { html: articlePage(props) }, crashes: 0 }));
   if (shown.of !== props.html) setShown({ ...shown, of: props.html, source: { html: articlePage(props) } });
@@ -19,8 +19,10 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
 
   function received({ nativeEvent }: WebViewMessageEvent): void {
     const message = JSON.parse(nativeEvent.data) as { position: number } | { link: string };
-    if ('position' in message) props.onPosition((position.current = message.position));
-    else if (isWebLink(message.link)) props.onLink(message.link);
+    if ('position' in message) {
+      place.current = { position: message.position, target: '' };
+      props.onPosition(message.position);
+    } else if (isWebLink(message.link)) props.onLink(message.link);
   }
 
   return (
@@ -37,7 +39,9 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
       decelerationRate={0.998}
       dataDetectorTypes={['none']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onLoad={() => view.current?.injectJavaScript(applyVariables + articleScript(position.current))}
+      onLoad={() =>
+        view.current?.injectJavaScript(applyVariables + articleScript(place.current.position, place.current.target))
+      }
       onMessage={received}
       onRenderProcessGone={restart}
       onContentProcessDidTerminate={restart}

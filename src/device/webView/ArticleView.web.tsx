@@ -10,7 +10,7 @@ const rangeOf = (scroller: HTMLElement): number => scroller.scrollHeight - scrol
 export function ArticleView(props: ArticleViewProps): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
   const content = useRef<HTMLDivElement>(null);
-  const place = useRef({ position: props.initialPosition, range: -1 }).current;
+  const place = useRef({ position: props.initialPosition, target: props.initialTarget, range: -1 }).current;
   const html = useMemo(() => ({ __html: props.html }), [props.html]);
 
   useLayoutEffect(() => {
@@ -18,6 +18,11 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
     if (!outer || !inner) return;
     const layout = new ResizeObserver(() => {
       place.range = rangeOf(outer);
+      const target = document.getElementById(place.target);
+      if (target && place.range > 0) {
+        const top = target.getBoundingClientRect().top - inner.getBoundingClientRect().top;
+        place.position = Math.min(1, Math.max(0, (top - outer.clientHeight / 3) / place.range));
+      }
       outer.scrollTop = place.position * place.range;
     });
     [outer, inner].forEach((element) => layout.observe(element));
@@ -26,6 +31,8 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
 
   function scrolled(element: HTMLElement): void {
     if (place.range <= 0 || place.range !== rangeOf(element)) return;
+    if (Math.abs(element.scrollTop - place.position * place.range) < 2) return;
+    place.target = '';
     place.position = Math.min(1, element.scrollTop / place.range);
     props.onPosition(place.position);
   }

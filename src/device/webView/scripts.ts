@@ -8,7 +8,7 @@ export const snapshotScript = (token: string): string => `(function () {
   var html = '';
   if (/html/.test(document.contentType)) {
     var copy = document.implementation.createHTMLDocument('').importNode(document.documentElement, true);
-    copy.querySelectorAll('script:not([type="application/ld+json"]), style, link, svg, template').forEach(function (node) {
+    copy.querySelectorAll('script:not([type="application/ld+json"]):not([type^="math/"]), style, link:not([rel*=icon]):not([rel~=next]), svg, template').forEach(function (node) {
       node.remove();
     });
     html = copy.outerHTML;
@@ -22,17 +22,20 @@ export const variablesScript = (variables: Record<string, string>): string => `
   }); true;`;
 
 /** Holds the reader's place while the layout changes, and posts it and tapped links. */
-export const articleScript = (initialPosition: number): string => `(function () {
+export const articleScript = (initialPosition: number, target = ''): string => `(function () {
   var page = document.documentElement, position = ${initialPosition}, range = -1;
+  var target = document.getElementById(${JSON.stringify(target)});
   function post(message) { window.ReactNativeWebView.postMessage(JSON.stringify(message)); }
   function currentRange() { return page.scrollHeight - page.clientHeight; }
   var layout = new ResizeObserver(function () {
     range = currentRange();
+    if (target && range > 0) position = Math.min(1, Math.max(0, (target.getBoundingClientRect().top + scrollY - innerHeight / 3) / range));
     scrollTo(0, position * range);
   });
   layout.observe(document.body);
   addEventListener('scroll', function () {
-    if (range <= 0 || range !== currentRange()) return;
+    if (range <= 0 || range !== currentRange() || Math.abs(scrollY - position * range) < 2) return;
+    target = null;
     position = Math.min(1, Math.max(0, scrollY / range));
     post({ position: position });
   });
@@ -41,8 +44,8 @@ export const articleScript = (initialPosition: number): string => `(function () 
     var link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
-    var href = link.getAttribute('href'), target = href[0] === '#' && document.getElementById(href.slice(1));
-    if (target) target.scrollIntoView();
+    var href = link.getAttribute('href'), place = href[0] === '#' && document.getElementById(href.slice(1));
+    if (place) place.scrollIntoView();
     else post({ link: href });
   });
 })(); true;`;

@@ -37,6 +37,9 @@ export interface ArticleViewProps {
   background: string;
   /** From 0 to 1. Read once. */
   initialPosition: number;
+  /** The id of an element to start at instead, if the text has it. Read once. */
+  initialTarget: string;
+  /** Not called for the place where the view starts. */
   onPosition(position: number): void;
   onLink(url: string): void;
 }

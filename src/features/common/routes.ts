@@ -26,7 +26,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Save:
     { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | { folderId?: FolderId } | undefined;
-  Reader: { bookmarkId: BookmarkId; view?: 'article' };
+  Reader: { bookmarkId: BookmarkId; view?: 'article'; match?: string };
   Settings: undefined;
   Pending: undefined;
   Licences: undefined;

@@ -1,8 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import type { CopyProblem } from '@/core';
+import type { CopyProblem, Fault } from '@/core';
+import { FAULT_TEXT } from '@/features/log/faultText';
 
-export const COPY_PROBLEMS: Record<CopyProblem, MessageDescriptor> = {
+export const COPY_PROBLEMS: Record<CopyProblem | Fault, MessageDescriptor> = {
+  ...FAULT_TEXT,
   unreachable: msg`The site didn't answer.`,
   errorPage: msg`The site answered with an error page.`,
   loginWall: msg`The site asks you to sign in first.`,
@@ -12,5 +14,6 @@ export const COPY_PROBLEMS: Record<CopyProblem, MessageDescriptor> = {
   media: msg`This link is a video, sound or picture. Only web pages can be kept offline.`,
   notAPage: msg`This link isn't a web page, so it can't be kept offline.`,
   tooLarge: msg`The page is too large or too complex to keep. The limit is 5 MB.`,
-  notStored: msg`The copy couldn't be stored. The phone may be out of space.`,
+  tooSlow: msg`Copying this page took more than ten seconds, so Tassel gave up. “Keep offline” tries again.`,
+  notStored: msg`The copy was removed before it was complete.`,
 };

@@ -14,6 +14,7 @@ export function useKeepOffline(): (selection: Selection) => void {
   async function report(id: BookmarkId): Promise<void> {
     const outcome = await downloads.outcomeOf(id);
     if (outcome === 'saved') showToast(t`Available offline`);
+    else if (outcome === 'doubtful') showToast(t`Kept, but it may be a cookie notice or a paywall. Open it to check.`);
     else if (outcome === 'network') showToast(t`It will be downloaded when you're back online`);
     else if (outcome === 'space') showToast(t`Offline storage is full. Raise the limit in Settings.`);
     else if (outcome && outcome !== 'wifi') showToast(t(COPY_PROBLEMS[outcome]));

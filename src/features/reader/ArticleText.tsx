@@ -1,13 +1,14 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import type { Article, Bookmark } from '@/core';
+import { MATCH_ID, type Article, type Bookmark } from '@/core';
 import { ArticleView } from '@/device/webView/ArticleView';
 import { usePreferences } from '@/features/common/preferences';
 import { useWorkspace } from '@/features/account/workspace';
-import { EmptyState, Spinner, useColors } from '@/ui';
+import { log } from '@/features/log/log';
+import { Banner, EmptyState, Spinner, useColors } from '@/ui';
 import { articleHtml } from './articleHtml';
 import { ARTICLE_CSS, articleVariables } from './articleStyle';
 
@@ -17,14 +18,15 @@ interface ArticleTextProps {
   bookmark: Bookmark;
   /** Changes when the copy does. */
   revision: number;
+  match: string | undefined;
   onLink(url: string): void;
 }
 
-export function ArticleText({ bookmark, revision, onLink }: ArticleTextProps): ReactNode {
+export function ArticleText({ bookmark, revision, match, onLink }: ArticleTextProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const textSize = usePreferences((preferences) => preferences.readerTextSize) * useWindowDimensions().fontScale;
-  const article = useArticle(bookmark.id, revision);
+  const article = useArticle(bookmark.id, revision, match);
   const remember = useRememberPosition(bookmark.id);
 
   const html = useMemo(() => {
@@ -40,31 +42,42 @@ export function ArticleText({ bookmark, revision, onLink }: ArticleTextProps): R
     return <EmptyState icon="alert-circle-outline" title={t`Can't open the copy`} message={t`Try the live page.`} />;
   }
   return (
-    <ArticleView
-      label={t`Article`}
-      html={html}
-      css={ARTICLE_CSS}
-      variables={articleVariables(colors, textSize)}
-      background={colors.surface}
-      initialPosition={article.position}
-      onPosition={remember}
-      onLink={onLink}
-    />
+    <>
+      {article.doubtful && (
+        <View style={styles.notice}>
+          <Banner
+            text={t`This may not be the article`}
+            detail={t`It reads like a cookie notice or a paywall. Get past that on the live page for a new copy.`}
+          />
+        </View>
+      )}
+      <ArticleView
+        label={t`Article`}
+        html={html}
+        css={ARTICLE_CSS}
+        variables={articleVariables(colors, textSize)}
+        background={colors.surface}
+        initialPosition={article.position}
+        initialTarget={MATCH_ID}
+        onPosition={remember}
+        onLink={onLink}
+      />
+    </>
   );
 }
 
 /** Not a cached query: a copy can be megabytes, and its position must be fresh. */
-function useArticle(id: number, revision: number): Article | null | undefined {
+function useArticle(id: number, revision: number, match: string | undefined): Article | null | undefined {
   const { articles } = useWorkspace();
   const [article, setArticle] = useState<Article | null>();
   useEffect(() => {
     let wanted = true;
     void articles
-      .open(id)
-      .catch(() => null)
+      .open(id, match)
+      .catch((error: unknown) => (log.failure('opening a copy', error), null))
       .then((opened) => wanted && setArticle(opened));
     return () => void (wanted = false);
-  }, [articles, id, revision]);
+  }, [articles, id, revision, match]);
   return article;
 }
 
@@ -75,3 +88,5 @@ function useRememberPosition(id: number): (position: number) => void {
   const store = (position: number): void => void articles.rememberPosition(id, position).catch(() => undefined);
   return useDebouncedCallback(store, REMEMBER_AFTER_MS, { flushOnExit: true });
 }
+
+const styles = StyleSheet.create({ notice: { padding: 8 } });

@@ -11,15 +11,22 @@ import type { Reading } from './useReading';
 const FIRST_PROGRESS = 0.1;
 
 /** A page without an article is nothing to remark on. These are, since the user may count on a copy. */
-const WORTH_SAYING = ['pdf', 'media', 'notAPage', 'tooLarge', 'notStored'] as const;
+const WORTH_SAYING = ['pdf', 'media', 'notAPage', 'tooLarge', 'tooSlow', 'diskFull', 'bug'] as const;
 
-export function LivePage({ ref, url, reading }: { ref: Ref<WebPageHandle>; url: string; reading: Reading }): ReactNode {
+interface LivePageProps {
+  ref: Ref<WebPageHandle>;
+  url: string;
+  hasCopy: boolean;
+  reading: Reading;
+}
+
+export function LivePage({ ref, url, hasCopy, reading }: LivePageProps): ReactNode {
   const { t } = useLingui();
   const [progress, setProgress] = useState(0);
   const problem = WORTH_SAYING.find((each) => each === reading.copyProblem);
   return (
     <>
-      {problem && reading.visit.link === null && (
+      {problem && !hasCopy && reading.visit.link === null && (
         <View style={styles.notice}>
           <Banner text={t`No offline copy`} detail={t(COPY_PROBLEMS[problem])} />
         </View>

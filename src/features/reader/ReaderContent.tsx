@@ -13,17 +13,18 @@ interface ReaderContentProps {
   bookmark: Bookmark;
   /** Null without a copy. */
   copyBytes: number | null;
+  match: string | undefined;
   reading: Reading;
   page: Ref<WebPageHandle>;
 }
 
-export function ReaderContent({ bookmark, copyBytes, reading, page }: ReaderContentProps): ReactNode {
+export function ReaderContent({ bookmark, copyBytes, match, reading, page }: ReaderContentProps): ReactNode {
   const { t } = useLingui();
   const { view, visit, copyProblem } = reading;
   const retry = { label: t`Try again`, onPress: () => reading.showPage(visit.link) };
 
   if (view === 'article' && copyBytes !== null) {
-    return <ArticleText bookmark={bookmark} revision={copyBytes} onLink={reading.showPage} />;
+    return <ArticleText bookmark={bookmark} revision={copyBytes} match={match} onLink={reading.showPage} />;
   }
   if (!isWebLink(bookmark.url)) {
     const message = t`Tassel opens only http and https links.`;
@@ -56,7 +57,15 @@ export function ReaderContent({ bookmark, copyBytes, reading, page }: ReaderCont
     case 'starting':
       return null;
     case 'live':
-      return <LivePage key={visit.number} ref={page} url={visit.link ?? bookmark.url} reading={reading} />;
+      return (
+        <LivePage
+          key={visit.number}
+          ref={page}
+          url={visit.link ?? bookmark.url}
+          hasCopy={copyBytes !== null}
+          reading={reading}
+        />
+      );
     case 'file': {
       const message = t`The Reader can't show a PDF or a download. Your browser can.`;
       return <Unavailable bookmark={bookmark} icon="file-outline" title={t`This link is a file`} message={message} />;

@@ -17,6 +17,8 @@ export interface ReaderPaneProps {
   /** Give the pane this as its key too: it shows one bookmark for life. */
   bookmarkId: BookmarkId;
   view?: 'article';
+  /** What a search found in the article, folded. The article opens there. */
+  match?: string;
   onClose(): void;
 }
 
@@ -29,7 +31,7 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
     async ({ library, articles }) => ({
       bookmark: await library.bookmarks.get(bookmarkId),
       copy: (await articles.states([bookmarkId]))[bookmarkId],
-      copyBytes: await articles.sizeOf(bookmarkId),
+      copyBytes: (await articles.details([bookmarkId]))[bookmarkId]?.bytes ?? null,
     }),
   );
 
@@ -54,7 +56,7 @@ interface OpenBookmarkProps extends Omit<ReaderPaneProps, 'bookmarkId'> {
   copyBytes: number | null;
 }
 
-function OpenBookmark({ bookmark, copy, copyBytes, view, onClose }: OpenBookmarkProps): ReactNode {
+function OpenBookmark({ bookmark, copy, copyBytes, view, match, onClose }: OpenBookmarkProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const page = useRef<WebPageHandle>(null);
@@ -81,7 +83,7 @@ function OpenBookmark({ bookmark, copy, copyBytes, view, onClose }: OpenBookmark
         actions={<ReaderMenu bookmark={bookmark} copy={copy} link={link} reading={reading} />}
       />
       <View style={[styles.fill, styles.content]}>
-        <ReaderContent bookmark={bookmark} copyBytes={copyBytes} reading={reading} page={page} />
+        <ReaderContent bookmark={bookmark} copyBytes={copyBytes} match={match} reading={reading} page={page} />
       </View>
       <ReaderToolbar link={link} reading={reading} page={page} onShowPage={() => void showPage()} />
     </View>

@@ -85,6 +85,21 @@ it('copies the rendered page, and ignores messages that it did not ask for', asy
   expect(screen.queryByTestId('web-page')).toBeNull();
 });
 
+it('copies in an unseen web view that loads nothing, and in another once the system has ended that', async () => {
+  const { articles, id } = await openReader();
+  const sandbox = () => screen.queryByTestId('sandbox', { includeHiddenElements: true });
+  expect(sandbox()).toBeNull();
+  expect(await articles.capture(id, { url: URL, html: RENDERED })).toBeNull();
+  expect(screen.queryByTestId('sandbox')).toBeNull();
+  const { props } = sandbox();
+  expect(props.source.html).toContain("default-src 'none'");
+  expect([props.incognito, props.onShouldStartLoadWithRequest({ url: URL })]).toEqual([undefined, false]);
+
+  await happens(() => props.onRenderProcessGone());
+  expect(sandbox()).toBeNull();
+  expect(await articles.capture(id, { url: URL, html: RENDERED })).toBeNull();
+});
+
 it.each([URL, 'https://consent.example/ask'])('copies the article once a notice at %s is answered', async (url) => {
   const { articles, id } = await openReader();
   const notice = `<html><body>${WALLS.consent}</body></html>`;

@@ -1,7 +1,10 @@
 import { articleHtml } from './articleHtml';
 
 const page = (html, title = 'Rye & spelt', language = '') =>
-  articleHtml({ html, language, direction: 'rtl' }, { site: 'bakery.example', title, details: '1 minute read' });
+  articleHtml(
+    { html, language, direction: 'rtl', pictures: { 'https://b.example/?a&b': 'data:image/gif,' } },
+    { site: 'bakery.example', title, details: '1 minute read' },
+  );
 const body = (html) => page(html).split('\n')[2];
 
 it('keeps a title and a language as text', () => {
@@ -15,5 +18,10 @@ it.each([
   ['<h2>Flour</h2>', '<h2>Flour</h2>'],
   ['<img alt="A &lt;b&gt; loaf"><img>', '<span class="absent-picture">A &lt;b&gt; loaf</span>'],
   ['<img src="data:image/png;base64,AA==">', '<img alt="" src="data:image/png;base64,AA==">'],
+  ['<img data-src="https://b.example/?a&amp;b" alt="B">', '<img alt="B" src="data:image/gif,">'],
+  [
+    '<img data-src="https://b.example/gone"> data-src="https://b.example/?a&amp;b"',
+    ' data-src="https://b.example/?a&amp;b"',
+  ],
   ['<pre>a</pre>', '<pre tabindex="0">a</pre>'],
 ])('shows %s as %s', (html, expected) => expect(body(html)).toBe(expected));

@@ -39,6 +39,7 @@ const RULES: Record<string, string> = {
   blockquote: 'padding-inline-start: 0.9em; border-inline-start: 3px solid var(--link); color: var(--quiet)',
   hr: 'width: 4em; margin: 2em auto; border: 0; border-top: 1px solid var(--line)',
   mark: 'background: var(--mark); color: inherit',
+  'math[display=block]': 'margin: 1em 0; padding: 0.2em 0; overflow-x: auto; overflow-y: hidden',
   'sub, sup': 'line-height: 0',
   // Diagrams are often black on nothing, which the dark theme would swallow.
   img: 'max-width: 100%; height: auto; border-radius: 4px; background: white; vertical-align: middle',

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { BookmarkId, CopyProblem, PageSnapshot } from '@/core';
+import type { BookmarkId, CopyProblem, Fault, PageSnapshot } from '@/core';
 import { network } from '@/device/network/network';
 import type { PageFailure, PageHistory } from '@/device/webView/types';
 import { useWorkspace } from '@/features/account/workspace';
+import { log } from '@/features/log/log';
 
 export type ReaderView = 'page' | 'article';
 
@@ -19,7 +20,7 @@ export interface Reading {
   view: ReaderView;
   visit: Visit;
   /** Why there is no copy, unless one is being made. */
-  copyProblem: CopyProblem | 'removed' | null;
+  copyProblem: CopyProblem | Fault | 'removed' | null;
   showPage(link?: string | null): void;
   showArticle(): void;
   updateVisit(change: Partial<Visit>): void;
@@ -55,7 +56,7 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
     setCopyProblem(null);
     void articles
       .capture(id, snapshot)
-      .catch((): CopyProblem => 'notStored')
+      .catch((error: unknown) => log.failure('copying a page', error))
       .then((problem) => {
         setCopying(false);
         setCopyProblem(problem);

@@ -1,7 +1,9 @@
 import { onTestFinished, vi } from 'vitest';
 import { testLibrary } from '@/core/library/testing/testLibrary';
+import { HttpFailure, type Http } from '@/core/ports';
 import { html, serve, type Answer } from '@/core/testing/loopback';
 import { nodeHttp, switchableNetwork } from '@/core/testing/nodePorts';
+import { startNodeSandbox } from '@/core/testing/nodeSandbox';
 import { storeArchivedPages } from '../archive';
 import { createArticles } from '../articles';
 
@@ -35,7 +37,11 @@ function hastyClock() {
 }
 
 /** Articles over a real library, and a site on loopback that answers from `routes`. */
-export async function shelf(path?: string) {
+export async function shelf({
+  path = undefined as string | undefined,
+  startSandbox = startNodeSandbox,
+  clock = hastyClock(),
+} = {}) {
   const routes: Record<string, Answer | (() => Promise<Answer | null> | null)> = {};
   const site = await serve(({ path }) => {
     const route = routes[path] ?? html(404);
@@ -44,17 +50,28 @@ export async function shelf(path?: string) {
   const library = await testLibrary(path);
   const { db } = library;
   const network = switchableNetwork();
-  const clock = hastyClock();
+
+  // Public pages name pictures on the internet, which no test may reach.
+  const http: Http = {
+    send: (request) =>
+      request.url.startsWith(`${site.url}/`)
+        ? nodeHttp().send(request)
+        : Promise.reject(new HttpFailure('unknownHost')),
+  };
 
   function started() {
-    const articles = createArticles({ db, library, network, clock, http: nodeHttp() });
+    const articles = createArticles({ db, library, network, clock, http, startSandbox });
     articles.start();
     onTestFinished(articles.stop);
     return articles;
   }
   const count = async (from: string) => (await db.read((r) => r.all(`SELECT count(*) AS n FROM ${from}`)))[0].n;
-  const archive = (bookmarkId: number, html: string) =>
-    db.write((tx) => storeArchivedPages(tx, [{ bookmarkId, html }]));
+  const none = (from: string) => eventually(async () => (await count(from)) === 0 || Promise.reject());
+  async function archive(bookmarkId: number, html: string) {
+    const { url } = await library.bookmarks.get(bookmarkId);
+    await db.write((tx) => storeArchivedPages(tx, [{ bookmarkId, url, html }]));
+    await none('rival_archives');
+  }
 
   return {
     articles: started(),
@@ -77,6 +94,6 @@ export async function shelf(path?: string) {
       await archive(id, html);
       return id;
     },
-    indexed: () => eventually(async () => (await count('articles WHERE NOT indexed')) === 0 || Promise.reject()),
+    indexed: () => none("articles WHERE state = 'raw'"),
   };
 }

@@ -3,6 +3,14 @@ import { HELD_NOTICES } from './heldNotices';
 import { READING } from './reading';
 import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
+import { PREPARED_COPIES } from './preparedCopies';
 
 /** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
-export const MIGRATIONS: readonly string[] = [FORMAT_1, READING, HELD_NOTICES, SERVER_FACTS, SEARCH_INDEXES];
+export const MIGRATIONS: readonly string[] = [
+  FORMAT_1,
+  READING,
+  HELD_NOTICES,
+  SERVER_FACTS,
+  SEARCH_INDEXES,
+  PREPARED_COPIES,
+];

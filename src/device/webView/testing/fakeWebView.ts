@@ -1,12 +1,34 @@
-import { createElement, useImperativeHandle, useState } from 'react';
+import { createElement, useEffect, useImperativeHandle, useState } from 'react';
 
 const COMMANDS = ['goBack', 'goForward', 'reload', 'injectJavaScript'];
 
 /** A host element whose props a test can read and fire. `commands` lists what it was told, as `[name, ...arguments]`. */
-export function WebView({ ref, ...props }) {
+function PlainWebView({ ref, ...props }) {
   const [commands] = useState([]);
   useImperativeHandle(ref, () =>
     Object.fromEntries(COMMANDS.map((name) => [name, (...values) => void commands.push([name, ...values])])),
   );
   return createElement('WebView', { ...props, commands });
 }
+
+/** Loads, and runs the scripts that it is given, with linkedom for a DOM. */
+function RunningWebView({ ref, ...props }) {
+  const [page] = useState(() => {
+    const context = require('node:vm').createContext({
+      URL,
+      TextEncoder,
+      atob,
+      performance,
+      DOMParser: class {
+        parseFromString = require('@/sandbox/parseWithoutDom').parseWithoutDom;
+      },
+      ReactNativeWebView: { postMessage: (data) => setTimeout(() => props.onMessage({ nativeEvent: { data } })) },
+    });
+    return Object.assign(context, { window: context });
+  });
+  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => require('node:vm').runInContext(script, page) }));
+  useEffect(() => void props.onLoad(), []);
+  return createElement('WebView', props);
+}
+
+export const WebView = (props) => createElement(props.testID === 'sandbox' ? RunningWebView : PlainWebView, props);

@@ -1,0 +1,2 @@
+export function buildSandbox(): void;
+export function bundleSandbox(entry: 'inWebView' | 'inWorker'): string;

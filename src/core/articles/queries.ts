@@ -1,0 +1,33 @@
+import type { BookmarkId } from '@/core/bookmark/model';
+import type { Reader } from '@/core/db/database';
+import { readPositions } from '@/core/reading';
+import type { CopyDetails, CopyState, StorageUse } from './api';
+import { currentCopies } from './copies';
+import { queuedAmong } from './downloadQueue';
+import { articleSettings } from './settings';
+
+export async function readDetails(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>> {
+  const copies = await currentCopies(db, ids);
+  const positions = await readPositions(db, ids);
+  return Object.fromEntries(
+    copies.map(({ id, minutes, doubtful, bytes, picture, icon }) => [
+      id,
+      { minutes, bytes, picture, icon, doubtful: doubtful === 1, position: positions.get(id) ?? 0 },
+    ]),
+  );
+}
+
+export async function readStates(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>> {
+  const states: Record<BookmarkId, CopyState> = {};
+  for (const id of await queuedAmong(db, ids)) states[id] = 'queued';
+  for (const { id, kept } of await currentCopies(db, ids)) states[id] = kept ? 'kept' : 'cached';
+  return states;
+}
+
+/** Copies of bookmarks in the trash count too, since they take up the room. */
+export async function readStorageUse(db: Reader): Promise<StorageUse> {
+  const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
+    'SELECT total(bytes) AS bytes, count(*) AS copies, total(kept) AS kept FROM articles',
+  );
+  return { bytes: 0, copies: 0, kept: 0, ...totals, ...(await articleSettings.get(db)) };
+}
