@@ -26,11 +26,14 @@ export function joinNotes(notes: readonly string[]): string {
 export const hasOwnTitle = ({ title, url }: BookmarkContent): boolean =>
   title.trim() !== '' && duplicateKey(title) !== duplicateKey(url);
 
+const isSecure = ({ url }: BookmarkContent): boolean => /^https:/i.test(url);
+
 /** What to offer for copies of one link, given oldest first: the cleanest address, a real title and all the notes. */
 export function proposeMerge<Copy extends BookmarkContent>(
   copies: readonly [Copy, ...Copy[]],
 ): { keep: Copy; title: string; description: string } {
-  const keep = copies.find(({ url }) => removeTracking(url).removed.length === 0) ?? copies[0];
+  const clean = copies.filter(({ url }) => removeTracking(url).removed.length === 0);
+  const keep = clean.find(isSecure) ?? copies.find(isSecure) ?? clean[0] ?? copies[0];
   const titled = [keep, ...copies].find(hasOwnTitle);
   return { keep, title: (titled ?? keep).title, description: joinNotes(copies.map(({ description }) => description)) };
 }

@@ -50,6 +50,21 @@ export interface NearMatches {
   more: boolean;
 }
 
+export interface LinkToFile {
+  url: string;
+  /** Blank until it is known. */
+  title: string;
+  /** For a link that is already saved, so that it does not vote for itself. */
+  id?: BookmarkId;
+}
+
+/** The likeliest first. */
+export interface Suggestions {
+  tags: string[];
+  /** At most three that can be saved in. Never the top level. */
+  folderIds: FolderId[];
+}
+
 export interface BookmarkQueries {
   get(id: BookmarkId): Promise<Bookmark | null>;
   /** In the order asked for; missing ones are left out. */
@@ -68,6 +83,10 @@ export interface BookmarkQueries {
    */
   nearMatches(query: BookmarkQuery, limit: number, signal?: AbortSignal): Promise<NearMatches>;
   ids(selection: Selection): Promise<BookmarkId[]>;
+  /** Tags and folders for a link, learned from those of the bookmarks most like it and of the latest. */
+  suggest(link: LinkToFile): Promise<Suggestions>;
+  /** Other bookmarks that share rare words of its title, address and tags, the closest first. There may be none. */
+  similar(id: BookmarkId, limit: number): Promise<Bookmark[]>;
   /** The tags and the folder that recent bookmarks of this link's site use most. */
   usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
   /** Editable bookmarks that are one link by the duplicate rule, or but for `www.` and https. Oldest first in each group. */

@@ -3,6 +3,8 @@ import type { Database, Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import { siteOf } from '@/core/links/duplicateKey';
 import type { BookmarkQueries } from '../api';
+import { similar } from '../filing/similar';
+import { suggest } from '../filing/suggest';
 import { DUPLICATES } from '../search/idSets';
 import { nearMatches } from '../search/nearMatches';
 import { readBookmarks, readByUrl } from './bookmarkRows';
@@ -21,6 +23,8 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
     months: (query) => db.read((reader) => readMonths(reader, query)),
     nearMatches: (query, limit, signal) => nearMatches(db, query, limit, signal),
     ids: (selection) => db.read((reader) => selectedIds(reader, selection)),
+    suggest: (link) => db.read((reader) => suggest(reader, link)),
+    similar: (id, limit) => db.read((reader) => similar(reader, id, limit)),
     usedForSite: (url) => db.read((reader) => usedForSite(reader, siteOf(url))),
     duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
   };

@@ -27,6 +27,15 @@ async function recentFolders(db: Reader, limit: number): Promise<FolderId[]> {
   return idsOf(rows);
 }
 
+/** Those of the folders that can be saved in, in the same order. */
+export const writableFolders = (db: Reader, ids: readonly FolderId[]): Promise<FolderId[]> =>
+  readList(
+    db,
+    'f.id',
+    `json_each(?) CROSS JOIN folders f ON f.id = value WHERE state = 'alive' AND access <> 'sharedReadOnly'`,
+    [JSON.stringify(ids)],
+  );
+
 /** Takes siblings in reverse order, since they pass through a stack. */
 function parentsFirst(folders: Folder[]): Folder[] {
   const children = new Map<FolderId, Folder[]>();

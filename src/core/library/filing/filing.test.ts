@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { testLibrary } from '../testing/testLibrary';
+
+async function stocked() {
+  const library = await testLibrary();
+  const [kitchen, office] = [await library.pulledFolder('Kitchen'), await library.pulledFolder('Office')];
+  const theirs = await library.pulledFolder('Theirs', 0, 'sharedReadOnly');
+  const ids = await library.pulled([
+    { title: 'Sourdough starter basics', tags: ['Baking', 'starred'], folderIds: [kitchen] },
+    { title: 'A rye sourdough starter', tags: ['Baking'], folderIds: [kitchen] },
+    { title: 'Sourdough in Paris', folderIds: [theirs] },
+    { title: 'Gradient descent', tags: ['machine-learning'] },
+    ...Array.from({ length: 40 }, (_, n) => ({ title: `Quarter ${n}`, tags: ['work'], folderIds: [office] })),
+  ]);
+  return { library, kitchen, office, ids };
+}
+
+test('a link is offered what its neighbours have, then what was used lately', async () => {
+  const { library, kitchen, office } = await stocked();
+  expect(await library.bookmarks.suggest({ url: 'https://new.test/sourdough', title: 'Feeding a starter' })).toEqual({
+    tags: ['Baking', 'work'],
+    folderIds: [kitchen, office],
+  });
+  expect(await library.bookmarks.suggest({ url: 'https://new.test/', title: '' })).toEqual({
+    tags: ['work'],
+    folderIds: [office],
+  });
+});
+
+test('a tag that the title names is offered first', async () => {
+  const { library } = await stocked();
+  const { tags } = await library.bookmarks.suggest({ url: 'https://new.test/', title: 'Machine learning at home' });
+  expect(tags[0]).toBe('machine-learning');
+});
+
+test('a saved link does not vote for itself, and an empty library suggests nothing', async () => {
+  const library = await testLibrary();
+  const link = { url: 'https://example.org/rye', title: 'Rye' };
+  expect(await library.bookmarks.suggest(link)).toEqual({ tags: [], folderIds: [] });
+  const [id] = await library.pulled([{ ...link, tags: ['bread'] }]);
+  expect((await library.bookmarks.suggest({ ...link, id })).tags).toEqual([]);
+});
+
+test('similar bookmarks share rare words, not just a site', async () => {
+  const { library, ids } = await stocked();
+  const similar = async (id) => (await library.bookmarks.similar(id, 10)).map(({ title }) => title);
+  expect(await similar(ids[0])).toEqual(['A rye sourdough starter']);
+  expect(await similar(ids[3])).toEqual([]);
+});
+
+test('www. and http twins are duplicates, but are not already saved', async () => {
+  const library = await testLibrary();
+  const urls = ['http://bread.example/rye', 'https://www.bread.example/rye/', 'https://m.bread.example/rye'];
+  const ids = await library.pulled(urls.map((url) => ({ url })));
+  expect((await library.bookmarks.duplicateGroups(9)).map((group) => group.map(({ id }) => id))).toEqual([
+    ids.slice(0, 2),
+  ]);
+  expect(await library.bookmarks.totals()).toMatchObject({ duplicates: 1 });
+  expect(await library.bookmarks.findByUrl('https://bread.example/rye')).toBeNull();
+  expect(await library.bookmarks.findByUrl('https://www.bread.example/rye?utm_source=x')).toMatchObject({ id: ids[1] });
+
+  await library.edit.mergeAllDuplicates();
+  expect((await library.bookmarks.getMany(ids)).map(({ url }) => url)).toEqual(urls.slice(1));
+});

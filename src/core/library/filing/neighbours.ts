@@ -1,0 +1,48 @@
+import type { BookmarkId, FolderId } from '@/core/bookmark/model';
+import type { Reader } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
+import { librarySize } from '../queries/totals';
+import { phrase } from '../search/idSets';
+
+/** The rarest words are looked up first, until they have listed this many bookmarks. Commoner ones say little anyway. */
+const MAX_LISTED = 20_000;
+
+export interface Neighbour {
+  id: BookmarkId;
+  /** Grows with the number of shared words and with their rarity. */
+  closeness: number;
+  added: number;
+  tags: string[];
+  folderIds: FolderId[];
+}
+
+/** In how many bookmarks each of these keywords is, the rarest first. Unknown words are left out. */
+export async function frequencies(db: Reader, words: string[]): Promise<Map<string, number>> {
+  const known = 'json_each(?) CROSS JOIN vocabulary ON length = length(value) AND word = value';
+  return new Map(
+    await readList<[string, number]>(db, 'json_array(word, count) ORDER BY count', known, [JSON.stringify(words)]),
+  );
+}
+
+/** The bookmarks that share the most of these keywords, closest first. */
+export async function neighbours(
+  db: Reader,
+  words: Map<string, number>,
+  limit: number,
+  except = 0,
+): Promise<Neighbour[]> {
+  const size = await librarySize(db);
+  let listed = 0;
+  const weighted = [...words]
+    .filter(([, count]) => (listed += count) <= MAX_LISTED)
+    .map(([word, count]) => [phrase(word), Math.log((size + 1) / count)]);
+  return readList(
+    db,
+    `json_object('id', id, 'closeness', closeness, 'added', added, 'tags', json(tags), 'folderIds', json(folders))`,
+    `(SELECT words.rowid AS id, sum(weight) AS closeness
+      FROM (SELECT value ->> 0 AS word, value ->> 1 AS weight FROM jsonb_each(?) LIMIT -1 OFFSET 0) CROSS JOIN words
+      WHERE words MATCH word AND +words.rowid <> ? GROUP BY +words.rowid ORDER BY closeness DESC, id DESC LIMIT ?
+     ) CROSS JOIN bookmarks USING (id)`,
+    [JSON.stringify(weighted), except, limit],
+  );
+}
