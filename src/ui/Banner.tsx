@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from './accessibility';
+import { useAnnouncement, useLargeText } from './accessibility';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,11 +19,12 @@ export interface BannerProps {
 /** A message in the flow of a screen. It is spoken when it appears. */
 export function Banner({ text, detail, tone = 'info', icon, actions = [], children, testID }: BannerProps): ReactNode {
   const styles = useStyles();
+  const large = useLargeText();
   const failed = tone === 'error';
   useAnnouncement(text);
   return (
     <View style={[styles.banner, failed && styles.failed]} testID={testID}>
-      <View style={styles.message}>
+      <View style={[styles.message, large && styles.wholeRow]}>
         <Icon
           name={icon ?? (failed ? 'alert-circle-outline' : 'information-outline')}
           size={20}
@@ -61,6 +62,7 @@ const useStyles = makeStyles((colors) => ({
   },
   failed: { backgroundColor: colors.errorTonal },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', gap: 10, padding: GUTTER },
+  wholeRow: { flexBasis: '100%' },
   words: { flex: 1, gap: 2 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', paddingHorizontal: 4 },
 }));

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   text: { fontSize: 15 },
   action: { marginRight: 0, borderRadius: RADIUS.button },
   target: { minHeight: TOUCH_TARGET, paddingHorizontal: 4 },
-  label: { fontWeight: '600' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
 });
