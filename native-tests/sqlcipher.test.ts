@@ -1,8 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { MIGRATIONS } from '@/core/db/migrations';
 import { openDatabase } from '@/core/db/openDatabase';
+import { openDamaged, salvageTable } from '@/core/db/salvage';
 import { openTestDatabase, TEST_KEY } from '@/core/testing/nodeStorage';
 import { temporaryFile } from '@/core/testing/temporaryFile';
 import { PRIVATE_WORDS, useEverything } from './testing/useEverything';
@@ -60,6 +61,29 @@ test.each([
   await expect(openDatabase(storage, key)).rejects.toMatchObject({ reason: 'damaged' });
   expect(readFileSync(join(folder, 'tassel.db')).equals(before)).toBe(true);
   await (await openDatabase(storage, TEST_KEY)).close();
+});
+
+test('whichever page is bad, a salvage gets every other row and invents none', async () => {
+  const schema = ['CREATE TABLE t (id INTEGER PRIMARY KEY, text TEXT)'];
+  const rows = [1, 2, 3].map((id) => ({ id, text: String(id).repeat(11_500) }));
+  const db = await openDatabase(storage, TEST_KEY, schema);
+  for (const { id, text } of rows) await db.write((tx) => tx.run('INSERT INTO t VALUES (?, ?)', [id, text]));
+  await db.close();
+  const path = join(folder, 'tassel.db');
+  const whole = readFileSync(path);
+
+  // The schema, the map of free pages and the table's root come first. Each later page is part of one row.
+  for (let page = 4; page <= whole.length / 4096; page++) {
+    writeFileSync(path, Buffer.from(whole).fill(7, page * 4096 - 300, page * 4096 - 200));
+    const [file, into] = [
+      openDamaged(storage, TEST_KEY),
+      await openDatabase(phoneStorage(sqlite, ':memory:'), null, schema),
+    ];
+    expect(await salvageTable(file, into, { name: 't', withoutRowid: 0 }).finally(file.close)).toBe(false);
+    const salvaged = await into.read((reader) => reader.all('SELECT * FROM t')).finally(into.close);
+    expect(salvaged).toHaveLength(2);
+    expect(rows).toEqual(expect.arrayContaining(salvaged));
+  }
 });
 
 test('a migration applies whole or not at all, and an older app refuses the result', async () => {

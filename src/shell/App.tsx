@@ -9,6 +9,7 @@ import { SandboxViews } from '@/device/webView/SandboxViews';
 import { activateLanguage } from '@/locales/activate';
 import { BlockedScreen } from '@/features/blocked/BlockedScreen';
 import { PreparingScreen } from '@/features/blocked/PreparingScreen';
+import { RepairNotice } from '@/features/blocked/RepairNotice';
 import { resumeSignIn } from '@/features/connect/signIn';
 import { SignInSheets } from '@/features/connect/SignInSheets';
 import { usePreferences } from '@/features/common/preferences';
@@ -65,6 +66,7 @@ function Content(): ReactNode {
           <Navigation connected={workspace !== null} />
         )}
         {workspace && <SignInSheets />}
+        {workspace && <RepairNotice />}
       </OverlayHost>
     </WorkspaceProvider>
   );

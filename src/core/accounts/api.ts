@@ -47,6 +47,15 @@ export type SessionState =
   | { kind: 'blocked'; reason: BlockedReason }
   | { kind: 'connected'; workspace: Workspace };
 
+export interface RepairReport {
+  /** The changes that were rescued, and are still to be sent. */
+  unsent: number;
+  /** Some may have been lost. How many cannot be known. */
+  lostChanges: boolean;
+  /** The same for offline articles, highlights, reading positions and notices. */
+  lostReading: boolean;
+}
+
 export interface AccountSummary {
   id: AccountId;
   /** Null while its login cannot be read. */
@@ -144,6 +153,8 @@ export interface Session {
   interruptedSignIn(): Promise<InterruptedSignIn | null>;
   /** The access-proxy headers of the account on show, to offer again when reconnecting. */
   headers(): Record<string, string>;
+  /** For an account on show that is blocked as `damaged`. Null if it is not, or if the repair fails. */
+  repair(): Promise<RepairReport | null>;
   /** Revokes the app password of the account on show and erases it. This is also the way out of `blocked`. */
   signOut(): Promise<void>;
   dismissUnrevoked(serverUrl: string): Promise<void>;

@@ -50,6 +50,29 @@ it('opens an installation of format 1 whole', async () => {
   expect(await articles.storage()).toMatchObject({ limitBytes: 100e6, wifiOnly: false });
 });
 
+it('shows the progress of its upgrade, and finishes one that the end of the process cut short', async () => {
+  const { app } = await releasedInstallation();
+  const fractions = [];
+  const { open } = app.storage;
+  const ended = new Promise((end) => {
+    app.storage.open = async (key) => {
+      const connection = await open(key);
+      const all = (...query) => (fractions.includes(0) ? new Promise(() => end(null)) : connection.all(...query));
+      return { ...connection, all };
+    };
+  });
+  app.session.subscribe(() => fractions.push(app.session.state().preparation?.fraction));
+  void app.session.open();
+  await ended;
+  expect(fractions.filter((fraction) => fraction !== undefined).slice(0, 2)).toEqual([null, 0]);
+
+  app.storage.open = open;
+  await app.quit();
+  await app.session.open();
+  expect(await shown(app.workspace)).toEqual(LIBRARY);
+  expect(await app.workspace.library.bookmarks.count({ search: 'creme' })).toBe(1);
+});
+
 it('sends every kind of change that format 1 left unsent', async () => {
   const { app, nextcloud } = await releasedInstallation();
   await app.session.start();

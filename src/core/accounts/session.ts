@@ -135,6 +135,12 @@ export function createSession(ports: Ports, log: Log, device: DeviceData): Sessi
       return state.kind === 'connected' ? state.workspace : null;
     },
     headers: () => accounts.shown()?.login()?.headers ?? {},
+    repair: () =>
+      inTurn(async () => {
+        const report = (await accounts.shown()?.repair()) ?? null;
+        if (report) await openShown();
+        return report;
+      }),
     async signOut() {
       await inTurn(async () => {
         const shown = accounts.shown();

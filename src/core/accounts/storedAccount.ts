@@ -2,16 +2,21 @@ import pLimit from 'p-limit';
 import type { Database } from '@/core/db/database';
 import { MIGRATIONS } from '@/core/db/migrations';
 import { DatabaseUnusable, openDatabase } from '@/core/db/openDatabase';
+import { finishRebuild } from '@/core/library/projection';
 import type { Log } from '@/core/log';
 import { createServer } from '@/core/nextcloud/transport';
 import { revokePassword } from '@/core/nextcloud/user';
 import type { Ports, Unsubscribe } from '@/core/ports';
 import type { SyncStatus } from '@/core/sync/api';
-import type { AccountId, BlockedReason, Preparation, SessionState } from './api';
+import type { AccountId, BlockedReason, Preparation, RepairReport, SessionState } from './api';
 import { accountOf, isSameAccount, readOwner, setOwner } from './owner';
+import { repair } from './repair';
 import { holdsSameLibrary } from './sameServer';
 import { createVault, VaultUnusable, type Login } from './vault';
 import { createWorkspace, type RunningWorkspace } from './workspace';
+
+/** The part of a repair's progress bar that goes to copying. The rest is indexing. */
+const SALVAGE_SHARE = 0.3;
 
 /** `vacant`: no account is stored under this number. `abandoned`: the remains of one that has to be erased. */
 export type Finding = 'opened' | 'blocked' | 'vacant' | 'abandoned';
@@ -30,6 +35,8 @@ export interface StoredAccount {
   open(): Promise<Finding>;
   /** Takes a new password, at whichever address, and revokes the one before it. Makes the database if there is none. */
   signIn(login: Login): Promise<void>;
+  /** Leaves it to be opened again. */
+  repair(): Promise<RepairReport | null>;
   isHeldBy(login: Login): Promise<boolean>;
   /** `revoke` is given the password before it goes, and `alsoErase` runs before the erasure counts as finished. */
   signOut(revoke: (login: Login) => Promise<void>, alsoErase: () => Promise<void>): Promise<void>;
@@ -85,7 +92,11 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
       // After one bad page, SQLCipher answers nothing more on that connection.
       onDamage: (error) => void inTurn(() => (running && db === opened ? block(error) : undefined)),
     });
-    return (db = opened);
+    db = opened;
+    const task = (state.kind === 'opening' && state.preparation?.task) || 'upgrade';
+    const start = task === 'repair' ? SALVAGE_SHARE : 0;
+    await finishRebuild(opened, (done, total) => prepare({ task, fraction: start + ((1 - start) * done) / total }));
+    return opened;
   }
 
   function enter(database: Database, entered: Login): void {
@@ -147,6 +158,17 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
     await running?.workspace.sync.reconnected();
   }
 
+  async function repairFile(): Promise<RepairReport | null> {
+    if (state.kind !== 'blocked' || state.reason !== 'damaged') return null;
+    prepare({ task: 'repair', fraction: 0 });
+    const context = { userId: login?.userId ?? '', now: ports.clock.now() };
+    const report = await repair(await vault.files(), context, (fraction) =>
+      prepare({ task: 'repair', fraction: fraction * SALVAGE_SHARE }),
+    );
+    log.note(report.lostChanges ? 'repaired with losses, changes kept:' : 'repaired, changes kept:', report.unsent);
+    return report;
+  }
+
   const erasing = (steps: () => Promise<void>): Promise<void> =>
     inTurn(async () => {
       show({ kind: 'opening' });
@@ -171,6 +193,7 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
       }),
     open: () => inTurn(() => open().catch(block)),
     signIn: (next) => inTurn(() => signIn(next)),
+    repair: () => inTurn(() => repairFile().catch((error) => block(error).then(() => null))),
     isHeldBy: async (other) =>
       db !== null &&
       holdsSameLibrary(

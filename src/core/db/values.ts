@@ -17,3 +17,8 @@ export function storedValue<T>(name: string, initial: T): StoredValue<T> {
     },
   };
 }
+
+/** Those whose names begin so read as their initial value again. */
+export async function forgetValues(tx: Transaction, prefixes: readonly string[]): Promise<void> {
+  for (const prefix of prefixes) await tx.run('DELETE FROM named_values WHERE instr(name, ?) = 1', [prefix]);
+}

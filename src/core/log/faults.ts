@@ -9,6 +9,8 @@ const SIGNS = {
     'malformed database schema',
     'fts5: corrupt',
     'vtable constructor failed',
+    // SQLCipher's word for a bad page inside a long value. A mistake in SQL comes with a message of its own.
+    'SQL logic error',
   ],
   // A full disk also shows as a failure to create or grow a side file.
   diskFull: [

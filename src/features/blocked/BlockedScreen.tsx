@@ -8,6 +8,7 @@ import { session, useOverview } from '@/features/account/session';
 import { FAULT_TEXT } from '@/features/log/faultText';
 import { LogSheet } from '@/features/log/LogSheet';
 import { Button, Card, confirm, IconButton, SectionLabel, EmptyState, Screen, showToast } from '@/ui';
+import { repair } from './RepairNotice';
 
 const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: MessageDescriptor }> = {
   secretsUnreadable: {
@@ -24,7 +25,7 @@ const EXPLANATIONS: Record<BlockedReason, { title: MessageDescriptor; advice: Me
   },
   damaged: {
     title: msg`The copy on this phone is damaged`,
-    advice: msg`It has been left as it is. Your server is not affected, and starting over downloads everything again.`,
+    advice: msg`Your server is not affected. A repair keeps every unsent change and offline article that can still be read, and downloads the rest again.`,
   },
   diskFull: { title: msg`The phone's storage isn't working`, advice: FAULT_TEXT.diskFull },
   bug: { title: msg`Something went wrong while opening them`, advice: FAULT_TEXT.bug },
@@ -61,7 +62,13 @@ export function BlockedScreen({ reason }: { reason: BlockedReason }): ReactNode 
       actions={<IconButton icon="text-box-outline" label={t`Log`} onPress={() => setShowsLog(true)} />}
       footer={
         <>
-          <Button label={t`Try again`} busy={retrying} onPress={retry} />
+          {reason === 'damaged' && <Button label={t`Repair`} onPress={repair} />}
+          <Button
+            {...(reason === 'damaged' && { mode: 'outlined' })}
+            label={t`Try again`}
+            busy={retrying}
+            onPress={retry}
+          />
           <Button mode="text" destructive label={t`Start over`} onPress={startOver} />
         </>
       }
