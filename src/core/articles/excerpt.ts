@@ -1,6 +1,7 @@
 import { fold } from '@/core/text/fold';
 import { collapseSpaces } from '@/core/text/text';
-import { blocksOf, spaceOutLetters, textOfBlock } from './text';
+import { spaceOutLetters } from '@/core/text/words';
+import { blocksOf, textOfBlock } from './text';
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 130;

@@ -28,6 +28,10 @@ it.each([
   ['linux', '<p>这是Linux系统</p>'],
   ['서울', '<p>나는 서울에서 산다</p>'],
   ['रोटी', '<p>ताज़ी रोटी खाओ</p>'],
+  ["don't", '<p>Don’t overwater</p>'],
+  ['let’s', "<p>Let's mulch</p>"],
+  ['احمد', '<p>أحمد في الحديقة</p>'],
+  ['میخواهم', '<p>می‌خواهم</p>'],
   ['c++', '<p>Written in C++ long ago</p>'],
 ])('finds %s, with an excerpt that shows it', async (search, html) => {
   const { articles } = await holding({ hit: prose('before') + html + prose('after'), miss: '<p>Plan C: 包面</p>' });
@@ -45,6 +49,24 @@ it('finds neither markup nor what the ordinary search already lists', async () =
   const { find } = await holding({ 'On levain': '<p>levain</p>', Bread: '<p class="intro">levain</p>' });
   expect(await find('levain')).toEqual(['Bread']);
   expect(await find('intro')).toEqual([]);
+});
+
+it('spans title, tags and article text, and shows the word that only the article has', async () => {
+  const bodies = { Bread: '<p>Use a banneton</p>', Basket: '<p>A banneton</p>', Rye: '<p>Dark</p>' };
+  const { articles, find } = await holding(bodies, { Bread: { tags: ['sourdoughs'] }, Rye: { tags: ['sourdoughs'] } });
+  expect((await articles.search({ search: 'bread sourdoughs banneton' }, 5)).hits).toMatchObject([
+    { bookmark: { title: 'Bread' }, match: 'banneton', excerpt: 'Use a banneton' },
+  ]);
+  expect(await find('#sourdoughs banneton')).toEqual(['Bread']);
+});
+
+it('ranks an article about the word above one that mentions it', async () => {
+  const { find } = await holding({
+    Passing: `${prose('rye')}<p>levain</p>`,
+    About: '<p>Levain is levain</p>',
+    Other: prose('rye'),
+  });
+  expect(await find('levain')).toEqual(['About', 'Passing']);
 });
 
 it('obeys the filter, operators and excluded words', async () => {

@@ -20,8 +20,9 @@ const CANDIDATES_PER_HIT = 3;
 /** A word that is in more articles than this tells little about any of them. */
 const MAX_RANKED = 1000;
 
+/** `#linux` names a tag, and only narrows the search. */
 const isWord = ({ kind, negated, value }: SearchTerm): boolean =>
-  kind === 'text' && !negated && HAS_LETTERS.test(value);
+  kind === 'text' && !negated && HAS_LETTERS.test(value) && !value.startsWith('#');
 
 /** Bookmarks that match only with their article's help: each word is in its text or in the bookmark. Best first. */
 export async function searchArticles(
@@ -79,13 +80,7 @@ async function candidates(
     filter,
   );
   if (words.length > 1) {
-    required.push(
-      ...words.map(
-        (word): IdSet =>
-          (bind) =>
-            `${inArticle(word)(bind)} UNION ${inBookmark([word])(bind)}`,
-      ),
-    );
+    for (const word of words) required.push((bind) => `${inArticle(word)(bind)} UNION ${inBookmark([word])(bind)}`);
   }
   const unwanted = terms.filter(({ kind, negated, value }) => kind === 'text' && negated && HAS_LETTERS.test(value));
   excluded.push(inBookmark(words), ...unwanted.map(({ value }) => inArticle(value)));

@@ -1,14 +1,12 @@
 import { decodeHTML } from 'entities/decode';
 import { collapseSpaces } from '@/core/text/text';
+import { spaceOutLetters, UNSPACED_LETTER } from '@/core/text/words';
 
 // Regular expressions rather than a parser, because Hermes runs them natively and a library has 10,000 articles.
 // What comes out is only ever indexed, counted or shown as plain text.
 const BLOCK_TAG = /<\/?(?:p|div|h[1-6]|li|d[dt]|t[rdh]|br|pre|blockquote|figcaption|section)(?:[\s/][^<>]*)?>/i;
 const TAG = /<[^<>]*>/g;
 
-/** Thai, Lao, Myanmar, Khmer, kana, Chinese characters and Hangul: a word there cannot be found by its spaces. */
-const UNSPACED_LETTER =
-  /[\u0e00-\u0eff\u1000-\u11ff\u1780-\u17ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff]/g;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 
 const WORDS_A_MINUTE = 230;
@@ -19,9 +17,6 @@ export const blocksOf = (html: string): string[] => html.split(BLOCK_TAG);
 export const textOfBlock = (html: string): string => decodeHTML(html.replace(TAG, ''));
 
 export const textOf = (html: string): string => textOfBlock(blocksOf(html).join('\n'));
-
-/** Makes each letter of a script without spaces a word, so that any run of them can be found as a phrase. */
-export const spaceOutLetters = (text: string): string => text.replace(UNSPACED_LETTER, ' $& ');
 
 export const wordsOf = (text: string): string[] => spaceOutLetters(text).match(/\S+/g) ?? [];
 

@@ -1,5 +1,6 @@
 import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
+import { noteChosen } from '../filing/recentFolders';
 import { tagLabel } from '../labels';
 import type { FolderId } from '@/core/bookmark/model';
 import { appendSelected } from '@/core/outbox';
@@ -39,13 +40,14 @@ export interface Destination {
   owner: string;
 }
 
-/** Checks the folders that something is to be put in. One that has gone since it was chosen gives way to its parent. */
+/** Checks the folders that something is to be put in, and notes them as recent. One that has gone since it was chosen gives way to its parent. */
 export async function destination(tx: Transaction, chosen: readonly FolderId[]): Promise<Destination> {
   const folders = await readLineage(tx, chosen);
   const folderIds = [...new Set(chosen.map((id) => nearestAlive(folders, id)))];
   if (folderIds.some((id) => folders.get(id)?.access === 'sharedReadOnly')) throw new EditRefused('readOnly');
   const [owner = '', ...others] = new Set(folderIds.map((id) => folders.get(id)?.owner ?? ''));
   if (others.length > 0) throw new EditRefused('crossesShare');
+  await noteChosen(tx, folderIds);
   return { folderIds, owner };
 }
 

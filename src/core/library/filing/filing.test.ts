@@ -62,3 +62,13 @@ test('www. and http twins are duplicates, but are not already saved', async () =
   await library.edit.mergeAllDuplicates();
   expect((await library.bookmarks.getMany(ids)).map(({ url }) => url)).toEqual(urls.slice(1));
 });
+
+test('recent folders are those last moved to, then those of the latest bookmarks', async () => {
+  const { library, kitchen, office, ids } = await stocked();
+  expect(await library.folders.recent(5)).toEqual([office, kitchen]);
+  const attic = await library.pulledFolder('Attic');
+  await library.edit.move({ ids: [ids[3]] }, attic);
+  expect(await library.folders.recent(2)).toEqual([attic, office]);
+  await library.edit.deleteFolder(attic);
+  expect(await library.folders.recent(5)).toEqual([office, kitchen]);
+});

@@ -4,9 +4,9 @@ import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import type { LinkToFile, Suggestions } from '../api';
 import { IS_TAG } from '../labels';
-import { writableFolders } from '../queries/folders';
 import { keywords } from '../vocabulary';
 import { frequencies, neighbours, type Neighbour } from './neighbours';
+import { writableFolders } from './recentFolders';
 
 /** The closest bookmarks are read, and those that are closest once their age counts too get a vote. */
 const CLOSEST = { read: 100, voting: 30 };

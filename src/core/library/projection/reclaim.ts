@@ -34,7 +34,7 @@ export function keepCompact(db: Database): void {
 }
 
 /** Gives the phone back the space of what has been deleted, in short steps. It only reads unless there is much to gain. */
-export async function reclaimSpace(db: Database): Promise<void> {
+async function reclaimSpace(db: Database): Promise<void> {
   if (await db.read(halfRemoved)) {
     await db.batch(async (write) => {
       for (const index of INDEXES) while (await write((tx) => mergeSome(tx, index)));

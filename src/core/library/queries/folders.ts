@@ -1,6 +1,7 @@
-import type { Database, Reader } from '@/core/db/database';
-import { idsOf, readList } from '@/core/db/lists';
+import type { Database } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
 import type { FolderQueries } from '../api';
+import { recentFolders } from '../filing/recentFolders';
 import { FOLDER_LABELS } from '../labels';
 import { ROOT_FOLDER, type Folder, type FolderId } from '@/core/bookmark/model';
 
@@ -16,25 +17,6 @@ export function folderQueries(db: Database): FolderQueries {
     recent: (limit) => db.read((reader) => recentFolders(reader, limit)),
   };
 }
-
-async function recentFolders(db: Reader, limit: number): Promise<FolderId[]> {
-  const rows = await db.all<{ id: FolderId }>(
-    `SELECT f.id FROM (SELECT modified, folders FROM bookmarks ORDER BY modified DESC LIMIT 200) b, json_each(b.folders)
-     CROSS JOIN folders f ON f.id = value WHERE state = 'alive' AND access <> 'sharedReadOnly'
-     GROUP BY f.id ORDER BY max(modified) DESC LIMIT ?`,
-    [limit],
-  );
-  return idsOf(rows);
-}
-
-/** Those of the folders that can be saved in, in the same order. */
-export const writableFolders = (db: Reader, ids: readonly FolderId[]): Promise<FolderId[]> =>
-  readList(
-    db,
-    'f.id',
-    `json_each(?) CROSS JOIN folders f ON f.id = value WHERE state = 'alive' AND access <> 'sharedReadOnly'`,
-    [JSON.stringify(ids)],
-  );
 
 /** Takes siblings in reverse order, since they pass through a stack. */
 function parentsFirst(folders: Folder[]): Folder[] {
