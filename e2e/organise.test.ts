@@ -60,7 +60,7 @@ test('a read-only shared folder says so, and takes no edits or bookmarks', async
   await phone.button('Actions for Club').click();
   await expect
     .poll(() => phone.page.getByRole('menuitem').allInnerTexts())
-    .toEqual([expect.stringContaining('Keep offline')]);
+    .toEqual([expect.stringContaining('Pin to'), expect.stringContaining('Keep offline')]);
 });
 
 test('tags are renamed across case variants, merged and deleted', async () => {

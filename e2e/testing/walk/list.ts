@@ -1,7 +1,7 @@
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
-export async function browse({ phone, stop, press, type, text, field, dialog }: Walker) {
+export async function browse({ phone, stop, press, choose, type, text, field, dialog }: Walker) {
   await stop('List', phone.cards);
   for (const sheet of ['Browse filters', 'Sort', 'List options', 'More actions']) {
     await press(sheet);
@@ -11,12 +11,20 @@ export async function browse({ phone, stop, press, type, text, field, dialog }: 
   await type('Search', 'sourdough');
   await phone.cards.filter({ hasText: 'Write-Ahead' }).waitFor({ state: 'detached' });
   await stop('Search', phone.page.getByTestId('search-hint'));
+  await press('List options');
+  await choose('Save search');
+  await stop('Save search', dialog);
+  await press('Save');
   await type('Search', 'couchette');
   await stop('Search, in articles', text('In article text'));
   await type('Search', TYPED.nonsense);
   await stop('Search, nothing', text('Nothing matches'));
   await press('Clear');
   await field('Search').blur();
+
+  for (const tag of ['recipes', 'bread']) await press('Filter by {tag}', { tag });
+  await stop('List, two filters', phone.page.getByRole('button', { name: 'bread', pressed: true }));
+  await press('All');
 
   await press('Add task');
   await phone.button('Act as if it were missing').click();

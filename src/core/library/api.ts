@@ -17,6 +17,7 @@ import type {
   Tag,
 } from '@/core/bookmark/model';
 import type { QueuedOp } from '@/core/outbox';
+import type { Shortcuts } from './shortcuts';
 
 export interface Library {
   bookmarks: BookmarkQueries;
@@ -27,6 +28,7 @@ export interface Library {
   edit: Edits;
   pending: PendingChanges;
   notices: Notices;
+  shortcuts: Shortcuts;
   subscribe(listener: (topics: ReadonlySet<Topic>) => void): Unsubscribe;
   /** Resolves once every row shows the bulk changes made so far. */
   caughtUp(): Promise<void>;

@@ -11,6 +11,7 @@ import { folderQueries } from './queries/folders';
 import { siteQueries } from './queries/sites';
 import { tagQueries } from './queries/tags';
 import { trashQueries } from './queries/trash';
+import { createShortcuts } from './shortcuts';
 
 export function createLibrary(db: Database, clock: Clock): Library {
   const caughtUp = keepCaughtUp(db);
@@ -24,6 +25,7 @@ export function createLibrary(db: Database, clock: Clock): Library {
     edit: createEdits(db, clock, caughtUp),
     pending: createPendingChanges(db),
     notices: createNotices(db),
+    shortcuts: createShortcuts(db),
     subscribe: db.subscribe,
     caughtUp,
   };

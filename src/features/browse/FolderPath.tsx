@@ -11,7 +11,7 @@ export function FolderPath({ parents, onOpen }: { parents: Folder[]; onOpen(id: 
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const steps = [{ id: ROOT_FOLDER, title: t`Top level` }, ...parents];
   return (
-    <View role="group" aria-label={t`Path`}>
+    <View role="group" aria-label={t`Path`} style={styles.path}>
       <ScrollView
         ref={row}
         horizontal
@@ -35,6 +35,7 @@ export function FolderPath({ parents, onOpen }: { parents: Folder[]; onOpen(id: 
 }
 
 const styles = StyleSheet.create({
-  steps: { alignItems: 'center', paddingHorizontal: 10 },
+  path: { flex: 1 },
+  steps: { alignItems: 'center', paddingHorizontal: 4 },
   step: { maxWidth: 240, alignItems: 'center', paddingHorizontal: 6, borderRadius: RADIUS.button },
 });

@@ -23,7 +23,7 @@ export function FolderRow({ folder, folders, withPath, onOpen, onTask }: FolderR
   return (
     <PlaceRow
       name={folderTitle(folder)}
-      icon={folderIcon(folder)}
+      icon={folder.access === 'own' ? 'folder' : folderIcon(folder)}
       detail={[about, accessText(folder)].filter(Boolean).join(' · ')}
       count={folder.count}
       onPress={() => onOpen(folder.id)}

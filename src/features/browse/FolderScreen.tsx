@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,13 +35,14 @@ export function FolderScreen({ route, navigation }: BrowseScreenProps<'Folder'>)
   if (!folders || !folder) return null;
 
   const name = folderTitle(folder);
+  const size = plural(folder.count, { one: '# bookmark', other: '# bookmarks' });
   const inside = folders.children.get(folderId);
   const writable = folder.access !== 'sharedReadOnly';
   return (
     <>
       <Shelf
         title={name}
-        subtitle={accessText(folder)}
+        subtitle={[size, accessText(folder)].filter(Boolean).join(' · ')}
         query={query}
         onBack={navigation.goBack}
         actions={
@@ -50,7 +52,7 @@ export function FolderScreen({ route, navigation }: BrowseScreenProps<'Folder'>)
             onPress={() => setTask({ folder, step: 'menu' })}
           />
         }
-        header={folder.depth > 0 && <FolderPath parents={ancestry(folders, folder.parentId)} onOpen={open} />}
+        path={<FolderPath parents={ancestry(folders, folder.parentId)} onOpen={open} />}
         leading={
           inside && (
             <>

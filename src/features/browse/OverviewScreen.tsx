@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,12 +8,17 @@ import { Column } from '@/features/common/Column';
 import { FindField } from '@/features/common/FindField';
 import { GroupedRow } from '@/features/common/GroupedRow';
 import { Loaded } from '@/features/common/Loaded';
+import { PlaceRow } from '@/features/common/PlaceRow';
+import type { BrowseScreenProps } from '@/features/common/routes';
 import { useTabPressedAgain } from '@/features/common/tabs';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { FolderActions, type FolderTask } from '@/features/folders/FolderActions';
 import { NewFolderSheet } from '@/features/folders/NewFolderSheet';
 import { useFoldersRead, type Folders } from '@/features/folders/useFolders';
 import { useFolderSearch } from '@/features/folders/useFolderSearch';
+import { describeQuery } from '@/features/list/filter/choices';
+import { SavedSearchActions, type SearchTask } from '@/features/shortcuts/SavedSearchActions';
+import { isSaved, useShortcuts, type SavedSearch } from '@/features/shortcuts/useShortcuts';
 import { TagActions, type TagTask } from '@/features/tags/TagActions';
 import { TagRow } from '@/features/tags/TagRow';
 import {
@@ -84,6 +90,9 @@ function Overview({ folders, onNewFolder }: { folders: Folders; onNewFolder(): v
   const [typed, setTyped] = useState('');
   const [folderTask, setFolderTask] = useState<FolderTask>();
   const [tagTask, setTagTask] = useState<TagTask>();
+  const [searchTask, setSearchTask] = useState<SearchTask>();
+  const { navigate } = useNavigation<BrowseScreenProps<'Overview'>['navigation']>();
+  const saved = useShortcuts().shortcuts.filter(isSaved);
   const containing = typed.trim();
   const foundFolders = useFolderSearch(folders, containing);
   const { data: found } = useLibraryQuery(
@@ -104,6 +113,19 @@ function Overview({ folders, onNewFolder }: { folders: Folders; onNewFolder(): v
   const folderRow = (folder: Folder): ReactNode => (
     <FolderRow folder={folder} folders={folders} withPath={!!foundFolders} onOpen={open} onTask={setFolderTask} />
   );
+  function searchRow(search: SavedSearch): ReactNode {
+    const { name, ...query } = search;
+    const description = describeQuery(query, folders);
+    return (
+      <PlaceRow
+        name={name}
+        icon="magnify"
+        detail={description === name ? undefined : description}
+        onPress={() => navigate('Filtered', { title: name, query })}
+        onMenu={() => setSearchTask({ search, step: 'menu' })}
+      />
+    );
+  }
   const firstFolder = <ListRow title={t`Create your first folder`} icon="folder-plus-outline" onPress={onNewFolder} />;
   const top = folders.children.get(ROOT_FOLDER);
   const entries = foundFolders
@@ -112,9 +134,10 @@ function Overview({ folders, onNewFolder }: { folders: Folders; onNewFolder(): v
         ...group(t`Tags`, found?.tags ?? [], (tag) => <TagRow tag={tag} onTask={setTagTask} />),
         ...group(t`Sites`, found?.sites ?? [], (site) => <SiteRow site={site} />),
       ]
-    : top
-      ? group(t`Folders`, top, folderRow)
-      : group(t`Folders`, [firstFolder], (row) => row);
+    : [
+        ...group(t`Saved searches`, saved, searchRow),
+        ...(top ? group(t`Folders`, top, folderRow) : group(t`Folders`, [firstFolder], (row) => row)),
+      ];
 
   return (
     <>
@@ -132,6 +155,7 @@ function Overview({ folders, onNewFolder }: { folders: Folders; onNewFolder(): v
         ListEmptyComponent={found && <EmptyState icon="magnify" title={t`Nothing matches`} />}
       />
       {folderTask && <FolderActions {...folderTask} onChange={setFolderTask} />}
+      {searchTask && <SavedSearchActions {...searchTask} onChange={setSearchTask} />}
       {tagTask && <TagActions {...tagTask} onChange={setTagTask} />}
     </>
   );

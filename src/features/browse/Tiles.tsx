@@ -74,14 +74,12 @@ function Tile({ title, icon, count, onPress }: TileProps): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER, paddingTop: 2 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: GUTTER, paddingTop: 2 },
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.tonal,
   },
   wide: { flexBasis: '100%' },
   content: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 10, paddingVertical: 4 },

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { GUTTER, Icon, IconButton, makeStyles, RADIUS, Text, Touchable, useLargeText, type IconName } from '@/ui';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, Icon, IconButton, RADIUS, Text, Touchable, useColors, useLargeText, type IconName } from '@/ui';
 
 export interface PlaceRowProps {
   name: string;
@@ -17,7 +17,7 @@ export interface PlaceRowProps {
 /** A folder, tag, site or saved search to go into. */
 export function PlaceRow({ name, icon, detail, count, onPress, onMenu, testID }: PlaceRowProps): ReactNode {
   const { t, i18n } = useLingui();
-  const styles = useStyles();
+  const { monograms } = useColors();
   const large = useLargeText();
   const number = count === undefined ? '' : i18n.number(count);
   const below = large ? [number, detail].filter(Boolean).join(' · ') : detail;
@@ -34,7 +34,9 @@ export function PlaceRow({ name, icon, detail, count, onPress, onMenu, testID }:
           {typeof icon === 'object'
             ? icon.picture
             : !large && (
-                <View style={styles.plate}>
+                <View
+                  style={[styles.plate, { backgroundColor: monograms[(name.codePointAt(0) ?? 0) % monograms.length] }]}
+                >
                   <Icon name={icon} size={20} tone="primary" />
                 </View>
               )}
@@ -56,7 +58,7 @@ export function PlaceRow({ name, icon, detail, count, onPress, onMenu, testID }:
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
   content: {
@@ -65,6 +67,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: GUTTER,
     paddingStart: GUTTER,
+    paddingEnd: 4,
     paddingVertical: 6,
   },
   alone: { paddingEnd: 16 },
@@ -74,9 +77,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,
-    backgroundColor: colors.tonal,
   },
   // As wide as its text, so that a right-to-left name stays beside its icon.
   name: { alignSelf: 'flex-start', maxWidth: '100%', fontWeight: '500' },
   count: { fontVariant: ['tabular-nums'] },
-}));
+});

@@ -10,6 +10,7 @@ import { RenameSheet } from '@/features/common/RenameSheet';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
+import { useShortcuts } from '@/features/shortcuts/useShortcuts';
 import { ActionMenu, confirm, showToast } from '@/ui';
 
 export interface FolderTask {
@@ -26,6 +27,7 @@ export function FolderActions({
   const { t } = useLingui();
   const { library, sync } = useWorkspace();
   const keepOffline = useKeepOffline();
+  const { pinMenuItem } = useShortcuts();
   const { id, count } = folder;
   const name = folderTitle(folder);
   const close = (): void => onChange(undefined);
@@ -96,6 +98,7 @@ export function FolderActions({
             editable && { label: t`New folder inside`, icon: 'folder-plus-outline', onPress: goTo('create') },
             editable && { label: t`Rename`, icon: 'pencil-outline', onPress: goTo('rename') },
             editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
+            pinMenuItem({ folderId: id }),
             {
               label: t`Keep offline`,
               icon: 'arrow-down-circle-outline',

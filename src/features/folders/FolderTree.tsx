@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Folder, FolderId } from '@/core';
 import type { Folders } from './useFolders';
-import { EmptyState, IconButton, ListRow, VirtualList, type ListRowProps } from '@/ui';
+import { EmptyState, ListRow, VirtualList, type ListRowProps } from '@/ui';
 import { FindField } from '@/features/common/FindField';
+import { BranchButton } from './BranchButton';
 import { accessText, folderIcon, folderPath, folderTitle } from './folderNames';
 import { useBranches } from './useBranches';
 import { useFolderSearch } from './useFolderSearch';
@@ -25,37 +25,19 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
-  const { shown, isOpen, hasChildren, toggle } = useBranches(folders, reveal);
+  const branches = useBranches(folders, reveal);
   const found = useFolderSearch(folders, search);
 
   function renderFolder({ item: folder }: { item: Folder }): ReactElement {
-    const name = folderTitle(folder);
-    const open = isOpen(folder.id);
     const place = found && folder.depth > 0 && folderPath(folders, folder.parentId);
-    const { trailing, ...rest } = row(folder);
     return (
       <ListRow
-        title={name}
+        title={folderTitle(folder)}
         detail={[place, accessText(folder)].filter(Boolean).join(' · ')}
         icon={folderIcon(folder)}
         indent={found ? 0 : folder.depth}
-        {...rest}
-        trailing={
-          <>
-            {hasChildren && (
-              <View style={styles.branch}>
-                {!found && hasChildren.has(folder.id) && (
-                  <IconButton
-                    icon={open ? 'chevron-up' : 'chevron-down'}
-                    label={open ? t`Collapse ${name}` : t`Expand ${name}`}
-                    onPress={() => toggle(folder.id)}
-                  />
-                )}
-              </View>
-            )}
-            {trailing}
-          </>
-        }
+        {...row(folder)}
+        trailing={!found && <BranchButton folder={folder} branches={branches} />}
       />
     );
   }
@@ -67,7 +49,7 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
       )}
       <VirtualList
         key={search}
-        data={found ?? shown}
+        data={found ?? branches.shown}
         keyExtractor={({ id }) => String(id)}
         renderItem={renderFolder}
         keyboardShouldPersistTaps="handled"
@@ -78,7 +60,3 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  branch: { width: 48 },
-});

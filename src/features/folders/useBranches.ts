@@ -6,7 +6,7 @@ import { ancestry } from './folderNames';
 /** A smaller tree is seen at a glance. */
 const COLLAPSED_FROM = 16;
 
-interface Branches {
+export interface Branches {
   shown: Folder[];
   /** Null for a tree that is small enough to show whole. */
   hasChildren: Folders['children'] | null;

@@ -13,6 +13,7 @@ import type { Pager, Results } from './paging/pager';
 import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
 import { ArticleHits, useArticleHits } from './search/ArticleHits';
+import { useJustSaved } from './useJustSaved';
 
 /** The list's default on a phone. In a browser it is double, which makes new results one long task. */
 const DRAW_AHEAD_DP = 250;
@@ -45,6 +46,13 @@ export const BookmarkList = memo(function BookmarkList({
   );
   const { list, key, rowKey, report, toTop } = useViewport(pager);
   useTabPressedAgain(() => toTop() || onSeek?.());
+  const justSaved = useJustSaved(query, toTop);
+  const above = (
+    <>
+      {justSaved}
+      {leading}
+    </>
+  );
   const inArticles = useArticleHits(complete ? query : null);
   const [refreshing, setRefreshing] = useState(false);
   const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
@@ -70,7 +78,7 @@ export const BookmarkList = memo(function BookmarkList({
   if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
     return (
       <ScrollView {...shared} contentContainerStyle={styles.empty}>
-        {leading}
+        {above}
         {failed ? <ReadFailed onRetry={pager.refresh} /> : query && !inArticles.searching && empty(query)}
       </ScrollView>
     );
@@ -89,7 +97,7 @@ export const BookmarkList = memo(function BookmarkList({
       renderItem={renderItem}
       onScroll={report}
       onCommitLayoutEffect={report}
-      ListHeaderComponent={leading}
+      ListHeaderComponent={above}
       ListFooterComponent={
         <View style={styles.footer}>
           <ArticleHits {...inArticles} />

@@ -27,12 +27,14 @@ interface Props extends Omit<BookmarkListProps, 'pager'> {
   bar: ReactNode;
   /** Stays between the bar and the cards. */
   header(list: ShownList): ReactNode;
+  /** A tag on a card was pressed. Memoised. */
+  onTag(tag: string): void;
   /** Over the foot of the list, unless cards are being selected. */
   floating?: ReactNode;
 }
 
 /** The cards that match a query, with their paging, menus and selection. It goes inside a `Screen` in any tab. */
-export function ListPane({ query, bar, header, floating, ...list }: Props): ReactNode {
+export function ListPane({ query, bar, header, onTag, floating, ...list }: Props): ReactNode {
   const { open, openId, setBarHidden } = useTabFrame();
   const folders = useFolders();
   const pager = usePager(query);
@@ -46,7 +48,7 @@ export function ListPane({ query, bar, header, floating, ...list }: Props): Reac
     return () => setBarHidden(false);
   }, [selecting, setBarHidden]);
 
-  const actions = useMemo(() => ({ open, toggle, showMenu: setMenuFor }), [open, toggle]);
+  const actions = useMemo(() => ({ open, toggle, filterByTag: onTag, showMenu: setMenuFor }), [onTag, open, toggle]);
   const cards = useMemo(() => ({ actions, folders, picks, openId }), [actions, folders, openId, picks]);
 
   return (

@@ -22,7 +22,11 @@ export function NothingToShow({ query, onClearSearch }: Props): ReactNode {
       <EmptyState
         icon="magnify"
         title={t`Nothing matches`}
-        message={filtered ? t`Only the chosen tag or folder is shown.` : t`Check the spelling, or try fewer words.`}
+        message={
+          filtered
+            ? t`Only what fits every chosen tag and folder is shown.`
+            : t`Check the spelling, or try fewer words.`
+        }
         action={
           filtered ? { label: widen, onPress: clearFilter } : { label: t`Show everything`, onPress: onClearSearch }
         }

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BookmarkQuery } from '@/core';
+import type { BookmarkQuery, Filter } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
 import { useFolders } from '@/features/folders/useFolders';
 import { EmptyState, GUTTER, IconButton, Screen, TopBar, useBackButton } from '@/ui';
+import { AppliedChips } from './filter/AppliedChips';
+import { hasPart, withoutPart, withPart } from './filter/parts';
 import { ListPane } from './ListPane';
 import { SearchField } from './search/SearchField';
 import { SearchHints } from './search/SearchHints';
@@ -19,25 +21,39 @@ interface ShelfProps {
   onBack?(): void;
   /** Icon buttons after the one that searches. */
   actions?: ReactNode;
-  /** Stays under the title. */
-  header?: ReactNode;
-  /** Above the cards, except while searching. */
+  /** Under the title, in place of the count, until the shelf is narrowed. */
+  path?: ReactNode;
+  /** Above the cards, until the shelf is narrowed. */
   leading?: ReactElement;
   empty: ReactNode;
   floating?: ReactNode;
 }
 
 /** A whole screen for a named part of the library, such as a folder, with a search inside it. */
-export function Shelf({ query: whole, header, leading, empty, floating, actions, ...bar }: ShelfProps): ReactNode {
+export function Shelf({ query: whole, path, leading, empty, floating, actions, ...bar }: ShelfProps): ReactNode {
   const { t } = useLingui();
   const search = useSearch();
   const { input, settled, clear } = search;
   const folders = useFolders();
   const sort = usePreferences((preferences) => preferences.sort);
   const [searching, setSearching] = useState(false);
+  const [chosen, setChosen] = useState<Filter>({});
+  const narrowed = settled !== '' || !!chosen.tags;
   const query = useMemo(
-    () => ({ sort, ...whole, search: [whole.search, settled].filter(Boolean).join(' ') }),
-    [settled, sort, whole],
+    () => ({
+      sort,
+      ...whole,
+      filter: chosen.tags ? { ...whole.filter, tags: [...(whole.filter?.tags ?? []), ...chosen.tags] } : whole.filter,
+      search: [whole.search, settled].filter(Boolean).join(' '),
+    }),
+    [chosen, settled, sort, whole],
+  );
+  const filterByTag = useCallback(
+    (tag: string) => {
+      const part = { tags: [tag] };
+      if (!hasPart(whole.filter ?? {}, part)) setChosen((before) => withPart(before, part));
+    },
+    [whole],
   );
   const seek = useCallback(() => {
     setSearching(true);
@@ -71,18 +87,18 @@ export function Shelf({ query: whole, header, leading, empty, floating, actions,
         }
         header={(list) => (
           <>
-            {searching ? (
+            {searching && (
               <View style={styles.field}>
                 <SearchField {...search} autoFocus />
               </View>
-            ) : (
-              header
             )}
-            <StatusRow {...list} />
+            <AppliedChips filter={chosen} folders={folders} onRemove={(part) => setChosen(withoutPart(chosen, part))} />
+            <StatusRow {...list}>{!narrowed && path}</StatusRow>
           </>
         )}
-        leading={settled ? undefined : leading}
-        empty={() => (settled ? <EmptyState icon="magnify" title={t`Nothing matches`} /> : empty)}
+        onTag={filterByTag}
+        leading={narrowed ? undefined : leading}
+        empty={() => (narrowed ? <EmptyState icon="magnify" title={t`Nothing matches`} /> : empty)}
         onSeek={seek}
         floating={
           <>

@@ -15,7 +15,7 @@ export function ReadLaterScreen(): ReactNode {
       query={QUEUE}
       empty={
         <EmptyState
-          icon="book-clock-outline"
+          icon="book-open-page-variant-outline"
           title={t`Nothing to read yet`}
           message={t`Give a bookmark the tag “${TAG}”, and it waits for you here.`}
         />

@@ -10,6 +10,7 @@ import {
   type Draft,
   type SharedLink,
 } from '@/core';
+import { useLastSaved } from '@/features/bookmark/lastSaved';
 import { editFailureText } from '@/features/common/runEdit';
 import { setPreferences } from '@/features/common/preferences';
 import type { SharedText } from '@/features/common/routes';
@@ -51,6 +52,7 @@ export function useBookmarkForm(
 ): BookmarkFormState {
   const { stored } = opening;
   const workspace = useWorkspace();
+  const { accountId } = workspace;
   const { bookmarks, edit } = workspace.library;
   const form = useForm({ defaultValues: opening.draft, resolver: draftResolver(stored) });
   useLayoutEffect(() => resumed && form.reset(resumed.entered, { keepDefaultValues: true }), [form, resumed]);
@@ -80,9 +82,11 @@ export function useBookmarkForm(
       const merged = checkDraft(carriedOver(known), known);
       if (merged.ok) await edit.update(known.id, known, merged.content);
       else editKnown(known);
+      if (merged.ok) useLastSaved.setState({ id: known.id, accountId });
       return merged.ok;
     }
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
+    useLastSaved.setState({ id, accountId });
     setPreferences({ lastFolderId: content.folderIds[0] });
     if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
     return true;

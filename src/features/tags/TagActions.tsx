@@ -1,12 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { parseTag, tagKey, type Tag } from '@/core';
+import { parseTag, tagKey, type Tag, type Undoable } from '@/core';
 import { tagProblemText } from '@/features/bookmark/problemText';
 import { RenameSheet } from '@/features/common/RenameSheet';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
+import { useShortcuts, withTagRenamed } from '@/features/shortcuts/useShortcuts';
 import { ActionMenu, confirm, ListRow, Sheet } from '@/ui';
 import { TagList } from './TagList';
 
@@ -20,12 +21,23 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
   const { t, i18n } = useLingui();
   const { edit, tags } = useWorkspace().library;
   const keepOffline = useKeepOffline();
+  const { shortcuts, change, pinMenuItem } = useShortcuts();
   const { name, count } = tag;
   const close = (): void => onChange(undefined);
 
+  async function renameWithShortcuts(to: string): Promise<Undoable> {
+    const renamed = await edit.renameTag(name, to);
+    await change((all) => withTagRenamed(all, name, to));
+    // Each goes back to what it was, as after a merge the new name is also that of shortcuts which never changed.
+    const after = withTagRenamed(shortcuts, name, to).map((one) => JSON.stringify(one));
+    const revert = () =>
+      change((all) => all.map((one, at) => (JSON.stringify(one) === after[at] ? shortcuts[at]! : one)));
+    return { ...renamed, undo: async () => (await renamed.undo()) && revert() };
+  }
+
   async function retag(to: string, done: string): Promise<void> {
     const saved = await runUndoable(
-      () => edit.renameTag(name, to),
+      () => renameWithShortcuts(to),
       () => done,
     );
     if (saved) close();
@@ -103,6 +115,7 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
           items={[
             { label: t`Rename`, icon: 'pencil-outline', onPress: () => onChange({ tag, step: 'rename' }) },
             { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
+            pinMenuItem({ tags: [name] }),
             {
               label: t`Keep offline`,
               icon: 'arrow-down-circle-outline',

@@ -13,8 +13,12 @@ export const RAIL_WIDTH = 84;
 
 const TABS: Record<keyof TabRoutes, { label: MessageDescriptor; icons: [IconName, IconName]; testID: string }> = {
   Bookmarks: { label: msg`Bookmarks`, icons: ['bookmark-outline', 'bookmark'], testID: 'tab-bookmarks' },
-  ReadLater: { label: msg`Read later`, icons: ['book-clock-outline', 'book-clock'], testID: 'tab-read-later' },
-  Browse: { label: msg`Browse`, icons: ['folder-multiple-outline', 'folder-multiple'], testID: 'tab-browse' },
+  ReadLater: {
+    label: msg`Read later`,
+    icons: ['book-open-page-variant-outline', 'book-open-page-variant'],
+    testID: 'tab-read-later',
+  },
+  Browse: { label: msg`Browse`, icons: ['view-grid-outline', 'view-grid'], testID: 'tab-browse' },
 };
 
 /** iOS has no trait for a tab, and would not announce it as something to press. */

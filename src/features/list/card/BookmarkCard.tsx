@@ -16,6 +16,7 @@ import {
 } from '@/ui';
 import { CardButtons } from './CardButtons';
 import type { CardActions } from './CardContext';
+import { CardTags } from './CardTags';
 import { cardText } from './cardText';
 import { marksOf } from './marks';
 import { PickMark, SiteIcon } from './SiteIcon';
@@ -47,8 +48,8 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const lines = useLargeText() ? 4 : 2;
   const selecting = picked !== undefined;
   const toggle = () => actions.toggle(bookmark.id);
-  const marked = (words: string, look: TextProps, key?: number) => (
-    <Highlighted key={key} numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
+  const marked = (words: string, look: TextProps) => (
+    <Highlighted numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
   );
 
   return (
@@ -65,7 +66,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         aria-checked={picked}
         onPress={selecting ? toggle : () => actions.open(bookmark, articleExcerpt ? 'article' : undefined)}
         onLongPress={toggle}
-        style={styles.content}
+        style={[styles.content, tags.length > 0 && styles.aboveTags]}
       >
         <>
           {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
@@ -89,17 +90,12 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
                 </View>
               )}
             </View>
-            {tags.length > 0 && (
-              <View style={[styles.line, styles.lastLine, styles.tags]}>
-                {tags.map((tag, index) =>
-                  marked(tag, { tone: 'primary', style: [styles.tag, picked && styles.tagOnPicked] }, index),
-                )}
-                {moreTags > 0 && <Text variant="detail">+{moreTags}</Text>}
-              </View>
-            )}
           </View>
         </>
       </Touchable>
+      {tags.length > 0 && (
+        <CardTags tags={tags} more={moreTags} search={search} picked={picked} onPress={actions.filterByTag} />
+      )}
       {!selecting && <CardButtons bookmark={bookmark} actions={actions} />}
     </Card>
   );
@@ -110,6 +106,7 @@ const useStyles = makeStyles((colors) => ({
   open: { borderColor: colors.primary },
   picked: { borderColor: colors.primary, backgroundColor: colors.tonal },
   content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
+  aboveTags: { paddingTop: GUTTER, paddingBottom: TOUCH_TARGET },
   words: { flex: 1, gap: 1 },
   inset: { paddingEnd: GUTTER },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 4 },
@@ -117,16 +114,4 @@ const useStyles = makeStyles((colors) => ({
   shrinks: { flexShrink: 1 },
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   address: { paddingEnd: 4 },
-  tags: { rowGap: 4, paddingVertical: 4 },
-  tag: {
-    maxWidth: '100%',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: 4,
-    backgroundColor: colors.tonal,
-    fontSize: 12,
-    lineHeight: 16,
-    fontWeight: '500',
-  },
-  tagOnPicked: { backgroundColor: colors.surface },
 }));

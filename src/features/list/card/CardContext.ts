@@ -6,6 +6,8 @@ import type { Picks } from '../selection/useSelection';
 export interface CardActions {
   open(bookmark: Bookmark, view?: 'article'): void;
   toggle(id: BookmarkId): void;
+  /** Narrows the list that the card is in. */
+  filterByTag(tag: string): void;
   showMenu(bookmark: Bookmark): void;
 }
 

@@ -3,6 +3,7 @@ import {
   memo,
   useCallback,
   useDeferredValue,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -11,82 +12,132 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
-import { isFiltered, type Filter } from '@/core';
+import type { Filter } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
-import { setPreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+import { isSaved, useShortcuts } from '@/features/shortcuts/useShortcuts';
 import { Chip, GUTTER, IconButton, makeStyles } from '@/ui';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
-import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
+import { AppliedChips } from './AppliedChips';
+import { choiceFor, folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { FilterSheet } from './FilterSheet';
-import { clearFilter, filterKey, toggleFilter } from './useFilter';
+import { filterKey, hasPart, partsOf } from './parts';
+import { clearFilter, setFilter, toggleFilter, useIsGone } from './useFilter';
 
 const FOLDER_CHIPS = 15;
 const TAG_CHIPS = 25;
 
 interface Props {
   filter: Filter;
+  search: string;
+  onSearch(text: string): void;
   folders: Folders | undefined;
   pager: Pager<Row>;
 }
 
-export const FilterChips = memo(function FilterChips({ filter, folders, pager }: Props): ReactNode {
+/** All, the saved searches, the pinned chips and the most used. Several in use at once get a row of their own. */
+export const FilterChips = memo(function FilterChips({ filter, search, onSearch, folders, pager }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const [browsing, setBrowsing] = useState(false);
-  // A filter that was not tapped in the row is put first, where it can be seen.
-  const [pinned, setPinned] = useState(true);
+  const [tapped, setTapped] = useState<string>();
   const listShown = useStore(pager.results, (results) => results.query !== null || results.failed);
   // They wait for the first cards.
-  const mostUsed = useMostUsed(useDeferredValue(listShown) ? folders : undefined);
+  const ready = useDeferredValue(listShown);
+  const mostUsed = useMostUsed(ready ? folders : undefined);
+  const { shortcuts } = useShortcuts(ready);
+  const isGone = useIsGone(
+    shortcuts.map((shortcut) => shortcut.filter),
+    folders,
+  );
+  const usable = shortcuts.filter((shortcut) => !isGone(shortcut.filter));
+  const saved = usable.filter(isSaved);
+  const pinned = usable.flatMap((pin) => (isSaved(pin) ? [] : (choiceFor(pin.filter, folders) ?? [])));
+  const offered = distinct([...pinned.map((choice): Choice => ({ ...choice, icon: 'pin' })), ...mostUsed]);
+
   const active = filterKey(filter);
-  const inRow = mostUsed.some((choice) => filterKey(choice.filter) === active);
-  const first = choiceFor(inRow && !pinned ? null : filter, folders);
-  const choices = first ? [first, ...mostUsed.filter((choice) => filterKey(choice.filter) !== active)] : mostUsed;
-  const choose = useCallback((chosen: Filter) => {
-    setPinned(false);
-    toggleFilter(chosen);
+  const parts = partsOf(filter).length;
+  const savedInUse = saved.find((one) => filterKey(one.filter) === active && (one.search ?? '') === search);
+  // A chip that was tapped in the row stays under the finger. One chosen elsewhere is put first, where it can be seen.
+  const inPlace = tapped === active && offered.some((choice) => filterKey(choice.filter) === active);
+  const first = parts === 1 && !inPlace ? choiceFor(filter, folders) : undefined;
+  const choices = inPlace && parts === 1 ? offered : offered.filter((choice) => !hasPart(filter, choice.filter));
+  const rewind = first && !savedInUse ? active : null;
+  useEffect(() => {
+    if (rewind) row.current?.scrollTo({ x: 0, animated: false });
+  }, [rewind]);
+
+  const choose = useCallback((part: Filter) => {
+    setTapped(filterKey(part));
+    toggleFilter(part);
   }, []);
+  const toggleElsewhere = (part: Filter): void => {
+    setTapped(undefined);
+    toggleFilter(part);
+  };
+  const chip = (choice: Choice): ReactNode => {
+    const key = filterKey(choice.filter);
+    return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
+  };
 
   return (
-    <View style={styles.row}>
-      <ScrollView
-        ref={row}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip label={t`All`} selected={!isFiltered(filter)} onPress={clearFilter} testID="filter-chip" />
-        {choices.map((choice) => {
-          const key = filterKey(choice.filter);
-          return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
-        })}
-      </ScrollView>
-      {choices.length > 0 && (
-        <View style={styles.browse}>
-          <View style={styles.edge} />
-          <IconButton icon="filter-variant" label={t`Browse filters`} onPress={() => setBrowsing(true)} />
-        </View>
-      )}
+    <>
+      <View style={styles.row}>
+        <ScrollView
+          ref={row}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <Chip label={t`All`} selected={parts === 0} onPress={clearFilter} testID="filter-chip" />
+          {first && !savedInUse && chip(first)}
+          {saved.map((one) => (
+            <Chip
+              key={one.name}
+              label={one.name}
+              icon="magnify"
+              selected={one === savedInUse}
+              onPress={() => {
+                setTapped(undefined);
+                setFilter(one === savedInUse ? {} : one.filter);
+                onSearch(one === savedInUse ? '' : (one.search ?? ''));
+              }}
+              testID="filter-chip"
+            />
+          ))}
+          {first && savedInUse && chip(first)}
+          {choices.map(chip)}
+        </ScrollView>
+        {offered.length > 0 && (
+          <View style={styles.browse}>
+            <View style={styles.edge} />
+            <IconButton icon="filter-variant" label={t`Browse filters`} onPress={() => setBrowsing(true)} />
+          </View>
+        )}
+      </View>
+      {parts > 1 && <AppliedChips filter={filter} folders={folders} onRemove={toggleElsewhere} />}
       {browsing && folders && (
         <FilterSheet
-          active={active}
+          filter={filter}
           folders={folders}
           onDismiss={() => setBrowsing(false)}
-          onChoose={(chosen) => {
+          onChoose={(part) => {
             setBrowsing(false);
-            setPinned(true);
-            row.current?.scrollTo({ x: 0, animated: false });
-            setPreferences({ filter: chosen });
+            toggleElsewhere(part);
           }}
         />
       )}
-    </View>
+    </>
   );
 });
+
+function distinct(choices: Choice[]): Choice[] {
+  const seen = new Set<string>();
+  return choices.filter(({ filter }) => !seen.has(filterKey(filter)) && seen.add(filterKey(filter)));
+}
 
 interface ChoiceChipProps {
   choice: Choice;
@@ -114,13 +165,6 @@ function useMostUsed(folders: Folders | undefined): Choice[] {
     const busiest = [...folders.tree].sort(mostUsedFirst).slice(0, FOLDER_CHIPS);
     return [...busiest.map(folderChoice), ...tags.map(tagChoice)].sort(mostUsedFirst);
   }, [folders, tags]);
-}
-
-function choiceFor(filter: Filter | null, folders: Folders | undefined): Choice | undefined {
-  const name = filter?.tags?.[0];
-  if (name !== undefined) return tagChoice({ name, count: 0 });
-  const folder = filter?.folderId === undefined ? undefined : folders?.byId.get(filter.folderId);
-  return folder && folderChoice(folder);
 }
 
 const useStyles = makeStyles((colors) => ({

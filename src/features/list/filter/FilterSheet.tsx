@@ -1,25 +1,28 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Filter } from '@/core';
+import type { Filter, Folder } from '@/core';
 import { FindField } from '@/features/common/FindField';
+import { BranchButton } from '@/features/folders/BranchButton';
+import { folderPath } from '@/features/folders/folderNames';
+import { useBranches } from '@/features/folders/useBranches';
 import { useFolderSearch } from '@/features/folders/useFolderSearch';
 import type { Folders } from '@/features/folders/useFolders';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
-import { Chip, EmptyState, GUTTER, ListRow, Sheet, VirtualList } from '@/ui';
+import { useShortcuts } from '@/features/shortcuts/useShortcuts';
+import { Chip, EmptyState, GUTTER, IconButton, ListRow, Sheet, VirtualList } from '@/ui';
 import { folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
-import { filterKey } from './useFilter';
+import { filterKey, hasPart } from './parts';
 
 const TAGS_AT_ONCE = 200;
 
 interface Props {
-  /** The key of the filter in use. */
-  active: string;
+  filter: Filter;
   folders: Folders;
-  onChoose(filter: Filter): void;
+  onChoose(part: Filter): void;
 }
 
-type Entry = Choice & { indent?: number; parent?: string };
+type Entry = Choice & { branch?: Folder; parent?: string };
 
 export function FilterSheet({ onDismiss, ...props }: Props & { onDismiss(): void }): ReactNode {
   const { t } = useLingui();
@@ -30,10 +33,10 @@ export function FilterSheet({ onDismiss, ...props }: Props & { onDismiss(): void
   );
 }
 
-function Browser({ active, folders, onChoose }: Props): ReactNode {
+function Browser({ filter, folders, onChoose }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const [typed, setTyped] = useState('');
-  const [kind, setKind] = useState(active.startsWith('folder') ? 'folder' : 'tag');
+  const [kind, setKind] = useState(filter.folderId === undefined ? 'tag' : 'folder');
   const [limit, setLimit] = useState(TAGS_AT_ONCE);
   const containing = typed.trim();
   const { data: tags } = useLibraryQuery(
@@ -43,18 +46,32 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
     { keepPrevious: true },
   );
   const found = useFolderSearch(folders, containing);
+  const branches = useBranches(folders, filter.folderId === undefined ? [] : [filter.folderId]);
+  const { isPinned, togglePin } = useShortcuts();
   const entries = useMemo((): Entry[] => {
     const tagEntries = (tags ?? []).map(tagChoice);
     if (!found)
       return kind === 'tag'
         ? tagEntries
-        : folders.tree.map((folder) => ({ ...folderChoice(folder), indent: folder.depth }));
+        : branches.shown.map((folder) => ({ ...folderChoice(folder), branch: folder }));
     const folderEntries = found.map((folder) => ({
       ...folderChoice(folder),
-      parent: folders.byId.get(folder.parentId)?.title,
+      parent: folder.depth > 0 ? folderPath(folders, folder.parentId) : undefined,
     }));
     return [...folderEntries, ...tagEntries].sort(mostUsedFirst);
-  }, [folders, found, kind, tags]);
+  }, [branches.shown, folders, found, kind, tags]);
+
+  function pinButton({ filter: part, label: name }: Entry): ReactNode {
+    const pinned = isPinned(part);
+    return (
+      <IconButton
+        icon={pinned ? 'pin' : 'pin-outline'}
+        tone={pinned ? 'primary' : 'outline'}
+        label={pinned ? t`Unpin ${name}` : t`Pin ${name}`}
+        onPress={() => togglePin(part)}
+      />
+    );
+  }
 
   return (
     <>
@@ -82,11 +99,17 @@ function Browser({ active, folders, onChoose }: Props): ReactNode {
             <ListRow
               title={item.label}
               detail={item.parent}
-              icon={filterKey(item.filter) === active ? 'check' : (item.icon ?? 'pound')}
-              indent={item.indent}
+              icon={hasPart(filter, item.filter) ? 'check' : (item.icon ?? 'pound')}
+              indent={item.branch?.depth}
               value={i18n.number(item.count)}
               onPress={() => onChoose(item.filter)}
               testID="filter-option"
+              trailing={
+                <>
+                  {item.branch && <BranchButton folder={item.branch} branches={branches} />}
+                  {pinButton(item)}
+                </>
+              }
             />
           )}
         />

@@ -1,36 +1,40 @@
 import { useEffect } from 'react';
-import { tagKey, type Filter } from '@/core';
+import type { Filter } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
 import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
+import { hasPart, joinParts, partsOf, withoutPart, withPart } from './parts';
 
-export function filterKey({ folderId, tags }: Filter): string {
-  if (folderId !== undefined) return `folder ${folderId}`;
-  return tags?.length ? `tag ${tags.map(tagKey).join()}` : 'none';
+const current = (): Filter => usePreferences.getState().filter;
+
+export const setFilter = (filter: Filter): void => setPreferences({ filter });
+export const clearFilter = (): void => setFilter({});
+export const addToFilter = (part: Filter): void => setFilter(withPart(current(), part));
+export const toggleFilter = (part: Filter): void =>
+  setFilter((hasPart(current(), part) ? withoutPart : withPart)(current(), part));
+
+/** Tells whether one of these filters, or a part of one, names a tag or folder that is known to be gone. */
+export function useIsGone(filters: readonly Filter[], folders: Folders | undefined): (filter: Filter) => boolean {
+  const names = filters.flatMap(({ tags }) => tags ?? []);
+  const { data: unused } = useLibraryQuery(
+    ['tags', 'bookmarks'],
+    ['unused tags', names],
+    async ({ library }) => {
+      const found = await Promise.all(names.map((name) => library.tags.find(name)));
+      return names.filter((_, at) => !found[at]);
+    },
+    { enabled: names.length > 0 },
+  );
+  return ({ folderId, tags = [] }) =>
+    (folderId !== undefined && folders?.byId.has(folderId) === false) || tags.some((tag) => unused?.includes(tag));
 }
 
-export function clearFilter(): void {
-  setPreferences({ filter: {} });
-}
-
-export function toggleFilter(filter: Filter): void {
-  if (filterKey(filter) === filterKey(usePreferences.getState().filter)) clearFilter();
-  else setPreferences({ filter });
-}
-
-/** The stored filter. It is dropped when its tag or folder vanishes, which would leave an empty list with no chip. */
+/** The home screen's filter. A tag or folder that vanishes is dropped from it, or the list would stay empty. */
 export function useFilter(folders: Folders | undefined): Filter {
   const filter = usePreferences((preferences) => preferences.filter);
-  const tag = filter.tags?.[0];
-  const { data: tagExists } = useLibraryQuery(
-    ['tags', 'bookmarks'],
-    ['filter', filter],
-    async ({ library }) => tag !== undefined && (await library.tags.find(tag)) !== null,
-    { enabled: tag !== undefined },
-  );
-  const vanished = filter.folderId ? folders?.byId.has(filter.folderId) === false : tagExists === false;
+  const isGone = useIsGone([filter], folders);
   useEffect(() => {
-    if (vanished) clearFilter();
-  }, [vanished]);
+    if (isGone(filter)) setFilter(joinParts(partsOf(filter).filter((part) => !isGone(part))));
+  });
   return filter;
 }

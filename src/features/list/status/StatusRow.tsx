@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,9 @@ import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { GUTTER, MenuButton, ProgressBar, Text } from '@/ui';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
-import { useMatchCount } from '../useMatchCount';
+import { partsOf } from '../filter/parts';
 import { SortButton } from './SortButton';
+import { useSummary } from './useSummary';
 
 /** Smaller transfers are over before a bar could be read. */
 const PROGRESS_FROM = 100;
@@ -21,9 +21,19 @@ interface Props {
   onPickAll(): void;
   /** Before the count. */
   indicator?: ReactNode;
+  /** In place of the count. */
+  children?: ReactNode;
+  onSaveSearch?(): void;
 }
 
-export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indicator }: Props): ReactNode {
+export const StatusRow = memo(function StatusRow({
+  query,
+  pager,
+  onPickAll,
+  indicator,
+  children,
+  onSaveSearch,
+}: Props): ReactNode {
   const { t, i18n } = useLingui();
   const keepOffline = useKeepOffline();
   const { sync } = useWorkspace();
@@ -32,6 +42,11 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indi
   const summary = useSummary(query, pager);
   const { filter } = query;
   const transfer = progress?.total && progress.total > PROGRESS_FROM ? { ...progress, total: progress.total } : null;
+
+  function keepLabel(): string {
+    if (partsOf(filter ?? {}).length !== 1 || filter?.site || filter?.flags) return t`Keep offline: these bookmarks`;
+    return filter?.tags?.length ? t`Keep offline: this tag` : t`Keep offline: this folder`;
+  }
 
   // Only when it is shown: the first number to be formatted loads the locale's data.
   function describe(shown: NonNullable<typeof transfer>): string {
@@ -43,12 +58,14 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indi
 
   return (
     <View style={styles.row}>
-      <View style={styles.facts}>
-        {indicator}
-        <Text variant="detail" style={[styles.summary, !indicator && styles.first]} testID="list-summary">
-          {transfer ? describe(transfer) : summary}
-        </Text>
-      </View>
+      {children || (
+        <View style={styles.facts}>
+          {indicator}
+          <Text variant="detail" style={[styles.summary, !indicator && styles.first]} testID="list-summary">
+            {transfer ? describe(transfer) : summary}
+          </Text>
+        </View>
+      )}
       {any && <SortButton />}
       {any && (
         <MenuButton
@@ -58,8 +75,9 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indi
           items={[
             { label: t`Sync now`, icon: 'sync', onPress: () => void sync.syncNow() },
             { label: t`Select all`, icon: 'checkbox-multiple-marked-outline', onPress: onPickAll },
+            !!onSaveSearch && { label: t`Save search`, icon: 'magnify-plus-outline', onPress: onSaveSearch },
             isFiltered(filter) && {
-              label: filter?.tags ? t`Keep offline: this tag` : t`Keep offline: this folder`,
+              label: keepLabel(),
               icon: 'arrow-down-circle-outline',
               onPress: () => keepOffline({ query: { filter } }),
             },
@@ -74,19 +92,6 @@ export const StatusRow = memo(function StatusRow({ query, pager, onPickAll, indi
     </View>
   );
 });
-
-function useSummary(query: BookmarkQuery, pager: Pager<Row>): string {
-  const { t, i18n } = useLingui();
-  const found = useStore(pager.results, ({ query: shown, ids }) => (shown?.search ? ids.length : 0));
-  const complete = useStore(pager.results, (results) => results.complete);
-  const listShown = useStore(pager.results, (results) => results.query !== null);
-  const count = useMatchCount(query, listShown && !query.search);
-  if (count) return plural(count, { one: '# bookmark', other: '# bookmarks' });
-  if (found === 0) return '';
-  return complete
-    ? plural(found, { one: '# match', other: '# matches' })
-    : t`${{ found: i18n.number(found) }}+ matches`;
-}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: GUTTER - 6, paddingEnd: 4 },

@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { matchRanges } from '@/core';
+import { GUTTER, Highlighted, makeStyles, Text, TOUCH_TARGET, useLargeText } from '@/ui';
+
+interface Props {
+  tags: string[];
+  more: number;
+  search: string;
+  picked: boolean | undefined;
+  onPress(tag: string): void;
+}
+
+/** Lies over the foot of the card's own target, since a button cannot hold others. Between the tags, that takes a press. */
+export function CardTags({ tags, more, search, picked, onPress }: Props): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const large = useLargeText();
+  const selecting = picked !== undefined;
+  return (
+    <View style={[styles.tags, large && styles.wraps, selecting && styles.untouchable]}>
+      {tags.map((tag, index) => {
+        const plate = (pressed: boolean): ReactNode => (
+          <Highlighted
+            numberOfLines={1}
+            tone="primary"
+            text={tag}
+            ranges={search ? matchRanges(tag, search) : []}
+            style={[styles.tag, picked && styles.onPicked, pressed && styles.pressed]}
+          />
+        );
+        return selecting ? (
+          <View key={index} style={styles.target}>
+            {plate(false)}
+          </View>
+        ) : (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={t`Filter by ${tag}`}
+            onPress={() => onPress(tag)}
+            style={styles.target}
+          >
+            {({ pressed }) => plate(pressed)}
+          </Pressable>
+        );
+      })}
+      {more > 0 && <Text variant="detail">+{more}</Text>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tags: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 4,
+    marginTop: -TOUCH_TARGET,
+    marginStart: GUTTER,
+    marginEnd: 2 * TOUCH_TARGET,
+    pointerEvents: 'box-none',
+  },
+  wraps: { flexWrap: 'wrap' },
+  untouchable: { pointerEvents: 'none' },
+  target: { flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  tag: {
+    paddingHorizontal: 7,
+    paddingVertical: 4,
+    borderRadius: 4,
+    backgroundColor: colors.tonal,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '500',
+    textAlign: 'center',
+  },
+  onPicked: { backgroundColor: colors.surface },
+  pressed: { opacity: 0.6 },
+}));
