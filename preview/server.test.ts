@@ -91,6 +91,23 @@ describe('with a real server', () => {
     ]);
   });
 
+  test('keeps the app password from the page, and forgets it when it stops', async () => {
+    const { server, read } = await startForwarding();
+    const { authorization: _, ...signedOut } = OWN_PAGE;
+    const { poll } = JSON.parse((await read('/nextcloud/index.php/login/v2', signedOut, 'POST')).body);
+    server.logins.approve();
+    const form = { ...signedOut, 'content-type': 'application/x-www-form-urlencoded' };
+    const { body } = await read('/nextcloud/index.php/login/v2/poll', form, 'POST', `token=${poll.token}`);
+    expect(body).not.toContain(server.accounts.appPasswords.at(-1).password);
+
+    const { loginName, appPassword } = JSON.parse(body);
+    const signedIn = { ...OWN_PAGE, authorization: `Basic ${btoa(`${loginName}:${appPassword}`)}` };
+    expect((await read(TAGS, signedIn)).status).toBe(200);
+    server.log.length = 0;
+    const restarted = await start({ server: server.url });
+    expect([(await restarted.read(TAGS, signedIn)).status, server.log]).toEqual([401, []]);
+  });
+
   test('forwards WebDAV, with its methods and conditions', async () => {
     const { server, read } = await startForwarding();
     const folder = '/nextcloud/remote.php/webdav/.tassel';

@@ -11,6 +11,7 @@ import { articlePage, isArticle } from './articles';
 import { PAGES, sendBody, sendFile, sendText, WEB_BUILD } from './files';
 import { forward } from './forward';
 import { addPartner } from './partner';
+import { Passwords } from './passwords';
 import { sampleLibrary } from './sampleLibrary';
 
 const NEXTCLOUD = '/nextcloud';
@@ -32,6 +33,7 @@ export interface Preview extends Listening {
 export async function startPreview({ port = 0, server, partner, ...options }: PreviewOptions = {}): Promise<Preview> {
   const nextcloud = createNextcloud({ ...options, basePath: NEXTCLOUD });
   const cores = new Cores();
+  const passwords = new Passwords();
   const listening = await listenOnLoopback(port, async (request, response) => {
     // A site whose name is made to point at this machine would otherwise count as the preview's own page.
     if (!LOOPBACK_HOST.test(request.headers.host ?? ''))
@@ -40,7 +42,7 @@ export async function startPreview({ port = 0, server, partner, ...options }: Pr
     if (pathname.startsWith(`${NEXTCLOUD}/`)) {
       // The server names the app password after this, and a page cannot set it.
       request.headers['user-agent'] = 'Tassel (preview)';
-      if (server) return forward(server, pathname.slice(NEXTCLOUD.length) + search, request, response);
+      if (server) return forward(server, passwords, pathname.slice(NEXTCLOUD.length) + search, request, response);
       return serveNextcloud(nextcloud, cores, request, response);
     }
     if (pathname.startsWith('/pages/')) {

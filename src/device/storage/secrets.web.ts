@@ -2,7 +2,7 @@ import type { Secrets } from '@/core/ports';
 
 const keyOf = (name: string) => `secret.${name}`;
 
-/** A browser has no secure storage, so the preview's secrets are only as safe as the browser's profile. */
+/** A browser has no secure storage, so the preview keeps a real server's password itself: see preview/passwords.ts. */
 export const secrets: Secrets = {
   get: async (name) => localStorage.getItem(keyOf(name)),
   set: async (name, value) => localStorage.setItem(keyOf(name), value),
