@@ -8,7 +8,7 @@ const FILE = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <DL><p><DT><A HREF="https://example.org/rye" ADD_DATE="1700000000" TAGS="bread,slow food">Rye &amp; caraway</A>
 <DD>Needs two days
 </DL><p>
-<DT><A HREF="https://example.org/tea">=Tea</A>
+<DT><A HREF="https://example.org/tea" TOREAD="1" LAST_VISIT="1700000001">=Tea</A>
 <DT><A HREF="javascript:void(0)">Bookmarklet</A>
 </DL><p>`;
 
@@ -28,6 +28,12 @@ test.each(['light', 'dark'])('import offline, export, and find it all on the ser
 
   await choose(phone, 'Choose a file', 'bookmarks.html', FILE);
   await phone.see('2 links');
+  await phone.see('last_visit');
+  await phone.button('Folder').click();
+  await phone.button('New folder').click();
+  await phone.field('Folder name').fill('Old');
+  await phone.field('Folder name').press('Enter');
+  await phone.see(/^Old$/);
   await phone.see('Skipped: not an http or https link');
   await expectAccessible(phone);
   await phone.screenshot(`import-found-${colorScheme}`);
@@ -43,12 +49,13 @@ test.each(['light', 'dark'])('import offline, export, and find it all on the ser
   const download = phone.page.waitForEvent('download');
   await phone.button('Export').click();
   const csv = readFileSync(await (await download).path(), 'utf8');
-  expect(csv).toContain('"Rye & caraway","Needs two days","bread, slow food","Küche","2023-11-14T22:13:20Z"');
+  expect(csv).toContain('"Rye & caraway","Needs two days","bread, slow food","Old / Küche","2023-11-14T22:13:20Z"');
   expect(csv).toContain(`"'=Tea"`);
 
   await phone.setOffline(false);
   const { web } = phone.nextcloud;
   await expect.poll(() => web.bookmarks().length).toBe(2);
+  expect(web.find('https://example.org/tea').tags).toEqual(['read-later']);
   expect(web.find('https://example.org/rye')).toMatchObject({
     title: 'Rye & caraway',
     description: 'Needs two days',

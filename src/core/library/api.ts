@@ -142,6 +142,8 @@ export interface ImportedLink extends Omit<BookmarkContent, 'folderIds'> {
   /** Folder names from the top level down; an empty path is the top level. */
   folderPaths: string[][];
   addedAt?: number;
+  /** Only its very URL is the same link: the file has a twin of it, which stays a bookmark of its own. */
+  exact?: boolean;
 }
 
 export type ImportOutcome = 'added' | 'merged' | 'unchanged';
@@ -188,9 +190,9 @@ export interface Edits {
   renameTag(from: string, to: string): Promise<Undoable>;
   deleteTag(name: string): Promise<Undoable>;
   /** Makes the missing folders of a whole import at once, which is quicker than as its links need them. */
-  importFolders(paths: readonly string[][]): Promise<void>;
+  importFolders(paths: readonly string[][], into?: FolderId): Promise<void>;
   /** Give it a few thousand at a time. Known links gain tags and folders, and text only where they have none. */
-  importLinks(links: readonly ImportedLink[]): Promise<ImportOutcome[]>;
+  importLinks(links: readonly ImportedLink[], into?: FolderId): Promise<ImportOutcome[]>;
 }
 
 export interface PendingChange extends QueuedOp {

@@ -15,6 +15,11 @@ export interface HtmlFolder {
 
 export type HtmlEntry = HtmlLink | HtmlFolder;
 
+/** Tells Tassel's own export, whose text is exact, from files that need tidying. */
+export const OWN_MARK = '<!-- Exported by Tassel -->';
+/** An attribute with a JSON list, for tags with a comma, which TAGS cannot hold. */
+export const WHOLE_TAGS = 'whole_tags';
+
 // Without the charset line, Nextcloud reads the file as Latin-1.
 const HEAD = `<!DOCTYPE NETSCAPE-Bookmark-file-1>
 <META HTTP-EQUIV="Content-Type" CONTENT="text/html; charset=UTF-8">
@@ -27,26 +32,33 @@ const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;
 const escape = (text: string): string => text.replace(/[&<>"\r]/g, (character) => ENTITIES[character]!);
 
 /** The Netscape bookmark file that browsers and Nextcloud import. */
-export function writeBrowserHtml(entries: readonly HtmlEntry[]): string {
-  const lines = [HEAD, OPEN_LIST];
+export const writeBrowserHtml = (entries: readonly HtmlEntry[]): string => `${[...htmlLines(entries)].join('\n')}\n`;
+
+export function* htmlLines(entries: readonly HtmlEntry[], mark?: string): Generator<string> {
+  yield* mark ? [HEAD, mark, OPEN_LIST] : [HEAD, OPEN_LIST];
   const openLists = [entries[Symbol.iterator]()];
   while (openLists.length > 0) {
     const next = openLists[openLists.length - 1]!.next();
     if (next.done) {
-      lines.push(CLOSE_LIST);
+      yield CLOSE_LIST;
       openLists.pop();
     } else if ('children' in next.value) {
-      lines.push(`<DT><H3>${escape(next.value.title)}</H3>`, OPEN_LIST);
+      yield `<DT><H3>${escape(next.value.title)}</H3>\n${OPEN_LIST}`;
       openLists.push(next.value.children[Symbol.iterator]());
     } else {
-      lines.push(linkLines(next.value));
+      yield linkLines(next.value);
     }
   }
-  return `${lines.join('\n')}\n`;
 }
 
 function linkLines({ url, title, description, tags, addedAt, modifiedAt }: HtmlLink): string {
-  const attributes = Object.entries({ HREF: url, ADD_DATE: addedAt, LAST_MODIFIED: modifiedAt, TAGS: tags.join(',') })
+  const attributes = Object.entries({
+    HREF: url,
+    ADD_DATE: addedAt,
+    LAST_MODIFIED: modifiedAt,
+    TAGS: tags.join(','),
+    [WHOLE_TAGS.toUpperCase()]: tags.some((tag) => tag.includes(',')) ? JSON.stringify(tags) : '',
+  })
     .filter(([, value]) => value !== undefined && value !== '')
     .map(([name, value]) => `${name}="${escape(String(value))}"`);
   // Left open, as browsers leave it, a note would take in the line break after it.

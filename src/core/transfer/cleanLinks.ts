@@ -1,13 +1,17 @@
-import type { ImportedLink } from '@/core/library';
-import { duplicateKey } from '@/core/links/duplicateKey';
-import { parseLink } from '@/core/links/link';
 import { parseTag, tagKey, uniqueTags } from '@/core/bookmark/tags';
+import { duplicateKey } from '@/core/links/duplicateKey';
+import { parseLink, type LinkProblem } from '@/core/links/link';
+import { linksAmongWords } from '@/core/links/sharedText';
+import { hasScheme } from '@/core/links/webAddress';
+import { accepted, refused, type Checked } from '@/core/text/checked';
 import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, withoutBrokenCharacters } from '@/core/text/text';
+import { orderOf, readDate, type DateOrder } from './dates';
 import {
   checkDepth,
   ImportRefused,
   MAX_IMPORT_FOLDERS,
   MAX_TAGS_PER_LINK,
+  type FileLink,
   type ImportFile,
   type ImportRemark,
   type Pause,
@@ -15,44 +19,104 @@ import {
   type RawLink,
 } from './importFile';
 
-const LINKS_PER_STEP = 500;
+const LINKS_PER_STEP = 200;
+const MAX_LEFT_OUT = 100;
+// The end of a wrapped line, or a word in the wrong column, that would pass for a host.
+const FILE_NAME = /^[^/]*\.(?:html?|php|aspx?|txt|md|pdf|js|css|json|csv|xml|png|jpe?g|gif)(?:[?#]|$)/i;
 
 const excerpt = (text: string): string => shortenToBytes(oneLine(text.slice(0, 400)), 200);
 
+interface Cleaning {
+  own: boolean;
+  order: DateOrder;
+  remarks: ImportRemark[];
+}
+
 /** Applies the rules for links, text and tags, and notes whatever they change or leave out. */
-export async function cleanLinks({ format, links }: RawFile, pause: Pause): Promise<ImportFile> {
+export async function cleanLinks(file: RawFile, pause: Pause): Promise<ImportFile> {
+  const { format, links, own } = file;
   const remarks: ImportRemark[] = [];
-  const byKey = new Map<string, ImportedLink>();
+  const cleaning = { own, remarks, order: file.dayFirst ? 'dayFirst' : await dateOrder(links, pause) };
+  const byKey = new Map<string, FileLink>();
+  const firstOfKind = new Map<string, FileLink>();
   const tagKeys = new Set<string>();
   const folders = folderRegistry(remarks);
   let repeats = 0;
 
+  for (const [index, path] of file.folders.entries()) {
+    if (index % LINKS_PER_STEP === 0) await pause();
+    folders.clean(path);
+  }
   // Emptied on the way, so that a large file is not in memory twice.
   links.reverse();
   for (let raw = links.pop(); raw; raw = links.pop()) {
-    if (links.length % LINKS_PER_STEP === LINKS_PER_STEP - 1) await pause();
-    const url = parseLink(raw.url);
+    if (links.length % LINKS_PER_STEP === 0) await pause();
+    const url = addressOf(raw.url, own);
     if (!url.ok) {
-      remarks.push({ kind: 'skipped', problem: url.problem, subject: excerpt(raw.url || (raw.title ?? '')) });
+      remarks.push({ kind: 'skipped', problem: url.problem, subject: excerpt(raw.url || raw.title || raw.note || '') });
       continue;
     }
-    const key = duplicateKey(url.value);
-    const earlier = byKey.get(key);
-    if (earlier) repeats++;
-    const link = cleanLink(raw, earlier ?? blankLink(url.value), remarks);
-    for (const path of (raw.folderPaths ?? [[]]).map(folders.clean)) {
+    const kind = duplicateKey(url.value);
+    const key = own ? url.value : kind;
+    const link = byKey.get(key) ?? blankLink(url.value);
+    if (byKey.has(key)) repeats++;
+    byKey.set(key, link);
+    const twin = firstOfKind.get(kind) ?? link;
+    if (twin !== link) twin.exact = link.exact = true;
+    else if (own) firstOfKind.set(kind, link);
+
+    addTo(link, raw, cleaning);
+    for (const path of raw.folderPaths?.map(folders.clean) ?? []) {
       if (!link.folderPaths.includes(path)) link.folderPaths.push(path);
     }
     link.tags.forEach((tag) => tagKeys.add(tagKey(tag)));
-    byKey.set(key, link);
   }
-  return { format, links: [...byKey.values()], repeats, folderCount: folders.count(), tagCount: tagKeys.size, remarks };
+  const leftOut = [...file.leftOut].slice(0, MAX_LEFT_OUT).map(excerpt);
+  return {
+    format,
+    links: [...byKey.values()],
+    folders: folders.all,
+    repeats,
+    tagCount: tagKeys.size,
+    remarks,
+    leftOut,
+  };
 }
 
-const blankLink = (url: string): ImportedLink => ({ url, title: '', description: '', tags: [], folderPaths: [] });
+/** One date such as 25/03/2024 tells how to read the others, unless another says the opposite. */
+async function dateOrder(links: RawLink[], pause: Pause): Promise<DateOrder> {
+  const proved = new Set<DateOrder>();
+  for (const [index, { added = '' }] of links.entries()) {
+    if (index % (10 * LINKS_PER_STEP) === 0) await pause();
+    proved.add(orderOf(added));
+  }
+  proved.delete(undefined);
+  return proved.size === 1 ? [...proved][0] : undefined;
+}
+
+function addressOf(written: string, own: boolean): Checked<LinkProblem> {
+  const [found, another] = linksAmongWords(written);
+  const link = another ? refused('severalLinks') : parseLink(found?.url ?? written);
+  // A library can hold what other clients stored, such as a bookmarklet.
+  if (own && hasScheme(written) && (link.ok || link.problem === 'otherScheme')) {
+    return accepted(withoutBrokenCharacters(written));
+  }
+  return link.ok && FILE_NAME.test(written.trim()) ? refused('notAnAddress') : link;
+}
+
+const blankLink = (url: string): FileLink => ({
+  url,
+  title: '',
+  description: '',
+  tags: [],
+  folderPaths: [],
+  unread: false,
+  favourite: false,
+  highlights: [],
+});
 
 /** `link` holds what the file has said of this link so far. */
-function cleanLink(raw: RawLink, link: ImportedLink, remarks: ImportRemark[]): ImportedLink {
+function addTo(link: FileLink, raw: RawLink, { own, order, remarks }: Cleaning): void {
   const subject = (): string => excerpt(raw.title || link.url);
   function fitted(text: string, kind: 'titleShortened' | 'noteShortened'): string {
     const short = shortenToBytes(text, MAX_TEXT_BYTES);
@@ -62,67 +126,63 @@ function cleanLink(raw: RawLink, link: ImportedLink, remarks: ImportRemark[]): I
 
   const { tags, dropped } = withTags(link.tags, raw.tags ?? '');
   for (const name of dropped) remarks.push({ kind: 'tagDropped', subject: subject(), value: excerpt(name) });
-
-  const addedAt = readDate(raw.added ?? '');
+  const addedAt = readDate(raw.added ?? '', order);
   if (addedAt === null) remarks.push({ kind: 'dateUnread', subject: subject(), value: excerpt(raw.added ?? '') });
-  const title = trimBlanks(raw.title ?? '');
-  const note = (raw.note ?? '').trim().replace(/\r\n?/g, '\n');
-  const notes = link.description.includes(note) ? link.description : `${link.description}\n\n${note}`.trim();
-  return {
-    ...link,
-    title: link.title || fitted(/[\r\n]/.test(title) ? oneLine(title) : title, 'titleShortened'),
-    description: fitted(notes, 'noteShortened'),
-    tags,
-    addedAt: link.addedAt ?? addedAt ?? undefined,
-  };
+
+  let { title = '', note = '' } = raw;
+  if (!own) title = /[\r\n]/.test(title) ? oneLine(title) : trimBlanks(title);
+  if (!own) note = note.trim().replace(/\r\n?/g, '\n');
+  link.title ||= fitted(title, 'titleShortened');
+  if (!link.description.includes(note)) {
+    link.description = fitted(link.description ? `${link.description}\n\n${note}` : note, 'noteShortened');
+  }
+  link.tags = tags;
+  link.addedAt ??= addedAt ?? undefined;
+  link.unread ||= !!raw.unread;
+  link.favourite ||= !!raw.favourite;
+  for (const highlight of raw.highlights ?? []) {
+    const [text = '', note = ''] = [highlight.text, highlight.note].map((part) => withoutBrokenCharacters(part).trim());
+    if (text) link.highlights.push({ text, note });
+  }
 }
 
 /** All that comes after the limit is dropped as one. */
-function withTags(known: string[], written: string): { tags: string[]; dropped: Set<string> } {
-  const names = written.split(',', MAX_TAGS_PER_LINK);
+function withTags(known: string[], written: string | string[]): { tags: string[]; dropped: Set<string> } {
+  const names = typeof written === 'string' ? written.split(',', MAX_TAGS_PER_LINK) : written;
   const dropped = new Set<string>();
-  const accepted = names.flatMap((name) => {
-    const tag = parseTag(name);
+  const kept = names.flatMap((name) => {
+    const tag = parseTag(name.replace(/,/g, ' '));
     if (!tag.ok && tag.problem !== 'empty') dropped.add(name);
-    return tag.ok ? [tag.value] : [];
+    // Only Tassel's own list of whole names can have a comma in one.
+    return tag.ok ? [name.includes(',') ? name : tag.value] : [];
   });
-  const tags = uniqueTags([...known, ...accepted]);
-  const rest = tags.splice(MAX_TAGS_PER_LINK).join() + written.slice(names.join().length);
+  const tags = uniqueTags([...known, ...kept]);
+  const rest = tags.splice(MAX_TAGS_PER_LINK).join() + String(written).slice(names.join().length);
   if (/[^,\s]/.test(rest)) dropped.add(rest.replace(/^,/, ''));
   return { tags, dropped };
 }
 
-const ISO_DATE = /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)? ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/;
-
-/** Seconds, undefined for no date, and null for one that cannot be read without guessing, such as 01/02/2024. */
-function readDate(written: string): number | undefined | null {
-  const text = written.trim();
-  if (text === '' || text === '0') return undefined;
-  const [, year, month, day, time = '00:00', zoneHours = '+00', zoneMinutes = '00'] = ISO_DATE.exec(text) ?? [];
-  let seconds = year ? Date.parse(`${year}-${month}-${day}T${time}${zoneHours}:${zoneMinutes}`) / 1000 : Number(text);
-  // Files count in seconds, milliseconds or microseconds.
-  for (let step = 0; step < 2 && seconds > 1e11; step++) seconds /= 1000;
-  return seconds > 1e8 && seconds < 2 ** 32 ? Math.floor(seconds) : null;
-}
-
-/** Gives equal paths as one array, and counts the folders that they need. */
-function folderRegistry(remarks: ImportRemark[]): { clean(path: string[]): string[]; count(): number } {
+/** Gives equal paths as one array, and lists the folders that they need, parents first. */
+function folderRegistry(remarks: ImportRemark[]): { clean(path: string[]): string[]; all: string[][] } {
   const top = { path: [] as string[], children: new Map<string, unknown>() };
-  let count = 0;
-  function clean(names: string[]): string[] {
+  const all: string[][] = [];
+  const cleaned = new WeakMap<string[], string[]>();
+  function walk(names: string[]): string[] {
     checkDepth(names.length);
     let folder = top;
     for (const name of names.map(trimBlanks).filter(Boolean)) {
       if (!folder.children.has(name)) {
-        if (++count > MAX_IMPORT_FOLDERS) throw new ImportRefused('tooManyFolders');
-        const title = shortenToBytes(oneLine(name), MAX_TEXT_BYTES);
+        const title = shortenToBytes(/[\r\n]/.test(name) ? oneLine(name) : name, MAX_TEXT_BYTES);
         if (title.endsWith('…') && !name.endsWith('…'))
           remarks.push({ kind: 'folderShortened', subject: excerpt(name) });
-        folder.children.set(name, { path: title ? [...folder.path, title] : folder.path, children: new Map() });
+        const path = title ? [...folder.path, title] : folder.path;
+        if (title && all.push(path) > MAX_IMPORT_FOLDERS) throw new ImportRefused('tooManyFolders');
+        folder.children.set(name, { path, children: new Map() });
       }
       folder = folder.children.get(name) as typeof top;
     }
+    cleaned.set(names, folder.path);
     return folder.path;
   }
-  return { clean, count: () => count };
+  return { clean: (names) => cleaned.get(names) ?? walk(names), all };
 }

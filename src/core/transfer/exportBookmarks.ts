@@ -2,35 +2,44 @@ import Papa from 'papaparse';
 import { ROOT_FOLDER, type Bookmark, type Folder, type FolderId, type Selection } from '@/core/bookmark';
 import type { Library } from '@/core/library';
 import { chunks } from '@/core/support/chunks';
-import { writeBrowserHtml, type HtmlEntry } from './browserHtmlWriter';
-import { CSV_COLUMNS, guardFormula, writeFolderPaths } from './formats/csvCells';
+import { htmlLines, OWN_MARK, type HtmlEntry } from './browserHtmlWriter';
+import { readDate } from './dates';
+import { CSV_COLUMNS, guardFormula, writeFolderPaths, writeTagList } from './formats/csvCells';
+import type { Pause } from './importFile';
 
 export type ExportFormat = 'html' | 'csv';
 
-const BOOKMARKS_PER_READ = 1000;
+const BOOKMARKS_PER_STEP = 250;
 
 /** Writes what the user sees, so unsent changes are included. Without a selection, empty folders are too. */
 export async function exportBookmarks(
   library: Library,
   format: ExportFormat,
+  pause: Pause,
   selection?: Selection,
 ): Promise<{ text: string; count: number }> {
   await library.caughtUp();
   const ids = await library.bookmarks.ids(selection ?? { query: {} });
   const folders = await library.folders.tree();
-  const writer = format === 'html' ? htmlWriter(folders, selection === undefined) : csvWriter(folders);
+  const writer = (format === 'html' ? htmlWriter : csvWriter)(folders, selection === undefined);
   let count = 0;
-  for (const part of chunks(ids, BOOKMARKS_PER_READ)) {
+  for (const part of chunks(ids, BOOKMARKS_PER_STEP)) {
     const bookmarks = await library.bookmarks.getMany(part);
-    writer.add(bookmarks);
+    // Other clients have stored dates in milliseconds and microseconds.
+    writer.add(
+      bookmarks.map((row) => (row.addedAt < 2 ** 32 ? row : { ...row, addedAt: readDate(`${row.addedAt}`) ?? 0 })),
+    );
     count += bookmarks.length;
+    await pause();
   }
-  return { text: writer.finish(), count };
+  const lines: string[] = [];
+  for (const line of writer.lines()) if (lines.push(line) % BOOKMARKS_PER_STEP === 0) await pause();
+  return { text: [...lines, ''].join(format === 'html' ? '\n' : '\r\n'), count };
 }
 
 interface Writer {
   add(bookmarks: Bookmark[]): void;
-  finish(): string;
+  lines(): Iterable<string>;
 }
 
 function htmlWriter(folders: Folder[], keepEmpty: boolean): Writer {
@@ -41,34 +50,32 @@ function htmlWriter(folders: Folder[], keepEmpty: boolean): Writer {
     add(bookmarks) {
       for (const bookmark of bookmarks) for (const id of bookmark.folderIds) contentsOf(id).push(bookmark);
     },
-    finish() {
+    lines() {
       for (const { id, title, parentId } of [...folders].reverse()) {
         if (keepEmpty || contentsOf(id).length > 0) contentsOf(parentId).unshift({ title, children: contentsOf(id) });
       }
-      return writeBrowserHtml(top);
+      return htmlLines(top, OWN_MARK);
     },
   };
 }
 
-function csvWriter(folders: Folder[]): Writer {
+function csvWriter(folders: Folder[], keepEmpty: boolean): Writer {
   const paths = new Map<FolderId, string[]>([[ROOT_FOLDER, []]]);
   for (const { id, title, parentId } of folders) paths.set(id, [...(paths.get(parentId) ?? []), title]);
+  const pathsOf = (ids: FolderId[]): string => writeFolderPaths(ids.map((id) => paths.get(id) ?? []));
+  // Always quoted, so that a spreadsheet that splits at semicolons cannot start a cell inside the text.
+  const line = (cells: string[]): string => Papa.unparse([cells.map(guardFormula)], { quotes: true });
   // Excel takes a file for UTF-8 only if it starts with this mark.
-  const parts = [`\ufeff${CSV_COLUMNS.join()}\r\n`];
-  const cells = ({ url, title, description, tags, folderIds, addedAt }: Bookmark): string[] => [
-    url,
-    title,
-    description,
-    tags.join(', '),
-    writeFolderPaths(folderIds.map((id) => paths.get(id) ?? [])),
-    addedAt > 0 ? new Date(addedAt * 1000).toISOString().replace('.000', '') : '',
-  ];
+  const lines = [`\ufeff${CSV_COLUMNS.join()}`];
+  const parents = new Set(folders.map(({ parentId }) => parentId));
+  const empty = folders.filter(({ id, count }) => keepEmpty && count === 0 && !parents.has(id));
   return {
     add(bookmarks) {
-      const rows = bookmarks.map((bookmark) => cells(bookmark).map(guardFormula));
-      // Always quoted, so that a spreadsheet that splits at semicolons cannot start a cell inside the text.
-      if (rows.length > 0) parts.push(Papa.unparse(rows, { quotes: true }), '\r\n');
+      for (const { url, title, description, tags, folderIds, addedAt } of bookmarks) {
+        const created = addedAt > 0 ? new Date(addedAt * 1000).toISOString().replace('.000', '') : '';
+        lines.push(line([url, title, description, writeTagList(tags), pathsOf(folderIds), created]));
+      }
     },
-    finish: () => parts.join(''),
+    lines: () => lines.concat(empty.map(({ id }) => line(['', '', '', '', pathsOf([id]), '']))),
   };
 }

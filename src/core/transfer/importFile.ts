@@ -1,23 +1,24 @@
 import type { ImportedLink } from '@/core/library';
 import type { LinkProblem } from '@/core/links/link';
 
-/** Browsers put each site's icon into their exports, which makes a large library tens of megabytes. */
+/** Packed or unpacked. Browsers put each site's icon into their exports, which makes a large one tens of megabytes. */
 export const MAX_IMPORT_BYTES = 100_000_000;
 export const MAX_IMPORT_LINKS = 250_000;
 export const MAX_IMPORT_FOLDERS = 20_000;
-export const MAX_FOLDER_DEPTH = 50;
+export const MAX_FOLDER_DEPTH = 1000;
 export const MAX_TAGS_PER_LINK = 200;
 
-export type ImportFormat =
-  'browserHtml' | 'pocketHtml' | 'chromeJson' | 'firefoxJson' | 'pinboardJson' | 'csv' | 'list';
+export type ImportFormat = 'browserHtml' | 'pocketHtml' | 'json' | 'xml' | 'csv' | 'list' | 'zip';
 
 export type ImportRefusal =
   | 'empty'
   | 'notText'
-  | 'archive'
+  | 'officeFile'
+  | 'brokenArchive'
   | 'notUtf8'
   | 'unknownFormat'
   | 'brokenJson'
+  | 'brokenXml'
   | 'unclosedQuote'
   | 'noLinks'
   | 'tooLarge'
@@ -41,14 +42,28 @@ export type ImportRemark = { subject: string } & (
   | { kind: 'tagDropped' | 'dateUnread'; value: string }
 );
 
+export interface ImportedHighlight {
+  text: string;
+  note: string;
+}
+
+export interface FileLink extends ImportedLink {
+  unread: boolean;
+  favourite: boolean;
+  highlights: ImportedHighlight[];
+}
+
 export interface ImportFile {
   format: ImportFormat;
   /** Each link once: repeats in the file are merged. */
-  links: ImportedLink[];
+  links: FileLink[];
+  /** Every folder, also those with no link in them. */
+  folders: string[][];
   repeats: number;
-  folderCount: number;
   tagCount: number;
   remarks: ImportRemark[];
+  /** The fields, and the files of a zip, that hold something for which Tassel has no place. */
+  leftOut: string[];
 }
 
 /** A link as its file has it, before any rule. */
@@ -56,19 +71,40 @@ export interface RawLink {
   url: string;
   title?: string;
   note?: string;
-  /** Separated by commas. */
-  tags?: string;
+  /** Separated by commas, or a list of whole names. */
+  tags?: string | string[];
+  /** Missing where the file has no word on folders. */
   folderPaths?: string[][];
   added?: string;
+  unread?: boolean;
+  favourite?: boolean;
+  highlights?: ImportedHighlight[];
+  /** Names the files in a zip that belong to this link. */
+  slug?: string;
 }
 
-export interface RawFile {
-  format: ImportFormat;
-  links: RawLink[];
-}
+/** What the readers of each format fill. */
+export class RawFile {
+  readonly links: RawLink[] = [];
+  readonly folders: string[][] = [];
+  readonly leftOut = new Set<string>();
+  /** Tassel wrote it, so it is taken as it stands and not tidied. */
+  own = false;
+  /** Its app writes 01/02/2024 for the first of February. */
+  dayFirst = false;
 
-export function collect(links: RawLink[], link: RawLink): void {
-  if (links.push(link) > MAX_IMPORT_LINKS) throw new ImportRefused('tooManyLinks');
+  constructor(public format: ImportFormat) {}
+
+  addLink(link: RawLink): void {
+    if (this.links.push(link) > MAX_IMPORT_LINKS) throw new ImportRefused('tooManyLinks');
+  }
+
+  addFolder(path: string[]): string[] {
+    checkDepth(path.length);
+    // A file may name a folder again for each of its links.
+    if (this.folders.push(path) > MAX_IMPORT_LINKS) throw new ImportRefused('tooManyFolders');
+    return path;
+  }
 }
 
 export function checkDepth(depth: number): void {

@@ -8,9 +8,11 @@ export {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_FOLDERS,
   MAX_IMPORT_LINKS,
+  type ImportedHighlight,
   type ImportFile,
   type ImportFormat,
   type ImportRemark,
+  type Pause,
 } from './importFile';
 export { runImport, type ImportTally } from './runImport';
 

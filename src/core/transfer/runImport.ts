@@ -1,26 +1,45 @@
+import { addTags, ROOT_FOLDER, STARRED_TAG, type FolderId } from '@/core/bookmark';
 import type { ImportedLink, ImportOutcome, Library } from '@/core/library';
 import { chunks } from '@/core/support/chunks';
+import type { FileLink, ImportFile } from './importFile';
 
 // Each step ends in a commit, whose cost grows with the library, so the steps grow with the import.
 const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);
+const TOP: string[][] = [[]];
 
 export type ImportTally = Record<ImportOutcome, number>;
+
+export interface ImportOptions {
+  /** One of the user's own folders. The file's folders are made inside it. */
+  into?: FolderId;
+  readLaterTag: string;
+  signal: AbortSignal;
+  onProgress(tally: ImportTally): void;
+}
 
 /** A cancelled import keeps what it has done. Importing the same file again finishes it. */
 export async function runImport(
   library: Library,
-  links: readonly ImportedLink[],
-  signal: AbortSignal,
-  onProgress: (tally: ImportTally) => void,
+  { links, folders }: ImportFile,
+  { into = ROOT_FOLDER, readLaterTag, signal, onProgress }: ImportOptions,
 ): Promise<ImportTally> {
   const tally: ImportTally = { added: 0, merged: 0, unchanged: 0 };
-  // The search index grows fastest in the order of dates.
-  const ordered = [...links].sort((a, b) => (a.addedAt ?? 2 ** 32) - (b.addedAt ?? 2 ** 32));
-  await library.edit.importFolders([...new Set(links.flatMap((link) => link.folderPaths))]);
-  for (const step of chunks(ordered, linksPerStep(links.length))) {
+  const filed = ({ unread, favourite, highlights: _, ...link }: FileLink): ImportedLink => ({
+    ...link,
+    tags: addTags(link.tags, [...(unread ? [readLaterTag] : []), ...(favourite ? [STARRED_TAG] : [])]),
+    folderPaths: link.folderPaths.length > 0 ? link.folderPaths : TOP,
+  });
+  await library.edit.importFolders(folders, into);
+  for (const step of chunks(oldestFirst(links), linksPerStep(links.length))) {
     if (signal.aborted) break;
-    for (const outcome of await library.edit.importLinks(step)) tally[outcome]++;
+    for (const outcome of await library.edit.importLinks(step.map(filed), into)) tally[outcome]++;
     onProgress({ ...tally });
   }
   return tally;
+}
+
+/** The indexes grow fastest in the order of dates. A typed array sorts with no call into JavaScript. */
+function oldestFirst(links: FileLink[]): FileLink[] {
+  const keys = Float64Array.from(links, ({ addedAt = 2 ** 32 }, index) => addedAt * links.length + index);
+  return Array.from(keys.sort(), (key) => links[key % links.length]!);
 }

@@ -16,6 +16,8 @@ export interface FolderChoicesProps {
   chosen?: readonly FolderId[];
   /** A folder that is being moved: neither it nor what is inside it can be chosen. */
   moving?: FolderId;
+  /** No folder that somebody else shares can be chosen. */
+  ownOnly?: boolean;
   onChoose(id: FolderId): void;
   /** Is given the search text, as a name to start from. */
   onNewFolder?(name: string): void;
@@ -40,13 +42,16 @@ function Choices({
   recentIds,
   chosen = [],
   moving,
+  ownOnly,
   onChoose,
   onNewFolder,
 }: FolderChoicesProps & { folders: Folders; recentIds: FolderId[] }): ReactNode {
   const { t } = useLingui();
   const option = (id: FolderId): Partial<ListRowProps> => ({
     testID: 'folder-option',
-    disabled: isReadOnly(folders, id) || ancestry(folders, id).some((folder) => folder.id === moving),
+    disabled:
+      isReadOnly(folders, id) ||
+      ancestry(folders, id).some((folder) => folder.id === moving || (ownOnly && folder.access !== 'own')),
     onPress: () => onChoose(id),
     ...(chosen.includes(id) && { icon: 'check', value: t`Chosen` }),
   });

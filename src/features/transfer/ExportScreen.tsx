@@ -2,40 +2,43 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { exportBookmarks, type ExportFormat } from '@/core';
+import { exportBookmarks, type ExportFormat, type Fault } from '@/core';
 import { saveTextFile, shareTextFile } from '@/device/storage/files';
 import type { TextFile } from '@/device/types';
 import type { ScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
+import { FAULT_TEXT } from '@/features/log/faultText';
+import { log } from '@/features/log/log';
 import { Banner, Button, Card, Divider, ListRow, Screen, SectionLabel, showToast, Text } from '@/ui';
+import { pauseUnless } from './pause';
 
 const MIME_TYPES: Record<ExportFormat, string> = { html: 'text/html', csv: 'text/csv' };
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { library } = useWorkspace();
   const selection = route.params?.selection;
   const [format, setFormat] = useState<ExportFormat>('html');
   const [working, setWorking] = useState<'save' | 'share'>();
-  const [failed, setFailed] = useState(false);
+  const [fault, setFault] = useState<Fault>();
   const { data: count } = useLibraryQuery(['bookmarks'], ['exportCount', selection], async ({ library }) =>
     selection ? (await library.bookmarks.ids(selection)).length : library.bookmarks.count({}),
   );
 
   async function run(way: 'save' | 'share'): Promise<void> {
     setWorking(way);
-    setFailed(false);
+    setFault(undefined);
     try {
-      const { text, count } = await exportBookmarks(library, format, selection);
+      const { text, count } = await exportBookmarks(library, format, pauseUnless(), selection);
       const name = `bookmarks-${new Date().toISOString().slice(0, 10)}.${format}`;
       const file: TextFile = { name, mimeType: MIME_TYPES[format], text };
       if (way === 'share') await shareTextFile(file);
       else if (await saveTextFile(file)) {
         showToast(plural(count, { one: 'Exported # bookmark', other: 'Exported # bookmarks' }));
       }
-    } catch {
-      setFailed(true);
+    } catch (error) {
+      setFault(log.failure('export', error));
     }
     setWorking(undefined);
   }
@@ -64,7 +67,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         </>
       }
     >
-      {failed && <Banner tone="error" text={t`Couldn't write the file. Is the phone's storage full?`} />}
+      {fault && <Banner tone="error" text={t`Couldn't write the file`} detail={i18n._(FAULT_TEXT[fault])} />}
       <SectionLabel>{t`Format`}</SectionLabel>
       <Card>
         <View role="radiogroup" aria-label={t`Format`}>

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Banner,
@@ -20,28 +20,37 @@ import type { ChosenFile, ImportStep } from './useImport';
 type Step = Extract<ImportStep, ChosenFile>;
 
 /** What the file holds and, once the import runs, what became of it. */
-export function ImportReport({ step }: { step: Step }): ReactNode {
+export function ImportReport({ step, children }: { step: Step; children: ReactNode }): ReactNode {
   return (
     <VirtualList
       data={step.file.remarks}
       renderItem={({ item }) => <ListRow title={item.subject} detail={remarkText(item)} />}
-      ListHeaderComponent={<Summary step={step} />}
+      ListHeaderComponent={<Summary step={step}>{children}</Summary>}
       contentContainerStyle={READABLE_WIDTH}
       focusable
     />
   );
 }
 
-function Summary({ step }: { step: Step }): ReactNode {
+function Summary({ step, children }: { step: Step; children: ReactNode }): ReactNode {
   const { t, i18n } = useLingui();
-  const { links, folderCount, tagCount, repeats, remarks, format } = step.file;
+  const { links, folders, tagCount, repeats, remarks, format, leftOut } = step.file;
   const remarkCount = i18n.number(remarks.length);
   const linkCount = links.length;
+  const among = useMemo(
+    () => ({
+      unread: links.filter((link) => link.unread).length,
+      favourites: links.filter((link) => link.favourite).length,
+    }),
+    [links],
+  );
   const counts: [string, number][] =
     step.kind === 'found'
       ? [
-          [t`Folders`, folderCount],
+          [t`Folders`, folders.length],
           [t`Tags`, tagCount],
+          [t`To read later`, among.unread],
+          [t`Starred`, among.favourites],
           [t`Repeated in the file`, repeats],
         ]
       : [
@@ -67,7 +76,7 @@ function Summary({ step }: { step: Step }): ReactNode {
           {step.kind === 'importing' && (
             <ProgressBar
               label={t`Importing`}
-              fraction={counts.reduce((sum, [, count]) => sum + count, 0) / linkCount}
+              fraction={counts.reduce((sum, [, count]) => sum + count, 0) / Math.max(linkCount, 1)}
             />
           )}
         </View>
@@ -78,8 +87,15 @@ function Summary({ step }: { step: Step }): ReactNode {
             <ListRow key={title} title={title} value={i18n.number(count)} />
           ))}
       </Card>
+      {children}
       {step.kind === 'found' && (
         <Text variant="detail">{t`Links that you already have gain tags and folders. Nothing is overwritten.`}</Text>
+      )}
+      {leftOut.length > 0 && (
+        <>
+          <SectionLabel>{t`In the file, but not imported`}</SectionLabel>
+          <Text variant="detail">{leftOut.join(', ')}</Text>
+        </>
       )}
       {remarks.length > 0 && <SectionLabel>{t`Skipped or shortened (${remarkCount})`}</SectionLabel>}
     </View>

@@ -16,12 +16,12 @@ export function formatText(format: ImportFormat): string {
       return t`Browser HTML`;
     case 'pocketHtml':
       return t`Pocket export`;
-    case 'chromeJson':
-      return t`Chrome bookmarks`;
-    case 'firefoxJson':
-      return t`Firefox backup`;
-    case 'pinboardJson':
-      return t`Pinboard export`;
+    case 'json':
+      return t`JSON export`;
+    case 'xml':
+      return t`XML export`;
+    case 'zip':
+      return t`Zip file`;
     case 'csv':
       return t`CSV table`;
     case 'list':
@@ -35,13 +35,18 @@ export function refusalText(error: unknown): string {
   const megabytes = MAX_IMPORT_BYTES / 1e6;
   const links = i18n.number(MAX_IMPORT_LINKS);
   const folders = i18n.number(MAX_IMPORT_FOLDERS);
+  const levels = i18n.number(MAX_FOLDER_DEPTH);
   switch (reason) {
     case 'empty':
       return t`This file is empty`;
     case 'notText':
       return t`This is not a text file. It may be a picture or a document.`;
-    case 'archive':
-      return t`This is a zip file or a spreadsheet. Unpack it, or save it as CSV.`;
+    case 'officeFile':
+      return t`This is a spreadsheet or a document. Save it as CSV or as plain text.`;
+    case 'brokenArchive':
+      return t`This packed file is damaged, cut short or protected by a password`;
+    case 'brokenXml':
+      return t`This XML file is damaged or cut short. Export it again.`;
     case 'notUtf8':
       return t`This file's text is not UTF-8. Save it again as UTF-8.`;
     case 'unknownFormat':
@@ -53,13 +58,13 @@ export function refusalText(error: unknown): string {
     case 'noLinks':
       return t`There are no links in this file`;
     case 'tooLarge':
-      return t`This file is larger than ${megabytes} MB. Split it and import the parts.`;
+      return t`This file holds more than ${megabytes} MB. Split it and import the parts.`;
     case 'tooManyLinks':
       return t`This file has more than ${links} links. Split it and import the parts.`;
     case 'tooManyFolders':
       return t`This file has more than ${folders} folders`;
     case 'tooDeep':
-      return t`Folders in this file are nested more than ${MAX_FOLDER_DEPTH} deep`;
+      return t`Folders in this file are nested more than ${levels} deep`;
   }
 }
 
@@ -68,6 +73,7 @@ export function remarkText(remark: ImportRemark): string {
   switch (remark.kind) {
     case 'skipped':
       if (remark.problem === 'otherScheme') return t`Skipped: not an http or https link`;
+      if (remark.problem === 'severalLinks') return t`Skipped: several links in the place of one`;
       return remark.problem === 'tooLong' ? t`Skipped: longer than 4,096 characters` : t`Skipped: not a link`;
     case 'titleShortened':
       return t`Title shortened to the 1,024 bytes that the server keeps`;

@@ -1,10 +1,19 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { ImportRefused, MAX_IMPORT_BYTES, readImportFile, runImport, type ImportFile, type ImportTally } from '@/core';
+import {
+  ImportRefused,
+  MAX_IMPORT_BYTES,
+  readImportFile,
+  runImport,
+  type FolderId,
+  type ImportFile,
+  type ImportTally,
+} from '@/core';
 import { pickFile, readSharedFile } from '@/device/storage/files';
 import type { SharedFile } from '@/device/types';
 import { editFailureText } from '@/features/common/runEdit';
 import { useWorkspace } from '@/features/account/workspace';
 import { refusalText } from './importText';
+import { pauseUnless } from './pause';
 
 export interface ChosenFile {
   name: string;
@@ -21,21 +30,8 @@ interface Import {
   step: ImportStep;
   /** Without a file that was shared, it opens the picker. */
   choose(shared?: SharedFile): Promise<void>;
-  start(chosen: ChosenFile): Promise<void>;
+  start(chosen: ChosenFile, into: FolderId): Promise<void>;
   cancel(): void;
-}
-
-const SLICE_MS = 20;
-
-/** Lets the screen draw once work has held it for a frame or so. */
-function pauseUnless(signal: AbortSignal): () => Promise<void> {
-  let resumed = Date.now();
-  return async () => {
-    if (signal.aborted) throw new Error('Cancelled');
-    if (Date.now() - resumed < SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
-    resumed = Date.now();
-  };
 }
 
 export function useImport(): Import {
@@ -58,12 +54,12 @@ export function useImport(): Import {
     }
   }, []);
 
-  async function start({ name, file }: ChosenFile): Promise<void> {
+  async function start({ name, file }: ChosenFile, into: FolderId): Promise<void> {
     const { signal } = (job.current = new AbortController());
     const report = (tally: ImportTally): void => setStep({ kind: 'importing', name, file, tally });
     try {
       report({ added: 0, merged: 0, unchanged: 0 });
-      const tally = await runImport(library, file.links, signal, report);
+      const tally = await runImport(library, file, { into, readLaterTag: 'read-later', signal, onProgress: report });
       setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, tally });
     } catch (error) {
       setStep({ kind: 'found', name, file, error: editFailureText(error) });

@@ -20,22 +20,29 @@ interface Entry {
   addedAt?: number;
 }
 
-export async function importLinks(editing: Editing, links: readonly ImportedLink[]): Promise<ImportOutcome[]> {
+export async function importLinks(
+  editing: Editing,
+  links: readonly ImportedLink[],
+  into?: FolderId,
+): Promise<ImportOutcome[]> {
   const { tx, now } = editing;
-  const idOfPath = await importFolders(
-    editing,
-    links.flatMap((link) => link.folderPaths),
-  );
+  const idOfPath = await importFolders(editing, [...new Set(links.flatMap((link) => link.folderPaths))], into);
   const tags = uniqueTags(links.flatMap((link) => link.tags));
   const spellings = new Map((await spelledAsKnown(tx, tags)).map((tag) => [tagKey(tag), tag]));
-  const keys = links.map((link) => duplicateKey(link.url));
   const known = await readOwnByUrls(
     tx,
     links.map((link) => link.url),
   );
   const entries = new Map<string, Entry>(
-    known.map((stored) => [duplicateKey(stored.url), { id: stored.id, stored, content: stored }]),
+    known.map((stored) => [stored.url, { id: stored.id, stored, content: stored }]),
   );
+  const urlOfKind = new Map(known.map(({ url }) => [duplicateKey(url), url]));
+  const keys = links.map(({ url, exact }) => {
+    if (exact || entries.has(url)) return url;
+    const kind = duplicateKey(url);
+    if (!urlOfKind.has(kind)) urlOfKind.set(kind, url);
+    return urlOfKind.get(kind) ?? url;
+  });
   let nextId = await reserveIds(tx, new Set(keys.filter((key) => !entries.has(key))).size);
 
   const outcomes = links.map((link, index): ImportOutcome => {
@@ -80,7 +87,11 @@ const creation = (content: BookmarkContent, addedAt?: number): CreateBookmark =>
 });
 
 /** Finds or makes each path among the user's own folders. */
-export async function importFolders(editing: Editing, paths: readonly string[][]): Promise<Map<string[], FolderId>> {
+export async function importFolders(
+  editing: Editing,
+  paths: readonly string[][],
+  into = ROOT_FOLDER,
+): Promise<Map<string[], FolderId>> {
   const { tx } = editing;
   const known = await tx.all<{ id: FolderId; place: string }>(
     `SELECT id, parent_id || '/' || title AS place FROM folders
@@ -91,7 +102,7 @@ export async function importFolders(editing: Editing, paths: readonly string[][]
   const created: NewOp[] = [];
   const idOfPath = new Map<string[], FolderId>();
   for (const path of paths) {
-    let parentId = ROOT_FOLDER;
+    let parentId = into;
     for (const title of path) {
       const place = `${parentId}/${title}`;
       const id = folders.get(place) ?? (await reserveIds(tx, 1));

@@ -65,13 +65,13 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     purgeFolder: (id) => edit((editing) => folders.purgeFolder(editing, id)),
     renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
     deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
-    importFolders: (paths) => edit(async (editing) => void (await importFolders(editing, paths))),
-    async importLinks(links) {
+    importFolders: (paths, into) => edit(async (editing) => void (await importFolders(editing, paths, into))),
+    async importLinks(links, into) {
       await catchUp();
       return db.batch(async (write) => {
         const outcomes: ImportOutcome[] = [];
         for (const turn of chunks(links, LINKS_PER_TURN)) {
-          outcomes.push(...(await edit((editing) => importLinks(editing, turn), write)));
+          outcomes.push(...(await edit((editing) => importLinks(editing, turn, into), write)));
         }
         return outcomes;
       });

@@ -1,69 +1,18 @@
 import Papa from 'papaparse';
-import { isCrowded } from '@/core/text/crowding';
-import { collect, ImportRefused, type RawFile, type RawLink } from '../importFile';
-import { readFolderPaths, unguardFormula } from './csvCells';
+import { isWebLink } from '@/core/links/webAddress';
+import { ImportRefused, RawFile, type Pause, type RawLink } from '../importFile';
+import { CSV_COLUMNS, readFolderPaths, readTagList, unguardFormula } from './csvCells';
+import { fieldReader, namesLink, plainName } from './fields';
 
 /** Pocket has no folders. Keeping what was archived apart keeps the one distinction that it made. */
 export const POCKET_ARCHIVE = ['Archive'];
 
-const COLUMN_NAMES = {
-  url: ['url', 'link', 'href', 'address'],
-  title: ['title', 'name'],
-  note: ['note', 'notes', 'description', 'selection'],
-  excerpt: ['excerpt'],
-  tags: ['tags', 'tag', 'labels'],
-  folder: ['folder', 'collection'],
-  folders: ['folders'],
-  added: ['timeadded', 'created', 'timestamp', 'added', 'dateadded', 'date'],
-  status: ['status'],
-};
-type Column = keyof typeof COLUMN_NAMES;
-
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
-
-const plainName = (cell: string): string => cell.toLowerCase().replace(/[\s_"-]/g, '');
-
-/** Null when no line near the top is a header with a column of links. */
-export function readCsv(text: string): RawFile | null {
-  const header = findHeader(text);
-  if (!header) return null;
-  const { names, delimiter, newline } = header;
-  if (isCrowded(text, `${delimiter}${newline}"`)) throw new ImportRefused('unknownFormat');
-  const columns = Object.fromEntries(
-    Object.entries(COLUMN_NAMES).map(([column, known]) => [column, names.findIndex((name) => known.includes(name))]),
-  ) as Record<Column, number>;
-  const fromPocket = names.includes('timeadded');
-  const fromInstapaper = names.includes('selection');
-
-  const links: RawLink[] = [];
-  let row = header.line;
-  Papa.parse<string[]>(text.slice(header.end), {
-    delimiter,
-    newline,
-    // The fast mode splits the whole file before the first row, however many rows it has.
-    fastMode: false,
-    step({ data: cells, errors }) {
-      row++;
-      // Under a lone heading the file is a list, whose links may hold commas.
-      const data = names.length === 1 ? [cells.join(delimiter)] : cells;
-      if (errors.some((error) => error.type === 'Quotes')) throw new ImportRefused('unclosedQuote', row);
-      const cell = (column: Column): string => unguardFormula(data[columns[column]] ?? '').trim();
-      if (data.every((value) => value.trim() === '') || COLUMN_NAMES.url.includes(plainName(cell('url')))) return;
-      const archived = fromPocket && cell('status').toLowerCase() === 'archive';
-      const folder = cell('folders') || cell('folder');
-      collect(links, {
-        url: cell('url'),
-        title: cell('title'),
-        note: cell('note') || cell('excerpt'),
-        tags: readTags(cell('tags'), fromPocket),
-        folderPaths: archived ? [POCKET_ARCHIVE] : fromInstapaper ? [[folder]] : readFolderPaths(folder),
-        added: cell('added'),
-      });
-    },
-  });
-  return { format: 'csv', links };
-}
+const CHARACTERS_PER_STEP = 50_000;
+/** wallabag puts a whole article into one cell. */
+const LONGEST_ROW = 8_000_000;
+const MOST_ROWS = 2_000_000;
 
 interface Header {
   names: string[];
@@ -74,28 +23,106 @@ interface Header {
   end: number;
 }
 
+/** Null when no line near the top is a header with a column of links. */
+export async function readCsv(text: string, pause: Pause): Promise<RawFile | null> {
+  const header = findHeader(text);
+  if (!header) return null;
+  const file = new RawFile('csv');
+  const plain = header.names.map(plainName);
+  file.own = plain.join() === CSV_COLUMNS.join() && text[header.end] === '"';
+  // wallabag's columns.
+  file.dayFirst = plain.includes('creationdate') && plain.includes('mimetype');
+  const linkOf = file.own ? ownLink : otherLink(header, file);
+  await eachRow(text, header, pause, (cells) => {
+    if (cells.every((cell) => cell.trim() === '')) return;
+    const link = linkOf(cells.map(unguardFormula));
+    if (file.own && link.url === '') link.folderPaths?.forEach((path) => file.addFolder(path));
+    else if (!namesLink(link.url)) file.addLink(link);
+  });
+  return file;
+}
+
+function ownLink([url = '', title, note, tags = '', folders = '', added]: string[]): RawLink {
+  return { url, title, note, tags: readTagList(tags) ?? tags, folderPaths: readFolderPaths(folders), added };
+}
+
+function otherLink({ names, delimiter }: Header, file: RawFile): (cells: string[]) => RawLink {
+  const read = fieldReader(file);
+  const plain = names.map(plainName);
+  const [fromPocket, fromInstapaper] = [plain.includes('timeadded'), plain.includes('selection')];
+  const [urlAt, titleAt] = [names.findIndex(namesLink), plain.indexOf('title')];
+  const tagsAt = plain.findIndex((name) => /^(?:tags?|labels|documenttags)$/.test(name));
+
+  return (cells) => {
+    // Delimiters that nobody quoted: in the links of a list under a lone heading, or in a title before its link.
+    const surplus = cells.length - names.length;
+    const inTitle = titleAt >= 0 && titleAt < urlAt && !isWebLink(cells[urlAt]?.trim() ?? '');
+    const at = names.length === 1 ? 0 : inTitle ? titleAt : -1;
+    if (surplus > 0 && at >= 0) cells.splice(at, surplus + 1, cells.slice(at, at + surplus + 1).join(delimiter));
+
+    const fields = Object.fromEntries(
+      names.map((name, index) => [name, index === tagsAt ? tagsIn(cells[index] ?? '') : cells[index]?.trim()]),
+    );
+    const { folder, ...link } = read(fields);
+    if (fromInstapaper) {
+      return { ...link, unread: folder === 'Unread', favourite: folder === 'Starred', folderPaths: [[folder]] };
+    }
+    const archived = fromPocket && /^archive$/i.test(cells[plain.indexOf('status')]?.trim() ?? '');
+    return { ...link, folderPaths: archived ? [POCKET_ARCHIVE] : readFolderPaths(folder) };
+  };
+}
+
+/** Instapaper writes a JSON list, Readwise a Python list; Pocket parts tags by bars, and Matter by semicolons. */
+function tagsIn(written: string): string {
+  const cell = written.trim();
+  const list = readTagList(cell)?.join() ?? /^\['(.*)'\]$/.exec(cell)?.[1]?.replace(/', ?'/g, ',');
+  return list ?? cell.replace(cell.includes(',') ? /\|/g : /[|;]/g, ',');
+}
+
+/** Parses a window of the text at a time, each from the start of a row. */
+async function eachRow(text: string, header: Header, pause: Pause, onRow: (cells: string[]) => void): Promise<void> {
+  const { delimiter, newline } = header;
+  let row = header.line;
+  for (let start = header.end, size = CHARACTERS_PER_STEP; start < text.length; await pause()) {
+    const last = start + size >= text.length;
+    let used = 0;
+    Papa.parse<string[]>(text.slice(start, start + size), {
+      delimiter,
+      newline,
+      fastMode: false,
+      step({ data, errors, meta }) {
+        if (!last && meta.cursor >= size - 1) return;
+        used = meta.cursor;
+        if (++row > MOST_ROWS) throw new ImportRefused('unknownFormat');
+        if (errors.some((error) => error.type === 'Quotes')) throw new ImportRefused('unclosedQuote', row);
+        onRow(data);
+      },
+    });
+    if (last) return;
+    if (used === 0 && size > LONGEST_ROW) {
+      throw new ImportRefused(
+        text.slice(start, start + size).includes('"') ? 'unclosedQuote' : 'unknownFormat',
+        row + 1,
+      );
+    }
+    start += used;
+    size = used === 0 ? Math.min(size * 4, LONGEST_ROW + 1) : CHARACTERS_PER_STEP;
+  }
+}
+
 function findHeader(text: string): Header | null {
   let end = 0;
   const lines = text.slice(0, 100_000).match(/[^\r\n]*(?:\r?\n|\r|$)/g) ?? [];
   for (const [index, line] of lines.slice(0, HEADER_WITHIN_LINES).entries()) {
     end += line.length;
-    const [best] = DELIMITERS.map((delimiter) => ({ delimiter, names: line.split(delimiter).map(plainName) }))
-      .filter(({ names }) => names.some((name) => COLUMN_NAMES.url.includes(name)))
+    const [best] = DELIMITERS.map((delimiter) => ({
+      delimiter,
+      names: line.split(delimiter).map((name) => name.replace(/"/g, '').trim()),
+    }))
+      .filter(({ names }) => names.some(namesLink))
       .sort((a, b) => b.names.length - a.names.length);
     const newline = line.endsWith('\r') ? '\r' : '\n';
     if (best && !line.includes('://')) return { ...best, newline, line: index + 1, end };
   }
   return null;
-}
-
-function readTags(cell: string, fromPocket: boolean): string {
-  // Instapaper writes a JSON list.
-  if (/^\[(".*")?\]$/.test(cell)) {
-    try {
-      return (JSON.parse(cell) as unknown[]).join();
-    } catch {
-      // Then the brackets are part of a tag.
-    }
-  }
-  return fromPocket ? cell.replace(/\|/g, ',') : cell;
 }

@@ -27,3 +27,18 @@ export function readFolderPaths(cell: string): string[][] {
     return names.map((name) => name.trim()).filter(Boolean);
   });
 }
+
+/** Names with commas between them. Where that would be misread, a JSON list. */
+export function writeTagList(tags: readonly string[]): string {
+  const plain = tags.join(', ');
+  return tags.some((tag) => tag.includes(',')) || readTagList(plain) ? JSON.stringify(tags) : plain;
+}
+
+/** Null for a cell that is no JSON list. */
+export function readTagList(cell: string): string[] | null {
+  try {
+    return /^\[(?:".*")?\]$/.test(cell) ? (JSON.parse(cell) as unknown[]).map(String) : null;
+  } catch {
+    return null;
+  }
+}

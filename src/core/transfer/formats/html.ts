@@ -1,117 +1,136 @@
-import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
-import { Tokenizer } from 'htmlparser2';
-import { isCrowded } from '@/core/text/crowding';
-import { checkDepth, collect, ImportRefused, type Pause, type RawFile, type RawLink } from '../importFile';
+import { decodeHTMLAttribute, decodeHTMLStrict } from 'entities/decode';
+import { OWN_MARK, WHOLE_TAGS } from '../browserHtmlWriter';
+import { checkDepth, RawFile, type Pause, type RawLink } from '../importFile';
 import { POCKET_ARCHIVE } from './csv';
+import { readTagList } from './csvCells';
+import { fieldReader } from './fields';
 
-const CHARACTERS_PER_STEP = 200_000;
-const ENDS_TEXT = new Set(['dt', 'dd', 'dl', 'li', 'ul', 'h1', 'h3']);
-// Some services leave titles unescaped, and the tokenizer would take all that follows one of these for its content.
-const SWALLOWING_TAG = /<(?=\/?(?:script|style|title|textarea|iframe|noembed|noframes|xmp|plaintext)\b)/gi;
-const LONGEST_TAG = '</plaintext>'.length;
-const BOOKMARK_FILE = /NETSCAPE-Bookmark-file|<dt>\s*<(?:a|h3)\b|\btime_added=/i;
+const TAGS_PER_STEP = 300;
+/** Far past what the server keeps of a title or a note. */
+const LONGEST_TEXT = 100_000;
+const STRUCTURE = /<(a|h1|h3|dd|\/?dl)(?=[\s>])/gi;
+const ENTRY = /<dt\b[^<>]*>\s*<(?:a|h3)\b|<li\b[^<>]*>\s*<a\s(?=[^<>]*time_added)/gi;
+const ATTRIBUTE = /[\s/]*([^\s=<>/]+)(?:\s*=\s*(?:"([^"]*)"(?=[\s/>]|[\w-]+=|$)|'([^']*)'|([^\s>]*)))?/y;
+const LAST_STRUCTURE = /<(?:\/?(?:d[dlt]|p)|hr|\/body|\/html)\s*\/?>$/i;
+const LINKDING_ARCHIVED = 'linkding:bookmarks.archived';
+
+export const isBookmarkHtml = (text: string): boolean =>
+  /NETSCAPE-Bookmark-file|<dt>\s*<(?:a|h3)\b|<a\s[^<>]*\btime_added=/i.test(text);
+
+/** Where the pattern next matches. No stretch of the text is searched twice. */
+function finder(text: string, pattern: RegExp): (from: number) => number {
+  const search = new RegExp(pattern);
+  let found = -1;
+  return (from) => {
+    search.lastIndex = from;
+    if (found < from) found = search.exec(text)?.index ?? text.length;
+    return found;
+  };
+}
 
 /**
- * Netscape bookmark files leave most tags open, so a tree builder nests them ever deeper. Only the order of the
- * tags means anything, and the tokenizer gives that in linear time.
+ * A Netscape bookmark file only looks like HTML: its tags are left open, and many apps leave titles and notes
+ * unescaped. So it is cut into entries first. Within one, markup is text, and damage costs no other entry.
  */
 export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
-  if (!BOOKMARK_FILE.test(html) || isCrowded(html, '<&')) throw new ImportRefused('unknownFormat');
-  const file: RawFile = { format: 'browserHtml', links: [] };
-  const openLists: string[][] = [];
-  let heading: string | undefined;
+  const file = new RawFile('browserHtml');
+  file.own = html.slice(0, 500).includes(OWN_MARK);
+  const read = fieldReader(file);
+  const nextEntry = finder(html, ENTRY);
+  const nextClosing = finder(html, /<\/(?:a|h1|h3)\s*>/gi);
+  const nextBreak = finder(html, /[\r\n]|<dd>|<\/?dl>/gi);
+  const structure = new RegExp(STRUCTURE);
+  const lists: { path: string[]; unread: boolean }[] = [];
+  let top = { path: [] as string[], unread: false };
+  let heading: typeof top | undefined;
   let link: RawLink | undefined;
-  let inArchive = false;
-  let capture: { tag: string; text: string; done(text: string): void } | undefined;
 
-  function endCapture(): void {
-    capture?.done(decodeHTML(capture.text).trim());
-    capture = undefined;
-  }
+  for (let count = 1, found = structure.exec(html); found; count++, found = structure.exec(html)) {
+    if (count % TAGS_PER_STEP === 0) await pause();
+    const tag = found[1]!.toLowerCase();
+    const list = lists[lists.length - 1] ?? top;
+    const limit = nextEntry(structure.lastIndex);
+    const { attributes, end } = readAttributes(html.slice(structure.lastIndex, limit));
+    const start = (structure.lastIndex += end);
 
-  function open(tag: string, attributes: Record<string, string>): void {
-    if (capture?.tag === 'dd' && (tag === 'br' || tag === 'p')) capture.text += '\n';
-    // A link inside a note is part of the note.
-    if (!ENDS_TEXT.has(tag) && (tag !== 'a' || capture?.tag === 'dd')) return;
-    endCapture();
-    const read = (done: (text: string) => void): void => void (capture = { tag, text: '', done });
-    const described = link;
-    link = undefined;
-    const path = openLists.at(-1) ?? (inArchive ? POCKET_ARCHIVE : []);
+    if (tag === 'dl') checkDepth(lists.push(heading ?? list) - 1);
+    else if (tag === '/dl') lists.pop();
+    else if (tag === 'dd') {
+      const note = noteIn(html.slice(start, limit), limit === html.length);
+      structure.lastIndex += note.length;
+      if (link) addNote(link, note.slice(0, LONGEST_TEXT), file.own);
+      else if (note.trim()) file.leftOut.add('DD');
+      continue;
+    }
+    heading = link = undefined;
+    if (tag.endsWith('dl')) continue;
 
-    if (tag === 'a' && attributes.href !== undefined) {
+    structure.lastIndex = nextClosing(start) < limit ? nextClosing(start) : Math.min(nextBreak(start), limit);
+    const title = decodeHTMLStrict(html.slice(start, Math.min(structure.lastIndex, start + LONGEST_TEXT)));
+    if (tag === 'h1') top = { path: title === 'Read Archive' ? POCKET_ARCHIVE : [], unread: title === 'Unread' };
+    else if (tag === 'h3') {
+      const unread = list.unread || attributes.id === 'com.apple.ReadingList';
+      heading = { path: file.addFolder([...list.path, title]), unread };
+    } else if (attributes.href !== undefined) {
       if (attributes.time_added !== undefined) file.format = 'pocketHtml';
-      const found: RawLink = {
-        url: attributes.href,
-        tags: attributes.tags,
-        folderPaths: [path],
-        added: attributes.add_date ?? attributes.time_added,
-      };
-      collect(file.links, (link = found));
-      heading = undefined;
-      read((title) => (found.title = title));
-    } else if (tag === 'dd') read((note) => described && (described.note = note));
-    else if (tag === 'h3') read((title) => (heading = title));
-    else if (tag === 'h1') read((title) => (inArchive = title === 'Read Archive'));
-    else if (tag === 'dl') {
-      checkDepth(openLists.push(heading ? [...path, heading] : path) - 1);
-      heading = undefined;
+      const { [WHOLE_TAGS]: wholeTags = '', ...usual } = attributes;
+      link = { ...read({ ...usual, title }), folderPaths: [list.path] };
+      link.unread ||= list.unread;
+      link.tags = readTagList(wholeTags) ?? link.tags;
+      if (typeof link.tags === 'string' && link.tags.includes(LINKDING_ARCHIVED)) {
+        link.tags = link.tags.replace(LINKDING_ARCHIVED, '');
+        file.leftOut.add(LINKDING_ARCHIVED);
+      }
+      file.addLink(link);
     }
   }
-
-  function close(tag: string): void {
-    if (tag === capture?.tag || tag === 'dl') endCapture();
-    if (tag === 'dl') openLists.pop();
-  }
-
-  const tokenizer = tokenize(html, open, close, (text) => capture && (capture.text += text));
-  for (let start = 0; start < html.length; start += CHARACTERS_PER_STEP) {
-    // The tokenizer reports only positions, so the text is still read from the file as it is.
-    const step = html.slice(start, start + CHARACTERS_PER_STEP + LONGEST_TAG).replace(SWALLOWING_TAG, ' ');
-    tokenizer.write(step.slice(0, CHARACTERS_PER_STEP));
-    await pause();
-  }
-  tokenizer.end();
-  endCapture();
+  // Tassel writes it for browsers.
+  if (file.own) file.leftOut.delete('last_modified');
   return file;
 }
 
-function tokenize(
-  html: string,
-  open: (tag: string, attributes: Record<string, string>) => void,
-  close: (tag: string) => void,
-  text: (text: string) => void,
-): Tokenizer {
-  const name = (start: number, end: number): string => html.slice(start, end).toLowerCase();
-  const ignore = (): void => undefined;
-  let tag = '';
-  let attributes: Record<string, string> = {};
-  let attribute = '';
-  let value = '';
-  return new Tokenizer(
-    { decodeEntities: false },
-    {
-      onopentagname(start, end) {
-        tag = name(start, end);
-        attributes = {};
-      },
-      onattribname(start, end) {
-        attribute = name(start, end);
-        value = '';
-      },
-      onattribdata: (start, end) => (value += html.slice(start, end)),
-      onattribend: () => (attributes[attribute] = value.includes('&') ? decodeHTMLAttribute(value) : value),
-      onopentagend: () => open(tag, attributes),
-      onselfclosingtag: () => open(tag, attributes),
-      onclosetag: (start, end) => close(name(start, end)),
-      ontext: (start, end) => text(html.slice(start, end)),
-      onattribentity: ignore,
-      ontextentity: ignore,
-      oncdata: ignore,
-      oncomment: ignore,
-      ondeclaration: ignore,
-      onprocessinginstruction: ignore,
-      onend: ignore,
-    },
-  );
+/** `text` follows a tag's name, and `end` is just past the tag. */
+function readAttributes(text: string): { attributes: Record<string, string>; end: number } {
+  const attributes: Record<string, string> = {};
+  let end = (ATTRIBUTE.lastIndex = 0);
+  for (let found = ATTRIBUTE.exec(text); found; found = ATTRIBUTE.exec(text)) {
+    const name = found[1]!.toLowerCase();
+    let value = found[2] ?? found[3] ?? found[4]?.replace(/^["']|["']$/g, '') ?? '';
+    const overrun = /><\/a>|>[^]*<\/a>/i.test(value.slice(0, 2000)) && name === 'href';
+    if (overrun) {
+      // The closing quotation mark is missing, and one in the note was taken for it.
+      ATTRIBUTE.lastIndex = text.indexOf('>', end);
+      value = value.slice(0, value.indexOf('>'));
+    }
+    end = ATTRIBUTE.lastIndex;
+    const cutOff = found[4] !== undefined && text.slice(end, end + 100).trim() === '';
+    attributes[name] = cutOff
+      ? `… ${value.slice(0, 100).replace('://', ':')}`
+      : value.includes('&')
+        ? decodeHTMLAttribute(value)
+        : value;
+  }
+  return { attributes, end: end + (/^[\s/]*>/.exec(text.slice(end, end + 100))?.[0].length ?? 0) };
+}
+
+/** `text` runs up to the next entry, so it ends in the tags that close and open folders. */
+function noteIn(text: string, last: boolean): string {
+  const closed = text.search(last ? /<\/dd>|^[ \t]*<\/dl>|^[ \t]*<dd>/im : /<\/dd>|[\r\n][ \t]*<dd>/i);
+  if (closed >= 0 && text.slice(closed, closed + 5).toLowerCase() === '</dd>') return text.slice(0, closed);
+  let note = (closed < 0 ? text : text.slice(0, closed)).trimEnd();
+  for (let found; (found = LAST_STRUCTURE.exec(note.slice(-12)));) note = note.slice(0, -found[0].length).trimEnd();
+  return note;
+}
+
+function addNote(link: RawLink, written: string, own: boolean): void {
+  const quoted = /^\s*<blockquote\s[^<>]*add_date[^<>]*>([^]*)<\/blockquote>$/i.exec(written)?.[1];
+  if (quoted) return void (link.highlights ??= []).push({ text: decodeHTMLStrict(quoted), note: '' });
+  const tidied = own
+    ? written
+    : written
+        // With a space on either side, it is being talked about.
+        .replace(/ <br ?\/?> |<br ?\/?>\r?\n?/gi, (tag) => (tag.startsWith(' ') ? tag : '\n'))
+        .replace(/\[linkding-notes\]/, '\n\n')
+        .replace(/\[\/linkding-notes\]/, '');
+  link.note = [link.note, decodeHTMLStrict(tidied)].filter(Boolean).join('\n\n');
 }
