@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { connectedPhone, EMPTY_LIBRARY, expectAccessible } from './testing';
 import { libraryOf, onServer } from './testing/libraries';
+import { pressInDialog } from './testing/steps';
 
 const LINK = 'https://example.org/kettle';
 
@@ -89,4 +90,24 @@ test('a file dropped on the page opens in Import', async () => {
   }, LINK);
   await phone.page.getByTestId('import-confirm').click();
   await expect.poll(() => onServer(phone, LINK)).toBeTruthy();
+});
+
+test('a link in the trash opens with what it had, and what the form shows is saved', async () => {
+  const had = { url: LINK, title: 'My title', description: 'vinegar', tags: ['home', 'old'], folders: ['Kitchen'] };
+  const phone = await connectedPhone({ library: libraryOf([had], ['Kitchen']) });
+  await phone.share(LINK);
+  await phone.button('Delete').click();
+  await pressInDialog(phone, 'Delete');
+  await expect.poll(() => phone.nextcloud.web.trashed()).toHaveLength(1);
+  await phone.synced();
+
+  await phone.share(LINK, 'Their title');
+  await phone.see('In the trash. Saving brings it back.');
+  expect(await phone.field('Title').inputValue()).toBe('My title');
+  await phone.field('Description').fill('lemon');
+  await phone.button('Remove old').click();
+  await phone.button('Save').click();
+  await expect.poll(() => onServer(phone, LINK)).toMatchObject({ ...had, description: 'lemon', tags: ['home'] });
+  await phone.synced();
+  expect(await phone.page.getByText(/conflict|brought back/i).count()).toBe(0);
 });

@@ -7,6 +7,7 @@ import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { Banner, Button, IconButton, Screen, TextField, type TextFieldProps } from '@/ui';
 import { FilingFields } from './FilingFields';
 import { OtherLinks } from './OtherLinks';
+import { StoredBanner } from './StoredBanner';
 import { UrlField } from './UrlField';
 import { useBookmarkForm, type DraftControl, type FormOptions } from './useBookmarkForm';
 import { useRaiseAboveKeyboard } from './useRaiseAboveKeyboard';
@@ -34,7 +35,8 @@ export function BookmarkForm({
       scroll
       scrollRef={raising.scrollRef}
       actions={
-        stored && (
+        stored &&
+        !stored.inTrash && (
           <IconButton
             icon="trash-can-outline"
             label={t`Delete`}
@@ -49,10 +51,9 @@ export function BookmarkForm({
         </>
       }
     >
-      {reason && (
-        <Banner
-          icon="bookmark-check-outline"
-          text={t`Already saved`}
+      {reason && stored && (
+        <StoredBanner
+          stored={stored}
           detail={reason === 'carriedOver' ? t`What you entered has been added below.` : undefined}
         />
       )}

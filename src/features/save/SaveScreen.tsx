@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
-import { readShare } from '@/core';
+import { readShare, type Bookmark } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { Loaded } from '@/features/common/Loaded';
 import type { ScreenProps } from '@/features/common/routes';
@@ -37,7 +37,8 @@ export function SaveScreen({ route, navigation }: ScreenProps<'Save'>): ReactNod
       />
     );
   }
-  if (opening?.stored?.readOnly) return <ReadOnlyBookmark bookmark={opening.stored} onClose={navigation.goBack} />;
+  if (opening?.stored?.readOnly)
+    return <ReadOnlyBookmark bookmark={opening.stored as Bookmark} onClose={navigation.goBack} />;
   if (opening) {
     return (
       <BookmarkForm

@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { draftLink, removeTracking, type Bookmark } from '@/core';
+import { draftLink, removeTracking } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { Banner, TextField } from '@/ui';
+import { findStored, type Stored } from './opening';
+import { StoredBanner } from './StoredBanner';
 import type { DraftControl } from './useBookmarkForm';
 
 // No key or word suggestion adds this much at once.
@@ -11,10 +13,10 @@ const PASTED_FROM = 12;
 
 interface UrlFieldProps {
   control: DraftControl;
-  stored: Bookmark | null;
+  stored: Stored | null;
   /** Never called for a link that is half typed, which would be some other site's. */
   onEntered(): void;
-  onEditKnown(bookmark: Bookmark): void;
+  onEditKnown(bookmark: Stored): void;
 }
 
 export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldProps): ReactNode {
@@ -25,9 +27,9 @@ export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldPr
   const url = link?.ok ? link.value : '';
   const tracking = removeTracking(url).removed.join(', ');
   const { data: known } = useLibraryQuery(
-    ['bookmarks'],
+    ['bookmarks', 'trash'],
     ['knownLink', url],
-    ({ library }) => library.bookmarks.findByUrl(url),
+    ({ library }) => findStored(library, url),
     {
       enabled: !stored && url !== '',
     },
@@ -53,10 +55,9 @@ export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldPr
         autoCorrect={false}
         autoComplete="off"
       />
-      {known && !known.readOnly && (
-        <Banner
-          icon="bookmark-check-outline"
-          text={t`Already saved`}
+      {known && (
+        <StoredBanner
+          stored={known}
           detail={known.title}
           actions={[{ label: t`Edit it`, onPress: () => onEditKnown(known) }]}
         />

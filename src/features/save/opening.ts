@@ -4,10 +4,11 @@ import {
   joinNotes,
   ROOT_FOLDER,
   addTags,
-  type Bookmark,
+  type BookmarkContent,
   type BookmarkId,
   type Draft,
   type FolderId,
+  type Library,
   type SharedLink,
   type Workspace,
 } from '@/core';
@@ -16,10 +17,24 @@ import { useFoldersRead } from '@/features/folders/useFolders';
 import { usePreferences } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 
+/** A bookmark that the form changes. Saving one that is in the trash brings it back. */
+export type Stored = BookmarkContent & { id: BookmarkId; readOnly?: boolean; inTrash?: boolean };
+
+/** The user's own bookmark of this link. A copy in somebody else's read-only folder is not, and is saved anew. */
+export async function findStored({ bookmarks, trash, folders }: Library, url: string): Promise<Stored | null> {
+  const alive = await bookmarks.findByUrl(url);
+  if (alive && !alive.readOnly) return alive;
+  const trashed = await trash.findByUrl(url);
+  if (!trashed) return null;
+  const folderIds = (await folders.tree()).map(({ id }) => id).filter((id) => trashed.folderIds.includes(id));
+  const atTop = folderIds.length === 0 || trashed.folderIds.includes(ROOT_FOLDER);
+  return { ...trashed, folderIds: atTop ? [ROOT_FOLDER, ...folderIds] : folderIds, inTrash: true };
+}
+
 /** What the form starts from. It is read once, so that a pull never changes a form that is open. */
 export interface Opening {
   /** Null for a new bookmark. */
-  stored: Bookmark | null;
+  stored: Stored | null;
   draft: Draft;
   /** `known`: the user meant to add this link. `carriedOver`: and had already entered something for it. */
   reason?: 'known' | 'carriedOver';
@@ -43,9 +58,8 @@ export function useOpening(
       const stored = await library.bookmarks.get(bookmarkId);
       return stored && { stored, draft: draftOf(stored) };
     }
-    const stored = link && (await library.bookmarks.findByUrl(link.url));
-    // A copy in somebody else's read-only folder is not the user's own, so the link is saved anew.
-    if (stored && !stored.readOnly) return { stored, draft: draftOf(stored), reason: 'known' };
+    const stored = link && (await findStored(library, link.url));
+    if (stored) return { stored, draft: draftOf(stored), reason: 'known' };
 
     const folderIds = [folders && canSaveIn(folders, offered) ? offered : ROOT_FOLDER];
     const draft = draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds });
@@ -57,7 +71,7 @@ export function useOpening(
 }
 
 /** A stored bookmark with what the user entered for the same link added to it. Only a typed title replaces anything. */
-export function carryOver(stored: Bookmark, draft: Draft, entered: { title: boolean; folders: boolean }): Draft {
+export function carryOver(stored: Stored, draft: Draft, entered: { title: boolean; folders: boolean }): Draft {
   const chosen = entered.folders ? draft.folderIds.filter((id) => id !== ROOT_FOLDER) : [];
   const kept = chosen.length > 0 ? stored.folderIds.filter((id) => id !== ROOT_FOLDER) : stored.folderIds;
   return {

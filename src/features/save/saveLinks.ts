@@ -6,8 +6,11 @@ export async function supplyTitleLater(
   { library }: Workspace,
   id: BookmarkId,
   fetching: Promise<string | null>,
+  guess?: string,
 ): Promise<void> {
-  await fetching.then((title) => (title ? library.edit.supplyTitle(id, title) : undefined)).catch(() => undefined);
+  await fetching
+    .then((title) => (title ? library.edit.supplyTitle(id, title, guess) : undefined))
+    .catch(() => undefined);
 }
 
 /** Saves further links of a share with the form's tags and folders, and then fetches missing titles one by one. */

@@ -1,15 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import {
-  checkDraft,
-  EditRefused,
-  enterTags,
-  type Bookmark,
-  type BookmarkContent,
-  type Draft,
-  type SharedLink,
-} from '@/core';
+import { checkDraft, EditRefused, enterTags, type BookmarkContent, type Draft, type SharedLink } from '@/core';
 import { useLastSaved } from '@/features/bookmark/lastSaved';
 import { editFailureText } from '@/features/common/runEdit';
 import { setPreferences } from '@/features/common/preferences';
@@ -18,7 +10,7 @@ import { finishShare } from './shares';
 import { useWorkspace } from '@/features/account/workspace';
 import { showToast } from '@/ui';
 import { draftResolver } from './draftResolver';
-import { carryOver, type Opening } from './opening';
+import { carryOver, findStored, type Opening, type Stored } from './opening';
 import { saveOtherLinks, supplyTitleLater } from './saveLinks';
 import { ownerOf, type UnfinishedForm } from './unfinished';
 import { useKeptForm } from './useKeptForm';
@@ -41,7 +33,7 @@ export interface BookmarkFormState {
   control: DraftControl;
   failure: string | null;
   pageTitle: PageTitle;
-  editKnown(bookmark: Bookmark): void;
+  editKnown(bookmark: Stored): void;
   save(): void;
   leave(): void;
 }
@@ -53,7 +45,7 @@ export function useBookmarkForm(
   const { stored } = opening;
   const workspace = useWorkspace();
   const { accountId } = workspace;
-  const { bookmarks, edit } = workspace.library;
+  const { edit } = workspace.library;
   const form = useForm({ defaultValues: opening.draft, resolver: draftResolver(stored) });
   useLayoutEffect(() => resumed && form.reset(resumed.entered, { keepDefaultValues: true }), [form, resumed]);
   const { isDirty } = form.formState;
@@ -65,22 +57,25 @@ export function useBookmarkForm(
   const saving = useRef(false);
 
   const entered = (field: keyof Draft): boolean => form.getFieldState(field).isDirty;
-  const carriedOver = (known: Bookmark): Draft =>
+  const carriedOver = (known: Stored): Draft =>
     carryOver(known, form.getValues(), { title: entered('title'), folders: entered('folderIds') });
 
-  function editKnown(known: Bookmark): void {
+  function editKnown(known: Stored): void {
     const anything = (['title', 'description', 'tags', 'folderIds'] as const).some(entered);
     onReopen({ stored: known, draft: carriedOver(known), reason: anything ? 'carriedOver' : 'known' });
   }
 
+  const update = (opened: Stored, content: BookmarkContent): Promise<void> =>
+    opened.inTrash ? edit.updateTrashed(opened, content) : edit.update(opened.id, opened, content);
+
   /** Resolves to false when the user has to look at the form again. */
   async function write(content: BookmarkContent): Promise<boolean> {
-    if (stored) return edit.update(stored.id, stored, content).then(() => true);
+    if (stored) return update(stored, content).then(() => true);
 
-    const known = await bookmarks.findByUrl(content.url);
-    if (known && !known.readOnly) {
+    const known = await findStored(workspace.library, content.url);
+    if (known) {
       const merged = checkDraft(carriedOver(known), known);
-      if (merged.ok) await edit.update(known.id, known, merged.content);
+      if (merged.ok) await update(known, merged.content);
       else editKnown(known);
       if (merged.ok) useLastSaved.setState({ id: known.id, accountId });
       return merged.ok;
@@ -88,7 +83,7 @@ export function useBookmarkForm(
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     useLastSaved.setState({ id, accountId });
     setPreferences({ lastFolderId: content.folderIds[0] });
-    if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver());
+    if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver(), content.title);
     return true;
   }
 
@@ -96,7 +91,8 @@ export function useBookmarkForm(
     if (saving.current) return;
     saving.current = true;
     try {
-      if (!(await write(content))) return;
+      saving.current = await write(content);
+      if (!saving.current) return;
       await saveOtherLinks(workspace, alsoSave, { ...content, keepTracking: form.getValues('keepTracking') });
     } catch (error) {
       saving.current = false;

@@ -1,0 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ComponentProps, ReactNode } from 'react';
+import { Banner } from '@/ui';
+import type { Stored } from './opening';
+
+type Props = { stored: Stored } & Pick<ComponentProps<typeof Banner>, 'detail' | 'actions'>;
+
+export function StoredBanner({ stored, ...rest }: Props): ReactNode {
+  const { t } = useLingui();
+  return stored.inTrash ? (
+    <Banner icon="delete-restore" text={t`In the trash. Saving brings it back.`} {...rest} />
+  ) : (
+    <Banner icon="bookmark-check-outline" text={t`Already saved`} {...rest} />
+  );
+}
