@@ -123,3 +123,41 @@ test('the buttons of a card that is reused for a hit act on that hit', async () 
   await list.choose('Quince', 'Edit');
   await expect.poll(() => phone.field('Title').inputValue()).toBe('Quince');
 });
+
+test('near matches follow under their own heading, and Select all leaves them', async () => {
+  const titles = ['Ten sourdough recipes', 'A sourdough recipe', 'Rye'];
+  const phone = await connectedPhone({ library: libraryOf(titles.map((title) => ({ title }))) });
+  const list = listOf(phone);
+  const near = phone.page.getByTestId('near-match');
+  await phone.field('Search').fill('sourdugh');
+  await phone.see('Searched instead for: sourdough');
+  expect([await phone.cards.count(), await near.count()]).toEqual([0, 2]);
+
+  await phone.field('Search').fill('recipes');
+  await phone.see('Searched instead for: recipe');
+  expect(await list.titles()).toEqual([titles[0]]);
+  expect(await near.getByTestId('highlight').allInnerTexts()).toEqual(['recipe']);
+  await phone.screenshot('near-matches');
+  await phone.button('List options').click();
+  await list.menuItem('Select all').click();
+  await phone.see('1 selected');
+  expect(await near.count()).toBe(0);
+});
+
+test('Best match is offered while searching, and ends with the search', async () => {
+  const phone = await connectedPhone({ library: libraryOf([{ title: 'Trust' }, { title: 'Rye' }, { title: 'Rust' }]) });
+  const list = listOf(phone);
+  await phone.field('Search').fill('rust');
+  await expect.poll(list.titles).toEqual(['Trust', 'Rust']);
+  await phone.button('Sort').click();
+  await phone.page.getByRole('radio', { name: 'Best match' }).click();
+  await expect.poll(list.titles).toEqual(['Rust', 'Trust']);
+
+  await phone.field('Search').fill('ry');
+  await expect.poll(list.titles).toEqual(['Rye']);
+  await phone.button('Clear').click();
+  await expect.poll(list.titles).toEqual(['Trust', 'Rye', 'Rust']);
+  await phone.button('Sort').click();
+  await phone.page.getByRole('radio', { name: 'Modified', checked: true }).waitFor();
+  expect(await phone.page.getByRole('radio', { name: 'Best match' }).count()).toBe(0);
+});

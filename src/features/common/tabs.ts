@@ -7,8 +7,8 @@ export const TABS_ID = 'tabs';
 
 /** What the frame around the tabs does for the screens inside it. */
 export interface TabFrame {
-  /** In the Reader, which is beside the tabs on a wide screen, or in the browser. */
-  open(bookmark: Bookmark, view?: 'article'): void;
+  /** In the Reader, which is beside the tabs on a wide screen, or in the browser. `match` is a word of its article to open at. */
+  open(bookmark: Bookmark, match?: string): void;
   /** The bookmark that is shown beside the tabs. */
   openId: BookmarkId | undefined;
   /** Gives the bottom bar's place to the screen. */

@@ -18,13 +18,13 @@ interface Options {
 export function useLibraryQuery<T>(
   topics: readonly Topic[],
   key: QueryKey,
-  read: (workspace: Workspace) => Promise<T>,
+  read: (workspace: Workspace, signal: AbortSignal) => Promise<T>,
   { enabled, keepPrevious }: Options = {},
 ): UseQueryResult<T> {
   const workspace = useWorkspace();
   return useQuery<T>({
     queryKey: key,
-    queryFn: () => read(workspace),
+    queryFn: ({ signal }) => read(workspace, signal),
     meta: { topics },
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -12,7 +12,8 @@ import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
 import type { Pager, Results } from './paging/pager';
 import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
-import { ArticleHits, useArticleHits } from './search/ArticleHits';
+import { FurtherHits } from './search/FurtherHits';
+import { useFurtherHits } from './search/useFurtherHits';
 import { useJustSaved } from './useJustSaved';
 
 /** The list's default on a phone. In a browser it is double, which makes new results one long task. */
@@ -53,7 +54,7 @@ export const BookmarkList = memo(function BookmarkList({
       {leading}
     </>
   );
-  const inArticles = useArticleHits(complete ? query : null);
+  const further = useFurtherHits(complete ? query : null);
   const [refreshing, setRefreshing] = useState(false);
   const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
 
@@ -75,11 +76,11 @@ export const BookmarkList = memo(function BookmarkList({
     ),
   } as const;
 
-  if (failed || (query && ids.length === 0 && !inArticles.hits.length)) {
+  if (failed || (query && ids.length === 0 && !further.any)) {
     return (
       <ScrollView {...shared} contentContainerStyle={styles.empty}>
         {above}
-        {failed ? <ReadFailed onRetry={pager.refresh} /> : query && !inArticles.searching && empty(query)}
+        {failed ? <ReadFailed onRetry={pager.refresh} /> : query && !further.searching && empty(query)}
       </ScrollView>
     );
   }
@@ -100,7 +101,7 @@ export const BookmarkList = memo(function BookmarkList({
       ListHeaderComponent={above}
       ListFooterComponent={
         <View style={styles.footer}>
-          <ArticleHits {...inArticles} />
+          <FurtherHits {...further} />
         </View>
       }
     />

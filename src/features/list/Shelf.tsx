@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BookmarkQuery, Filter } from '@/core';
-import { usePreferences } from '@/features/common/preferences';
 import { useFolders } from '@/features/folders/useFolders';
 import { EmptyState, GUTTER, IconButton, Screen, TopBar, useBackButton } from '@/ui';
 import { AppliedChips } from './filter/AppliedChips';
@@ -11,6 +10,7 @@ import { ListPane } from './ListPane';
 import { SearchField } from './search/SearchField';
 import { SearchHints } from './search/SearchHints';
 import { useSearch } from './search/useSearch';
+import { useSort } from './search/useSort';
 import { StatusRow } from './status/StatusRow';
 
 interface ShelfProps {
@@ -35,7 +35,7 @@ export function Shelf({ query: whole, path, leading, empty, floating, actions, .
   const search = useSearch();
   const { input, settled, clear } = search;
   const folders = useFolders();
-  const sort = usePreferences((preferences) => preferences.sort);
+  const sort = useSort(settled);
   const [searching, setSearching] = useState(false);
   const [chosen, setChosen] = useState<Filter>({});
   const narrowed = settled !== '' || !!chosen.tags;

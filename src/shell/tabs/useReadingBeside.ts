@@ -20,10 +20,10 @@ export function useReadingBeside(
   useBackButton(close, reading !== null);
 
   const open = useCallback(
-    (bookmark: Bookmark, view?: Reading['view']) => {
-      const target = { bookmarkId: bookmark.id, view };
+    (bookmark: Bookmark, match?: string) => {
+      const target: Reading = { bookmarkId: bookmark.id, view: match ? 'article' : undefined, match };
       // The Reader never loads another kind of link, but shows its details.
-      if (openExternally && !view && isWebLink(bookmark.url)) linkActions.openInBrowser(bookmark);
+      if (openExternally && !match && isWebLink(bookmark.url)) linkActions.openInBrowser(bookmark);
       else if (sideBySide) setReading(target);
       else navigation.navigate('Reader', target);
     },

@@ -27,8 +27,8 @@ export interface BookmarkCardProps {
   bookmark: Bookmark;
   copy?: CopyState;
   search: string;
-  /** Set for a hit in the text of the bookmark's article. */
-  articleExcerpt?: string;
+  /** Set for what a search found beyond its ordinary matches. */
+  hit?: { kind: 'article'; excerpt: string; match: string } | { kind: 'near' };
   folder: string;
   /** Undefined while nothing is being selected. */
   picked: boolean | undefined;
@@ -37,12 +37,13 @@ export interface BookmarkCardProps {
 }
 
 export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
-  const { bookmark, search, articleExcerpt, folder, picked, actions } = props;
+  const { bookmark, search, hit, folder, picked, actions } = props;
   // The marks' meanings follow the language.
   useLingui();
   const styles = useStyles();
   const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
-  const excerpt = articleExcerpt ?? text.excerpt;
+  const inArticle = hit?.kind === 'article' ? hit : undefined;
+  const excerpt = inArticle?.excerpt ?? text.excerpt;
   const marks = marksOf(bookmark, props.copy);
   // Enlarged text gets more lines, so that a card still says as much.
   const lines = useLargeText() ? 4 : 2;
@@ -55,7 +56,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   return (
     <Card
       style={[styles.card, props.open && styles.open, picked && styles.picked]}
-      testID={articleExcerpt ? 'article-hit' : 'bookmark-card'}
+      testID={inArticle ? 'article-hit' : hit ? 'near-match' : 'bookmark-card'}
     >
       <Touchable
         label={title}
@@ -64,7 +65,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
           .join(', ')}
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={picked}
-        onPress={selecting ? toggle : () => actions.open(bookmark, articleExcerpt ? 'article' : undefined)}
+        onPress={selecting ? toggle : () => actions.open(bookmark, inArticle?.match)}
         onLongPress={toggle}
         style={[styles.content, tags.length > 0 && styles.aboveTags]}
       >

@@ -6,9 +6,7 @@ import { BookmarkCard, CARD_MARGINS, type BookmarkCardProps } from './BookmarkCa
 import { CardContext } from './CardContext';
 
 /** Boils the list's state down to plain values, so that a card is drawn again only when its own have changed. */
-export function BookmarkCell(
-  props: Pick<BookmarkCardProps, 'bookmark' | 'copy' | 'search' | 'articleExcerpt'>,
-): ReactNode {
+export function BookmarkCell(props: Pick<BookmarkCardProps, 'bookmark' | 'copy' | 'search' | 'hit'>): ReactNode {
   const { actions, folders, picks, openId } = use(CardContext)!;
   const { id, folderIds } = props.bookmark;
   return (

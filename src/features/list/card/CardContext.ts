@@ -4,7 +4,7 @@ import type { Folders } from '@/features/folders/useFolders';
 import type { Picks } from '../selection/useSelection';
 
 export interface CardActions {
-  open(bookmark: Bookmark, view?: 'article'): void;
+  open(bookmark: Bookmark, match?: string): void;
   toggle(id: BookmarkId): void;
   /** Narrows the list that the card is in. */
   filterByTag(tag: string): void;

@@ -40,7 +40,9 @@ function Hints({ search: { field }, folders }: Props): ReactNode {
           operator('site:'),
           hasOpenQuote(text) ? { label: t`"phrase"`, result: `${text.trimEnd()}" ` } : operator(t`"phrase"`, '"'),
           operator(t`-word`, '-'),
-          ...['is:untagged', 'is:duplicate', 'is:broken'].map((flag) => operator(flag, `${flag} `)),
+          operator('before:'),
+          operator('after:'),
+          ...['is:untagged', 'is:unfiled', 'is:duplicate', 'is:broken'].map((flag) => operator(flag, `${flag} `)),
         ];
   return (
     <View role="toolbar" aria-label={t`Operators`} style={styles.bar}>

@@ -1,14 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { setPreferences, usePreferences } from '@/features/common/preferences';
+import type { BookmarkQuery, Sort } from '@/core';
+import { setPreferences } from '@/features/common/preferences';
 import { IconButton, ListRow, Sheet } from '@/ui';
+import { canRank } from '../search/useSort';
 
-export function SortButton(): ReactNode {
+export function SortButton({ query: { search, sort: current = 'modified' } }: { query: BookmarkQuery }): ReactNode {
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
-  const current = usePreferences((preferences) => preferences.sort);
-  const sorts: { sort: typeof current; title: string; value: string }[] = [
+  const searching = canRank(search);
+  const sorts: { sort: Sort; title: string; value: string }[] = [
+    ...(searching ? [{ sort: 'best' as const, title: t`Best match`, value: t`While searching` }] : []),
     { sort: 'modified', title: t`Modified`, value: t`Newest first` },
     { sort: 'added', title: t`Added`, value: t`Newest first` },
     { sort: 'oldest', title: t`Oldest first`, value: t`By date saved` },
@@ -34,7 +37,9 @@ export function SortButton(): ReactNode {
                 checked={sort === current}
                 onPress={() => {
                   setOpen(false);
-                  setPreferences({ sort });
+                  setPreferences(
+                    sort === 'best' ? { bestMatch: true } : { sort, ...(searching && { bestMatch: false }) },
+                  );
                 }}
               />
             ))}

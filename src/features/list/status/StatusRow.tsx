@@ -66,7 +66,7 @@ export const StatusRow = memo(function StatusRow({
           </Text>
         </View>
       )}
-      {any && <SortButton />}
+      {any && <SortButton query={query} />}
       {any && (
         <MenuButton
           label={t`List options`}
