@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import importX from 'eslint-plugin-import-x';
@@ -16,17 +17,46 @@ const MAY_IMPORT = {
   features: ['core/index.ts', 'device', 'locales', 'ui'],
 };
 
+/** Low to high. Each imports only from those before it, so no cycle can form between them. */
+const CORE_FOLDERS = [
+  ...['support', 'text', 'log', 'db', 'links', 'bookmark', 'pages', 'nextcloud', 'outbox', 'mirror', 'library'],
+  ...['reading', 'images', 'articles', 'transfer', 'sync', 'accounts'],
+];
+
 const zone = (folder, allowed) => ({ target: `src/${folder}`, from: 'src', except: [folder, ...allowed] });
 const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => zone(folder, allowed)),
   { target: 'src', from: ['stand-in', 'preview', 'bench', 'e2e'] },
   { target: 'src', from: '**/testing/**' },
   { target: 'stand-in', from: 'src' },
+  ...readdirSync(`${import.meta.dirname}/src/core`)
+    .filter((name) => !name.includes('.') && name !== 'testing')
+    .map((folder) => ({
+      target: `src/core/${folder}`,
+      from: 'src/core',
+      except: ['ports.ts', folder, ...CORE_FOLDERS.slice(0, Math.max(CORE_FOLDERS.indexOf(folder), 0))],
+      message: 'See CORE_FOLDERS in eslint.config.mjs.',
+    })),
 ];
 
 const PORT_ONLY = 'The core gets this through a port.';
 const DEVICE_GLOBALS =
   'fetch setTimeout setInterval setImmediate performance crypto window document navigator process Buffer';
+
+const OWNED_TABLES = { outbox: 'outbox|undo', mirror: 'server_[a-z]+|own_writes' };
+
+/** For all of the core but `owner`'s tables. */
+const coreSyntax = (owner) => [
+  'error',
+  { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: PORT_ONLY },
+  ...Object.entries(OWNED_TABLES)
+    .filter(([folder]) => folder !== owner)
+    .map(([folder, tables]) => {
+      const sql = `/(FROM|JOIN|INTO|UPDATE)\\s+(${tables})\\b/`;
+      const selector = `Literal[value=${sql}], TemplateElement[value.raw=${sql}]`;
+      return { selector, message: `Only core/${folder} has SQL on this table.` };
+    }),
+];
 
 export default ts.config(
   { ignores: ['dist', 'android', 'ios', 'public/sql', '.cache', '.expo'] },
@@ -78,10 +108,13 @@ export default ts.config(
         { object: 'Date', property: 'now', message: PORT_ONLY },
         { object: 'Math', property: 'random', message: PORT_ONLY },
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: PORT_ONLY },
-      ],
+      'no-restricted-syntax': coreSyntax(),
     },
   },
+  ...Object.keys(OWNED_TABLES).map((owner) => ({
+    files: [`src/core/${owner}/*.ts`],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': coreSyntax(owner) },
+  })),
+  { files: ['src/core/db/migrations/*.ts'], rules: { 'no-restricted-syntax': 'off' } },
 );

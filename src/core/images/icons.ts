@@ -1,6 +1,8 @@
 import { fetchFavicon } from '@/core/nextcloud/favicon';
 import { Outage, type Server } from '@/core/nextcloud/server';
 import type { Clock } from '@/core/ports';
+import { idsOf } from '@/core/db/lists';
+import { readServerBookmarks } from '@/core/mirror';
 import type { Database, Reader, Transaction } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
 import { createTurns } from './turns';
@@ -76,13 +78,16 @@ export function createIcons({ db, server, clock }: { db: Database; server: Serve
 
 /** The newest that the server is known to have, as the least likely to be gone. */
 async function bookmarkOf(db: Reader, site: string): Promise<number | undefined> {
-  const [row] = await db.all<{ remote_id: number }>(
-    `SELECT remote_id FROM bookmarks b CROSS JOIN server_bookmarks s USING (id)
-     WHERE site = ? AND site <> '' AND s.url = b.url AND state = 'alive' AND NOT missing AND remote_id IS NOT NULL
-     ORDER BY age LIMIT 1`,
+  const shown = await db.all<{ id: number; url: string }>(
+    `SELECT id, url FROM bookmarks WHERE site = ? AND site <> '' ORDER BY age LIMIT 50`,
     [site],
   );
-  return row?.remote_id;
+  const known = new Map((await readServerBookmarks(db, idsOf(shown))).map((row) => [row.id, row]));
+  for (const { id, url } of shown) {
+    const row = known.get(id);
+    if (row?.url === url && row.state === 'alive' && !row.missing && row.remoteId !== null) return row.remoteId;
+  }
+  return undefined;
 }
 
 async function onlyMisses(db: Reader): Promise<boolean> {

@@ -4,7 +4,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { duplicateKey, siteOf } from './duplicateKey';
 import { parseLink } from './link';
 import { readTitle } from '@/core/pages/readTitle';
-import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { parseServerAddress } from './serverAddress';
 import { MAX_SHARED_TEXT, readShare } from './sharedText';
 import { parseTag } from '@/core/bookmark/tags';
 import { byteLength, parseText, shortenToBytes } from '@/core/text/text';

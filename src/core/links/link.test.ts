@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { parseLink } from './link';
-import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { parseServerAddress } from './serverAddress';
 
 describe('a typed link', () => {
   test.each([

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { parseServerAddress } from '@/core/links/serverAddress';
 import { toUrl } from '@/core/links/webAddress';
 import type { Http, HttpResponse } from '@/core/ports';
 import { exchange, isRedirect, jsonOf } from './exchange';

@@ -184,14 +184,3 @@ export async function libraryHash(server: Server, timeoutMs: number): Promise<st
 export async function placementCount(server: Server): Promise<number> {
   return parseReply(v.object({ item: Integer }), await get(server, `folder/${REMOTE_ROOT}/count`)).item;
 }
-
-const Shares = v.object({ data: v.array(v.object({ participant: v.string(), canWrite: v.boolean() })) });
-
-/** Only for the topmost folder of a share: any other counts towards throttling. Null if the server won't say. */
-export async function mayWriteToShare(server: Server, folderId: number, userId: string): Promise<boolean | null> {
-  const shares = v.safeParse(Shares, (await get(server, `folder/${folderId}/shares`)).json);
-  if (!shares.success) return null;
-  // Someone who may share it on is told of everybody's shares, and a group's share doesn't name its members.
-  const own = shares.output.data.filter((share) => share.participant === userId);
-  return (own.length > 0 ? own : shares.output.data).some((share) => share.canWrite);
-}

@@ -4,7 +4,16 @@ import { tagKey } from '@/core/bookmark/tags';
 import type { Reader } from '@/core/db/database';
 import { IN_LIST, readList } from '@/core/db/lists';
 import type { SqlValue } from '@/core/ports';
-import { StoredOp, StoredProblem, type FolderOp, type Op, type OpOf, type QueuedOp, type TagOp } from './ops';
+import {
+  StoredOp,
+  StoredProblem,
+  type FolderOp,
+  type Op,
+  type OpOf,
+  type OpProblem,
+  type QueuedOp,
+  type TagOp,
+} from './ops';
 import { kindsThat } from './traits';
 
 /** The values of the column `parked`. A shelved op is neither sent, counted nor listed. */
@@ -121,6 +130,12 @@ export function opsBefore(
 
 /** An op that is refused, or has failed twice, is the user's business even while it is still retried. */
 const FAILING = `retry_at NOTNULL AND problem NOTNULL AND (attempts > 1 OR problem ->> 'status' BETWEEN 400 AND 499)`;
+
+export const isRefusal = (problem: OpProblem | null): boolean =>
+  !!problem && 'status' in problem && problem.status !== null && problem.status >= 400 && problem.status < 500;
+
+export const needsAttention = ({ parked, problem, attempts }: QueuedOp): boolean =>
+  parked || isRefusal(problem) || (problem !== null && attempts > 1);
 
 /** The parked and the failing ops. */
 export async function troubledOps(db: Reader, limit: number): Promise<QueuedOp[]> {

@@ -66,7 +66,7 @@ export const undoTargets = async (tx: Transaction, token: number): Promise<numbe
 
 /**
  * An op that was never sent is taken back. One that was, or that later ops may build on, is answered by its inverse,
- * though not by an edit of a `deleted` bookmark, which would bring that back.
+ * though not by an edit that would bring back a `deleted` bookmark, nor by deleting one that has come back since.
  */
 export async function undoLast(
   tx: Transaction,
@@ -78,7 +78,7 @@ export async function undoLast(
   await tx.run(
     `INSERT INTO outbox (kind, target, op, created, bulk)
      SELECT op ->> 'kind', target, op, ?2, (SELECT count(*) FROM undo) > ${MAX_PROMPT_OPS} FROM undo
-     WHERE reverses NOT IN (${retractable}) AND NOT (op ->> 'kind' = 'updateBookmark' AND target ${IN_LIST})
+     WHERE reverses NOT IN (${retractable}) AND op ->> 'kind' <> iif(target ${IN_LIST}, 'updateBookmark', 'deleteBookmark')
      ORDER BY rowid`,
     [JSON.stringify(deleted), now],
   );

@@ -31,6 +31,8 @@ export interface SyncStatus {
   lastSyncAt: number | null;
   /** False on a server too old to have a trash, where Delete is permanent. */
   hasTrash: boolean;
+  /** Bookmarks on the server that made no sense, and so are not shown. */
+  unreadable: number;
 }
 
 /** No call rejects: what goes wrong shows in the status. */

@@ -10,7 +10,7 @@ describe('a started engine', () => {
     const { phone, web, nextcloud, clock, wait } = await openWorld();
     const activities: string[] = [];
     phone.sync.start();
-    await settled();
+    await wait(180_000);
     phone.sync.subscribe(() => activities.push(phone.sync.status().activity));
     web.add({ url: link('theirs'), title: 'T', description: '' });
     await phone.add(link('mine'));
@@ -21,6 +21,15 @@ describe('a started engine', () => {
     nextcloud.log.length = 0;
     await wait(3_600_000);
     expect(nextcloud.log).toEqual([]);
+  });
+
+  test('checks the server once for a run of saves', async () => {
+    const { phone, wait, requests, synced } = await openWorld();
+    phone.sync.start();
+    await synced();
+    await wait(180_000);
+    for (let n = 0; n < 10; n++) await phone.add(link(n)).then(() => wait(5000));
+    expect(requests().filter((request) => request.includes('childorder'))).toHaveLength(1);
   });
 
   test('makes no request while offline, and sends on coming online', async () => {

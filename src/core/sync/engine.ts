@@ -1,13 +1,14 @@
 import type { Database } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
 import type { Log } from '@/core/log';
+import { abilities, countUnreadable } from '@/core/mirror';
 import type { Server } from '@/core/nextcloud/server';
 import { countOps, nextRetryAfter } from '@/core/outbox';
 import type { Clock, Network, Unsubscribe } from '@/core/ports';
 import { oneAtATime } from '@/core/support/oneAtATime';
 import type { Sync } from './api';
 import { LONGEST_DELAY_MS } from './backoff';
-import { createPuller, hasTrash, isComplete } from './pull/puller';
+import { createPuller, isComplete, type Depth } from './pull/puller';
 import { createScheduler } from './push/scheduler';
 import { createRunner } from './runner';
 import { createStatusBoard, LONG_UPLOAD } from './status';
@@ -24,8 +25,7 @@ export interface SyncParts {
 const lastSyncAt = storedValue<number | null>('sync.lastSyncAt', null);
 
 /** From the least effort to the most. */
-const CHECKS = ['afterSave', 'quick', 'thorough'] as const;
-type Check = (typeof CHECKS)[number];
+const DEPTHS: Depth[] = ['afterSave', 'quick', 'thorough'];
 
 /** How long a pull lets a push go first. */
 const HEAD_START_MS = 3000;
@@ -43,10 +43,10 @@ export function createSync(parts: SyncParts): Sync {
   const subscriptions: Unsubscribe[] = [db.subscribe((topics) => topics.has('outbox') && outboxChanged())];
   let [started, sentSome, recountPlanned] = [false, false, false];
   let bulkSent = 0;
-  let owed: Check | null = null;
+  let owed: Depth | null = null;
 
-  function owe(check: Check): void {
-    if (owed === null || CHECKS.indexOf(check) > CHECKS.indexOf(owed)) owed = check;
+  function owe(depth: Depth): void {
+    if (owed === null || DEPTHS.indexOf(depth) > DEPTHS.indexOf(owed)) owed = depth;
   }
 
   const count = async (): Promise<void> => board.update({ counts: await db.read(countOps), bulkSent });
@@ -63,7 +63,8 @@ export function createSync(parts: SyncParts): Sync {
     board.update(
       await db.read(async (reader) => ({
         lastSyncAt: await lastSyncAt.get(reader),
-        hasTrash: await hasTrash.get(reader),
+        hasTrash: (await abilities.get(reader)).trash,
+        unreadable: await countUnreadable(reader),
       })),
     );
   }
@@ -92,16 +93,16 @@ export function createSync(parts: SyncParts): Sync {
 
   const pull = oneAtATime(() =>
     run(async () => {
-      const check = owed;
-      if (!check) return;
+      const depth = owed;
+      if (!depth) return;
       owed = null;
       try {
-        const question = await puller.pull();
+        const question = await puller.pull(depth);
         board.update({ question, waitsForWifi: puller.waitsForWifi() });
         if (await isUpToDate()) await db.write((tx) => lastSyncAt.set(tx, clock.now()));
         await load();
       } catch (error) {
-        owe(check);
+        owe(depth);
         throw error;
       } finally {
         board.update({ download: null });
@@ -147,10 +148,10 @@ export function createSync(parts: SyncParts): Sync {
     recountPlanned = true;
   }
 
-  const syncWith = (check: Check): Promise<void> =>
+  const syncWith = (depth: Depth): Promise<void> =>
     during(async () => {
       board.update({ talking: true });
-      owe(check);
+      owe(depth);
       scheduler.retryEarly();
       await server.lift('maintenance');
       await sync();

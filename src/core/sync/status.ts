@@ -70,6 +70,7 @@ export function createStatusBoard(clock: Clock): StatusBoard {
     waitsForWifi: false,
     lastSyncAt: null,
     hasTrash: true,
+    unreadable: 0,
   };
   const status = createStore(() => statusOf(facts, clock.now()));
 

@@ -1,6 +1,7 @@
 import type { Transaction } from '@/core/db/database';
 import { readServerBookmarks } from '@/core/mirror';
 import {
+  needsAttention,
   opsOn,
   removeOps,
   rewriteOp,
@@ -11,7 +12,6 @@ import {
   traitsOf,
   type Op,
   type QueuedOp,
-  type UpdateBookmark,
 } from '@/core/outbox';
 import { applyUpdate, hasTag } from '../applyOps';
 import { discard } from '../pending';
@@ -24,12 +24,14 @@ const isShelved = (op: Op): boolean => 'refused' in op;
 export async function applyCorrections(tx: Transaction): Promise<void> {
   for (const target of await targetsToCorrect(tx)) {
     let ops = await opsOn(tx, [target]);
-    const failed = ops.find(({ op, problem, parked }) => problem !== null || parked || isShelved(op));
-    for (let at = ops.indexOf(failed!); failed && ops[at]?.seq === failed.seq && ops[at + 1];) {
-      if (!(await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!))) break;
-      ops = await opsOn(tx, [target]);
+    const at = ops.findIndex(({ op, problem, parked }) => problem !== null || parked || isShelved(op));
+    const failed = ops[at];
+    if (!failed) continue;
+    for (let goOn = true; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
+      goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!);
     }
-    if (failed && traitsOf(failed.op).subject === 'bookmark') await refreshBookmarks(tx, [target]);
+    if (ops[at]?.seq === failed.seq) await takeLatestText(tx, ops[at], ops.slice(at + 1));
+    if (traitsOf(failed.op).subject === 'bookmark') await refreshBookmarks(tx, [target]);
   }
 }
 
@@ -47,8 +49,7 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
   if (isShelved(op)) {
     await removeOps(tx, next.op.kind === 'purgeBookmark' ? [failed, next] : [failed]);
   } else if (next.op.kind === 'updateBookmark') {
-    // New text is right whether or not the server has the old.
-    if (!(isKnownUndone || isOnlyText(next.op)) || (await hasTagOpBetween(tx, failed, next))) return false;
+    if (!isKnownUndone || (await hasTagOpBetween(tx, failed, next))) return false;
     if (op.kind === 'updateBookmark' || (op.kind === 'createBookmark' && isNew)) return become(coalesce(op, next.op));
     if (!('content' in op)) return false;
     // These only add to what the server has, so the edit stays as well.
@@ -59,15 +60,27 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
     return become({ ...op, ...next.op, kind: op.kind } as Op);
   } else if (next.op.kind === 'deleteBookmark' || next.op.kind === 'deleteFolder') {
     const isEdit = op.kind === 'updateBookmark' || op.kind === 'updateFolder';
-    if (traitsOf(op).deletes || !(isKnownUndone || (isEdit && failed.attempts > 1))) return false;
+    if (traitsOf(op).deletes || !needsAttention(failed) || !(isKnownUndone || isEdit)) return false;
     if ('content' in op && isNew) return become({ kind: 'deleteBookmark', refused: op.content });
     await (op.kind === 'createFolder' ? discard(tx, failed.seq) : removeOps(tx, [failed]));
   }
   return false;
 }
 
-const isOnlyText = (op: UpdateBookmark): boolean =>
-  Object.keys(op).every((field) => ['kind', 'title', 'description'].includes(field));
+/** The latest text is right whether or not the server has the old, so it needs no word on what became of the op. */
+async function takeLatestText(tx: Transaction, { seq, op }: QueuedOp, later: readonly QueuedOp[]): Promise<void> {
+  let amended = op;
+  for (const { op: edit } of later) {
+    for (const field of ['title', 'description'] as const) {
+      const to = edit.kind === 'updateBookmark' ? edit[field]?.to : undefined;
+      if (to === undefined) continue;
+      if ('content' in amended) amended = { ...amended, content: { ...amended.content, [field]: to } };
+      else if (amended.kind === 'updateBookmark' && amended[field])
+        amended = { ...amended, [field]: { ...amended[field], to } };
+    }
+  }
+  if (JSON.stringify(amended) !== JSON.stringify(op)) await rewriteOp(tx, seq, amended);
+}
 
 async function hasTagOpBetween(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promise<boolean> {
   const named = (op: Op): string[] => [...tagsAdded(op), ...tagsRemoved(op)];

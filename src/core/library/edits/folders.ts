@@ -63,7 +63,11 @@ const BACK_AS_IT_WAS = `
 
 export async function deleteFolder(editing: Editing, id: FolderId): Promise<Change> {
   const { tx } = editing;
-  if ((await writableFolder(tx, id))?.state !== 'alive') return { changed: 0, skipped: 0 };
+  const lineage = await readLineage(tx, [id]);
+  const folder = lineage.get(id);
+  if (folder?.state !== 'alive') return { changed: 0, skipped: 0 };
+  // Deleting a share itself is leaving it, which takes no right.
+  if ((lineage.get(folder.parentId)?.access ?? 'own') !== 'own') await writableFolder(tx, id);
   const [inside] = await tx.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [folderLabel(id)]);
   const inverse = { sql: BACK_AS_IT_WAS, params: [id] };
   await appendWithInverse(tx, { target: id, op: { kind: 'deleteFolder' } }, inverse, editing.now);

@@ -1,4 +1,3 @@
-import type { Reader } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
 import { abilities, Overtaken } from '@/core/mirror';
 import { findAbilities, optional } from '@/core/nextcloud/reads';
@@ -14,8 +13,6 @@ import { pullTrash } from './trash';
 
 export { isComplete };
 
-export const hasTrash = { get: async (db: Reader): Promise<boolean> => (await abilities.get(db)).trash };
-
 /**
  * `thorough` is for when the user asks, and before an import. `quick` trusts the server's hash, and `afterSave` also a
  * check of a moment ago. Both turn thorough once an hour.
@@ -25,7 +22,7 @@ export type Depth = 'thorough' | 'quick' | 'afterSave';
 /** Each call rejects with an `Outage`, an `UnexpectedReply` or the storage's error, and can then simply be repeated. */
 export interface Puller {
   /** One at a time. Pushes may run alongside. */
-  pull(depth?: Depth): Promise<SyncQuestion | null>;
+  pull(depth: Depth): Promise<SyncQuestion | null>;
   answer(question: SyncQuestion, yes: boolean): Promise<void>;
   /** Resolves to false if it stopped at the allowance for a metered network. */
   refreshTrash(): Promise<boolean>;
@@ -108,7 +105,7 @@ export function createPuller(context: PullContext): Puller {
   let massDeletion: MassDeletion | null = null;
 
   return {
-    async pull(depth = 'thorough') {
+    async pull(depth) {
       if (!(await context.network.current()).metered) meteredAnswer = undefined;
       const run = startRun(context, meteredAnswer === true);
       try {

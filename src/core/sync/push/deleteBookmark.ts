@@ -5,7 +5,7 @@ import { splitTags } from '@/core/bookmark/tags';
 import type { BookmarkContent } from '@/core/bookmark/model';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { destroyBookmark, trashBookmark } from '@/core/nextcloud/writes';
-import { hasTrash } from '../pull/puller';
+import { abilities } from '@/core/mirror';
 import { waitForCards, type Attempt, type Result } from './attempt';
 import { lastKnown, locate, readById, trashedAt } from './locate';
 import { aliveAmong } from './places';
@@ -31,7 +31,7 @@ export async function deleteBookmark(attempt: Attempt<OpOf<'deleteBookmark'>>): 
   for (const folder of folders) {
     await writeTo(attempt, { ...row, folders: [folder] }, () => trashBookmark(server, row.id, folder));
   }
-  return (await db.read(hasTrash.get)) ? trashedAs(target, row) : gone(target);
+  return (await db.read(abilities.get)).trash ? trashedAs(target, row) : gone(target);
 }
 
 function hasGained(row: RemoteBookmark, before: BookmarkContent): boolean {

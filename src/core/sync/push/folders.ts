@@ -13,8 +13,7 @@ import {
 } from '@/core/nextcloud/writes';
 import { idsOf } from '@/core/db/lists';
 import type { Transaction } from '@/core/db/database';
-import { hasTrash } from '../pull/puller';
-import { serverFoldersByRemoteId, setFolderState, storeFolder, type ServerFolder } from '@/core/mirror';
+import { abilities, serverFoldersByRemoteId, setFolderState, storeFolder, type ServerFolder } from '@/core/mirror';
 import { Hopeless, noPermission, notFound, Superseded, type Attempt, type Result } from './attempt';
 import { folderGoneNotices, placeFor, readFolder, type Place } from './places';
 import { requirePermission, shareOf, writeTo } from './sharing';
@@ -52,7 +51,7 @@ export async function createFolder(attempt: Attempt<OpOf<'createFolder'>>): Prom
     folder = await writeTo(attempt, { owner: parent.owner, folders: [parent.remoteId] }, () =>
       postFolder(server, title, parent.remoteId),
     );
-    (await view.tree()).set(folder.id, folder);
+    (await view.tree()).set(folder.id, { ...folder, alsoIn: [] });
   }
   const { id: remoteId, owner } = folder;
   return stored(attempt, { remoteId, owner, title: folder.title, parentId: parent.id, access: parent.access });
@@ -110,7 +109,7 @@ export async function deleteFolder(attempt: Attempt): Promise<Result> {
     await attempt.claim();
     await trashFolder(server, folder.id);
   }
-  const state = remoteId !== null && (await db.read(hasTrash.get)) ? 'trashed' : 'gone';
+  const state = remoteId !== null && (await db.read(abilities.get)).trash ? 'trashed' : 'gone';
   return async (tx) => refresh(tx, await setFolderState(tx, target, state));
 }
 

@@ -1,26 +1,25 @@
 import { applyCreate } from '@/core/library/applyOps';
 import { refreshBookmarks } from '@/core/library/projection';
 import { isWebLink, toUrl } from '@/core/links/webAddress';
-import { serverBookmarksAt } from '@/core/mirror';
+import { abilities, maybeUnreadable, serverBookmarksAt } from '@/core/mirror';
 import { trashedUrls } from '@/core/nextcloud/lookups';
 import { importFile, WriteRefused } from '@/core/nextcloud/writes';
 import { claimOps, removeOps, unchangedOps, type CreateBookmark, type QueuedOp } from '@/core/outbox';
 import { chunks } from '@/core/support/chunks';
 import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
-import { hasTrash } from '../pull/puller';
 import type { PushContext } from './attempt';
 import { sameContent, sendableDate, sendableTags, sendableText } from './merge';
-import { placesFor } from './places';
+import { placesFor, type Place } from './places';
 import { recordAlive } from './record';
 import { fail, problemOf } from './sendOp';
 
 type Link = QueuedOp<CreateBookmark> & { target: number };
 
-/** Links that all go to the same folders. The file is flat, and is imported into each of them. */
+/** Flat, since the route would duplicate folders. A link is in one file for each of its folders, and done after the last. */
 export interface LinkFile {
-  folders: number[];
-  links: Link[];
+  folder: number;
+  links: (Link & { folders: number[]; filesLeft: number })[];
 }
 
 /** By the number of failed attempts: one bad link fails a whole file, and a proxy can find a file too large. */
@@ -67,19 +66,34 @@ export async function planImport(
 
   const urls = links.map(({ op }) => op.content.url);
   const rows = await db.read((reader) => serverBookmarksAt(reader, urls));
-  const inTrash = (await db.read(hasTrash.get)) ? (await trashedUrls(server)).values() : [];
-  const known = new Set([...rows.map(({ url }) => url), ...inTrash]);
+  const inTrash = (await db.read(abilities.get)).trash ? (await trashedUrls(server)).values() : [];
+  const unreadable = await db.read((reader) => maybeUnreadable(reader, urls));
+  const known = new Set([...rows.map(({ url }) => url), ...inTrash, ...unreadable]);
   const rowOf = new Map(rows.map((row) => [row.id, row]));
   const arrived: Link[] = [];
-  const groups = new Map<string, Link[]>();
+  const placed = new Map<string, Place[]>();
+  const filling = new Map<string, LinkFile>();
   for (const link of links) {
     const { op, target, attempts } = link;
     const row = rowOf.get(target);
-    const key = `${attempts} ${op.content.folderIds}`;
-    if (row?.state === 'alive' && sameContent(row, applyCreate({ state: 'alive', content: row }, op)))
+    if (row?.state === 'alive' && sameContent(row, applyCreate({ state: 'alive', content: row }, op))) {
       arrived.push(link);
-    else if (known.has(op.content.url)) plan.oneByOne.push(link);
-    else (groups.get(key) ?? groups.set(key, []).get(key)!).push(link);
+      continue;
+    }
+    const places = placed.get(`${op.content.folderIds}`) ?? (await placesFor(context, op.content.folderIds));
+    placed.set(`${op.content.folderIds}`, places);
+    if (known.has(op.content.url) || places.some(({ owner, insteadOf }) => owner !== userId || insteadOf !== null)) {
+      plan.oneByOne.push(link);
+      continue;
+    }
+    const folders = [...new Set(places.map(({ remoteId }) => remoteId))];
+    const planned = { ...link, folders, filesLeft: folders.length };
+    for (const folder of folders) {
+      let file = filling.get(`${attempts} ${folder}`);
+      if (!file || file.links.length === LINKS_PER_FILE[attempts]) plan.files.push((file = { folder, links: [] }));
+      filling.set(`${attempts} ${folder}`, file);
+      file.links.push(planned);
+    }
   }
 
   for (const part of chunks(arrived, ROWS_PER_TRANSACTION)) {
@@ -93,18 +107,11 @@ export async function planImport(
       plan.arrived += done.length;
     });
   }
-  for (const group of groups.values()) {
-    const places = await placesFor(context, group[0]!.op.content.folderIds);
-    const folders = [...new Set(places.map(({ remoteId }) => remoteId))];
-    if (places.some(({ owner, insteadOf }) => owner !== userId || insteadOf !== null)) plan.oneByOne.push(...group);
-    else
-      plan.files.push(...chunks(group, LINKS_PER_FILE[group[0]!.attempts]!).map((part) => ({ folders, links: part })));
-  }
   return plan;
 }
 
 /** Resolves to how many links arrived. Rejects as `sendOp` does. */
-export async function sendFile(context: PushContext, { folders, links: planned }: LinkFile): Promise<number> {
+export async function sendFile(context: PushContext, { folder, links: planned }: LinkFile): Promise<number> {
   const { db, server, clock, userId } = context;
   const links = await db.write((tx) => claimOps(tx, planned));
   if (links.length === 0) return 0;
@@ -118,20 +125,22 @@ export async function sendFile(context: PushContext, { folders, links: planned }
   }));
   const html = writeBrowserHtml(entries);
   try {
-    const { idsByUrl, serverTime } = await importFile(server, folders[0]!, html);
-    for (const folder of folders.slice(1)) await importFile(server, folder, html);
-    const results = entries.map(({ addedAt: added, ...entry }, index) => {
+    const { idsByUrl, serverTime } = await importFile(server, folder, html);
+    const results = entries.flatMap(({ addedAt: added, ...entry }, index) => {
+      const link = links[index]!;
+      const { seq, target, folders } = link;
       const id = idsByUrl.get(entry.url);
       if (id === undefined) throw new WriteRefused(200, '');
+      if (--link.filesLeft > 0) return [];
       // The reply doesn't give this either, and a later time than the real one would look like a restored server.
       const modified = Math.min(added, (serverTime ?? clock.now() / 1000) - DAY_SECONDS);
       const remote = { ...entry, id, owner: userId, folders, added, modified, broken: false, html: '' };
-      return { seq: links[index]!.seq, id: links[index]!.target, remote };
+      return { seq, id: target, remote };
     });
     for (const part of chunks(results, ROWS_PER_TRANSACTION)) {
       await db.write((tx) => removeOps(tx, part).then(() => recordAlive(tx, part)));
     }
-    return links.length;
+    return results.length;
   } catch (error) {
     await problemOf(context, error);
     // No one link is known to be at fault.

@@ -1,7 +1,6 @@
 import { findById, findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
-import { hasTrash } from '../pull/puller';
-import { readServerBookmarks, serverBookmarksByRemoteId, type ServerBookmark } from '@/core/mirror';
+import { abilities, readServerBookmarks, serverBookmarksByRemoteId, type ServerBookmark } from '@/core/mirror';
 import { Postponed, waitForCards, type Attempt, type PushContext } from './attempt';
 import { aliveAmong } from './places';
 import { MAX_MISSES, noteMiss, recentMisses } from './throttling';
@@ -15,7 +14,7 @@ export const lastKnown = async ({ db, target }: Attempt): Promise<ServerBookmark
   (await db.read((reader) => readServerBookmarks(reader, [target])))[0];
 
 export const findInTrash = async ({ db, server }: PushContext, url: string): Promise<RemoteBookmark[]> =>
-  (await db.read(hasTrash.get)) ? findByUrl(server, url, 'trashed') : [];
+  (await db.read(abilities.get)).trash ? findByUrl(server, url, 'trashed') : [];
 
 /** The URL that an op needs is held by another bookmark. If that one is about to be deleted or changed, it goes first. */
 export const waitForHolder = (attempt: Attempt, holder: RemoteBookmark): Promise<void> =>
@@ -35,7 +34,7 @@ export const trashedAt = async (
 /** Reads what the server holds now. It asks by id only for a bookmark that the server has just listed. */
 export async function locate(context: Attempt, known: ServerBookmark): Promise<Whereabouts> {
   const { server, view } = context;
-  const isListed = async (): Promise<boolean> => known.remoteId !== null && view.lists(known.remoteId);
+  const isListed = async (): Promise<boolean> => known.remoteId !== null && view.mayList(known.remoteId, known.owner);
 
   // A read by id costs the server a sixth of one by URL, which repays the list once many ops share it.
   const byIdFirst = context.inBulk && (await isListed()) && (await recentMisses(context)) < MAX_MISSES;
@@ -58,7 +57,7 @@ export async function locate(context: Attempt, known: ServerBookmark): Promise<W
 }
 
 async function trashedElsewhere(context: PushContext, known: ServerBookmark): Promise<RemoteBookmark | undefined> {
-  if (known.remoteId === null || !(await context.db.read(hasTrash.get))) return undefined;
+  if (known.remoteId === null || !(await context.db.read(abilities.get)).trash) return undefined;
   const url = await context.view.urlInTrash(known.remoteId);
   return url === undefined ? undefined : trashedAt(context, known, url);
 }

@@ -4,7 +4,7 @@ import { addNotices } from '@/core/library/notices';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { Outage, type OutageKind } from '@/core/nextcloud/server';
 import { WriteRefused } from '@/core/nextcloud/writes';
-import { claimOps, deferOp, opsNumbered, removeOps, traitsOf, unchangedOps, unclaimOp } from '@/core/outbox';
+import { claimOps, deferOp, isRefusal, opsNumbered, removeOps, traitsOf, unchangedOps, unclaimOp } from '@/core/outbox';
 import type { Op, OpOf, OpProblem, QueuedOp } from '@/core/outbox';
 import { backoffMs, isDue, LONGEST_DELAY_MS } from '../backoff';
 import { Hopeless, MustWait, Postponed, Superseded, type Attempt, type PushContext, type Result } from './attempt';
@@ -58,18 +58,16 @@ export async function sendOp(context: PushContext, queued: QueuedOp, inBulk: boo
     }
     const problem = await problemOf(context, error);
     const isHopeless = error instanceof Hopeless || problem.kind === 'noPermission';
-    const isRefusal = isHopeless || ('status' in problem && problem.status !== null && isClientError(problem.status));
+    const didNothing = (isHopeless || isRefusal(problem)) && !queued.attempted && writes === 1;
     await db.write(async (tx) => {
       // Ops on tags, and deletions, can take several writes under one claim.
-      if (isRefusal && !queued.attempted && writes === 1 && subject !== 'tag' && !deletes) await unclaimOp(tx, seq);
+      if (didNothing && subject !== 'tag' && !deletes) await unclaimOp(tx, seq);
       await fail(tx, [queued], problem, isHopeless ? null : clock.now());
       await applyCorrections(tx);
     });
     return problem.kind;
   }
 }
-
-const isClientError = (status: number): boolean => status >= 400 && status < 500;
 
 /** Outages that a firewall or a broken proxy can also show for one request alone. */
 const MAYBE_ONE_REQUEST: OutageKind[] = [
@@ -84,7 +82,7 @@ const MAYBE_ONE_REQUEST: OutageKind[] = [
 /** A failure is the op's own only if other requests get through. Otherwise this rejects. */
 export async function problemOf({ view }: PushContext, error: unknown): Promise<OpProblem> {
   if (error instanceof Hopeless) return error.problem;
-  if (error instanceof WriteRefused && isClientError(error.status)) {
+  if (error instanceof WriteRefused && error.status >= 400 && error.status < 500) {
     const { status, detail } = error;
     return status === 403 ? { kind: 'noPermission' } : { kind: 'refused', status, detail };
   }

@@ -1,10 +1,10 @@
 import { trashedUrls } from '@/core/nextcloud/lookups';
-import { folderContents, folderTree, mayWriteToShare } from '@/core/nextcloud/reads';
-import type { RemoteFolder } from '@/core/nextcloud/replies';
+import { folderTree, optional, type TreeFolder } from '@/core/nextcloud/reads';
+import { contentsWithShares, shareRights } from '@/core/nextcloud/receivedShares';
 import { endTask } from '../endTask';
 import type { PushContext } from './attempt';
 
-export type Tree = Map<number, RemoteFolder>;
+export type Tree = Map<number, TreeFolder>;
 
 /** How long a folder that was deleted elsewhere can pass for alive. */
 const TREE_LIFE_MS = 30_000;
@@ -13,10 +13,10 @@ const TREE_LIFE_MS = 30_000;
 export interface ServerView {
   /** The live folders by remote id. Only this shows that a folder is alive. */
   tree(): Promise<Tree>;
-  folder(remoteId: number): Promise<RemoteFolder | undefined>;
+  folder(remoteId: number): Promise<TreeFolder | undefined>;
   forgetTree(): void;
-  /** Whether the server's cached outline has this bookmark. It can be out of date either way. */
-  lists(remoteId: number): Promise<boolean>;
+  /** False if the server's cached outline lacks this bookmark. That can be out of date either way. */
+  mayList(remoteId: number, owner: string): Promise<boolean>;
   urlInTrash(remoteId: number): Promise<string | undefined>;
   mayWrite(shareId: number): Promise<boolean>;
 }
@@ -47,11 +47,14 @@ export function createServerView({ db, server, clock, userId }: Omit<PushContext
       }
       return (await tree()).get(remoteId);
     },
-    async lists(remoteId) {
-      const contents = await once('outline', () => folderContents(server, () => endTask(db)));
-      return [...contents.values()].some((ids) => ids.has(remoteId));
+    async mayList(remoteId, owner) {
+      const outline = await once('outline', async () =>
+        optional(contentsWithShares(server, [...(await tree()).values()], userId, { endTask: () => endTask(db) })),
+      );
+      if (!outline || (owner !== userId && outline.unknown.size > 0)) return true;
+      return [...outline.byFolder.values()].some((ids) => ids.has(remoteId));
     },
     urlInTrash: async (remoteId) => (await once('trash', () => trashedUrls(server))).get(remoteId),
-    mayWrite: async (id) => (await once(`share ${id}`, () => mayWriteToShare(server, id, userId))) !== false,
+    mayWrite: async (id) => (await once(`share ${id}`, () => shareRights(server, id, userId)))?.writable !== false,
   };
 }

@@ -105,3 +105,51 @@ test('a renamed tag changes in writable shares too', async () => {
   await phone.sync.syncNow();
   expect([bob.tags(), (await phone.at(link(0))).tags]).toEqual([[{ name: 'ours', count: 1 }], ['ours']]);
 });
+
+test.each(['the form', 'Move'])('a link that a share refused can be filed elsewhere, by %s', async (way) => {
+  const { phone, web, makeReadOnly } = await withShare();
+  const id = await phone.add(link('new'), { description: 'Note', folderIds: [await phone.folderId('Sub')] });
+  makeReadOnly();
+  await phone.sync.syncNow();
+  expect(await phone.pending()).toMatchObject([{ problem: { kind: 'noPermission' } }]);
+  await (way === 'Move' ? phone.edit.move({ ids: [id] }, ROOT_FOLDER) : phone.change(id, { folderIds: [ROOT_FOLDER] }));
+  await phone.sync.syncNow();
+  expect([web.find(link('new')), await phone.pending()]).toMatchObject([{ userId: 'demo', description: 'Note' }, []]);
+});
+
+test.each([
+  ['Shared', 'writable', 3],
+  ['Shared', 'read-only', 3],
+  ['Sub', 'writable', 2],
+])('deleting %s in a %s share can be undone once sent', async (title, rights, ownerKeeps) => {
+  const { phone, bob, makeReadOnly, synced } = await withShare();
+  if (rights === 'read-only') makeReadOnly();
+  await synced();
+  const { undo } = await phone.edit.deleteFolder(await phone.folderId(title));
+  await synced();
+  expect([bob.folders().length, await phone.library.trash.folders()]).toEqual([ownerKeeps, []]);
+  await undo();
+  await synced();
+  const tree = await phone.library.folders.tree();
+  expect([tree.length, bob.folders().length, (await phone.bookmarks()).length, await phone.pending()]).toEqual([
+    2,
+    3,
+    1,
+    [],
+  ]);
+});
+
+test('in the second of two shares, an edit and a delete find a bookmark whose URL was changed', async () => {
+  const { phone, bob, synced } = await withShare();
+  const second = bob.addFolder('Second');
+  const [edited, deleted] = ['e', 'd'].map((name) => bob.add({ url: link(name), title: 'T', folders: [second] }).id);
+  bob.share(second, 'demo', { canWrite: true });
+  await synced();
+  await phone.change((await phone.at(link('e'))).id, { title: 'Mine' });
+  await phone.edit.remove({ ids: [(await phone.at(link('d'))).id] });
+  for (const id of [edited, deleted]) bob.edit(id, { url: link(`moved${id}`) });
+  await synced();
+  expect(bob.bookmarks().filter(({ folders }) => folders.includes(second))).toMatchObject([
+    { id: edited, title: 'Mine' },
+  ]);
+});

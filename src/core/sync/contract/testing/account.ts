@@ -1,4 +1,4 @@
-import { parseServerAddress } from '@/core/accounts/serverAddress';
+import { parseServerAddress } from '@/core/links/serverAddress';
 import { BOOKMARKS_API, type ServerRequest } from '@/core/nextcloud/server';
 import { createServer } from '@/core/nextcloud/transport';
 import { fetchUserId } from '@/core/nextcloud/user';

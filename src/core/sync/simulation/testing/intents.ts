@@ -60,12 +60,16 @@ export function intentsOf(model: Model, phone: string) {
       changed(link, { ...row, tags: [], folders: [] }, row);
     },
     /** A delete is meant for the bookmark that the phone knows, and spares one saved anew after that was destroyed. */
-    deleted(link: string, remoteId: number | undefined, keptAnotherCard: boolean): void {
+    deleted(link: string, remoteId: number | undefined, keptAnotherCard: boolean, mustReachTrash: boolean): void {
       permit(`delete ${link}`);
       model.withdraw(phone, (wish) => wish.subject === link);
       // Whoever edits one of a link's two cards and deletes the other wants the link.
       if (keptAnotherCard) return keep(link);
-      model.wish(phone, link, 'existence', ({ live }) => !(remoteId ? live.has(remoteId) : rowsOf(live, link).length));
+      model.wish(phone, link, 'existence', ({ live, trashed }) => {
+        if (remoteId) return !live.has(remoteId);
+        const mayBeHidden = !mustReachTrash || model.lostFolder || model.destroyed.has(link);
+        return rowsOf(trashed, link).length > 0 || (mayBeHidden && rowsOf(live, link).length === 0);
+      });
     },
     retagged(from: string, to?: string): void {
       permit(`untag ${from}`, `tag ${to}`);

@@ -20,7 +20,7 @@ export class Model {
   /** Text that a phone overwrote without its user having seen it. */
   private readonly overwritten: { phone: string; text: string }[] = [];
   /** Links that were deleted for good, which two phones may bring back under two URLs. */
-  private readonly destroyed = new Set<string>();
+  readonly destroyed = new Set<string>();
   readonly unheard = new Unheard();
 
   constructor(public server: Snapshot) {}
@@ -68,7 +68,8 @@ export class Model {
       if (!before.live.has(id) && !folderCame) need(`keep ${linkName(url)}`);
     }
     for (const [id, { url }] of before.trashed) {
-      if (!after.trashed.has(id) && !after.live.has(id) && !folderWent) need(`purge ${linkName(url)}`);
+      if (!after.trashed.has(id) && !after.live.has(id) && !folderWent)
+        need(`purge ${linkName(url)}`, 'purge a folder');
     }
   }
 

@@ -4,11 +4,25 @@ import { Injected, type Device } from './device';
 import { intentsOf } from './intents';
 import { folderName, linkName, TOP, urlOf, type Row } from './snapshot';
 import { CONTENDED, TAGS } from './webActions';
+import { FORBIDDEN } from './wire';
 
 const ACTIONS = {
-  ...{ add: 6, text: 6, url: 1, tag: 4, untag: 2, move: 3, remove: 3, restore: 1, purge: 1, undo: 2, discard: 1 },
+  ...{
+    add: 6,
+    text: 6,
+    textAndBack: 1,
+    url: 1,
+    tag: 4,
+    untag: 2,
+    move: 3,
+    remove: 3,
+    restore: 1,
+    purge: 1,
+    undo: 2,
+    discard: 1,
+  },
   ...{ tagAll: 1, import: 1, renameTag: 1, deleteTag: 1 },
-  ...{ addFolder: 3, renameFolder: 1, moveFolder: 1, deleteFolder: 1, restoreFolder: 1 },
+  ...{ addFolder: 3, renameFolder: 1, moveFolder: 1, deleteFolder: 1, restoreFolder: 1, purgeFolder: 1 },
 };
 
 /** All that the phone's screens show. */
@@ -23,7 +37,7 @@ export async function screenOf({ app }: Device) {
   return { bookmarks, folders, nameOf, rows: new Map<number, Row>(bookmarks.map((b) => [b.id, rowOf(b)])) };
 }
 
-async function remoteIdsOn({ app }: Device): Promise<Map<number, number>> {
+export async function remoteIdsOn({ app }: Device): Promise<Map<number, number>> {
   const rows = await app.db.read((reader) => reader.all('SELECT id, remote_id FROM server_bookmarks'));
   return new Map(rows.map((row) => [row.id, row.remote_id]));
 }
@@ -42,7 +56,8 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
   const [tag, newTag] = [dice.pick(TAGS), dice.pick([...TAGS, dice.unique('tag')])];
   const typed = action === 'add' ? ['title', 'description'].filter(() => dice.chance(0.6)) : [];
-  const texts = Object.fromEntries(typed.map((field) => [field, dice.unique('text')]));
+  const text = () => dice.unique('text') + (world.wire.firewall && dice.chance(0.3) ? ` ${FORBIDDEN}` : '');
+  const texts = Object.fromEntries(typed.map((field) => [field, text()]));
   const anyLink = () => urlOf(dice.pick([...CONTENDED, dice.unique('L'), dice.unique('L')]));
   const undoable = async (change) => void (world.undo[name] = { app, ...(await change) });
   let wide = false;
@@ -53,7 +68,13 @@ export async function actOnPhone(world, device: Device): Promise<string> {
 
   const actions = {
     add: () => app.add(anyLink(), { ...texts, tags: [newTag], folderIds: [place] }),
-    text: () => b && change({ [dice.pick(['title', 'description'])]: dice.unique('text') }),
+    text: () => b && change({ [dice.pick(['title', 'description'])]: text() }),
+    // The screen shows no difference, so the model permits no write.
+    async textAndBack() {
+      if (b?.syncState !== 'synced' || b.title === '') return;
+      await app.change(b.id, { title: dice.unique('text') });
+      await app.change(b.id, { title: b.title });
+    },
     url: () =>
       b && !CONTENDED.includes(linkName(b.url)) && change({ url: `${urlOf(linkName(b.url))}/${dice.unique('u')}` }),
     tag: () => b && change({ tags: [...b.tags, newTag] }),
@@ -70,6 +91,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
       if (!row) return;
       await edit.purge([row.id]);
       model.permit(name, `purge ${linkName(row.url)}`);
+      if (!before.remoteIds.has(row.id)) model.withdraw(name, (wish) => wish.subject === linkName(row.url));
       world.busy[name].add(linkName(row.url));
     },
     undo: widely(async () => {
@@ -93,7 +115,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
         folderPaths,
         addedAt: 1.7e9,
       });
-      return edit.importLinks(Array.from({ length: world.large ? 60 : 3 }, link));
+      return edit.importLinks(Array.from({ length: world.large ? 60 : dice.chance(0.1) ? 28 : 3 }, link));
     }),
     renameTag: widely(() => undoable(edit.renameTag(tag, newTag)).then(() => intents.retagged(tag, newTag))),
     deleteTag: widely(() => undoable(edit.deleteTag(tag)).then(() => intents.retagged(tag))),
@@ -102,9 +124,22 @@ export async function actOnPhone(world, device: Device): Promise<string> {
       () => folder && edit.updateFolder(folder.id, { title: `${folderName(folder.title)} ${dice.unique('n')}` }),
     ),
     moveFolder: widely(() => folder && edit.updateFolder(folder.id, { parentId: place })),
-    deleteFolder: widely(
-      () => folder && undoable(edit.deleteFolder(folder.id)).then(() => intents.folderDeleted(folder.title)),
-    ),
+    deleteFolder: widely(async () => {
+      if (!folder) return;
+      // Undoing it puts back in the trash what was there before.
+      const inTrash = await app.db.read((reader) => reader.all(`SELECT title FROM folders WHERE state <> 'alive'`));
+      const names = [
+        ...(await trash.bookmarks(999)).map(({ url }) => linkName(url)),
+        ...inTrash.map(({ title }) => folderName(title)),
+      ];
+      model.permit(name, ...names.map((each) => `delete ${each}`));
+      await undoable(edit.deleteFolder(folder.id));
+      intents.folderDeleted(folder.title);
+    }),
+    purgeFolder: widely(async () => {
+      const trashed = dice.maybePick(await trash.folders());
+      if (trashed) await edit.purgeFolder(trashed.id).then(() => model.permit(name, 'purge a folder'));
+    }),
     restoreFolder: widely(async () => {
       const trashed = dice.maybePick(await trash.folders());
       if (trashed) await edit.restoreFolder(trashed.id);
@@ -121,6 +156,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   if (world.undo[name]) world.undo[name] = { before, after, ...world.undo[name] };
   if (asked) {
     const expected = { ...before.rows.get(b.id), ...asked };
+    if (asked.url && b.title === b.url) expected.title = asked.url;
     expected.tags = [...new Set(expected.tags)].sort();
     // An unsent edit can show a folder that has gone as its parent, so folders may differ.
     const shown = { ...after.rows.get(b.id), folders: expected.folders };
@@ -146,7 +182,8 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     const link = linkName((old ?? row).url);
     differences.push(row ? JSON.stringify(row) : `${link} gone`);
     world.busy[phone].add(link);
-    if (!row && !indirect) intents.deleted(link, before.remoteIds?.get(id), hasEditedCard(after, link));
+    if (!row && !indirect)
+      intents.deleted(link, before.remoteIds?.get(id), hasEditedCard(after, link), action === 'remove');
     else if (!old) intents.appeared(link, row, typed);
     else if (row && !indirect) intents.changed(link, old, row);
     if (!old && ['add', 'import'].includes(action)) intents.added(link, row);
@@ -155,17 +192,25 @@ function recordDifference(world, phone: string, action: string, typed: string[],
       model.withdraw(phone, (wish) => wish.subject === link && wish.aspect === 'title');
     }
     // An undo that takes back an unsent change leaves the server as it is, whatever others have made of it.
-    // So does deleting a link that was never sent.
     const isNew = before.bookmarks.find((b) => b.id === id)?.syncState === 'pendingCreate';
-    const cancelled = !row && isNew && !world.wire.posted.has(`${phone} ${link}`);
+    // A title that follows the URL replaces only a title that is still the URL.
+    if (action === 'url')
+      model.withdraw(phone, (wish) => wish.subject === link && wish.aspect === 'title' && old.title !== row.title);
+    // A tag that is put on and taken off again, or the reverse, asks nothing.
+    for (const tag of old && row
+      ? [...old.tags, ...row.tags].filter((t) => old.tags.includes(t) !== row.tags.includes(t))
+      : []) {
+      if (world.retagged[phone].has(`${link} ${tag}`))
+        model.withdraw(phone, (wish) => wish.subject === link && [`tag ${tag}`, 'existence'].includes(wish.aspect));
+      world.retagged[phone].add(`${link} ${tag}`);
+    }
     // Taking a tag or folder off a new link says nothing about the server's copy, which the phone has not seen.
     if (isNew && row && !before.remoteIds?.has(id)) {
       const taken = (list: 'tags' | 'folders') => old[list].filter((item) => !row[list].includes(item));
       const aspects = [...taken('tags').map((tag) => `tag ${tag}`), ...taken('folders').map((f) => `folder ${f}`)];
       model.withdraw(phone, (wish) => wish.subject === link && aspects.includes(wish.aspect));
     }
-    if (undid || cancelled || (action.endsWith('Folder') && !(old && row)))
-      model.withdraw(phone, (wish) => wish.subject === link);
+    if (undid || (action.endsWith('Folder') && !(old && row))) model.withdraw(phone, (wish) => wish.subject === link);
   }
   for (const folder of after.folders) {
     const old = before.folders.find(({ id }) => id === folder.id);

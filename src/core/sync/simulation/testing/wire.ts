@@ -17,19 +17,29 @@ const FAULTS = {
   '500 after acting': (call, pass) => (pass(), faults.status(500)(call, pass)),
 };
 
+/** Text that the firewall, where there is one, never lets through. */
+export const FORBIDDEN = 'FORBIDDEN';
+export const FIREWALLS = {
+  403: faults.proxyPage(403),
+  406: faults.proxyPage(406),
+  502: faults.proxyPage(502),
+  400: faults.status(400),
+  drop: faults.dropRequest,
+};
+
 /** Holds every request and every reply until the simulation lets it through, in any order. */
 export class Wire {
   steps: (() => Promise<void> | void)[] = [];
   faultRate = 0;
+  firewall?: string;
+  /** Every route answers 500. */
+  isDown = false;
   writes = 0;
-  /** Each phone with each link that it has tried to create. */
-  readonly posted = new Set<string>();
 
   constructor(private readonly world) {}
 
   send = (device, request) =>
     new Promise((resolve, reject) => {
-      for (const [link] of String(request.body).matchAll(/\b[CL]\d+/g)) this.posted.add(`${device.name} ${link}`);
       this.steps.push(async () => {
         if (device.dead) return reject(new HttpFailure('aborted'));
         const reply = await this.reachServer(device, request);
@@ -39,8 +49,11 @@ export class Wire {
 
   private async reachServer(device, request) {
     const { dice, nextcloud } = this.world;
-    const fault = dice.chance(this.faultRate) ? dice.pick(Object.keys(FAULTS)) : undefined;
-    const stop = fault && nextcloud.intercept(FAULTS[fault], { times: 1 });
+    const isStopped = this.firewall !== undefined && String(request.body).includes(FORBIDDEN);
+    const chance = this.isDown ? '500' : dice.chance(this.faultRate) ? dice.pick(Object.keys(FAULTS)) : undefined;
+    const fault = chance ?? (isStopped ? `firewall ${this.firewall}` : undefined);
+    const stop =
+      fault && nextcloud.intercept(isStopped && !this.isDown ? FIREWALLS[this.firewall] : FAULTS[fault], { times: 1 });
     const reply = await directHttp(nextcloud)
       .send(request)
       .catch((error) => error);
@@ -49,7 +62,7 @@ export class Wire {
       const body = typeof request.body === 'string' ? request.body.slice(0, 200) : '';
       return `  ${device.name} ${request.method} ${request.url.split('/v2/')[1]} ${body} → ${fault ?? reply.status}`;
     });
-    if (request.method !== 'GET') {
+    if (request.method !== 'GET' && !isStopped) {
       this.writes++;
       this.world.observe(device.name, fault !== undefined);
     }

@@ -1,6 +1,6 @@
 import { accepted, refused, type Checked } from '@/core/text/checked';
 import { trimBlanks } from '@/core/text/text';
-import { readWebAddress, type AddressProblem } from '@/core/links/webAddress';
+import { readWebAddress, type AddressProblem } from './webAddress';
 
 export type ServerAddressProblem = AddressProblem | 'hasCredentials';
 
