@@ -117,11 +117,13 @@ export async function repairTags(run: Run, tags: readonly Miscounted[], findings
     // Counts can't tell a deleted tag from one renamed to a name that was freed for it. One of its bookmarks can.
     const remote = sample && (await findByUrl(server, sample.url, 'alive')).find(({ id }) => id === sample.remoteId);
     if (!remote?.tags.every((tag) => tag !== name && sample!.tags.includes(tag))) continue;
-    for (const chunk of chunks(ids, CHUNK_ROWS)) {
-      await db.write(async (tx) => {
-        await removeTag(tx, chunk, name, [...(await fenced(tx, 'bookmark', mark))]);
-        await refreshBookmarks(tx, chunk);
-      });
-    }
+    await db.batch(async (write) => {
+      for (const chunk of chunks(ids, CHUNK_ROWS)) {
+        await write(async (tx) => {
+          await removeTag(tx, chunk, name, [...(await fenced(tx, 'bookmark', mark))]);
+          await refreshBookmarks(tx, chunk);
+        });
+      }
+    });
   }
 }
