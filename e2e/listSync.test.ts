@@ -98,3 +98,25 @@ test('a new bookmark shows at the top, but does not move a list that was scrolle
   await list.scroller.evaluate((element) => void (element.scrollTop = 0));
   await expect.poll(() => topOf('Newer')).toBe(first);
 });
+
+test('a bookmark that cannot be read is counted, not dropped in silence', async () => {
+  const phone = await connectedPhone({ library: many(2) });
+  phone.nextcloud.web.add({ url: 'https://example.org/odd', tags: ['odd'] });
+  phone.nextcloud.intercept(
+    (_call, pass) => {
+      const reply = pass();
+      return { ...reply, body: Buffer.from(Buffer.from(reply.body).toString().replace('["odd"]', 'true')) };
+    },
+    { when: /^GET bookmark\?/ },
+  );
+  await comeBack(phone);
+  const warning = phone.page.getByText(/^Your server sent 1 bookmark that Tassel can't read/).filter({ visible: true });
+  await warning.waitFor();
+  await phone.screenshot('unreadable-list');
+  await phone.button('Dismiss').click();
+  await warning.waitFor({ state: 'detached' });
+  await phone.button('Toggle theme').click();
+  await phone.button('Settings').click();
+  await warning.waitFor();
+  await phone.screenshot('unreadable-settings');
+});

@@ -182,9 +182,8 @@ export function createSync(parts: SyncParts): Sync {
     async refreshTrash() {
       let refreshed = false;
       await run(async () => {
-        await puller.refreshTrash();
+        refreshed = await puller.refreshTrash();
         await load();
-        refreshed = true;
       });
       return refreshed;
     },

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accountName } from '@/features/account/accountName';
+import { describeUnreadable } from '@/features/pending/describeUnreadable';
 import { syncTrouble } from '@/features/pending/syncTrouble';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { Button, Card, Divider, Icon, ListRow, makeStyles, RADIUS, Text, useAnnouncement } from '@/ui';
@@ -16,7 +17,7 @@ export function AccountCard({ onPending, onReconnect }: Props): ReactNode {
   const styles = useStyles();
   const { account, sync } = useWorkspace();
   const status = useSyncStatus();
-  const { activity, lastSyncAt, pending, parked } = status;
+  const { activity, lastSyncAt, pending, parked, unreadable } = status;
   const trouble = syncTrouble(status);
   const when = lastSyncAt && i18n.date(new Date(lastSyncAt), { dateStyle: 'medium', timeStyle: 'short' });
   const lastSync = when ? t`Last sync: ${when}` : t`Not synced yet`;
@@ -38,6 +39,11 @@ export function AccountCard({ onPending, onReconnect }: Props): ReactNode {
         {trouble && (
           <Text variant="detail" tone="text" aria-live="polite">
             {t(trouble)}
+          </Text>
+        )}
+        {unreadable > 0 && (
+          <Text variant="detail" tone="text">
+            {describeUnreadable(unreadable)}
           </Text>
         )}
         {activity === 'revoked' ? (

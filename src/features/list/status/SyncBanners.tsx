@@ -1,10 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { FAULT_TEXT } from '@/features/log/faultText';
 import type { Notice } from '@/core';
 import { describeNotice } from '@/features/pending/describeNotice';
+import { describeUnreadable } from '@/features/pending/describeUnreadable';
 import { runEdit } from '@/features/common/runEdit';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
@@ -21,7 +22,8 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
   const { t } = useLingui();
   const navigation = useListNavigation();
   const { library, sync } = useWorkspace();
-  const { activity, trouble, parked, failing, question } = useSyncStatus();
+  const { activity, trouble, parked, failing, question, unreadable } = useSyncStatus();
+  const [unreadableDismissed, dismissUnreadable] = useState(0);
   const { data: notices = [] } = useLibraryQuery(['notices'], ['notices banner'], () =>
     library.notices.list(MAX_NOTICES),
   );
@@ -40,6 +42,10 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
   if (unsent > 0) {
     const text = plural(unsent, { one: "# change couldn't be sent", other: "# changes couldn't be sent" });
     banners.push({ tone: 'error', text, actions: [review] });
+  }
+  if (unreadable > unreadableDismissed) {
+    const dismiss = { label: t`Dismiss`, onPress: () => dismissUnreadable(unreadable) };
+    banners.push({ icon: 'alert-circle-outline', text: describeUnreadable(unreadable), actions: [dismiss] });
   }
   const dismissal = (shown: typeof notices) => ({
     label: t`Dismiss`,
