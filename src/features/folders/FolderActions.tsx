@@ -1,17 +1,17 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { parseFolderName, type Folder, type FolderId } from '@/core';
 import { accessText, folderTitle } from './folderNames';
 import { FolderPicker } from './FolderPicker';
 import { NewFolderSheet } from './NewFolderSheet';
+import { useDeleteFolder } from './useDeleteFolder';
 import { folderNameProblemText } from '@/features/bookmark/problemText';
 import { RenameSheet } from '@/features/common/RenameSheet';
-import { runEdit, runUndoable } from '@/features/common/runEdit';
+import { runEdit } from '@/features/common/runEdit';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
 import { useShortcuts } from '@/features/shortcuts/useShortcuts';
-import { ActionMenu, confirm, showToast } from '@/ui';
+import { ActionMenu, showToast } from '@/ui';
 
 export interface FolderTask {
   folder: Folder;
@@ -25,10 +25,11 @@ export function FolderActions({
   onChange,
 }: FolderTask & { onChange(task?: FolderTask): void }): ReactNode {
   const { t } = useLingui();
-  const { library, sync } = useWorkspace();
+  const { library } = useWorkspace();
   const keepOffline = useKeepOffline();
   const { pinMenuItem } = useShortcuts();
-  const { id, count } = folder;
+  const { id } = folder;
+  const deletion = useDeleteFolder(folder);
   const name = folderTitle(folder);
   const close = (): void => onChange(undefined);
   const goTo = (next: FolderTask['step']) => () => onChange({ folder, step: next });
@@ -39,28 +40,6 @@ export function FolderActions({
     const undo = (): Promise<void> =>
       library.edit.updateFolder(id, to.title ? { title: folder.title } : { parentId: folder.parentId });
     showToast(done, { label: t`Undo`, onPress: () => void runEdit(undo) });
-  }
-
-  async function remove(): Promise<void> {
-    const inside = plural(count, {
-      0: 'It holds no bookmarks.',
-      one: 'The bookmark in it goes too, unless it is also in another folder.',
-      other: 'The # bookmarks in it go too, except those that are also in another folder.',
-    });
-    const after = sync.status().hasTrash
-      ? t`You can restore it from the trash.`
-      : t`Your server has no trash, so this is permanent.`;
-    const agreed = await confirm({
-      title: t`Delete “${name}”?`,
-      message: `${inside} ${after}`,
-      confirmLabel: t`Delete`,
-      destructive: true,
-    });
-    if (agreed)
-      await runUndoable(
-        () => library.edit.deleteFolder(id),
-        () => t`Folder deleted`,
-      );
   }
 
   switch (step) {
@@ -104,11 +83,11 @@ export function FolderActions({
               icon: 'arrow-down-circle-outline',
               onPress: () => void keepOffline({ query: { filter: { folderId: id } } }),
             },
-            editable && {
-              label: t`Delete`,
+            !!deletion && {
+              label: deletion.label,
               icon: 'trash-can-outline',
               destructive: true,
-              onPress: () => void remove(),
+              onPress: () => void deletion.run(),
             },
           ]}
         />

@@ -10,12 +10,10 @@ interface Props {
   filter: Filter;
   folders: Folders | undefined;
   onRemove(part: Filter): void;
-  /** After the last. */
-  children?: ReactNode;
 }
 
 /** Every part of a filter. They wrap, so that none that narrows the list is out of sight. */
-export function AppliedChips({ filter, folders, onRemove, children }: Props): ReactNode {
+export function AppliedChips({ filter, folders, onRemove }: Props): ReactNode {
   return (
     <View style={styles.chips}>
       {partsOf(filter)
@@ -31,7 +29,6 @@ export function AppliedChips({ filter, folders, onRemove, children }: Props): Re
             testID="filter-chip"
           />
         ))}
-      {children}
     </View>
   );
 }
