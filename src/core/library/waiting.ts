@@ -6,6 +6,7 @@ import {
   folderOps,
   foldersEntered,
   foldersLeft,
+  isShelved,
   opsBefore,
   opsOn,
   opsSaving,
@@ -153,7 +154,7 @@ export async function earlierOpOn(
   { seq, target }: QueuedOp,
 ): Promise<number | null> {
   return (
-    (await opsOn(db, ids)).find((other) => other.target !== target && other.seq < seq && !('refused' in other.op))
-      ?.seq ?? null
+    (await opsOn(db, ids)).find((other) => other.target !== target && other.seq < seq && !isShelved(other.op))?.seq ??
+    null
   );
 }

@@ -70,7 +70,7 @@ const readable = <O extends Op>(ops: QueuedOp[]): QueuedOp<O>[] =>
 const list = (values: Iterable<unknown>): string[] => [JSON.stringify([...new Set(values)])];
 
 export const opsNumbered = (db: Reader, seqs: readonly number[]): Promise<QueuedOp[]> =>
-  read(db, `WHERE seq ${IN_LIST}`, list(seqs));
+  read(db, `WHERE seq ${IN_LIST} AND +parked <> ${SHELVED}`, list(seqs));
 
 export const opsOn = (db: Reader, targets: readonly number[]): Promise<QueuedOp[]> =>
   read(db, `WHERE target ${IN_LIST}`, list(targets));

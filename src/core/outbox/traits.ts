@@ -50,6 +50,9 @@ const TRAITS: { [Kind in Op['kind']]: Traits<OpOf<Kind>> } = {
 
 export const traitsOf = (op: Op): Traits<Op> => TRAITS[op.kind] as Traits<Op>;
 
+/** It is never sent, and nothing waits for it. */
+export const isShelved = (op: Op): boolean => 'refused' in op;
+
 export const urlOf = (op: Op): string | undefined => traitsOf(op).url?.(op);
 export const foldersEntered = (op: Op): FolderId[] => traitsOf(op).enters?.(op) ?? [];
 export const foldersLeft = (op: Op): FolderId[] => traitsOf(op).leaves?.(op) ?? [];

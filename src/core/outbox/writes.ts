@@ -3,6 +3,7 @@ import type { Reader, Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import type { NewOp, Op, OpProblem, QueuedOp } from './ops';
 import { opsNumbered, PARKED, SHELVED, WAITING } from './reads';
+import { isShelved } from './traits';
 
 // The caller refreshes the visible rows of whatever it changes here.
 
@@ -37,7 +38,7 @@ export async function removeOps(tx: Transaction, ops: Numbered): Promise<Notice[
 export async function rewriteOp(tx: Transaction, seq: number, op: Op): Promise<void> {
   await tx.run(
     `UPDATE outbox SET kind = ?, op = ?, attempts = 0, retry_at = NULL, problem = NULL, parked = ? WHERE seq = ?`,
-    [op.kind, JSON.stringify(op), 'refused' in op ? SHELVED : WAITING, seq],
+    [op.kind, JSON.stringify(op), isShelved(op) ? SHELVED : WAITING, seq],
   );
   tx.touch('outbox');
 }

@@ -1,6 +1,7 @@
 import type { Transaction } from '@/core/db/database';
 import { readServerBookmarks } from '@/core/mirror';
 import {
+  isShelved,
   needsAttention,
   opsOn,
   removeOps,
@@ -18,7 +19,7 @@ import { discard } from '../pending';
 import { refreshBookmarks } from '../projection';
 import { coalesce } from './difference';
 
-const isShelved = (op: Op): boolean => 'refused' in op;
+const isEdit = (op: Op): boolean => op.kind === 'updateBookmark' || op.kind === 'updateFolder';
 
 /** Behind a failed op, its correction would never get a turn. So it takes that op's place, and keeps the rest of it. */
 export async function applyCorrections(tx: Transaction): Promise<void> {
@@ -27,10 +28,13 @@ export async function applyCorrections(tx: Transaction): Promise<void> {
     const at = ops.findIndex(({ op, problem, parked }) => problem !== null || parked || isShelved(op));
     const failed = ops[at];
     if (!failed) continue;
-    for (let goOn = true; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
+    // What ends up deleted can do without the edit.
+    const isMoot = isEdit(failed.op) && needsAttention(failed) && traitsOf(ops.at(-1)!.op).deletes;
+    if (isMoot) await removeOps(tx, [failed]);
+    for (let goOn = !isMoot; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
       goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!);
     }
-    if (ops[at]?.seq === failed.seq) await takeLatestText(tx, ops[at], ops.slice(at + 1));
+    if (!isMoot && ops[at]?.seq === failed.seq) await takeLatestText(tx, ops[at], ops.slice(at + 1));
     if (traitsOf(failed.op).subject === 'bookmark') await refreshBookmarks(tx, [target]);
   }
 }
@@ -59,8 +63,7 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
     if (op.kind !== 'updateFolder' && !(op.kind === 'createFolder' && isKnownUndone)) return false;
     return become({ ...op, ...next.op, kind: op.kind } as Op);
   } else if (next.op.kind === 'deleteBookmark' || next.op.kind === 'deleteFolder') {
-    const isEdit = op.kind === 'updateBookmark' || op.kind === 'updateFolder';
-    if (traitsOf(op).deletes || !needsAttention(failed) || !(isKnownUndone || isEdit)) return false;
+    if (traitsOf(op).deletes || !needsAttention(failed) || !isKnownUndone || isEdit(op)) return false;
     if ('content' in op && isNew) return become({ kind: 'deleteBookmark', refused: op.content });
     await (op.kind === 'createFolder' ? discard(tx, failed.seq) : removeOps(tx, [failed]));
   }

@@ -138,7 +138,10 @@ export async function actOnPhone(world, device: Device): Promise<string> {
     }),
     purgeFolder: widely(async () => {
       const trashed = dice.maybePick(await trash.folders());
-      if (trashed) await edit.purgeFolder(trashed.id).then(() => model.permit(name, 'purge a folder'));
+      if (!trashed) return;
+      world.purgedFolder = true;
+      await edit.purgeFolder(trashed.id);
+      model.permit(name, 'purge a folder');
     }),
     restoreFolder: widely(async () => {
       const trashed = dice.maybePick(await trash.folders());

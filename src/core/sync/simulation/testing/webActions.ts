@@ -68,7 +68,11 @@ export function actOnTheWeb(world, busy: Set<string>): string | undefined {
     addFolder: () => web.addFolder(dice.unique('F'), place),
     restoreFolder() {
       const trashed = trashedFolders.pop();
-      if (trashed && (trashed.parent_folder === -1 || folders.some(({ id }) => id === trashed.parent_folder)))
+      if (
+        trashed &&
+        !world.purgedFolder &&
+        (trashed.parent_folder === -1 || folders.some(({ id }) => id === trashed.parent_folder))
+      )
         web.restoreFolder(trashed.id);
     },
     renameTag: () => web.renameTag(dice.pick(TAGS), dice.unique('tag')),

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createNextcloud, RELEASES } from '../../../../../stand-in';
+import { readServerBookmarks } from '@/core/mirror';
 import { Device } from './device';
 import { Dice } from './dice';
 import { Model } from './model';
@@ -40,6 +41,7 @@ export class World {
   readonly retagged = { A: new Set<string>(), B: new Set<string>() };
   readonly undo = {};
   readonly trashedFolders = [];
+  purgedFolder = false;
   readonly large: boolean;
 
   constructor(
@@ -219,9 +221,16 @@ export class World {
       for (const { id, url } of await app.library.trash.bookmarks(999)) {
         if (!remoteIds.has(id)) this.model.withdraw(name, ({ subject }) => subject === linkName(url));
       }
-      const subjects = failed.map(
-        ({ target, subject }) => `failed ${rows.has(target) ? linkName(rows.get(target).url) : folderName(subject)}`,
+      const known = await app.db.read((reader) =>
+        readServerBookmarks(
+          reader,
+          failed.map(({ target }) => target),
+        ),
       );
+      const subjects = failed.map(({ target, op, subject }) => {
+        const url = (rows.get(target) ?? known.find(({ id }) => id === target) ?? op.content)?.url;
+        return `failed ${url ? linkName(url) : folderName(subject)}`;
+      });
       shown[name] = JSON.stringify([subjects, await app.notices()]);
       this.note(() => `${name} shows ${shown[name]} ${JSON.stringify(failed)}`);
 
