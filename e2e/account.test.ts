@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+import { faults } from '../stand-in';
 import { connectedPhone, EMPTY_LIBRARY, expectAccessible } from './testing';
+import { damageTable } from './testing/damage';
 import { addBookmark, openFromSettings, pressInDialog } from './testing/steps';
 
 const UNSENT = { URL: 'https://example.org/unsent', Title: 'Not sent yet' };
@@ -42,6 +44,61 @@ it('reconnecting as someone else asks before it drops a pending change, and neve
   await phone.see('Belongs to Bob');
   await phone.synced();
   expect([await phone.cards.count(), bob.bookmarks().length]).toEqual([1, 1]);
+});
+
+it('a server at a new address gets the pending change once the user says that it is the same', async () => {
+  const phone = await revokedWithUnsentChange();
+  await phone.context.route('**/moved/**', (route) =>
+    route.request().isNavigationRequest()
+      ? route.fulfill({ status: 302, headers: { location: route.request().url().replace('/moved/', '/nextcloud/') } })
+      : route.continue({ url: route.request().url().replace('/moved/', '/nextcloud/') }),
+  );
+  await phone.button('Reconnect').click();
+  await phone.field('Server address').fill(`${phone.origin}/moved`);
+  await phone.approveLogin();
+  await phone.see('Has your server moved?');
+  await expectAccessible(phone);
+  await phone.screenshot('accounts-moved');
+  await pressInDialog(phone, 'It is the same server');
+  await phone.synced();
+  expect(phone.nextcloud.web.find(UNSENT.URL).title).toBe(UNSENT.Title);
+});
+
+it('a damaged database is repaired with its pending change, and the log says so without naming anything', async () => {
+  const phone = await connectedPhone();
+  const mend = phone.nextcloud.intercept(faults.dropRequest);
+  await addBookmark(phone, UNSENT);
+  await damageTable(phone, 'bookmarks');
+  await phone.see('The copy on this phone is damaged');
+  await expectAccessible(phone);
+  await phone.screenshot('accounts-damaged');
+  mend();
+  await phone.button('Repair').click();
+  await phone.see('1 unsent change was rescued');
+  await phone.screenshot('accounts-repaired');
+  await pressInDialog(phone, 'Done');
+  await phone.see(UNSENT.Title);
+  await phone.synced();
+  expect(phone.nextcloud.web.find(UNSENT.URL).title).toBe(UNSENT.Title);
+
+  await openFromSettings(phone, 'Log');
+  await phone.see('repaired, changes kept: 1');
+  await phone.screenshot('accounts-log');
+  expect(await phone.page.getByTestId('log-entries').innerText()).not.toMatch(/example|127\.0|demo|Not sent/);
+  await pressInDialog(phone, 'Share the log');
+  await phone.see(/Tassel, web[^]*malformed/);
+});
+
+it('signing out erases a share that waits, so that the next account does not get it', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));
+  await phone.share('https://example.org/private');
+  await phone.button('Start over').click();
+  await pressInDialog(phone, 'Erase');
+  await phone.field('Server address').waitFor();
+  expect(await phone.page.getByText('What you shared').count()).toBe(0);
+  await phone.connect();
+  expect(await phone.field('URL').count()).toBe(0);
 });
 
 it('signing out asks first, then revokes the password and erases the library and settings', async () => {

@@ -1,3 +1,4 @@
+import { damageTable } from '../damage';
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
@@ -31,7 +32,26 @@ export async function changeAccount({ phone, say, stop, press, text, dialog }: W
   nextcloud.logins.browserUser = TYPED.user;
   await phone.approveLogin(say('Connect'));
   await stop('Switch account?', dialog);
-  await press('Discard and switch');
+  await press('Keep both');
+  await stop('List, several accounts', phone.page.getByTestId('shown-account'));
+  await phone.share(TYPED.url, TYPED.title);
+  await stop('Save, several accounts', phone.page.getByTestId('account-option'));
+  await press('Close');
+  await press('Settings');
+  await stop('Settings, several accounts', phone.page.getByTestId('account-option'));
+  await press('Add account');
+  await stop('Add account', text('Server address'));
+  await press('Back');
+  await press('Back');
+  await phone.page.getByTestId('shown-account').click();
+  await stop('Accounts', dialog);
+  await phone.page.getByTestId('account-option').first().click();
+  await text('Session revoked — reconnect').waitFor();
+  await press('Settings');
+  await press('Sign out');
+  await dialog.waitFor();
+  await press('Sign out');
+  await text('No bookmarks yet — share a link here or tap +').waitFor();
 
   await press('Settings');
   await phone.setOffline(true);
@@ -45,6 +65,11 @@ export async function changeAccount({ phone, say, stop, press, text, dialog }: W
 }
 
 export async function cannotOpen({ phone, stop, press, button, dialog }: Walker) {
+  await damageTable(phone, 'outbox');
+  await stop('Damaged', button('Repair'));
+  await press('Repair');
+  await stop('Repaired', dialog);
+
   await phone.page.evaluate(() => localStorage.removeItem('secret.databaseKey'));
   await phone.page.reload();
   await stop("Can't open", button('Start over'));

@@ -11,6 +11,10 @@ export async function settings({ phone, stop, press, button, dialog }: Walker) {
   await stop('Clear copies?', dialog);
   await press('Cancel');
 
+  await press('Log');
+  await stop('Log', dialog);
+  await press('Close');
+
   await press('Open-source licences');
   const first = phone.page.getByRole('button', { name: /^@/ }).first();
   await stop('Licences', first);

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { AccountId, Workspace } from '@/core';
-import { Spinner } from '@/ui';
+import { showToast, Spinner } from '@/ui';
 import { session } from './session';
 import { useWorkspace, WorkspaceProvider } from './workspace';
 
@@ -20,7 +20,11 @@ function InOtherAccount({ id, onUnavailable, children }: Props): ReactNode {
   const { t } = useLingui();
   const [workspace, setWorkspace] = useState<Workspace | null>();
   useEffect(() => void session.workspaceOf(id).then(setWorkspace), [id]);
-  useEffect(() => void (workspace === null && onUnavailable()), [workspace, onUnavailable]);
+  useEffect(() => {
+    if (workspace !== null) return;
+    showToast(t`That account can't be opened`);
+    onUnavailable();
+  }, [workspace, onUnavailable, t]);
   if (!workspace) return <Spinner label={t`Loading`} />;
   return <WorkspaceProvider workspace={workspace}>{children}</WorkspaceProvider>;
 }

@@ -3,14 +3,15 @@ import { preferences } from '@/device/storage/preferences';
 import { clearTraces } from '@/device/storage/traces';
 import { forgetPreferencesOf, resetPreferences } from '@/features/common/preferences';
 import { removeLock } from '@/features/lock/lock';
-import { forgetAllShares } from '@/features/save/shares';
+import { forgetSharesAfterSignOut } from '@/features/save/shares';
+import { forgetFormsOf } from '@/features/save/unfinished';
 
 /** The part of a sign-out that lies outside the core. */
 export const deviceData: DeviceData = {
   async forgetAccount(id) {
     forgetPreferencesOf(id);
-    // A waiting share was meant for no account in particular, so the next one must not get it.
-    forgetAllShares();
+    forgetSharesAfterSignOut(id);
+    forgetFormsOf(id);
     await clearTraces();
   },
   async erase() {

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import type { SharedLink } from '@/core';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { Banner, Button, IconButton, Screen, TextField, type TextFieldProps } from '@/ui';
+import { AccountChips } from './AccountChips';
 import { FilingFields } from './FilingFields';
 import { OtherLinks } from './OtherLinks';
 import { StoredBanner } from './StoredBanner';
@@ -51,6 +52,7 @@ export function BookmarkForm({
         </>
       }
     >
+      {options.shared && <AccountChips onChoose={(id) => void form.moveTo(id)} />}
       {reason && stored && (
         <StoredBanner
           stored={stored}

@@ -3,7 +3,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { parseLink, siteOf } from '@/core';
 import { TagInput } from '@/features/tags/TagInput';
-import { usePreferences } from '@/features/common/preferences';
+import { useWorkspace } from '@/features/account/workspace';
+import { preferencesOf } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { FolderField } from './FolderField';
 import type { DraftControl } from './useBookmarkForm';
@@ -13,7 +14,7 @@ import type { Raising } from './useRaiseAboveKeyboard';
 export function FilingFields({ control, raising }: { control: DraftControl; raising: Raising }): ReactNode {
   const { field: tags } = useController({ control, name: 'tags' });
   const { field: folderIds } = useController({ control, name: 'folderIds' });
-  const lastFolderId = usePreferences((preferences) => preferences.lastFolderId);
+  const { lastFolderId } = preferencesOf(useWorkspace().accountId);
   const link = parseLink(useWatch({ control, name: 'url' }));
   const url = link.ok ? link.value : '';
   const { data: usual } = useLibraryQuery(

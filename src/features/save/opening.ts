@@ -14,7 +14,8 @@ import {
 } from '@/core';
 import { canSaveIn } from '@/features/folders/folderNames';
 import { useFoldersRead } from '@/features/folders/useFolders';
-import { usePreferences } from '@/features/common/preferences';
+import { useWorkspace } from '@/features/account/workspace';
+import { preferencesOf } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 
 /** A bookmark that the form changes. Saving one that is in the trash brings it back. */
@@ -50,7 +51,7 @@ export function useOpening(
   folderId?: FolderId,
 ): UseQueryResult<Opening | null> {
   const { data: folders, isError: noFolders } = useFoldersRead();
-  const { lastFolderId } = usePreferences.getState();
+  const { lastFolderId } = preferencesOf(useWorkspace().accountId);
   const offered = (link ? lastFolderId : folderId) ?? ROOT_FOLDER;
 
   async function read({ library }: Workspace): Promise<Opening | null> {

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { AccountId } from '@/core';
 import { onPresenceChange } from '@/device/app/appState';
 import { preferences } from '@/device/storage/preferences';
 import { onShare, returnToSharingApp } from '@/device/otherApps/shareIn';
@@ -6,6 +7,7 @@ import type { Share } from '@/device/types';
 import { useLock } from '@/features/lock/lock';
 
 const STORED_AS = 'shares';
+const LAST_ACCOUNT = 'lastShareAccount';
 
 /** What was shared and is neither saved nor dismissed, oldest first. It outlives the process. */
 export const useShares = create<{ shares: Share[] }>(() => ({ shares: [] }));
@@ -40,7 +42,16 @@ export function forgetShare(share: Share): void {
   store(useShares.getState().shares.filter((other) => other !== share));
 }
 
-export const forgetAllShares = (): void => store([]);
+/** The account that the user last chose for a share, if ever. */
+export const lastShareAccount = (): AccountId | null => Number(preferences.get(LAST_ACCOUNT)) || null;
+
+export const rememberShareAccount = (id: AccountId): void => preferences.set(LAST_ACCOUNT, String(id));
+
+/** A waiting share was meant for no account in particular, so after a sign-out the next one must not get it. */
+export function forgetSharesAfterSignOut(id: AccountId): void {
+  store([]);
+  if (lastShareAccount() === id) preferences.remove(LAST_ACCOUNT);
+}
 
 /** Call it once the share is saved. On Android it goes back to the app that shared, showing `message` over it. */
 export function finishShare(share: Share, message: string): void {

@@ -1,34 +1,39 @@
-import type { Account, Draft, SharedLink } from '@/core';
+import type { AccountId, Draft, SharedLink } from '@/core';
 import { preferences } from '@/device/storage/preferences';
 import type { SharedText } from '@/device/types';
 import type { Opening } from './opening';
 
 const STORED_AS = 'unfinishedForms';
 
-/** A form with changes that are neither saved nor discarded. It outlives the process. */
-export interface UnfinishedForm {
-  id: string;
-  owner: string;
-  opening: Opening;
+export interface Entered {
   entered: Draft;
-  shared?: SharedText;
   alsoSave: readonly SharedLink[];
 }
 
-export const ownerOf = ({ serverUrl, userId }: Account): string => `${userId} ${serverUrl}`;
+/** A form with changes that are neither saved nor discarded. It outlives the process. */
+export interface UnfinishedForm extends Entered {
+  id: string;
+  accountId: AccountId;
+  opening: Opening;
+  shared?: SharedText;
+}
 
 const stored = (): UnfinishedForm[] => JSON.parse(preferences.get(STORED_AS) ?? '[]') as UnfinishedForm[];
 
-/** Oldest first. */
-export const unfinishedForms = (account: Account): UnfinishedForm[] =>
-  stored().filter(({ owner }) => owner === ownerOf(account));
+/** Those to open over this account, oldest first. A share is saved into any account from there. */
+export const unfinishedForms = (shownId: AccountId): UnfinishedForm[] =>
+  stored().filter(({ accountId, shared }) => accountId === shownId || shared);
 
 export function keepForm(form: UnfinishedForm): void {
   preferences.set(STORED_AS, JSON.stringify([...stored().filter(({ id }) => id !== form.id), form]));
 }
 
-export function forgetForm(id: string): void {
+export const forgetForm = (id: string): void => forget((form) => form.id === id);
+
+export const forgetFormsOf = (id: AccountId): void => forget(({ accountId }) => accountId === id);
+
+function forget(isDone: (form: UnfinishedForm) => boolean): void {
   const forms = stored();
-  const others = forms.filter((form) => form.id !== id);
+  const others = forms.filter((form) => !isDone(form));
   if (others.length < forms.length) preferences.set(STORED_AS, JSON.stringify(others));
 }

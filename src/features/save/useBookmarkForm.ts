@@ -1,18 +1,28 @@
 import { t } from '@lingui/core/macro';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { checkDraft, EditRefused, enterTags, type BookmarkContent, type Draft, type SharedLink } from '@/core';
+import {
+  checkDraft,
+  EditRefused,
+  enterTags,
+  type AccountId,
+  type BookmarkContent,
+  type Draft,
+  type SharedLink,
+} from '@/core';
 import { useLastSaved } from '@/features/bookmark/lastSaved';
+import { confirmDiscard } from '@/features/common/confirmDiscard';
 import { editFailureText } from '@/features/common/runEdit';
-import { setPreferences } from '@/features/common/preferences';
+import { setPreferencesOf } from '@/features/common/preferences';
 import type { SharedText } from '@/features/common/routes';
 import { finishShare } from './shares';
 import { useWorkspace } from '@/features/account/workspace';
 import { showToast } from '@/ui';
+import type { Brought } from './accountMove';
 import { draftResolver } from './draftResolver';
 import { carryOver, findStored, type Opening, type Stored } from './opening';
 import { saveOtherLinks, supplyTitleLater } from './saveLinks';
-import { ownerOf, type UnfinishedForm } from './unfinished';
+import type { Entered } from './unfinished';
 import { useKeptForm } from './useKeptForm';
 import { useLeaving } from './useLeaving';
 import { usePageTitle, type PageTitle } from './usePageTitle';
@@ -22,11 +32,13 @@ export type DraftControl = Control<Draft, unknown, BookmarkContent>;
 export interface FormOptions {
   opening: Opening;
   formId: string;
-  /** What had been entered when the last process ended. */
-  resumed?: UnfinishedForm;
+  /** What had been entered when the last process ended, or in another account. */
+  resumed?: Entered;
   shared?: SharedText;
   /** Starts the form again on a bookmark that turned out to be saved already. */
   onReopen(opening: Opening): void;
+  /** Starts it again in another account. */
+  onMove(to: AccountId, brought?: Brought): void;
 }
 
 export interface BookmarkFormState {
@@ -34,12 +46,13 @@ export interface BookmarkFormState {
   failure: string | null;
   pageTitle: PageTitle;
   editKnown(bookmark: Stored): void;
+  moveTo(accountId: AccountId): Promise<void>;
   save(): void;
   leave(): void;
 }
 
 export function useBookmarkForm(
-  { opening, formId, resumed, shared, onReopen }: FormOptions,
+  { opening, formId, resumed, shared, onReopen, onMove }: FormOptions,
   alsoSave: readonly SharedLink[],
 ): BookmarkFormState {
   const { stored } = opening;
@@ -50,8 +63,7 @@ export function useBookmarkForm(
   useLayoutEffect(() => resumed && form.reset(resumed.entered, { keepDefaultValues: true }), [form, resumed]);
   const { isDirty } = form.formState;
   const changed = isDirty || !!resumed || opening.reason === 'carriedOver' || alsoSave.length > 0;
-  const owner = ownerOf(workspace.account);
-  const leave = useLeaving(changed, useKeptForm(form, changed, { id: formId, owner, opening, shared, alsoSave }));
+  const leave = useLeaving(changed, useKeptForm(form, changed, { id: formId, accountId, opening, shared, alsoSave }));
   const [failure, setFailure] = useState<string | null>(null);
   const pageTitle = usePageTitle(form, opening);
   const saving = useRef(false);
@@ -63,6 +75,14 @@ export function useBookmarkForm(
   function editKnown(known: Stored): void {
     const anything = (['title', 'description', 'tags', 'folderIds'] as const).some(entered);
     onReopen({ stored: known, draft: carriedOver(known), reason: anything ? 'carriedOver' : 'known' });
+  }
+
+  async function moveTo(to: AccountId): Promise<void> {
+    if (changed && !stored) {
+      return onMove(to, { draft: form.getValues(), titleTyped: entered('title'), urlTyped: entered('url'), alsoSave });
+    }
+    // A bookmark's own note and tags belong to its account, so changes to them cannot come along.
+    if (!changed || (await confirmDiscard())) onMove(to);
   }
 
   const update = (opened: Stored, content: BookmarkContent): Promise<void> =>
@@ -82,7 +102,7 @@ export function useBookmarkForm(
     }
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     useLastSaved.setState({ id, accountId });
-    setPreferences({ lastFolderId: content.folderIds[0] });
+    setPreferencesOf(accountId, { lastFolderId: content.folderIds[0] });
     if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver(), content.title);
     return true;
   }
@@ -115,5 +135,5 @@ export function useBookmarkForm(
     void form.handleSubmit(submit)();
   }
 
-  return { control: form.control, failure, pageTitle, editKnown, save, leave };
+  return { control: form.control, failure, pageTitle, editKnown, moveTo, save, leave };
 }

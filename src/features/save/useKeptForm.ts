@@ -8,7 +8,7 @@ import { forgetForm, keepForm, type UnfinishedForm } from './unfinished';
 export function useKeptForm(
   form: UseFormReturn<Draft, unknown, BookmarkContent>,
   changed: boolean,
-  { id, owner, opening, shared, alsoSave }: Omit<UnfinishedForm, 'entered'>,
+  { id, accountId, opening, shared, alsoSave }: Omit<UnfinishedForm, 'entered'>,
 ): () => void {
   const finished = useRef(false);
   useEffect(() => {
@@ -17,13 +17,13 @@ export function useKeptForm(
       if (finished.current) return;
       // With the title that was fetched meanwhile, so that it still doesn't count as typed.
       const draft = form.formState.defaultValues as Draft;
-      keepForm({ id, owner, opening: { ...opening, draft }, entered: form.getValues(), shared, alsoSave });
+      keepForm({ id, accountId, opening: { ...opening, draft }, entered: form.getValues(), shared, alsoSave });
     }
     keep();
     // From here on the form carries the share, which must not open a second time.
     if (shared) forgetShare(shared);
     return form.subscribe({ formState: { values: true }, callback: keep });
-  }, [form, changed, id, owner, opening, shared, alsoSave]);
+  }, [form, changed, id, accountId, opening, shared, alsoSave]);
 
   return () => {
     finished.current = true;

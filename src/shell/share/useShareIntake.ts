@@ -16,7 +16,7 @@ export function useShareIntake(navigation: NavigationContainerRefWithCurrent<Rou
     const opened = new WeakSet<Share>();
     let onStack: SharedText[] = [];
     const state = session.state();
-    const left = state.kind === 'connected' ? unfinishedForms(state.workspace.account) : [];
+    const left = state.kind === 'connected' ? unfinishedForms(state.workspace.accountId) : [];
 
     function openWaiting() {
       if (useLock.getState().locked || !navigation.isReady()) return;
