@@ -77,8 +77,7 @@ onEachServer((scene) => {
     expect([await other.bookmarks(), await other.trash()]).toMatchObject([[{ id: row.id, folders: [parent] }], []]);
   });
 
-  test('a bookmark goes to the trash, comes back, and is deleted for ever', async ({ skip }) => {
-    skip(scene.standIn?.switches.release === '15.2', 'Tassel does not see this release’s trash');
+  test('a bookmark goes to the trash, comes back, and is deleted for ever', async () => {
     const { phone, other } = scene;
     const { row, id } = await known({ folders: [await other.addFolder('F'), -1] });
     const steps = [
@@ -95,8 +94,7 @@ onEachServer((scene) => {
     }
   });
 
-  test('a folder is renamed, moved, trashed and restored with what is in it', async ({ skip }) => {
-    skip(scene.standIn?.switches.release === '15.2', 'Tassel does not see this release’s trash');
+  test('a folder is renamed, moved, trashed and restored with what is in it', async () => {
     const { phone, other } = scene;
     await other.addFolder('Parent');
     await known({ folders: [await other.addFolder('F')] });
@@ -110,8 +108,7 @@ onEachServer((scene) => {
     expect([await other.folders(), await other.bookmarks()]).toMatchObject([[{ children: [{ title: 'G' }] }], [{}]]);
   });
 
-  test('tags are renamed in every spelling, and deleted whatever their name', async ({ skip }) => {
-    skip((scene.standIn?.switches.release ?? '16.2') !== '16.2', 'Tassel renames by a route that this release lacks');
+  test('tags are renamed in every spelling, and deleted whatever their name', async () => {
     const { phone, other } = scene;
     await other.add({ url: link('b'), tags: ['NEWS', 'c++'] });
     await known({ tags: ['news', 'ci/cd', 'plain'] });
@@ -156,5 +153,34 @@ onEachServer((scene) => {
     expect(await phone.bookmarks()).toMatchObject([
       { id, tags: ['new'], folderIds: [ROOT_FOLDER, await phone.folderId('G')] },
     ]);
+  });
+
+  test('importing a link that is in the trash brings it back with its note', async () => {
+    const { phone, other } = scene;
+    const { id } = await other.add({ url: link('a'), tags: ['theirs'] });
+    await other.call('DELETE', `folder/-1/bookmarks/${id}`);
+    await sync();
+    const entry = { title: '', description: '', tags: [], folderPaths: [[]], addedAt: 1_600_000_000 };
+    await phone.edit.importLinks([{ ...entry, url: link('a') }]);
+    await sync();
+    expect(await other.bookmarks()).toMatchObject([{ id, description: 'Note', tags: ['theirs'] }]);
+  });
+
+  test('the trash shows what another device put there', async () => {
+    const { phone, other } = scene;
+    const { row } = await known();
+    await other.call('DELETE', `folder/-1/bookmarks/${row.id}`);
+    await sync();
+    await phone.sync.refreshTrash();
+    expect(await phone.library.trash.bookmarks(10)).toMatchObject([{ url: row.url, description: 'Note' }]);
+  });
+
+  test('a tag with a comma stays whole when another is added', async () => {
+    const { phone, other } = scene;
+    const row = await other.add({ url: link('a'), tags: ['Doe, Jo'] });
+    await phone.sync.syncNow();
+    await phone.edit.changeTags({ query: {} }, { add: ['x'] });
+    await phone.sync.syncNow();
+    expect((await other.bookmark(row.id)).tags.sort()).toEqual(['Doe, Jo', 'x']);
   });
 });
