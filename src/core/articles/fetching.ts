@@ -13,7 +13,7 @@ const MAX_PICTURES = 60;
 const MAX_PICTURE_CHARACTERS = 10e6;
 const PICTURES_AT_ONCE = 4;
 const WITHIN_MS = 45_000;
-/** Hermes encodes in JavaScript, so taps get a turn between parts. A multiple of three, so that the parts join. */
+/** Hermes has no native way from bytes to base64, so taps get a turn between parts. A multiple of three, so that the parts join. */
 const ENCODED_AT_ONCE = 30_000;
 
 function problemOfType(contentType: string): CopyProblem | null {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { eventually, PICTURE, prose, shelf } from './testing/shelf';
+import { PICTURE, prose, shelf } from './testing/shelf';
 
 it('counts the bytes of a text, its share of the index, and its pictures', async () => {
   const { articles, archived, saved, routes } = await shelf();
