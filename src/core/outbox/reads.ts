@@ -60,6 +60,7 @@ function queuedOf(row: Row): QueuedOp {
 
 /** Oldest first, whatever order the query chose them in. */
 async function read(db: Reader, clauses: string, params: readonly SqlValue[] = []): Promise<QueuedOp[]> {
+  if (params[0] === '[]') return [];
   const rows = await db.all<Row>(`SELECT * FROM outbox ${clauses}`, params);
   return rows.map(queuedOf).sort((a, b) => a.seq - b.seq);
 }

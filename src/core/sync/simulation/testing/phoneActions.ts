@@ -52,7 +52,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const action = dice.weighted(ACTIONS);
   before.remoteIds = await world.unharmed(device, () => remoteIdsOn(device));
   const b = dice.maybePick(before.bookmarks);
-  const folder = dice.maybePick(before.folders);
+  const folder = dice.maybePick(before.folders.filter(({ access }) => access === 'own'));
   const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
   const [tag, newTag] = [dice.pick(TAGS), dice.pick([...TAGS, dice.unique('tag')])];
   const typed = action === 'add' ? ['title', 'description'].filter(() => dice.chance(0.6)) : [];
@@ -67,7 +67,13 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const change = (fields) => app.change(b.id, fields).then(() => (asked = fields));
 
   const actions = {
-    add: () => app.add(anyLink(), { ...texts, tags: [newTag], folderIds: [place] }),
+    // A link can rightly be both in a share and among one's own.
+    add: () =>
+      app.add(before.folders.find(({ id }) => id === place)?.owner ? urlOf(dice.unique('L')) : anyLink(), {
+        ...texts,
+        tags: [newTag],
+        folderIds: [place],
+      }),
     text: () => b && change({ [dice.pick(['title', 'description'])]: text() }),
     // The screen shows no difference, so the model permits no write.
     async textAndBack() {
@@ -115,7 +121,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
         folderPaths,
         addedAt: 1.7e9,
       });
-      return edit.importLinks(Array.from({ length: world.large ? 60 : dice.chance(0.1) ? 28 : 3 }, link));
+      return edit.importLinks(Array.from({ length: world.large ? 60 : dice.chance(0.05) ? 28 : 3 }, link));
     }),
     renameTag: widely(() => undoable(edit.renameTag(tag, newTag)).then(() => intents.retagged(tag, newTag))),
     deleteTag: widely(() => undoable(edit.deleteTag(tag)).then(() => intents.retagged(tag))),
@@ -184,7 +190,11 @@ function recordDifference(world, phone: string, action: string, typed: string[],
     if (JSON.stringify(old) === JSON.stringify(row)) continue;
     const link = linkName((old ?? row).url);
     differences.push(row ? JSON.stringify(row) : `${link} gone`);
+    // A link that was deleted for good and saved anew can have an edited card that is out of sight.
+    const mayHaveTwin = model.destroyed.has(link) && world.busy[phone].has(link);
     world.busy[phone].add(link);
+    // In a share, a tag is changed by an edit of each bookmark, which brings back one that was deleted.
+    if (action.endsWith('Tag') && world.partner) model.permit(phone, `keep ${link}`);
     if (!row && !indirect)
       intents.deleted(link, before.remoteIds?.get(id), hasEditedCard(after, link), action === 'remove');
     else if (!old) intents.appeared(link, row, typed);
@@ -213,7 +223,8 @@ function recordDifference(world, phone: string, action: string, typed: string[],
       const aspects = [...taken('tags').map((tag) => `tag ${tag}`), ...taken('folders').map((f) => `folder ${f}`)];
       model.withdraw(phone, (wish) => wish.subject === link && aspects.includes(wish.aspect));
     }
-    if (undid || (action.endsWith('Folder') && !(old && row))) model.withdraw(phone, (wish) => wish.subject === link);
+    if (undid || (mayHaveTwin && !row) || (action.endsWith('Folder') && !(old && row)))
+      model.withdraw(phone, (wish) => wish.subject === link);
   }
   for (const folder of after.folders) {
     const old = before.folders.find(({ id }) => id === folder.id);

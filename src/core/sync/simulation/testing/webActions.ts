@@ -21,13 +21,16 @@ const WIDER = {
  */
 export function actOnTheWeb(world, busy: Set<string>): string | undefined {
   const { dice, nextcloud, trashedFolders } = world;
-  const { web } = nextcloud;
   const free = (rows) => rows.filter(({ url }) => !busy.has(linkName(url)));
-  const row = dice.maybePick(free(web.bookmarks()));
-  const folders = web.folders();
+  // The partner edits links in the shares, and leaves folders and tags as they are.
+  const isPartner = world.partner !== undefined && dice.chance(0.5);
+  const web = isPartner ? world.partner : nextcloud.web;
+  const own = (rows) => rows.filter(({ userId }) => userId === web.id);
+  const row = dice.maybePick(free(own(web.bookmarks())));
+  const folders = own(web.folders());
   const folder = dice.maybePick(folders);
-  const place = dice.pick([-1, ...folders.map(({ id }) => id)]);
-  const action = dice.weighted(busy.size > 0 ? ON_ONE_LINK : { ...ON_ONE_LINK, ...WIDER });
+  const place = dice.pick([...(isPartner ? [] : [-1]), ...folders.map(({ id }) => id)]);
+  const action = dice.weighted(busy.size > 0 || isPartner ? ON_ONE_LINK : { ...ON_ONE_LINK, ...WIDER });
   const isInside = (id: number) =>
     id === folder.id || (id !== -1 && isInside(folders.find((f) => f.id === id).parent_folder));
 
@@ -50,7 +53,7 @@ export function actOnTheWeb(world, busy: Set<string>): string | undefined {
   };
   const others = {
     add() {
-      const link = dice.pick([...CONTENDED, dice.unique('L')]);
+      const link = dice.pick([...(isPartner ? [] : CONTENDED), dice.unique('L')]);
       const tags = dice.chance(0.5) ? [dice.pick(TAGS)] : [];
       if (busy.has(link) || web.find(urlOf(link))) return;
       web.add({
@@ -62,7 +65,7 @@ export function actOnTheWeb(world, busy: Set<string>): string | undefined {
       });
     },
     restore() {
-      const trashed = dice.maybePick(free(web.trashed()));
+      const trashed = dice.maybePick(free(own(web.trashed())));
       if (trashed) web.restore(trashed.id);
     },
     addFolder: () => web.addFolder(dice.unique('F'), place),

@@ -42,6 +42,8 @@ export class World {
   readonly undo = {};
   readonly trashedFolders = [];
   purgedFolder = false;
+  /** In some runs, the owner of two writable shares. */
+  partner;
   readonly large: boolean;
 
   constructor(
@@ -79,6 +81,21 @@ export class World {
         tags: [dice.pick(TAGS)],
         folders,
       });
+    }
+    if (dice.chance(0.2)) {
+      this.partner = this.nextcloud.addUser('partner');
+      for (let left = 2; left > 0; left--) {
+        const shared = this.partner.addFolder(dice.unique('F'));
+        const folders = [dice.pick([shared, this.partner.addFolder(dice.unique('F'), shared)])];
+        this.partner.add({
+          url: urlOf(dice.unique('L')),
+          title: dice.unique('text'),
+          description: '',
+          tags: [dice.pick(TAGS)],
+          folders,
+        });
+        this.partner.share(shared, 'demo', { canWrite: true });
+      }
     }
     this.observe();
     for (const device of devices) await device.launch();
