@@ -254,6 +254,11 @@ describe('markup in text', () => {
     expect(await read(file)).toMatchObject({ links: [{ url: A }], remarks: [{ kind: 'skipped' }] });
   });
 
+  test.each([`// Mine\n[{"href":"${A}","description":"First"}]`, `\`\`\`json\n[{"href":"${A}"}]\n\`\`\`\n`])(
+    'the text around the link in %j is no part of it',
+    async (file) => expect(await links(file)).toMatchObject([{ url: A }]),
+  );
+
   test('a comma that nobody quoted stays in its title', async () => {
     expect(await links(`title,url\nIntro, Next.dev,${A}`)).toMatchObject([{ url: A, title: 'Intro, Next.dev' }]);
   });

@@ -18,7 +18,7 @@ export async function readImportFile(bytes: Uint8Array, pause: Pause): Promise<I
 }
 
 async function readOne(bytes: Uint8Array, pause: Pause): Promise<RawFile> {
-  const text = decode(isMozLz4(bytes) ? await unpackMozLz4(bytes, pause) : bytes);
+  const text = withoutFence(decode(isMozLz4(bytes) ? await unpackMozLz4(bytes, pause) : bytes));
   await pause();
   const start = text.trimStart().slice(0, 1000);
   if (start === '') throw new ImportRefused('empty');
@@ -26,6 +26,12 @@ async function readOne(bytes: Uint8Array, pause: Pause): Promise<RawFile> {
   if (/^<(?!https?:)/i.test(start) && isBookmarkHtml(text)) return readHtml(text, pause);
   if (/^<(?!https?:|!--)/i.test(start)) return readXml(text, pause);
   return (await readCsv(text, pause)) ?? readList(text, pause);
+}
+
+/** As it is when copied out of a chat or a forum. */
+function withoutFence(text: string): string {
+  const [opening] = /^\s*```\w*[\r\n]/.exec(text) ?? [];
+  return opening && text.trimEnd().endsWith('```') ? text.trimEnd().slice(opening.length, -3) : text;
 }
 
 function decode(bytes: Uint8Array): string {

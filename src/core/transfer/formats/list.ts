@@ -67,7 +67,10 @@ function linksOn(whole: string): RawLink[] {
   const line = whole.slice(bullet.length, whole.length - tagged.length);
   const filed = { tags: commented ?? org?.replace(/:/g, ','), unread: unread !== undefined };
 
-  const found = findLinks(line);
+  // In a line of code or JSON, the quotation mark ends the link.
+  const found = findLinks(line).map(({ text, start }) => ({
+    text: line[start - 1] === '"' ? text.split('"')[0]! : text,
+  }));
   const [inOrg, orgUrl, orgTitle] = (line.includes('[[') && ORG_LINK.exec(line)) || [];
   const [inMarkdown, title, url] = (line.includes('](') && MARKDOWN_LINK.exec(line)) || [];
   const marked = inMarkdown ?? inOrg;
