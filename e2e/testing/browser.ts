@@ -1,9 +1,9 @@
 import { chromium } from 'playwright-core';
-import { ensureChromium } from '../../scripts/chromium.mjs';
+import { findChromium } from '../../scripts/chromium.mjs';
 
 /** No name but the machine's own resolves, so a test can never reach the internet. */
 export const launchOptions = () => ({
-  executablePath: ensureChromium(),
+  executablePath: findChromium(),
   args: [
     '--disable-gpu',
     '--disable-quic',

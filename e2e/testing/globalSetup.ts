@@ -1,7 +1,7 @@
 import { buildWebIfStale } from '../../scripts/build.mjs';
-import { ensureChromium } from '../../scripts/chromium.mjs';
+import { findChromium } from '../../scripts/chromium.mjs';
 
 export async function setup() {
-  ensureChromium();
+  findChromium();
   await buildWebIfStale();
 }
