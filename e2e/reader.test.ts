@@ -15,7 +15,10 @@ async function findInArticles(phone: Phone, word: string, title: string) {
   await phone.field('Search').fill(word);
   await phone.see('In article text');
   await phone.page.getByText(title).click();
-  await article(phone).getByText(word).first().waitFor();
+  const match = article(phone).locator('mark', { hasText: word });
+  const isInView = (mark) =>
+    document.elementFromPoint(mark.getBoundingClientRect().x + 5, mark.getBoundingClientRect().y + 5) === mark;
+  await expect.poll(() => match.evaluate(isInView)).toBe(true);
 }
 
 it('acceptance check 9: "Open in browser" opens the same URL in the default browser', async () => {
