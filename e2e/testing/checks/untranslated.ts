@@ -4,8 +4,10 @@ import { hasAppWords } from './usersText';
 function shownOrSpoken(): string[] {
   const names = ['aria-label', 'aria-valuetext', 'placeholder', 'title', 'alt'];
   const holdsText = (element: Element) => [...element.childNodes].some((node) => node instanceof Text);
-  // An article is the site's text. A span is part of a text, such as a highlight.
-  return [...document.querySelectorAll('#root *:not(style, [data-testid=article] *)')].flatMap((element) => [
+  // An article is the site's text, and the log is for bug reports. A span is part of a text, such as a highlight.
+  return [
+    ...document.querySelectorAll('#root *:not(style, [data-testid=article] *, [data-testid=log-entries] *)'),
+  ].flatMap((element) => [
     holdsText(element) ? element.closest(':not(span)').textContent : '',
     ...names.map((name) => element.getAttribute(name) ?? ''),
   ]);

@@ -18,7 +18,7 @@ export function usersWords({ nextcloud: { web } }: Phone): string[] {
   const words = [
     ...[
       'Tassel',
-      'demo @',
+      'demo',
       `${TYPED.user} @`,
       'tag:',
       'folder:',
