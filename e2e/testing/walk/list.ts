@@ -17,6 +17,8 @@ export async function browse({ phone, stop, press, choose, type, text, field, di
   await press('Save');
   await type('Search', 'couchette');
   await stop('Search, in articles', text('In article text'));
+  await type('Search', 'sourdugh');
+  await stop('Search, near matches', text('Near matches'));
   await type('Search', TYPED.nonsense);
   await stop('Search, nothing', text('Nothing matches'));
   await press('Clear');

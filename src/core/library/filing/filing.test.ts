@@ -72,3 +72,11 @@ test('recent folders are those last moved to, then those of the latest bookmarks
   await library.edit.deleteFolder(attic);
   expect(await library.folders.recent(5)).toEqual([office, kitchen]);
 });
+
+test('of many equally close bookmarks the newest vote, in whatever order they arrived', async () => {
+  const library = await testLibrary();
+  const ofSite = (n) => ({ url: `https://lwn.net/${n}`, added: 1000 - n, tags: [n < 50 ? 'new' : 'old'] });
+  await library.pulled(Array.from({ length: 300 }, (_, n) => ofSite(n)));
+  await library.pulled(Array.from({ length: 30 }, () => ({ added: 2000 })));
+  expect((await library.bookmarks.suggest({ url: 'https://lwn.net/x', title: '' })).tags).toEqual(['new']);
+});

@@ -39,10 +39,19 @@ export async function neighbours(
   return readList(
     db,
     `json_object('id', id, 'closeness', closeness, 'added', added, 'tags', json(tags), 'folderIds', json(folders))`,
-    `(SELECT words.rowid AS id, sum(weight) AS closeness
-      FROM (SELECT value ->> 0 AS word, value ->> 1 AS weight FROM jsonb_each(?) LIMIT -1 OFFSET 0) CROSS JOIN words
-      WHERE words MATCH word AND +words.rowid <> ? GROUP BY +words.rowid ORDER BY closeness DESC, id DESC LIMIT ?
-     ) CROSS JOIN bookmarks USING (id)`,
+    `(WITH scored AS MATERIALIZED (
+        SELECT words.rowid AS id, sum(weight) AS closeness
+        FROM (SELECT value ->> 0 AS word, value ->> 1 AS weight FROM jsonb_each(?1) LIMIT -1 OFFSET 0) CROSS JOIN words
+        WHERE words MATCH word AND +words.rowid <> ?2 GROUP BY +words.rowid
+      ),
+      last AS MATERIALIZED (SELECT min(closeness) AS tie FROM (SELECT closeness FROM scored ORDER BY 1 DESC LIMIT ?3)),
+      -- Thousands can tie for the last place, such as all of a site's links. The newest of them stand.
+      tied AS (
+        SELECT id FROM bookmarks WHERE +id IN (SELECT id FROM last, scored WHERE closeness = tie)
+        ORDER BY added DESC LIMIT (SELECT min(?3, count(*)) FROM last, scored WHERE closeness = tie)
+      )
+      SELECT * FROM (SELECT id, closeness FROM last, scored WHERE closeness > tie UNION ALL SELECT id, tie FROM tied, last)
+      CROSS JOIN bookmarks USING (id) ORDER BY closeness DESC, added DESC LIMIT ?3)`,
     [JSON.stringify(weighted), except, limit],
   );
 }

@@ -29,7 +29,11 @@ function HitSection({ title, detail, cards, showMore }: Section & { title: strin
     <>
       <View style={styles.heading}>
         <SectionLabel>{title}</SectionLabel>
-        {detail && <Text variant="detail">{detail}</Text>}
+        {detail && (
+          <Text variant="detail" style={styles.detail}>
+            {detail}
+          </Text>
+        )}
       </View>
       {cards.map((card) => (
         <BookmarkCell key={card.bookmark.id} {...card} />
@@ -41,5 +45,6 @@ function HitSection({ title, detail, cards, showMore }: Section & { title: strin
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 2 },
+  detail: { paddingHorizontal: 4 },
   more: { alignSelf: 'center' },
 });
