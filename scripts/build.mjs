@@ -11,7 +11,7 @@ const SOURCES = [
   ...['lingui.config.js', 'tsconfig.json', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
   'scripts/buildSandbox.cjs',
 ];
-const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql|sandboxScript.*\.json$/;
+const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql|(?:sandbox|article)Script.*\.json$/;
 const WEB = join(ROOT, 'dist/web');
 
 function filesUnder(path) {

@@ -5,12 +5,12 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const ROOT = join(__dirname, '..');
-const PROGRAMS = { 'sandboxScript.json': 'inWebView', 'sandboxScript.web.json': 'inWorker' };
+const PROGRAMS = { 'sandboxScript.json': 'sandbox/inWebView', 'sandboxScript.web.json': 'sandbox/inWorker', 'articleScript.json': 'device/webView/article/inWebView' };
 
 function bundleSandbox(entry) {
   const { outputFiles } = buildSync({
     absWorkingDir: ROOT,
-    entryPoints: [`src/sandbox/${entry}.ts`],
+    entryPoints: [`src/${entry}.ts`],
     bundle: true,
     minify: true,
     write: false,

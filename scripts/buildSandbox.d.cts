@@ -1,2 +1,2 @@
 export function buildSandbox(): void;
-export function bundleSandbox(entry: 'inWebView' | 'inWorker'): string;
+export function bundleSandbox(entry: string): string;

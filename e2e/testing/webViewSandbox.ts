@@ -19,7 +19,7 @@ export const webViewSandbox =
     await inject('window.ReactNativeWebView = { postMessage: post }');
     return connect(signal, ({ received, end }) => {
       session.on('Runtime.bindingCalled', ({ name, payload }) => name === 'post' && received(JSON.parse(payload)));
-      inject((script ??= bundleSandbox('inWebView'))).catch(end);
+      inject((script ??= bundleSandbox('sandbox/inWebView'))).catch(end);
       return { send: (job) => void inject(askScript(job)).catch(end), close: () => void page.close().catch(() => {}) };
     });
   };

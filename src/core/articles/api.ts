@@ -102,6 +102,18 @@ export interface Downloads {
   cancel(): Promise<void>;
 }
 
+export interface ReadLaterSettings {
+  /** The queue is the bookmarks that have this tag. */
+  tag: string;
+  /** How many of its newest are fetched unasked. */
+  offline: number;
+}
+
+export interface ReadLater {
+  settings(): Promise<ReadLaterSettings>;
+  configure(change: Partial<ReadLaterSettings>): Promise<void>;
+}
+
 /** Every change touches the `articles` topic. */
 export interface Articles {
   /** With a `match` from a search, the text has a mark with `MATCH_ID` around it. */
@@ -120,6 +132,7 @@ export interface Articles {
   storage(): Promise<StorageUse>;
   configure(change: Partial<ArticleSettings>): Promise<void>;
   downloads: Downloads;
+  readLater: ReadLater;
   /** Resumes downloads, and from then on prepares new archives and follows what happens to bookmarks. */
   start(): void;
   /** Aborts requests. Once it resolves, nothing more is fetched or written. */

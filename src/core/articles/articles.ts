@@ -12,7 +12,7 @@ import { prepareSome } from './preparing';
 import { readDetails, readStates, readStorageUse } from './queries';
 import { createRunner } from './runner';
 import { searchArticles } from './search';
-import { articleSettings } from './settings';
+import { articleSettings, readLaterSettings } from './settings';
 import { sweep, SWEEP_AFTER_MS } from './sweep';
 
 /** Lets the first cards, and the next page of a pull, go first. */
@@ -41,6 +41,11 @@ export function createArticles(options: ArticlesOptions): Articles {
 
   return {
     downloads,
+    readLater: {
+      settings: () => db.read(readLaterSettings.get),
+      configure: (change) =>
+        makeRoom(async (tx) => readLaterSettings.set(tx, { ...(await readLaterSettings.get(tx)), ...change })),
+    },
     open: (id, match) => openArticle(context, id, match),
     details: (ids) => db.read((reader) => readDetails(reader, ids)),
     states: (ids) => db.read((reader) => readStates(reader, ids)),

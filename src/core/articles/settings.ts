@@ -1,8 +1,10 @@
 import type { Reader } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
-import type { ArticleSettings } from './api';
+import type { ArticleSettings, ReadLaterSettings } from './api';
 
 export const articleSettings = storedValue<ArticleSettings>('articleSettings', { limitBytes: 500e6, wifiOnly: true });
+
+export const readLaterSettings = storedValue<ReadLaterSettings>('readLater', { tag: 'read-later', offline: 100 });
 
 /** With its words in the index and its part-filled pages, a text takes about half as much again. */
 export const SPACE_PER_TEXT_BYTE = 1.5;

@@ -1,14 +1,16 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
-import { isWebLink } from '@/core/links/webAddress';
+import type { ArticleEvent } from './article/messages';
 import { articlePage } from './articlePage';
+import program from './articleScript';
 import { LOCKED_DOWN } from './lockedDown';
-import { articleScript, variablesScript } from './scripts';
+import { commandScript, startScript, variablesScript } from './scripts';
 import type { ArticleViewProps } from './types';
 
-export function ArticleView(props: ArticleViewProps): ReactNode {
+export function ArticleView({ ref, ...props }: ArticleViewProps): ReactNode {
   const view = useRef<WebView<object>>(null);
-  const place = useRef({ position: props.initialPosition, target: props.initialTarget });
+  const place = useRef(props.start);
+  useImperativeHandle(ref, () => ({ send: (command) => view.current?.injectJavaScript(commandScript(command)) }), []);
   // A new source reloads the view, so new colours and sizes go in by script.
   const [shown, setShown] = useState(() => ({ of: props.html, source: { html: articlePage(props) }, crashes: 0 }));
   if (shown.of !== props.html) setShown({ ...shown, of: props.html, source: { html: articlePage(props) } });
@@ -18,11 +20,9 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
   useEffect(() => view.current?.injectJavaScript(applyVariables), [applyVariables]);
 
   function received({ nativeEvent }: WebViewMessageEvent): void {
-    const message = JSON.parse(nativeEvent.data) as { position: number } | { link: string };
-    if ('position' in message) {
-      place.current = { position: message.position, target: '' };
-      props.onPosition(message.position);
-    } else if (isWebLink(message.link)) props.onLink(message.link);
+    const event = JSON.parse(nativeEvent.data) as ArticleEvent;
+    if (event.type === 'position' && event.moved) place.current = { position: event.position, target: '' };
+    props.onEvent(event);
   }
 
   return (
@@ -39,9 +39,7 @@ export function ArticleView(props: ArticleViewProps): ReactNode {
       decelerationRate={0.998}
       dataDetectorTypes={['none']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onLoad={() =>
-        view.current?.injectJavaScript(applyVariables + articleScript(place.current.position, place.current.target))
-      }
+      onLoad={() => view.current?.injectJavaScript(applyVariables + startScript(program, place.current))}
       onMessage={received}
       onRenderProcessGone={restart}
       onContentProcessDidTerminate={restart}

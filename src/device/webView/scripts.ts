@@ -1,3 +1,5 @@
+import type { ArticleCommand, Start } from './article/messages';
+
 // These run inside a web view. They are text because Hermes keeps no source of a function.
 
 /**
@@ -21,31 +23,9 @@ export const variablesScript = (variables: Record<string, string>): string => `
     document.documentElement.style.setProperty(entry[0], entry[1]);
   }); true;`;
 
-/** Holds the reader's place while the layout changes, and posts it and tapped links. */
-export const articleScript = (initialPosition: number, target = ''): string => `(function () {
-  var page = document.documentElement, position = ${initialPosition}, range = -1;
-  var target = document.getElementById(${JSON.stringify(target)});
-  function post(message) { window.ReactNativeWebView.postMessage(JSON.stringify(message)); }
-  function currentRange() { return page.scrollHeight - page.clientHeight; }
-  var layout = new ResizeObserver(function () {
-    range = currentRange();
-    if (target && range > 0) position = Math.min(1, Math.max(0, (target.getBoundingClientRect().top + scrollY - innerHeight / 3) / range));
-    scrollTo(0, position * range);
-  });
-  layout.observe(document.body);
-  addEventListener('scroll', function () {
-    if (range <= 0 || range !== currentRange() || Math.abs(scrollY - position * range) < 2) return;
-    target = null;
-    position = Math.min(1, Math.max(0, scrollY / range));
-    post({ position: position });
-  });
-  addEventListener('resize', function () { range = currentRange(); });
-  addEventListener('click', function (event) {
-    var link = event.target.closest('a[href]');
-    if (!link) return;
-    event.preventDefault();
-    var href = link.getAttribute('href'), place = href[0] === '#' && document.getElementById(href.slice(1));
-    if (place) place.scrollIntoView();
-    else post({ link: href });
-  });
-})(); true;`;
+/** Android can report one load twice. */
+export const startScript = (program: string, start: Start): string =>
+  `if (!window.article) {\n${program}\nopenArticle(${JSON.stringify(start)}); } true;`;
+
+export const commandScript = (command: ArticleCommand): string =>
+  `window.article && article(${JSON.stringify(command)}); true;`;

@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import type { ArticleCommand, ArticleEvent, Start } from './article/messages';
 
 export interface PageHistory {
   /** Null while the page is the one that was asked for, or where that redirected. */
@@ -26,7 +27,12 @@ export interface WebPageProps {
   onReadable(snapshot?: { url: string; html: string }): void;
 }
 
+export interface ArticleViewHandle {
+  send(command: ArticleCommand): void;
+}
+
 export interface ArticleViewProps {
+  ref?: Ref<ArticleViewHandle>;
   label: string;
   /** Sanitised. */
   html: string;
@@ -35,11 +41,7 @@ export interface ArticleViewProps {
   /** CSS custom properties, which change without losing the reader's place. */
   variables: Record<`--${string}`, string>;
   background: string;
-  /** From 0 to 1. Read once. */
-  initialPosition: number;
-  /** The id of an element to start at instead, if the text has it. Read once. */
-  initialTarget: string;
-  /** Not called for the place where the view starts. */
-  onPosition(position: number): void;
-  onLink(url: string): void;
+  /** Read once. */
+  start: Start;
+  onEvent(event: ArticleEvent): void;
 }

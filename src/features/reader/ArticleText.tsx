@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { MATCH_ID, type Article, type Bookmark } from '@/core';
+import { isWebLink, MATCH_ID, type Article, type Bookmark } from '@/core';
 import { ArticleView } from '@/device/webView/ArticleView';
 import { usePreferences } from '@/features/common/preferences';
 import { useWorkspace } from '@/features/account/workspace';
@@ -57,10 +57,11 @@ export function ArticleText({ bookmark, revision, match, onLink }: ArticleTextPr
         css={ARTICLE_CSS}
         variables={articleVariables(colors, textSize)}
         background={colors.surface}
-        initialPosition={article.position}
-        initialTarget={MATCH_ID}
-        onPosition={remember}
-        onLink={onLink}
+        start={{ position: article.position, target: MATCH_ID }}
+        onEvent={(event) => {
+          if (event.type === 'position' && event.moved) remember(event.position);
+          if (event.type === 'link' && isWebLink(event.url)) onLink(event.url);
+        }}
       />
     </>
   );

@@ -150,7 +150,7 @@ it('falls back on the copy when the site does not answer, and remembers size and
   expect(screen.getByTestId('article').props.source).toBe(source);
   expect(new Set(scripts().map((script) => /"--size":"(.+?)"/.exec(script)[1])).size).toBe(2);
 
-  await fire('article', 'onMessage', { data: '{"position":0.5}' });
+  await fire('article', 'onMessage', { data: '{"type":"position","position":0.5,"moved":true}' });
   await press('Back');
   await waitFor(async () => expect((await articles.open(id)).position).toBe(0.5));
 });
@@ -159,7 +159,7 @@ it('follows a link from the article, and the back button returns to it', async (
   await openReader({ html: ARCHIVE });
   await press('Article view');
   await screen.findByTestId('article');
-  await fire('article', 'onMessage', { data: '{"link":"https://mill.example/"}' });
+  await fire('article', 'onMessage', { data: '{"type":"link","url":"https://mill.example/"}' });
   expect((await screen.findByTestId('web-page')).props.source).toEqual({ uri: 'https://mill.example/' });
   if (process.env.EXPO_OS === 'android') await happens(pressBack);
   else await press('Previous page');
