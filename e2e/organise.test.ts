@@ -60,7 +60,49 @@ test('a read-only shared folder says so, and takes no edits or bookmarks', async
   await phone.button('Actions for Club').click();
   await expect
     .poll(() => phone.page.getByRole('menuitem').allInnerTexts())
-    .toEqual([expect.stringContaining('Pin to'), expect.stringContaining('Keep offline')]);
+    .toEqual([
+      expect.stringContaining('Pin to'),
+      expect.stringContaining('Keep offline'),
+      expect.stringContaining('Leave'),
+    ]);
+});
+
+test('deleting in a share says who loses what, leaving one is called so, and both are undone', async () => {
+  const phone = await openPhone({ library: KITCHEN });
+  const owner = phone.nextcloud.addUser('other');
+  const club = owner.addFolder('Club');
+  owner.addFolder('Minutes', club);
+  owner.share(club, phone.nextcloud.web.id, { canWrite: true });
+  const seenBy = (user) => user.folders().filter(({ userId }) => userId === 'other').length;
+  await phone.connect();
+  await phone.stretchTimers();
+  await openFromBrowse(phone);
+  for (const [name, action, warning, left] of [
+    ['Minutes', 'Delete', 'Its owner, other, and everyone else', [1, 1]],
+    ['Club', 'Leave', 'Its owner and everyone else keep it', [2, 0]],
+  ]) {
+    await phone.field('Find a folder, tag or site').fill(name);
+    await act(phone, name, action);
+    await phone.see(warning);
+    await pressInDialog(phone, action);
+    await expect.poll(() => [seenBy(owner), seenBy(phone.nextcloud.web)]).toEqual(left);
+    await phone.button('Undo').click();
+    await expect.poll(() => [seenBy(owner), seenBy(phone.nextcloud.web)]).toEqual([2, 2]);
+  }
+});
+
+test('no Undo is offered for a folder where the server has no trash', async () => {
+  const phone = await openPhone({ library: KITCHEN });
+  phone.nextcloud.switches.trash = false;
+  await phone.connect();
+  await phone.synced();
+  await phone.stretchTimers();
+  await openFromBrowse(phone);
+  await act(phone, 'Garden', 'Delete');
+  await phone.see('this is permanent');
+  await pressInDialog(phone, 'Delete');
+  await phone.see('Folder deleted');
+  expect(await phone.button('Undo').count()).toBe(0);
 });
 
 test('tags are renamed across case variants, merged and deleted', async () => {

@@ -46,6 +46,41 @@ it.each(['Retry', 'Edit'])('a refused change keeps its text, and goes through af
   expect(phone.nextcloud.web.bookmarks()).toMatchObject([{ title, description: BREAD.Description }]);
 });
 
+it('a change that a firewall stops is named at once, and its correction takes its place', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  phone.nextcloud.intercept(faults.proxyPage(403), { when: ({ body }) => body.includes('starter') });
+  await addBookmark(phone, BREAD);
+  await addBookmark(phone, { URL: 'https://example.org/tea', Title: 'Tea' });
+  await phone.see('pending 1');
+  await phone.button('Review').click();
+  await phone.see('A firewall may object to its text');
+  await phone.button('Edit: Bread').click();
+  await phone.field('Description').fill('Feed it twice');
+  await phone.button('Save').click();
+  await phone.see('Nothing is waiting');
+  expect(phone.nextcloud.web.find(BREAD.URL)).toMatchObject({ title: 'Bread', description: 'Feed it twice' });
+});
+
+it('a server that fails on everything is named as the cause, and a waiting edit shows its new value', async () => {
+  const phone = await connectedPhone({ library: EMPTY_LIBRARY });
+  await addBookmark(phone, BREAD);
+  await expect.poll(() => phone.nextcloud.web.bookmarks().length).toBe(1);
+  await phone.synced();
+  phone.nextcloud.intercept(faults.status(500));
+  await phone.button('More actions').click();
+  await phone.page.getByRole('menuitem', { name: 'Edit' }).click();
+  await phone.field('Title').fill('Rye');
+  await phone.button('Save').click();
+  await phone.button('pending 1').click();
+  await phone.see('The server answered with an error');
+  await phone.see('New title: Rye');
+  await phone.page.waitForTimeout(500);
+  await phone.button('Discard: Rye').click();
+  await pressInDialog(phone, 'Discard');
+  await phone.button('Back').click();
+  await phone.see('server error');
+});
+
 it('a conflict shows the text that the local edit replaced', async () => {
   const phone = await connectedPhone({ library: EMPTY_LIBRARY });
   await addBookmark(phone, BREAD);

@@ -62,6 +62,7 @@ test('a large download on mobile data asks first, and the list does not claim to
     server.web.patch(server.web.add({ url: `https://example.org/${index}`, title: 'Long' }).id, { html });
   await happens(() => workspace.sync.syncNow());
 
+  await status('needs an answer');
   await fireEvent.press(await screen.findByRole('button', { name: 'Wait for Wi-Fi' }));
   expect(announce).toHaveBeenCalledWith('Keep downloading on mobile data?', { queue: true });
   await waitFor(() => expect(screen.queryByText('Keep downloading on mobile data?')).toBeNull());

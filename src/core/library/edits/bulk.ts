@@ -35,13 +35,6 @@ export async function neverSent({ tx }: Editing, ids: readonly BookmarkId[]): Pr
   return [...unsent];
 }
 
-/** Those of them that are in a share, or would have to cross into the share of `owner`. */
-async function freeOfShares(editing: Editing, ids: readonly BookmarkId[], owner = ''): Promise<string> {
-  const sql = `${SELECTED} WHERE b.owner <> '' OR b.owner <> ?2`;
-  const bound = await readList<BookmarkId>(editing.tx, 'b.id', sql, [JSON.stringify(ids), owner]);
-  return JSON.stringify(await neverSent(editing, bound));
-}
-
 async function countSkipped({ tx }: Editing, ids: string, free = '[]', owner: string | null = null): Promise<number> {
   const [row] = await tx.all<{ count: number }>(
     `SELECT count(*) AS count FROM ${SELECTED} WHERE (b.read_only OR b.owner <> ?2) AND NOT ${isAmong('?3')}`,
@@ -81,7 +74,8 @@ export async function move(editing: Editing, ids: BookmarkId[], folderId: Folder
     `(SELECT json_group_array(value) FROM json_each(${list}) WHERE value NOT IN (SELECT value FROM json_each(${unwanted})))`;
   const select = `SELECT b.id, ${except('?2', 'b.folders')} AS gains, ${except('b.folders', '?2')} AS loses
     FROM ${SELECTED} WHERE NOT b.read_only AND b.owner = ?3 OR ${isAmong('?4')} LIMIT -1 OFFSET 0`;
-  const free = await freeOfShares(editing, ids, owner);
+  const crossing = await readList<BookmarkId>(editing.tx, 'b.id', `${SELECTED} WHERE b.owner <> ?2`, [idList, owner]);
+  const free = JSON.stringify(await neverSent(editing, crossing));
   const skipped = await countSkipped(editing, idList, free, owner);
   const params = [idList, JSON.stringify(folderIds), owner, free];
   return { skipped, changed: await queueForEach(editing, listChanges('Folders', select), params) };
@@ -89,12 +83,12 @@ export async function move(editing: Editing, ids: BookmarkId[], folderId: Folder
 
 /** `merged` bookmarks live on in a duplicate, and so are spared if they have gained anything by the time this is sent. */
 export async function remove(editing: Editing, ids: BookmarkId[], merged = false): Promise<Change> {
-  const [idList, free] = [JSON.stringify(ids), await freeOfShares(editing, ids)];
-  const skipped = await countSkipped(editing, idList, free);
+  const idList = JSON.stringify(ids);
+  const skipped = await countSkipped(editing, idList);
   const select = `SELECT b.id, json_object('kind', 'deleteBookmark'${merged ? `, 'mergedAs', ${CONTENT}` : ''}),
       json_object('kind', 'restoreBookmark', 'content', ${CONTENT})
-    FROM ${SELECTED} WHERE NOT b.read_only OR ${isAmong('?2')}`;
-  return { skipped, changed: await queueForEach(editing, select, [idList, free]) };
+    FROM ${SELECTED} WHERE NOT b.read_only`;
+  return { skipped, changed: await queueForEach(editing, select, [idList]) };
 }
 
 const IN_TRASH = `FROM trash WHERE id ${IN_LIST}`;

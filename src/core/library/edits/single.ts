@@ -65,16 +65,15 @@ export async function updateBookmark(
     'SELECT owner, read_only AS readOnly FROM bookmarks WHERE id = ?',
     [id],
   );
-  // A link that a share has refused can still be filed elsewhere.
-  const isBound = async (): Promise<boolean> => (await neverSent(editing, [id])).length === 0;
-  if (current?.readOnly && (await isBound())) throw new EditRefused('readOnly');
+  if (current?.readOnly) throw new EditRefused('readOnly');
   if (op.addTags) {
     const known = await spelledAsKnown(tx, op.addTags);
     op.addTags = op.addTags.map((tag, at) => (hasTag(opened.tags, tag) ? tag : known[at]!));
   }
   if (op.addFolders) {
     const { folderIds, owner } = await destination(tx, op.addFolders);
-    if (current && owner !== current.owner && (await isBound())) throw new EditRefused('crossesShare');
+    if (current && owner !== current.owner && (await neverSent(editing, [id])).length === 0)
+      throw new EditRefused('crossesShare');
     op.addFolders = folderIds;
   }
   if (op.url) await requireFreeUrl(tx, id, op.url, current?.owner ?? '');

@@ -53,7 +53,10 @@ export async function projectBookmarks(db: Reader, ids: readonly BookmarkId[]): 
     } else {
       const bound = ops.length > 0 ? ops.flatMap(({ op }) => foldersEntered(op)) : null;
       const placed = withoutLeft(placeBookmark(folders, content.folderIds, bound), content, ops);
-      if (placed.length > 0) projected.alive.push(visibleRow(facts, { ...content, folderIds: placed }, folders));
+      if (placed.length === 0) continue;
+      const row = visibleRow(facts, { ...content, folderIds: placed }, folders);
+      // A new link that a share has refused is still the user's to correct.
+      projected.alive.push(base ? row : { ...row, read_only: 0 });
     }
   }
   return projected;

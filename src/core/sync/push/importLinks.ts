@@ -8,6 +8,7 @@ import { claimOps, removeOps, unchangedOps, type CreateBookmark, type QueuedOp }
 import { chunks } from '@/core/support/chunks';
 import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
+import { endTask } from '../endTask';
 import type { PushContext } from './attempt';
 import { sameContent, sendableDate, sendableTags, sendableText } from './merge';
 import { placesFor, type Place } from './places';
@@ -26,6 +27,7 @@ export interface LinkFile {
 const LINKS_PER_FILE = [250, 25];
 /** Listing the trash can take many megabytes, so fewer links than this are each looked up instead. */
 const MIN_LINKS_FOR_FILES = 20;
+const LINKS_PER_TASK = 500;
 const ROWS_PER_TRANSACTION = 100;
 const DAY_SECONDS = 86_400;
 
@@ -58,7 +60,8 @@ export async function planImport(
   catchUp: () => Promise<boolean>,
 ): Promise<{ files: LinkFile[]; oneByOne: QueuedOp[]; arrived: number }> {
   const { db, server, userId } = context;
-  const links = ops.filter(suitsFile);
+  const links: Link[] = [];
+  for (const part of chunks(ops, LINKS_PER_TASK)) await endTask(db).then(() => links.push(...part.filter(suitsFile)));
   if (links.length < MIN_LINKS_FOR_FILES) return { files: [], oneByOne: ops, arrived: 0 };
   const suited = new Set<QueuedOp>(links);
   const plan = { files: [] as LinkFile[], oneByOne: ops.filter((queued) => !suited.has(queued)), arrived: 0 };
@@ -73,7 +76,8 @@ export async function planImport(
   const arrived: Link[] = [];
   const placed = new Map<string, Place[]>();
   const filling = new Map<string, LinkFile>();
-  for (const link of links) {
+  for (const [index, link] of links.entries()) {
+    if (index % LINKS_PER_TASK === 0) await endTask(db);
     const { op, target, attempts } = link;
     const row = rowOf.get(target);
     if (row?.state === 'alive' && sameContent(row, applyCreate({ state: 'alive', content: row }, op))) {

@@ -170,8 +170,7 @@ export function createScheduler({ catchUp, onSent, ...parts }: Parts): Scheduler
     for (changed = false; ;) {
       const woken = new Promise<void>((resolve) => (wake = resolve));
       const wasIdle = running.size === 0;
-      const started = errors.length === 0 && (await startNext().catch((error: unknown) => errors.push(error) < 0));
-      if (started) continue;
+      if (errors.length === 0 && (await startNext().catch((error: unknown) => void errors.push(error)))) continue;
       if (!wasIdle) await woken;
       else if (errors.length > 0 || !changed) break;
       // What was sent or changed may have freed ops that were passed over.
