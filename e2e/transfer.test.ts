@@ -55,6 +55,9 @@ test.each(['light', 'dark'])('import offline, export, and find it all on the ser
   await phone.setOffline(false);
   const { web } = phone.nextcloud;
   await expect.poll(() => web.bookmarks().length).toBe(2);
+  await phone.button('Back').click();
+  await phone.button('Back').click();
+  await phone.synced();
   expect(web.find('https://example.org/tea').tags).toEqual(['read-later']);
   expect(web.find('https://example.org/rye')).toMatchObject({
     title: 'Rye & caraway',
