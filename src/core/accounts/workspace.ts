@@ -1,5 +1,8 @@
 import { createArticles } from '@/core/articles/articles';
-import { createIcons } from '@/core/images/icons';
+import { evict } from '@/core/articles/copies';
+import { createRunner } from '@/core/articles/runner';
+import { articleSettings } from '@/core/articles/settings';
+import { createImages } from '@/core/images/images';
 import { createLibrary } from '@/core/library/library';
 import { fetchTitle } from '@/core/pages/fetchTitle';
 import type { Log } from '@/core/log';
@@ -27,7 +30,20 @@ export function createWorkspace(
 ): RunningWorkspace {
   const { http, clock, network } = ports;
   const library = createLibrary(db, clock);
-  const articles = createArticles({ db, library, http, clock, network, startSandbox: ports.startSandbox });
+  const lifetime = new AbortController();
+  // A sandbox of their own, so that pictures neither wait for a long page nor take it down with them.
+  const run = createRunner(ports, lifetime.signal);
+  const images = createImages({
+    db,
+    server,
+    http,
+    clock,
+    network,
+    shrink: (job) => run('shrink', job),
+    storage: { evict, wifiOnly: async (reader) => (await articleSettings.get(reader)).wifiOnly },
+    signal: lifetime.signal,
+  });
+  const articles = createArticles({ db, library, images, http, clock, network, startSandbox: ports.startSandbox });
   const sync = createSync({ db, server, clock, network, log, userId: account.userId });
   let started = false;
   return {
@@ -37,7 +53,7 @@ export function createWorkspace(
       library,
       sync,
       articles,
-      icons: createIcons({ db, server, clock }),
+      images,
       fetchTitle: (url, signal) => fetchTitle(ports, url, signal),
     },
     start() {
@@ -46,6 +62,9 @@ export function createWorkspace(
       sync.start();
       articles.start();
     },
-    stop: async () => void (await Promise.all([sync.stop(), articles.stop()])),
+    async stop() {
+      lifetime.abort();
+      await Promise.all([sync.stop(), articles.stop()]);
+    },
   };
 }

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/core/ports';
 import type { Transaction } from '@/core/db/database';
+import { clearImages } from '@/core/images/store';
 import { writePosition } from '@/core/reading';
 import type { Articles } from './api';
 import { capturePage } from './capture';
@@ -65,6 +66,7 @@ export function createArticles(options: ArticlesOptions): Articles {
       if (which === 'all') await downloads.cancel();
       await makeRoom(async (tx) => {
         await tx.run('DELETE FROM articles WHERE ? OR NOT kept', [Number(which === 'all')]);
+        await clearImages(tx);
         // Deleting only marks a copy's words; this takes them out.
         await tx.run("INSERT INTO article_words (article_words) VALUES ('optimize')");
       });

@@ -15,7 +15,7 @@ interface Request {
 
 /** Copies a bookmark's page: the text at once, then its pictures. Resolves to null when that worked. */
 export async function capturePage(context: Context, id: BookmarkId, request: Request): Promise<CopyProblem | null> {
-  const { db, library, signal } = context;
+  const { db, library, images, signal } = context;
   const bookmark = await library.bookmarks.get(id);
   if (!bookmark) return 'notAPage';
   const link = [id, bookmark.url];
@@ -28,7 +28,12 @@ export async function capturePage(context: Context, id: BookmarkId, request: Req
   if (signal.aborted) return 'unreachable';
   const stored = typeof article === 'string' ? article : await storeText(context, bookmark, article, request);
   if (stored === 'tooSlow') await db.write((tx) => tx.run('INSERT OR REPLACE INTO slow_pages VALUES (?, ?)', link));
-  return typeof stored === 'string' ? stored : storePictures(context, id, stored);
+  if (typeof stored === 'string' || typeof article === 'string') return stored as CopyProblem;
+  const [problem] = await Promise.all([
+    storePictures(context, id, stored),
+    images?.fromPage(bookmark.url, article).then((found) => images.keep(id, found)),
+  ]);
+  return problem;
 }
 
 async function storeText(

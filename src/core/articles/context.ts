@@ -1,3 +1,4 @@
+import type { Images } from '@/core/images';
 import type { Library } from '@/core/library/api';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
@@ -6,6 +7,8 @@ import type { RunJob } from './runner';
 export interface ArticlesOptions extends Pick<Ports, 'http' | 'clock' | 'network' | 'startSandbox'> {
   db: Database;
   library: Library;
+  /** Is told of each copied page's own picture and icon. */
+  images?: Pick<Images, 'fromPage' | 'keep'>;
 }
 
 export interface Context extends ArticlesOptions {

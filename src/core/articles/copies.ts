@@ -1,9 +1,10 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
+import { trimImages } from '@/core/images/store';
 import type { Draft, Extracted, Prepared } from './jobs';
 import { isSamePage } from './links';
-import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
+import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 
 export type Heading = Pick<Extracted, 'title' | 'byline' | 'language'>;
 
@@ -109,8 +110,12 @@ export async function markUsed(tx: Transaction, id: BookmarkId, now: number): Pr
   await tx.run('UPDATE articles SET used = ? WHERE bookmark_id = ?', [now, id]);
 }
 
+const SHARE_FOR_IMAGES = 0.1;
+
 /** Removes the copies that nobody asked for, least recently used first, until the limit holds. */
 export async function evict(tx: Transaction): Promise<void> {
+  const { limitBytes } = await articleSettings.get(tx);
+  await trimImages(tx, Math.min(limitBytes * SHARE_FOR_IMAGES, await roomLeft(tx, 'kept')));
   const excess = -(await roomLeft(tx, 'all'));
   if (excess <= 0) return;
   await tx.run(

@@ -1,3 +1,4 @@
+import type { Shape } from '@/core/images/context';
 import type { CopyProblem, PageSnapshot } from './api';
 
 // What the app asks of the program in `src/sandbox`, and what it answers. All of it crosses as JSON.
@@ -55,6 +56,8 @@ export interface Jobs {
   }): Prepared & { wins: boolean };
   /** Marks the first place where sanitised HTML has a folded word or phrase. */
   markMatch(job: { html: string; match: string }): string;
+  /** Cuts and scales a picture to a shape. Null for one that cannot be drawn, or is huge or tiny. */
+  shrink(job: Shape & { dataUri: string }): string | null;
 }
 
 export type Job = { [Name in keyof Jobs]: { name: Name; input: Parameters<Jobs[Name]>[0] } }[keyof Jobs];

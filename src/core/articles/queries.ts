@@ -1,5 +1,6 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
+import { imageBytes } from '@/core/images/store';
 import { readPositions } from '@/core/reading';
 import type { CopyDetails, CopyState, StorageUse } from './api';
 import { currentCopies } from './copies';
@@ -29,5 +30,6 @@ export async function readStorageUse(db: Reader): Promise<StorageUse> {
   const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
     'SELECT total(bytes) AS bytes, count(*) AS copies, total(kept) AS kept FROM articles',
   );
-  return { bytes: 0, copies: 0, kept: 0, ...totals, ...(await articleSettings.get(db)) };
+  const bytes = (totals?.bytes ?? 0) + (await imageBytes(db));
+  return { copies: 0, kept: 0, ...totals, bytes, ...(await articleSettings.get(db)) };
 }

@@ -1,1 +1,1 @@
-export type { Icons } from './icons';
+export type { Images, PageImages, Wanted } from './api';

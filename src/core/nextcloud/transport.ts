@@ -16,6 +16,8 @@ export interface Credentials {
 /** Refusals of one request that come as a page or with no body. Any other such reply is a proxy's. */
 const REFUSALS_WITHOUT_JSON = new Set([405, 413, 414, 500]);
 
+const NEEDS_OCS_HEADER = /^\/ocs\/|^\/index\.php\/apps\/bookmarks\/settings\//;
+
 /** A password that got a 401 is never sent again: a dozen tries make Nextcloud throttle the user's whole address. */
 export function createServer(
   http: Http,
@@ -39,7 +41,7 @@ export function createServer(
         Accept: accept,
         Authorization: basicAuthorization(loginName, appPassword),
         ...(content && { 'Content-Type': content.contentType }),
-        ...(path.startsWith('/ocs/') && { 'OCS-APIRequest': 'true' }),
+        ...(NEEDS_OCS_HEADER.test(path) && { 'OCS-APIRequest': 'true' }),
       },
       body: content?.body,
       timeoutMs,

@@ -7,5 +7,5 @@ export const startNodeSandbox: Ports['startSandbox'] = async () => {
     import('@/sandbox/parseWithoutDom'),
   ]);
   const asJson = (value: unknown) => JSON.parse(JSON.stringify(value));
-  return { ask: async (job) => asJson(answer(asJson(job), parseWithoutDom)), end() {} };
+  return { ask: async (job) => asJson(await answer(asJson(job), parseWithoutDom)), end() {} };
 };

@@ -1,5 +1,6 @@
 import { FORMAT_1 } from './format1';
 import { HELD_NOTICES } from './heldNotices';
+import { IMAGES } from './images';
 import { READING } from './reading';
 import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   SERVER_FACTS,
   SEARCH_INDEXES,
   PREPARED_COPIES,
+  IMAGES,
 ];

@@ -14,6 +14,18 @@ onEachServer((scene) => {
     expect(setting['privacy.enableScraping']).toMatch(/^(true|false)$/);
   });
 
+  test('a bookmark’s picture and icon are an image or a plain 404, which is never held against us', async () => {
+    const { id } = await scene.other.add({ url: link('a') });
+    for (const route of ['image', 'favicon']) {
+      const { status, headers } = await scene.other.send(
+        'GET',
+        `index.php/apps/bookmarks/public/rest/v2/bookmark/${id}/${route}`,
+      );
+      expect(`${status} ${headers.get('content-type')}`).toMatch(/^(200 image\/|404 )/);
+      expect(headers.has('x-nextcloud-bruteforce-throttled')).toBe(false);
+    }
+  });
+
   test('a public link is made once, shows notes to anyone, and ends', async ({ skip }) => {
     const { other } = scene;
     const { capabilities } = (await read('ocs/v2.php/cloud/capabilities')).ocs.data;
