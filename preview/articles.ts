@@ -37,6 +37,7 @@ export function articlePage(name: string): string {
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width" />
     <title>${/<h1>(.*)<\/h1>/.exec(content)?.[1]}</title>
+    <meta property="og:image" content="/pages/${name}.png" />
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/pages/site.css" />
   </head>

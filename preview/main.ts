@@ -24,7 +24,7 @@ export async function main(prepare?: () => Promise<void>): Promise<void> {
   try {
     await prepare?.();
     const library = bookmarks === undefined ? undefined : generateLibrary(bookmarks, LIBRARY_SEED);
-    const { origin } = await startPreview({ port, server, library, partner: true, keepsLog: false });
+    const { origin } = await startPreview({ port, server, library, partner: true, icons: true, keepsLog: false });
     console.log(origin);
     console.error(`Open that address and press Connect to use ${server ?? 'the stand-in Nextcloud'}. Ctrl+C stops.`);
   } catch (error) {

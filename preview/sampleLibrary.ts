@@ -1,6 +1,8 @@
 import { basename } from 'node:path';
 import { foldersAt, type Library } from '../stand-in';
 import { readArticle } from './articles';
+import { paint } from './pictures/paint';
+import { SCENES } from './pictures/scenes';
 import sample from './sample.json';
 
 const NEWEST = Date.UTC(2026, 0, 5, 9) / 1000;
@@ -20,4 +22,9 @@ export function sampleLibrary(origin: string): Library {
     html: archived ? readArticle(basename(url)).content : undefined,
   }));
   return { folders: foldersAt(sample.folders), bookmarks: bookmarks.reverse() };
+}
+
+export function samplePicture(url: string): Buffer | undefined {
+  const scene = sample.bookmarks.find((link) => new URL(link.url, url).href === url)?.picture;
+  return scene ? paint(SCENES[scene as keyof typeof SCENES]) : undefined;
 }

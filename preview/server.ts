@@ -12,7 +12,7 @@ import { PAGES, sendBody, sendFile, sendText, WEB_BUILD } from './files';
 import { forward } from './forward';
 import { addPartner } from './partner';
 import { Passwords } from './passwords';
-import { sampleLibrary } from './sampleLibrary';
+import { sampleLibrary, samplePicture } from './sampleLibrary';
 
 const NEXTCLOUD = '/nextcloud';
 const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/;
@@ -31,7 +31,11 @@ export interface Preview extends Listening {
 
 /** Serves the web build, the sample articles and a Nextcloud from one origin. Without a `library`, it has the sample one. */
 export async function startPreview({ port = 0, server, partner, ...options }: PreviewOptions = {}): Promise<Preview> {
-  const nextcloud = createNextcloud({ ...options, basePath: NEXTCLOUD });
+  const nextcloud = createNextcloud({
+    pictures: options.library ? null : samplePicture,
+    ...options,
+    basePath: NEXTCLOUD,
+  });
   const cores = new Cores();
   const passwords = new Passwords();
   const listening = await listenOnLoopback(port, async (request, response) => {
@@ -48,6 +52,8 @@ export async function startPreview({ port = 0, server, partner, ...options }: Pr
     if (pathname.startsWith('/pages/')) {
       const name = pathname.slice('/pages/'.length);
       if (isArticle(name)) return sendBody(response, `${name}.html`, Buffer.from(articlePage(name)));
+      const picture = name.endsWith('.png') && samplePicture(`http://preview/pages/${name.slice(0, -4)}`);
+      if (picture) return sendBody(response, name, picture);
       return sendFile(response, PAGES, name);
     }
     return sendFile(response, WEB_BUILD, pathname === '/' || pathname === '/share' ? 'index.html' : pathname);

@@ -13,6 +13,7 @@ export {
 } from './http';
 export { foldersAt, type Library, type LibraryBookmark, type LibraryFolder } from './library';
 export { createNextcloud, DEMO, type Nextcloud, type NextcloudOptions } from './nextcloud';
+export { encodePng } from './png';
 export type { Call, Reply, Request } from './protocol';
 export { RELEASES, type Release } from './releases';
 export { TICKET } from './routes/route';

@@ -10,13 +10,15 @@ function chunk(type: string, data: Buffer) {
   return Buffer.concat([uint32(data.length), typed, uint32(crc32(typed))]);
 }
 
-export function encodePng(size: number, rgbAt: (x: number, y: number) => number[]): Buffer {
-  const steps = [...Array(size).keys()];
-  const lines = steps.flatMap((y) => [0, ...steps.flatMap((x) => rgbAt(x, y))]);
+export function encodePng(width: number, height: number, rgbAt: (x: number, y: number) => number[]): Buffer {
+  // Each line begins with its filter, which is none.
+  const lineBytes = 1 + 3 * width;
+  const lines = Buffer.alloc(height * lineBytes);
+  for (let y = 0; y < height; y++) for (let x = 0; x < width; x++) lines.set(rgbAt(x, y), y * lineBytes + 1 + 3 * x);
   return Buffer.concat([
     SIGNATURE,
-    chunk('IHDR', Buffer.concat([uint32(size), uint32(size), EIGHT_BIT_RGB])),
-    chunk('IDAT', deflateSync(Buffer.from(lines))),
+    chunk('IHDR', Buffer.concat([uint32(width), uint32(height), EIGHT_BIT_RGB])),
+    chunk('IDAT', deflateSync(lines)),
     chunk('IEND', Buffer.alloc(0)),
   ]);
 }

@@ -13,6 +13,8 @@ export interface Switches {
   scraping: boolean;
   /** Scraping is on, and the server has already fetched the sites' icons and pictures. */
   icons: boolean;
+  /** Gives each page's picture as a PNG file, in place of the generated ones. */
+  pictures: ((url: string) => Buffer | undefined) | null;
   /** The admin's switches, which the capabilities report. Only `publicLinks` is enforced. */
   sharing: boolean;
   groupSharing: boolean;
@@ -44,6 +46,7 @@ export const DEFAULT_SWITCHES: Switches = {
   throttling: true,
   scraping: false,
   icons: false,
+  pictures: null,
   sharing: true,
   groupSharing: true,
   resharing: true,

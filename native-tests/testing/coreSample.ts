@@ -1,7 +1,7 @@
 import * as core from '@/core';
 import { applyOps } from '@/core/library/applyOps';
 import { fold } from '@/core/text/fold';
-import { fetchTitle } from '@/core/pages/fetchTitle';
+import { fetchPreview } from '@/core/pages/fetchPreview';
 import { listBookmarks } from '@/core/nextcloud/reads';
 import { checkRows } from '@/core/nextcloud/replies';
 import { createServer } from '@/core/nextcloud/transport';
@@ -44,7 +44,7 @@ export const run = async () => ({
     { kind: 'updateBookmark', title: { from: 'Old', to: 'New' }, addTags: ['neu'], removeTags: ['WEB'] },
     { kind: 'renameTag', from: 'brot', to: 'bread' },
   ]),
-  title: await fetchTitle(
+  title: await fetchPreview(
     {
       http: answering(Uint8Array.from([...SHIFT_JIS_TITLE, ...new TextEncoder().encode(' &amp; x</title>')]), {
         'content-type': 'text/html; charset=Shift_JIS',
@@ -52,7 +52,7 @@ export const run = async () => ({
       clock: { now: () => 0, after: () => () => undefined },
     },
     'https://example.org/',
-  ),
+  ).then((preview) => preview?.title),
   imported: await Promise.all(
     IMPORTS.map((text) => core.readImportFile(new TextEncoder().encode(text), async () => undefined)),
   ),

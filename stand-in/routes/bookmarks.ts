@@ -6,7 +6,8 @@ import type { Bookmark } from '../data/store';
 import { normaliseUrl, shorten } from '../data/values';
 import { bookmarkItem } from '../data/wire';
 import { iconFor, pictureFor } from '../icons';
-import { page, withHeaders, type Reply } from '../protocol';
+import { page, reply, withHeaders, type Reply } from '../protocol';
+import type { Switches } from '../switches';
 import { idAt, refuse, success, type Context, type Route } from './route';
 
 /** The real page's size, which is what asking for a missing image costs. */
@@ -39,7 +40,7 @@ function written({ store, user }: Context, bookmark: Bookmark | null, { title, d
   return item;
 }
 
-function imageRoute(name: string, draw: (url: string) => Reply | undefined): Route {
+function imageRoute(name: string, draw: (url: string, switches: Switches) => Buffer | undefined): Route {
   return {
     name,
     run(context: Context): Reply {
@@ -47,8 +48,8 @@ function imageRoute(name: string, draw: (url: string) => Reply | undefined): Rou
       const none = page(404, 'Page not found', NO_IMAGE_FILLER);
       if (!mayUseBookmark(store, user, idAt(context), 'read')) return context.suspicious(none);
       const bookmark = store.bookmarks.get(idAt(context));
-      const image = bookmark && store.switches.icons && draw(bookmark.url);
-      return image ? withHeaders(image, { 'cache-control': A_WEEK }) : none;
+      const body = bookmark && store.switches.icons && draw(bookmark.url, store.switches);
+      return body ? withHeaders({ ...reply(200, 'image/png', ''), body }, { 'cache-control': A_WEEK }) : none;
     },
   };
 }
@@ -115,5 +116,5 @@ export const bookmarkRoutes: Route[] = [
     },
   },
   imageRoute('GET bookmark/{id}/favicon', iconFor),
-  imageRoute('GET bookmark/{id}/image', pictureFor),
+  imageRoute('GET bookmark/{id}/image', (url, { pictures }) => (pictures ?? pictureFor)(url)),
 ];

@@ -1,5 +1,6 @@
 import type { Articles } from '@/core/articles/api';
-import type { Icons } from '@/core/images';
+import type { PagePreview } from '@/core/pages/fetchPreview';
+import type { Images } from '@/core/images';
 import type { Library } from '@/core/library/api';
 import type { Fault } from '@/core/log';
 import type { OutageKind } from '@/core/nextcloud/server';
@@ -26,9 +27,9 @@ export interface Workspace {
   library: Library;
   sync: Sync;
   articles: Articles;
-  icons: Icons;
-  /** The title of a page that is being saved, or null. */
-  fetchTitle(url: string, signal?: AbortSignal): Promise<string | null>;
+  images: Images;
+  /** What a page that is being saved says about itself, or null. */
+  fetchPreview(url: string, signal?: AbortSignal): Promise<PagePreview | null>;
 }
 
 export type BlockedReason = 'secretsUnreadable' | 'keyLost' | 'newerFormat' | Fault;

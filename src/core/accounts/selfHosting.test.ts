@@ -98,7 +98,7 @@ describe("an access proxy's headers", () => {
     expect(server.heard.filter(({ headers }) => headers['x-access-token'])).toEqual([]);
 
     await app.connect(server, { headers: TOKEN });
-    expect(await app.workspace.fetchTitle(page.url)).toBe('Bread');
+    expect(await app.workspace.fetchPreview(page.url)).toMatchObject({ title: 'Bread' });
     expect(Object.keys(page.heard[0].headers).join()).not.toMatch(/x-access-token|authorization/);
   });
 });

@@ -4,7 +4,7 @@ import { createRunner } from '@/core/articles/runner';
 import { articleSettings } from '@/core/articles/settings';
 import { createImages } from '@/core/images/images';
 import { createLibrary } from '@/core/library/library';
-import { fetchTitle } from '@/core/pages/fetchTitle';
+import { fetchPreview } from '@/core/pages/fetchPreview';
 import type { Log } from '@/core/log';
 import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
@@ -54,7 +54,7 @@ export function createWorkspace(
       sync,
       articles,
       images,
-      fetchTitle: (url, signal) => fetchTitle(ports, url, signal),
+      fetchPreview: (url, signal) => fetchPreview(ports, url, signal),
     },
     start() {
       if (started) return;

@@ -13,7 +13,7 @@ export interface Shape {
 }
 
 export const SHAPES: Record<ImageKind, Shape> = {
-  picture: { width: 240, height: 192, leastSide: 64, type: 'image/jpeg' },
+  picture: { width: 240, height: 180, leastSide: 64, type: 'image/jpeg' },
   icon: { width: 64, height: 64, leastSide: 8, type: 'image/png' },
 };
 

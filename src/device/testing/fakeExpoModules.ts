@@ -155,7 +155,10 @@ export const fakeExpoModules = (process) => ({
       disableAppSwitcherProtection: inProcess(process, () => void (device.blursWhenInactive = false)),
     }),
   },
-  ExpoClipboard: { setStringAsync: inProcess(process, (text) => Boolean((device.clipboard = text))) },
+  ExpoClipboard: {
+    getStringAsync: inProcess(process, () => device.clipboard),
+    setStringAsync: inProcess(process, (text) => Boolean((device.clipboard = text))),
+  },
   ExpoCrypto: { getRandomValues: randomFillSync },
   ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
   ExpoLocalization: emitter({ getLocales: () => device.languages.map((languageTag) => ({ languageTag })) }),

@@ -12,6 +12,7 @@ import { StoredBanner } from './StoredBanner';
 import { UrlField } from './UrlField';
 import { useBookmarkForm, type DraftControl, type FormOptions } from './useBookmarkForm';
 import { useRaiseAboveKeyboard } from './useRaiseAboveKeyboard';
+import { WithPicture } from './WithPicture';
 
 export function BookmarkForm({
   otherLinks,
@@ -59,13 +60,15 @@ export function BookmarkForm({
           detail={reason === 'carriedOver' ? t`What you entered has been added below.` : undefined}
         />
       )}
-      <UrlField control={control} stored={stored} onEntered={form.pageTitle.lookUp} onEditKnown={form.editKnown} />
-      <DraftText
-        control={control}
-        name="title"
-        label={t`Title`}
-        placeholder={form.pageTitle.fetching ? t`Reading the page…` : undefined}
-      />
+      <UrlField control={control} stored={stored} onEntered={form.page.lookUp} onEditKnown={form.editKnown} />
+      <WithPicture control={control} stored={stored} fetched={form.page.picture}>
+        <DraftText
+          control={control}
+          name="title"
+          label={t`Title`}
+          placeholder={form.page.fetching ? t`Reading the page…` : undefined}
+        />
+      </WithPicture>
       {otherLinks.length > 0 && (
         <OtherLinks control={control} links={otherLinks} ticked={alsoSave} onChange={setAlsoSave} />
       )}

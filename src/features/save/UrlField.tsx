@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { draftLink, removeTracking } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
-import { Banner, TextField } from '@/ui';
+import { pastedText } from '@/device/otherApps/clipboard';
+import { Banner, Button, showToast, TextField } from '@/ui';
 import { findStored, type Stored } from './opening';
 import { StoredBanner } from './StoredBanner';
 import type { DraftControl } from './useBookmarkForm';
@@ -35,6 +36,13 @@ export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldPr
     },
   );
 
+  async function paste(): Promise<void> {
+    const text = (await pastedText()).trim();
+    if (!text) return showToast(t`Nothing to paste`);
+    field.onChange(text);
+    onEntered();
+  }
+
   return (
     <>
       <TextField
@@ -49,6 +57,7 @@ export function UrlField({ control, stored, onEntered, onEditKnown }: UrlFieldPr
         error={fieldState.error?.message}
         placeholder="https://"
         icon="link-variant"
+        trailing={field.value === '' && <Button mode="text" label={t`Paste`} onPress={() => void paste()} />}
         inputMode="url"
         autoFocus={!stored && field.value === ''}
         autoCapitalize="none"

@@ -21,11 +21,11 @@ import { showToast } from '@/ui';
 import type { Brought } from './accountMove';
 import { draftResolver } from './draftResolver';
 import { carryOver, findStored, type Opening, type Stored } from './opening';
-import { saveOtherLinks, supplyTitleLater } from './saveLinks';
+import { saveOtherLinks } from './saveLinks';
 import type { Entered } from './unfinished';
 import { useKeptForm } from './useKeptForm';
 import { useLeaving } from './useLeaving';
-import { usePageTitle, type PageTitle } from './usePageTitle';
+import { usePagePreview, type PagePreview } from './usePagePreview';
 
 export type DraftControl = Control<Draft, unknown, BookmarkContent>;
 
@@ -44,7 +44,7 @@ export interface FormOptions {
 export interface BookmarkFormState {
   control: DraftControl;
   failure: string | null;
-  pageTitle: PageTitle;
+  page: PagePreview;
   editKnown(bookmark: Stored): void;
   moveTo(accountId: AccountId): Promise<void>;
   save(): void;
@@ -65,7 +65,7 @@ export function useBookmarkForm(
   const changed = isDirty || !!resumed || opening.reason === 'carriedOver' || alsoSave.length > 0;
   const leave = useLeaving(changed, useKeptForm(form, changed, { id: formId, accountId, opening, shared, alsoSave }));
   const [failure, setFailure] = useState<string | null>(null);
-  const pageTitle = usePageTitle(form, opening);
+  const page = usePagePreview(form, opening);
   const saving = useRef(false);
 
   const entered = (field: keyof Draft): boolean => form.getFieldState(field).isDirty;
@@ -85,8 +85,10 @@ export function useBookmarkForm(
     if (!changed || (await confirmDiscard())) onMove(to);
   }
 
-  const update = (opened: Stored, content: BookmarkContent): Promise<void> =>
-    opened.inTrash ? edit.updateTrashed(opened, content) : edit.update(opened.id, opened, content);
+  async function update(opened: Stored, content: BookmarkContent): Promise<void> {
+    await (opened.inTrash ? edit.updateTrashed(opened, content) : edit.update(opened.id, opened, content));
+    page.handOver(opened.id);
+  }
 
   /** Resolves to false when the user has to look at the form again. */
   async function write(content: BookmarkContent): Promise<boolean> {
@@ -103,7 +105,7 @@ export function useBookmarkForm(
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     useLastSaved.setState({ id, accountId });
     setPreferencesOf(accountId, { lastFolderId: content.folderIds[0] });
-    if (!entered('title') || !content.title) void supplyTitleLater(workspace, id, pageTitle.handOver(), content.title);
+    page.handOver(id, entered('title') && content.title ? undefined : content.title);
     return true;
   }
 
@@ -130,10 +132,10 @@ export function useBookmarkForm(
 
   function save(): void {
     setFailure(null);
-    pageTitle.lookUp();
+    page.lookUp();
     form.setValue('tags', enterTags(form.getValues('tags')), { shouldDirty: true });
     void form.handleSubmit(submit)();
   }
 
-  return { control: form.control, failure, pageTitle, editKnown, moveTo, save, leave };
+  return { control: form.control, failure, page, editKnown, moveTo, save, leave };
 }

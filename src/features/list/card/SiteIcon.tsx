@@ -1,30 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import type { Bookmark } from '@/core';
-import { useWorkspace } from '@/features/account/workspace';
+import { useSiteIcon } from '@/features/bookmark/useImage';
 import { Icon, makeStyles, RADIUS, Text, useColors } from '@/ui';
 import { initialOf } from './cardText';
 
 type Named = Pick<Bookmark, 'site' | 'title'>;
 
-/** A card that flies past in a scroll asks for nothing. */
-const SETTLE_MS = 120;
-const REMEMBER_MS = 60_000;
-
 export function SiteIcon({ site, title }: Named): ReactNode {
   const styles = useStyles();
-  const { icons } = useWorkspace();
   const [undrawable, setUndrawable] = useState<string>();
-  const { data: uri } = useQuery({
-    queryKey: ['site icon', site],
-    async queryFn({ signal }) {
-      await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
-      return signal.aborted ? null : icons.forSite(site);
-    },
-    enabled: site !== '',
-    gcTime: REMEMBER_MS,
-  });
+  const uri = useSiteIcon(site);
   if (!uri || uri === undrawable) return <Monogram site={site} title={title} />;
   return (
     <View aria-hidden style={[styles.square, styles.plate]} testID="site-icon">

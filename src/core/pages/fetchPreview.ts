@@ -42,6 +42,3 @@ export async function fetchPreview(ports: PagePorts, url: string, signal?: Abort
   const isElsewhere = pathOf(head.url) !== pathOf(url);
   return isStandInTitle(title, { ...head, isElsewhere }) ? null : { title, picture: head.picture, icon: head.icon };
 }
-
-export const fetchTitle = async (ports: PagePorts, url: string, signal?: AbortSignal): Promise<string | null> =>
-  (await fetchPreview(ports, url, signal))?.title || null;

@@ -2,7 +2,9 @@ import { createServer } from 'node:http';
 import { afterEach, expect, test } from 'vitest';
 import { nodeClock, nodeHttp } from '@/core/testing/nodePorts';
 import { fetchPage } from './fetchPage';
-import { fetchPreview, fetchTitle } from './fetchTitle';
+import { fetchPreview } from './fetchPreview';
+
+const fetchTitle = async (ports, url) => (await fetchPreview(ports, url))?.title || null;
 import { byteLength } from '@/core/text/text';
 
 const ports = { http: nodeHttp(), clock: nodeClock };

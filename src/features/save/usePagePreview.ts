@@ -1,30 +1,34 @@
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { draftLink, linksAmongWords, siteOf, type BookmarkContent, type Draft } from '@/core';
+import { draftLink, linksAmongWords, siteOf, type BookmarkContent, type BookmarkId, type Draft } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import type { Opening } from './opening';
+import { completeLater, lookUpPage, type PageLookup } from './saveLinks';
 
-interface Lookup {
+interface Lookup extends PageLookup {
   url: string;
-  title: Promise<string | null>;
   request: AbortController;
+  /** Neither the user nor the share had given a title. */
+  forTitle: boolean;
 }
 
-export interface PageTitle {
+export interface PagePreview {
   fetching: boolean;
-  /** Takes the link out of any words around it, and fetches its title unless the user or the share has given one. */
+  picture: string | null;
+  /** Takes the link out of any words around it, and fetches its picture, and its title unless one has been given. */
   lookUp(): void;
-  /** For a link that was saved before its title came. The fetch then outlives the form. */
-  handOver(): Promise<string | null>;
+  /** For when the link has been saved. The fetch then outlives the form. */
+  handOver(id: BookmarkId, guess?: string): void;
 }
 
-export function usePageTitle(
+export function usePagePreview(
   form: UseFormReturn<Draft, unknown, BookmarkContent>,
   { stored, draft, titleGuessed }: Opening,
-): PageTitle {
-  const { fetchTitle } = useWorkspace();
+): PagePreview {
+  const workspace = useWorkspace();
   const lookup = useRef<Lookup>(null);
   const [fetching, setFetching] = useState(false);
+  const [picture, setPicture] = useState<string | null>(null);
 
   const typed = (): boolean => form.getFieldState('title').isDirty;
   // As the field's default, an offered title doesn't count as typed.
@@ -40,21 +44,26 @@ export function usePageTitle(
     const pasted = another || form.getValues('url') === stored?.url ? undefined : found;
     if (pasted) form.setValue('url', pasted.url, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
     const url = currentLink();
-    if (stored || !url || typed() || url === lookup.current?.url) return;
+    if (!url || url === lookup.current?.url || (!lookup.current && form.getValues('url') === stored?.url)) return;
     // Tidying a shared link keeps the title that came with it.
-    const cameWith = !lookup.current && siteOf(url) === siteOf(draft.url) ? draft.title : '';
-    if (cameWith && !titleGuessed) return;
+    const cameWith = (!lookup.current || !titleGuessed) && siteOf(url) === siteOf(draft.url) ? draft.title : '';
+    const forTitle = !stored && !typed() && (!cameWith || !!titleGuessed);
 
     lookup.current?.request.abort();
     const request = new AbortController();
-    const started = { url, request, title: fetchTitle(url, request.signal).catch(() => null) };
+    const started = { url, request, forTitle, ...lookUpPage(workspace, url, request.signal) };
     lookup.current = started;
-    offer(pasted?.title || cameWith);
-    setFetching(true);
+    if (forTitle) offer(pasted?.title || cameWith);
+    else if (!stored && !typed()) offer(cameWith);
+    setFetching(forTitle);
+    setPicture(null);
     void started.title.then((title) => {
       if (lookup.current !== started) return;
       setFetching(false);
-      if (title && !typed() && url === currentLink()) offer(title);
+      if (forTitle && title && !typed() && url === currentLink()) offer(title);
+    });
+    void started.images.then((found) => {
+      if (lookup.current === started) setPicture(found.find(({ kind }) => kind === 'picture')?.dataUri ?? null);
     });
   }
 
@@ -66,11 +75,12 @@ export function usePageTitle(
 
   return {
     fetching,
+    picture,
     lookUp,
-    handOver() {
-      const running = typed() ? null : lookup.current;
-      if (running) lookup.current = null;
-      return running?.title ?? Promise.resolve(null);
+    handOver(id, guess) {
+      const running = lookup.current;
+      lookup.current = null;
+      void completeLater(workspace, id, running, running?.forTitle ? guess : undefined);
     },
   };
 }
