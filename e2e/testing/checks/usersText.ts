@@ -1,4 +1,6 @@
 const ADDRESS = /\w+:\/\/\S*|[\w.-]+\.([a-z]{2,}|\d+)\b\S*/;
+/** The system words dates, in the user's language. */
+const DATE = /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]* \d+/;
 const EXCERPT = /^….*/;
 
 const escaped = (words: string) => words.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
@@ -6,6 +8,6 @@ const escaped = (words: string) => words.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&')
 /** Whether words are left once the user's own, addresses, numbers and single letters are taken out. */
 export function hasAppWords(text: string, usersWords: string[]): boolean {
   const present = usersWords.filter((words) => text.includes(words)).map(escaped);
-  const rest = text.replace(new RegExp([EXCERPT.source, ADDRESS.source, ...present].join('|'), 'g'), ' ');
+  const rest = text.replace(new RegExp([EXCERPT.source, DATE.source, ADDRESS.source, ...present].join('|'), 'g'), ' ');
   return /\p{L}{2}/u.test(rest);
 }

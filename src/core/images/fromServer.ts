@@ -1,6 +1,8 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
+import { readServerBookmarks } from '@/core/mirror';
 import { fetchServerPreview, makesPreviews } from '@/core/nextcloud/previews';
 import { Outage } from '@/core/nextcloud/server';
 import { toDataUri } from '@/core/pages/fetchPicture';
@@ -53,25 +55,26 @@ export async function kindsOnOffer(context: Context): Promise<ImageKind[]> {
   return metered && (await db.read(storage.wifiOnly)) ? ['icon'] : ['icon', 'picture'];
 }
 
-interface Source {
-  id: BookmarkId;
-  remoteId: number;
-  modified: number;
-}
-
 /** A bookmark that the server has with the same link. Of a site the newest, as the least likely to be gone. */
-async function sourceOf(db: Reader, wanted: Wanted): Promise<Source | undefined> {
-  const [which, params] =
-    wanted.kind === 'icon'
-      ? ["site = ? AND site <> ''", [wanted.site]]
-      : ['id = ? AND b.url = ?', [wanted.id, wanted.url]];
-  const [source] = await db.all<Source>(
-    `SELECT id, remote_id AS remoteId, s.modified FROM bookmarks b CROSS JOIN server_bookmarks s USING (id)
-     WHERE ${which} AND s.url = b.url AND state = 'alive' AND NOT missing AND remote_id IS NOT NULL
-     ORDER BY age LIMIT 1`,
-    params,
-  );
-  return source;
+async function sourceOf(
+  db: Reader,
+  wanted: Wanted,
+): Promise<{ id: BookmarkId; remoteId: number; modified: number } | null> {
+  const shown =
+    wanted.kind === 'picture'
+      ? [wanted]
+      : await db.all<{ id: BookmarkId; url: string }>(
+          `SELECT id, url FROM bookmarks WHERE site = ? AND site <> '' ORDER BY age LIMIT 20`,
+          [wanted.site],
+        );
+  const known = new Map((await readServerBookmarks(db, idsOf(shown))).map((row) => [row.id, row]));
+  for (const { id, url } of shown) {
+    const row = known.get(id);
+    if (row?.url === url && row.state === 'alive' && !row.missing && row.remoteId !== null) {
+      return { id, remoteId: row.remoteId, modified: row.modified };
+    }
+  }
+  return null;
 }
 
 /** Null when the server could not be asked. */

@@ -38,6 +38,7 @@ const schema = v.object({
   theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   sort: v.fallback(v.picklist(SORTS), 'modified'),
   bestMatch: v.fallback(v.boolean(), false),
+  compactCards: v.fallback(v.boolean(), false),
   openExternally: v.fallback(v.boolean(), false),
   readerTextSize: v.fallback(v.number(), 19),
   /** Those of the account on show. */

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,12 +8,14 @@ import { useTabPressedAgain } from '@/features/common/tabs';
 import { useWorkspace } from '@/features/account/workspace';
 import { GUTTER, useColors, VirtualList } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
-import { BookmarkCell, PlaceholderCard } from './card/BookmarkCell';
-import type { Pager, Results } from './paging/pager';
+import { PagedCell } from './paging/PagedCell';
+import type { Pager } from './paging/pager';
 import type { Row } from './paging/usePager';
 import { useViewport } from './paging/useViewport';
 import { FurtherHits } from './search/FurtherHits';
 import { useFurtherHits } from './search/useFurtherHits';
+import { isByDate } from './time/dates';
+import { FastScroller } from './time/FastScroller';
 import { useJustSaved } from './useJustSaved';
 
 /** The list's default on a phone. In a browser it is double, which makes new results one long task. */
@@ -45,7 +47,7 @@ export const BookmarkList = memo(function BookmarkList({
     pager.results,
     useShallow(({ query, ids, complete, failed }) => ({ query, ids, complete, failed })),
   );
-  const { list, key, rowKey, report, toTop } = useViewport(pager);
+  const { list, key, startIndex, firstSeen, rowKey, report, toTop } = useViewport(pager);
   useTabPressedAgain(() => toTop() || onSeek?.());
   const justSaved = useJustSaved(query, toTop);
   const above = (
@@ -56,7 +58,10 @@ export const BookmarkList = memo(function BookmarkList({
   );
   const further = useFurtherHits(complete ? query : null);
   const [refreshing, setRefreshing] = useState(false);
-  const renderItem = useCallback(({ item }: { item: BookmarkId }) => <PagedCell pager={pager} id={item} />, [pager]);
+  const renderItem = useCallback(
+    ({ item, index }: { item: BookmarkId; index: number }) => <PagedCell pager={pager} id={item} index={index} />,
+    [pager],
+  );
 
   const shared = {
     keyboardShouldPersistTaps: 'handled',
@@ -85,46 +90,33 @@ export const BookmarkList = memo(function BookmarkList({
     );
   }
   return (
-    <VirtualList
-      {...shared}
-      key={key}
-      ref={list}
-      testID="bookmark-list"
-      data={ids}
-      drawDistance={DRAW_AHEAD_DP}
-      overrideProps={FIRST_DRAW}
-      maxItemsInRecyclePool={SPARE_CELLS}
-      keyExtractor={rowKey}
-      renderItem={renderItem}
-      onScroll={report}
-      onCommitLayoutEffect={report}
-      ListHeaderComponent={above}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          <FurtherHits {...further} />
-        </View>
-      }
-    />
+    <>
+      {' '}
+      <VirtualList
+        {...shared}
+        key={key}
+        ref={list}
+        testID="bookmark-list"
+        data={ids}
+        initialScrollIndex={startIndex || undefined}
+        drawDistance={DRAW_AHEAD_DP}
+        overrideProps={FIRST_DRAW}
+        maxItemsInRecyclePool={SPARE_CELLS}
+        keyExtractor={rowKey}
+        renderItem={renderItem}
+        onScroll={report}
+        onCommitLayoutEffect={report}
+        ListHeaderComponent={above}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <FurtherHits {...further} />
+          </View>
+        }
+      />
+      {query && isByDate(query.sort) && <FastScroller query={query} pager={pager} firstSeen={firstSeen} />}
+    </>
   );
 });
-
-/**
- * A spare cell far above the viewport keeps its card when the pager lets the row go. A placeholder's other height would
- * make the list correct its offset, and draw nothing for a tenth of a second.
- */
-function lastKnownRow(id: BookmarkId): (results: Results<Row>) => Row | undefined {
-  let row: Row | undefined;
-  return ({ rows }) => (row = rows.get(id) ?? row);
-}
-
-function PagedCell({ pager, id }: { pager: Pager<Row>; id: BookmarkId }): ReactNode {
-  const row = useStore(
-    pager.results,
-    useMemo(() => lastKnownRow(id), [id]),
-  );
-  const search = useStore(pager.results, ({ query }) => query?.search ?? '');
-  return row ? <BookmarkCell bookmark={row.bookmark} copy={row.copy} search={search} /> : <PlaceholderCard />;
-}
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, paddingBottom: ADD_BUTTON_SPACE },

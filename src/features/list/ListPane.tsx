@@ -1,8 +1,10 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bookmark, BookmarkQuery } from '@/core';
+import { usePreferences } from '@/features/common/preferences';
 import { useTabFrame } from '@/features/common/tabs';
 import { useFolders } from '@/features/folders/useFolders';
+import { useLargeText } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkList, type BookmarkListProps } from './BookmarkList';
 import { CardContext } from './card/CardContext';
@@ -12,6 +14,8 @@ import { usePager, type Row } from './paging/usePager';
 import { SelectionActions } from './selection/SelectionActions';
 import { SelectionBar } from './selection/SelectionBar';
 import { useSelection } from './selection/useSelection';
+import { SwipeArea } from './triage/SwipeArea';
+import { useTriage } from './triage/triage';
 
 /** What a header needs to describe the list under it. */
 export interface ShownList {
@@ -48,17 +52,24 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
     return () => setBarHidden(false);
   }, [selecting, setBarHidden]);
 
-  const actions = useMemo(() => ({ open, toggle, filterByTag: onTag, showMenu: setMenuFor }), [onTag, open, toggle]);
-  const cards = useMemo(() => ({ actions, folders, picks, openId }), [actions, folders, openId, picks]);
+  const triage = useTriage();
+  const actions = useMemo(
+    () => ({ open, toggle, triage, filterByTag: onTag, showMenu: setMenuFor }),
+    [onTag, open, toggle, triage],
+  );
+  const compact = usePreferences((preferences) => preferences.compactCards);
+  const large = useLargeText();
+  const look = useMemo(() => ({ compact, large }), [compact, large]);
+  const cards = useMemo(() => ({ actions, look, folders, picks, openId }), [actions, look, folders, openId, picks]);
 
   return (
     <View style={styles.pane}>
       {picks ? <SelectionBar picks={picks} onPickAll={pickAll} onClose={clear} /> : bar}
       {header({ query, pager, onPickAll: pickAll })}
       <CardContext value={cards}>
-        <View style={styles.list}>
+        <SwipeArea onSwiped={triage} style={styles.list}>
           <BookmarkList pager={pager} {...list} />
-        </View>
+        </SwipeArea>
       </CardContext>
       {picks ? (
         <SelectionActions picks={picks} onDone={clear} />
@@ -68,7 +79,7 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
           {floating}
         </View>
       )}
-      {menuFor && <CardMenu bookmark={menuFor} onSelect={toggle} onDismiss={() => setMenuFor(null)} />}
+      {menuFor && <CardMenu bookmark={menuFor} actions={actions} onDismiss={() => setMenuFor(null)} />}
     </View>
   );
 }

@@ -5,8 +5,9 @@ import type { BookmarkId, BookmarkQuery } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { useLastSaved } from '@/features/bookmark/lastSaved';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
-import { ActiveScreen, Divider, GUTTER, SectionLabel } from '@/ui';
+import { ActiveScreen, SectionLabel } from '@/ui';
 import { BookmarkCell } from './card/BookmarkCell';
+import { CARD_INSET } from './card/cardStyles';
 
 /** So many cards show on the smallest phone. */
 const IN_VIEW = 3;
@@ -42,19 +43,16 @@ export function useJustSaved(query: BookmarkQuery | null, toTop: () => unknown):
   );
   if (!bookmark || saved?.query !== query) return null;
   return (
-    <View testID="just-saved">
+    <View testID="just-saved" style={styles.apart}>
       <View style={styles.inset}>
         <SectionLabel>{t`Just saved`}</SectionLabel>
       </View>
       <BookmarkCell bookmark={bookmark} search="" />
-      <View style={[styles.inset, styles.rule]}>
-        <Divider />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-  rule: { paddingTop: 4, paddingBottom: GUTTER },
+  inset: { paddingHorizontal: CARD_INSET, paddingBottom: 8 },
+  apart: { paddingBottom: 12 },
 });

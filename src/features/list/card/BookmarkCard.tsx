@@ -1,31 +1,25 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { matchRanges, type Bookmark, type CopyState } from '@/core';
-import {
-  Card,
-  GUTTER,
-  Highlighted,
-  Icon,
-  makeStyles,
-  Text,
-  TOUCH_TARGET,
-  Touchable,
-  useLargeText,
-  type TextProps,
-} from '@/ui';
-import { CardButtons } from './CardButtons';
-import type { CardActions } from './CardContext';
+import { Platform, Pressable } from 'react-native';
+import type { Bookmark, CopyState } from '@/core';
+import { makeStyles, useColors } from '@/ui';
+import { dayText } from '../time/dates';
+import { Swipeable } from '../triage/Swipeable';
+import { describeTriage, TRIAGE, type Triage } from '../triage/triage';
+import { CardButtons, PickMark } from './CardButtons';
+import type { CardActions, CardLook } from './CardContext';
+import { CompactFace, FullFace } from './CardFaces';
+import { CARD_INSET } from './cardStyles';
 import { CardTags } from './CardTags';
 import { cardText } from './cardText';
 import { marksOf } from './marks';
-import { PickMark, SiteIcon } from './SiteIcon';
-
-export const CARD_MARGINS = { marginHorizontal: GUTTER, marginBottom: 8 };
 
 export interface BookmarkCardProps {
   bookmark: Bookmark;
   copy?: CopyState;
+  /** To read its article. */
+  minutes?: number | null;
   search: string;
   /** Set for what a search found beyond its ordinary matches. */
   hit?: { kind: 'article'; excerpt: string; match: string } | { kind: 'near' };
@@ -33,86 +27,85 @@ export interface BookmarkCardProps {
   /** Undefined while nothing is being selected. */
   picked: boolean | undefined;
   open: boolean;
+  look: CardLook;
   actions: CardActions;
 }
 
 export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
-  const { bookmark, search, hit, folder, picked, actions } = props;
-  // The marks' meanings follow the language.
+  const { bookmark, search, hit, folder, minutes, picked, look, actions } = props;
+  // The date and the marks' meanings follow the language.
   useLingui();
   const styles = useStyles();
-  const { title, address, tags, moreTags, ...text } = cardText(bookmark, search);
+  const { ripple } = useColors();
   const inArticle = hit?.kind === 'article' ? hit : undefined;
-  const excerpt = inArticle?.excerpt ?? text.excerpt;
+  const text = cardText(bookmark, search, inArticle?.excerpt);
   const marks = marksOf(bookmark, props.copy);
-  // Enlarged text gets more lines, so that a card still says as much.
-  const lines = useLargeText() ? 4 : 2;
+  const saved = dayText(bookmark.addedAt);
   const selecting = picked !== undefined;
+  const editable = !selecting && !bookmark.readOnly;
   const toggle = () => actions.toggle(bookmark.id);
-  const marked = (words: string, look: TextProps) => (
-    <Highlighted numberOfLines={1} {...look} text={words} ranges={search ? matchRanges(words, search) : []} />
-  );
+  const Face = look.compact ? CompactFace : FullFace;
+  const time = minutes && plural(minutes, { one: '# minute read', other: '# minute read' });
+  const spoken = [text.note, text.address, folder, ...text.tags, ...marks.map((mark) => mark.meaning), time, saved];
 
   return (
-    <Card
-      style={[styles.card, props.open && styles.open, picked && styles.picked]}
+    <Swipeable
+      bookmark={bookmark}
+      enabled={editable}
+      style={props.open || picked ? styles.chosen : styles.card}
       testID={inArticle ? 'article-hit' : hit ? 'near-match' : 'bookmark-card'}
     >
-      <Touchable
-        label={title}
-        accessibilityHint={[excerpt, address, folder, ...tags, ...marks.map((mark) => mark.meaning)]
-          .filter(Boolean)
-          .join(', ')}
+      <Pressable
+        aria-label={text.title}
+        accessibilityHint={spoken.filter(Boolean).join(', ')}
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={picked}
+        accessibilityActions={
+          editable ? TRIAGE.map((name) => ({ name, label: describeTriage(name, bookmark).label })) : undefined
+        }
+        onAccessibilityAction={({ nativeEvent }) => void actions.triage(nativeEvent.actionName as Triage, bookmark)}
         onPress={selecting ? toggle : () => actions.open(bookmark, inArticle?.match)}
         onLongPress={toggle}
-        style={[styles.content, tags.length > 0 && styles.aboveTags]}
+        android_ripple={{ color: ripple }}
+        // So that the start of a scroll or a swipe does not light the card up.
+        unstable_pressDelay={60}
+        style={({ pressed }) =>
+          pressed && Platform.OS !== 'android' ? [styles.content, styles.pressed] : styles.content
+        }
       >
-        <>
-          {selecting ? <PickMark picked={picked} /> : <SiteIcon site={bookmark.site} title={title} />}
-          <View style={styles.words}>
-            {marked(title, { variant: 'title', numberOfLines: lines, style: styles.inset })}
-            {!!excerpt &&
-              marked(excerpt, { variant: 'detail', tone: 'text', numberOfLines: lines, style: styles.inset })}
-            <View style={[styles.line, tags.length > 0 ? styles.inset : styles.lastLine]}>
-              <View style={[styles.fact, styles.address]}>
-                {marks.map(({ testID, icon, tone }) => (
-                  <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />
-                ))}
-                {marked(address, { variant: 'detail', style: styles.shrinks })}
-              </View>
-              {!!folder && (
-                <View style={styles.fact}>
-                  <Icon name="folder-outline" size={14} />
-                  <Text variant="detail" numberOfLines={1} style={styles.shrinks}>
-                    {folder}
-                  </Text>
-                </View>
-              )}
-            </View>
-          </View>
-        </>
-      </Touchable>
-      {tags.length > 0 && (
-        <CardTags tags={tags} more={moreTags} search={search} picked={picked} onPress={actions.filterByTag} />
+        <Face
+          {...text}
+          bookmark={bookmark}
+          search={search}
+          folder={folder}
+          saved={saved}
+          minutes={minutes}
+          marks={marks}
+          large={look.large}
+        />
+      </Pressable>
+      {!look.compact && text.tags.length > 0 && (
+        <CardTags
+          tags={text.tags}
+          more={text.moreTags}
+          search={search}
+          selecting={selecting}
+          onTint={props.open || !!picked}
+          wraps={look.large}
+          onPress={actions.filterByTag}
+        />
       )}
-      {!selecting && <CardButtons bookmark={bookmark} actions={actions} />}
-    </Card>
+      {selecting ? <PickMark picked={picked} /> : <CardButtons bookmark={bookmark} actions={actions} />}
+    </Swipeable>
   );
 });
 
-const useStyles = makeStyles((colors) => ({
-  card: CARD_MARGINS,
-  open: { borderColor: colors.primary },
-  picked: { borderColor: colors.primary, backgroundColor: colors.tonal },
-  content: { flexDirection: 'row', gap: 10, paddingStart: GUTTER, paddingTop: 10, paddingBottom: 8 },
-  aboveTags: { paddingTop: GUTTER, paddingBottom: TOUCH_TARGET },
-  words: { flex: 1, gap: 1 },
-  inset: { paddingEnd: GUTTER },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 4 },
-  lastLine: { minHeight: 28, marginEnd: 2 * TOUCH_TARGET - 8 },
-  shrinks: { flexShrink: 1 },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
-  address: { paddingEnd: 4 },
-}));
+const useStyles = makeStyles((colors) => {
+  const card = { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface };
+  return {
+    card,
+    chosen: { ...card, backgroundColor: colors.tonal },
+    content: { paddingHorizontal: CARD_INSET, paddingTop: 12 },
+    pressed: { backgroundColor: colors.ripple },
+  };
+});

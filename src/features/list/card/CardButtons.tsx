@@ -3,7 +3,7 @@ import { memo, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'r
 import { StyleSheet, View } from 'react-native';
 import type { Bookmark } from '@/core';
 import { linkActions } from '@/features/bookmark/linkActions';
-import { IconButton } from '@/ui';
+import { Icon, IconButton } from '@/ui';
 import type { CardActions } from './CardContext';
 
 /** They look the same on every card, so they are not drawn again when the list reuses a card for another bookmark. */
@@ -25,4 +25,16 @@ const Buttons = memo(function Buttons({ shown, actions }: { shown: RefObject<Boo
   );
 });
 
-const styles = StyleSheet.create({ buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' } });
+/** In the buttons' place, so that nothing moves when a selection begins. */
+export function PickMark({ picked }: { picked: boolean }): ReactNode {
+  return (
+    <View style={styles.pick}>
+      <Icon name={picked ? 'check-circle' : 'circle-outline'} size={24} tone={picked ? 'primary' : 'outline'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { position: 'absolute', end: 0, bottom: 0, flexDirection: 'row' },
+  pick: { position: 'absolute', end: 16, bottom: 12, pointerEvents: 'none' },
+});

@@ -2,6 +2,7 @@ import { createContext } from 'react';
 import type { Bookmark, BookmarkId } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
 import type { Picks } from '../selection/useSelection';
+import type { Triage } from '../triage/triage';
 
 export interface CardActions {
   open(bookmark: Bookmark, match?: string): void;
@@ -9,10 +10,18 @@ export interface CardActions {
   /** Narrows the list that the card is in. */
   filterByTag(tag: string): void;
   showMenu(bookmark: Bookmark): void;
+  triage(kind: Triage, bookmark: Bookmark): Promise<unknown>;
+}
+
+export interface CardLook {
+  compact: boolean;
+  /** The system's text is enlarged. */
+  large: boolean;
 }
 
 interface Cards {
   actions: CardActions;
+  look: CardLook;
   folders: Folders | undefined;
   picks: Picks | null;
   openId: BookmarkId | undefined;

@@ -1,56 +1,122 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { isWebLink, type Bookmark, type BookmarkId } from '@/core';
-import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
-import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { isWebLink, type Bookmark, type FolderId } from '@/core';
+import { useWorkspace } from '@/features/account/workspace';
 import { linkActions } from '@/features/bookmark/linkActions';
-import { ActionMenu } from '@/ui';
+import { runUndoable } from '@/features/common/runEdit';
+import { FolderPicker } from '@/features/folders/FolderPicker';
+import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { Icon, ListRow, makeStyles, RADIUS, Sheet, Text, Touchable, useLargeText, type MenuItem } from '@/ui';
+import { TagSelectionSheet } from '../selection/TagSelectionSheet';
+import { describeTriage, type Triage } from '../triage/triage';
 import { useListNavigation } from '../useListNavigation';
+import type { CardActions } from './CardContext';
 
 interface Props {
   bookmark: Bookmark;
-  onSelect(id: BookmarkId): void;
+  actions: CardActions;
   onDismiss(): void;
 }
 
-export function CardMenu({ bookmark, onSelect, onDismiss }: Props): ReactNode {
+export function CardMenu({ bookmark, actions, onDismiss }: Props): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
+  const large = useLargeText();
   const navigation = useListNavigation();
-  const deleteBookmarks = useDeleteBookmarks();
+  const { library } = useWorkspace();
   const keepOffline = useKeepOffline();
+  const [step, setStep] = useState<'menu' | 'move' | 'tag'>('menu');
   const { id, url, title, readOnly } = bookmark;
+  const selection = { ids: [id] };
   const onTheWeb = isWebLink(url);
+
+  const move = (folderId: FolderId): void =>
+    void runUndoable(
+      () => library.edit.move(selection, folderId),
+      (changed) => (changed > 0 ? t`Bookmark moved` : t`It is in that folder already`),
+    );
+  if (step === 'move') return <FolderPicker title={t`Move to`} onChoose={move} onDismiss={onDismiss} />;
+  if (step === 'tag')
+    return <TagSelectionSheet change="add" selection={selection} onDone={onDismiss} onDismiss={onDismiss} />;
+
+  const closing = (act: () => unknown) => (): void => {
+    onDismiss();
+    act();
+  };
+  const triage = (kind: Triage): MenuItem => ({
+    ...describeTriage(kind, bookmark),
+    onPress: closing(() => actions.triage(kind, bookmark)),
+  });
+  const filing: MenuItem[] = readOnly
+    ? []
+    : [
+        triage('star'),
+        triage('readLater'),
+        { label: t`Move`, icon: 'folder-move-outline', onPress: () => setStep('move') },
+        { label: t`Tag`, icon: 'tag-plus-outline', onPress: () => setStep('tag') },
+      ];
+  const rows: (MenuItem | false)[] = [
+    ...(large ? filing : []),
+    {
+      label: readOnly ? t`Details` : t`Edit`,
+      icon: readOnly ? 'information-outline' : 'pencil-outline',
+      onPress: closing(() => navigation.navigate('Save', { bookmarkId: id })),
+    },
+    onTheWeb && {
+      label: t`Open in browser`,
+      icon: 'open-in-new',
+      onPress: closing(() => linkActions.openInBrowser(bookmark)),
+    },
+    { label: t`Copy link`, icon: 'content-copy', onPress: closing(() => linkActions.copy(bookmark)) },
+    { label: t`Share`, icon: 'share-variant-outline', onPress: closing(() => linkActions.share(bookmark)) },
+    onTheWeb && {
+      label: t`Keep offline`,
+      icon: 'arrow-down-circle-outline',
+      onPress: closing(() => keepOffline(selection)),
+    },
+    { label: t`Select`, icon: 'checkbox-marked-outline', onPress: closing(() => actions.toggle(id)) },
+    !readOnly && { ...triage('delete'), destructive: true },
+  ];
+
   return (
-    <ActionMenu
-      title={title || url}
-      subtitle={readOnly ? t`In a read-only shared folder` : url}
-      onDismiss={onDismiss}
-      items={[
-        {
-          label: readOnly ? t`Details` : t`Edit`,
-          icon: readOnly ? 'information-outline' : 'pencil-outline',
-          onPress: () => navigation.navigate('Save', { bookmarkId: id }),
-        },
-        onTheWeb && {
-          label: t`Open in browser`,
-          icon: 'open-in-new',
-          onPress: () => linkActions.openInBrowser(bookmark),
-        },
-        { label: t`Copy link`, icon: 'content-copy', onPress: () => linkActions.copy(bookmark) },
-        { label: t`Share`, icon: 'share-variant-outline', onPress: () => linkActions.share(bookmark) },
-        onTheWeb && {
-          label: t`Keep offline`,
-          icon: 'arrow-down-circle-outline',
-          onPress: () => keepOffline({ ids: [id] }),
-        },
-        { label: t`Select`, icon: 'checkbox-marked-outline', onPress: () => onSelect(id) },
-        !readOnly && {
-          label: t`Delete`,
-          icon: 'trash-can-outline',
-          destructive: true,
-          onPress: () => void deleteBookmarks({ ids: [id] }),
-        },
-      ]}
-    />
+    <Sheet title={title || url} subtitle={readOnly ? t`In a read-only shared folder` : url} onDismiss={onDismiss}>
+      <View role="menu" aria-label={title || url}>
+        {!large && !readOnly && (
+          <View style={styles.tiles}>
+            {filing.map(({ label, icon, onPress }) => (
+              <Touchable key={label} role="menuitem" label={label} onPress={onPress} style={styles.tile}>
+                <>
+                  <Icon name={icon} tone="primary" />
+                  <Text variant="detail" tone="text" style={styles.label}>
+                    {label}
+                  </Text>
+                </>
+              </Touchable>
+            ))}
+          </View>
+        )}
+        {rows
+          .filter((row) => row !== false)
+          .map(({ label, ...row }) => (
+            <ListRow key={label} {...row} kind="menuitem" title={label} />
+          ))}
+      </View>
+    </Sheet>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
+  tile: {
+    flexGrow: 1,
+    minWidth: 60,
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 10,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.tonal,
+  },
+  label: { textAlign: 'center', fontWeight: '500' },
+}));

@@ -2,24 +2,26 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { matchRanges } from '@/core';
-import { GUTTER, Highlighted, makeStyles, Text, TOUCH_TARGET, useLargeText } from '@/ui';
+import { Highlighted, makeStyles, Text, TOUCH_TARGET } from '@/ui';
+import { BUTTONS_WIDTH, CARD_INSET } from './cardStyles';
 
 interface Props {
   tags: string[];
   more: number;
   search: string;
-  picked: boolean | undefined;
+  selecting: boolean;
+  /** The card has the colour that tags usually have. */
+  onTint: boolean;
+  wraps: boolean;
   onPress(tag: string): void;
 }
 
 /** Lies over the foot of the card's own target, since a button cannot hold others. Between the tags, that takes a press. */
-export function CardTags({ tags, more, search, picked, onPress }: Props): ReactNode {
+export function CardTags({ tags, more, search, selecting, onTint, wraps, onPress }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const large = useLargeText();
-  const selecting = picked !== undefined;
   return (
-    <View style={[styles.tags, large && styles.wraps, selecting && styles.untouchable]}>
+    <View style={[styles.tags, wraps && styles.wraps, selecting && styles.untouchable]}>
       {tags.map((tag, index) => {
         const plate = (pressed: boolean): ReactNode => (
           <Highlighted
@@ -27,7 +29,7 @@ export function CardTags({ tags, more, search, picked, onPress }: Props): ReactN
             tone="primary"
             text={tag}
             ranges={search ? matchRanges(tag, search) : []}
-            style={[styles.tag, picked && styles.onPicked, pressed && styles.pressed]}
+            style={[styles.tag, onTint && styles.onTint, pressed && styles.pressed]}
           />
         );
         return selecting ? (
@@ -57,8 +59,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     columnGap: 4,
     marginTop: -TOUCH_TARGET,
-    marginStart: GUTTER,
-    marginEnd: 2 * TOUCH_TARGET,
+    marginStart: CARD_INSET,
+    marginEnd: BUTTONS_WIDTH,
     pointerEvents: 'box-none',
   },
   wraps: { flexWrap: 'wrap' },
@@ -74,6 +76,6 @@ const useStyles = makeStyles((colors) => ({
     fontWeight: '500',
     textAlign: 'center',
   },
-  onPicked: { backgroundColor: colors.surface },
+  onTint: { backgroundColor: colors.surface },
   pressed: { opacity: 0.6 },
 }));

@@ -1,61 +1,50 @@
-import { useState, type ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Image, Text } from 'react-native';
 import type { Bookmark } from '@/core';
 import { useSiteIcon } from '@/features/bookmark/useImage';
-import { Icon, makeStyles, RADIUS, Text, useColors } from '@/ui';
+import { makeStyles, RADIUS, useColors } from '@/ui';
 import { initialOf } from './cardText';
 
-type Named = Pick<Bookmark, 'site' | 'title'>;
-
-export function SiteIcon({ site, title }: Named): ReactNode {
-  const styles = useStyles();
-  const [undrawable, setUndrawable] = useState<string>();
-  const uri = useSiteIcon(site);
-  if (!uri || uri === undrawable) return <Monogram site={site} title={title} />;
-  return (
-    <View aria-hidden style={[styles.square, styles.plate]} testID="site-icon">
-      <Image source={{ uri }} alt="" onError={() => setUndrawable(uri)} fadeDuration={0} style={styles.picture} />
-    </View>
-  );
+interface Props extends Pick<Bookmark, 'site' | 'title'> {
+  size?: 'small' | 'large';
 }
 
-function Monogram({ site, title }: Named): ReactNode {
+/** The site's own icon, or else its monogram. */
+export function SiteIcon({ site, title, size = 'large' }: Props): ReactNode {
   const styles = useStyles();
   const { monograms } = useColors();
+  const uri = useSiteIcon(site);
+  if (uri)
+    return (
+      <Image
+        key={uri}
+        aria-hidden
+        source={{ uri }}
+        alt=""
+        fadeDuration={0}
+        style={[styles[size], styles.plate]}
+        testID="site-icon"
+      />
+    );
   const tint = [...site].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % monograms.length;
   return (
-    <View aria-hidden style={[styles.square, { backgroundColor: monograms[tint] }]}>
-      {site ? (
-        <Text variant="title" allowFontScaling={false}>
-          {initialOf(site, title)}
-        </Text>
-      ) : (
-        <Icon name="code-tags" size={18} tone="text" />
-      )}
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles[size], styles[`${size}Letter`], { backgroundColor: monograms[tint] }]}
+    >
+      {initialOf(site, title)}
+    </Text>
   );
 }
 
-export function PickMark({ picked }: { picked: boolean }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={[styles.square, picked ? styles.picked : styles.unpicked]}>
-      {picked && <Icon name="check" size={20} tone="onPrimary" />}
-    </View>
-  );
-}
-
-const useStyles = makeStyles((colors) => ({
-  square: {
-    width: 32,
-    height: 32,
-    marginTop: 3,
-    borderRadius: RADIUS.card,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  plate: { backgroundColor: colors.iconPlate },
-  picture: { width: 22, height: 22, borderRadius: 3 },
-  picked: { backgroundColor: colors.primary },
-  unpicked: { borderWidth: 1.5, borderColor: colors.outline },
-}));
+const useStyles = makeStyles((colors) => {
+  const letter = { color: colors.text, fontWeight: '600', textAlign: 'center', overflow: 'hidden' } as const;
+  return {
+    small: { width: 18, height: 18, borderRadius: 4 },
+    large: { width: 32, height: 32, borderRadius: RADIUS.card },
+    plate: { backgroundColor: colors.iconPlate },
+    smallLetter: { ...letter, fontSize: 11, lineHeight: 18 },
+    largeLetter: { ...letter, fontSize: 16, lineHeight: 32 },
+  };
+});

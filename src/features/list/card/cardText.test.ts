@@ -16,11 +16,17 @@ test.each([
   ['creme', '…every day with crème.'],
   ['loaves', 'https://example.org/loaves/rye'],
 ])('the excerpt for %j explains only what the rest of the card does not', (search, excerpt) => {
-  expect(cardText(bookmark, search).excerpt).toBe(excerpt);
+  const { note, explains } = cardText(bookmark, search);
+  expect(explains ? note : null).toBe(excerpt);
 });
 
 test('a tag that matches is among the three shown', () => {
   expect(cardText(bookmark, 'start')).toMatchObject({ tags: ['starter', 'a', 'b'], moreTags: 1 });
+});
+
+test('a star is a mark and no chip, unless it was searched for', () => {
+  const starred = { ...bookmark, tags: ['Starred', 'a'] };
+  expect([cardText(starred, '').tags, cardText(starred, 'starr').tags]).toEqual([['a'], ['Starred', 'a']]);
 });
 
 test('a blank title or site gives way to the URL', () => {

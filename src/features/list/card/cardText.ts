@@ -1,4 +1,5 @@
 import { fold, matchRanges, parseSearch, type Bookmark } from '@/core';
+import { TRIAGE_TAGS } from '../triage/triage';
 
 const MAX_TAGS = 3;
 const LEAD_IN = 24;
@@ -9,24 +10,34 @@ export interface CardText {
   address: string;
   tags: string[];
   moreTags: number;
-  /** The part of the description or URL that explains a match which the rest does not. */
-  excerpt: string | null;
+  /** The start of the description, or the part of it or of the URL that explains a match which the rest does not. */
+  note: string;
+  explains: boolean;
 }
 
-export function cardText({ title, url, site, tags, description }: Bookmark, search: string): CardText {
+const HAVE_MARKS = new Set(Object.values(TRIAGE_TAGS));
+
+export function cardText(
+  { title, url, site, tags, description }: Bookmark,
+  search: string,
+  excerpt?: string,
+): CardText {
   const words = search ? parseSearch(search).words : [];
   const matches = (text: string): boolean => words.some((word) => fold(text).includes(word));
-  const shownTags = [...tags.filter(matches), ...tags.filter((tag) => !matches(tag))].slice(0, MAX_TAGS);
+  const chips = [...tags.filter(matches), ...tags.filter((tag) => !matches(tag) && !HAVE_MARKS.has(tag.toLowerCase()))];
+  const shownTags = chips.slice(0, MAX_TAGS);
   const text = {
     title: title.trim() || url,
     address: site || url,
     tags: shownTags,
-    moreTags: tags.length - shownTags.length,
+    moreTags: chips.length - shownTags.length,
   };
 
   const unseen = words.filter((word) => !fold([text.title, text.address, ...shownTags].join('\n')).includes(word));
   const excerpts = [description, url].flatMap((source) => unseen.map((word) => excerptAround(source, word)));
-  return { ...text, excerpt: excerpts.find((excerpt) => excerpt !== null) ?? null };
+  const explanation = excerpt ?? excerpts.find((found) => found !== null);
+  const note = explanation ?? description.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
+  return { ...text, note, explains: explanation !== undefined };
 }
 
 function excerptAround(source: string, word: string): string | null {
@@ -44,6 +55,6 @@ const COUNTRY_ENDING = /\.(ac|co|com|edu|gov|net|org)\.[a-z]{2}$|\.[^.]+$/;
 
 /** For a monogram: the N of docs.nextcloud.com and the B of bbc.co.uk. An IP address has no name, so the title lends one. */
 export function initialOf(site: string, title: string): string {
-  const name = NUMERIC_HOST.test(site) ? title : site.replace(COUNTRY_ENDING, '').split('.').at(-1);
+  const name = !site || NUMERIC_HOST.test(site) ? title : site.replace(COUNTRY_ENDING, '').split('.').at(-1);
   return /[\p{L}\p{N}]/u.exec(name ?? '')?.[0].toUpperCase() ?? '#';
 }

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Bookmark, CopyState } from '@/core';
 import type { IconName, Tone } from '@/ui';
+import { triageTag } from '../triage/triage';
 
 export interface Mark {
   icon: IconName;
@@ -10,7 +11,8 @@ export interface Mark {
 }
 
 /** The small icons on a card, with what a screen reader says for each. */
-export function marksOf({ syncState, broken, readOnly }: Bookmark, copy: CopyState | undefined): Mark[] {
+export function marksOf(bookmark: Bookmark, copy: CopyState | undefined): Mark[] {
+  const { syncState, broken, readOnly } = bookmark;
   const marks: Mark[] = [];
   const add = (testID: string, icon: IconName, tone: Tone, meaning: string) =>
     marks.push({ testID, icon, tone, meaning });
@@ -26,5 +28,7 @@ export function marksOf({ syncState, broken, readOnly }: Bookmark, copy: CopySta
       'primary',
       t`Can be read offline`,
     );
+  if (triageTag(bookmark, 'readLater')) add('mark-read-later', 'book-clock-outline', 'primary', t`Read later`);
+  if (triageTag(bookmark, 'star')) add('mark-starred', 'star', 'star', t`Starred`);
   return marks;
 }

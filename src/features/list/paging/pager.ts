@@ -11,6 +11,7 @@ const HELD = 200;
 export interface RowPage<Row> {
   rows: Row[];
   end: Cursor | null;
+  before?: Cursor;
   more: boolean;
 }
 
@@ -19,6 +20,10 @@ export interface Results<Row> {
   query: BookmarkQuery | null;
   ids: readonly BookmarkId[];
   rows: ReadonlyMap<BookmarkId, Row>;
+  /** There is nothing before the first id. After a jump there is, until the list is scrolled up to its top. */
+  fromTop: boolean;
+  /** Counts the jumps, and says on which row the last one landed. */
+  jump: { count: number; index: number };
   /** There is nothing after the last id. */
   complete: boolean;
   failed: boolean;
@@ -27,6 +32,8 @@ export interface Results<Row> {
 export interface Pager<Row> {
   results: StoreApi<Results<Row>>;
   show(query: BookmarkQuery): Promise<void>;
+  /** Starts again after a position, or at the top, without reading what lies between. */
+  jumpTo(after?: Cursor): Promise<void>;
   lookAt(firstIndex: number, lastIndex: number): Promise<void>;
   refresh(): Promise<void>;
 }
@@ -49,11 +56,19 @@ export function createPager<Row extends { id: BookmarkId }>(
     query: null,
     ids: [],
     rows: new Map(),
+    fromTop: true,
+    jump: { count: 0, index: 0 },
     complete: false,
     failed: false,
   }));
   let query: BookmarkQuery = {};
   let segments: Segment<Row>[] = [];
+  /** Where the first segment starts, unless that is the top. */
+  let origin: Cursor | undefined;
+  let jumps = 0;
+  let refreshes = 0;
+  /** The segments that the results come from. Each query and each jump has its own. */
+  let published: Segment<Row>[] | undefined;
   let ids: readonly BookmarkId[] = [];
   let viewport = { first: 0, last: 0 };
   let running: Promise<void> | undefined;
@@ -77,7 +92,11 @@ export function createPager<Row extends { id: BookmarkId }>(
     // Set first, so that a change during the read makes it stale again.
     segment.fresh = true;
     const limit = segment.end ? 2 * PAGE_SIZE : PAGE_SIZE;
-    const page = await read(query, { after: segments[index - 1]?.end, through: segment.end, limit });
+    const page = await read(query, {
+      after: index > 0 ? segments[index - 1]!.end : origin,
+      through: segment.end,
+      limit,
+    });
     if (segments[index] !== segment) return;
 
     const pageIds = page.rows.map((row) => row.id);
@@ -93,8 +112,21 @@ export function createPager<Row extends { id: BookmarkId }>(
     if (now.join() !== segment.ids.join()) ids = ids.slice(0, start).concat(now, ids.slice(start + segment.ids.length));
   }
 
+  const needsEarlier = (): boolean => origin !== undefined && viewport.first < NEAR;
+
+  async function readEarlier(): Promise<void> {
+    const [asked, end] = [segments, origin];
+    const changes = refreshes;
+    const { rows, before } = await read(query, { through: end, limit: PAGE_SIZE, backwards: true });
+    if (segments !== asked) return;
+    segments.unshift({ end, unread: false, ids: rows.map((row) => row.id), rows, fresh: changes === refreshes });
+    ids = segments[0]!.ids.concat(ids);
+    origin = before;
+    viewport = { first: viewport.first + rows.length, last: viewport.last + rows.length };
+  }
+
   function publish(): void {
-    const before = results.getState().rows;
+    const { rows: before, jump } = results.getState();
     // The top is always one tap away.
     const held = new Set([segments[0], ...within(HELD).map(({ segment }) => segment)]);
     const rows = new Map<BookmarkId, Row>();
@@ -105,17 +137,29 @@ export function createPager<Row extends { id: BookmarkId }>(
         if (segment.fresh || !rows.has(row.id)) rows.set(row.id, replaceEqualDeep(before.get(row.id), row));
       }
     }
-    results.setState({ query, ids, rows, complete: !segments.at(-1)?.unread, failed: false });
+    const landed = published === segments ? jump : { count: jumps, index: viewport.first };
+    published = segments;
+    results.setState({
+      query,
+      ids,
+      rows,
+      fromTop: !origin,
+      jump: landed,
+      complete: !segments.at(-1)?.unread,
+      failed: false,
+    });
   }
 
   async function catchUp(): Promise<void> {
     try {
-      for (let next = nextToRead(); next;) {
-        const asked = query;
-        await readSegment(next);
+      for (let next = nextToRead(); next || needsEarlier();) {
+        const asked = segments;
+        await (next ? readSegment(next) : readEarlier());
         next = nextToRead();
+        // Where a jump lands is known only once the rows above it are in.
+        if (asked !== segments || (published !== segments && needsEarlier())) continue;
         // A row that moved between two segments would show twice, or not at all, until both are read.
-        if (asked === query && !next?.segment.ids.length) publish();
+        if (!next?.segment.ids.length) publish();
       }
     } catch {
       segments.forEach((segment) => (segment.fresh = false));
@@ -126,28 +170,37 @@ export function createPager<Row extends { id: BookmarkId }>(
   }
 
   async function run(): Promise<void> {
-    if (!running && nextToRead()) running = catchUp();
+    if (!running && (nextToRead() || needsEarlier())) running = catchUp();
     await running;
+  }
+
+  function startAfter(position: Cursor | undefined): Promise<void> {
+    origin = position;
+    segments = [{ ids: [], rows: [], fresh: false, unread: true }];
+    ids = [];
+    viewport = { first: 0, last: 0 };
+    return run();
   }
 
   return {
     results,
     show(next) {
       query = next;
-      segments = [{ ids: [], rows: [], fresh: false, unread: true }];
-      ids = [];
-      viewport = { first: 0, last: 0 };
-      return run();
+      return startAfter(undefined);
+    },
+    jumpTo(after) {
+      jumps++;
+      return startAfter(after);
     },
     async lookAt(first, last) {
-      const { query: shown, failed } = results.getState();
-      if (shown !== query || failed) return;
+      if (published !== segments || results.getState().failed) return;
       // Most scroll events bring no other row into view.
       if (first === viewport.first && last === viewport.last) return running;
       viewport = { first, last };
       await run();
     },
     refresh() {
+      refreshes++;
       segments.forEach((segment) => (segment.fresh = false));
       return run();
     },

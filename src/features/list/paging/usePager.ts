@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo } from 'react';
-import type { Bookmark, BookmarkId, BookmarkQuery, CopyState, Topic } from '@/core';
+import type { Bookmark, BookmarkId, BookmarkQuery, CopyState, Topic, Wanted } from '@/core';
 import { watchLibrary } from '@/features/common/watchLibrary';
 import { useWorkspace } from '@/features/account/workspace';
 import { createPager, type Pager } from './pager';
@@ -8,23 +8,39 @@ export interface Row {
   id: BookmarkId;
   bookmark: Bookmark;
   copy?: CopyState;
+  minutes?: number | null;
 }
 
 const SHOWN_ON_CARDS: Topic[] = ['bookmarks', 'folders', 'outbox', 'notices', 'articles'];
 
 export function usePager(query: BookmarkQuery): Pager<Row> {
-  const { library, articles, sync } = useWorkspace();
+  const { library, articles, images, sync } = useWorkspace();
   const pager = useMemo(
     () =>
       createPager<Row>(async (asked, request) => {
         const { bookmarks, ...page } = await library.bookmarks.page(asked, request);
-        const copies = await articles.states(bookmarks.map(({ id }) => id));
+        const ids = bookmarks.map(({ id }) => id);
+        // With the rows, so that a card does not change its shape as it comes into view.
+        const wanted = bookmarks.flatMap(({ id, url, site }): Wanted[] => [
+          { kind: 'picture', id, url },
+          { kind: 'icon', site },
+        ]);
+        const [copies, details] = await Promise.all([
+          articles.states(ids),
+          articles.details(ids),
+          images.preload(wanted),
+        ]);
         return {
           ...page,
-          rows: bookmarks.map((bookmark) => ({ id: bookmark.id, bookmark, copy: copies[bookmark.id] })),
+          rows: bookmarks.map((bookmark) => ({
+            id: bookmark.id,
+            bookmark,
+            copy: copies[bookmark.id],
+            minutes: details[bookmark.id]?.minutes,
+          })),
         };
       }),
-    [articles, library],
+    [articles, images, library],
   );
   // A layout effect, to be first in the database's queue.
   useLayoutEffect(() => void pager.show(query), [pager, query]);

@@ -1,13 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { BookmarkId } from '@/core';
 import type { Pager } from './pager';
 
 interface Viewport {
   list: RefObject<FlashListRef<BookmarkId> | null>;
-  /** Changes when the list has to start again from the top. */
-  key: number;
+  /** Changes when the list has to start again. */
+  key: string;
+  /** The row that it starts on. */
+  startIndex: number;
+  firstSeen: StoreApi<number>;
   /** Differs between queries, so that the list follows no row from one's results into the next's. */
   rowKey(id: BookmarkId): string;
   report(): void;
@@ -21,6 +24,8 @@ const AT_TOP_DP = 8;
 export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
   const list = useRef<FlashListRef<BookmarkId>>(null);
   const [key, setKey] = useState(0);
+  const [firstSeen] = useState(() => createStore(() => 0));
+  const jump = useStore(pager.results, (results) => results.jump);
 
   useEffect(
     () =>
@@ -28,8 +33,8 @@ export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
         if (now.ids === before.ids || !list.current) return;
         const atTop = list.current.getAbsoluteLastScrollOffset() <= AT_TOP_DP;
         if (now.query !== before.query) {
-          if (!atTop) setKey((last) => last + 1);
-        } else if (atTop && now.ids[0] !== before.ids[0]) {
+          if (!atTop || !before.fromTop) setKey((last) => last + 1);
+        } else if (atTop && before.fromTop && now.ids[0] !== before.ids[0]) {
           // The list follows its first visible row, which at the top would hide a new bookmark above it.
           // This call turns that off for a single update, at the price of not reusing cards in it.
           list.current.prepareForLayoutAnimationRender();
@@ -40,8 +45,10 @@ export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
 
   const report = useCallback(() => {
     const visible = list.current?.computeVisibleIndices();
-    if (visible && visible.startIndex >= 0) void pager.lookAt(visible.startIndex, visible.endIndex);
-  }, [pager]);
+    if (!visible || visible.startIndex < 0) return;
+    void pager.lookAt(visible.startIndex, visible.endIndex);
+    firstSeen.setState(visible.startIndex, true);
+  }, [firstSeen, pager]);
 
   const shown = useStore(pager.results, ({ query }) => query);
   const rowKey = useMemo(() => {
@@ -50,10 +57,14 @@ export function useViewport(pager: Pager<{ id: BookmarkId }>): Viewport {
   }, [shown]);
 
   const toTop = useCallback(() => {
+    if (!pager.results.getState().fromTop) {
+      void pager.jumpTo();
+      return true;
+    }
     if ((list.current?.getAbsoluteLastScrollOffset() ?? 0) <= AT_TOP_DP) return false;
     list.current?.scrollToOffset({ offset: 0, animated: false });
     return true;
-  }, []);
+  }, [pager]);
 
-  return { list, key, rowKey, report, toTop };
+  return { list, key: `${key} ${jump.count}`, startIndex: jump.index, firstSeen, rowKey, report, toTop };
 }

@@ -1,14 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isFiltered, type BookmarkQuery } from '@/core';
+import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { GUTTER, MenuButton, ProgressBar, Text } from '@/ui';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
 import { partsOf } from '../filter/parts';
+import { isByDate } from '../time/dates';
+import { MonthSheet } from '../time/MonthSheet';
 import { SortButton } from './SortButton';
 import { useSummary } from './useSummary';
 
@@ -40,6 +43,8 @@ export const StatusRow = memo(function StatusRow({
   const { progress } = useSyncStatus();
   const any = useStore(pager.results, ({ ids }) => ids.length > 0);
   const summary = useSummary(query, pager);
+  const compact = usePreferences((preferences) => preferences.compactCards);
+  const [choosingMonth, setChoosingMonth] = useState(false);
   const { filter } = query;
   const transfer = progress?.total && progress.total > PROGRESS_FROM ? { ...progress, total: progress.total } : null;
 
@@ -75,6 +80,16 @@ export const StatusRow = memo(function StatusRow({
           items={[
             { label: t`Sync now`, icon: 'sync', onPress: () => void sync.syncNow() },
             { label: t`Select all`, icon: 'checkbox-multiple-marked-outline', onPress: onPickAll },
+            isByDate(query.sort) && {
+              label: t`Jump to month`,
+              icon: 'calendar-month-outline',
+              onPress: () => setChoosingMonth(true),
+            },
+            {
+              label: compact ? t`Full cards` : t`Compact cards`,
+              icon: compact ? 'view-agenda-outline' : 'view-headline',
+              onPress: () => setPreferences({ compactCards: !compact }),
+            },
             !!onSaveSearch && { label: t`Save search`, icon: 'magnify-plus-outline', onPress: onSaveSearch },
             isFiltered(filter) && {
               label: keepLabel(),
@@ -82,6 +97,13 @@ export const StatusRow = memo(function StatusRow({
               onPress: () => keepOffline({ query: { filter } }),
             },
           ]}
+        />
+      )}
+      {choosingMonth && (
+        <MonthSheet
+          query={query}
+          onChoose={({ after }) => void pager.jumpTo(after)}
+          onDismiss={() => setChoosingMonth(false)}
         />
       )}
       {transfer && (

@@ -8,7 +8,7 @@ import { useMatchCount } from '../useMatchCount';
 /** How many the list holds. A search is counted only once its first cards are in, and only if there are more. */
 export function useSummary(query: BookmarkQuery, pager: Pager<Row>): string {
   const shown = useStore(pager.results, (results) => results.query === query);
-  const whole = useStore(pager.results, ({ complete, ids }) => (complete ? ids.length : undefined));
+  const whole = useStore(pager.results, ({ complete, fromTop, ids }) => (complete && fromTop ? ids.length : undefined));
   const counted = useMatchCount(query, shown && (!query.search || whole === undefined));
   const count = counted ?? (shown ? whole : undefined);
   if (!count) return '';

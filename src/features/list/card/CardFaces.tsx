@@ -1,0 +1,114 @@
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import { matchRanges, type Bookmark } from '@/core';
+import { usePicture } from '@/features/bookmark/useImage';
+import { Highlighted, Icon, makeStyles, RADIUS, Text, type TextProps } from '@/ui';
+import { BUTTONS_WIDTH, CARD_INSET, FOOT_HEIGHT } from './cardStyles';
+import type { CardText } from './cardText';
+import type { Mark } from './marks';
+import { SiteIcon } from './SiteIcon';
+
+export interface FaceProps extends CardText {
+  bookmark: Bookmark;
+  search: string;
+  folder: string;
+  saved: string;
+  minutes: number | null | undefined;
+  marks: Mark[];
+  /** Enlarged text gets more lines, so that a card still says as much. */
+  large: boolean;
+}
+
+const marked = (text: string, search: string, look: TextProps): ReactNode =>
+  search ? <Highlighted {...look} text={text} ranges={matchRanges(text, search)} /> : <Text {...look}>{text}</Text>;
+
+const drawMarks = (marks: Mark[]): ReactNode =>
+  marks.map(({ testID, icon, tone }) => <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />);
+
+const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join('  ·  ');
+
+export function FullFace(props: FaceProps): ReactNode {
+  const { bookmark, title, address, note, folder, tags, search, minutes, large } = props;
+  const styles = useStyles();
+  const picture = usePicture(bookmark);
+  return (
+    <>
+      <View style={[styles.line, large && styles.wraps]}>
+        <SiteIcon site={bookmark.site} title={title} size="small" />
+        {marked(joined(address, folder), search, {
+          variant: 'detail',
+          numberOfLines: large ? 2 : 1,
+          style: large ? styles.wholeLine : styles.fills,
+        })}
+        {drawMarks(props.marks)}
+        <Text variant="detail">{joined(!!minutes && t`${minutes} min`, props.saved)}</Text>
+      </View>
+      <View style={[styles.body, tags.length > 0 || picture || large ? styles.aboveFoot : styles.besideButtons]}>
+        <View style={styles.fills}>
+          {marked(title, search, { variant: 'title', numberOfLines: large ? 4 : 2, style: styles.words })}
+          {!!note &&
+            marked(note, search, {
+              variant: 'detail',
+              numberOfLines: large || props.explains ? 2 : 1,
+              style: styles.note,
+            })}
+        </View>
+        {picture && (
+          <Image
+            key={picture}
+            source={{ uri: picture }}
+            alt=""
+            fadeDuration={0}
+            style={styles.picture}
+            testID="card-picture"
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function CompactFace(props: FaceProps): ReactNode {
+  const { bookmark, title, address, note, folder, tags, search, large } = props;
+  const styles = useStyles();
+  const details = joined(address, folder, tags.map((tag) => `#${tag}`).join(' '));
+  const numberOfLines = large ? 2 : 1;
+  return (
+    <View style={styles.compact}>
+      <SiteIcon site={bookmark.site} title={title} />
+      <View style={styles.fills}>
+        <View style={styles.line}>
+          {marked(title, search, { variant: 'title', numberOfLines, style: styles.fills })}
+          {drawMarks(props.marks)}
+          {!large && <Text variant="detail">{props.saved}</Text>}
+        </View>
+        {props.explains && marked(note, search, { variant: 'detail', numberOfLines })}
+        {marked(details, search, { variant: 'detail', numberOfLines, style: styles.details })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  wraps: { flexWrap: 'wrap' },
+  // Right-to-left words stay beside the icon too.
+  fills: { flex: 1, textAlign: 'left' },
+  wholeLine: { flexGrow: 1, flexBasis: '85%' },
+  body: { flexDirection: 'row', gap: 12, paddingTop: 5 },
+  aboveFoot: { paddingBottom: FOOT_HEIGHT },
+  besideButtons: { minHeight: FOOT_HEIGHT, paddingEnd: BUTTONS_WIDTH - CARD_INSET, paddingBottom: 12 },
+  words: { textAlign: 'left' },
+  note: { paddingTop: 2, textAlign: 'left' },
+  picture: {
+    width: 80,
+    height: 60,
+    marginTop: 2,
+    marginBottom: -2,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.hairline,
+  },
+  compact: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: 12 },
+  details: { paddingTop: 3, paddingEnd: BUTTONS_WIDTH - CARD_INSET - 8 },
+}));

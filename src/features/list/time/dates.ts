@@ -1,0 +1,31 @@
+import { i18n } from '@lingui/core';
+import type { Bookmark, Month, Sort } from '@/core';
+
+export type YearMonth = Pick<Month, 'year' | 'month'>;
+
+/** The date that an order goes by, in seconds. Undefined in an order that is not by date. */
+export function sortedDate({ addedAt, modifiedAt }: Bookmark, sort: Sort = 'modified'): number | undefined {
+  if (sort === 'modified') return modifiedAt;
+  return sort === 'added' || sort === 'oldest' ? addedAt : undefined;
+}
+
+export const isByDate = (sort: Sort = 'modified'): boolean => ['modified', 'added', 'oldest'].includes(sort);
+
+export function monthOf(seconds: number): YearMonth {
+  const date = new Date(seconds * 1000);
+  return { year: date.getFullYear(), month: date.getMonth() + 1 };
+}
+
+export const isSameMonth = (one: YearMonth, other: YearMonth): boolean =>
+  one.year === other.year && one.month === other.month;
+
+export const monthText = ({ year, month }: YearMonth): string =>
+  i18n.date(new Date(year, month - 1), { month: 'long', year: 'numeric' });
+
+/** Blank for a date that another client left out. */
+export function dayText(seconds: number): string {
+  const date = new Date(seconds * 1000);
+  if (!(date.getTime() > 0)) return '';
+  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return i18n.date(date, { day: 'numeric', month: 'short', year });
+}
