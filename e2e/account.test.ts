@@ -142,9 +142,8 @@ it('signing out offline warns of unsent changes, still erases, and says how to r
 it('an Undo does not outlive the library that it would change', async () => {
   const phone = await connectedPhone();
   await phone.button('More actions').first().click();
-  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
   await phone.stretchTimers();
-  await pressInDialog(phone, 'Delete');
+  await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
   await phone.button('Undo').waitFor();
   await phone.button('Settings').click();
   // The toast lies over this row.

@@ -31,7 +31,6 @@ async function breakableDatabase({ context, page }: Phone) {
 test('each screen says when the library cannot be read, and tries again', async () => {
   const phone = await connectedPhone({ library: LIBRARY });
   await listOf(phone).choose('Stale', 'Delete');
-  await pressInDialog(phone, 'Delete');
   await expect.poll(() => phone.nextcloud.web.trashed().length).toBe(1);
   const fail = await breakableDatabase(phone);
   await phone.synced();

@@ -75,9 +75,8 @@ test('a tall sheet stays clear of the Undo toast, and stays put when that goes',
   const phone = await connectedPhone({ browser: { viewport: VIEWPORTS.smallPhone } });
   const { page } = phone;
   await phone.button('More actions').first().click();
-  await page.getByRole('menuitem', { name: 'Delete' }).click();
   await phone.stretchTimers();
-  await phone.button('Delete').click();
+  await page.getByRole('menuitem', { name: 'Delete' }).click();
   await phone.button('Undo').waitFor();
   await phone.button('Browse filters').click();
   await phone.button('Close').click({ trial: true });
@@ -105,7 +104,6 @@ test('the last row of a screen can be scrolled out from under the Undo toast', a
   await phone.stretchTimers();
   await phone.button('More actions').first().click();
   await phone.page.getByRole('menuitem', { name: 'Delete' }).click();
-  await phone.button('Delete').click();
   await phone.button('Undo').waitFor();
   await phone.button('Settings').click();
   await expectAbove(phone.button('Sign out'), phone.page.getByTestId('toast'));

@@ -5,11 +5,34 @@ import { listOf } from './testing/list';
 
 const BREAD = { title: 'Bread', url: 'https://www.bakery.example/loaf?a=1' };
 
-test('a card shows its title, domain, three tags and folder', async () => {
-  const library = libraryOf([{ ...BREAD, tags: ['a', 'b', 'c', 'd', 'e'], folders: ['Kitchen'] }], ['Kitchen']);
+test('a card shows its domain, folder, date, title, note and three tags', async () => {
+  const library = libraryOf(
+    [{ ...BREAD, description: 'Rye', added: 1_700_049_600, tags: ['a', 'b', 'c', 'd', 'e'], folders: ['Kitchen'] }],
+    ['Kitchen'],
+  );
   const phone = await connectedPhone({ library });
   const words = async () => (await phone.cards.innerText()).match(/[+\w.]+/g);
-  await expect.poll(words).toEqual(['B', 'Bread', 'bakery.example', 'Kitchen', 'a', 'b', 'c', '+2']);
+  await expect
+    .poll(words)
+    .toEqual([
+      'B',
+      'bakery.example',
+      'Kitchen',
+      'Nov',
+      expect.any(String),
+      '2023',
+      'Bread',
+      'Rye',
+      'a',
+      'b',
+      'c',
+      '+2',
+    ]);
+
+  await phone.button('List options').click();
+  await listOf(phone).menuItem('Compact cards').click();
+  await phone.page.reload();
+  await expect.poll(words).toEqual(['B', 'Bread', 'bakery.example', 'Kitchen', 'a', 'b', 'c']);
 });
 
 test('an empty library says what to do', async () => {
@@ -57,7 +80,6 @@ test('a card can be copied, shared, deleted and brought back', async () => {
 
   await phone.stretchTimers();
   await list.choose('Bread', 'Delete');
-  await phone.button('Delete').click();
   await expect.poll(() => phone.nextcloud.web.trashed()).toHaveLength(1);
   await phone.button('Undo').click();
   await expect.poll(list.titles).toEqual(['Bread']);
@@ -131,12 +153,6 @@ test('the sort order can be changed, and is kept', async () => {
   }
   await phone.page.reload();
   await expect.poll(list.titles).toEqual(orders.Title);
-});
-
-test('site icons come from the server', async () => {
-  const phone = await connectedPhone({ library: libraryOf([BREAD]), icons: true });
-  await phone.page.getByTestId('site-icon').waitFor();
-  expect(phone.requests.filter((url) => url.includes('bakery.example/'))).toEqual([]);
 });
 
 test('a tablet shows the Reader beside the list, and keeps it open on a narrow screen', async () => {

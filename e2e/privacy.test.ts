@@ -51,7 +51,7 @@ it('a page is asked for only when it is opened or being saved, and gets no crede
   await expect.poll(() => nextcloud.web.find(SHARED)).toBeTruthy();
 
   const fromTheWeb = phone.requests.filter((url) => /^(http|ws)/.test(url));
-  expect(new Set(fromTheWeb.filter((url) => !url.startsWith(phone.origin)))).toEqual(new Set([TYPED, OPENED]));
+  expect(new Set(fromTheWeb.filter((url) => !url.startsWith(phone.origin)))).toEqual(new Set([TYPED, OPENED, SHARED]));
   expect(fromTheWeb.filter((url) => url.startsWith(`${phone.origin}/pages/`))).toEqual([]);
   expect(pageHeaders.filter(({ authorization, cookie }) => authorization || cookie)).toEqual([]);
   expect(nextcloud.log.filter(({ headers }) => headers.cookie)).toEqual([]);

@@ -8,7 +8,6 @@ import { runEdit, runUndoable } from '@/features/common/runEdit';
 /** Whether a larger selection reaches into a share is judged by this many. */
 const SAMPLE = 1000;
 
-/** Someone else's folder keeps no place in the user's trash. */
 async function reachesShare({ bookmarks, folders }: Library, ids: number[]): Promise<boolean> {
   const shared = new Set((await folders.tree()).flatMap(({ id, access }) => (access === 'own' ? [] : [id])));
   if (shared.size === 0) return false;
@@ -20,7 +19,7 @@ function warningOf(count: number, permanent: boolean, shared: boolean): string {
   if (permanent && shared)
     return t`Your server has no trash, so this is permanent, also for those who share the folder.`;
   if (permanent) return t`Your server has no trash, so this is permanent.`;
-  if (shared) return t`What is in a shared folder is deleted for its owner too, and won't be in your trash.`;
+  if (shared) return t`What is in a shared folder is deleted for its owner too.`;
   return plural(count, { one: 'You can restore it from the trash.', other: 'You can restore them from the trash.' });
 }
 

@@ -13,6 +13,27 @@ test('pulling the list down fetches what changed', async () => {
   expect(await card('Fresh')).toBeOnTheScreen();
 });
 
+test('a swipe stars a card, and a screen reader has an action for each swipe', async () => {
+  const { server } = await launchConnected({ prepare: threeLinks });
+  const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+  const onServer = (title) => server.web.find(`https://example.org/${title}`);
+  (await card('One')).parent.props.onStartShouldSetResponderCapture();
+  await happens(() =>
+    fireGestureHandler(getByGestureTestId('pan-x'), [
+      { translationX: 0 },
+      { translationX: 20 },
+      { translationX: 90 },
+      { translationX: 90 },
+    ]),
+  );
+  await waitFor(() => expect(onServer('One').tags).toEqual(['starred']));
+
+  const two = await card('Two');
+  expect(two.props.accessibilityActions.map(({ label }) => label)).toEqual(['Star', 'Read later', 'Delete']);
+  await fireEvent(two, 'accessibilityAction', { nativeEvent: { actionName: 'readLater' } });
+  await waitFor(() => expect(onServer('Two').tags).toEqual(['read-later']));
+});
+
 test('an edit draws one card again', async () => {
   const { workspace } = await launchConnected({ prepare: threeLinks });
   await card('One');

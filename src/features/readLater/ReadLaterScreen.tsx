@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import type { BookmarkQuery } from '@/core';
+import { READ_LATER_TAG as TAG, type BookmarkQuery } from '@/core';
 import { Shelf } from '@/features/list/Shelf';
 import { EmptyState } from '@/ui';
 
-const TAG = 'read-later';
 const QUEUE: BookmarkQuery = { filter: { tags: [TAG] } };
 
 export function ReadLaterScreen(): ReactNode {
@@ -17,7 +16,7 @@ export function ReadLaterScreen(): ReactNode {
         <EmptyState
           icon="book-open-page-variant-outline"
           title={t`Nothing to read yet`}
-          message={t`Give a bookmark the tag “${TAG}”, and it waits for you here.`}
+          message={t`Swipe a bookmark far to the right, or give it the tag “${TAG}”, and it waits for you here.`}
         />
       }
     />

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import {
+  READ_LATER_TAG,
   ImportRefused,
   MAX_IMPORT_BYTES,
   readImportFile,
@@ -59,7 +60,7 @@ export function useImport(): Import {
     const report = (tally: ImportTally): void => setStep({ kind: 'importing', name, file, tally });
     try {
       report({ added: 0, merged: 0, unchanged: 0 });
-      const tally = await runImport(library, file, { into, readLaterTag: 'read-later', signal, onProgress: report });
+      const tally = await runImport(library, file, { into, readLaterTag: READ_LATER_TAG, signal, onProgress: report });
       setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, tally });
     } catch (error) {
       setStep({ kind: 'found', name, file, error: editFailureText(error) });

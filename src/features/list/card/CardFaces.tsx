@@ -20,13 +20,16 @@ export interface FaceProps extends CardText {
   large: boolean;
 }
 
+/** A title this short leaves room beside the picture for more of the note. */
+const ONE_LINE = 24;
+
 const marked = (text: string, search: string, look: TextProps): ReactNode =>
   search ? <Highlighted {...look} text={text} ranges={matchRanges(text, search)} /> : <Text {...look}>{text}</Text>;
 
 const drawMarks = (marks: Mark[]): ReactNode =>
   marks.map(({ testID, icon, tone }) => <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />);
 
-const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join('  ·  ');
+const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
 
 export function FullFace(props: FaceProps): ReactNode {
   const { bookmark, title, address, note, folder, tags, search, minutes, large } = props;
@@ -50,7 +53,7 @@ export function FullFace(props: FaceProps): ReactNode {
           {!!note &&
             marked(note, search, {
               variant: 'detail',
-              numberOfLines: large || props.explains ? 2 : 1,
+              numberOfLines: large || props.explains || (picture && title.length < ONE_LINE) ? 2 : 1,
               style: styles.note,
             })}
         </View>
@@ -81,7 +84,6 @@ export function CompactFace(props: FaceProps): ReactNode {
         <View style={styles.line}>
           {marked(title, search, { variant: 'title', numberOfLines, style: styles.fills })}
           {drawMarks(props.marks)}
-          {!large && <Text variant="detail">{props.saved}</Text>}
         </View>
         {props.explains && marked(note, search, { variant: 'detail', numberOfLines })}
         {marked(details, search, { variant: 'detail', numberOfLines, style: styles.details })}

@@ -45,6 +45,23 @@ test('an edit replaces one row and leaves the others as they were', async () => 
   expect(before.ids.filter((id) => results().rows.get(id) !== before.rows.get(id))).toEqual([edited.id]);
 });
 
+test('a jump reads only around where it lands, and scrolling from there reaches both ends', async () => {
+  const { library, pager, reads, results, scroll } = await pagedLibrary(500);
+  const all = (await library.bookmarks.page({}, { limit: 500 })).bookmarks.map(({ id }) => id);
+  const { end } = await library.bookmarks.page({}, { limit: 333 });
+  reads.length = 0;
+  await pager.jumpTo(end);
+  const { ids, jump, fromTop } = results();
+  expect([ids[jump.index], fromTop]).toEqual([all[333], false]);
+  expect(reads.length).toBeLessThanOrEqual(3);
+
+  await pager.refresh();
+  for (let turns = 0; turns < 10; turns++) await pager.lookAt(turns, turns + 9);
+  expect(results().fromTop).toBe(true);
+  await scroll(0, Infinity);
+  expect(results().ids).toEqual(all);
+});
+
 test('only the latest query is ever shown', async () => {
   const { pager, results } = await pagedLibrary(30);
   const shown = [];

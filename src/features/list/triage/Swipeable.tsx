@@ -35,7 +35,7 @@ export function Swipeable({ bookmark, enabled, style, testID, children }: Props)
 function Outcome({ bookmark, kind, armed }: Swipe): ReactNode {
   const styles = useStyles();
   const { label, icon } = describeTriage(kind, bookmark);
-  const tone = armed ? 'onPrimary' : 'secondaryText';
+  const tone = !armed ? 'secondaryText' : kind === 'star' ? 'onStar' : 'onPrimary';
   return (
     <View
       aria-hidden

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
-import { STARRED_TAG, type Bookmark } from '@/core';
+import { READ_LATER_TAG, STARRED_TAG, type Bookmark } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { runUndoable } from '@/features/common/runEdit';
@@ -10,7 +10,7 @@ import type { IconName } from '@/ui';
 export const TRIAGE = ['star', 'readLater', 'delete'] as const;
 export type Triage = (typeof TRIAGE)[number];
 
-export const TRIAGE_TAGS = { star: STARRED_TAG, readLater: 'read-later' };
+export const TRIAGE_TAGS = { star: STARRED_TAG, readLater: READ_LATER_TAG };
 
 /** The tag in the bookmark's own spelling, if it has it. */
 export const triageTag = ({ tags }: Bookmark, kind: keyof typeof TRIAGE_TAGS): string | undefined =>
