@@ -64,7 +64,9 @@ test('starring the first card on screen leaves the list where it is', async () =
   await list.scroller.evaluate((element) => (element.scrollTop = 1500));
   await expect.poll(() => firstInView(phone)).toBeGreaterThan(10);
   const first = await firstInView(phone);
-  await list.choose(`Link ${first}`, 'Star');
+  // Without scrolling it into view first.
+  await list.card(`Link ${first}`).getByRole('button', { name: 'More actions' }).dispatchEvent('click');
+  await list.menuItem('Star').click();
   await list.card(`Link ${first}`).waitFor({ state: 'detached' });
   await expect.poll(async () => Math.abs((await firstInView(phone)) - first)).toBeLessThanOrEqual(2);
 });

@@ -1,3 +1,4 @@
+import { READ_LATER_TAG } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
 import type { ArticleSettings, ReadLaterSettings } from './api';
@@ -5,7 +6,7 @@ import { imageBytes } from '@/core/images/store';
 
 export const articleSettings = storedValue<ArticleSettings>('articleSettings', { limitBytes: 500e6, wifiOnly: true });
 
-export const readLaterSettings = storedValue<ReadLaterSettings>('readLater', { tag: 'read-later', offline: 100 });
+export const readLaterSettings = storedValue<ReadLaterSettings>('readLater', { tag: READ_LATER_TAG, offline: 100 });
 
 /** With its words in the index and its part-filled pages, a text takes about half as much again. */
 export const SPACE_PER_TEXT_BYTE = 1.5;

@@ -58,6 +58,7 @@ export interface Tag {
 export const MAX_TAG_SUGGESTIONS = 8;
 
 export const STARRED_TAG = 'starred';
+/** Until Settings names another. */
 export const READ_LATER_TAG = 'read-later';
 
 export interface Site {

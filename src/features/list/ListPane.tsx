@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Bookmark, BookmarkQuery } from '@/core';
+import { READ_LATER_TAG, type Bookmark, type BookmarkQuery } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
 import { useTabFrame } from '@/features/common/tabs';
 import { useFolders } from '@/features/folders/useFolders';
+import { useQueueTag } from '@/features/readLater/useReadLater';
 import { useLargeText } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkList, type BookmarkListProps } from './BookmarkList';
@@ -52,14 +53,15 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
     return () => setBarHidden(false);
   }, [selecting, setBarHidden]);
 
-  const triage = useTriage();
+  const queueTag = useQueueTag() ?? READ_LATER_TAG;
+  const triage = useTriage(queueTag);
   const actions = useMemo(
     () => ({ open, toggle, triage, filterByTag: onTag, showMenu: setMenuFor }),
     [onTag, open, toggle, triage],
   );
   const compact = usePreferences((preferences) => preferences.compactCards);
   const large = useLargeText();
-  const look = useMemo(() => ({ compact, large }), [compact, large]);
+  const look = useMemo(() => ({ compact, large, queueTag }), [compact, large, queueTag]);
   const cards = useMemo(() => ({ actions, look, folders, picks, openId }), [actions, look, folders, openId, picks]);
 
   return (
@@ -79,7 +81,9 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
           {floating}
         </View>
       )}
-      {menuFor && <CardMenu bookmark={menuFor} actions={actions} onDismiss={() => setMenuFor(null)} />}
+      {menuFor && (
+        <CardMenu bookmark={menuFor} actions={actions} queueTag={queueTag} onDismiss={() => setMenuFor(null)} />
+      )}
     </View>
   );
 }

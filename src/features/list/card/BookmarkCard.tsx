@@ -1,7 +1,7 @@
-import { plural } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
 import { memo, type ReactNode } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import type { Bookmark, CopyState } from '@/core';
 import { makeStyles, useColors } from '@/ui';
 import { dayText } from '../time/dates';
@@ -20,6 +20,8 @@ export interface BookmarkCardProps {
   copy?: CopyState;
   /** To read its article. */
   minutes?: number | null;
+  /** How far down its article the user got, from 0 to 1. */
+  position?: number;
   search: string;
   /** Set for what a search found beyond its ordinary matches. */
   hit?: { kind: 'article'; excerpt: string; match: string } | { kind: 'near' };
@@ -31,21 +33,30 @@ export interface BookmarkCardProps {
   actions: CardActions;
 }
 
+/** Closer than this to either end, an article counts as unread or finished. */
+const BEGUN = 0.05;
+
+function readingTime(whole: number, position: number): string {
+  const minutes = Math.ceil(whole * (1 - position));
+  return position > 0 ? t`${minutes} min left` : t`${minutes} min`;
+}
+
 export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
-  const { bookmark, search, hit, folder, minutes, picked, look, actions } = props;
+  const { bookmark, search, hit, folder, minutes, position = 0, picked, look, actions } = props;
   // The date and the marks' meanings follow the language.
   useLingui();
   const styles = useStyles();
   const { ripple } = useColors();
   const inArticle = hit?.kind === 'article' ? hit : undefined;
-  const text = cardText(bookmark, search, inArticle?.excerpt);
-  const marks = marksOf(bookmark, props.copy);
+  const text = cardText(bookmark, search, { queueTag: look.queueTag, excerpt: inArticle?.excerpt });
+  const marks = marksOf(bookmark, props.copy, look.queueTag);
   const saved = dayText(bookmark.addedAt);
   const selecting = picked !== undefined;
   const editable = !selecting && !bookmark.readOnly;
   const toggle = () => actions.toggle(bookmark.id);
   const Face = look.compact ? CompactFace : FullFace;
-  const time = minutes && plural(minutes, { one: '# minute read', other: '# minute read' });
+  const begun = position > BEGUN && position < 1 - BEGUN;
+  const time = minutes ? readingTime(minutes, begun ? position : 0) : '';
   const spoken = [text.note, text.address, folder, ...text.tags, ...marks.map((mark) => mark.meaning), time, saved];
 
   return (
@@ -61,7 +72,9 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         role={selecting ? 'checkbox' : 'button'}
         aria-checked={picked}
         accessibilityActions={
-          editable ? TRIAGE.map((name) => ({ name, label: describeTriage(name, bookmark).label })) : undefined
+          editable
+            ? TRIAGE.map((name) => ({ name, label: describeTriage(name, bookmark, look.queueTag).label }))
+            : undefined
         }
         onAccessibilityAction={({ nativeEvent }) => void actions.triage(nativeEvent.actionName as Triage, bookmark)}
         onPress={selecting ? toggle : () => actions.open(bookmark, inArticle?.match)}
@@ -79,7 +92,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
           search={search}
           folder={folder}
           saved={saved}
-          minutes={minutes}
+          time={time}
           marks={marks}
           large={look.large}
         />
@@ -96,6 +109,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         />
       )}
       {selecting ? <PickMark picked={picked} /> : <CardButtons bookmark={bookmark} actions={actions} />}
+      {begun && <View style={[styles.progress, { width: `${position * 100}%` }]} testID="card-progress" />}
     </Swipeable>
   );
 });
@@ -106,6 +120,7 @@ const useStyles = makeStyles((colors) => {
     card,
     chosen: { ...card, backgroundColor: colors.tonal },
     content: { paddingHorizontal: CARD_INSET, paddingTop: 12 },
+    progress: { position: 'absolute', start: 0, bottom: 0, height: 2, backgroundColor: colors.primary },
     pressed: { backgroundColor: colors.ripple },
   };
 });

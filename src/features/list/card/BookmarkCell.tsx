@@ -8,7 +8,7 @@ import { CARD_INSET } from './cardStyles';
 
 /** Boils the list's state down to plain values, so that a card is drawn again only when its own have changed. */
 export function BookmarkCell(
-  props: Pick<BookmarkCardProps, 'bookmark' | 'copy' | 'minutes' | 'search' | 'hit'>,
+  props: Pick<BookmarkCardProps, 'bookmark' | 'copy' | 'minutes' | 'position' | 'search' | 'hit'>,
 ): ReactNode {
   const { actions, look, folders, picks, openId } = use(CardContext)!;
   const { id, folderIds } = props.bookmark;

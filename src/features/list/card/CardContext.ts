@@ -17,6 +17,8 @@ export interface CardLook {
   compact: boolean;
   /** The system's text is enlarged. */
   large: boolean;
+  /** The tag that stands for Read later. */
+  queueTag: string;
 }
 
 interface Cards {

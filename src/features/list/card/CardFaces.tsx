@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { matchRanges, type Bookmark } from '@/core';
@@ -14,7 +13,7 @@ export interface FaceProps extends CardText {
   search: string;
   folder: string;
   saved: string;
-  minutes: number | null | undefined;
+  time: string;
   marks: Mark[];
   /** Enlarged text gets more lines, so that a card still says as much. */
   large: boolean;
@@ -29,10 +28,10 @@ const marked = (text: string, search: string, look: TextProps): ReactNode =>
 const drawMarks = (marks: Mark[]): ReactNode =>
   marks.map(({ testID, icon, tone }) => <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />);
 
-const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
+const joined = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
 
 export function FullFace(props: FaceProps): ReactNode {
-  const { bookmark, title, address, note, folder, tags, search, minutes, large } = props;
+  const { bookmark, title, address, note, folder, tags, search, large } = props;
   const styles = useStyles();
   const picture = usePicture(bookmark);
   return (
@@ -45,7 +44,7 @@ export function FullFace(props: FaceProps): ReactNode {
           style: large ? styles.wholeLine : styles.fills,
         })}
         {drawMarks(props.marks)}
-        <Text variant="detail">{joined(!!minutes && t`${minutes} min`, props.saved)}</Text>
+        <Text variant="detail">{joined(props.time, props.saved)}</Text>
       </View>
       <View style={[styles.body, tags.length > 0 || picture || large ? styles.aboveFoot : styles.besideButtons]}>
         <View style={styles.fills}>

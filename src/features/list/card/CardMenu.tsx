@@ -16,10 +16,11 @@ import type { CardActions } from './CardContext';
 interface Props {
   bookmark: Bookmark;
   actions: CardActions;
+  queueTag: string;
   onDismiss(): void;
 }
 
-export function CardMenu({ bookmark, actions, onDismiss }: Props): ReactNode {
+export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const large = useLargeText();
@@ -45,7 +46,7 @@ export function CardMenu({ bookmark, actions, onDismiss }: Props): ReactNode {
     act();
   };
   const triage = (kind: Triage): MenuItem => ({
-    ...describeTriage(kind, bookmark),
+    ...describeTriage(kind, bookmark, queueTag),
     onPress: closing(() => actions.triage(kind, bookmark)),
   });
   const filing: MenuItem[] = readOnly

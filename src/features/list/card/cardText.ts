@@ -1,5 +1,4 @@
-import { fold, matchRanges, parseSearch, type Bookmark } from '@/core';
-import { TRIAGE_TAGS } from '../triage/triage';
+import { fold, matchRanges, parseSearch, READ_LATER_TAG, STARRED_TAG, tagKey, type Bookmark } from '@/core';
 
 const MAX_TAGS = 3;
 const LEAD_IN = 24;
@@ -15,16 +14,15 @@ export interface CardText {
   explains: boolean;
 }
 
-const HAVE_MARKS = new Set(Object.values(TRIAGE_TAGS));
-
 export function cardText(
   { title, url, site, tags, description }: Bookmark,
   search: string,
-  excerpt?: string,
+  { queueTag = READ_LATER_TAG, excerpt }: { queueTag?: string; excerpt?: string } = {},
 ): CardText {
   const words = search ? parseSearch(search).words : [];
   const matches = (text: string): boolean => words.some((word) => fold(text).includes(word));
-  const chips = [...tags.filter(matches), ...tags.filter((tag) => !matches(tag) && !HAVE_MARKS.has(tag.toLowerCase()))];
+  const haveMarks = [STARRED_TAG, tagKey(queueTag)];
+  const chips = [...tags.filter(matches), ...tags.filter((tag) => !matches(tag) && !haveMarks.includes(tagKey(tag)))];
   const shownTags = chips.slice(0, MAX_TAGS);
   const text = {
     title: title.trim() || url,

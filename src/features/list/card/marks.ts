@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import type { Bookmark, CopyState } from '@/core';
+import { STARRED_TAG, type Bookmark, type CopyState } from '@/core';
 import type { IconName, Tone } from '@/ui';
-import { triageTag } from '../triage/triage';
+import { hasTag } from '../triage/triage';
 
 export interface Mark {
   icon: IconName;
@@ -11,7 +11,7 @@ export interface Mark {
 }
 
 /** The small icons on a card, with what a screen reader says for each. */
-export function marksOf(bookmark: Bookmark, copy: CopyState | undefined): Mark[] {
+export function marksOf(bookmark: Bookmark, copy: CopyState | undefined, queueTag: string): Mark[] {
   const { syncState, broken, readOnly } = bookmark;
   const marks: Mark[] = [];
   const add = (testID: string, icon: IconName, tone: Tone, meaning: string) =>
@@ -28,7 +28,7 @@ export function marksOf(bookmark: Bookmark, copy: CopyState | undefined): Mark[]
       'primary',
       t`Can be read offline`,
     );
-  if (triageTag(bookmark, 'readLater')) add('mark-read-later', 'book-clock-outline', 'primary', t`Read later`);
-  if (triageTag(bookmark, 'star')) add('mark-starred', 'star', 'star', t`Starred`);
+  if (hasTag(bookmark, queueTag)) add('mark-read-later', 'book-clock-outline', 'primary', t`Read later`);
+  if (hasTag(bookmark, STARRED_TAG)) add('mark-starred', 'star', 'star', t`Starred`);
   return marks;
 }

@@ -46,7 +46,13 @@ export function PagedCell({ pager, id, index }: { pager: Pager<Row>; id: Bookmar
   return (
     <>
       {heading !== undefined && <MonthHeading date={heading} />}
-      <BookmarkCell bookmark={row.bookmark} copy={row.copy} minutes={row.minutes} search={search} />
+      <BookmarkCell
+        bookmark={row.bookmark}
+        copy={row.copy}
+        minutes={row.minutes}
+        position={row.position}
+        search={search}
+      />
     </>
   );
 }

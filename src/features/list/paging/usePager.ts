@@ -9,6 +9,7 @@ export interface Row {
   bookmark: Bookmark;
   copy?: CopyState;
   minutes?: number | null;
+  position?: number;
 }
 
 const SHOWN_ON_CARDS: Topic[] = ['bookmarks', 'folders', 'outbox', 'notices', 'articles'];
@@ -37,6 +38,7 @@ export function usePager(query: BookmarkQuery): Pager<Row> {
             bookmark,
             copy: copies[bookmark.id],
             minutes: details[bookmark.id]?.minutes,
+            position: details[bookmark.id]?.position,
           })),
         };
       }),

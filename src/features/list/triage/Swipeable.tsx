@@ -2,6 +2,7 @@ import { use, useState, type ReactNode } from 'react';
 import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Bookmark } from '@/core';
 import { Icon, makeStyles, Text } from '@/ui';
+import { CardContext } from '../card/CardContext';
 import { AimSwipe, type Swipe } from './SwipeArea';
 import { describeTriage } from './triage';
 
@@ -34,7 +35,7 @@ export function Swipeable({ bookmark, enabled, style, testID, children }: Props)
 /** Lies beside the card, and is pulled in with it. */
 function Outcome({ bookmark, kind, armed }: Swipe): ReactNode {
   const styles = useStyles();
-  const { label, icon } = describeTriage(kind, bookmark);
+  const { label, icon } = describeTriage(kind, bookmark, use(CardContext)!.look.queueTag);
   const tone = !armed ? 'secondaryText' : kind === 'star' ? 'onStar' : 'onPrimary';
   return (
     <View
