@@ -89,8 +89,8 @@ export interface BookmarkQueries {
   suggest(link: LinkToFile): Promise<Suggestions>;
   /** Other bookmarks that share rare words of its title, address and tags, the closest first. There may be none. */
   similar(id: BookmarkId, limit: number): Promise<Bookmark[]>;
-  /** The tags and the folder that recent bookmarks of this link's site use most. */
-  usedForSite(url: string): Promise<{ tags: string[]; folderId: FolderId | null }>;
+  /** The user's own bookmarks that have no folder or no tag, newest first. */
+  untidy(): Promise<BookmarkId[]>;
   /** Editable bookmarks that are one link by the duplicate rule, or but for `www.` and https. Oldest first in each group. */
   duplicateGroups(limit: number): Promise<Copies[]>;
 }
@@ -146,6 +146,13 @@ export interface ImportedLink extends Omit<BookmarkContent, 'folderIds'> {
   exact?: boolean;
 }
 
+export interface Filing {
+  /** Added to those that it has. */
+  tags: string[];
+  /** Takes the place of those that it is in. */
+  folderId?: FolderId;
+}
+
 export type ImportOutcome = 'added' | 'merged' | 'unchanged';
 
 export type EditRefusal = 'readOnly' | 'crossesShare' | 'folderInsideItself' | 'urlTaken' | 'urlInTrash';
@@ -168,6 +175,13 @@ export interface Edits {
   supplyTitle(id: BookmarkId, title: string, guess?: string): Promise<void>;
   changeTags(selection: Selection, change: { add?: string[]; remove?: string[] }): Promise<Undoable>;
   move(selection: Selection, folderId: FolderId): Promise<Undoable>;
+  /** Tags and a folder as one change, which one Undo takes back. */
+  file(id: BookmarkId, filing: Filing): Promise<Undoable>;
+  /**
+   * Copies those that `move` would skip, and resolves to how many. Where the folder's owner has the link already, that
+   * bookmark gains the folder and the tags, and text only where it has none.
+   */
+  copy(ids: readonly BookmarkId[], folderId: FolderId): Promise<number>;
   remove(selection: Selection): Promise<Undoable>;
   restore(ids: readonly BookmarkId[]): Promise<void>;
   purge(ids: readonly BookmarkId[]): Promise<void>;

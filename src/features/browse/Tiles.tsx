@@ -38,6 +38,7 @@ export function Tiles(): ReactNode {
         onPress={() => navigate('Duplicates')}
       />
       <Tile title={t`Trash`} icon="trash-can-outline" count={totals?.trash} onPress={() => navigate('Trash')} />
+      <Tile title={t`Tidy`} icon="broom" onPress={() => navigate('Tidy')} />
     </View>
   );
 }

@@ -13,6 +13,7 @@ export type BrowseRoutes = {
   Sites: undefined;
   Duplicates: undefined;
   Trash: undefined;
+  Tidy: undefined;
 };
 
 export type TabRoutes = {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { parseLink, siteOf } from '@/core';
+import { useDebounce } from 'use-debounce';
+import { parseLink, ROOT_FOLDER, type BookmarkId } from '@/core';
 import { TagInput } from '@/features/tags/TagInput';
 import { useWorkspace } from '@/features/account/workspace';
 import { preferencesOf } from '@/features/common/preferences';
@@ -10,21 +11,32 @@ import { FolderField } from './FolderField';
 import type { DraftControl } from './useBookmarkForm';
 import type { Raising } from './useRaiseAboveKeyboard';
 
-/** Tags and folders, with those that the link's site already has on offer. */
-export function FilingFields({ control, raising }: { control: DraftControl; raising: Raising }): ReactNode {
+const TYPING_PAUSE_MS = 250;
+const FOLDERS_OFFERED = 3;
+
+interface Props {
+  control: DraftControl;
+  raising: Raising;
+  /** Of the bookmark that is being edited. */
+  id?: BookmarkId;
+}
+
+/** Tags and folders, with those on offer that the library suggests for the link and its title. */
+export function FilingFields({ control, raising, id }: Props): ReactNode {
   const { field: tags } = useController({ control, name: 'tags' });
   const { field: folderIds } = useController({ control, name: 'folderIds' });
   const { lastFolderId } = preferencesOf(useWorkspace().accountId);
   const link = parseLink(useWatch({ control, name: 'url' }));
-  const url = link.ok ? link.value : '';
-  const { data: usual } = useLibraryQuery(
+  const [url] = useDebounce(link.ok ? link.value : '', TYPING_PAUSE_MS);
+  const [title] = useDebounce(useWatch({ control, name: 'title' }), TYPING_PAUSE_MS);
+  const { data: suggested } = useLibraryQuery(
     [],
-    ['usedForSite', siteOf(url)],
-    ({ library }) => library.bookmarks.usedForSite(url),
-    {
-      enabled: link.ok,
-    },
+    ['suggestions', url, title, id],
+    ({ library }) => library.bookmarks.suggest({ url, title, id }),
+    { keepPrevious: true },
   );
+  const offered = new Set([lastFolderId ?? ROOT_FOLDER, ...(suggested?.folderIds ?? [])]);
+  offered.delete(ROOT_FOLDER);
 
   return (
     <>
@@ -33,12 +45,16 @@ export function FilingFields({ control, raising }: { control: DraftControl; rais
           ref={tags.ref}
           value={tags.value}
           onChange={tags.onChange}
-          preferred={usual?.tags}
+          preferred={suggested?.tags}
           onFocus={raising.onFocus}
           onBlur={raising.onBlur}
         />
       </View>
-      <FolderField value={folderIds.value} onChange={folderIds.onChange} offered={[usual?.folderId, lastFolderId]} />
+      <FolderField
+        value={folderIds.value}
+        onChange={folderIds.onChange}
+        offered={[...offered].slice(0, FOLDERS_OFFERED)}
+      />
     </>
   );
 }

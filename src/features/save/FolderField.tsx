@@ -11,7 +11,7 @@ interface FolderFieldProps {
   value: FolderId[];
   onChange(value: FolderId[]): void;
   /** One tap away, in place of the first folder. */
-  offered: (FolderId | null | undefined)[];
+  offered: readonly FolderId[];
 }
 
 /** Each folder has a row, and choosing again changes only that one. */
@@ -23,9 +23,7 @@ export function FolderField({ value, onChange, offered }: FolderFieldProps): Rea
   const locked = (id: FolderId): boolean => !!folders && isReadOnly(folders, id);
   const open = value.filter((id) => !locked(id));
   const [main] = open;
-  const offers = [...new Set(offered)].flatMap(
-    (id) => (id && !locked(id) && !value.includes(id) && folders?.byId.get(id)) || [],
-  );
+  const offers = offered.flatMap((id) => (!locked(id) && !value.includes(id) && folders?.byId.get(id)) || []);
 
   function put(id: FolderId, replacing?: FolderId): void {
     const next = replacing === undefined ? [...value, id] : value.map((old) => (old === replacing ? id : old));

@@ -14,6 +14,7 @@ const SCREENS: Record<keyof BrowseRoutes, () => () => ReactNode> = {
   Tags: () => require('@/features/tags/TagsScreen').TagsScreen,
   Duplicates: () => require('@/features/duplicates/DuplicatesScreen').DuplicatesScreen,
   Trash: () => require('@/features/trash/TrashScreen').TrashScreen,
+  Tidy: () => require('@/features/tidy/TidyScreen').TidyScreen,
 };
 
 /** Browse has a stack of its own, so that the tabs stay within reach however deep it goes. */

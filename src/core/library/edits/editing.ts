@@ -13,6 +13,8 @@ export interface Editing {
   tx: Transaction;
   /** Milliseconds, and later than every bookmark's modified time however wrong the phone's clock is. */
   now: number;
+  /** Single edits overtake its ops. */
+  bulk?: boolean;
 }
 
 export async function beginEditing(tx: Transaction, clockTime: number): Promise<Editing> {

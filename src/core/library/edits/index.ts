@@ -2,12 +2,13 @@ import { beginUndoable } from '@/core/outbox';
 import type { Clock } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { chunks } from '@/core/support/chunks';
-import type { Edits, ImportOutcome, Undoable } from '../api';
+import type { Edits, Undoable } from '../api';
 import type { BookmarkId, Selection } from '@/core/bookmark/model';
 import { selectedIds } from '../queries/matches';
 import * as bulk from './bulk';
 import { applyCorrections } from './corrections';
 import { beginEditing, type Change, type Editing } from './editing';
+import { copy, file } from './filing';
 import * as folders from './folders';
 import { importFolders, importLinks } from './importLinks';
 import { mergeAllDuplicates, mergeDuplicates } from './mergeDuplicates';
@@ -43,16 +44,37 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
       return { ...change, undo: () => edit((later) => undo(later, token)) };
     });
 
+  /** For an edit of so many links that reads must get a turn in between. */
+  async function inTurns<Item, T>(
+    items: readonly Item[],
+    run: (editing: Editing, turn: Item[]) => Promise<T>,
+  ): Promise<T[]> {
+    await catchUp();
+    return db.batch(async (write) => {
+      const results: T[] = [];
+      for (const turn of chunks(items, LINKS_PER_TURN))
+        results.push(await edit((editing) => run(editing, turn), write));
+      return results;
+    });
+  }
+
   const onSelection = (selection: Selection, run: (editing: Editing, ids: BookmarkId[]) => Promise<Change>) =>
     undoable(async (editing) => run(editing, await selectedIds(editing.tx, selection)));
 
   return {
-    add: (content, { titleTyped }) => edit((editing) => addBookmark(editing, content, titleTyped)),
+    add: (content, { titleTyped }) =>
+      edit((editing) => addBookmark(editing, content, titleTyped ? ['title', 'description'] : ['description'])),
     update: (id, opened, edited) => edit((editing) => updateBookmark(editing, id, opened, edited)),
     updateTrashed: (opened, edited) => edit((editing) => updateTrashed(editing, opened, edited)),
     supplyTitle: (id, title, guess) => edit((editing) => supplyTitle(editing, id, title, guess)),
     changeTags: (selection, change) => onSelection(selection, (editing, ids) => bulk.changeTags(editing, ids, change)),
     move: (selection, folderId) => onSelection(selection, (editing, ids) => bulk.move(editing, ids, folderId)),
+    file: (id, filing) => undoable((editing) => file(editing, id, filing)),
+    async copy(ids, folderId) {
+      const bulk = ids.length > LINKS_PER_TURN;
+      const counts = await inTurns(ids, (editing, turn) => copy({ ...editing, bulk }, turn, folderId));
+      return counts.reduce((sum, count) => sum + count, 0);
+    },
     remove: (selection) => onSelection(selection, bulk.remove),
     restore: (ids) => editCaughtUp((editing) => bulk.restore(editing, ids)),
     purge: (ids) => editCaughtUp((editing) => bulk.purge(editing, ids)),
@@ -66,15 +88,7 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     renameTag: (from, to) => undoable((editing) => changeTag(editing, { kind: 'renameTag', from, to })),
     deleteTag: (name) => undoable((editing) => changeTag(editing, { kind: 'deleteTag', name })),
     importFolders: (paths, into) => edit(async (editing) => void (await importFolders(editing, paths, into))),
-    async importLinks(links, into) {
-      await catchUp();
-      return db.batch(async (write) => {
-        const outcomes: ImportOutcome[] = [];
-        for (const turn of chunks(links, LINKS_PER_TURN)) {
-          outcomes.push(...(await edit((editing) => importLinks(editing, turn, into), write)));
-        }
-        return outcomes;
-      });
-    },
+    importLinks: async (links, into) =>
+      (await inTurns(links, (editing, turn) => importLinks(editing, turn, into))).flat(),
   };
 }

@@ -27,13 +27,16 @@ export const completed = ({ url, title, description, tags, folderIds }: Bookmark
   folderIds: folderIds.length > 0 ? folderIds : [ROOT_FOLDER],
 });
 
-export async function addBookmark(editing: Editing, draft: BookmarkContent, titleTyped: boolean): Promise<BookmarkId> {
+/** Only the texts that were `entered` replace those of a bookmark that has the link. */
+export async function addBookmark(
+  editing: Editing,
+  draft: BookmarkContent,
+  entered: CreateBookmark['typed'],
+): Promise<BookmarkId> {
   const { tx } = editing;
   const { folderIds, owner } = await destination(tx, draft.folderIds);
   const tags = await spelledAsKnown(tx, draft.tags);
-  const typed = (['title', 'description'] as const).filter(
-    (field) => draft[field].trim() !== '' && (titleTyped || field !== 'title'),
-  );
+  const typed = entered.filter((field) => draft[field].trim() !== '');
   const op: CreateBookmark = { kind: 'createBookmark', content: completed({ ...draft, folderIds, tags }), typed };
 
   await refreshBookmarks(tx, await staleAmong(tx, await readByUrl(tx, draft.url)));

@@ -80,3 +80,35 @@ test('of many equally close bookmarks the newest vote, in whatever order they ar
   await library.pulled(Array.from({ length: 30 }, () => ({ added: 2000 })));
   expect((await library.bookmarks.suggest({ url: 'https://lwn.net/x', title: '' })).tags).toEqual(['new']);
 });
+
+test('the bookmarks to tidy are one’s own that lack a folder or a tag, newest first', async () => {
+  const library = await testLibrary();
+  const [mine, theirs] = [
+    await library.pulledFolder('Mine'),
+    await library.pulledFolder('Theirs', 0, 'sharedWritable'),
+  ];
+  const [bare, unfiled, untagged] = await library.pulled([
+    {},
+    { tags: ['a'] },
+    { folderIds: [mine] },
+    { tags: ['a'], folderIds: [mine] },
+    { folderIds: [theirs] },
+  ]);
+  expect(await library.bookmarks.untidy()).toEqual([untagged, unfiled, bare]);
+});
+
+test('tags and a folder are filed as one change, and Undo leaves nothing to send', async () => {
+  const { library, kitchen } = await stocked();
+  const [id] = await library.pulled([{}]);
+  const filed = await library.edit.file(id, { tags: ['baking', 'rye'], folderId: kitchen });
+  await library.caughtUp();
+  expect(await library.bookmarks.get(id)).toMatchObject({ tags: ['Baking', 'rye'], folderIds: [kitchen] });
+  expect([filed.changed, (await library.pending.count()).total]).toEqual([1, 1]);
+  await filed.undo();
+  await library.caughtUp();
+  expect(await library.bookmarks.get(id)).toMatchObject({ tags: [], folderIds: [0] });
+  expect((await library.pending.count()).total).toBe(0);
+
+  const folderId = await library.pulledFolder('Team', 0, 'sharedWritable');
+  await expect(library.edit.file(id, { tags: [], folderId })).rejects.toThrow('crossesShare');
+});

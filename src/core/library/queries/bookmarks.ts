@@ -1,10 +1,10 @@
-import { ROOT_FOLDER, type BookmarkId, type Copies } from '@/core/bookmark/model';
+import type { BookmarkId, Copies } from '@/core/bookmark/model';
 import type { Database, Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import { siteOf } from '@/core/links/duplicateKey';
 import type { BookmarkQueries } from '../api';
 import { similar } from '../filing/similar';
 import { suggest } from '../filing/suggest';
+import { untidy } from '../filing/untidy';
 import { DUPLICATES } from '../search/idSets';
 import { nearMatches } from '../search/nearMatches';
 import { readBookmarks, readByUrl } from './bookmarkRows';
@@ -25,24 +25,9 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
     ids: (selection) => db.read((reader) => selectedIds(reader, selection)),
     suggest: (link) => db.read((reader) => suggest(reader, link)),
     similar: (id, limit) => db.read((reader) => similar(reader, id, limit)),
-    usedForSite: (url) => db.read((reader) => usedForSite(reader, siteOf(url))),
+    untidy: () => db.read(untidy),
     duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
   };
-}
-
-const RECENT_OF_SITE = '(SELECT tags, folders FROM bookmarks WHERE site = ? AND NOT read_only ORDER BY age LIMIT 50) b';
-
-async function usedForSite(db: Reader, site: string): ReturnType<BookmarkQueries['usedForSite']> {
-  const mostUsed = async <T>(column: string, limit: number): Promise<T[]> => {
-    const rows = await db.all<{ value: T }>(
-      `SELECT value FROM ${RECENT_OF_SITE}, json_each(b.${column}) WHERE value IS NOT ${ROOT_FOLDER}
-       GROUP BY value COLLATE NOCASE ORDER BY count(*) DESC, value LIMIT ${limit}`,
-      [site],
-    );
-    return rows.map((row) => row.value);
-  };
-  if (site === '') return { tags: [], folderId: null };
-  return { tags: await mostUsed('tags', 5), folderId: (await mostUsed<number>('folders', 1))[0] ?? null };
 }
 
 export async function duplicateGroups(db: Reader, limit: number): Promise<Copies[]> {

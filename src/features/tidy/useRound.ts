@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { ROOT_FOLDER, type Bookmark, type BookmarkId, type FolderId, type Library, type Undoable } from '@/core';
+import { runUndoable } from '@/features/common/runEdit';
+import { useLibraryQuery, type Read } from '@/features/common/useLibraryQuery';
+
+/** A bookmark, with suggestions for what it lacks. What it has is null. */
+export interface Turn {
+  /** Its place in the round. */
+  at: number;
+  bookmark: Bookmark;
+  tags: string[] | null;
+  folderIds: FolderId[] | null;
+}
+
+/** The first from here on that still lacks something, since a sync may have filed or deleted some. */
+async function nextTurn(
+  { bookmarks, folders, caughtUp }: Library,
+  ids: readonly BookmarkId[],
+  from: number,
+): Promise<Turn | null> {
+  await caughtUp();
+  for (let at = from; at < ids.length; at++) {
+    const bookmark = await bookmarks.get(ids[at]!);
+    if (!bookmark) continue;
+    const [untagged, unfiled] = [bookmark.tags.length === 0, bookmark.folderIds.every((id) => id === ROOT_FOLDER)];
+    if (!untagged && !unfiled) continue;
+    const { tags, folderIds } = await bookmarks.suggest(bookmark);
+    // A bookmark cannot move into somebody else's folder.
+    const own = new Set(
+      unfiled ? (await folders.tree()).flatMap(({ id, access }) => (access === 'own' ? id : [])) : [],
+    );
+    return {
+      at,
+      bookmark,
+      tags: untagged ? tags : null,
+      folderIds: unfiled ? folderIds.filter((id) => own.has(id)) : null,
+    };
+  }
+  return null;
+}
+
+export interface Round {
+  /** Null once every bookmark has had its turn. */
+  turn: Read<Turn | null>;
+  /** Makes the change and goes on. Its Undo also comes back to this bookmark. */
+  finish(turn: Turn, change: () => Promise<Undoable>, done: string): Promise<void>;
+}
+
+export function useRound(ids: readonly BookmarkId[]): Round {
+  const [from, setFrom] = useState(0);
+  const busy = useRef(false);
+  const turn = useLibraryQuery([], ['tidy turn', from], ({ library }) => nextTurn(library, ids, from), {
+    keepPrevious: true,
+  });
+
+  async function finish({ at }: Turn, change: () => Promise<Undoable>, done: string): Promise<void> {
+    // The last turn stays on show until the next has been read.
+    if (busy.current || turn.isPlaceholderData) return;
+    busy.current = true;
+    async function changeAndReturn(): Promise<Undoable> {
+      const changed = await change();
+      async function undo(): Promise<boolean> {
+        const undone = await changed.undo();
+        if (undone) setFrom(at);
+        return undone;
+      }
+      return { ...changed, undo };
+    }
+    if (await runUndoable(changeAndReturn, () => done)) setFrom(at + 1);
+    busy.current = false;
+  }
+  return { turn, finish };
+}
