@@ -3,6 +3,7 @@ import { reserveIds } from '@/core/db/ids';
 import { storedValue } from '@/core/db/values';
 import { fold } from '@/core/text/fold';
 import { INDEXES } from './indexing';
+import { reclaimSpace } from './reclaim';
 import { refreshFolders } from './refreshFolders';
 import { refreshNewestStale } from './stale';
 
@@ -52,6 +53,8 @@ export async function finishRebuild(db: Database, onProgress: (done: number, tot
     await refoldFolderNames(tx);
     await rebuilding.set(tx, 0);
   });
+  // The library works without it, and the next change tries again.
+  await reclaimSpace(db).catch(() => undefined);
 }
 
 async function countLeft(db: Reader): Promise<number> {

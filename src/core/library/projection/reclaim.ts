@@ -3,7 +3,7 @@ import { storedValue } from '@/core/db/values';
 import { librarySize } from '../queries/totals';
 import { INDEXES } from './indexing';
 
-const PAGES_PER_STEP = 500;
+const PAGES_PER_STEP = 250;
 /** Less than this is not worth a write. */
 const MIN_REMOVED = 100;
 const MIN_FREE_PAGES = 250;
@@ -34,17 +34,19 @@ export function keepCompact(db: Database): void {
 }
 
 /** Gives the phone back the space of what has been deleted, in short steps. It only reads unless there is much to gain. */
-async function reclaimSpace(db: Database): Promise<void> {
+export async function reclaimSpace(db: Database): Promise<void> {
   if (await db.read(halfRemoved)) {
     await db.batch(async (write) => {
       for (const index of INDEXES) while (await write((tx) => mergeSome(tx, index)));
       await write((tx) => removed.set(tx, 0));
     });
   }
-  if (await db.read(async (reader) => (await pages(reader)).muchFree)) {
+  const free = await db.read(pagesWorthFreeing);
+  if (free > 0) {
     await db.batch(async (write) => {
-      while ((await write(pages)).free > 0)
+      for (let freed = 0; freed < free; freed += PAGES_PER_STEP) {
         await write((tx) => tx.exec(`PRAGMA incremental_vacuum(${PAGES_PER_STEP})`));
+      }
     });
   }
 }
@@ -60,9 +62,9 @@ async function mergeSome(tx: Transaction, index: string): Promise<boolean> {
   return (await changes()) - before > 1;
 }
 
-async function pages(db: Reader): Promise<{ free: number; muchFree: boolean }> {
+async function pagesWorthFreeing(db: Reader): Promise<number> {
   const [{ free = 0, used = 0 } = {}] = await db.all<{ free: number; used: number }>(
     'SELECT freelist_count AS free, page_count - freelist_count AS used FROM pragma_freelist_count, pragma_page_count',
   );
-  return { free, muchFree: free > Math.max(MIN_FREE_PAGES, used / 10) };
+  return free > Math.max(MIN_FREE_PAGES, used / 10) ? free : 0;
 }
