@@ -62,6 +62,19 @@ test('a folder is searched, added to and deleted from inside', async () => {
   await expect.poll(titles).toEqual(['Spelt']);
 });
 
+test('the tabs give way to a selection only while it is in front', async () => {
+  const phone = await connectedPhone({ library: LIBRARY });
+  const tab = phone.page.getByTestId('tab-browse');
+  await openFromBrowse(phone, 'Kitchen', 'List options');
+  await listOf(phone).menuItem('Select all').click();
+  await tab.waitFor({ state: 'detached' });
+  await phone.button('Baking').click();
+  await tab.waitFor();
+  await phone.button('Back').click();
+  await phone.see('3 selected');
+  expect(await tab.count()).toBe(0);
+});
+
 test('each collection, tag and site lists what belongs in it', async () => {
   const phone = await connectedPhone({ library: LIBRARY });
   for (const [rows, expected] of [

@@ -5,11 +5,11 @@ import { ROOT_FOLDER, type Folder, type FolderId } from '@/core';
 import { folderTitle } from '@/features/folders/folderNames';
 import { Icon, RADIUS, Text, Touchable } from '@/ui';
 
-/** The way up from the last folder of the line, one tap to any level. A long one shows its end. */
-export function FolderPath({ line, onOpen }: { line: Folder[]; onOpen(id: FolderId): void }): ReactNode {
+/** The way up from a folder, one tap to any level. A long one shows its end. */
+export function FolderPath({ parents, onOpen }: { parents: Folder[]; onOpen(id: FolderId): void }): ReactNode {
   const { t } = useLingui();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
-  const steps = [{ id: ROOT_FOLDER, title: t`Top level` }, ...line.slice(0, -1)];
+  const steps = [{ id: ROOT_FOLDER, title: t`Top level` }, ...parents];
   return (
     <View role="group" aria-label={t`Path`} style={styles.path}>
       <ScrollView
@@ -19,19 +19,16 @@ export function FolderPath({ line, onOpen }: { line: Folder[]; onOpen(id: Folder
         onContentSizeChange={() => row.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.steps}
       >
-        {steps.map((step) => (
+        {steps.map((step, at) => (
           <Fragment key={step.id}>
+            <Icon name={at === 0 ? 'arrow-up-left' : 'chevron-right'} size={16} />
             <Touchable label={folderTitle(step)} onPress={() => onOpen(step.id)} style={styles.step}>
               <Text variant="label" tone="primary" numberOfLines={1}>
                 {folderTitle(step)}
               </Text>
             </Touchable>
-            <Icon name="chevron-right" size={16} />
           </Fragment>
         ))}
-        <Text variant="detail" numberOfLines={1} style={styles.here}>
-          {folderTitle(line.at(-1)!)}
-        </Text>
       </ScrollView>
     </View>
   );
@@ -39,7 +36,6 @@ export function FolderPath({ line, onOpen }: { line: Folder[]; onOpen(id: Folder
 
 const styles = StyleSheet.create({
   path: { flex: 1 },
-  steps: { alignItems: 'center', paddingHorizontal: 4 },
-  here: { maxWidth: 96, paddingStart: 6, fontSize: 14 },
+  steps: { alignItems: 'center', paddingStart: 10, paddingEnd: 4 },
   step: { maxWidth: 240, alignItems: 'center', paddingHorizontal: 6, borderRadius: RADIUS.button },
 });

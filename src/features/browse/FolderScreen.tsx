@@ -52,7 +52,7 @@ export function FolderScreen({ route, navigation }: BrowseScreenProps<'Folder'>)
             onPress={() => setTask({ folder, step: 'menu' })}
           />
         }
-        path={<FolderPath line={ancestry(folders, folderId)} onOpen={open} />}
+        path={<FolderPath parents={ancestry(folders, folder.parentId)} onOpen={open} />}
         leading={
           inside && (
             <>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Bookmark, BookmarkId } from '@/core';
 import { Button, Card, Chip, ListRow } from '@/ui';
 
-const FIRST_SHOWN = 8;
+const FIRST_SHOWN = 4;
 const FURTHER_SHOWN = 40;
 
 // Copies differ at the end of their address, so a long one loses its middle.

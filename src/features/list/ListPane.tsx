@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { READ_LATER_TAG, type Bookmark, type BookmarkQuery } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
@@ -6,6 +6,7 @@ import { useTabFrame } from '@/features/common/tabs';
 import { useFolders } from '@/features/folders/useFolders';
 import { useQueueTag } from '@/features/readLater/useReadLater';
 import { useLargeText } from '@/ui';
+import { ActiveScreen } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkList, type BookmarkListProps } from './BookmarkList';
 import { CardContext } from './card/CardContext';
@@ -46,7 +47,7 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
   const { picks, toggle, pickAll, clear } = useSelection(query);
   const [menuFor, setMenuFor] = useState<Bookmark | null>(null);
 
-  const selecting = picks !== null;
+  const selecting = use(ActiveScreen) && picks !== null;
   useEffect(() => {
     if (!selecting) return;
     setBarHidden(true);

@@ -24,7 +24,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       );
     }
     if (step.kind === 'done' || step.kind === 'cancelled') {
-      return <Button label={t`Show bookmarks`} onPress={() => navigation.popToTop()} />;
+      return <Button label={t`Show bookmarks`} onPress={() => navigation.popTo('Tabs', { screen: 'Bookmarks' })} />;
     }
     if (step.kind === 'found' && step.file.links.length + step.file.folders.length > 0) {
       return <Button label={t`Import`} testID="import-confirm" onPress={() => void start(step, into)} />;

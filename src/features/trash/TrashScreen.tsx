@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/features/common/Column';
+import { GroupedRow } from '@/features/common/GroupedRow';
 import { ReadFailed } from '@/features/common/ReadFailed';
 import type { BrowseScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -56,7 +57,12 @@ export function TrashScreen({ navigation }: BrowseScreenProps<'Trash'>): ReactNo
       <VirtualList
         data={items}
         keyExtractor={(item) => `${'url' in item ? 'bookmark' : 'folder'} ${item.id}`}
-        renderItem={({ item }) => <TrashRow item={item} actions={actions} />}
+        renderItem={({ item, index }) => (
+          <GroupedRow first={index === 0} last={index === items.length - 1}>
+            <TrashRow item={item} actions={actions} />
+          </GroupedRow>
+        )}
+        contentContainerStyle={styles.rows}
         onEndReached={() => items.length >= limit && setLimit(limit * 2)}
         maintainVisibleContentPosition={{ disabled: true }}
       />
@@ -89,4 +95,7 @@ export function TrashScreen({ navigation }: BrowseScreenProps<'Trash'>): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: GUTTER, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  rows: { paddingBottom: GUTTER },
+  notice: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+});
