@@ -49,9 +49,10 @@ export async function actOnPhone(world, device: Device): Promise<string> {
   const { edit, trash, pending } = app.library;
   const intents = intentsOf(model, name);
   const before = await world.unharmed(device, () => screenOf(device));
-  const action = dice.weighted(ACTIONS);
+  const refused = before.bookmarks.find(({ title, description }) => (title + description).includes(FORBIDDEN));
+  const action = refused && dice.chance(0.3) ? 'correct' : dice.weighted(ACTIONS);
   before.remoteIds = await world.unharmed(device, () => remoteIdsOn(device));
-  const b = dice.maybePick(before.bookmarks);
+  const b = action === 'correct' ? refused : dice.maybePick(before.bookmarks);
   const folder = dice.maybePick(before.folders.filter(({ access }) => access === 'own'));
   const place = dice.pick([0, ...before.folders.map(({ id }) => id)]);
   const [tag, newTag] = [dice.pick(TAGS), dice.pick([...TAGS, dice.unique('tag')])];
@@ -75,6 +76,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
         folderIds: [place],
       }),
     text: () => b && change({ [dice.pick(['title', 'description'])]: text() }),
+    correct: () => change({ [b.title.includes(FORBIDDEN) ? 'title' : 'description']: dice.unique('text') }),
     // The screen shows no difference, so the model permits no write.
     async textAndBack() {
       if (b?.syncState !== 'synced' || b.title === '') return;

@@ -6,7 +6,7 @@ import { Dice } from './dice';
 import { Model } from './model';
 import { actOnPhone, remoteIdsOn, screenOf } from './phoneActions';
 import { folderName, linkName, parentName, snapshotOf, urlOf } from './snapshot';
-import { actOnTheWeb, TAGS } from './webActions';
+import { actOnTheWeb, CONTENDED, TAGS } from './webActions';
 import { FIREWALLS, FORBIDDEN, Wire } from './wire';
 
 const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
@@ -81,6 +81,10 @@ export class World {
         tags: [dice.pick(TAGS)],
         folders,
       });
+    }
+    if (dice.chance(0.3)) {
+      const url = urlOf(dice.pick(CONTENDED));
+      web.trash(web.add({ url, title: dice.unique('text'), description: dice.unique('text') }).id);
     }
     if (dice.chance(0.2)) {
       this.partner = this.nextcloud.addUser('partner');
