@@ -11,16 +11,22 @@ const ACROSS = {
 };
 const DOWN = { activeOffsetY: [-SLOP.y, SLOP.y] as [number, number] };
 
-/** A view that reports drags along one axis. */
-export function Pan({ axis, onTouch, onStart, onMove, onEnd, style, children }: PanProps): ReactNode {
-  const gesture = usePanGesture({
+/** Apart from the hook, in whose argument the worklets plugin would compile the callbacks for the UI thread. */
+function configOf({ axis, onStart, onMove, onEnd }: PanProps): Parameters<typeof usePanGesture>[0] {
+  return {
     ...(axis === 'x' ? ACROSS : DOWN),
     testID: `pan-${axis}`,
     disableReanimated: true,
     onActivate: onStart,
     onUpdate: (event) => onMove(axis === 'x' ? event.translationX : event.translationY),
     onDeactivate: (event) => onEnd(!event.canceled),
-  });
+  };
+}
+
+/** A view that reports drags along one axis. */
+export function Pan(props: PanProps): ReactNode {
+  const { onTouch, style, children } = props;
+  const gesture = usePanGesture(configOf(props));
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={style} onStartShouldSetResponderCapture={() => (onTouch?.(), false)}>

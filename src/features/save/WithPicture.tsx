@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Bookmark } from '@/core';
+import { StoredImage } from '@/features/bookmark/StoredImage';
 import { usePicture } from '@/features/bookmark/useImage';
 import { RADIUS, useLargeText } from '@/ui';
 import type { DraftControl } from './useBookmarkForm';
@@ -30,7 +31,7 @@ function StoredPicture(bookmark: Pick<Bookmark, 'id' | 'url'>): ReactNode {
 }
 
 function Picture({ uri }: { uri: string | null }): ReactNode {
-  return uri && <Image source={{ uri }} alt="" style={styles.picture} testID="page-picture" />;
+  return uri && <StoredImage uri={uri} style={styles.picture} testID="page-picture" />;
 }
 
 const styles = StyleSheet.create({

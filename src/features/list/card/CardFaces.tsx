@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { matchRanges, type Bookmark } from '@/core';
+import { StoredImage } from '@/features/bookmark/StoredImage';
 import { usePicture } from '@/features/bookmark/useImage';
 import { Highlighted, Icon, makeStyles, RADIUS, Text, type TextProps } from '@/ui';
 import { BUTTONS_WIDTH, CARD_INSET, FOOT_HEIGHT } from './cardStyles';
@@ -56,16 +57,7 @@ export function FullFace(props: FaceProps): ReactNode {
               style: styles.note,
             })}
         </View>
-        {picture && (
-          <Image
-            key={picture}
-            source={{ uri: picture }}
-            alt=""
-            fadeDuration={0}
-            style={styles.picture}
-            testID="card-picture"
-          />
-        )}
+        {picture && <StoredImage uri={picture} style={styles.picture} testID="card-picture" />}
       </View>
     </>
   );

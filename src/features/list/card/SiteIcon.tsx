@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Image, Text } from 'react-native';
+import { Text } from 'react-native';
 import type { Bookmark } from '@/core';
+import { StoredImage } from '@/features/bookmark/StoredImage';
 import { useSiteIcon } from '@/features/bookmark/useImage';
 import { makeStyles, RADIUS, useColors } from '@/ui';
 import { initialOf } from './cardText';
@@ -14,18 +15,7 @@ export function SiteIcon({ site, title, size = 'large' }: Props): ReactNode {
   const styles = useStyles();
   const { monograms } = useColors();
   const uri = useSiteIcon(site);
-  if (uri)
-    return (
-      <Image
-        key={uri}
-        aria-hidden
-        source={{ uri }}
-        alt=""
-        fadeDuration={0}
-        style={[styles[size], styles.plate]}
-        testID="site-icon"
-      />
-    );
+  if (uri) return <StoredImage uri={uri} style={[styles[size], styles.plate]} testID="site-icon" />;
   const tint = [...site].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % monograms.length;
   return (
     <Text
