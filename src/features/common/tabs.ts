@@ -2,6 +2,7 @@ import { useNavigation, type ParamListBase } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import type { Bookmark, BookmarkId } from '@/core';
+import type { Routes } from './routes';
 
 export const TABS_ID = 'tabs';
 
@@ -9,6 +10,8 @@ export const TABS_ID = 'tabs';
 export interface TabFrame {
   /** In the Reader, which is beside the tabs on a wide screen, or in the browser. `match` is a word of its article to open at. */
   open(bookmark: Bookmark, match?: string): void;
+  /** In the Reader, even where links open in the browser. */
+  openReader(target: Routes['Reader']): void;
   /** The bookmark that is shown beside the tabs. */
   openId: BookmarkId | undefined;
   /** Gives the bottom bar's place to the screen. */

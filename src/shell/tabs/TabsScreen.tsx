@@ -33,13 +33,13 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const room = width - insets.left - insets.right;
   const rail = room >= RAIL_FROM;
   const sideBySide = room >= READER_BESIDE_FROM;
-  const { reading, open, close } = useReadingBeside(navigation, sideBySide);
+  const { reading, open, openReader, close } = useReadingBeside(navigation, sideBySide);
   const [barHidden, setBarHidden] = useState(false);
   const [listHidden, setListHidden] = useState(false);
   if (listHidden && !reading) setListHidden(false);
 
   const openId = reading?.bookmarkId;
-  const frame = useMemo(() => ({ open, openId, setBarHidden }), [open, openId]);
+  const frame = useMemo(() => ({ open, openReader, openId, setBarHidden }), [open, openReader, openId]);
   const bar = !rail && !barHidden;
   const { top, bottom, left, right } = insets;
   const inside = useMemo(

@@ -12,22 +12,25 @@ export type Reading = Routes['Reader'];
 export function useReadingBeside(
   navigation: ScreenProps<'Tabs'>['navigation'],
   sideBySide: boolean,
-): { reading: Reading | null; open: TabFrame['open']; close(): void } {
+): Pick<TabFrame, 'open' | 'openReader'> & { reading: Reading | null; close(): void } {
   const active = use(ActiveScreen);
   const openExternally = usePreferences((preferences) => preferences.openExternally);
   const [reading, setReading] = useState<Reading | null>(null);
   const close = (): void => setReading(null);
   useBackButton(close, reading !== null);
 
+  const openReader = useCallback(
+    (target: Reading) => (sideBySide ? setReading(target) : navigation.navigate('Reader', target)),
+    [navigation, sideBySide],
+  );
   const open = useCallback(
     (bookmark: Bookmark, match?: string) => {
       const target: Reading = { bookmarkId: bookmark.id, view: match ? 'article' : undefined, match };
       // The Reader never loads another kind of link, but shows its details.
       if (openExternally && !match && isWebLink(bookmark.url)) linkActions.openInBrowser(bookmark);
-      else if (sideBySide) setReading(target);
-      else navigation.navigate('Reader', target);
+      else openReader(target);
     },
-    [navigation, openExternally, sideBySide],
+    [openExternally, openReader],
   );
 
   // Turning the phone upright keeps what was being read.
@@ -37,5 +40,5 @@ export function useReadingBeside(
     setReading(null);
   }, [active, navigation, reading, sideBySide]);
 
-  return { reading: sideBySide ? reading : null, open, close };
+  return { reading: sideBySide ? reading : null, open, openReader, close };
 }

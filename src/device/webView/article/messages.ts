@@ -1,3 +1,11 @@
+import type { Quote } from './anchor';
+
+export interface ShownHighlight {
+  id: string;
+  quote: Quote;
+  hasNote: boolean;
+}
+
 export interface Heading {
   title: string;
   /** 0 for the highest level that the article uses. */
@@ -12,7 +20,10 @@ export type ArticleCommand =
   | { type: 'listContents' }
   | { type: 'goToHeading'; index: number }
   /** Brings an element into view, without taking that for the reader's place. */
-  | { type: 'show'; id: string };
+  | { type: 'show'; id: string }
+  /** Paints these and no others, each under the id `highlight-` and its own. Answered by `highlighted`. */
+  | { type: 'highlight'; highlights: ShownHighlight[] }
+  | { type: 'clearSelection' };
 
 /** From the article view to the app. */
 export type ArticleEvent =
@@ -21,6 +32,10 @@ export type ArticleEvent =
   /** `moved` is false for a place that the reader did not scroll to, such as the start or a match. */
   | { type: 'position'; position: number; moved: boolean }
   | { type: 'link'; url: string }
+  | { type: 'selection'; quote: Quote | null }
+  /** `missing` are the ids of those whose passage this text does not have. */
+  | { type: 'highlighted'; missing: string[] }
+  | { type: 'highlightTapped'; id: string }
   /** `current` counts from 1. With `more`, there are matches beyond those counted. */
   | { type: 'found'; count: number; current: number; more: boolean }
   /** `current` is the index of the section on show, or -1 above the first. */

@@ -1,4 +1,5 @@
 import { finder } from './find';
+import { highlighter } from './highlights';
 import type { ArticleCommand, ArticleEvent, Start } from './messages';
 import { holdPlace } from './place';
 
@@ -17,6 +18,7 @@ export function startArticle(page: ArticleDocument, start: Start): (command: Art
   const { content, scroller, signal, post } = page;
   const place = holdPlace(page, start, (position, moved) => post({ type: 'position', position, moved }));
   const find = finder(content, scroller, place);
+  const paint = highlighter(page);
   const headings = Array.from(content.querySelectorAll('h1, h2, h3, h4')).filter(
     (heading) => titleOf(heading) && !heading.closest('article > header'),
   );
@@ -47,6 +49,10 @@ export function startArticle(page: ArticleDocument, start: Start): (command: Art
         return post(find(command.text, command.step));
       case 'listContents':
         return post(contents());
+      case 'highlight':
+        return post(paint(command.highlights));
+      case 'clearSelection':
+        return getSelection()?.removeAllRanges();
       case 'show': {
         const element = document.getElementById(command.id);
         return element && place.show(element);
