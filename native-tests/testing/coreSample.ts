@@ -1,5 +1,7 @@
 import * as core from '@/core';
 import { applyOps } from '@/core/library/applyOps';
+import { linkKey } from '@/core/library/linkKey';
+import { keywords } from '@/core/library/vocabulary';
 import { fold } from '@/core/text/fold';
 import { fetchPreview } from '@/core/pages/fetchPreview';
 import { listBookmarks } from '@/core/nextcloud/reads';
@@ -33,6 +35,8 @@ export const run = async () => ({
   cleaned: core.removeTracking('https://example.org/?utm_source=x&id=1'),
   duplicateKey: core.duplicateKey('https://例え.JP/a/?fbclid=1'),
   site: core.siteOf('https://www.xn--mnchen-3ya.example/'),
+  linkKey: linkKey('http://www.example.org/a/'),
+  keywords: keywords('https://example.org/k%C3%A4se/2020', 'Don’t 料理 🍞', ['slow food']),
   server: core.parseServerAddress('[::1]:8443/nextcloud/index.php/apps/files'),
   share: core.readShare({ text: '看看https://example.org/a_(b), and http://192.168.1.2/x', subject: 'Lesen' }),
   tags: core.uniqueTags(['Café', 'Cafe\u0301', 'ΟΔΟΣ', 'οδος']),

@@ -45,20 +45,6 @@ test('a write in the middle of a batch is on disk at once, and neither undoes th
   expect(await onDisk()).toEqual([1, 3, 4]);
 });
 
-test('a last job runs once before the commit, which it can fail', async () => {
-  const { db, onDisk } = await setUp();
-  const last = insert(9);
-  await db.batch(async (write) => {
-    for (const n of [1, 2]) await write((tx) => insert(n)(tx).then(() => tx.beforeCommit(last)));
-  });
-  expect(await onDisk()).toEqual([1, 2, 9]);
-
-  const failLast = (tx) => insert(3)(tx).then(() => tx.beforeCommit(insertAndFail(4)));
-  await expect(db.write(failLast)).rejects.toThrow('failed');
-  await expect(db.batch((write) => write(failLast))).rejects.toThrow('failed');
-  expect(await onDisk()).toEqual([1, 2, 9]);
-});
-
 test('a batch that fills the disk leaves the usual settings, so that the log is still emptied', async () => {
   const { db, onDisk } = await setUp();
   const settings = () =>

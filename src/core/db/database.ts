@@ -12,11 +12,7 @@ export type Writer = Pick<SqlConnection, 'all' | 'run' | 'exec'>;
 export interface Transaction extends Writer {
   /** Listeners hear of these topics once the job has finished. */
   touch(...topics: Topic[]): void;
-  /** Runs the job after all steps, and once however often it was asked for. */
-  beforeCommit(job: LastJob): void;
 }
-
-type LastJob = (tx: Writer) => Promise<void>;
 
 export type Write = <T>(job: (tx: Transaction) => Promise<T>) => Promise<T>;
 
@@ -56,7 +52,7 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
   const inTurn = pLimit(1);
   let closing: Promise<void> | undefined;
   /** The transaction in progress, and the batch that is holding it open. */
-  let open: { batch?: Batch; shown: Set<Topic>; lastJobs: Set<LastJob> } | undefined;
+  let open: { batch?: Batch; shown: Set<Topic> } | undefined;
 
   function reportDamage(error: unknown): never {
     if (faultOf(error) === 'damaged') onDamage?.(error);
@@ -70,13 +66,7 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
     if (topics.size > 0) listeners.forEach((listener) => listener(topics));
   }
 
-  async function runLastJobs(): Promise<void> {
-    for (const job of open?.lastJobs ?? []) await job(connection);
-    open?.lastJobs.clear();
-  }
-
   async function commit(): Promise<void> {
-    await runLastJobs();
     await connection.exec(open?.batch ? `COMMIT; ${USUAL_SETTINGS}` : 'COMMIT');
     open = undefined;
   }
@@ -97,14 +87,12 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
   }
 
   /** A failure is reported to the batch whose steps it undoes, not to whoever needs the connection next. */
-  async function forOpenBatch(work: () => Promise<void>): Promise<void> {
-    if (open) await orRollBack(work).catch(() => undefined);
+  async function commitBatch(): Promise<void> {
+    if (open) await orRollBack(commit).catch(() => undefined);
   }
-  const commitBatch = (): Promise<void> => forOpenBatch(commit);
 
   /** Each part can take a while, so queries get a turn between them. */
   async function finishBatch(batch: Batch): Promise<void> {
-    await enqueue(() => forOpenBatch(runLastJobs));
     await enqueue(commitBatch);
     // What one step wrote can wait in the log for an ordinary commit, and so can what this fails to copy.
     if (batch.steps > 1) await enqueue(() => connection.exec('PRAGMA wal_checkpoint')).catch(() => undefined);
@@ -117,7 +105,7 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
     const touched = new Set<Topic>();
     const result = await orRollBack(async () => {
       if (!open) {
-        open = { batch, shown: new Set(), lastJobs: new Set() };
+        open = { batch, shown: new Set() };
         await connection.exec(batch ? `${BATCH_SETTINGS}; BEGIN IMMEDIATE` : 'BEGIN IMMEDIATE');
       }
       const value = await job({
@@ -125,7 +113,6 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
         run: (sql, params) => connection.run(sql, params),
         exec: (script) => connection.exec(script),
         touch: (...topics) => topics.forEach((topic) => touched.add(topic)),
-        beforeCommit: (lastJob) => open?.lastJobs.add(lastJob),
       });
       if (!batch) await commit();
       return value;

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { fold } from '@/core/text/fold';
 import { matchRanges } from '../highlight';
 import { parseSearch } from '../searchQuery';
-import { content, testLibrary } from '../testing/testLibrary';
+import { testLibrary } from '../testing/testLibrary';
 
 const at = (year, month, day) => new Date(year, month - 1, day).getTime() / 1000;
 
