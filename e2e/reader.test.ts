@@ -98,7 +98,7 @@ it("goes back and forward, and keeps a page away from the app's storage", async 
   await livePage(phone).getByRole('heading', { name: ARCHIVED }).waitFor();
 });
 
-it('remembers the text size and the place across a restart', async () => {
+it('remembers the view, the text size and the place across a restart', async () => {
   const phone = await connectedPhone({ browser: { viewport: VIEWPORTS.smallPhone, colorScheme: 'dark' } });
   const place = () => article(phone).evaluate((box) => box.scrollTop / (box.scrollHeight - box.clientHeight));
   const size = () =>
@@ -114,7 +114,9 @@ it('remembers the text size and the place across a restart', async () => {
     box.scrollTop = (box.scrollHeight - box.clientHeight) / 2;
     return new Promise((done) => box.addEventListener('scroll', done));
   });
+  await phone.button('Appearance').click();
   await phone.button('Larger text').click();
+  await phone.button('Close').click();
   await expect.poll(size).toBe('21px');
   await expect.poll(place).toBeCloseTo(0.5, 1);
   await phone.button('Back').click();
@@ -124,7 +126,6 @@ it('remembers the text size and the place across a restart', async () => {
 
   await phone.page.reload();
   await open(phone, SOURDOUGH);
-  await phone.button('Article view').click();
   await expect.poll(place).toBeCloseTo(0.5, 1);
   expect(await size()).toBe('21px');
 });

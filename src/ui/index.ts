@@ -1,5 +1,5 @@
 // By name, since `export *` would evaluate every one of these at start-up.
-export { heading, setAnnouncementsMuted, useAnnouncement, useLargeText } from './accessibility';
+export { heading, setAnnouncementsMuted, toggled, useAnnouncement, useLargeText } from './accessibility';
 export { ActiveScreen } from './activeScreen';
 export { Banner, type BannerProps } from './Banner';
 export { Button, type Action } from './Button';

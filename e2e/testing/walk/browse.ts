@@ -4,6 +4,9 @@ import type { Walker } from './walker';
 export async function explore({ phone, stop, press, type, tab, text, button, dialog }: Walker) {
   await tab('read-later');
   await stop('Read later', button('Search here'));
+  await press('Add a folder');
+  await stop('Read later, add a folder', phone.page.getByTestId('folder-option'));
+  await press('Close');
   await press('Search here');
   await type('Search', TYPED.nonsense);
   await stop('Read later, nothing found', text('Nothing matches'));

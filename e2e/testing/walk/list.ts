@@ -1,3 +1,4 @@
+import { WALLS } from '@/core/articles/testing/walls';
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
@@ -64,10 +65,33 @@ export async function read({ phone, say, stop, press, choose, type, text, field,
   }
 
   await open('cyanotype works', 'Printing with sunlight');
-  await stop('Reader', phone.page.getByTestId('web-page').contentFrame().locator('article'));
-  await press('Article view');
   await stop('Reader, article', phone.page.getByTestId('article'));
+  await press('Appearance');
+  await press('Sepia');
+  await stop('Reader, appearance', dialog);
+  await press('Close');
+  await press('Contents');
+  await stop('Reader, contents', dialog);
+  await press('Close');
+  await phone.button(say('More actions')).last().click();
+  await choose('Find in page');
+  await type('Find in page', 'paper');
+  await stop('Reader, find', phone.page.locator('mark.current'));
+  await press('Live page');
+  await stop('Reader', phone.page.getByTestId('web-page').contentFrame().locator('article'));
   await press('Back');
+
+  const walled = `${phone.origin}/pages/sourdough`;
+  await phone.context.route(walled, (route) =>
+    route.fulfill({ contentType: 'text/html', body: `<article>${WALLS.consent}</article>` }),
+  );
+  await open('first sourdough loaf', 'A first sourdough loaf');
+  await press('Article view');
+  await stop('Reader, doubtful copy', text('This may not be the article'));
+  await phone.button(say('More actions')).last().click();
+  await choose('Remove offline copy');
+  await press('Back');
+  await phone.context.unroute(walled);
 
   await phone.setOffline(true);
   await open('Write-Ahead', 'Write-Ahead Logging');

@@ -4,6 +4,12 @@ import type { Walker } from './walker';
 export async function settings({ phone, stop, press, button, dialog }: Walker) {
   await press('Settings');
   await stop('Settings', button('Storage limit'));
+  await press('Its tag');
+  await stop('The tag of Read later', dialog);
+  await press('Close');
+  await press('Download ahead');
+  await stop('Download ahead', dialog);
+  await press('Close');
   await press('Storage limit');
   await stop('Storage limit', dialog);
   await press('Close');

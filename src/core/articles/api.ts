@@ -1,4 +1,4 @@
-import type { Bookmark, BookmarkId, BookmarkQuery, Selection } from '@/core/bookmark/model';
+import type { Bookmark, BookmarkId, BookmarkQuery, FolderId, Selection, Sort } from '@/core/bookmark/model';
 import type { Unsubscribe } from '@/core/ports';
 
 /** A copy of a page, ready to show. */
@@ -29,8 +29,10 @@ export interface CopyDetails extends Pick<Article, 'position' | 'doubtful'> {
   icon: string;
 }
 
-/** `kept` was asked for and is never evicted; `cached` came from the server's archive or from reading. */
+/** `kept` was asked for, or a rule covers it, and is never evicted; `cached` came from the server's archive or from reading. */
 export type CopyState = 'kept' | 'cached' | 'queued';
+
+export type ReaderView = 'page' | 'article';
 
 /** Why a page gave no copy. */
 export type CopyProblem =
@@ -109,9 +111,40 @@ export interface ReadLaterSettings {
   offline: number;
 }
 
+/** Of the articles in the queue that are fetched unasked. */
+export interface QueueStatus extends Pick<DownloadStatus, 'waitingFor'> {
+  /** Those without a copy: on their way, failed, or removed by the user. */
+  missing: number;
+  coming: number;
+  failed: number;
+}
+
 export interface ReadLater {
   settings(): Promise<ReadLaterSettings>;
   configure(change: Partial<ReadLaterSettings>): Promise<void>;
+  /** The same object until something changes. */
+  status(): QueueStatus;
+  subscribe(listener: () => void): Unsubscribe;
+  failures(limit: number): Promise<FailedDownload[]>;
+  /** Now, on any network, and whether or not they failed before. */
+  fetchMissing(): Promise<void>;
+  /** The one after this in the queue, going round. Offline, one that has a copy comes first. */
+  next(id: BookmarkId, sort: Sort): Promise<BookmarkId | null>;
+}
+
+/** Keeps a tag, or a folder with its subfolders, offline until it is ended. */
+export type OfflineRule = { tag: string } | { folderId: FolderId };
+
+export interface OfflineRules {
+  list(): Promise<OfflineRule[]>;
+  progress(rule: OfflineRule): Promise<{ total: number; copies: number }>;
+  /**
+   * Downloads what it covers now and has no copy of, also when the rule stands already, and resolves to how many that
+   * is. Of later arrivals, only the user's own are fetched.
+   */
+  add(rule: OfflineRule): Promise<number>;
+  /** Its copies stay, until room is needed. */
+  end(rule: OfflineRule): Promise<void>;
 }
 
 /** Every change touches the `articles` topic. */
@@ -127,12 +160,18 @@ export interface Articles {
   /** Copies a page that the user opened. Without a snapshot, it fetches the page. */
   capture(id: BookmarkId, snapshot?: PageSnapshot): Promise<CopyProblem | null>;
   rememberPosition(id: BookmarkId, position: number): Promise<void>;
+  /** Where it was last read. One with a position, as from another phone, was read in the article view. */
+  lastView(id: BookmarkId): Promise<ReaderView>;
+  rememberView(id: BookmarkId, view: ReaderView): Promise<void>;
   remove(id: BookmarkId): Promise<void>;
   clear(which: 'cached' | 'all'): Promise<void>;
   storage(): Promise<StorageUse>;
   configure(change: Partial<ArticleSettings>): Promise<void>;
   downloads: Downloads;
   readLater: ReadLater;
+  rules: OfflineRules;
+  /** Has the queue and the rules name the new tag. Resolves to the way back. */
+  followRenamedTag(from: string, to: string): Promise<() => Promise<void>>;
   /** Resumes downloads, and from then on prepares new archives and follows what happens to bookmarks. */
   start(): void;
   /** Aborts requests. Once it resolves, nothing more is fetched or written. */

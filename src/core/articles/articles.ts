@@ -10,10 +10,11 @@ import { evict, markUsed } from './copies';
 import { createDownloads } from './downloads';
 import { openArticle } from './opening';
 import { prepareSome } from './preparing';
-import { readDetails, readStates, readStorageUse } from './queries';
+import { readDetails, readLastView, readStates, readStorageUse } from './queries';
 import { createRunner } from './runner';
 import { searchArticles } from './search';
-import { articleSettings, readLaterSettings } from './settings';
+import { articleSettings, IS_KEPT } from './settings';
+import { createStanding } from './standing';
 import { sweep, SWEEP_AFTER_MS } from './sweep';
 
 /** Lets the first cards, and the next page of a pull, go first. */
@@ -25,7 +26,8 @@ export function createArticles(options: ArticlesOptions): Articles {
   const { db, clock, network } = options;
   const lifetime = new AbortController();
   const context: Context = { ...options, run: createRunner(options, lifetime.signal), signal: lifetime.signal };
-  const { downloads, downloading, following } = createDownloads(context);
+  const { downloads, downloading, following, change } = createDownloads(context);
+  const { planning, fetching, ...standing } = createStanding(context, change);
   const preparing = createChore(context, () => prepareSome(context));
   const sweeping = createChore(context, () => db.write(sweep).then(() => false));
   let subscriptions: Unsubscribe[] = [];
@@ -42,11 +44,7 @@ export function createArticles(options: ArticlesOptions): Articles {
 
   return {
     downloads,
-    readLater: {
-      settings: () => db.read(readLaterSettings.get),
-      configure: (change) =>
-        makeRoom(async (tx) => readLaterSettings.set(tx, { ...(await readLaterSettings.get(tx)), ...change })),
-    },
+    ...standing,
     open: (id, match) => openArticle(context, id, match),
     details: (ids) => db.read((reader) => readDetails(reader, ids)),
     states: (ids) => db.read((reader) => readStates(reader, ids)),
@@ -61,38 +59,45 @@ export function createArticles(options: ArticlesOptions): Articles {
         await writePosition(tx, id, position, clock.now());
         await markUsed(tx, id, clock.now());
       }),
+    lastView: (id) => db.read((reader) => readLastView(reader, id)),
+    rememberView: (id, view) =>
+      db.write(
+        async (tx) => void (await tx.run('UPDATE articles SET last_view = ? WHERE bookmark_id = ?', [view, id])),
+      ),
     remove: (id) => makeRoom((tx) => tx.run('DELETE FROM articles WHERE bookmark_id = ?', [id])),
     async clear(which) {
       if (which === 'all') await downloads.cancel();
       await makeRoom(async (tx) => {
-        await tx.run('DELETE FROM articles WHERE ? OR NOT kept', [Number(which === 'all')]);
+        await tx.run(`DELETE FROM articles WHERE ? OR NOT ${IS_KEPT}`, [Number(which === 'all')]);
         await clearImages(tx);
         // Deleting only marks a copy's words; this takes them out.
         await tx.run("INSERT INTO article_words (article_words) VALUES ('optimize')");
       });
     },
     storage: () => db.read(readStorageUse),
-    configure: (change) =>
+    configure: (to) =>
       makeRoom(async (tx) => {
-        await articleSettings.set(tx, { ...(await articleSettings.get(tx)), ...change });
+        await articleSettings.set(tx, { ...(await articleSettings.get(tx)), ...to });
         await evict(tx);
       }),
     start() {
       subscriptions = [
-        network.subscribe(() => downloading.schedule()),
+        network.subscribe(() => [downloading, fetching].forEach((chore) => chore.schedule())),
         db.subscribe((topics) => {
-          if (topics.has('articles')) preparing.schedule(CHORES_AFTER_MS);
-          if (topics.has('bookmarks')) following.schedule(CHORES_AFTER_MS);
+          if (topics.has('articles')) [preparing, fetching].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
+          if (topics.has('bookmarks')) [following, planning].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
           if (topics.has('bookmarks') || topics.has('trash')) sweeping.schedule(SWEEP_AFTER_MS);
         }),
       ];
-      [downloading, preparing, following].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
+      [downloading, preparing, following, planning].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
       sweeping.schedule(FIRST_SWEEP_AFTER_MS);
     },
     async stop() {
       lifetime.abort();
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      await Promise.all([downloading, preparing, following, sweeping].map((chore) => chore.settled()));
+      await Promise.all(
+        [downloading, preparing, following, sweeping, planning, fetching].map((chore) => chore.settled()),
+      );
     },
   };
 }

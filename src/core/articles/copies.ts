@@ -4,7 +4,7 @@ import { IN_LIST } from '@/core/db/lists';
 import { trimImages } from '@/core/images/store';
 import type { Draft, Extracted, Prepared } from './jobs';
 import { isSamePage } from './links';
-import { articleSettings, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
+import { articleSettings, IS_IN_QUEUE, IS_KEPT, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
 
 export type Heading = Pick<Extracted, 'title' | 'byline' | 'language'>;
 
@@ -23,8 +23,9 @@ export interface CopyRow extends Pick<Extracted, 'direction' | 'picture' | 'icon
 /** Data URLs by the picture's address. */
 export type Pictures = Map<string, string>;
 
-const COLUMNS = `bookmark_id AS id, articles.url, source, state, kept, doubtful, bytes, minutes, direction,
-  articles.picture, articles.icon`;
+const COLUMNS = `bookmark_id AS id, articles.url, source, state, doubtful, bytes, minutes, direction,
+  articles.picture, articles.icon,
+  kept OR EXISTS (SELECT 1 FROM standing_copies s WHERE s.bookmark_id = articles.bookmark_id AND by_rule) AS kept`;
 
 /** The copies that these bookmarks have. One in the trash has none, nor has one whose link was edited. */
 export async function currentCopies(db: Reader, ids: readonly BookmarkId[]): Promise<CopyRow[]> {
@@ -112,7 +113,7 @@ export async function markUsed(tx: Transaction, id: BookmarkId, now: number): Pr
 
 const SHARE_FOR_IMAGES = 0.1;
 
-/** Removes the copies that nobody asked for, least recently used first, until the limit holds. */
+/** Removes the copies that nobody asked for, least recently used first and the queue's last, until the limit holds. */
 export async function evict(tx: Transaction): Promise<void> {
   const { limitBytes } = await articleSettings.get(tx);
   await trimImages(tx, Math.min(limitBytes * SHARE_FOR_IMAGES, await roomLeft(tx, 'kept')));
@@ -121,8 +122,8 @@ export async function evict(tx: Transaction): Promise<void> {
   await tx.run(
     `DELETE FROM articles WHERE bookmark_id IN (
        SELECT bookmark_id FROM (
-         SELECT bookmark_id, sum(bytes) OVER (ORDER BY used, bookmark_id) - bytes AS freed_before
-         FROM articles WHERE NOT kept
+         SELECT bookmark_id, sum(bytes) OVER (ORDER BY ${IS_IN_QUEUE}, used, bookmark_id) - bytes AS freed_before
+         FROM articles WHERE NOT ${IS_KEPT}
        ) WHERE freed_before < ?)`,
     [excess],
   );

@@ -3,11 +3,12 @@ import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import type { CopyProblem, DownloadStatus, FailedDownload } from './api';
 
+const forgetFinished = (tx: Transaction): Promise<unknown> =>
+  tx.run("DELETE FROM article_downloads WHERE NOT EXISTS (SELECT 1 FROM article_downloads WHERE state = 'queued')");
+
 /** A kept copy is fetched again if it may be a wall, or is the server's archive, which has no pictures. */
 export async function enqueue(tx: Transaction, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
-  await tx.run(
-    "DELETE FROM article_downloads WHERE NOT EXISTS (SELECT 1 FROM article_downloads WHERE state = 'queued')",
-  );
+  await forgetFinished(tx);
   const wanted = await tx.all<{ id: BookmarkId }>(
     `SELECT value AS id FROM json_each(?) WHERE NOT EXISTS
        (SELECT 1 FROM articles WHERE bookmark_id = value AND kept AND source = 'page' AND NOT doubtful)`,
@@ -18,14 +19,32 @@ export async function enqueue(tx: Transaction, ids: readonly BookmarkId[]): Prom
   return addToQueue(tx, idsOf(wanted), ids.length > 1);
 }
 
+/** Those that have no copy of the page itself, and are not on their way. */
+export async function enqueueForRule(tx: Transaction, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
+  if (ids.length === 0) return [];
+  await forgetFinished(tx);
+  const wanted = await tx.all<{ id: BookmarkId }>(
+    `SELECT value AS id FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM articles WHERE bookmark_id = value AND source = 'page')
+       AND NOT EXISTS (SELECT 1 FROM article_downloads WHERE bookmark_id = value AND state = 'queued')`,
+    [JSON.stringify(ids)],
+  );
+  return addToQueue(tx, idsOf(wanted), wanted.length > 1, false);
+}
+
 /** Takes the web links among these. Earlier failures stay on show. */
-export async function addToQueue(tx: Transaction, ids: readonly BookmarkId[], bulk: boolean): Promise<BookmarkId[]> {
+export async function addToQueue(
+  tx: Transaction,
+  ids: readonly BookmarkId[],
+  bulk: boolean,
+  keeps = true,
+): Promise<BookmarkId[]> {
   const queued = await tx.all<{ id: BookmarkId }>(
-    `INSERT OR REPLACE INTO article_downloads (bookmark_id, bulk)
-     SELECT bookmarks.id, ?2 FROM json_each(?1) JOIN bookmarks ON bookmarks.id = value
+    `INSERT OR REPLACE INTO article_downloads (bookmark_id, bulk, keeps)
+     SELECT bookmarks.id, ?2, ?3 FROM json_each(?1) JOIN bookmarks ON bookmarks.id = value
      WHERE url LIKE 'http://%' OR url LIKE 'https://%'
      RETURNING bookmark_id AS id`,
-    [JSON.stringify(ids), Number(bulk)],
+    [JSON.stringify(ids), Number(bulk), Number(keeps)],
   );
   tx.touch('articles');
   return idsOf(queued);
@@ -40,10 +59,11 @@ export async function queuedAmong(db: Reader, ids: readonly BookmarkId[]): Promi
 }
 
 /** Single pages come before bulk ones. */
-export function nextInQueue(db: Reader, limit: number): Promise<{ id: BookmarkId; bulk: number }[]> {
-  return db.all("SELECT bookmark_id AS id, bulk FROM article_downloads WHERE state = 'queued' ORDER BY bulk LIMIT ?", [
-    limit,
-  ]);
+export function nextInQueue(db: Reader, limit: number): Promise<{ id: BookmarkId; bulk: number; keeps: number }[]> {
+  return db.all(
+    "SELECT bookmark_id AS id, bulk, keeps FROM article_downloads WHERE state = 'queued' ORDER BY bulk LIMIT ?",
+    [limit],
+  );
 }
 
 /** A page that cannot be fetched still counts as saved when an earlier copy is there to keep. */
@@ -53,13 +73,12 @@ export async function finish(
   problem: CopyProblem | null,
   hasCopy: boolean,
 ): Promise<void> {
-  const { changes } = await tx.run('UPDATE article_downloads SET state = ?, problem = ? WHERE bookmark_id = ?', [
-    hasCopy ? 'saved' : 'failed',
-    problem ?? 'notStored',
-    id,
-  ]);
+  const [asked] = await tx.all<{ keeps: number }>(
+    'UPDATE article_downloads SET state = ?, problem = ? WHERE bookmark_id = ? RETURNING keeps',
+    [hasCopy ? 'saved' : 'failed', problem ?? 'notStored', id],
+  );
   // A copy that is left of an old link is kept no longer. One that is in the trash stays as it is.
-  if (changes > 0) {
+  if (asked?.keeps) {
     await tx.run('UPDATE articles SET kept = ?2 WHERE bookmark_id = ?1 AND ?1 IN (SELECT id FROM bookmarks)', [
       id,
       Number(hasCopy),

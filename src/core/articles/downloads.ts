@@ -10,11 +10,28 @@ import type { Context } from './context';
 import { currentCopies } from './copies';
 import { addToQueue, countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
 import { keptOfOldLinks, releaseOldLinks } from './links';
-import { articleSettings, roomLeft } from './settings';
+import { articleSettings, roomLeft, type Counting } from './settings';
 
-const PAGES_AT_ONCE = 3;
+export const PAGES_AT_ONCE = 3;
 
-export function createDownloads(context: Context): { downloads: Downloads; downloading: Chore; following: Chore } {
+export type ChangeDownloads = <T>(job: (tx: Transaction) => Promise<T>) => Promise<T>;
+
+export async function obstacleTo(
+  { db, network }: Context,
+  { bulk, counting }: { bulk: boolean; counting: Counting },
+): Promise<DownloadStatus['waitingFor']> {
+  const { online, metered } = await network.current();
+  if (!online) return 'network';
+  if (bulk && metered && (await db.read(articleSettings.get)).wifiOnly) return 'wifi';
+  return (await db.read((reader) => roomLeft(reader, counting))) > 0 ? null : 'space';
+}
+
+export function createDownloads(context: Context): {
+  downloads: Downloads;
+  downloading: Chore;
+  following: Chore;
+  change: ChangeDownloads;
+} {
   const { db, library, network, signal } = context;
   const status = createStore<DownloadStatus>(() => ({ total: 0, saved: 0, failed: 0, waitingFor: null }));
   let batch = new AbortController();
@@ -26,17 +43,10 @@ export function createDownloads(context: Context): { downloads: Downloads; downl
     if (!shallow(next, status.getState())) status.setState(next);
   }
 
-  async function obstacleTo(bulk: number): Promise<DownloadStatus['waitingFor']> {
-    const { online, metered } = await network.current();
-    if (!online) return 'network';
-    if (bulk && metered && (await db.read(articleSettings.get)).wifiOnly) return 'wifi';
-    return (await db.read((reader) => roomLeft(reader, 'kept'))) > 0 ? null : 'space';
-  }
-
-  async function download(id: BookmarkId, signal: AbortSignal): Promise<void> {
+  async function download(id: BookmarkId, keep: boolean, signal: AbortSignal): Promise<void> {
     const link = async (): Promise<string | undefined> => (await library.bookmarks.get(id))?.url;
     const asked = await link();
-    const problem = await capturePage({ ...context, signal }, id, { keep: true });
+    const problem = await capturePage({ ...context, signal }, id, { keep });
     if (signal.aborted || (problem === 'unreachable' && !(await network.current()).online)) return;
     // Edited meanwhile, so it stays in the queue for its new link.
     if (asked !== (await link())) return;
@@ -46,11 +56,11 @@ export function createDownloads(context: Context): { downloads: Downloads; downl
   const chore = createChore(context, async () => {
     batch = new AbortController();
     const next = await db.read((reader) => nextInQueue(reader, PAGES_AT_ONCE));
-    const obstacle = next[0] ? await obstacleTo(next[0].bulk) : null;
+    const obstacle = next[0] ? await obstacleTo(context, { bulk: next[0].bulk === 1, counting: 'kept' }) : null;
     await publish(obstacle);
     if (obstacle || next.length === 0) return false;
     const turn = next.filter((entry) => entry.bulk === next[0]?.bulk);
-    await together(turn.map((entry) => download(entry.id, batch.signal)));
+    await together(turn.map((entry) => download(entry.id, entry.keeps === 1, batch.signal)));
     return true;
   });
 
@@ -95,5 +105,5 @@ export function createDownloads(context: Context): { downloads: Downloads; downl
       abandon();
     },
   };
-  return { downloads, downloading: chore, following };
+  return { downloads, downloading: chore, following, change };
 }

@@ -2,10 +2,10 @@ import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
 import { imageBytes } from '@/core/images/store';
 import { readPositions } from '@/core/reading';
-import type { CopyDetails, CopyState, StorageUse } from './api';
+import type { CopyDetails, CopyState, ReaderView, StorageUse } from './api';
 import { currentCopies } from './copies';
 import { queuedAmong } from './downloadQueue';
-import { articleSettings } from './settings';
+import { articleSettings, IS_KEPT } from './settings';
 
 export async function readDetails(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>> {
   const copies = await currentCopies(db, ids);
@@ -25,10 +25,18 @@ export async function readStates(db: Reader, ids: readonly BookmarkId[]): Promis
   return states;
 }
 
+export async function readLastView(db: Reader, id: BookmarkId): Promise<ReaderView> {
+  const [copy] = await db.all<{ view: ReaderView | null }>(
+    'SELECT last_view AS view FROM articles WHERE bookmark_id = ?',
+    [id],
+  );
+  return copy?.view ?? ((await readPositions(db, [id])).has(id) ? 'article' : 'page');
+}
+
 /** Copies of bookmarks in the trash count too, since they take up the room. */
 export async function readStorageUse(db: Reader): Promise<StorageUse> {
   const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
-    'SELECT total(bytes) AS bytes, count(*) AS copies, total(kept) AS kept FROM articles',
+    `SELECT total(bytes) AS bytes, count(*) AS copies, total(${IS_KEPT}) AS kept FROM articles`,
   );
   const bytes = (totals?.bytes ?? 0) + (await imageBytes(db));
   return { copies: 0, kept: 0, ...totals, bytes, ...(await articleSettings.get(db)) };

@@ -11,11 +11,18 @@ export const readLaterSettings = storedValue<ReadLaterSettings>('readLater', { t
 /** With its words in the index and its part-filled pages, a text takes about half as much again. */
 export const SPACE_PER_TEXT_BYTE = 1.5;
 
-/** Bytes left under the limit, counting all copies and the cards' pictures, or only those that eviction cannot free. */
-export async function roomLeft(db: Reader, counting: 'all' | 'kept'): Promise<number> {
+/** A condition on `articles`: the user asked for it, by itself or by a rule. */
+export const IS_KEPT = '(kept OR bookmark_id IN (SELECT bookmark_id FROM standing_copies WHERE by_rule))';
+export const IS_IN_QUEUE = 'bookmark_id IN (SELECT bookmark_id FROM standing_copies WHERE in_queue)';
+
+const COUNTED = { all: 'true', kept: IS_KEPT, wanted: `${IS_KEPT} OR ${IS_IN_QUEUE}` };
+export type Counting = keyof typeof COUNTED;
+
+/** Bytes left under the limit, counting copies and cards' pictures, only what is kept, or that and the queue. */
+export async function roomLeft(db: Reader, counting: Counting): Promise<number> {
   const { limitBytes } = await articleSettings.get(db);
   const [row] = await db.all<{ bytes: number }>(
-    `SELECT total(bytes) AS bytes FROM articles ${counting === 'kept' ? 'WHERE kept' : ''}`,
+    `SELECT total(bytes) AS bytes FROM articles WHERE ${COUNTED[counting]}`,
   );
   return limitBytes - (row?.bytes ?? 0) - (counting === 'all' ? await imageBytes(db) : 0);
 }

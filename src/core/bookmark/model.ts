@@ -87,8 +87,8 @@ export const isFiltered = ({ folderId, tags, site, flags }: Filter = {}): boolea
 
 /** `modified` and `added` are newest first, and `oldest` is `added` reversed. */
 export const SORTS = ['modified', 'added', 'oldest', 'title', 'site'] as const;
-/** `best` is for a search with words, and is `modified` for any other query. */
-export type Sort = (typeof SORTS)[number] | 'best';
+/** `best` is for a search with words, and is `modified` for any other query. `shortest` is by reading time, the unknown last. */
+export type Sort = (typeof SORTS)[number] | 'best' | 'shortest';
 
 export interface BookmarkQuery {
   /** As typed, operators included. */

@@ -31,6 +31,7 @@ const filter = v.union([
 const ofAnAccount = v.object({
   filter: v.fallback(filter, {}),
   lastFolderId: v.fallback(v.nullable(v.number()), null),
+  saveToReadLater: v.fallback(v.boolean(), false),
 });
 
 /** A value that is missing or unreadable falls back alone. */
@@ -41,6 +42,10 @@ const schema = v.object({
   compactCards: v.fallback(v.boolean(), false),
   openExternally: v.fallback(v.boolean(), false),
   readerTextSize: v.fallback(v.number(), 19),
+  readerTypeface: v.fallback(v.picklist(['serif', 'sans', 'mono']), 'serif'),
+  readerSpacing: v.fallback(v.picklist(['tight', 'normal', 'loose']), 'normal'),
+  readerSepia: v.fallback(v.boolean(), false),
+  queueSort: v.fallback(v.picklist(['added', 'oldest', 'shortest']), 'added'),
   /** Those of the account on show. */
   ...ofAnAccount.entries,
   accountId: v.fallback(v.number(), FIRST_ACCOUNT),

@@ -8,7 +8,8 @@ import { useDeleteFolder } from './useDeleteFolder';
 import { folderNameProblemText } from '@/features/bookmark/problemText';
 import { RenameSheet } from '@/features/common/RenameSheet';
 import { runEdit } from '@/features/common/runEdit';
-import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { useOfflineRules } from '@/features/offline/useOfflineRules';
+import { useReadLater } from '@/features/readLater/useReadLater';
 import { useWorkspace } from '@/features/account/workspace';
 import { useShortcuts } from '@/features/shortcuts/useShortcuts';
 import { ActionMenu, showToast } from '@/ui';
@@ -26,7 +27,8 @@ export function FolderActions({
 }: FolderTask & { onChange(task?: FolderTask): void }): ReactNode {
   const { t } = useLingui();
   const { library } = useWorkspace();
-  const keepOffline = useKeepOffline();
+  const offlineRules = useOfflineRules();
+  const readLater = useReadLater();
   const { pinMenuItem } = useShortcuts();
   const { id } = folder;
   const deletion = useDeleteFolder(folder);
@@ -78,11 +80,12 @@ export function FolderActions({
             editable && { label: t`Rename`, icon: 'pencil-outline', onPress: goTo('rename') },
             editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
             pinMenuItem({ folderId: id }),
-            {
-              label: t`Keep offline`,
-              icon: 'arrow-down-circle-outline',
-              onPress: () => void keepOffline({ query: { filter: { folderId: id } } }),
+            editable && {
+              label: t`Add to Read later`,
+              icon: 'book-plus-outline',
+              onPress: () => void readLater.add({ query: { filter: { folderId: id } } }),
             },
+            offlineRules.menuItem({ folderId: id }),
             !!deletion && {
               label: deletion.label,
               icon: 'trash-can-outline',

@@ -25,12 +25,23 @@ interface ShelfProps {
   path?: ReactNode;
   /** Above the cards, until the shelf is narrowed. */
   leading?: ReactElement;
+  /** In place of the usual one, for a query that has its own order. */
+  sortButton?: ReactNode;
   empty: ReactNode;
   floating?: ReactNode;
 }
 
 /** A whole screen for a named part of the library, such as a folder, with a search inside it. */
-export function Shelf({ query: whole, path, leading, empty, floating, actions, ...bar }: ShelfProps): ReactNode {
+export function Shelf({
+  query: whole,
+  path,
+  leading,
+  empty,
+  floating,
+  actions,
+  sortButton,
+  ...bar
+}: ShelfProps): ReactNode {
   const { t } = useLingui();
   const search = useSearch();
   const { input, settled, clear } = search;
@@ -93,7 +104,9 @@ export function Shelf({ query: whole, path, leading, empty, floating, actions, .
               </View>
             )}
             <AppliedChips filter={chosen} folders={folders} onRemove={(part) => setChosen(withoutPart(chosen, part))} />
-            <StatusRow {...list}>{!narrowed && path}</StatusRow>
+            <StatusRow {...list} sortButton={sortButton}>
+              {!narrowed && path}
+            </StatusRow>
           </>
         )}
         onTag={filterByTag}

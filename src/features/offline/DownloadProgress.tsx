@@ -2,13 +2,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
-import { Banner, Button, ListRow, ProgressBar, Sheet, Text } from '@/ui';
-import { COPY_PROBLEMS } from './copyProblems';
+import { Banner, ProgressBar, Text } from '@/ui';
+import { FailuresSheet } from './FailuresSheet';
 import { runEdit } from '@/features/common/runEdit';
-
-const FAILURES_LISTED = 100;
 
 /** How "Keep offline" is getting on, and what it could not fetch. Nothing when there is nothing to tell. */
 export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -60,26 +57,15 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
           { label: t`Dismiss`, onPress: cancel },
         ]}
       />
-      {listing && <Failures title={text} onDismiss={() => setListing(false)} />}
+      {listing && (
+        <FailuresSheet
+          title={text}
+          of="downloads"
+          onRetry={downloads.retryFailed}
+          onDismiss={() => setListing(false)}
+        />
+      )}
     </View>
-  );
-}
-
-function Failures({ title, onDismiss }: { title: string; onDismiss(): void }): ReactNode {
-  const { t } = useLingui();
-  const { downloads } = useWorkspace().articles;
-  const { data } = useLibraryQuery(['articles'], ['failedDownloads'], () => downloads.failures(FAILURES_LISTED));
-
-  function retry(): void {
-    onDismiss();
-    void runEdit(downloads.retryFailed);
-  }
-  return (
-    <Sheet title={title} onDismiss={onDismiss} footer={<Button label={t`Try again`} onPress={retry} />}>
-      {data?.map((failure) => (
-        <ListRow key={failure.bookmarkId} title={failure.title} detail={t(COPY_PROBLEMS[failure.problem])} />
-      ))}
-    </Sheet>
   );
 }
 

@@ -11,6 +11,9 @@ export const useReadLaterSettings = (): ReadLaterSettings | undefined =>
 /** Undefined until it has been read. */
 export const useQueueTag = (): string | undefined => useReadLaterSettings()?.tag;
 
+export const isQueued = ({ tags }: Pick<Bookmark, 'tags'>, queueTag: string): boolean =>
+  tags.some((name) => tagKey(name) === tagKey(queueTag));
+
 export interface ReadLaterActions {
   tag: string | undefined;
   has(bookmark: Pick<Bookmark, 'tags'>): boolean;
@@ -42,7 +45,7 @@ export function useReadLater(): ReadLaterActions {
       library.edit.changeTags(selection, { [how]: [(await articles.readLater.settings()).tag] });
     return {
       tag,
-      has: ({ tags }) => tag !== undefined && tags.some((name) => tagKey(name) === tagKey(tag)),
+      has: (bookmark) => tag !== undefined && isQueued(bookmark, tag),
       add: (selection) => runUndoable(change(selection, 'add'), addedText),
       remove: (selection) => runUndoable(change(selection, 'remove'), removedText),
     };

@@ -1,20 +1,30 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { isWebLink, MATCH_ID, type Article, type Bookmark } from '@/core';
 import { ArticleView } from '@/device/webView/ArticleView';
-import { usePreferences } from '@/features/common/preferences';
 import { useWorkspace } from '@/features/account/workspace';
 import { log } from '@/features/log/log';
-import { Banner, EmptyState, Spinner, useColors } from '@/ui';
+import { Banner, EmptyState, Spinner } from '@/ui';
 import { articleHtml } from './articleHtml';
-import { ARTICLE_CSS, articleVariables } from './articleStyle';
+import { ARTICLE_CSS, useArticleLook } from './articleStyle';
+import { createChannel, useArticleEvents } from './articleChannel';
+import { ContentsSheet } from './ContentsSheet';
+import { FindBar } from './FindBar';
+import { ReadingProgress } from './ReadingProgress';
 
 const REMEMBER_AFTER_MS = 400;
 
-interface ArticleTextProps {
+export type ArticleTool = 'find' | 'contents';
+
+export interface ArticleTools {
+  tool: ArticleTool | null;
+  onTool(tool: ArticleTool | null): void;
+}
+
+interface ArticleTextProps extends ArticleTools {
   bookmark: Bookmark;
   /** Changes when the copy does. */
   revision: number;
@@ -22,12 +32,16 @@ interface ArticleTextProps {
   onLink(url: string): void;
 }
 
-export function ArticleText({ bookmark, revision, match, onLink }: ArticleTextProps): ReactNode {
+export function ArticleText({ bookmark, revision, match, tool, onTool, onLink }: ArticleTextProps): ReactNode {
   const { t } = useLingui();
-  const colors = useColors();
-  const textSize = usePreferences((preferences) => preferences.readerTextSize) * useWindowDimensions().fontScale;
+  const look = useArticleLook();
+  const [channel] = useState(createChannel);
   const article = useArticle(bookmark.id, revision, match);
   const remember = useRememberPosition(bookmark.id);
+  useArticleEvents(channel, (event) => {
+    if (event.type === 'position' && event.moved) remember(event.position);
+    if (event.type === 'link' && isWebLink(event.url)) onLink(event.url);
+  });
 
   const html = useMemo(() => {
     if (!article) return '';
@@ -43,6 +57,8 @@ export function ArticleText({ bookmark, revision, match, onLink }: ArticleTextPr
   }
   return (
     <>
+      {tool === 'find' && <FindBar channel={channel} onClose={() => onTool(null)} />}
+      <ReadingProgress channel={channel} />
       {article.doubtful && (
         <View style={styles.notice}>
           <Banner
@@ -55,14 +71,12 @@ export function ArticleText({ bookmark, revision, match, onLink }: ArticleTextPr
         label={t`Article`}
         html={html}
         css={ARTICLE_CSS}
-        variables={articleVariables(colors, textSize)}
-        background={colors.surface}
+        {...look}
+        ref={channel.attach}
         start={{ position: article.position, target: MATCH_ID }}
-        onEvent={(event) => {
-          if (event.type === 'position' && event.moved) remember(event.position);
-          if (event.type === 'link' && isWebLink(event.url)) onLink(event.url);
-        }}
+        onEvent={channel.receive}
       />
+      {tool === 'contents' && <ContentsSheet channel={channel} onDismiss={() => onTool(null)} />}
     </>
   );
 }

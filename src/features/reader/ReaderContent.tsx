@@ -4,12 +4,12 @@ import { isWebLink, type Bookmark } from '@/core';
 import type { WebPageHandle } from '@/device/webView/types';
 import { Spinner } from '@/ui';
 import { COPY_PROBLEMS } from '@/features/offline/copyProblems';
-import { ArticleText } from './ArticleText';
+import { ArticleText, type ArticleTools } from './ArticleText';
 import { LivePage } from './LivePage';
 import { Unavailable } from './Unavailable';
 import type { Reading } from './useReading';
 
-interface ReaderContentProps {
+interface ReaderContentProps extends ArticleTools {
   bookmark: Bookmark;
   /** Null without a copy. */
   copyBytes: number | null;
@@ -18,13 +18,13 @@ interface ReaderContentProps {
   page: Ref<WebPageHandle>;
 }
 
-export function ReaderContent({ bookmark, copyBytes, match, reading, page }: ReaderContentProps): ReactNode {
+export function ReaderContent({ bookmark, copyBytes, match, reading, page, ...tools }: ReaderContentProps): ReactNode {
   const { t } = useLingui();
   const { view, visit, copyProblem } = reading;
   const retry = { label: t`Try again`, onPress: () => reading.showPage(visit.link) };
 
   if (view === 'article' && copyBytes !== null) {
-    return <ArticleText bookmark={bookmark} revision={copyBytes} match={match} onLink={reading.showPage} />;
+    return <ArticleText bookmark={bookmark} revision={copyBytes} match={match} {...tools} onLink={reading.showPage} />;
   }
   if (!isWebLink(bookmark.url)) {
     const message = t`Tassel opens only http and https links.`;

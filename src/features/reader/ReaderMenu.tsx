@@ -16,9 +16,11 @@ interface ReaderMenuProps {
   copy: CopyState | undefined;
   link: TitledLink;
   reading: Reading;
+  /** Given while there is an article to search. */
+  onFind?(): void;
 }
 
-export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): ReactNode {
+export function ReaderMenu({ bookmark, copy, link, reading, onFind }: ReaderMenuProps): ReactNode {
   const { t } = useLingui();
   const { articles } = useWorkspace();
   const navigation = useNavigation<NavigationProp<Routes>>();
@@ -34,6 +36,7 @@ export function ReaderMenu({ bookmark, copy, link, reading }: ReaderMenuProps): 
       label={t`More actions`}
       title={bookmark.title || bookmark.url}
       items={[
+        !!onFind && { label: t`Find in page`, icon: 'magnify', onPress: onFind },
         isWebLink(bookmark.url) &&
           copy !== 'kept' && {
             label: t`Keep offline`,

@@ -1,17 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useId, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { siteOf, type Bookmark, type BookmarkId, type CopyState } from '@/core';
+import { siteOf, type Bookmark, type BookmarkId, type CopyState, type ReaderView } from '@/core';
 import { network } from '@/device/network/network';
 import type { WebPageHandle } from '@/device/webView/types';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { makeStyles, showToast, TopBar } from '@/ui';
 import { ReadFailed } from '@/features/common/ReadFailed';
+import { isQueued } from '@/features/readLater/useReadLater';
+import type { ArticleTool } from './ArticleText';
+import { QueueButton } from './QueueButton';
 import { ReaderContent } from './ReaderContent';
 import { ReaderMenu } from './ReaderMenu';
 import { ReaderToolbar } from './ReaderToolbar';
 import { useReading } from './useReading';
+import { ViewSwitch } from './ViewSwitch';
 
 export interface ReaderPaneProps {
   /** Give the pane this as its key too: it shows one bookmark for life. */
@@ -19,6 +23,8 @@ export interface ReaderPaneProps {
   view?: 'article';
   /** What a search found in the article, folded. The article opens there. */
   match?: string;
+  /** Shows another bookmark in this one's place. */
+  onOpen(bookmark: Bookmark): void;
   onClose(): void;
 }
 
@@ -32,6 +38,8 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
       bookmark: await library.bookmarks.get(bookmarkId),
       copy: (await articles.states([bookmarkId]))[bookmarkId],
       copyBytes: (await articles.details([bookmarkId]))[bookmarkId]?.bytes ?? null,
+      lastView: await articles.lastView(bookmarkId),
+      queueTag: (await articles.readLater.settings()).tag,
     }),
   );
 
@@ -54,20 +62,28 @@ interface OpenBookmarkProps extends Omit<ReaderPaneProps, 'bookmarkId'> {
   bookmark: Bookmark;
   copy: CopyState | undefined;
   copyBytes: number | null;
+  lastView: ReaderView;
+  queueTag: string;
 }
 
-function OpenBookmark({ bookmark, copy, copyBytes, view, match, onClose }: OpenBookmarkProps): ReactNode {
+function OpenBookmark(props: OpenBookmarkProps): ReactNode {
+  const { bookmark, copy, copyBytes, view, lastView, match, onOpen, onClose } = props;
   const { t } = useLingui();
   const styles = useStyles();
   const page = useRef<WebPageHandle>(null);
-  const reading = useReading(bookmark.id, copyBytes !== null, view === 'article' && copyBytes ? 'article' : 'page');
+  const queued = isQueued(bookmark, props.queueTag);
+  const reading = useReading(bookmark.id, copyBytes !== null, view ?? (queued ? 'article' : lastView));
+  const [tool, setTool] = useState<ArticleTool | null>(null);
+  const hasText = reading.view === 'article' && copyBytes !== null;
+  if (tool && !hasText) setTool(null);
   const { history, link: followed, status } = reading.visit;
 
   const elsewhere = history.elsewhere ?? (followed === null ? null : { url: followed, title: '' });
   const shown = (reading.view === 'page' && elsewhere) || bookmark;
   const link = { url: shown.url, title: shown.title || shown.url };
   const site = siteOf(link.url);
-  const fellBack = reading.view === 'article' && copyBytes !== null && status !== 'live' && status !== 'starting';
+  const fellBack = hasText && status !== 'live' && status !== 'starting';
+  const articleSubtitle = fellBack ? t`${site} · Offline copy` : t`${site} · Article view`;
 
   async function showPage(): Promise<void> {
     if ((await network.current()).online) reading.showPage();
@@ -78,14 +94,43 @@ function OpenBookmark({ bookmark, copy, copyBytes, view, match, onClose }: OpenB
     <View style={styles.fill}>
       <TopBar
         title={link.title}
-        subtitle={fellBack ? t`${site} · Offline copy` : site}
+        subtitle={hasText ? articleSubtitle : site}
         onBack={onClose}
-        actions={<ReaderMenu bookmark={bookmark} copy={copy} link={link} reading={reading} />}
+        actions={
+          <>
+            <ViewSwitch
+              view={reading.view}
+              onChoose={(chosen) => (chosen === 'page' ? void showPage() : reading.showArticle())}
+            />
+            <ReaderMenu
+              bookmark={bookmark}
+              copy={copy}
+              link={link}
+              reading={reading}
+              onFind={hasText ? () => setTool('find') : undefined}
+            />
+          </>
+        }
       />
       <View style={[styles.fill, styles.content]}>
-        <ReaderContent bookmark={bookmark} copyBytes={copyBytes} match={match} reading={reading} page={page} />
+        <ReaderContent
+          bookmark={bookmark}
+          copyBytes={copyBytes}
+          match={match}
+          reading={reading}
+          page={page}
+          tool={tool}
+          onTool={setTool}
+        />
       </View>
-      <ReaderToolbar link={link} reading={reading} page={page} onShowPage={() => void showPage()} />
+      <ReaderToolbar
+        link={link}
+        reading={reading}
+        page={page}
+        onContents={hasText ? () => setTool('contents') : undefined}
+      >
+        <QueueButton bookmark={bookmark} queued={queued} onOpen={onOpen} onClose={onClose} />
+      </ReaderToolbar>
     </View>
   );
 }

@@ -146,7 +146,9 @@ it('falls back on the copy when the site does not answer, and remembers size and
   expect(source.html).toMatch(/default-src 'none'.*<p>Rye needs a sour dough/s);
   expect(onShouldStartLoadWithRequest({ url: URL })).toBe(false);
 
+  await press('Appearance');
   await press('Larger text');
+  await press('Close');
   expect(screen.getByTestId('article').props.source).toBe(source);
   expect(new Set(scripts().map((script) => /"--size":"(.+?)"/.exec(script)[1])).size).toBe(2);
 

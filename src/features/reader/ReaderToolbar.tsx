@@ -3,10 +3,9 @@ import type { ReactNode, RefObject } from 'react';
 import { View } from 'react-native';
 import type { TitledLink } from '@/device/types';
 import type { WebPageHandle } from '@/device/webView/types';
-import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { IconButton, makeStyles, useBackButton, useToastClearance } from '@/ui';
 import { linkActions } from '@/features/bookmark/linkActions';
-import { TEXT_SIZES } from './articleStyle';
+import { AppearanceButton } from './AppearanceButton';
 import type { Reading } from './useReading';
 
 const HEIGHT = 56;
@@ -16,27 +15,36 @@ interface ReaderToolbarProps {
   link: TitledLink;
   reading: Reading;
   page: RefObject<WebPageHandle | null>;
-  onShowPage(): void;
+  /** Given while there is an article on show. */
+  onContents?(): void;
+  /** The last button. */
+  children: ReactNode;
 }
 
-export function ReaderToolbar({ link, reading, page, onShowPage }: ReaderToolbarProps): ReactNode {
+export function ReaderToolbar({ link, reading, page, onContents, children }: ReaderToolbarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   useToastClearance(HEIGHT);
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
-        {reading.view === 'article' ? <TextSizeButtons /> : <HistoryButtons reading={reading} page={page} />}
-        <View style={styles.toggle}>
-          {reading.view === 'article' ? (
-            <IconButton icon="web" tone="primary" label={t`Live page`} onPress={onShowPage} />
-          ) : (
-            <IconButton icon="text-box-outline" tone="primary" label={t`Article view`} onPress={reading.showArticle} />
-          )}
-        </View>
+        {reading.view === 'article' ? (
+          <>
+            <AppearanceButton />
+            <IconButton
+              icon="format-list-bulleted"
+              label={t`Contents`}
+              disabled={!onContents}
+              onPress={() => onContents?.()}
+            />
+          </>
+        ) : (
+          <HistoryButtons reading={reading} page={page} />
+        )}
         <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(link)} />
         <IconButton icon="share-variant-outline" label={t`Share`} onPress={() => linkActions.share(link)} />
         <IconButton icon="open-in-new" label={t`Open in browser`} onPress={() => linkActions.openInBrowser(link)} />
+        {children}
       </View>
     </View>
   );
@@ -63,23 +71,6 @@ function HistoryButtons({ reading, page }: Pick<ReaderToolbarProps, 'reading' | 
   );
 }
 
-function TextSizeButtons(): ReactNode {
-  const { t } = useLingui();
-  const size = usePreferences((preferences) => preferences.readerTextSize);
-  const stepTo = (next: number | undefined) => ({
-    disabled: next === undefined,
-    onPress: () => setPreferences({ readerTextSize: next ?? size }),
-  });
-  const smaller = TEXT_SIZES.filter((step) => step < size).pop();
-  const larger = TEXT_SIZES.find((step) => step > size);
-  return (
-    <>
-      <IconButton icon="format-font-size-decrease" label={t`Smaller text`} {...stepTo(smaller)} />
-      <IconButton icon="format-font-size-increase" label={t`Larger text`} {...stepTo(larger)} />
-    </>
-  );
-}
-
 const useStyles = makeStyles((colors) => ({
   bar: { height: HEIGHT, alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.hairline },
   buttons: {
@@ -90,5 +81,4 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-evenly',
   },
-  toggle: { borderRadius: 24, backgroundColor: colors.tonal },
 }));

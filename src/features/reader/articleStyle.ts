@@ -1,27 +1,56 @@
-import type { Colors } from '@/ui';
+import { useWindowDimensions } from 'react-native';
+import type { ArticleViewProps } from '@/device/webView/types';
+import { usePreferences } from '@/features/common/preferences';
+import { useColors, useIsDark } from '@/ui';
 
 export const TEXT_SIZES = [15, 17, 19, 21, 24, 28];
 
-export function articleVariables(colors: Colors, textSize: number): Record<`--${string}`, string> {
+const TYPEFACES = {
+  serif: "Charter, 'Iowan Old Style', 'Noto Serif', Georgia, serif",
+  sans: "-apple-system, Roboto, 'Segoe UI', system-ui, sans-serif",
+  mono: "ui-monospace, Menlo, 'Roboto Mono', monospace",
+};
+const { sans: SANS, mono: MONO } = TYPEFACES;
+
+const LINE_HEIGHTS = { tight: 1.36, normal: 1.58, loose: 1.85 };
+
+const SEPIA = {
+  light: { paper: '#F6EEDC', ink: '#3A2E1F', quiet: '#66563F', link: '#7A4313', tint: '#EDE2C8', line: '#D9CBAA' },
+  dark: { paper: '#262018', ink: '#E9DDC6', quiet: '#BBAC90', link: '#E8BA7E', tint: '#1C1711', line: '#463C2D' },
+};
+
+/** The article's look, as the user set it. */
+export function useArticleLook(): Pick<ArticleViewProps, 'variables' | 'background'> {
+  const colors = useColors();
+  const dark = useIsDark();
+  const { fontScale } = useWindowDimensions();
+  const { readerTextSize, readerTypeface, readerSpacing, readerSepia } = usePreferences();
+  const { surface, text, secondaryText, primary, background, hairline } = colors;
+  const { paper, ink, quiet, link, tint, line } = readerSepia
+    ? SEPIA[dark ? 'dark' : 'light']
+    : { paper: surface, ink: text, quiet: secondaryText, link: primary, tint: background, line: hairline };
   return {
-    '--size': `${textSize}px`,
-    '--paper': colors.surface,
-    '--ink': colors.text,
-    '--quiet': colors.secondaryText,
-    '--link': colors.primary,
-    '--tint': colors.background,
-    '--line': colors.hairline,
-    '--mark': colors.accentTonal,
+    background: paper,
+    variables: {
+      '--size': `${readerTextSize * fontScale}px`,
+      '--face': TYPEFACES[readerTypeface],
+      '--leading': `${LINE_HEIGHTS[readerSpacing]}`,
+      '--paper': paper,
+      '--ink': ink,
+      '--quiet': quiet,
+      '--link': link,
+      '--tint': tint,
+      '--line': line,
+      '--mark': colors.accentTonal,
+      '--accent': colors.accent,
+      '--on-accent': colors.onAccent,
+    },
   };
 }
 
-const SERIF = "Charter, 'Iowan Old Style', 'Noto Serif', Georgia, serif";
-const SANS = "-apple-system, Roboto, 'Segoe UI', system-ui, sans-serif";
-const MONO = "ui-monospace, Menlo, 'Roboto Mono', monospace";
-
 /** Logical properties throughout, so that right-to-left text mirrors. No nesting, which older web views lack. */
 const RULES: Record<string, string> = {
-  '': `display: flow-root; background: var(--paper); color: var(--ink); font: var(--size) / 1.58 ${SERIF};
+  '': `display: flow-root; background: var(--paper); color: var(--ink); font: var(--size) / var(--leading) var(--face);
     overflow-wrap: break-word; -webkit-text-size-adjust: 100%; contain: paint`,
   '> article': 'max-width: 35em; margin: 0 auto; padding: 24px 20px 64px',
   '> article > header': 'margin-bottom: 1.3em; padding-bottom: 1em; border-bottom: 1px solid var(--line)',
@@ -39,6 +68,7 @@ const RULES: Record<string, string> = {
   blockquote: 'padding-inline-start: 0.9em; border-inline-start: 3px solid var(--link); color: var(--quiet)',
   hr: 'width: 4em; margin: 2em auto; border: 0; border-top: 1px solid var(--line)',
   mark: 'background: var(--mark); color: inherit',
+  'mark.found.current': 'background: var(--accent); color: var(--on-accent)',
   'math[display=block]': 'margin: 1em 0; padding: 0.2em 0; overflow-x: auto; overflow-y: hidden',
   'sub, sup': 'line-height: 0',
   // Diagrams are often black on nothing, which the dark theme would swallow.

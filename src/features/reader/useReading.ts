@@ -1,11 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { BookmarkId, CopyProblem, Fault, PageSnapshot } from '@/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { BookmarkId, CopyProblem, Fault, PageSnapshot, ReaderView } from '@/core';
 import { network } from '@/device/network/network';
 import type { PageFailure, PageHistory } from '@/device/webView/types';
 import { useWorkspace } from '@/features/account/workspace';
 import { log } from '@/features/log/log';
-
-export type ReaderView = 'page' | 'article';
 
 /** One attempt to show a live page. */
 export interface Visit {
@@ -40,6 +38,8 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
   const [visit, setVisit] = useState<Visit>({ ...FRESH, number: 0 });
   const [copyProblem, setCopyProblem] = useState<Reading['copyProblem']>(null);
   const [copying, setCopying] = useState(false);
+  /** The user pressed for the article view, and so is told when there is no article. */
+  const asked = useRef(false);
 
   const failed = visit.status !== 'starting' && visit.status !== 'live';
   const view = failed && hasCopy && visit.link === null ? 'article' : chosen;
@@ -60,10 +60,12 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
       .then((problem) => {
         setCopying(false);
         setCopyProblem(problem);
+        if (problem && !asked.current) setChosen('page');
       });
   }
 
   function showArticle(): void {
+    asked.current = true;
     setChosen('article');
     if (!hasCopy) copyPage();
   }
@@ -74,6 +76,17 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
     return () => void (current = false);
   }, [visit.number]);
 
+  const connected = useEffectEvent(() => chosen === 'article' && !hasCopy && copyPage());
+  useEffect(() => {
+    if (visit.status === 'live') connected();
+  }, [visit.status]);
+
+  // A followed link is not the bookmark. A lost choice is not worth interrupting the reader for.
+  const readIn = hasCopy && (view === 'article' || (visit.status === 'live' && visit.link === null)) ? view : null;
+  useEffect(() => {
+    if (readIn) articles.rememberView(id, readIn).catch(() => undefined);
+  }, [articles, id, readIn]);
+
   // A copy that is removed while it is on show leaves nothing to wait for.
   const [hadCopy, setHadCopy] = useState(hasCopy);
   if (hadCopy !== hasCopy) {
@@ -82,7 +95,11 @@ export function useReading(id: BookmarkId, hasCopy: boolean, initialView: Reader
   }
 
   // Somebody who is reading the copy is left to read it.
-  const cameOnline = useEffectEvent(() => view === 'page' && visit.status === 'offline' && showPage(visit.link));
+  const cameOnline = useEffectEvent(() => {
+    if (visit.status !== 'offline') return;
+    if (view === 'page') showPage(visit.link);
+    else if (!hasCopy) updateVisit({ status: 'live' });
+  });
   useEffect(() => network.subscribe(({ online }) => online && cameOnline()), []);
 
   return { view, visit, copyProblem, showPage, showArticle, updateVisit, copyPage };

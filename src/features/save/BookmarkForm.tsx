@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { SharedLink } from '@/core';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
+import { ReadLaterSwitch } from '@/features/readLater/ReadLaterSwitch';
 import { Banner, Button, IconButton, Screen, TextField, type TextFieldProps } from '@/ui';
 import { AccountChips } from './AccountChips';
 import { FilingFields } from './FilingFields';
@@ -72,6 +73,7 @@ export function BookmarkForm({
       {otherLinks.length > 0 && (
         <OtherLinks control={control} links={otherLinks} ticked={alsoSave} onChange={setAlsoSave} />
       )}
+      <ReadLaterSwitch control={control} remember={!stored} />
       <FilingFields control={control} raising={raising} />
       <DraftText control={control} name="description" label={t`Description`} multiline />
     </Screen>

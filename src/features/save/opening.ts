@@ -51,10 +51,10 @@ export function useOpening(
   folderId?: FolderId,
 ): UseQueryResult<Opening | null> {
   const { data: folders, isError: noFolders } = useFoldersRead();
-  const { lastFolderId } = preferencesOf(useWorkspace().accountId);
+  const { lastFolderId, saveToReadLater } = preferencesOf(useWorkspace().accountId);
   const offered = (link ? lastFolderId : folderId) ?? ROOT_FOLDER;
 
-  async function read({ library }: Workspace): Promise<Opening | null> {
+  async function read({ library, articles }: Workspace): Promise<Opening | null> {
     if (bookmarkId !== undefined) {
       const stored = await library.bookmarks.get(bookmarkId);
       return stored && { stored, draft: draftOf(stored) };
@@ -63,7 +63,8 @@ export function useOpening(
     if (stored) return { stored, draft: draftOf(stored), reason: 'known' };
 
     const folderIds = [folders && canSaveIn(folders, offered) ? offered : ROOT_FOLDER];
-    const draft = draftOf({ url: '', title: '', ...link, description: '', tags: [], folderIds });
+    const tags = saveToReadLater ? [(await articles.readLater.settings()).tag] : [];
+    const draft = draftOf({ url: '', title: '', ...link, description: '', tags, folderIds });
     return { stored: null, draft, titleGuessed: link?.guessed };
   }
   return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {

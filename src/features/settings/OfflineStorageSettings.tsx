@@ -7,6 +7,8 @@ import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
 import { Card, Divider, ListRow, ProgressBar, SectionLabel, Sheet, Text } from '@/ui';
 import { DownloadProgress } from '@/features/offline/DownloadProgress';
+import { OfflineRules } from '@/features/offline/OfflineRules';
+import { ReadLaterSettings } from '@/features/readLater/ReadLaterSettings';
 import { runEdit } from '@/features/common/runEdit';
 import { ClearCopiesDialog } from './ClearCopiesDialog';
 
@@ -36,6 +38,7 @@ export function OfflineStorageSettings(): ReactNode {
 
   return (
     <>
+      <ReadLaterSettings />
       <SectionLabel>{t`Offline reading`}</SectionLabel>
       <DownloadProgress />
       <Card>
@@ -52,7 +55,7 @@ export function OfflineStorageSettings(): ReactNode {
         <ListRow
           icon="wifi"
           title={t`Wait for Wi-Fi`}
-          detail={t`When keeping several pages at once`}
+          detail={t`When downloading several pages at once`}
           kind="switch"
           checked={wifiOnly}
           onPress={() => configure({ wifiOnly: !wifiOnly })}
@@ -66,6 +69,7 @@ export function OfflineStorageSettings(): ReactNode {
           onPress={() => setOpen('clear')}
         />
       </Card>
+      <OfflineRules />
 
       {open === 'limit' && (
         <Sheet title={t`Storage limit`} onDismiss={close}>

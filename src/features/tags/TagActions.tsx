@@ -5,7 +5,7 @@ import { parseTag, tagKey, type Tag, type Undoable } from '@/core';
 import { tagProblemText } from '@/features/bookmark/problemText';
 import { RenameSheet } from '@/features/common/RenameSheet';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
-import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { useOfflineRules } from '@/features/offline/useOfflineRules';
 import { useWorkspace } from '@/features/account/workspace';
 import { useShortcuts, withTagRenamed } from '@/features/shortcuts/useShortcuts';
 import { ActionMenu, confirm, ListRow, Sheet } from '@/ui';
@@ -19,8 +19,9 @@ export interface TagTask {
 /** A tag's menu, and the sheets that it leads to. */
 export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: TagTask): void }): ReactNode {
   const { t, i18n } = useLingui();
-  const { edit, tags } = useWorkspace().library;
-  const keepOffline = useKeepOffline();
+  const { library, articles } = useWorkspace();
+  const { edit, tags } = library;
+  const offlineRules = useOfflineRules();
   const { shortcuts, change, pinMenuItem } = useShortcuts();
   const { name, count } = tag;
   const close = (): void => onChange(undefined);
@@ -28,11 +29,12 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
   async function renameWithShortcuts(to: string): Promise<Undoable> {
     const renamed = await edit.renameTag(name, to);
     await change((all) => withTagRenamed(all, name, to));
+    const unfollow = await articles.followRenamedTag(name, to);
     // Each goes back to what it was, as after a merge the new name is also that of shortcuts which never changed.
     const after = withTagRenamed(shortcuts, name, to).map((one) => JSON.stringify(one));
     const revert = () =>
       change((all) => all.map((one, at) => (JSON.stringify(one) === after[at] ? shortcuts[at]! : one)));
-    return { ...renamed, undo: async () => (await renamed.undo()) && revert() };
+    return { ...renamed, undo: async () => (await renamed.undo()) && unfollow().then(revert) };
   }
 
   async function retag(to: string, done: string): Promise<void> {
@@ -116,11 +118,7 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
             { label: t`Rename`, icon: 'pencil-outline', onPress: () => onChange({ tag, step: 'rename' }) },
             { label: t`Merge`, icon: 'call-merge', onPress: () => onChange({ tag, step: 'merge' }) },
             pinMenuItem({ tags: [name] }),
-            {
-              label: t`Keep offline`,
-              icon: 'arrow-down-circle-outline',
-              onPress: () => void keepOffline({ query: { filter: { tags: [name] } } }),
-            },
+            offlineRules.menuItem({ tag: name }),
             { label: t`Delete`, icon: 'trash-can-outline', destructive: true, onPress: () => void remove() },
           ]}
         />

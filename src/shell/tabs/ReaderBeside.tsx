@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { usePreferences } from '@/features/common/preferences';
+import type { ReaderPaneProps } from '@/features/reader/ReaderPane';
 import { EmptyState } from '@/ui';
 import type { Reading } from './useReadingBeside';
 
@@ -9,12 +10,14 @@ function readerPane(): typeof import('@/features/reader/ReaderPane') {
   return require('@/features/reader/ReaderPane');
 }
 
-export function ReaderBeside({ reading, onClose }: { reading: Reading | null; onClose(): void }): ReactNode {
+type Props = Pick<ReaderPaneProps, 'onOpen' | 'onClose'> & { reading: Reading | null };
+
+export function ReaderBeside({ reading, ...pane }: Props): ReactNode {
   const { t } = useLingui();
   const openExternally = usePreferences((preferences) => preferences.openExternally);
   if (reading) {
     const { ReaderPane } = readerPane();
-    return <ReaderPane key={`${reading.bookmarkId} ${reading.view}`} {...reading} onClose={onClose} />;
+    return <ReaderPane key={`${reading.bookmarkId} ${reading.view}`} {...reading} {...pane} />;
   }
   return (
     <EmptyState

@@ -107,7 +107,7 @@ export function TabsScreen({ navigation }: ScreenProps<'Tabs'>): ReactNode {
             { paddingTop: top, paddingBottom: bottom, paddingRight: right },
           ]}
         >
-          <ReaderBeside reading={reading} onClose={close} />
+          <ReaderBeside reading={reading} onOpen={open} onClose={close} />
         </View>
       )}
     </View>

@@ -5,6 +5,7 @@ import { READING } from './reading';
 import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
 import { PREPARED_COPIES } from './preparedCopies';
+import { STANDING_COPIES } from './standingCopies';
 
 /** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   SEARCH_INDEXES,
   PREPARED_COPIES,
   IMAGES,
+  STANDING_COPIES,
 ];

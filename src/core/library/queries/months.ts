@@ -15,7 +15,7 @@ interface Span extends Pick<Month, 'year' | 'month'> {
 
 export async function readMonths(db: Reader, query: BookmarkQuery): Promise<Month[]> {
   const { sort = 'modified' } = query;
-  if (sort === 'title' || sort === 'site' || sort === 'best') return [];
+  if (sort !== 'modified' && sort !== 'added' && sort !== 'oldest') return [];
   const {
     columns: [date],
     descending,

@@ -7,6 +7,8 @@ export interface Order {
   /** Together they are unique, and an index has them in this order. */
   columns: string[];
   descending: boolean;
+  /** SQL for a column that `bookmarks` lacks. No index has it, so every match is read. */
+  computed?: Record<string, string>;
 }
 
 export const ORDERS: Record<Exclude<Sort, 'best'>, Order> = {
@@ -15,6 +17,11 @@ export const ORDERS: Record<Exclude<Sort, 'best'>, Order> = {
   oldest: { columns: ['added', 'id'], descending: false },
   title: { columns: ['title_key', 'id'], descending: false },
   site: { columns: ['site', 'age', 'id'], descending: false },
+  shortest: {
+    columns: ['minutes', 'age', 'id'],
+    descending: false,
+    computed: { minutes: 'coalesce((SELECT minutes FROM articles WHERE bookmark_id = b.id), 1000000)' },
+  },
 };
 
 /** Reading this many scattered rows is quicker than walking an index to find them. */
@@ -44,12 +51,13 @@ export async function planFor(db: Reader, criteria: Criteria): Promise<Plan> {
 /** The cursors of the matches between the bounds, from the end at which the request starts. Each ends in the id. */
 export async function positions(db: Reader, criteria: Criteria, order: Order, request: PageRequest): Promise<Cursor[]> {
   const { rows } = await planFor(db, criteria);
-  const keys = order.columns.map((column) => `b.${column}`);
+  const keys = order.columns.map((column) => order.computed?.[column] ?? `b.${column}`);
+  const named = keys.map((key, at) => `${key} AS ${order.columns[at]}`);
   const orderBy = keys.map((key) => (order.descending === !request.backwards ? `${key} DESC` : key));
   const select = (bind: Bind): string => {
     const bound = (operator: string, cursor?: Cursor): string =>
       cursor ? `AND (${keys}) ${operator} (${cursor.map(bind)})` : '';
-    return `(SELECT ${keys} FROM ${rows(bind)}
+    return `(SELECT ${named} FROM ${rows(bind)}
       ${bound(order.descending ? '<' : '>', request.after)} ${bound(order.descending ? '>=' : '<=', request.through)}
       ORDER BY ${orderBy} LIMIT ${bind(request.limit)})`;
   };

@@ -5,11 +5,11 @@ import { useStore } from 'zustand';
 import { isFiltered, type BookmarkQuery } from '@/core';
 import { setPreferences, usePreferences } from '@/features/common/preferences';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { ruleFor, useOfflineRules } from '@/features/offline/useOfflineRules';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
-import { GUTTER, MenuButton, ProgressBar, Text } from '@/ui';
+import { GUTTER, MenuButton, ProgressBar, Text, type MenuItem } from '@/ui';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
-import { partsOf } from '../filter/parts';
 import { isByDate } from '../time/dates';
 import { MonthSheet } from '../time/MonthSheet';
 import { SortButton } from './SortButton';
@@ -26,6 +26,7 @@ interface Props {
   indicator?: ReactNode;
   /** In place of the count. */
   children?: ReactNode;
+  sortButton?: ReactNode;
   onSaveSearch?(): void;
 }
 
@@ -35,10 +36,12 @@ export const StatusRow = memo(function StatusRow({
   onPickAll,
   indicator,
   children,
+  sortButton,
   onSaveSearch,
 }: Props): ReactNode {
   const { t, i18n } = useLingui();
   const keepOffline = useKeepOffline();
+  const offlineRules = useOfflineRules();
   const { sync } = useWorkspace();
   const { progress } = useSyncStatus();
   const any = useStore(pager.results, ({ ids }) => ids.length > 0);
@@ -48,9 +51,12 @@ export const StatusRow = memo(function StatusRow({
   const { filter } = query;
   const transfer = progress?.total && progress.total > PROGRESS_FROM ? { ...progress, total: progress.total } : null;
 
-  function keepLabel(): string {
-    if (partsOf(filter ?? {}).length !== 1 || filter?.site || filter?.flags) return t`Keep offline: these bookmarks`;
-    return filter?.tags?.length ? t`Keep offline: this tag` : t`Keep offline: this folder`;
+  function keepItem(): MenuItem {
+    const rule = ruleFor(filter ?? {});
+    if (rule)
+      return offlineRules.menuItem(rule, 'tag' in rule ? t`Keep offline: this tag` : t`Keep offline: this folder`);
+    const onPress = (): void => keepOffline({ query: { filter } });
+    return { label: t`Keep offline: these bookmarks`, icon: 'arrow-down-circle-outline', onPress };
   }
 
   // Only when it is shown: the first number to be formatted loads the locale's data.
@@ -71,7 +77,7 @@ export const StatusRow = memo(function StatusRow({
           </Text>
         </View>
       )}
-      {any && <SortButton query={query} />}
+      {any && (sortButton ?? <SortButton query={query} />)}
       {any && (
         <MenuButton
           label={t`List options`}
@@ -91,11 +97,7 @@ export const StatusRow = memo(function StatusRow({
               onPress: () => setPreferences({ compactCards: !compact }),
             },
             !!onSaveSearch && { label: t`Save search`, icon: 'magnify-plus-outline', onPress: onSaveSearch },
-            isFiltered(filter) && {
-              label: keepLabel(),
-              icon: 'arrow-down-circle-outline',
-              onPress: () => keepOffline({ query: { filter } }),
-            },
+            isFiltered(filter) && keepItem(),
           ]}
         />
       )}

@@ -1,0 +1,125 @@
+import type { BookmarkId, BookmarkQuery } from '@/core/bookmark/model';
+import { tagKey } from '@/core/bookmark/tags';
+import type { Reader, Transaction } from '@/core/db/database';
+import { IN_LIST, readList } from '@/core/db/lists';
+import { storedValue } from '@/core/db/values';
+import type { Articles, OfflineRule } from '../api';
+import { createChore, type Chore } from '../chore';
+import type { Context } from '../context';
+import { enqueueForRule } from '../downloadQueue';
+import type { ChangeDownloads } from '../downloads';
+import { readLaterSettings } from '../settings';
+import { createFetcher } from './fetcher';
+import { askAgainForQueue, leaveToDownloads, readQueueFailures, want, type Wanted } from './wanted';
+
+const storedRules = storedValue<OfflineRule[]>('offlineRules', []);
+
+export const ruleKey = (rule: OfflineRule): string => ('tag' in rule ? `#${tagKey(rule.tag)}` : `${rule.folderId}`);
+
+const unique = (rules: OfflineRule[]): OfflineRule[] => [
+  ...new Map(rules.map((rule) => [ruleKey(rule), rule])).values(),
+];
+
+const queryOf = (rule: OfflineRule): BookmarkQuery => ({ filter: 'tag' in rule ? { tags: [rule.tag] } : rule });
+
+interface Standing extends Pick<Articles, 'readLater' | 'rules' | 'followRenamedTag'> {
+  planning: Chore;
+  fetching: Chore;
+}
+
+/** Keeps Read later, and the folders and tags that have a rule, on the phone as their bookmarks come and go. */
+export function createStanding(context: Context, changeDownloads: ChangeDownloads): Standing {
+  const { db, library, clock } = context;
+  const { status, fetching } = createFetcher(context);
+  const idsIn = (query: BookmarkQuery): Promise<BookmarkId[]> => library.bookmarks.ids({ query });
+
+  async function wantedWith(rules: OfflineRule[]): Promise<Wanted> {
+    const { tag, offline } = await db.read(readLaterSettings.get);
+    return {
+      queue: offline > 0 ? await idsIn({ ...queryOf({ tag }), sort: 'added' }) : [],
+      newest: offline,
+      covered: (await Promise.all(rules.map(queryOf).map(idsIn))).flat(),
+    };
+  }
+
+  const planning = createChore(context, async () => {
+    const rules = await db.read(storedRules.get);
+    const wanted = await wantedWith(rules);
+    await db.write(async (tx) => {
+      // Whoever changed the rules meanwhile has a plan of their own.
+      if (JSON.stringify(await storedRules.get(tx)) === JSON.stringify(rules)) await want(tx, wanted, clock.now());
+    });
+    fetching.schedule();
+    return false;
+  });
+
+  async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
+    const result = await db.write((tx) => (tx.touch('articles'), job(tx)));
+    planning.schedule();
+    return result;
+  }
+
+  /** The rules, what they cover and the downloads change in one step, so that no copy is evicted in between. */
+  async function setRules(update: (rules: OfflineRule[]) => OfflineRule[], download: BookmarkId[]): Promise<number> {
+    const wanted = await wantedWith(update(await db.read(storedRules.get)));
+    const queued = await changeDownloads(async (tx) => {
+      await storedRules.set(tx, update(await storedRules.get(tx)));
+      await want(tx, wanted, clock.now());
+      const ids = await enqueueForRule(tx, download);
+      await leaveToDownloads(tx, ids);
+      return ids.length;
+    });
+    planning.schedule();
+    return queued;
+  }
+
+  return {
+    planning,
+    fetching,
+    readLater: {
+      settings: () => db.read(readLaterSettings.get),
+      configure: (to) =>
+        change(async (tx) => readLaterSettings.set(tx, { ...(await readLaterSettings.get(tx)), ...to })),
+      status: status.getState,
+      subscribe: status.subscribe,
+      failures: (limit) => db.read((reader) => readQueueFailures(reader, limit)),
+      fetchMissing: () => change(askAgainForQueue),
+      async next(id, sort) {
+        const { tag } = await db.read(readLaterSettings.get);
+        const queue = await idsIn({ ...queryOf({ tag }), sort });
+        const at = queue.indexOf(id);
+        const inTurn = [...queue.slice(at + 1), ...queue.slice(0, Math.max(at, 0))];
+        if ((await context.network.current()).online) return inTurn[0] ?? null;
+        const copied = new Set(await db.read((reader) => withCopies(reader, inTurn)));
+        return inTurn.find((other) => copied.has(other)) ?? inTurn[0] ?? null;
+      },
+    },
+    rules: {
+      list: () => db.read(storedRules.get),
+      async progress(rule) {
+        const ids = await idsIn(queryOf(rule));
+        return { total: ids.length, copies: (await db.read((reader) => withCopies(reader, ids))).length };
+      },
+      add: async (rule) => setRules((rules) => unique([...rules, rule]), await idsIn(queryOf(rule))),
+      end: async (rule) => void (await setRules((rules) => rules.filter((one) => ruleKey(one) !== ruleKey(rule)), [])),
+    },
+    followRenamedTag: (from, to) =>
+      change(async (tx) => {
+        const [settings, rules] = [await readLaterSettings.get(tx), await storedRules.get(tx)];
+        const store = async (into: Transaction, tag: string, list: OfflineRule[]): Promise<void> => {
+          await readLaterSettings.set(into, { ...(await readLaterSettings.get(into)), tag });
+          await storedRules.set(into, unique(list));
+        };
+        const renamed = (tag: string): string => (tagKey(tag) === tagKey(from) ? to : tag);
+        await store(
+          tx,
+          renamed(settings.tag),
+          rules.map((rule) => ('tag' in rule ? { tag: renamed(rule.tag) } : rule)),
+        );
+        return () => change((later) => store(later, settings.tag, rules));
+      }),
+  };
+}
+
+const withCopies = (db: Reader, ids: readonly BookmarkId[]): Promise<BookmarkId[]> =>
+  readList(db, 'bookmark_id', `articles WHERE bookmark_id ${IN_LIST}`, [JSON.stringify(ids)]);
