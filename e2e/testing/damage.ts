@@ -9,9 +9,12 @@ export async function damageTable({ page }: Phone, table: string, file = 'tassel
           sqlWorker.addEventListener('message', ({ data }) => data.id === id && resolve(data.result));
           sqlWorker.postMessage({ id, method: 'all', args: [file, sql] });
         });
-      await ask(-1, 'PRAGMA wal_checkpoint(TRUNCATE)');
       const sql = `SELECT (rootpage - 1) * page_size AS at FROM sqlite_schema, pragma_page_size WHERE name = '${table}'`;
-      return (await ask(-2, sql))[0].at;
+      const [row] = await ask(-1, sql);
+      // A newer copy of the page in the write-ahead log would hide the damage.
+      while ((await ask(-2, 'PRAGMA wal_checkpoint(TRUNCATE)'))?.[0].busy !== 0);
+      sqlWorker.terminate();
+      return table === 'sqlite_schema' ? 0 : row.at;
     },
     [file, table],
   );

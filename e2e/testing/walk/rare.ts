@@ -64,8 +64,9 @@ export async function changeAccount({ phone, say, stop, press, text, dialog }: W
   await text('No bookmarks yet — share a link here or tap +').waitFor();
 }
 
-export async function cannotOpen({ phone, stop, press, button, dialog }: Walker) {
-  await damageTable(phone, 'outbox');
+export async function cannotOpen({ phone, say, stop, press, button, dialog }: Walker) {
+  await phone.page.getByRole('button', { name: say('synced') }).waitFor();
+  await damageTable(phone, 'sqlite_schema');
   await stop('Damaged', button('Repair'));
   await press('Repair');
   await stop('Repaired', dialog);
