@@ -132,7 +132,7 @@ it('signing out offline warns of unsent changes, still erases, and says how to r
 
   await phone.setOffline(false);
   await phone.page.reload();
-  await phone.see('Signed out, but the app password is still valid');
+  await phone.see('Signed out, but the app password may still be valid');
   await phone.button('Dismiss').click();
   await expect.poll(() => storedNames(phone)).toEqual([]);
   await phone.connect();

@@ -14,8 +14,8 @@ export function UnrevokedNotices(): ReactNode {
       <Banner
         key={serverUrl}
         icon="key-alert-outline"
-        text={t`Signed out, but the app password is still valid`}
-        detail={t`The account is erased from this phone, but ${server} didn't confirm it. In Nextcloud, open Settings, then Security, and revoke “Tassel” under Devices & sessions.`}
+        text={t`Signed out, but the app password may still be valid`}
+        detail={t`The account is erased from this phone, but ${server} didn't confirm that the password is revoked. In Nextcloud, open Settings, then Security, and revoke “Tassel” under Devices & sessions.`}
         actions={[
           { label: t`Open that page`, onPress: () => openInBrowser(`${serverUrl}/index.php/settings/user/security`) },
           { label: t`Dismiss`, onPress: () => session.dismissUnrevoked(serverUrl) },
