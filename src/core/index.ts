@@ -7,6 +7,8 @@ export * from './links';
 export * from './log';
 export type * from './outbox/ops';
 export * from './ports';
+export { highlightsAsMarkdown } from './reading';
+export * from './reading/api';
 export * from './sync';
 export * from './text';
 export * from './transfer';

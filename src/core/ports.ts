@@ -39,7 +39,7 @@ export interface SqlStorage {
 }
 
 export interface HttpRequest {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE' | 'PROPFIND' | 'MKCOL';
   url: string;
   headers?: Record<string, string>;
   body?: string | Uint8Array;

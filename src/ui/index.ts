@@ -27,6 +27,7 @@ export { TextField, type TextFieldHandle, type TextFieldProps } from './TextFiel
 export {
   FLOATING_SHADOW,
   GUTTER,
+  HIGHLIGHTER,
   makeStyles,
   PAPER_THEMES,
   RADIUS,

@@ -57,6 +57,9 @@ const DARK: Colors = {
   monograms: ['#1B4068', '#14474F', '#2C3873', '#134A70', '#164A41', '#2E4259'],
 };
 
+/** The user's highlights, in both themes. Over text it is made see-through. */
+export const HIGHLIGHTER = '#FFC828';
+
 export const RADIUS = { card: 6, button: 8, sheet: 14 } as const;
 export const GUTTER = 12;
 export const TOUCH_TARGET = 48;

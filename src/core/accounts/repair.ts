@@ -7,11 +7,13 @@ import { openDamaged, salvageTable, tablesOf, type DamagedFile } from '@/core/db
 import { forgetValues } from '@/core/db/values';
 import { DERIVED_TABLES } from '@/core/library/projection';
 import { mendLibrary, VISIBLE_TABLE } from '@/core/library/repair';
+import { mendReading } from '@/core/reading/fileRecords';
 import type { RepairReport } from './api';
 import type { DatabaseFiles } from './vault';
 
 /** Damage to these costs nothing that the user made. */
-const REPLACEABLE = /^(server_|site_icons|\w+_archives|slow_pages|own_writes|undo|named_values|bookmarks$)/;
+const REPLACEABLE =
+  /^(server_|images|standing_copies|\w+_archives|slow_pages|reading_files|own_writes|undo|named_values|bookmarks$)/;
 
 /**
  * Builds a new database from all that can still be read, in the spare file, and then swaps it in. Until the swap the
@@ -42,6 +44,7 @@ export async function repair(
     db.write(async (tx) => {
       await forgetValues(tx, ['pull.', 'sync.lastSyncAt']);
       await mendArticles(tx);
+      await mendReading(tx);
       return mendLibrary(tx, { userId, now, mirrorIsWhole: !damaged?.includes('server_bookmarks') });
     }),
   );

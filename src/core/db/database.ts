@@ -3,7 +3,18 @@ import { faultOf } from '@/core/log';
 import type { SqlConnection, Unsubscribe } from '@/core/ports';
 
 /** What a transaction changed, so that screens know which queries to repeat. */
-export type Topic = 'bookmarks' | 'folders' | 'tags' | 'trash' | 'outbox' | 'notices' | 'articles' | 'images' | 'stale';
+export type Topic =
+  | 'bookmarks'
+  | 'folders'
+  | 'tags'
+  | 'trash'
+  | 'outbox'
+  | 'notices'
+  | 'articles'
+  | 'highlights'
+  | 'positions'
+  | 'images'
+  | 'stale';
 
 export type Reader = Pick<SqlConnection, 'all'>;
 

@@ -38,7 +38,7 @@ function retryAfterMs({ headers }: HttpResponse): number | null {
 export const isRedirect = ({ status }: HttpResponse): boolean => status >= 300 && status < 400;
 
 /** Undefined when the body is not JSON, or would fill the memory. */
-export function jsonOf({ body }: HttpResponse): unknown {
+export function jsonOf({ body }: Pick<HttpResponse, 'body'>): unknown {
   try {
     const text = new TextDecoder().decode(body);
     return isCrowdedJson(text) ? undefined : JSON.parse(text);

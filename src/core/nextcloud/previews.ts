@@ -13,7 +13,7 @@ export type PreviewReply =
 export async function makesPreviews(server: Server): Promise<boolean> {
   const path = `/index.php/apps/bookmarks/settings/${SCRAPING}`;
   const reply = await server.download({ method: 'GET', path, maxBytes: 100_000 });
-  const setting = jsonOf({ ...reply, truncated: false }) as Record<string, unknown> | null | undefined;
+  const setting = jsonOf(reply) as Record<string, unknown> | null | undefined;
   // One that does not say is given the benefit of the doubt.
   return setting?.[SCRAPING] !== 'false';
 }

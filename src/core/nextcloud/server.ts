@@ -6,6 +6,7 @@ export interface ServerRequest {
   method: HttpRequest['method'];
   /** From the server's address on, with any query string. */
   path: string;
+  headers?: Record<string, string>;
   json?: unknown;
   raw?: { contentType: string; body: string | Uint8Array };
   /** 20 s unless given. */
@@ -54,6 +55,6 @@ export class Outage extends Error {
 export interface Server {
   /** A 2xx reply always has `json`. */
   request(request: ServerRequest): Promise<ServerReply>;
-  /** For pictures: the body is not parsed, and a bare 404 is a reply, not a missing add-on. */
+  /** For pictures and files: the body is not parsed, and a bare 404 is a reply, not a missing add-on. */
   download(request: ServerRequest): Promise<ServerReply>;
 }

@@ -38,6 +38,7 @@ export function createServer(
       url: serverUrl + path,
       headers: {
         ...headers,
+        ...request.headers,
         Accept: accept,
         Authorization: basicAuthorization(loginName, appPassword),
         ...(content && { 'Content-Type': content.contentType }),

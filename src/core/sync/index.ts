@@ -1,1 +1,2 @@
 export type * from './api';
+export type { ReadingStatus, ReadingSync } from './reading/readingSync';

@@ -70,7 +70,7 @@ export const nodeClock: Clock = {
   },
 };
 
-const nodeRandom: Random = { hex: (bytes) => randomBytes(bytes).toString('hex') };
+export const nodeRandom: Random = { hex: (bytes) => randomBytes(bytes).toString('hex') };
 
 function memorySecrets(values = new Map<string, string>()): Secrets & { values: Map<string, string> } {
   return {

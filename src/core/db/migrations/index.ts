@@ -1,6 +1,7 @@
 import { FORMAT_1 } from './format1';
 import { HELD_NOTICES } from './heldNotices';
 import { IMAGES } from './images';
+import { HIGHLIGHTS } from './highlights';
 import { READING } from './reading';
 import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
@@ -17,4 +18,5 @@ export const MIGRATIONS: readonly string[] = [
   PREPARED_COPIES,
   IMAGES,
   STANDING_COPIES,
+  HIGHLIGHTS,
 ];

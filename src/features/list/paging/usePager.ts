@@ -12,7 +12,7 @@ export interface Row {
   position?: number;
 }
 
-const SHOWN_ON_CARDS: Topic[] = ['bookmarks', 'folders', 'outbox', 'notices', 'articles'];
+const SHOWN_ON_CARDS: Topic[] = ['bookmarks', 'folders', 'outbox', 'notices', 'articles', 'positions'];
 
 export function usePager(query: BookmarkQuery): Pager<Row> {
   const { library, articles, images, sync } = useWorkspace();
