@@ -20,8 +20,8 @@ async function breakableDatabase({ context, page }: Phone) {
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (call) {
       const failing =
-        sessionStorage.failing && call.method === 'all' && new RegExp(sessionStorage.failing).test(call.args[0]);
-      post.call(this, failing ? { ...call, args: ['SELECT * FROM unreadable'] } : call);
+        sessionStorage.failing && call.method === 'all' && new RegExp(sessionStorage.failing).test(call.args[1]);
+      post.call(this, failing ? { ...call, args: [call.args[0], 'SELECT * FROM unreadable'] } : call);
     };
   });
   await page.reload();
@@ -104,6 +104,6 @@ test('a screen or sheet that throws while it is drawn leaves the rest of the app
   await phone.button('Browse filters').click();
   await phone.see(CRASHED);
   await breakNumbers(false);
-  await phone.button('Close').click();
+  await phone.button('Close').last().click();
   await phone.button('Rye').waitFor();
 });

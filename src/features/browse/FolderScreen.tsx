@@ -13,7 +13,6 @@ import { Shelf } from '@/features/list/Shelf';
 import { ActiveScreen, EmptyState, IconButton, ListRow } from '@/ui';
 import { FolderPath } from './FolderPath';
 import { FolderRow, type FolderRowProps } from './FolderRow';
-import { GroupLabel } from './GroupLabel';
 import { useOpenFolder } from './useOpenFolder';
 
 const FIRST_SUBFOLDERS = 12;
@@ -53,14 +52,7 @@ export function FolderScreen({ route, navigation }: BrowseScreenProps<'Folder'>)
           />
         }
         path={<FolderPath parents={ancestry(folders, folder.parentId)} onOpen={open} />}
-        leading={
-          inside && (
-            <>
-              <Subfolders inside={inside} folders={folders} onOpen={open} onTask={setTask} />
-              {folder.count > 0 && <GroupLabel>{t`Bookmarks`}</GroupLabel>}
-            </>
-          )
-        }
+        leading={inside && <Subfolders inside={inside} folders={folders} onOpen={open} onTask={setTask} />}
         empty={
           <EmptyState
             icon={folderIcon(folder)}
@@ -96,4 +88,4 @@ function Subfolders({ inside, ...row }: { inside: Folder[] } & Omit<FolderRowPro
   );
 }
 
-const styles = StyleSheet.create({ subfolders: { paddingTop: 2 } });
+const styles = StyleSheet.create({ subfolders: { paddingTop: 2, paddingBottom: 8 } });

@@ -46,7 +46,7 @@ export function DuplicatesScreen({ navigation }: BrowseScreenProps<'Duplicates'>
               <EmptyState
                 icon="check-all"
                 title={t`No duplicates`}
-                message={t`Links that differ only by a final slash or by tracking parameters appear here.`}
+                message={t`Links that differ only by www, http, a final slash or tracking parameters appear here.`}
               />
             ) : (
               <VirtualList
