@@ -20,7 +20,7 @@ const MAY_IMPORT = {
 /** Low to high. Each imports only from those before it, so no cycle can form between them. */
 const CORE_FOLDERS = [
   ...['support', 'text', 'log', 'db', 'links', 'bookmark', 'pages', 'nextcloud', 'outbox', 'mirror', 'library'],
-  ...['reading', 'images', 'articles', 'transfer', 'sync', 'accounts'],
+  ...['reading', 'images', 'articles', 'transfer', 'sync', 'sharing', 'accounts'],
 ];
 
 const zone = (folder, allowed) => ({ target: `src/${folder}`, from: 'src', except: [folder, ...allowed] });

@@ -9,6 +9,7 @@ export type * from './outbox/ops';
 export * from './ports';
 export { highlightsAsMarkdown } from './reading';
 export * from './reading/api';
+export * from './sharing';
 export * from './sync';
 export * from './text';
 export * from './transfer';

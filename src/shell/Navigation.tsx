@@ -15,6 +15,7 @@ const CONNECTED: Record<keyof Routes, () => () => ReactNode> = {
   Tabs: () => require('./tabs/TabsScreen').TabsScreen,
   Save: () => require('@/features/save/SaveScreen').SaveScreen,
   Reader: () => require('@/features/reader/ReaderScreen').ReaderScreen,
+  Sharing: () => require('@/features/sharing/SharingScreen').SharingScreen,
   Settings: () => require('@/features/settings/SettingsScreen').SettingsScreen,
   Pending: () => require('@/features/pending/PendingScreen').PendingScreen,
   Licences: () => require('@/features/licences/LicencesScreen').LicencesScreen,

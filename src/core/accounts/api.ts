@@ -5,6 +5,7 @@ import type { Library } from '@/core/library/api';
 import type { Fault } from '@/core/log';
 import type { OutageKind } from '@/core/nextcloud/server';
 import type { Unsubscribe } from '@/core/ports';
+import type { Sharing } from '@/core/sharing';
 import type { Sync } from '@/core/sync/api';
 
 /** An account's number on this phone. It may be given to another once the account has been erased. */
@@ -26,6 +27,7 @@ export interface Workspace {
   account: Account;
   library: Library;
   sync: Sync;
+  sharing: Sharing;
   articles: Articles;
   images: Images;
   /** What a page that is being saved says about itself, or null. */

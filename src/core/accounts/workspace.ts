@@ -9,6 +9,7 @@ import type { Log } from '@/core/log';
 import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
+import { createSharing } from '@/core/sharing/sharing';
 import { createSync } from '@/core/sync/engine';
 import type { Account, AccountId, Workspace } from './api';
 
@@ -52,6 +53,7 @@ export function createWorkspace(
       account,
       library,
       sync,
+      sharing: createSharing({ db, server, clock, network, account }),
       articles,
       images,
       fetchPreview: (url, signal) => fetchPreview(ports, url, signal),

@@ -29,7 +29,7 @@ const EditReply = v.object({ item: v.nullable(BookmarkRow) });
 const FolderReply = v.object({ item: FolderItem });
 const ImportReply = v.object({ data: v.array(v.object({ id: Id, url: v.string() })) });
 
-async function write(server: Server, request: ServerRequest): Promise<ServerReply> {
+export async function write(server: Server, request: ServerRequest): Promise<ServerReply> {
   const reply = await server.request({ ...request, path: `${BOOKMARKS_API}/${request.path}` });
   if (reply.status === 200 && v.is(Success, reply.json)) return reply;
   throw new WriteRefused(reply.status, v.is(Failure, reply.json) ? (reply.json.data[0] ?? '') : '');
@@ -54,6 +54,15 @@ export interface BookmarkFields {
  */
 export async function postBookmark(server: Server, fields: BookmarkFields): Promise<RemoteBookmark> {
   return parseAs(BookmarkReply, (await write(server, { method: 'POST', path: 'bookmark', json: fields })).json).item;
+}
+
+/**
+ * Puts the link in the folders, and leaves the texts of a bookmark that has it, which another user's may have unseen.
+ * The URL must be spelled as the server does it. Where the admin allows, the server fetches a new link's page.
+ */
+export async function postBareLink(server: Server, url: string, folders: FolderList): Promise<RemoteBookmark> {
+  const json = { url, folders };
+  return parseAs(BookmarkReply, (await write(server, { method: 'POST', path: 'bookmark', json })).json).item;
 }
 
 /** Send only what changes: its own URL destroys a trashed bookmark. Null means that the server has deleted it. */

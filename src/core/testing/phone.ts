@@ -4,6 +4,7 @@ import { ROOT_FOLDER, type Bookmark, type BookmarkContent } from '@/core/bookmar
 import { createServer } from '@/core/nextcloud/transport';
 import { HttpFailure, type Clock, type Http } from '@/core/ports';
 import type { Database } from '@/core/db/database';
+import { createSharing } from '@/core/sharing/sharing';
 import { createSync } from '@/core/sync/engine';
 import { nodeClock, nodeHttp, switchableNetwork } from './nodePorts';
 import { openTestDatabase } from './nodeStorage';
@@ -57,6 +58,7 @@ export async function openPhone(target: Nextcloud | { url: string }, options: Ph
     library,
     edit: library.edit,
     sync,
+    sharing: createSharing({ db, server, clock, network, account: { serverUrl, userId } }),
     server,
     network,
     credentials,

@@ -28,6 +28,7 @@ export type Routes = {
   Save:
     { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | { folderId?: FolderId } | undefined;
   Reader: { bookmarkId: BookmarkId; view?: 'article'; match?: string };
+  Sharing: { folderId: FolderId };
   Settings: undefined;
   Pending: undefined;
   Licences: undefined;

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { parseFolderName, type Folder, type FolderId } from '@/core';
 import { accessText, folderTitle } from './folderNames';
@@ -7,6 +8,7 @@ import { NewFolderSheet } from './NewFolderSheet';
 import { useDeleteFolder } from './useDeleteFolder';
 import { folderNameProblemText } from '@/features/bookmark/problemText';
 import { RenameSheet } from '@/features/common/RenameSheet';
+import type { ScreenProps } from '@/features/common/routes';
 import { runEdit } from '@/features/common/runEdit';
 import { useOfflineRules } from '@/features/offline/useOfflineRules';
 import { useReadLater } from '@/features/readLater/useReadLater';
@@ -30,6 +32,7 @@ export function FolderActions({
   const offlineRules = useOfflineRules();
   const readLater = useReadLater();
   const { pinMenuItem } = useShortcuts();
+  const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   const { id } = folder;
   const deletion = useDeleteFolder(folder);
   const name = folderTitle(folder);
@@ -79,6 +82,11 @@ export function FolderActions({
             editable && { label: t`New folder inside`, icon: 'folder-plus-outline', onPress: goTo('create') },
             editable && { label: t`Rename`, icon: 'pencil-outline', onPress: goTo('rename') },
             editable && { label: t`Move`, icon: 'folder-move-outline', onPress: goTo('move') },
+            {
+              label: folder.access === 'own' ? t`Share` : t`Sharing`,
+              icon: 'account-multiple-outline',
+              onPress: () => navigation.navigate('Sharing', { folderId: id }),
+            },
             pinMenuItem({ folderId: id }),
             editable && {
               label: t`Add to Read later`,

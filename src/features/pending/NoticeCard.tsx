@@ -15,6 +15,7 @@ interface Props {
 
 const HEADINGS = {
   textReplaced: ['source-merge', msg`Edited in two places`],
+  textKept: ['folder-account-outline', msg`Already saved`],
   broughtBack: ['restore', msg`Brought back`],
   folderGone: ['folder-alert-outline', msg`Filed elsewhere`],
   copyKept: ['source-merge', msg`Duplicate kept`],
@@ -27,13 +28,14 @@ export function NoticeCard({ notice, onEdit }: Props): ReactNode {
   const { id, bookmarkId } = notice;
   const [icon, caption] = HEADINGS[notice.kind];
   const replaced = notice.kind === 'textReplaced' ? notice.replaced : '';
+  const unsent = notice.kind === 'textKept' ? notice.unsent : '';
   return (
     <ItemCard
       icon={icon}
       tone="primary"
       caption={t(caption)}
       subject={notice.kind === 'datesLost' ? t`Imported links` : notice.title}
-      keptText={replaced}
+      keptText={replaced || unsent}
       actions={[
         ...(bookmarkId === null ? [] : [{ label: t`Edit`, onPress: () => onEdit(bookmarkId) }]),
         { label: t`Dismiss`, onPress: () => runEdit(() => library.notices.dismiss([id])) },
@@ -42,6 +44,7 @@ export function NoticeCard({ notice, onEdit }: Props): ReactNode {
     >
       <Text variant="detail">{describeNotice(notice)}</Text>
       {!!replaced && <Text variant="detail">{t`It replaced this text:`}</Text>}
+      {!!unsent && <Text variant="detail">{t`You had typed:`}</Text>}
     </ItemCard>
   );
 }

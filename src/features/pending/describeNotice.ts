@@ -10,6 +10,11 @@ export function describeNotice(notice: Notice): string {
         title: t`The title of “${title}” was also changed elsewhere. Yours was kept.`,
         description: t`The description of “${title}” was also changed elsewhere. Yours was kept.`,
       }[notice.field];
+    case 'textKept':
+      return {
+        title: t`The shared folder's owner already had “${title}”, and their title was kept.`,
+        description: t`The shared folder's owner already had “${title}”, and their description was kept.`,
+      }[notice.field];
     case 'broughtBack':
       return t`“${title}” had been deleted elsewhere. Your edit brought it back.`;
     case 'copyKept':

@@ -74,7 +74,7 @@ export function BookmarkForm({
         <OtherLinks control={control} links={otherLinks} ticked={alsoSave} onChange={setAlsoSave} />
       )}
       <ReadLaterSwitch control={control} remember={!stored} />
-      <FilingFields control={control} raising={raising} />
+      <FilingFields control={control} raising={raising} id={stored?.id} />
       <DraftText control={control} name="description" label={t`Description`} multiline />
     </Screen>
   );

@@ -17,6 +17,7 @@ import { setPreferencesOf } from '@/features/common/preferences';
 import type { SharedText } from '@/features/common/routes';
 import { finishShare } from './shares';
 import { useWorkspace } from '@/features/account/workspace';
+import { updateOrCopy } from '@/features/sharing/copyTo';
 import { showToast } from '@/ui';
 import type { Brought } from './accountMove';
 import { draftResolver } from './draftResolver';
@@ -86,7 +87,7 @@ export function useBookmarkForm(
   }
 
   async function update(opened: Stored, content: BookmarkContent): Promise<void> {
-    await (opened.inTrash ? edit.updateTrashed(opened, content) : edit.update(opened.id, opened, content));
+    await (opened.inTrash ? edit.updateTrashed(opened, content) : updateOrCopy(workspace.library, opened, content));
     page.handOver(opened.id);
   }
 

@@ -1,5 +1,13 @@
 import { useRef, useState } from 'react';
-import { ROOT_FOLDER, type Bookmark, type BookmarkId, type FolderId, type Library, type Undoable } from '@/core';
+import {
+  ROOT_FOLDER,
+  type Bookmark,
+  type BookmarkId,
+  type FolderId,
+  tagKey,
+  type Undoable,
+  type Workspace,
+} from '@/core';
 import { runUndoable } from '@/features/common/runEdit';
 import { useLibraryQuery, type Read } from '@/features/common/useLibraryQuery';
 
@@ -14,17 +22,21 @@ export interface Turn {
 
 /** The first from here on that still lacks something, since a sync may have filed or deleted some. */
 async function nextTurn(
-  { bookmarks, folders, caughtUp }: Library,
+  { library, articles }: Workspace,
   ids: readonly BookmarkId[],
   from: number,
 ): Promise<Turn | null> {
-  await caughtUp();
+  const { bookmarks, folders } = library;
+  await library.caughtUp();
   for (let at = from; at < ids.length; at++) {
     const bookmark = await bookmarks.get(ids[at]!);
     if (!bookmark) continue;
     const [untagged, unfiled] = [bookmark.tags.length === 0, bookmark.folderIds.every((id) => id === ROOT_FOLDER)];
     if (!untagged && !unfiled) continue;
-    const { tags, folderIds } = await bookmarks.suggest(bookmark);
+    const { tags: suggested, folderIds } = await bookmarks.suggest(bookmark);
+    // Accepting must not put old links in the queue.
+    const queueTag = tagKey((await articles.readLater.settings()).tag);
+    const tags = suggested.filter((tag) => tagKey(tag) !== queueTag);
     // A bookmark cannot move into somebody else's folder.
     const own = new Set(
       unfiled ? (await folders.tree()).flatMap(({ id, access }) => (access === 'own' ? id : [])) : [],
@@ -49,7 +61,7 @@ export interface Round {
 export function useRound(ids: readonly BookmarkId[]): Round {
   const [from, setFrom] = useState(0);
   const busy = useRef(false);
-  const turn = useLibraryQuery([], ['tidy turn', from], ({ library }) => nextTurn(library, ids, from), {
+  const turn = useLibraryQuery([], ['tidy turn', from], (workspace) => nextTurn(workspace, ids, from), {
     keepPrevious: true,
   });
 

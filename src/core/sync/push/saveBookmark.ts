@@ -3,8 +3,8 @@ import type { BookmarkContent, Notice } from '@/core/bookmark/model';
 import type { BookmarkOp, CreateBookmark } from '@/core/outbox';
 import { findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
-import { importFile, postBookmark, WriteRefused } from '@/core/nextcloud/writes';
-import { isWebLink } from '@/core/links/webAddress';
+import { importFile, postBareLink, postBookmark, WriteRefused } from '@/core/nextcloud/writes';
+import { isWebLink, toUrl } from '@/core/links/webAddress';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
 import { noPermission, type Attempt, type Result } from './attempt';
 import { findInTrash, lastKnown, locate, trashedAt, waitForHolder } from './locate';
@@ -67,6 +67,26 @@ async function makeWithDate(
   }
 }
 
+/**
+ * The owner of a shared folder may have the link where the user cannot see it, and a save would overwrite its texts.
+ * So the bare link goes first. Its reply tells whether that made a bookmark or met one.
+ */
+async function placeInShare(
+  attempt: Attempt,
+  url: string,
+  share: { owner: string; folders: number[] },
+): Promise<{ row: RemoteBookmark; isNew: boolean }> {
+  const folders = asFolderList(share.folders);
+  const row = await writeTo(attempt, share, () => postBareLink(attempt.server, toUrl(url)?.href ?? url, folders));
+  // The server reads its clock once for each date.
+  return { row, isNew: row.modified - row.added <= 1 && row.folders.every((id) => folders.includes(id)) };
+}
+
+const keptTextNotices = ({ content, typed }: CreateBookmark, merged: BookmarkContent): Notice[] =>
+  typed
+    .filter((field) => content[field].trim() !== '' && content[field].trim() !== merged[field].trim())
+    .map((field) => ({ kind: 'textKept', title: merged.title, field, unsent: content[field] }));
+
 /** Makes the bookmark, or merges it into the one that has its URL. The reads go side by side: two round trips in all. */
 async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []): Promise<RemoteBookmark> {
   const { server, userId } = attempt;
@@ -79,11 +99,9 @@ async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []
 
   // A URL is unique for each user, and a bookmark belongs to the owner of its folder.
   const owner = places.find((place) => place.owner !== userId)?.owner ?? userId;
-  const row = [...alive, ...trashed].find((candidate) => candidate.owner === owner);
+  const isOwn = owner === userId;
+  let row = [...alive, ...trashed].find((candidate) => candidate.owner === owner);
   if (row) await waitForHolder(attempt, row);
-  const known: BookmarkState | null = row
-    ? { content: contentOf(row), state: alive.includes(row) ? 'alive' : 'trashed' }
-    : null;
 
   const folders = places.filter((place) => place.owner === owner).map(({ remoteId }) => remoteId);
   const content: BookmarkContent = {
@@ -92,11 +110,27 @@ async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []
     description: sendableText(op.content.description, op.typed.includes('description')),
     folderIds: folders.map(asFolderId),
   };
-  const merged = applyCreate(known, { ...op, content });
+  if (!row && !isOwn) {
+    await attempt.claim();
+    const placed = await placeInShare(attempt, content.url, { owner, folders });
+    content.url = placed.row.url;
+    if (!placed.isNew) {
+      row = placed.row;
+      await waitForHolder(attempt, row);
+    }
+  }
+
+  const known: BookmarkState | null = row
+    ? { content: contentOf(row), state: trashed.includes(row) ? 'trashed' : 'alive' }
+    : null;
+  // Somebody else's text is replaced only by an edit, whose form has shown it.
+  const merged = applyCreate(known, { ...op, content, typed: isOwn ? op.typed : [] });
+  const kept = keptTextNotices({ ...op, content }, merged);
+  if (kept.length > 0) await attempt.claim(kept);
   if (row && known?.state === 'alive' && sameContent(known.content, merged)) return row;
 
   if (!row && op.addedAt !== undefined) {
-    const url = owner === userId ? await makeWithDate(attempt, merged, folders[0]!, op.addedAt) : undefined;
+    const url = isOwn ? await makeWithDate(attempt, merged, folders[0]!, op.addedAt) : undefined;
     if (url) merged.url = url;
     else notices = [{ kind: 'datesLost', title: merged.title, count: 1 }];
   }

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { isWebLink, type Bookmark, type FolderId } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { linkActions } from '@/features/bookmark/linkActions';
-import { runUndoable } from '@/features/common/runEdit';
 import { FolderPicker } from '@/features/folders/FolderPicker';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
+import { copyBookmarks, moveOrCopy } from '@/features/sharing/copyTo';
+import { SimilarSheet } from '@/features/similar/SimilarSheet';
 import { Icon, ListRow, makeStyles, RADIUS, Sheet, Text, Touchable, useLargeText, type MenuItem } from '@/ui';
 import { TagSelectionSheet } from '../selection/TagSelectionSheet';
 import { describeTriage, type Triage } from '../triage/triage';
@@ -27,17 +28,19 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
   const navigation = useListNavigation();
   const { library } = useWorkspace();
   const keepOffline = useKeepOffline();
-  const [step, setStep] = useState<'menu' | 'move' | 'tag'>('menu');
+  const [step, setStep] = useState<'menu' | 'move' | 'copy' | 'tag' | 'similar'>('menu');
   const { id, url, title, readOnly } = bookmark;
   const selection = { ids: [id] };
   const onTheWeb = isWebLink(url);
 
   const move = (folderId: FolderId): void =>
-    void runUndoable(
-      () => library.edit.move(selection, folderId),
-      (changed) => (changed > 0 ? t`Bookmark moved` : t`It is in that folder already`),
+    void moveOrCopy(library, selection, folderId, (changed) =>
+      changed > 0 ? t`Bookmark moved` : t`It is in that folder already`,
     );
   if (step === 'move') return <FolderPicker title={t`Move to`} onChoose={move} onDismiss={onDismiss} />;
+  const copy = (folderId: FolderId): void => void copyBookmarks(library, selection, folderId);
+  if (step === 'copy') return <FolderPicker title={t`Copy to`} onChoose={copy} onDismiss={onDismiss} />;
+  if (step === 'similar') return <SimilarSheet bookmark={bookmark} onOpen={actions.open} onDismiss={onDismiss} />;
   if (step === 'tag')
     return <TagSelectionSheet change="add" selection={selection} onDone={onDismiss} onDismiss={onDismiss} />;
 
@@ -76,6 +79,8 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
       icon: 'arrow-down-circle-outline',
       onPress: closing(() => keepOffline(selection)),
     },
+    readOnly && { label: t`Copy to`, icon: 'folder-multiple-plus-outline', onPress: () => setStep('copy') },
+    { label: t`Similar`, icon: 'set-center', onPress: () => setStep('similar') },
     { label: t`Select`, icon: 'checkbox-marked-outline', onPress: closing(() => actions.toggle(id)) },
     !readOnly && { ...triage('delete'), destructive: true },
   ];

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { FolderId } from '@/core';
 import { FolderPicker } from '@/features/folders/FolderPicker';
-import { runUndoable } from '@/features/common/runEdit';
+import { copyBookmarks, moveOrCopy } from '@/features/sharing/copyTo';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
@@ -34,7 +34,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   const navigation = useListNavigation();
   const deleteBookmarks = useDeleteBookmarks();
   const keepOffline = useKeepOffline();
-  const [sheet, setSheet] = useState<'add' | 'remove' | 'move' | 'more' | null>(null);
+  const [sheet, setSheet] = useState<'add' | 'remove' | 'move' | 'copy' | 'more' | null>(null);
   const selection = selectionOf(picks);
   const readOnly = useAllReadOnly(picks);
   const close = () => setSheet(null);
@@ -42,9 +42,8 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   useToastClearance(height);
 
   const move = (folderId: FolderId) =>
-    runUndoable(
-      () => library.edit.move(selection, folderId),
-      (changed) => plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' }),
+    moveOrCopy(library, selection, folderId, (changed) =>
+      plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' }),
     ).then(doneIf);
 
   const edits: MenuItem[] = [
@@ -54,6 +53,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
     { label: t`More`, icon: 'dots-horizontal', onPress: () => setSheet('more') },
   ];
   const untag: MenuItem = { label: t`Remove tags`, icon: 'tag-minus-outline', onPress: () => setSheet('remove') };
+  const copy: MenuItem = { label: t`Copy to`, icon: 'folder-multiple-plus-outline', onPress: () => setSheet('copy') };
   const uses: MenuItem[] = [
     { label: t`Share`, icon: 'share-variant-outline', onPress: () => void shareSelection(library, selection) },
     { label: t`Export`, icon: 'export', onPress: () => navigation.navigate('Export', { selection }) },
@@ -69,7 +69,7 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
 
   return (
     <View style={[styles.bar, large && styles.wraps]} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {(readOnly ? uses : edits).map(({ label, icon, onPress }) => (
+      {(readOnly ? [copy, ...uses] : edits).map(({ label, icon, onPress }) => (
         <Touchable
           key={label}
           label={label}
@@ -88,6 +88,13 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
         <TagSelectionSheet change={sheet} selection={selection} onDone={onDone} onDismiss={close} />
       )}
       {sheet === 'move' && <FolderPicker title={t`Move to`} onChoose={(id) => void move(id)} onDismiss={close} />}
+      {sheet === 'copy' && (
+        <FolderPicker
+          title={t`Copy to`}
+          onChoose={(id) => void copyBookmarks(library, selection, id).then(doneIf)}
+          onDismiss={close}
+        />
+      )}
       {sheet === 'more' && <ActionMenu title={t`Selected bookmarks`} items={[untag, ...uses]} onDismiss={close} />}
     </View>
   );

@@ -1,0 +1,2 @@
+export type * from './api';
+export { mayGrant, sameParticipant } from './rules';
