@@ -11,20 +11,6 @@ const COLUMNS = [...VISIBLE_COLUMNS, 'site', 'link', 'variant', 'title_key'];
 const WRITE_ROWS = `INSERT OR REPLACE INTO bookmarks (${COLUMNS})
   SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?)`;
 
-/** Tagging and moving change only these. Writing the others too would rewrite a page of each index for each row. */
-const UNINDEXED: readonly string[] = [
-  'broken',
-  'description',
-  'tags',
-  'folders',
-  'labels',
-] satisfies (keyof VisibleRow)[];
-const UPDATE_ROWS = `UPDATE bookmarks AS b SET (${UNINDEXED}) = (${UNINDEXED.map((column) => `value ->> '${column}'`)})
-  FROM jsonb_each(?) WHERE b.id = value ->> 'id'`;
-
-const keepsItsPlace = (row: VisibleRow, old?: VisibleRow): boolean =>
-  VISIBLE_COLUMNS.every((column) => UNINDEXED.includes(column) || row[column] === old?.[column]);
-
 const columnValues = ({ row, site, link, variant }: Entry): (string | number)[] => [
   ...VISIBLE_COLUMNS.map((column) => row[column]),
   site,
@@ -45,11 +31,7 @@ export async function writeRows(tx: Transaction, before: VisibleRow[], after: Vi
     await tx.run(`DELETE FROM bookmarks WHERE id ${IN_LIST}`, [JSON.stringify(removed)]);
     await noteRemoved(tx, removed.length);
   }
-  const oldRows = new Map(old.map(({ row }) => [row.id, row]));
-  const inPlace = new Set(after.filter((row) => keepsItsPlace(row, oldRows.get(row.id))));
-  const whole = fresh.filter(({ row }) => !inPlace.has(row));
-  if (inPlace.size > 0) await tx.run(UPDATE_ROWS, [JSON.stringify([...inPlace])]);
-  if (whole.length > 0) await tx.run(WRITE_ROWS, [JSON.stringify(whole.map(columnValues))]);
+  if (fresh.length > 0) await tx.run(WRITE_ROWS, [JSON.stringify(fresh.map(columnValues))]);
   await reindex(tx, old, fresh);
   await recount(tx, old, fresh);
   tx.touch('bookmarks');
