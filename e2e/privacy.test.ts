@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { connectedPhone } from './testing';
+import { openPhone } from './testing';
 import { language } from './testing/language';
 import { addBookmark } from './testing/steps';
 import { walk, WALK_TIMEOUT } from './testing/walk';
@@ -19,9 +19,11 @@ it("every screen talks only to the user's server and to the pages being saved", 
   expect(strays).toEqual([]);
 });
 
-it('a page is asked for only when it is opened or being saved, and gets no credentials', async () => {
-  const phone = await connectedPhone({ icons: true });
+it('outside Read later, a page is asked for only when it is opened or being saved, and gets no credentials', async () => {
+  const phone = await openPhone({ icons: true });
   const { context, nextcloud } = phone;
+  nextcloud.web.deleteTag('read-later');
+  await phone.connect();
   const pageHeaders = [];
   await context.route(/^https:\/\/\w+\.example\//, async (route) => {
     pageHeaders.push(await route.request().allHeaders());

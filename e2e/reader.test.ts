@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { WALLS } from '@/core/articles/testing/walls';
-import { connectedPhone, expectAccessible, VIEWPORTS, type Phone } from './testing';
+import { expectAccessible, openPhone, VIEWPORTS, type Phone } from './testing';
 import { pressInDialog } from './testing/steps';
 
 const SOURDOUGH = 'A first sourdough loaf';
@@ -10,6 +10,14 @@ const article = (phone: Phone) => phone.page.getByTestId('article');
 const livePage = (phone: Phone) => phone.page.getByTestId('web-page').contentFrame();
 const card = (phone: Phone, title: string) => phone.cards.filter({ hasText: title });
 const open = (phone: Phone, title: string) => card(phone, title).getByText(title).click();
+
+/** The sample library with nothing in Read later, so that no page is fetched unasked. */
+async function connectedPhone(options?) {
+  const phone = await openPhone(options);
+  phone.nextcloud.web.deleteTag('read-later');
+  await phone.connect();
+  return phone;
+}
 
 async function findInArticles(phone: Phone, word: string, title: string) {
   await phone.field('Search').fill(word);

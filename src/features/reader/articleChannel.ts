@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import type { ArticleCommand, ArticleEvent } from '@/device/webView/article/messages';
 import type { ArticleViewHandle } from '@/device/webView/types';
 
@@ -23,5 +23,6 @@ export function createChannel(): Channel {
 
 export function useArticleEvents(channel: Channel, listener: (event: ArticleEvent) => void): void {
   const hear = useEffectEvent(listener);
-  useEffect(() => channel.subscribe((event) => hear(event)), [channel]);
+  // A layout effect, since in a browser the view reports its place before the first paint.
+  useLayoutEffect(() => channel.subscribe((event) => hear(event)), [channel]);
 }
