@@ -1,6 +1,6 @@
 const ADDRESS = /\w+:\/\/\S*|[\w.-]+\.([a-z]{2,}|\d+)\b\S*/;
-/** The system words dates, in the user's language. */
-const DATE = /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]* \d+/;
+/** The system words dates. The pseudo-language takes German's place. */
+const DATE = /\b(Jan|Feb|M[aä]r|Apr|Ma[iy]|Jun|Jul|Aug|Sep|O[ck]t|Nov|De[cz])[a-z]*\.? \d+/;
 const EXCERPT = /^….*/;
 
 const escaped = (words: string) => words.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');

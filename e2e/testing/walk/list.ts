@@ -9,6 +9,21 @@ export async function browse({ phone, stop, press, choose, type, text, field, di
     await stop(sheet, dialog);
     await press('Close');
   }
+  for (const item of ['Move', 'Tag']) {
+    await press('More actions');
+    await choose(item);
+    await stop(`Card, ${item}`, dialog);
+    await press('Close');
+  }
+  await press('List options');
+  await choose('Jump to month');
+  await stop('Jump to month', phone.page.getByTestId('month-option'));
+  await press('Close');
+  for (const layout of ['Compact cards', 'Full cards']) {
+    await press('List options');
+    await choose(layout);
+    await stop(layout, phone.cards);
+  }
   await type('Search', 'sourdough');
   await phone.cards.filter({ hasText: 'Write-Ahead' }).waitFor({ state: 'detached' });
   await stop('Search', phone.page.getByTestId('search-hint'));

@@ -16,7 +16,7 @@ export interface FaceProps extends CardText {
   saved: string;
   time: string;
   marks: Mark[];
-  /** Enlarged text gets more lines, so that a card still says as much. */
+  /** Enlarged text gets more lines and the picture's room, so that a card still says as much. */
   large: boolean;
 }
 
@@ -57,7 +57,7 @@ export function FullFace(props: FaceProps): ReactNode {
               style: styles.note,
             })}
         </View>
-        {picture && <StoredImage uri={picture} style={styles.picture} testID="card-picture" />}
+        {picture && !large && <StoredImage uri={picture} style={styles.picture} testID="card-picture" />}
       </View>
     </>
   );

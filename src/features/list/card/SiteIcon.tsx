@@ -10,6 +10,8 @@ interface Props extends Pick<Bookmark, 'site' | 'title'> {
   size?: 'small' | 'large';
 }
 
+const LETTERS = { small: { fontSize: 11, lineHeight: 18 }, large: { fontSize: 16, lineHeight: 32 } };
+
 /** The site's own icon, or else its monogram. */
 export function SiteIcon({ site, title, size = 'large' }: Props): ReactNode {
   const styles = useStyles();
@@ -21,20 +23,16 @@ export function SiteIcon({ site, title, size = 'large' }: Props): ReactNode {
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles[size], styles[`${size}Letter`], { backgroundColor: monograms[tint] }]}
+      style={[styles[size], styles.letter, LETTERS[size], { backgroundColor: monograms[tint] }]}
     >
       {initialOf(site, title)}
     </Text>
   );
 }
 
-const useStyles = makeStyles((colors) => {
-  const letter = { color: colors.text, fontWeight: '600', textAlign: 'center', overflow: 'hidden' } as const;
-  return {
-    small: { width: 18, height: 18, borderRadius: 4 },
-    large: { width: 32, height: 32, borderRadius: RADIUS.card },
-    plate: { backgroundColor: colors.iconPlate },
-    smallLetter: { ...letter, fontSize: 11, lineHeight: 18 },
-    largeLetter: { ...letter, fontSize: 16, lineHeight: 32 },
-  };
-});
+const useStyles = makeStyles((colors) => ({
+  small: { width: 18, height: 18, borderRadius: 4 },
+  large: { width: 32, height: 32, borderRadius: RADIUS.card },
+  plate: { backgroundColor: colors.iconPlate },
+  letter: { color: colors.text, fontWeight: '600', textAlign: 'center', overflow: 'hidden' },
+}));
