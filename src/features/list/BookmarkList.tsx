@@ -91,7 +91,6 @@ export const BookmarkList = memo(function BookmarkList({
   }
   return (
     <>
-      {' '}
       <VirtualList
         {...shared}
         key={key}
