@@ -4,6 +4,7 @@ import type { Language } from '../language';
 import { VIEWPORTS, type Phone } from '../phone';
 import { connect, lock, signOut } from './account';
 import { explore, organise } from './browse';
+import { highlight } from './highlights';
 import { browse, read, select } from './list';
 import { settings, transfer } from './settings';
 import { readOnly, save, syncTrouble } from './editing';
@@ -15,7 +16,22 @@ import { createWalker } from './walker';
 export const WALK_TIMEOUT = 600_000;
 
 const EVERY_LEG = [
-  ...[connect, browse, select, read, explore, save, readOnly, syncTrouble, organise, settings, transfer, lock, signOut],
+  ...[
+    connect,
+    browse,
+    select,
+    read,
+    highlight,
+    explore,
+    save,
+    readOnly,
+    syncTrouble,
+    organise,
+    settings,
+    transfer,
+    lock,
+    signOut,
+  ],
   ...[massChanges, changeAccount, cannotOpen],
 ];
 

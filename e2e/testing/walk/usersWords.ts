@@ -6,6 +6,7 @@ export const TYPED = {
   url: 'https://example.org/rye',
   title: 'Rye with caraway',
   note: 'Needs two days',
+  passage: 'A seat is cheap',
   otherNote: 'Written on the web',
   folder: 'Cycling club',
   nonsense: 'xyzzy plugh',

@@ -54,7 +54,7 @@ export function createAccountSet(ports: Ports, log: Log, device: DeviceData): Ac
     return {
       id: account.id,
       account: login && accountOf(login),
-      pending: status?.pending ?? (isIdle ? 0 : null),
+      pending: account.pending() ?? (isIdle ? 0 : null),
       trouble: isBlocked ? 'blocked' : login?.refused || status?.activity === 'revoked' ? 'revoked' : null,
     };
   }
@@ -72,11 +72,11 @@ export function createAccountSet(ports: Ports, log: Log, device: DeviceData): Ac
   }
 
   function track(id: AccountId): StoredAccount {
-    let pending: number | undefined;
+    let pending: number | null = null;
     const account = createStoredAccount(ports, log, id, () => {
       publish();
-      if (pending === account.status()?.pending) return;
-      pending = account.status()?.pending;
+      if (pending === account.pending()) return;
+      pending = account.pending();
       void (pending ? markBusy(account) : review(account));
     });
     return account;
@@ -100,9 +100,8 @@ export function createAccountSet(ports: Ports, log: Log, device: DeviceData): Ac
   }
 
   async function review(account: StoredAccount): Promise<void> {
-    const library = isBusy(account) && account.running()?.workspace.library;
-    const count = library && (await library.pending.count().catch(() => null));
-    if (count && count.total === 0) await change({ busy: roster.busy.filter((id) => id !== account.id) });
+    if (isBusy(account) && (await account.countPending()) === 0)
+      await change({ busy: roster.busy.filter((id) => id !== account.id) });
   }
 
   return {

@@ -6,7 +6,8 @@ import type { Fault } from '@/core/log';
 import type { OutageKind } from '@/core/nextcloud/server';
 import type { Unsubscribe } from '@/core/ports';
 import type { Sharing } from '@/core/sharing';
-import type { Sync } from '@/core/sync/api';
+import type { Highlights } from '@/core/reading';
+import type { ReadingSync, Sync } from '@/core/sync';
 
 /** An account's number on this phone. It may be given to another once the account has been erased. */
 export type AccountId = number;
@@ -29,6 +30,8 @@ export interface Workspace {
   sync: Sync;
   sharing: Sharing;
   articles: Articles;
+  highlights: Highlights;
+  readingSync: ReadingSync;
   images: Images;
   /** What a page that is being saved says about itself, or null. */
   fetchPreview(url: string, signal?: AbortSignal): Promise<PagePreview | null>;
@@ -63,7 +66,7 @@ export interface AccountSummary {
   id: AccountId;
   /** Null while its login cannot be read. */
   account: Account | null;
-  /** Unsent changes. Null while there may be some that have not been counted. */
+  /** Unsent changes, highlights and positions. Null while there may be some that have not been counted. */
   pending: number | null;
   /** What only the user can mend, as far as is known without opening it. */
   trouble: 'revoked' | 'blocked' | null;

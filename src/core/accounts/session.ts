@@ -68,7 +68,9 @@ export function createSession(ports: Ports, log: Log, device: DeviceData): Sessi
   async function ask(current: StoredAccount, login: Login, dialogue: SignInDialogue): Promise<AccountChoice> {
     const [from, running] = [current.login(), current.running()];
     if (!from || !running) return 'keepBoth';
-    const { total: unsent } = await running.workspace.library.pending.count();
+    const { library, readingSync } = running.workspace;
+    const { unsentHighlights = 0, unsentPositions = 0 } = (await readingSync.count()) ?? {};
+    const unsent = (await library.pending.count()).total + unsentHighlights + unsentPositions;
     const mayHaveMoved = from.userId === login.userId && (await current.isHeldBy(login));
     if (dialogue.signal.aborted) return 'cancel';
     const choice = await dialogue.choose({ from: accountOf(from), to: accountOf(login), unsent, mayHaveMoved });

@@ -7,7 +7,7 @@ import type { Log } from '@/core/log';
 import { createServer } from '@/core/nextcloud/transport';
 import { revokePassword } from '@/core/nextcloud/user';
 import type { Ports, Unsubscribe } from '@/core/ports';
-import type { SyncStatus } from '@/core/sync/api';
+import type { ReadingStatus, SyncStatus } from '@/core/sync';
 import type { AccountId, BlockedReason, Preparation, RepairReport, SessionState } from './api';
 import { accountOf, isSameAccount, readOwner, setOwner } from './owner';
 import { repair } from './repair';
@@ -29,6 +29,10 @@ export interface StoredAccount {
   login(): Login | null;
   /** Null until sync has had something to report. */
   status(): SyncStatus | null;
+  /** How many changes, highlights and positions the server could be sent. Null until they have been counted. */
+  pending(): number | null;
+  /** The same, counted afresh. Null if it is not open or cannot be counted. */
+  countPending(): Promise<number | null>;
   running(): RunningWorkspace | null;
   /** Learns whose it is, without opening the database. */
   readLogin(): Promise<void>;
@@ -48,6 +52,12 @@ export function blockedReason(log: Log, error: unknown): BlockedReason {
   if (!(error instanceof VaultUnusable || error instanceof DatabaseUnusable)) return log.failure('opening', error);
   log.note(`opening failed: ${error.reason}`);
   return error.reason;
+}
+
+/** What the server has refused to store is not worth waking the phone for. */
+function sendable(changes: number | undefined, reading: ReadingStatus | null | undefined): number | null {
+  if (changes === undefined || !reading) return null;
+  return changes + (reading.refusal ? 0 : reading.unsentHighlights + reading.unsentPositions);
 }
 
 export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onChange: () => void): StoredAccount {
@@ -108,15 +118,16 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
   function assemble(database: Database, first: Login): NonNullable<typeof running> {
     const server = createServer(ports.http, () => login ?? first, rememberRefusal);
     const assembled = createWorkspace(ports, log, database, server, id, accountOf(first));
-    const { sync } = assembled.workspace;
-    const unsubscribe = sync.subscribe(() => {
+    const { sync, readingSync } = assembled.workspace;
+    const stopWatchingReading = readingSync.subscribe(onChange);
+    const stopWatching = sync.subscribe(() => {
       const { trouble, parked } = sync.status();
       if (trouble && trouble !== status?.trouble) log.note(`sync stopped: ${trouble}`);
       if (status && parked > status.parked) log.note('changes that could not be sent:', parked);
       status = sync.status();
       onChange();
     });
-    return { ...assembled, unsubscribe };
+    return { ...assembled, unsubscribe: () => (stopWatching(), stopWatchingReading()) };
   }
 
   function rememberRefusal(): void {
@@ -185,6 +196,12 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
     state: () => state,
     login: () => login,
     status: () => status,
+    pending: () => sendable(status?.pending, running?.workspace.readingSync.status()),
+    async countPending() {
+      const workspace = running?.workspace;
+      const changes = await workspace?.library.pending.count().catch(() => null);
+      return sendable(changes?.total, await workspace?.readingSync.count());
+    },
     running: () => running,
     readLogin: () =>
       inTurn(async () => {

@@ -10,7 +10,9 @@ import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { createSharing } from '@/core/sharing/sharing';
+import { createHighlights } from '@/core/reading/highlights';
 import { createSync } from '@/core/sync/engine';
+import { withReading } from '@/core/sync/reading/readingSync';
 import type { Account, AccountId, Workspace } from './api';
 
 export interface RunningWorkspace {
@@ -29,7 +31,7 @@ export function createWorkspace(
   accountId: AccountId,
   account: Account,
 ): RunningWorkspace {
-  const { http, clock, network } = ports;
+  const { http, clock, network, random } = ports;
   const library = createLibrary(db, clock);
   const lifetime = new AbortController();
   // A sandbox of their own, so that pictures neither wait for a long page nor take it down with them.
@@ -45,7 +47,8 @@ export function createWorkspace(
     signal: lifetime.signal,
   });
   const articles = createArticles({ db, library, images, http, clock, network, startSandbox: ports.startSandbox });
-  const sync = createSync({ db, server, clock, network, log, userId: account.userId });
+  const parts = { db, server, clock, network, random, log, userId: account.userId };
+  const { sync, readingSync } = withReading(createSync(parts), parts);
   let started = false;
   return {
     workspace: {
@@ -55,6 +58,8 @@ export function createWorkspace(
       sync,
       sharing: createSharing({ db, server, clock, network, account }),
       articles,
+      highlights: createHighlights(db, clock, random),
+      readingSync,
       images,
       fetchPreview: (url, signal) => fetchPreview(ports, url, signal),
     },

@@ -13,6 +13,7 @@ export type Topic =
   | 'articles'
   | 'highlights'
   | 'positions'
+  | 'readingFiles'
   | 'images'
   | 'stale';
 

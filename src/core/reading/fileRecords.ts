@@ -16,7 +16,7 @@ const UNFILED = '(file IS NULL OR file NOT IN (SELECT name FROM reading_files))'
 
 export const knownFiles = (db: Reader): Promise<RemoteFile[]> => db.all('SELECT name, etag, bytes FROM reading_files');
 
-export async function recordFile(tx: Transaction, file: RemoteFile, problem: FileProblem | null): Promise<void> {
+async function recordFile(tx: Transaction, file: RemoteFile, problem: FileProblem | null): Promise<void> {
   const { name, etag, bytes } = file;
   await tx.run('INSERT OR REPLACE INTO reading_files VALUES (?, ?, ?, ?)', [name, etag, bytes, problem]);
 }
@@ -49,6 +49,7 @@ export async function takeIn(tx: Transaction, file: RemoteFile, content: FileCon
     [JSON.stringify(content.positions), file.name],
   );
   await recordFile(tx, file, content.problem);
+  tx.touch('readingFiles');
 }
 
 async function takeInHighlights(tx: Transaction, file: string, arrived: readonly HighlightEntry[]): Promise<void> {

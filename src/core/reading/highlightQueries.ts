@@ -49,7 +49,7 @@ export async function listHighlights(
     db,
     `json_array(article, json(entry), b.url, coalesce(b.title, trash.content ->> 'title'), trash.id IS NOT NULL)`,
     `(SELECT article, highlight, max(created) OVER (PARTITION BY article) AS latest, at FROM (
-        SELECT h.id AS highlight, created, entry ->> '$.passage.at' AS at,
+        SELECT h.id AS highlight, created, at,
           coalesce(?, (SELECT id FROM bookmarks WHERE id = h.bookmark_id), ${BOOKMARK_WITH_LINK}, -h.link) AS article
         FROM highlights h WHERE ${where}
       ) ORDER BY latest DESC, article, at, highlight LIMIT ?) page

@@ -22,13 +22,13 @@ export async function storeEntries(
     const { id, passage } = entry;
     if (!passage) return [id, entryText(entry)];
     const searched = fold(`${passage.text} ${noteOf(entry)}`).replace(/\s+/g, ' ');
-    return [id, entryText(entry), linkKey(passage.url).link, passage.created, searched];
+    return [id, entryText(entry), linkKey(passage.url).link, passage.created, passage.at, searched];
   });
   await tx.run(
-    `INSERT INTO highlights (id, entry, link, created, search_text, file)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ?2 FROM jsonb_each(?1) WHERE true
-     ON CONFLICT DO UPDATE SET (entry, link, created, search_text, file) =
-       (excluded.entry, excluded.link, excluded.created, excluded.search_text, excluded.file)`,
+    `INSERT INTO highlights (id, entry, link, created, at, search_text, file)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, ?2 FROM jsonb_each(?1) WHERE true
+     ON CONFLICT DO UPDATE SET (entry, link, created, at, search_text, file) =
+       (excluded.entry, excluded.link, excluded.created, excluded.at, excluded.search_text, excluded.file)`,
     [JSON.stringify(rows), file],
   );
   tx.touch('highlights');

@@ -13,7 +13,11 @@ const noPause = async () => {};
 async function importInto(library, text: string, options = {}) {
   const file = await readImportFile(Buffer.from(text), noPause);
   const usual = { readLaterTag: 'read-later', signal: new AbortController().signal, onProgress() {} };
-  return runImport(library, file, { ...usual, ...options });
+  const { highlights: _, ...links } = await runImport({ library, highlights: { import: async () => 0 } }, file, {
+    ...usual,
+    ...options,
+  });
+  return links;
 }
 
 async function everything(library) {

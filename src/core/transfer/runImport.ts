@@ -1,5 +1,6 @@
 import { addTags, ROOT_FOLDER, STARRED_TAG, type FolderId } from '@/core/bookmark';
 import type { ImportedLink, ImportOutcome, Library } from '@/core/library';
+import type { Highlights } from '@/core/reading';
 import { chunks } from '@/core/support/chunks';
 import type { FileLink, ImportFile } from './importFile';
 
@@ -7,7 +8,7 @@ import type { FileLink, ImportFile } from './importFile';
 const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);
 const TOP: string[][] = [[]];
 
-export type ImportTally = Record<ImportOutcome, number>;
+export type ImportTally = Record<ImportOutcome | 'highlights', number>;
 
 export interface ImportOptions {
   /** One of the user's own folders. The file's folders are made inside it. */
@@ -19,11 +20,11 @@ export interface ImportOptions {
 
 /** A cancelled import keeps what it has done. Importing the same file again finishes it. */
 export async function runImport(
-  library: Library,
+  { library, highlights }: { library: Library; highlights: Highlights },
   { links, folders }: ImportFile,
   { into = ROOT_FOLDER, readLaterTag, signal, onProgress }: ImportOptions,
 ): Promise<ImportTally> {
-  const tally: ImportTally = { added: 0, merged: 0, unchanged: 0 };
+  const tally: ImportTally = { added: 0, merged: 0, unchanged: 0, highlights: 0 };
   const filed = ({ unread, favourite, highlights: _, ...link }: FileLink): ImportedLink => ({
     ...link,
     tags: addTags(link.tags, [...(unread ? [readLaterTag] : []), ...(favourite ? [STARRED_TAG] : [])]),
@@ -33,6 +34,7 @@ export async function runImport(
   for (const step of chunks(oldestFirst(links), linksPerStep(links.length))) {
     if (signal.aborted) break;
     for (const outcome of await library.edit.importLinks(step.map(filed), into)) tally[outcome]++;
+    tally.highlights += await highlights.import(step);
     onProgress({ ...tally });
   }
   return tally;

@@ -15,6 +15,7 @@ export function Tiles(): ReactNode {
   const { data: totals } = useLibraryQuery(['bookmarks', 'trash', 'folders'], ['totals'], ({ library }) =>
     library.bookmarks.totals(),
   );
+  const { data: highlights } = useLibraryQuery(['highlights'], ['highlightCount'], (all) => all.highlights.count({}));
   const collection = (name: keyof typeof COLLECTIONS): ReactNode => (
     <Tile
       title={t(COLLECTIONS[name].title)}
@@ -26,6 +27,7 @@ export function Tiles(): ReactNode {
   return (
     <View style={styles.tiles}>
       {collection('starred')}
+      <Tile title={t`Highlights`} icon="marker" count={highlights} onPress={() => navigate('Highlights')} />
       {collection('unfiled')}
       <Tile title={t`Tags`} icon="pound" onPress={() => navigate('Tags')} />
       {collection('untagged')}

@@ -14,6 +14,7 @@ export type BrowseRoutes = {
   Duplicates: undefined;
   Trash: undefined;
   Tidy: undefined;
+  Highlights: undefined;
 };
 
 export type TabRoutes = {
@@ -27,7 +28,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Save:
     { bookmarkId: BookmarkId } | { share: SharedText } | { unfinished: string } | { folderId?: FolderId } | undefined;
-  Reader: { bookmarkId: BookmarkId; view?: 'article'; match?: string };
+  Reader: { bookmarkId: BookmarkId; view?: 'article'; match?: string; highlight?: string };
   Sharing: { folderId: FolderId };
   Settings: undefined;
   Pending: undefined;

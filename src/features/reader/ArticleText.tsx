@@ -8,6 +8,7 @@ import { ArticleView } from '@/device/webView/ArticleView';
 import { useWorkspace } from '@/features/account/workspace';
 import { log } from '@/features/log/log';
 import { Banner, EmptyState, Spinner } from '@/ui';
+import { ArticleHighlights } from './ArticleHighlights';
 import { articleHtml } from './articleHtml';
 import { ARTICLE_CSS, useArticleLook } from './articleStyle';
 import { createChannel, useArticleEvents } from './articleChannel';
@@ -17,11 +18,13 @@ import { ReadingProgress } from './ReadingProgress';
 
 const REMEMBER_AFTER_MS = 400;
 
-export type ArticleTool = 'find' | 'contents';
+export type ArticleTool = 'find' | 'contents' | 'highlights';
 
 export interface ArticleTools {
   tool: ArticleTool | null;
   onTool(tool: ArticleTool | null): void;
+  /** The id of a highlight to open at. */
+  highlight: string | undefined;
 }
 
 interface ArticleTextProps extends ArticleTools {
@@ -32,7 +35,15 @@ interface ArticleTextProps extends ArticleTools {
   onLink(url: string): void;
 }
 
-export function ArticleText({ bookmark, revision, match, tool, onTool, onLink }: ArticleTextProps): ReactNode {
+export function ArticleText({
+  bookmark,
+  revision,
+  match,
+  highlight,
+  tool,
+  onTool,
+  onLink,
+}: ArticleTextProps): ReactNode {
   const { t } = useLingui();
   const look = useArticleLook();
   const [channel] = useState(createChannel);
@@ -75,6 +86,13 @@ export function ArticleText({ bookmark, revision, match, tool, onTool, onLink }:
         ref={channel.attach}
         start={{ position: article.position, target: MATCH_ID }}
         onEvent={channel.receive}
+      />
+      <ArticleHighlights
+        bookmarkId={bookmark.id}
+        channel={channel}
+        startAt={highlight}
+        isListed={tool === 'highlights'}
+        onCloseList={() => onTool(null)}
       />
       {tool === 'contents' && <ContentsSheet channel={channel} onDismiss={() => onTool(null)} />}
     </>

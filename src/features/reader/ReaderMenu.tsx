@@ -9,6 +9,7 @@ import { MenuButton, showToast } from '@/ui';
 import { runEdit } from '@/features/common/runEdit';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { linkActions } from '@/features/bookmark/linkActions';
+import type { ArticleTool } from './ArticleText';
 import type { Reading } from './useReading';
 
 interface ReaderMenuProps {
@@ -16,11 +17,11 @@ interface ReaderMenuProps {
   copy: CopyState | undefined;
   link: TitledLink;
   reading: Reading;
-  /** Given while there is an article to search. */
-  onFind?(): void;
+  /** Given while there is an article on show. */
+  onTool?(tool: ArticleTool): void;
 }
 
-export function ReaderMenu({ bookmark, copy, link, reading, onFind }: ReaderMenuProps): ReactNode {
+export function ReaderMenu({ bookmark, copy, link, reading, onTool }: ReaderMenuProps): ReactNode {
   const { t } = useLingui();
   const { articles } = useWorkspace();
   const navigation = useNavigation<NavigationProp<Routes>>();
@@ -36,7 +37,8 @@ export function ReaderMenu({ bookmark, copy, link, reading, onFind }: ReaderMenu
       label={t`More actions`}
       title={bookmark.title || bookmark.url}
       items={[
-        !!onFind && { label: t`Find in page`, icon: 'magnify', onPress: onFind },
+        !!onTool && { label: t`Find in page`, icon: 'magnify', onPress: () => onTool('find') },
+        !!onTool && { label: t`Highlights`, icon: 'marker', onPress: () => onTool('highlights') },
         isWebLink(bookmark.url) &&
           copy !== 'kept' && {
             label: t`Keep offline`,

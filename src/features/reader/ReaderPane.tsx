@@ -23,6 +23,8 @@ export interface ReaderPaneProps {
   view?: 'article';
   /** What a search found in the article, folded. The article opens there. */
   match?: string;
+  /** The id of a highlight to open at. */
+  highlight?: string;
   /** Shows another bookmark in this one's place. */
   onOpen(bookmark: Bookmark): void;
   onClose(): void;
@@ -107,7 +109,7 @@ function OpenBookmark(props: OpenBookmarkProps): ReactNode {
               copy={copy}
               link={link}
               reading={reading}
-              onFind={hasText ? () => setTool('find') : undefined}
+              onTool={hasText ? setTool : undefined}
             />
           </>
         }
@@ -117,6 +119,7 @@ function OpenBookmark(props: OpenBookmarkProps): ReactNode {
           bookmark={bookmark}
           copyBytes={copyBytes}
           match={match}
+          highlight={props.highlight}
           reading={reading}
           page={page}
           tool={tool}

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import type { ArticleViewProps } from '@/device/webView/types';
 import { usePreferences } from '@/features/common/preferences';
-import { useColors, useIsDark } from '@/ui';
+import { HIGHLIGHTER, useColors, useIsDark } from '@/ui';
 
 export const TEXT_SIZES = [15, 17, 19, 21, 24, 28];
 
@@ -68,6 +68,10 @@ const RULES: Record<string, string> = {
   blockquote: 'padding-inline-start: 0.9em; border-inline-start: 3px solid var(--link); color: var(--quiet)',
   hr: 'width: 4em; margin: 2em auto; border: 0; border-top: 1px solid var(--line)',
   mark: 'background: var(--mark); color: inherit',
+  // See-through, so that it suits every paper.
+  'mark.highlight': `background: ${HIGHLIGHTER}60; color: var(--ink); cursor: pointer`,
+  'mark.highlight mark.highlight': 'background: none',
+  'mark.noted': 'border-bottom: 2px dotted var(--ink)',
   'mark.found.current': 'background: var(--accent); color: var(--on-accent)',
   'math[display=block]': 'margin: 1em 0; padding: 0.2em 0; overflow-x: auto; overflow-y: hidden',
   'sub, sup': 'line-height: 0',

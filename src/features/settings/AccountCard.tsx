@@ -1,7 +1,9 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accountName } from '@/features/account/accountName';
+import { ReadingSyncNotice, useReadingStatus } from '@/features/highlights/ReadingSyncNotice';
 import { describeUnreadable } from '@/features/pending/describeUnreadable';
 import { syncTrouble } from '@/features/pending/syncTrouble';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
@@ -18,6 +20,7 @@ export function AccountCard({ onPending, onReconnect }: Props): ReactNode {
   const { account, sync } = useWorkspace();
   const status = useSyncStatus();
   const { activity, lastSyncAt, pending, parked, unreadable } = status;
+  const unsentHighlights = useReadingStatus()?.unsentHighlights ?? 0;
   const trouble = syncTrouble(status);
   const when = lastSyncAt && i18n.date(new Date(lastSyncAt), { dateStyle: 'medium', timeStyle: 'short' });
   const lastSync = when ? t`Last sync: ${when}` : t`Not synced yet`;
@@ -46,6 +49,15 @@ export function AccountCard({ onPending, onReconnect }: Props): ReactNode {
             {describeUnreadable(unreadable)}
           </Text>
         )}
+        {unsentHighlights > 0 && (
+          <Text variant="detail" tone="text">
+            {plural(unsentHighlights, {
+              one: '# change to highlights is not synced',
+              other: '# changes to highlights are not synced',
+            })}
+          </Text>
+        )}
+        <ReadingSyncNotice />
         {activity === 'revoked' ? (
           <Button label={t`Reconnect`} onPress={onReconnect} />
         ) : (

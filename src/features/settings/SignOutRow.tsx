@@ -8,7 +8,7 @@ import { confirm, ListRow } from '@/ui';
 
 export function SignOutRow(): ReactNode {
   const { t } = useLingui();
-  const { account, sync } = useWorkspace();
+  const { account, sync, readingSync } = useWorkspace();
   const isLast = useOverview(({ accounts }) => accounts.length === 1);
 
   async function signOut(): Promise<void> {
@@ -17,10 +17,22 @@ export function SignOutRow(): ReactNode {
     const erased = isLast
       ? t`This erases your bookmarks, offline articles and settings from this phone. Your server keeps its bookmarks.`
       : t`This erases the bookmarks and offline articles of ${name} from this phone. Its server keeps its bookmarks, and your other accounts stay.`;
-    const lost =
-      pending > 0
-        ? plural(pending, { one: '# unsynced change will be lost.', other: '# unsynced changes will be lost.' })
-        : t`Unsynced changes will be lost, but there are none right now.`;
+    const { unsentHighlights: highlights = 0, unsentPositions: positions = 0 } = (await readingSync.count()) ?? {};
+    const losses = [
+      pending > 0 &&
+        plural(pending, { one: '# unsynced change will be lost.', other: '# unsynced changes will be lost.' }),
+      highlights > 0 &&
+        plural(highlights, {
+          one: '# unsynced change to highlights will be lost.',
+          other: '# unsynced changes to highlights will be lost.',
+        }),
+      positions > 0 &&
+        plural(positions, {
+          one: '# unsynced reading position will be lost.',
+          other: '# unsynced reading positions will be lost.',
+        }),
+    ];
+    const lost = losses.filter(Boolean).join('\n') || t`Unsynced changes will be lost, but there are none right now.`;
     const sure = await confirm({
       title: t`Sign out?`,
       message: `${lost}\n\n${erased}`,

@@ -41,6 +41,7 @@ function Summary({ step, children }: { step: Step; children: ReactNode }): React
     () => ({
       unread: links.filter((link) => link.unread).length,
       favourites: links.filter((link) => link.favourite).length,
+      highlights: links.reduce((sum, link) => sum + link.highlights.length, 0),
     }),
     [links],
   );
@@ -51,12 +52,14 @@ function Summary({ step, children }: { step: Step; children: ReactNode }): React
           [t`Tags`, tagCount],
           [t`To read later`, among.unread],
           [t`Starred`, among.favourites],
+          [t`Highlights`, among.highlights],
           [t`Repeated in the file`, repeats],
         ]
       : [
           [t`Added`, step.tally.added],
           [t`Merged into saved bookmarks`, step.tally.merged],
           [t`Already saved`, step.tally.unchanged],
+          ...(among.highlights > 0 ? [[t`New highlights`, step.tally.highlights] as [string, number]] : []),
         ];
   return (
     <View style={styles.summary}>
@@ -76,7 +79,7 @@ function Summary({ step, children }: { step: Step; children: ReactNode }): React
           {step.kind === 'importing' && (
             <ProgressBar
               label={t`Importing`}
-              fraction={counts.reduce((sum, [, count]) => sum + count, 0) / Math.max(linkCount, 1)}
+              fraction={(step.tally.added + step.tally.merged + step.tally.unchanged) / Math.max(linkCount, 1)}
             />
           )}
         </View>

@@ -36,7 +36,7 @@ interface Import {
 }
 
 export function useImport(): Import {
-  const { library } = useWorkspace();
+  const workspace = useWorkspace();
   const [step, setStep] = useState<ImportStep>({ kind: 'choosing' });
   const job = useRef<AbortController>(null);
   const cancel = useCallback(() => job.current?.abort(), []);
@@ -59,8 +59,13 @@ export function useImport(): Import {
     const { signal } = (job.current = new AbortController());
     const report = (tally: ImportTally): void => setStep({ kind: 'importing', name, file, tally });
     try {
-      report({ added: 0, merged: 0, unchanged: 0 });
-      const tally = await runImport(library, file, { into, readLaterTag: READ_LATER_TAG, signal, onProgress: report });
+      report({ added: 0, merged: 0, unchanged: 0, highlights: 0 });
+      const tally = await runImport(workspace, file, {
+        into,
+        readLaterTag: READ_LATER_TAG,
+        signal,
+        onProgress: report,
+      });
       setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, tally });
     } catch (error) {
       setStep({ kind: 'found', name, file, error: editFailureText(error) });

@@ -15,6 +15,7 @@ const SCREENS: Record<keyof BrowseRoutes, () => () => ReactNode> = {
   Duplicates: () => require('@/features/duplicates/DuplicatesScreen').DuplicatesScreen,
   Trash: () => require('@/features/trash/TrashScreen').TrashScreen,
   Tidy: () => require('@/features/tidy/TidyScreen').TidyScreen,
+  Highlights: () => require('@/features/highlights/HighlightsScreen').HighlightsScreen,
 };
 
 /** Browse has a stack of its own, so that the tabs stay within reach however deep it goes. */

@@ -5,16 +5,17 @@ export const HIGHLIGHTS = `
     -- See reading/entry.ts.
     entry TEXT NOT NULL,
     file TEXT,
-    -- These three follow from the entry, and are null once it is deleted.
+    -- These four follow from the entry, and are null once it is deleted.
     link INTEGER,
     created INTEGER,
+    at REAL,
     search_text TEXT,
     -- The bookmark that it follows, and the link that this had when last seen.
     bookmark_id INTEGER,
     bookmark_link INTEGER
   );
   CREATE INDEX highlights_by_file ON highlights (file);
-  CREATE INDEX highlights_by_link ON highlights (link, bookmark_id, created);
+  CREATE INDEX highlights_by_link ON highlights (link, bookmark_id, created, at, id);
   CREATE INDEX highlights_by_bookmark ON highlights (bookmark_id, bookmark_link, link);
 
   CREATE TRIGGER highlights_follow_merge INSTEAD OF INSERT ON merged_bookmarks BEGIN

@@ -65,6 +65,7 @@ export function withReading(bookmarks: Sync, parts: Parts): { sync: Sync; readin
   let [started, owesReceive, failures, awaited] = [false, false, 0, 0];
   /** The server asked for a pause, which has not passed. */
   let isPaused = false;
+  let [changes, alignedAt] = [0, -1];
   let running: Promise<unknown> | undefined;
 
   function after(name: string, ms: number, then: () => void): void {
@@ -80,11 +81,16 @@ export function withReading(bookmarks: Sync, parts: Parts): { sync: Sync; readin
     return next;
   }
 
-  const align = (): Promise<void> =>
-    db.write(async (tx) => {
+  /** It visits every highlight and position, so it runs only after bookmarks or files have changed. */
+  async function align(): Promise<void> {
+    const upTo = changes;
+    if (upTo === alignedAt) return;
+    await db.write(async (tx) => {
       await followBookmarks(tx);
       await alignPositions(tx);
     });
+    alignedAt = upTo;
+  }
 
   /** Resolves to whether all was done that could be. */
   async function exchange(): Promise<boolean> {
@@ -146,6 +152,7 @@ export function withReading(bookmarks: Sync, parts: Parts): { sync: Sync; readin
       wasSyncing = isSyncing;
     }),
     db.subscribe((topics) => {
+      if (topics.has('bookmarks') || topics.has('readingFiles')) changes++;
       if (!topics.has('highlights') && !topics.has('positions')) return;
       void count().then((counted) => {
         if (!started || !counted) return;
