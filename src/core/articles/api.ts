@@ -46,7 +46,10 @@ export type CopyProblem =
   | 'notAPage'
   | 'tooLarge'
   | 'tooSlow'
-  | 'notStored';
+  | 'notStored'
+  // These two only keep a page from being fetched unasked.
+  | 'sharedFolder'
+  | 'sharingUnknown';
 
 /** A page as the web view rendered it. */
 export interface PageSnapshot {

@@ -1,5 +1,6 @@
 import type { Images } from '@/core/images';
 import type { Library } from '@/core/library/api';
+import type { Server } from '@/core/nextcloud/server';
 import type { Ports } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import type { RunJob } from './runner';
@@ -7,6 +8,8 @@ import type { RunJob } from './runner';
 export interface ArticlesOptions extends Pick<Ports, 'http' | 'clock' | 'network' | 'startSandbox'> {
   db: Database;
   library: Library;
+  /** Is asked who else can write to a folder. Without one, nobody can. */
+  server?: Server;
   /** Is told of each copied page's own picture and icon. */
   images?: Pick<Images, 'fromPage' | 'keep'>;
 }

@@ -7,7 +7,15 @@ export const SWEEP_AFTER_MS = 60_000;
 
 /** Removes what belongs to bookmarks that were deleted for ever, and the copies of links that were edited. */
 export async function sweep(tx: Transaction): Promise<void> {
-  for (const table of ['articles', 'seen_archives', 'rival_archives', 'slow_pages', 'article_downloads', 'images']) {
+  for (const table of [
+    'articles',
+    'seen_archives',
+    'rival_archives',
+    'slow_pages',
+    'article_downloads',
+    'images',
+    'chosen_links',
+  ]) {
     await removeDeletedForEver(tx, table);
   }
   await removeOfOldLinks(tx);

@@ -15,5 +15,7 @@ export const COPY_PROBLEMS: Record<CopyProblem | Fault, MessageDescriptor> = {
   notAPage: msg`This link isn't a web page, so it can't be kept offline.`,
   tooLarge: msg`The page is too large or too complex to keep. The limit is 5 MB.`,
   tooSlow: msg`Copying this page took more than ten seconds, so Tassel gave up. “Keep offline” tries again.`,
+  sharedFolder: msg`Others can add links to its folder, so it is fetched only when you ask.`,
+  sharingUnknown: msg`Your server didn't say who can add links to its folder, so it wasn't fetched unasked.`,
   notStored: msg`The copy was removed before it was complete.`,
 };

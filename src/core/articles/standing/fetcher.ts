@@ -7,12 +7,14 @@ import { createChore, type Chore } from '../chore';
 import type { Context } from '../context';
 import { currentCopies } from '../copies';
 import { obstacleTo, PAGES_AT_ONCE } from '../downloads';
+import { createTrust } from './trust';
 import { countMissing, nextRetry, readDue, settle, type Due } from './wanted';
 
 /** Fetches the wanted copies, without a word: only the Read later tab shows how far it is. */
 export function createFetcher(context: Context): { status: StoreApi<QueueStatus>; fetching: Chore } {
   const { db, clock, network, signal } = context;
   const status = createStore<QueueStatus>(() => ({ missing: 0, coming: 0, failed: 0, waitingFor: null }));
+  const doubtAbout = createTrust(context);
 
   async function fetchOne(due: Due): Promise<void> {
     const [copy] = await db.read((reader) => currentCopies(reader, [due.id]));
@@ -20,8 +22,9 @@ export function createFetcher(context: Context): { status: StoreApi<QueueStatus>
     const problem =
       copy?.source === 'page'
         ? null
-        : await capturePage(context, due.id, { keep: false }).catch((): CopyProblem => 'notStored');
-    if (signal.aborted || (problem === 'unreachable' && !(await network.current()).online)) return;
+        : ((await doubtAbout(due)) ??
+          (await capturePage(context, due.id, { keep: false }).catch((): CopyProblem => 'notStored')));
+    if (signal.aborted || (problem && !(await network.current()).online)) return;
     await db.write((tx) => settle(tx, due, problem, clock.now()));
   }
 

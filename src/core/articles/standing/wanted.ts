@@ -10,6 +10,7 @@ const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 /** The waits before each further try. What is not here would only fail the same way again. */
 const RETRIES: Partial<Record<CopyProblem, number[]>> = {
   unreachable: [MINUTE, HOUR, DAY],
+  sharingUnknown: [MINUTE, HOUR, DAY],
   errorPage: [DAY],
   notStored: [HOUR],
 };
@@ -20,7 +21,8 @@ const MAX_JUST_SAVED = 10;
 const JUST_SAVED_MS = HOUR;
 
 const IS_WEB_LINK = "(b.url LIKE 'http://%' OR b.url LIKE 'https://%')";
-const FETCHABLE = `json_each(?1) listed CROSS JOIN bookmarks b ON b.id = value WHERE b.owner = '' AND ${IS_WEB_LINK}`;
+const IS_OWN = "(b.owner = '' OR b.id IN (SELECT bookmark_id FROM chosen_links))";
+const FETCHABLE = `json_each(?1) listed CROSS JOIN bookmarks b ON b.id = value WHERE ${IS_OWN} AND ${IS_WEB_LINK}`;
 const LACKS_A_COPY = 'bookmark_id NOT IN (SELECT bookmark_id FROM articles)';
 
 export interface Wanted {
@@ -61,7 +63,7 @@ export async function want(tx: Transaction, wanted: Wanted, now: number): Promis
   );
   const come = await tx.run(
     `INSERT INTO standing_copies (bookmark_id, url, in_queue, by_rule, urgent, due)
-     SELECT b.id, b.url, b.id IN (${QUEUED}), b.id IN (${COVERED}), b.id IN (${URGENT}), iif(b.owner = '', 0, NULL)
+     SELECT b.id, b.url, b.id IN (${QUEUED}), b.id IN (${COVERED}), b.id IN (${URGENT}), iif(${IS_OWN}, 0, NULL)
      FROM bookmarks b WHERE b.id IN (${QUEUED} UNION ${COVERED}) AND ${IS_WEB_LINK}
      ON CONFLICT DO UPDATE SET in_queue = excluded.in_queue, by_rule = excluded.by_rule, urgent = urgent OR excluded.urgent
      WHERE (in_queue, by_rule) <> (excluded.in_queue, excluded.by_rule) OR excluded.urgent > urgent`,
@@ -109,6 +111,8 @@ export async function leaveToDownloads(tx: Transaction, ids: readonly BookmarkId
 }
 
 export async function askAgainForQueue(tx: Transaction): Promise<void> {
+  await tx.run(`INSERT OR REPLACE INTO chosen_links SELECT bookmark_id, url FROM standing_copies
+     WHERE in_queue AND problem IN ('sharedFolder', 'sharingUnknown')`);
   await tx.run(`UPDATE standing_copies SET due = 0, urgent = 1, problem = NULL WHERE in_queue AND ${LACKS_A_COPY}`);
 }
 

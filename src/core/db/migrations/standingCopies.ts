@@ -15,6 +15,13 @@ export const STANDING_COPIES = `
   CREATE INDEX standing_copies_due ON standing_copies (due) WHERE due IS NOT NULL;
   CREATE INDEX standing_copies_in_queue ON standing_copies (bookmark_id) WHERE in_queue;
 
+  -- Links that the user saved or asked for on this phone, and which are therefore fetched in a share too.
+  CREATE TABLE chosen_links (bookmark_id INTEGER PRIMARY KEY, url TEXT NOT NULL);
+  CREATE TRIGGER link_chosen AFTER INSERT ON outbox
+  WHEN new.kind = 'createBookmark' AND NOT new.bulk AND new.op ->> '$.content.url' NOTNULL BEGIN
+    INSERT INTO chosen_links VALUES (new.target, new.op ->> '$.content.url') ON CONFLICT DO NOTHING;
+  END;
+
   -- 0 for the first downloads of a rule, whose copies are kept only while the rule covers them.
   ALTER TABLE article_downloads ADD COLUMN keeps INTEGER NOT NULL DEFAULT 1;
 

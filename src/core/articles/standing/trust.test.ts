@@ -1,0 +1,41 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { createNextcloud } from '../../../../stand-in';
+import { html, serve } from '@/core/testing/loopback';
+import { nodeClock, nodeHttp } from '@/core/testing/nodePorts';
+import { startNodeSandbox } from '@/core/testing/nodeSandbox';
+import { openPhone } from '@/core/testing/phone';
+import { createArticles } from '../articles';
+import { eventually, page, prose } from '../testing/shelf';
+
+it('fetches nothing unasked that someone else may have put in a share, whoever owns the folder', async () => {
+  const site = await serve(() => html(200, page('Rye', prose('rye'))));
+  const nextcloud = createNextcloud();
+  const [{ web }, bob] = [nextcloud, nextcloud.addUser('bob')];
+  const [open, shown, received] = [web.addFolder('Open'), web.addFolder('Shown'), bob.addFolder('Received')];
+  web.share(open, 'bob', { canWrite: true });
+  web.share(shown, 'bob', { canWrite: false });
+  bob.share(received, 'demo', { canWrite: true });
+  const tags = ['read-later'];
+  web.add({ url: `${site.url}/in-open`, tags, folders: [web.addFolder('Inside', open)] });
+  web.add({ url: `${site.url}/in-shown`, tags, folders: [shown] });
+  bob.add({ url: `${site.url}/in-received`, tags, folders: [received] });
+
+  const phone = await openPhone(nextcloud);
+  await phone.sync.syncNow();
+  for (const title of ['Open', 'Received']) {
+    await phone.add(`${site.url}/saved-in-${title}`, { tags, folderIds: [await phone.folderId(title)] });
+  }
+  const { db, library, server, network } = phone;
+  const ports = { http: nodeHttp(), clock: nodeClock, network, startSandbox: startNodeSandbox };
+  const articles = createArticles({ ...ports, db, library, server });
+  onTestFinished(() => articles.stop().then(phone.close));
+  articles.start();
+
+  const fetched = () => site.heard.map(({ path }) => path).sort();
+  await eventually(() => expect(articles.readLater.status()).toMatchObject({ missing: 1, failed: 1 }));
+  expect(fetched()).toEqual(['/in-shown', '/saved-in-Open', '/saved-in-Received']);
+  expect(await articles.readLater.failures(5)).toMatchObject([{ problem: 'sharedFolder' }]);
+  await articles.readLater.fetchMissing();
+  await eventually(() => expect(articles.readLater.status().missing).toBe(0));
+  expect(fetched()).toEqual(['/in-open', '/in-shown', '/saved-in-Open', '/saved-in-Received']);
+});
