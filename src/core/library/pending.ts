@@ -72,11 +72,10 @@ export async function discard(tx: Transaction, seq: number): Promise<void> {
   if (target === null) return markAllStale(tx);
 
   // Its write may have happened all the same, and a notice then holds the only copy of the text that it replaced.
-  const [onServer] = await readServerBookmarks(tx, [target]);
   await addNotices(
     tx,
     target,
-    notices.filter((each) => each.kind === 'textReplaced' && onServer?.[each.field] !== each.replaced),
+    notices.filter(({ kind }) => kind === 'textReplaced'),
   );
 
   const folder = creates && (await readLineage(tx, [target])).get(target);

@@ -30,7 +30,7 @@ export async function applyCorrections(tx: Transaction): Promise<void> {
     if (!failed) continue;
     // What ends up deleted can do without the edit.
     const isMoot = isEdit(failed.op) && needsAttention(failed) && traitsOf(ops.at(-1)!.op).deletes;
-    if (isMoot) await removeOps(tx, [failed]);
+    if (isMoot) await discard(tx, failed.seq);
     for (let goOn = !isMoot; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
       goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!);
     }

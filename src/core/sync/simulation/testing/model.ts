@@ -67,7 +67,11 @@ export class Model {
     for (const [id, { url }] of after.live) {
       if (!before.live.has(id) && !folderCame) need(`keep ${linkName(url)}`);
     }
-    for (const [id, { url }] of before.trashed) {
+    for (const [id, old] of before.trashed) {
+      const { url } = old;
+      const back = after.live.get(id);
+      if (back && !folderCame)
+        this.judgeRow(phone, { ...back, title: old.title, description: old.description }, back, may, need);
       if (!after.trashed.has(id) && !after.live.has(id) && !folderWent)
         need(`purge ${linkName(url)}`, 'purge a folder');
     }
