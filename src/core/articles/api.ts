@@ -55,6 +55,8 @@ export type CopyProblem =
 export interface PageSnapshot {
   url: string;
   html: string;
+  /** It was only fetched, so it may yet send on to another page. */
+  unrendered?: boolean;
 }
 
 export interface ArticleHit {
@@ -131,6 +133,11 @@ export interface ReadLater {
   failures(limit: number): Promise<FailedDownload[]>;
   /** Now, on any network, and whether or not they failed before. */
   fetchMissing(): Promise<void>;
+  /**
+   * For when the app leaves the screen, as it does after a share: fetches the pages of links that were just saved, with
+   * no timer and no sandbox. Their copies are made later, online or not.
+   */
+  fetchJustSaved(): Promise<void>;
   /** The one after this in the queue, going round. Offline, one that has a copy comes first. */
   next(id: BookmarkId, sort: Sort): Promise<BookmarkId | null>;
 }

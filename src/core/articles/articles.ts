@@ -27,7 +27,7 @@ export function createArticles(options: ArticlesOptions): Articles {
   const lifetime = new AbortController();
   const context: Context = { ...options, run: createRunner(options, lifetime.signal), signal: lifetime.signal };
   const { downloads, downloading, following, change } = createDownloads(context);
-  const { planning, fetching, ...standing } = createStanding(context, change);
+  const { planning, fetching, waking, ...standing } = createStanding(context, change);
   const preparing = createChore(context, () => prepareSome(context));
   const sweeping = createChore(context, () => db.write(sweep).then(() => false));
   let subscriptions: Unsubscribe[] = [];
@@ -96,7 +96,7 @@ export function createArticles(options: ArticlesOptions): Articles {
       lifetime.abort();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await Promise.all(
-        [downloading, preparing, following, sweeping, planning, fetching].map((chore) => chore.settled()),
+        [downloading, preparing, following, sweeping, planning, fetching, waking].map((chore) => chore.stop()),
       );
     },
   };

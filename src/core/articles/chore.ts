@@ -3,8 +3,8 @@ import type { Context } from './context';
 export interface Chore {
   /** Runs the steps after this long without another call. A call during a run causes another run. */
   schedule(afterMs?: number): void;
-  /** Resolves once the step in hand has ended. */
-  settled(): Promise<void>;
+  /** For when the context has stopped. Resolves once the step in hand has ended. */
+  stop(): Promise<void>;
 }
 
 /** Room for taps and frames between two steps. */
@@ -15,7 +15,6 @@ const RETRY_MS = 60_000;
 export function createChore({ clock, signal }: Context, step: () => Promise<boolean>): Chore {
   let cancel: (() => void) | undefined;
   let running: Promise<void> = Promise.resolve();
-  signal.addEventListener('abort', () => cancel?.());
 
   async function run(): Promise<void> {
     if (signal.aborted) return;
@@ -32,5 +31,5 @@ export function createChore({ clock, signal }: Context, step: () => Promise<bool
     if (!signal.aborted) cancel = clock.after(afterMs, () => void (running = running.then(run)));
   }
 
-  return { schedule, settled: () => running };
+  return { schedule, stop: () => (cancel?.(), running) };
 }

@@ -16,7 +16,7 @@ async function extractPage(
   later?: { first: string; number: number },
 ): Promise<Found | CopyProblem> {
   for (let refreshes = 0; refreshes <= MAX_REFRESHES; refreshes++) {
-    const followRefresh: boolean = typeof from === 'string';
+    const followRefresh: boolean = typeof from === 'string' || !!from.unrendered;
     const page: PageSnapshot | CopyProblem =
       typeof from === 'string' ? await fetchSnapshot(context, from, context.signal) : from;
     if (typeof page === 'string') return page;

@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, IconButton, Text, TextField, useAnnouncement, useBackButton } from '@/ui';
+import { GUTTER, IconButton, Text, TextField, useAnnouncement, useBackButton, useLargeText } from '@/ui';
 import { useArticleEvents, type Channel } from './articleChannel';
 
 export function FindBar({ channel, onClose }: { channel: Channel; onClose(): void }): ReactNode {
   const { t, i18n } = useLingui();
+  const large = useLargeText();
   const [text, setText] = useState('');
   const [found, setFound] = useState({ count: 0, current: 0, more: false });
   const find = (sought: string, step = 0): void => channel.send({ type: 'find', text: sought, step });
@@ -21,7 +22,7 @@ export function FindBar({ channel, onClose }: { channel: Channel; onClose(): voi
   useAnnouncement(tally);
   return (
     <View style={styles.bar}>
-      <View style={styles.field}>
+      <View style={[styles.field, large && styles.ownLine]}>
         <TextField
           label={t`Find in page`}
           hideLabel
@@ -71,7 +72,8 @@ const styles = StyleSheet.create({
     paddingEnd: 4,
     paddingVertical: 6,
   },
-  field: { flexGrow: 1, flexBasis: 200 },
+  field: { flexGrow: 1, flexBasis: 140 },
+  ownLine: { flexBasis: '100%', paddingEnd: 8 },
   buttons: { flexDirection: 'row' },
   tally: { paddingEnd: GUTTER },
 });

@@ -25,12 +25,13 @@ const queryOf = (rule: OfflineRule): BookmarkQuery => ({ filter: 'tag' in rule ?
 interface Standing extends Pick<Articles, 'readLater' | 'rules' | 'followRenamedTag'> {
   planning: Chore;
   fetching: Chore;
+  waking: Chore;
 }
 
 /** Keeps Read later, and the folders and tags that have a rule, on the phone as their bookmarks come and go. */
 export function createStanding(context: Context, changeDownloads: ChangeDownloads): Standing {
   const { db, library, clock } = context;
-  const { status, fetching } = createFetcher(context);
+  const { status, fetching, waking, holdUrgentPages } = createFetcher(context);
   const idsIn = (query: BookmarkQuery): Promise<BookmarkId[]> => library.bookmarks.ids({ query });
 
   async function wantedWith(rules: OfflineRule[]): Promise<Wanted> {
@@ -42,16 +43,15 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
     };
   }
 
-  const planning = createChore(context, async () => {
+  async function plan(): Promise<void> {
     const rules = await db.read(storedRules.get);
     const wanted = await wantedWith(rules);
     await db.write(async (tx) => {
       // Whoever changed the rules meanwhile has a plan of their own.
       if (JSON.stringify(await storedRules.get(tx)) === JSON.stringify(rules)) await want(tx, wanted, clock.now());
     });
-    fetching.schedule();
-    return false;
-  });
+  }
+  const planning = createChore(context, () => plan().then(() => (fetching.schedule(), false)));
 
   async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
     const result = await db.write((tx) => (tx.touch('articles'), job(tx)));
@@ -76,6 +76,7 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
   return {
     planning,
     fetching,
+    waking,
     readLater: {
       settings: () => db.read(readLaterSettings.get),
       configure: (to) =>
@@ -84,6 +85,7 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
       subscribe: status.subscribe,
       failures: (limit) => db.read((reader) => readQueueFailures(reader, limit)),
       fetchMissing: () => change(askAgainForQueue),
+      fetchJustSaved: () => plan().then(holdUrgentPages),
       async next(id, sort) {
         const { tag } = await db.read(readLaterSettings.get);
         const queue = await idsIn({ ...queryOf({ tag }), sort });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { html } from '@/core/testing/loopback';
-import { eventually, page, prose, shelf } from '../testing/shelf';
+import { eventually, page, PICTURE, prose, shelf } from '../testing/shelf';
 
 const NOW = 1_900_000_000_000;
 const QUEUED = { tags: ['read-later'] };
@@ -57,6 +57,29 @@ it('fetches a link that was just saved on mobile data, but not a crowd of them',
   await s.copied(await s.saved('/new', prose('new'), { ...QUEUED, added: 1, modified: NOW / 1000 }));
   await s.status({ coming: 12, waitingFor: 'wifi' });
   expect(s.site.heard).toHaveLength(1);
+});
+
+it('needs no timer to fetch a link that was just saved, and copies it after a restart, offline', async () => {
+  const s = await reading();
+  const { after } = s.clock;
+  s.clock.after = () => () => {};
+  await s.articles.stop();
+  const leaving = s.started();
+  s.routes['/loaf.png'] = PICTURE;
+  const id = await s.saved('/new', `<img src="/loaf.png">${prose('new')}`, { ...QUEUED, modified: NOW / 1000 });
+  await leaving.readLater.fetchJustSaved();
+  await leaving.stop();
+
+  s.clock.after = after;
+  s.network.set({ online: false });
+  s.routes['/loaf.png'] = html(503);
+  const articles = s.started();
+  await eventually(() => expect(articles.readLater.status().waitingFor).toBe('network'));
+  expect([(await articles.open(id)).html, s.asked('/new')]).toEqual([expect.stringContaining('new0x0'), 1]);
+
+  s.routes['/loaf.png'] = PICTURE;
+  s.network.set({ online: true });
+  await eventually(async () => expect(Object.keys((await articles.open(id)).pictures)).toHaveLength(1));
 });
 
 it('gives up on a page that fails, across restarts, until it is asked for', async () => {

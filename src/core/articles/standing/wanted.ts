@@ -1,7 +1,7 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST, readList } from '@/core/db/lists';
-import type { CopyProblem, FailedDownload, QueueStatus } from '../api';
+import type { CopyProblem, FailedDownload, PageSnapshot, QueueStatus } from '../api';
 
 // The table `standing_copies`: which copies are wanted, and how fetching each has gone.
 
@@ -16,7 +16,7 @@ const RETRIES: Partial<Record<CopyProblem, number[]>> = {
 };
 
 /** More at once than this is an import or a whole folder, and waits for Wi-Fi. */
-const MAX_JUST_SAVED = 10;
+export const MAX_JUST_SAVED = 10;
 /** Wide, since the server stamps a bookmark by its own clock. */
 const JUST_SAVED_MS = HOUR;
 
@@ -81,28 +81,53 @@ export interface Due {
   url: string;
   urgent: number;
   failures: number;
+  problem: CopyProblem | null;
+  hasPage: number;
 }
 
 /** Links that were just saved, then the queue, the newest first. */
 export const readDue = (db: Reader, now: number, limit: number): Promise<Due[]> =>
   db.all(
-    `SELECT bookmark_id AS id, s.url, urgent, failures FROM standing_copies s CROSS JOIN bookmarks b ON b.id = bookmark_id
-     WHERE due <= ? ORDER BY urgent DESC, in_queue DESC, added DESC LIMIT ?`,
+    `SELECT bookmark_id AS id, s.url, urgent, failures, problem, page_url NOTNULL AS hasPage
+     FROM standing_copies s CROSS JOIN bookmarks b ON b.id = bookmark_id
+     WHERE due <= ? ORDER BY hasPage DESC, urgent DESC, in_queue DESC, added DESC LIMIT ?`,
     [now, limit],
   );
+
+export async function holdPage(tx: Transaction, { id, url }: Due, page: PageSnapshot): Promise<void> {
+  await tx.run(
+    'UPDATE standing_copies SET page_url = ?, page_html = ? WHERE (bookmark_id, url) = (?, ?) AND due NOTNULL',
+    [page.url, page.html, id, url],
+  );
+}
+
+export async function heldPage(db: Reader, id: BookmarkId): Promise<PageSnapshot | undefined> {
+  const [page] = await db.all<PageSnapshot>(
+    'SELECT page_url AS url, page_html AS html FROM standing_copies WHERE bookmark_id = ? AND page_url NOTNULL',
+    [id],
+  );
+  return page && { ...page, unrendered: true };
+}
+
+/** Losing the network costs no try. A copy that it cut short of its pictures is marked to be fetched again. */
+export async function interrupt(tx: Transaction, { id }: Due): Promise<void> {
+  await tx.run(
+    `UPDATE standing_copies SET page_url = NULL, page_html = NULL, problem = iif(${LACKS_A_COPY}, problem, 'unreachable')
+     WHERE bookmark_id = ?`,
+    [id],
+  );
+}
 
 export const nextRetry = async (db: Reader, now: number): Promise<number | undefined> =>
   (await readList<number>(db, 'due', '(SELECT due FROM standing_copies WHERE due > ? ORDER BY due LIMIT 1)', [now]))[0];
 
 export async function settle(tx: Transaction, tried: Due, problem: CopyProblem | null, now: number): Promise<void> {
   const wait = problem ? RETRIES[problem]?.[tried.failures] : undefined;
-  await tx.run('UPDATE standing_copies SET (due, problem, failures) = (?, ?, ?) WHERE (bookmark_id, url) = (?, ?)', [
-    wait === undefined ? null : now + wait,
-    problem,
-    problem ? tried.failures + 1 : 0,
-    tried.id,
-    tried.url,
-  ]);
+  await tx.run(
+    `UPDATE standing_copies SET (due, problem, failures, page_url, page_html) = (?, ?, ?, NULL, NULL)
+     WHERE (bookmark_id, url) = (?, ?)`,
+    [wait === undefined ? null : now + wait, problem, problem ? tried.failures + 1 : 0, tried.id, tried.url],
+  );
 }
 
 /** These are fetched where their progress shows. */

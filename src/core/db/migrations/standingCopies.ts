@@ -10,7 +10,10 @@ export const STANDING_COPIES = `
     -- When to fetch it. Null once that is done or given up, and for another user's bookmark.
     due INTEGER,
     failures INTEGER NOT NULL DEFAULT 0,
-    problem TEXT
+    problem TEXT,
+    -- The page, fetched as the app left the screen, until a copy has been made of it.
+    page_url TEXT,
+    page_html TEXT
   );
   CREATE INDEX standing_copies_due ON standing_copies (due) WHERE due IS NOT NULL;
   CREATE INDEX standing_copies_in_queue ON standing_copies (bookmark_id) WHERE in_queue;
