@@ -30,6 +30,8 @@ export function usersWords({ nextcloud: { web } }: Phone): string[] {
       'utm_source',
     ],
     ...Object.values(TYPED),
+    // The headings of the article that the walk reads.
+    ...['Why it turns blue', 'Making one'],
     ...web.bookmarks().flatMap(({ title, description, tags }) => [title, description, ...tags]),
     ...web.folders().map(({ title }) => title),
     ...notices.packages.flatMap(({ name, licence, text }) => [name, licence, notices.texts[text]]),

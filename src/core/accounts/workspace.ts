@@ -46,7 +46,16 @@ export function createWorkspace(
     storage: { evict, wifiOnly: async (reader) => (await articleSettings.get(reader)).wifiOnly },
     signal: lifetime.signal,
   });
-  const articles = createArticles({ db, library, images, http, clock, network, startSandbox: ports.startSandbox });
+  const articles = createArticles({
+    db,
+    library,
+    server,
+    images,
+    http,
+    clock,
+    network,
+    startSandbox: ports.startSandbox,
+  });
   const parts = { db, server, clock, network, random, log, userId: account.userId };
   const { sync, readingSync } = withReading(createSync(parts), parts);
   let started = false;

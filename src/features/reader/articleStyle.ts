@@ -72,6 +72,7 @@ const RULES: Record<string, string> = {
   'mark.highlight': `background: ${HIGHLIGHTER}60; color: var(--ink); cursor: pointer`,
   'mark.highlight mark.highlight': 'background: none',
   'mark.noted': 'border-bottom: 2px dotted var(--ink)',
+  'mark.found': 'box-shadow: 0 2px 0 var(--accent)',
   'mark.found.current': 'background: var(--accent); color: var(--on-accent)',
   'math[display=block]': 'margin: 1em 0; padding: 0.2em 0; overflow-x: auto; overflow-y: hidden',
   'sub, sup': 'line-height: 0',
