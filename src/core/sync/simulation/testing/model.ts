@@ -21,6 +21,8 @@ export class Model {
   private readonly overwritten: { phone: string; text: string }[] = [];
   /** Links that were deleted for good, which two phones may bring back under two URLs. */
   readonly destroyed = new Set<string>();
+  /** A link for a share, or with a date, is made bare and filled in by a second write. */
+  private readonly bare = new Set<string>();
   readonly unheard = new Unheard();
 
   constructor(public server: Snapshot) {}
@@ -53,7 +55,10 @@ export class Model {
   private judge(phone: string, before: Snapshot, after: Snapshot): void {
     const may = (...permits: string[]) => permits.some((permit) => this.permits.has(`${phone} ${permit}`));
     const need = (...permits: string[]) => {
-      if (!may(...permits)) throw new Error(`${phone} did what its user never asked: ${permits[0]}`);
+      const fillsIn = (permit: string) =>
+        /^(fill|tag) /.test(permit) && this.bare.has(`${phone} ${permit.split(' ').at(-1)}`);
+      if (!may(...permits) && !permits.some(fillsIn))
+        throw new Error(`${phone} did what its user never asked: ${permits[0]}`);
     };
     const folderWent = this.judgeFolders(before, after, need);
     const folderCame = [...after.folders.keys()].some((id) => !before.folders.has(id));
@@ -64,7 +69,8 @@ export class Model {
       if (row && !folderWent && !folderCame) this.judgeRow(phone, old, row, may, need);
       else if (!row && !folderWent) need(after.trashed.has(id) ? `delete ${link}` : `destroy the live ${link}`);
     }
-    for (const [id, { url }] of after.live) {
+    for (const [id, { url, title }] of after.live) {
+      if (!before.live.has(id) && title === '') this.bare.add(`${phone} ${linkName(url)}`);
       if (!before.live.has(id) && !folderCame) need(`keep ${linkName(url)}`);
     }
     for (const [id, old] of before.trashed) {

@@ -32,7 +32,9 @@ export class Unheard {
       if (old.has(id)) continue;
       const earlier = this.made.filter((made) => made.phone === phone && made.name === name && !made.heard);
       if (earlier.some((made) => old.get(made.id)?.address !== made.address)) this.madeTwice.add(name);
-      this.made.push({ phone, id, name, address, heard: !replyLost });
+      // Until a second write has filled a bare link in, the phone knows it by its URL alone.
+      const isBare = after.live.get(Number(id.split('link ')[1]))?.title === '';
+      this.made.push({ phone, id, name, address, heard: !replyLost && !isBare });
     }
   }
 
