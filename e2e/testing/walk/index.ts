@@ -5,6 +5,7 @@ import { VIEWPORTS, type Phone } from '../phone';
 import { connect, lock, signOut } from './account';
 import { explore, organise } from './browse';
 import { highlight } from './highlights';
+import { share, tidy } from './filing';
 import { browse, read, select } from './list';
 import { settings, transfer } from './settings';
 import { readOnly, save, syncTrouble } from './editing';

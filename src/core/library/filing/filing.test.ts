@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { READ_LATER_TAG, STARRED_TAG } from '@/core/bookmark/model';
 import { testLibrary } from '../testing/testLibrary';
 
 async function stocked() {
@@ -111,4 +112,14 @@ test('tags and a folder are filed as one change, and Undo leaves nothing to send
 
   const folderId = await library.pulledFolder('Team', 0, 'sharedWritable');
   await expect(library.edit.file(id, { tags: [], folderId })).rejects.toThrow('crossesShare');
+});
+
+test('being starred or queued makes no two bookmarks similar', async () => {
+  const { library } = await stocked();
+  const tags = [STARRED_TAG, READ_LATER_TAG];
+  const [id] = await library.pulled([
+    { title: 'Lighthouses', tags },
+    { title: 'Compilers', tags },
+  ]);
+  expect(await library.bookmarks.similar(id, 5)).toEqual([]);
 });

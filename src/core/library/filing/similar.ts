@@ -1,4 +1,5 @@
-import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
+import { READ_LATER_TAG, STARRED_TAG, type Bookmark, type BookmarkId } from '@/core/bookmark/model';
+import { tagKey } from '@/core/bookmark/tags';
 import type { Reader } from '@/core/db/database';
 import { idsOf } from '@/core/db/lists';
 import { readBookmarks } from '../queries/bookmarkRows';
@@ -13,7 +14,9 @@ const MIN_SHARE = 1 / 2;
 export async function similar(db: Reader, id: BookmarkId, limit: number): Promise<Bookmark[]> {
   const [bookmark] = await readBookmarks(db, [id]);
   if (!bookmark) return [];
-  const words = await frequencies(db, keywords(bookmark.url, bookmark.title, bookmark.tags));
+  // These two say nothing of what a page is about.
+  const subjects = bookmark.tags.filter((tag) => ![STARRED_TAG, READ_LATER_TAG].includes(tagKey(tag)));
+  const words = await frequencies(db, keywords(bookmark.url, bookmark.title, subjects));
   const near = await neighbours(db, words, limit, id);
   const least = (near[0]?.closeness ?? 0) * MIN_SHARE;
   return readBookmarks(db, idsOf(near.filter(({ closeness }) => closeness >= Math.max(least, MIN_CLOSENESS))));

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { folderName, linkName, parentName, rowsOf, type Row, type Snapshot } from './snapshot';
 import { Unheard } from './unheard';
 
@@ -23,6 +24,8 @@ export class Model {
   readonly destroyed = new Set<string>();
   /** A link for a share, or with a date, is made bare and filled in by a second write. */
   private readonly bare = new Set<string>();
+  /** A link goes into a share without text or tags, and the same phone then fills it in. */
+  private readonly madeBare = new Set<string>();
   readonly unheard = new Unheard();
 
   constructor(public server: Snapshot) {}
@@ -43,7 +46,12 @@ export class Model {
   /** `phone` made the change, if it was not the web user. */
   observe(after: Snapshot, phone?: string, replyLost = false): void {
     const before = this.server;
-    if (phone) this.unheard.observe(phone, before, after, replyLost);
+    const bare = [...after.live].filter(
+      ([id, { title }]) => title === '' && !before.live.has(id) && !before.trashed.has(id),
+    );
+    for (const [id] of bare) this.madeBare.add(`${phone} ${id}`);
+    // Until it is filled in, the phone does not record its id.
+    if (phone) this.unheard.observe(phone, before, after, replyLost || bare.length > 0);
     if (phone) this.judge(phone, before, after);
     for (const [id, row] of [...before.live, ...before.trashed]) {
       if (!after.live.has(id) && !after.trashed.has(id)) this.destroyed.add(linkName(row.url));
@@ -66,6 +74,11 @@ export class Model {
     for (const [id, old] of before.live) {
       const link = linkName(old.url);
       const row = after.live.get(id);
+      if (row && this.madeBare.has(`${phone} ${id}`) && !isDeepStrictEqual(old, row)) {
+        this.madeBare.delete(`${phone} ${id}`);
+        this.permit(phone, `fill ${row.title} in ${link}`, `fill ${row.description} in ${link}`);
+        this.permit(phone, ...row.tags.map((tag) => `tag ${tag} ${link}`));
+      }
       if (row && !folderWent && !folderCame) this.judgeRow(phone, old, row, may, need);
       else if (!row && !folderWent) need(after.trashed.has(id) ? `delete ${link}` : `destroy the live ${link}`);
     }
