@@ -61,6 +61,7 @@ test('a read-only shared folder says so, and takes no edits or bookmarks', async
   await expect
     .poll(() => phone.page.getByRole('menuitem').allInnerTexts())
     .toEqual([
+      expect.stringContaining('Sharing'),
       expect.stringContaining('Pin to'),
       expect.stringContaining('Keep offline'),
       expect.stringContaining('Leave'),

@@ -24,6 +24,8 @@ const EVERY_LEG = [
     read,
     highlight,
     explore,
+    tidy,
+    share,
     save,
     readOnly,
     syncTrouble,
