@@ -13,25 +13,29 @@ test('pulling the list down fetches what changed', async () => {
   expect(await card('Fresh')).toBeOnTheScreen();
 });
 
-test('a swipe stars a card, and a screen reader has an action for each swipe', async () => {
+test('a screen reader has an action for each swipe', async () => {
   const { server } = await launchConnected({ prepare: threeLinks });
-  const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
-  const onServer = (title) => server.web.find(`https://example.org/${title}`);
-  (await card('One')).parent.props.onStartShouldSetResponderCapture();
-  await happens(() =>
-    fireGestureHandler(getByGestureTestId('pan-x'), [
-      { translationX: 0 },
-      { translationX: 20 },
-      { translationX: 90 },
-      { translationX: 90 },
-    ]),
-  );
-  await waitFor(() => expect(onServer('One').tags).toEqual(['starred']));
-
   const two = await card('Two');
   expect(two.props.accessibilityActions.map(({ label }) => label)).toEqual(['Star', 'Read later', 'Delete']);
   await fireEvent(two, 'accessibilityAction', { nativeEvent: { actionName: 'readLater' } });
-  await waitFor(() => expect(onServer('Two').tags).toEqual(['read-later']));
+  await waitFor(() => expect(server.web.find('https://example.org/Two').tags).toEqual(['read-later']));
+});
+
+test('a swipe stars a card', async () => {
+  const { server } = await launchConnected({ prepare: threeLinks });
+  let view = (await card('One')).parent;
+  view.props.onStartShouldSetResponderCapture();
+  while (!view.props.handlerTags) view = view.parent;
+  const [BEGAN, ACTIVE, END] = [2, 4, 5];
+  const event = (states) => ({
+    nativeEvent: { handlerTag: view.props.handlerTags[0], handlerData: { translationX: 90 }, ...states },
+  });
+  await happens(() => {
+    view.props.onGestureHandlerStateChange(event({ oldState: BEGAN, state: ACTIVE }));
+    view.props.onGestureHandlerEvent(event({ state: ACTIVE }));
+    view.props.onGestureHandlerStateChange(event({ oldState: ACTIVE, state: END }));
+  });
+  await waitFor(() => expect(server.web.find('https://example.org/One').tags).toEqual(['starred']));
 });
 
 test('an edit draws one card again', async () => {
