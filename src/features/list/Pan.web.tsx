@@ -16,7 +16,6 @@ export function Pan(props: PanProps): ReactNode {
   const { axis, style, children } = props;
   const latest = useRef(props);
   useEffect(() => void (latest.current = props));
-  // eslint-disable-next-line react-hooks/refs -- it is read in the handlers alone
   const [{ panHandlers }] = useState(() =>
     PanResponder.create({
       onStartShouldSetPanResponderCapture: () => (latest.current.onTouch?.(), false),
