@@ -18,6 +18,8 @@ function RunningWebView({ ref, ...props }) {
       URL,
       TextEncoder,
       atob,
+      TextDecoder,
+      TextEncoder,
       performance,
       DOMParser: class {
         parseFromString = require('@/sandbox/parseWithoutDom').parseWithoutDom;
