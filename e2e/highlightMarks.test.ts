@@ -76,6 +76,14 @@ it('reads a selection as it shows, and finds it again in a copy that has changed
   expect([await page.locator('mark').count(), await page.locator('body').textContent()]).toEqual([0, before]);
 });
 
+it('says when a selection is where the buttons would cover it, also after scrolling', async () => {
+  const { page, load, select, events } = await articleView();
+  await load('<div style="height: 780px"></div><p>Low down</p><div style="height: 2000px"></div>');
+  await select('Low down');
+  await page.evaluate('scrollTo(0, 400)');
+  await expect.poll(async () => (await events('selection')).map(({ isLow }) => isLow)).toEqual([true, false]);
+});
+
 it('reports a tap on the inner of two highlights, and leaves a link in one a link', async () => {
   const { page, load, paint, events } = await articleView();
   await load('<p>Flour, water and <a href="https://salt.example/">salt</a> make bread</p>');

@@ -102,6 +102,13 @@ it('comes along with an import, once however often that is run, and not beside t
   expect(await phone.outline()).toContainEqual(['New', 'Z', 'A']);
 });
 
+it('shortens an imported highlight that would not fit a file, and says so', async () => {
+  const entries = [{ url: RYE, title: 'Rye', annotations: [{ quote: 'a'.repeat(2_000_000) }] }];
+  const { links, remarks } = await readImportFile(Buffer.from(JSON.stringify(entries)), async () => {});
+  expect(links[0].highlights[0].text).toHaveLength(19_998);
+  expect(remarks).toEqual([{ kind: 'highlightShortened', subject: 'Rye' }]);
+});
+
 it('exports as Markdown in which the user’s text stays text', () => {
   const highlights = [
     { text: '# Not *bold*\n\n1. <img src=x> &amp;\n    code', note: '- [a](javascript:b) ==x==\n===' },

@@ -3,6 +3,7 @@ import { duplicateKey } from '@/core/links/duplicateKey';
 import { parseLink, type LinkProblem } from '@/core/links/link';
 import { linksAmongWords } from '@/core/links/sharedText';
 import { hasScheme } from '@/core/links/webAddress';
+import { MAX_HIGHLIGHT_LENGTH } from '@/core/reading/api';
 import { accepted, refused, type Checked } from '@/core/text/checked';
 import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, withoutBrokenCharacters } from '@/core/text/text';
 import { orderOf, readDate, type DateOrder } from './dates';
@@ -141,7 +142,11 @@ function addTo(link: FileLink, raw: RawLink, { own, order, remarks }: Cleaning):
   link.unread ||= !!raw.unread;
   link.favourite ||= !!raw.favourite;
   for (const highlight of raw.highlights ?? []) {
-    const [text = '', note = ''] = [highlight.text, highlight.note].map((part) => withoutBrokenCharacters(part).trim());
+    const [text = '', note = ''] = [highlight.text, highlight.note].map((part) => {
+      if (part.length <= MAX_HIGHLIGHT_LENGTH) return withoutBrokenCharacters(part).trim();
+      remarks.push({ kind: 'highlightShortened', subject: subject() });
+      return shortenToBytes(part.trim(), MAX_HIGHLIGHT_LENGTH);
+    });
     if (text) link.highlights.push({ text, note });
   }
 }

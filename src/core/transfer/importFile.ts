@@ -38,7 +38,7 @@ export class ImportRefused extends Error {
 /** What could not be taken over as it stood. */
 export type ImportRemark = { subject: string } & (
   | { kind: 'skipped'; problem: LinkProblem }
-  | { kind: 'titleShortened' | 'noteShortened' | 'folderShortened' }
+  | { kind: 'titleShortened' | 'noteShortened' | 'folderShortened' | 'highlightShortened' }
   | { kind: 'tagDropped' | 'dateUnread'; value: string }
 );
 

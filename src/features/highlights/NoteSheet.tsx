@@ -21,7 +21,7 @@ export function NoteSheet(props: NoteSheetProps): ReactNode {
   const typed = useSheetText(props.note, props.onClose);
   return (
     <Sheet title={props.onDelete ? t`Edit highlight` : t`New highlight`} padded onDismiss={typed.dismiss}>
-      <Passage text={props.text} lines={4} />
+      <Passage text={props.text} lines={props.onDelete ? undefined : 4} />
       <NoteForm {...props} typed={typed} />
     </Sheet>
   );

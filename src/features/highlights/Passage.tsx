@@ -5,7 +5,7 @@ import { Highlighted, HIGHLIGHTER } from '@/ui';
 
 interface PassageProps {
   text: string;
-  lines: number;
+  lines?: number;
   search?: string;
 }
 

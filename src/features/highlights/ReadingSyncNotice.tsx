@@ -10,7 +10,7 @@ import { Banner } from '@/ui';
 const REFUSALS: Record<NonNullable<ReadingStatus['refusal']>, MessageDescriptor> = {
   noAccess: msg`Your server doesn't let Tassel write files. In Nextcloud's security settings, allow file access for Tassel.`,
   noSpace: msg`Your Nextcloud storage is full.`,
-  blocked: msg`Something in front of your server blocks WebDAV, by which Tassel reaches your files.`,
+  blocked: msg`A proxy or firewall in front of your server refuses Tassel's WebDAV requests.`,
 };
 
 export function useReadingStatus(): ReadingStatus | null {

@@ -6,9 +6,9 @@ import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { showToast } from '@/ui';
 import { ArticleHighlightsSheet } from '@/features/highlights/ArticleHighlightsSheet';
 import { EditHighlightSheet, NoteSheet } from '@/features/highlights/NoteSheet';
-import { SelectionBar } from '@/features/highlights/SelectionBar';
 import { useHighlightEdits } from '@/features/highlights/useHighlightEdits';
 import { useArticleEvents, type Channel } from './articleChannel';
+import { SelectionBar } from './SelectionBar';
 
 interface ArticleHighlightsProps {
   bookmarkId: BookmarkId;
@@ -21,7 +21,7 @@ interface ArticleHighlightsProps {
 
 type Open = { sheet: 'new'; quote: Quote } | { sheet: 'edit'; highlight: Highlight };
 
-/** Highlighting in the article view. It floats over the foot of its parent. */
+/** Highlighting in the article view. Its buttons float over its parent. */
 export function ArticleHighlights(props: ArticleHighlightsProps): ReactNode {
   const { bookmarkId, channel, startAt, isListed, onCloseList } = props;
   const { send } = channel;
@@ -29,6 +29,7 @@ export function ArticleHighlights(props: ArticleHighlightsProps): ReactNode {
   const { readingSync } = useWorkspace();
   const edits = useHighlightEdits();
   const [selected, setSelected] = useState<Quote | null>(null);
+  const [isLow, setIsLow] = useState(false);
   const [open, setOpen] = useState<Open>();
   const [missing, setMissing] = useState<string[]>([]);
   const started = useRef<string>(undefined);
@@ -56,8 +57,10 @@ export function ArticleHighlights(props: ArticleHighlightsProps): ReactNode {
     if (event.type === 'ready') {
       setSelected(null);
       paint();
-    } else if (event.type === 'selection') setSelected(event.quote);
-    else if (event.type === 'highlightTapped') {
+    } else if (event.type === 'selection') {
+      setSelected(event.quote);
+      setIsLow(event.isLow);
+    } else if (event.type === 'highlightTapped') {
       const highlight = highlights?.find(({ id }) => id === event.id);
       if (highlight) setOpen({ sheet: 'edit', highlight });
     } else if (event.type === 'highlighted') {
@@ -82,6 +85,7 @@ export function ArticleHighlights(props: ArticleHighlightsProps): ReactNode {
     <>
       {selected && (
         <SelectionBar
+          atTop={isLow}
           onHighlight={() => takeSelection(selected, () => edits.add(bookmarkId, selected, ''))}
           onNote={() => takeSelection(selected, () => setOpen({ sheet: 'new', quote: selected }))}
         />

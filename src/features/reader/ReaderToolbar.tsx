@@ -8,7 +8,7 @@ import { linkActions } from '@/features/bookmark/linkActions';
 import { AppearanceButton } from './AppearanceButton';
 import type { Reading } from './useReading';
 
-const HEIGHT = 56;
+export const TOOLBAR_HEIGHT = 56;
 
 interface ReaderToolbarProps {
   /** The page on show, which is not the bookmark's once a link has been followed. */
@@ -24,7 +24,7 @@ interface ReaderToolbarProps {
 export function ReaderToolbar({ link, reading, page, onContents, children }: ReaderToolbarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  useToastClearance(HEIGHT);
+  useToastClearance(TOOLBAR_HEIGHT);
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
@@ -72,7 +72,7 @@ function HistoryButtons({ reading, page }: Pick<ReaderToolbarProps, 'reading' | 
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { height: HEIGHT, alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.hairline },
+  bar: { height: TOOLBAR_HEIGHT, alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.hairline },
   buttons: {
     flex: 1,
     width: '100%',

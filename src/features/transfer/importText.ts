@@ -77,6 +77,8 @@ export function remarkText(remark: ImportRemark): string {
       return remark.problem === 'tooLong' ? t`Skipped: longer than 4,096 characters` : t`Skipped: not a link`;
     case 'titleShortened':
       return t`Title shortened to the 1,024 bytes that the server keeps`;
+    case 'highlightShortened':
+      return t`A very long highlight, or its note, was shortened`;
     case 'noteShortened':
       return t`Description shortened to the 1,024 bytes that the server keeps`;
     case 'folderShortened':

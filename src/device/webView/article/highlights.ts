@@ -5,9 +5,12 @@ import { mark, textNodes, type Span } from './text';
 const BLOCK = 'p, div, li, dt, dd, h1, h2, h3, h4, h5, h6, pre, blockquote, figcaption, tr, section, article, summary';
 /** A selection changes with every move of its handles. */
 const SETTLE_MS = 120;
+/** The part of the screen's foot that the app's buttons may cover, in pixels. */
+const FOOT = 130;
 
 interface Page {
   content: HTMLElement;
+  scroller: HTMLElement;
   signal: AbortSignal;
   post(event: ArticleEvent): void;
 }
@@ -53,19 +56,26 @@ function selectedQuote(content: HTMLElement): Quote | null {
   return text === '' ? null : { ...surroundings(whole, span), text };
 }
 
-function reportSelection({ content, signal, post }: Page): void {
+function reachesFoot(scroller: HTMLElement): boolean {
+  const bottom = Math.max(0, scroller.getBoundingClientRect().top) + scroller.clientHeight;
+  return getSelection()!.getRangeAt(0).getBoundingClientRect().bottom > bottom - FOOT;
+}
+
+function reportSelection({ content, scroller, signal, post }: Page): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let [isPressed, reported] = [false, 'null'];
+  let [isPressed, reported] = [false, ''];
   function report(): void {
     const quote = selectedQuote(content);
     // In a browser, a press on the app's own "Highlight" button can end the selection before it has become a click.
-    if (JSON.stringify(quote) === reported || (isPressed && !quote)) return;
-    reported = JSON.stringify(quote);
-    post({ type: 'selection', quote });
+    if (isPressed && !quote) return;
+    const isLow = !!quote && reachesFoot(scroller);
+    const state = quote ? JSON.stringify([quote, isLow]) : '';
+    if (state !== reported) post({ type: 'selection', quote, isLow });
+    reported = state;
   }
-  for (const type of ['selectionchange', 'pointerdown', 'pointerup', 'pointercancel']) {
+  for (const type of ['selectionchange', 'scroll', 'pointerdown', 'pointerup', 'pointercancel']) {
     const changed = (): void => {
-      if (type !== 'selectionchange') isPressed = type === 'pointerdown';
+      if (type.startsWith('pointer')) isPressed = type === 'pointerdown';
       clearTimeout(timer);
       timer = setTimeout(report, SETTLE_MS);
     };

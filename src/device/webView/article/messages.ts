@@ -32,7 +32,8 @@ export type ArticleEvent =
   /** `moved` is false for a place that the reader did not scroll to, such as the start or a match. */
   | { type: 'position'; position: number; moved: boolean }
   | { type: 'link'; url: string }
-  | { type: 'selection'; quote: Quote | null }
+  /** With `isLow`, it reaches the foot of the screen. */
+  | { type: 'selection'; quote: Quote | null; isLow: boolean }
   /** `missing` are the ids of those whose passage this text does not have. */
   | { type: 'highlighted'; missing: string[] }
   | { type: 'highlightTapped'; id: string }
