@@ -19,7 +19,6 @@ function RunningWebView({ ref, ...props }) {
       TextEncoder,
       atob,
       TextDecoder,
-      TextEncoder,
       performance,
       DOMParser: class {
         parseFromString = require('@/sandbox/parseWithoutDom').parseWithoutDom;
