@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { connectedPhone, expectAccessible, type Phone } from './testing';
 import { libraryOf, onServer } from './testing/libraries';
 import { listOf } from './testing/list';
-import { openFromBrowse, pressInDialog } from './testing/steps';
+import { openFromBrowse } from './testing/steps';
 
 const LIBRARY = libraryOf(
   [
