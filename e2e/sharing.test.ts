@@ -148,3 +148,13 @@ test('a refused move offers a copy, from the menu and the form, and the owner’
   await expect.poll(() => onServer(phone, ROUTE)).toMatchObject({ userId: 'demo', folders: ['Kitchen'] });
   expect(bob.find(ROUTE)).toBeDefined();
 });
+
+test('a title typed for a link that is in a share replaces its owner’s only when asked to', async () => {
+  const { phone, bob } = await withBob(({ bob, club }) => bob.share(club, 'demo', { canWrite: true }));
+  await phone.button('Add bookmark').click();
+  for (const [name, text] of Object.entries({ URL: ROUTE, Title: 'Mine', Tags: 'bikes' }))
+    await phone.field(name).fill(text);
+  await phone.button('Save').click();
+  await pressInDialog(phone, 'Keep their title');
+  await expect.poll(() => bob.find(ROUTE)).toMatchObject({ title: 'Route', description: 'Hilly', tags: ['bikes'] });
+});

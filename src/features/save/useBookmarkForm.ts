@@ -18,6 +18,7 @@ import type { SharedText } from '@/features/common/routes';
 import { finishShare } from './shares';
 import { useWorkspace } from '@/features/account/workspace';
 import { updateOrCopy } from '@/features/sharing/copyTo';
+import { mayReplaceTitle } from '@/features/sharing/mayReplaceTitle';
 import { showToast } from '@/ui';
 import type { Brought } from './accountMove';
 import { draftResolver } from './draftResolver';
@@ -97,7 +98,9 @@ export function useBookmarkForm(
 
     const known = await findStored(workspace.library, content.url);
     if (known) {
-      const merged = checkDraft(carriedOver(known), known);
+      const draft = carriedOver(known);
+      if (!(await mayReplaceTitle(workspace.library, known, draft.title))) draft.title = known.title;
+      const merged = checkDraft(draft, known);
       if (merged.ok) await update(known, merged.content);
       else editKnown(known);
       if (merged.ok) useLastSaved.setState({ id: known.id, accountId });

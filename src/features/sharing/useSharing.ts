@@ -1,5 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FolderId, Outcome, Sharing } from '@/core';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { editFailureText } from '@/features/common/runEdit';
@@ -42,12 +42,19 @@ export function useSharingChange<P extends Part>(part: P, folderId: FolderId): S
   const client = useQueryClient();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  // A failure casts doubt on what is shown. Reading it again at once could take the message off the screen.
+  const inDoubt = useRef(false);
+  useEffect(
+    () => () => void (inDoubt.current && client.invalidateQueries({ queryKey: keyOf(part, folderId) })),
+    [client, folderId, part],
+  );
 
   const run: SharingChange<Value<P>>['run'] = async (change, done) => {
     setBusy(true);
     setFailure(null);
     try {
       const outcome = await change(sharing);
+      inDoubt.current = !outcome.ok;
       if (outcome.ok) {
         client.setQueryData(keyOf(part, folderId), outcome);
         showToast(done);

@@ -14,7 +14,7 @@ import type { Turn } from './useRound';
 interface Props {
   turn: Turn;
   total: number;
-  onFinish(change: () => Promise<Undoable>, done: string): Promise<void>;
+  onFinish(change: () => Promise<Undoable>, done: (changed: number) => string): Promise<void>;
   onBack(): void;
 }
 
@@ -33,6 +33,8 @@ export function TidyTurn({ turn, total, onFinish, onBack }: Props): ReactNode {
   const [position, count] = [i18n.number(turn.at + 1), i18n.number(total)];
   useAnnouncement(name);
 
+  const ifChanged = (done: string) => (changed: number) => (changed > 0 ? done : t`It was changed elsewhere meanwhile`);
+
   function accept(folderId?: FolderId): void {
     const { tags, problem, typed } = enterTags(draft);
     setDraft({ tags, problem, typed });
@@ -40,10 +42,14 @@ export function TidyTurn({ turn, total, onFinish, onBack }: Props): ReactNode {
     const filed = folderId !== undefined && folderId !== ROOT_FOLDER;
     if (!filed && tags.length === 0) return skip();
     const done = !filed ? t`Tagged` : tags.length > 0 ? t`Filed and tagged` : t`Filed`;
-    void onFinish(() => library.edit.file(bookmark.id, { tags, folderId }), done);
+    void onFinish(() => library.edit.file(bookmark.id, { tags, folderId }), ifChanged(done));
   }
 
-  const skip = (): void => void onFinish(() => Promise.resolve(NO_CHANGE), t`Skipped`);
+  const skip = (): void =>
+    void onFinish(
+      () => Promise.resolve(NO_CHANGE),
+      () => t`Skipped`,
+    );
 
   async function remove(): Promise<void> {
     const permanent = {
@@ -53,7 +59,7 @@ export function TidyTurn({ turn, total, onFinish, onBack }: Props): ReactNode {
       destructive: true,
     };
     if (!sync.status().hasTrash && !(await confirm(permanent))) return;
-    await onFinish(() => library.edit.remove({ ids: [bookmark.id] }), t`Bookmark deleted`);
+    await onFinish(() => library.edit.remove({ ids: [bookmark.id] }), ifChanged(t`Bookmark deleted`));
   }
 
   return (

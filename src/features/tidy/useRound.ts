@@ -55,7 +55,7 @@ export interface Round {
   /** Null once every bookmark has had its turn. */
   turn: Read<Turn | null>;
   /** Makes the change and goes on. Its Undo also comes back to this bookmark. */
-  finish(turn: Turn, change: () => Promise<Undoable>, done: string): Promise<void>;
+  finish(turn: Turn, change: () => Promise<Undoable>, done: (changed: number) => string): Promise<void>;
 }
 
 export function useRound(ids: readonly BookmarkId[]): Round {
@@ -65,7 +65,11 @@ export function useRound(ids: readonly BookmarkId[]): Round {
     keepPrevious: true,
   });
 
-  async function finish({ at }: Turn, change: () => Promise<Undoable>, done: string): Promise<void> {
+  async function finish(
+    { at }: Turn,
+    change: () => Promise<Undoable>,
+    done: (changed: number) => string,
+  ): Promise<void> {
     // The last turn stays on show until the next has been read.
     if (busy.current || turn.isPlaceholderData) return;
     busy.current = true;
@@ -78,7 +82,7 @@ export function useRound(ids: readonly BookmarkId[]): Round {
       }
       return { ...changed, undo };
     }
-    if (await runUndoable(changeAndReturn, () => done)) setFrom(at + 1);
+    if (await runUndoable(changeAndReturn, done)) setFrom(at + 1);
     busy.current = false;
   }
   return { turn, finish };
