@@ -12,7 +12,7 @@ const MAY_IMPORT = {
   core: [],
   locales: [],
   sandbox: ['core/articles/jobs.ts', 'core/articles/text.ts', 'core/links', 'core/pages', 'core/text'],
-  device: ['core/ports.ts', 'core/links/webAddress.ts'],
+  device: ['core/ports.ts', 'core/links/webAddress.ts', 'core/text/fold.ts'],
   ui: ['locales'],
   features: ['core/index.ts', 'device', 'locales', 'ui'],
 };
