@@ -84,7 +84,7 @@ it('without file access it says that highlights stay on the phone, and warns of 
   await pressInDialog(phone, 'Cancel');
 
   phone.nextcloud.switches.fileAccess = true;
-  await phone.button('Try again').click();
+  await phone.button('Sync now').click();
   await phone.page.getByText('stay on this phone').waitFor({ state: 'detached' });
   expect(phone.nextcloud.files().list('.tassel')).toHaveLength(1);
 });

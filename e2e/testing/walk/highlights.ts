@@ -10,6 +10,7 @@ export async function highlight({ phone, stop, press, choose, type, tab, say, te
 
   await tab('bookmarks');
   await phone.setOffline(true);
+  await type('Search', 'night train');
   await phone.cards.getByText('In praise of the night train').click();
   await article.getByText(TYPED.passage).first().waitFor();
   await selectText(article, TYPED.passage);
@@ -24,19 +25,21 @@ export async function highlight({ phone, stop, press, choose, type, tab, say, te
   await stop('Reader, highlights', phone.page.getByRole('dialog').getByTestId('highlight-row'));
   await press('Close');
   await press('Back');
+  await type('Search', '');
 
   phone.nextcloud.switches.quotaBytes = 0;
   await phone.setOffline(false);
   await tab('browse');
   await stop('Highlights, storage full', text('Your Nextcloud storage is full.'));
-  phone.nextcloud.switches.quotaBytes = Infinity;
   await press('Export highlights');
   await stop('Highlights, export', dialog);
   await press('Close');
   await press('Edit highlight');
   await stop('Edit highlight', dialog);
   await press('Close');
-  await press('Try again');
+  await phone.setOffline(true);
+  phone.nextcloud.switches.quotaBytes = Infinity;
+  await phone.setOffline(false);
   await text('Your Nextcloud storage is full.').waitFor({ state: 'detached' });
   await press('Back');
   await tab('bookmarks');
