@@ -34,7 +34,7 @@ test('a tab keeps its place, and pressed again goes to the top and then to Searc
 
 test('on a tablet the Reader stays while the tabs change, and the list can be hidden', async () => {
   const phone = await connectedPhone({ browser: { viewport: VIEWPORTS.tablet } });
-  const reader = phone.page.getByTestId('web-page');
+  const reader = phone.page.getByTestId('article');
   await phone.button(/^Printing with sunlight/).click();
   await phone.page.getByTestId('tab-browse').click();
   const narrow = (await reader.boundingBox())!.width;

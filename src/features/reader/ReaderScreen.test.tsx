@@ -150,7 +150,13 @@ it('falls back on the copy when the site does not answer, and remembers size and
   await press('Larger text');
   await press('Close');
   expect(screen.getByTestId('article').props.source).toBe(source);
-  expect(new Set(scripts().map((script) => /"--size":"(.+?)"/.exec(script)[1])).size).toBe(2);
+  expect(
+    new Set(
+      scripts()
+        .join()
+        .match(/"--size":".+?"/g),
+    ).size,
+  ).toBe(2);
 
   await fire('article', 'onMessage', { data: '{"type":"position","position":0.5,"moved":true}' });
   await press('Back');
