@@ -9,8 +9,11 @@ import { summarise, tally } from './tally.mjs';
 const OUTPUT = join(ROOT, '.cache/test');
 const reportOf = (name) => join(OUTPUT, `${name}.json`);
 
-const vitest = (name) => [
-  ...['node_modules/vitest/vitest.mjs', 'run', '--project', name],
+/** Those that compile, simulate or replay, and those of the sync engine, which wait for servers. */
+const SLOW_TESTS = '{native-tests,plugins,stand-in,scripts,src/core/sync,src/core/accounts,src/core/transfer}/**';
+
+const vitest = (name, ...project) => [
+  ...['node_modules/vitest/vitest.mjs', 'run', '--project', ...(project.length ? project : [name])],
   ...['--reporter=default', '--reporter=json', `--outputFile=${reportOf(name)}`],
 ];
 
@@ -23,6 +26,9 @@ const STEPS = {
   browser: vitest('browser'),
   bundles: ['scripts/bundles.mjs'],
 };
+
+const COMPLETE = Object.keys(STEPS);
+STEPS.quick = vitest('quick', 'core', '--exclude', SLOW_TESTS);
 
 async function runStep(name) {
   const startedAt = Date.now();
@@ -47,6 +53,6 @@ rmSync(OUTPUT, { recursive: true, force: true });
 mkdirSync(OUTPUT, { recursive: true });
 
 const results = [];
-for (const name of asked.length ? asked : Object.keys(STEPS)) results.push(await runStep(name));
+for (const name of asked.length ? asked : COMPLETE) results.push(await runStep(name));
 console.log(`\n${summarise(results)}`);
 process.exitCode = results.some(({ failed }) => failed) ? 1 : 0;

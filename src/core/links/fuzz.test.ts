@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { duplicateKey, siteOf } from './duplicateKey';
 import { parseLink } from './link';
-import { readTitle } from '@/core/pages/readTitle';
+import { readHead } from '@/core/pages/readHead';
 import { parseServerAddress } from './serverAddress';
 import { MAX_SHARED_TEXT, readShare } from './sharedText';
 import { parseTag } from '@/core/bookmark/tags';
@@ -88,7 +88,15 @@ test.each([...PIECES, 'http://a ', 'http://a。', 'http://(', 'a.', '[a', '<a>',
     const run = piece.repeat(Math.floor((MAX_SHARED_TEXT - 100) / piece.length));
     for (const text of [`${run}x`, `see https://example.org/${run} x`, `${run} x https://example.org/`]) {
       expect(readShare({ text }).problem).not.toBe('tooLong');
-      for (const parse of [parseLink, parseServerAddress, parseTag, parseText, duplicateKey, siteOf, readTitle]) {
+      for (const parse of [
+        parseLink,
+        parseServerAddress,
+        parseTag,
+        parseText,
+        duplicateKey,
+        siteOf,
+        (html) => readHead(html, 'https://example.org/'),
+      ]) {
         expect(() => [parse(text), parse(text.slice(0, 4090))]).not.toThrow();
       }
     }

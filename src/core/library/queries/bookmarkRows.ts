@@ -30,13 +30,14 @@ export const readByUrl = (db: Reader, url: string): Promise<(Bookmark & { owner:
     [JSON.stringify(linkKey(url)), url],
   );
 
-/** For each link that the user has saved, the oldest of their own bookmarks that are that link by the duplicate rule. */
+/** For each link that the user has saved, their own bookmark with that very URL, or else the oldest that is that link. */
 export const readOwnByUrls = (db: Reader, urls: readonly string[]): Promise<Bookmark[]> =>
   readList(
     db,
     BOOKMARK_JSON,
     `jsonb_each(?) wanted CROSS JOIN bookmarks b ON b.id = (
-       SELECT min(id) FROM bookmarks WHERE link = wanted.value ->> 'link' AND owner = '' AND variant = wanted.value ->> 'variant'
+       SELECT coalesce(min(id) FILTER (WHERE url = wanted.value ->> 'url'), min(id)) FROM bookmarks
+       WHERE link = wanted.value ->> 'link' AND owner = '' AND variant = wanted.value ->> 'variant'
      )`,
-    [JSON.stringify([...new Set(urls)].map(linkKey))],
+    [JSON.stringify([...new Set(urls)].map((url) => ({ ...linkKey(url), url })))],
   );
