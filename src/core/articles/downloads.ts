@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Transaction } from '@/core/db/database';
 import { together } from '@/core/support/together';
-import type { Downloads, DownloadStatus } from './api';
+import type { CopyProblem, Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';
 import type { Context } from './context';
@@ -11,6 +11,7 @@ import { currentCopies } from './copies';
 import { addToQueue, countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
 import { keptOfOldLinks, releaseOldLinks } from './links';
 import { articleSettings, roomLeft, type Counting } from './settings';
+import { createTrust } from './standing/trust';
 
 export const PAGES_AT_ONCE = 3;
 
@@ -71,10 +72,17 @@ export function createDownloads(context: Context): {
     return result;
   }
 
-  // What was kept is asked for again when its link is edited.
+  // What was kept is asked for again when its link is edited, unless someone else may have chosen the new link.
+  const doubtAbout = createTrust(context);
   const following = createChore(context, async () => {
     const ids = await db.read(keptOfOldLinks);
-    if (ids.length > 0) await change((tx) => addToQueue(tx, ids, ids.length > 1));
+    if (ids.length === 0) return false;
+    const doubts = new Map<BookmarkId, CopyProblem | null>();
+    for (const bookmark of await library.bookmarks.getMany(ids)) doubts.set(bookmark.id, await doubtAbout(bookmark));
+    await change(async (tx) => {
+      await addToQueue(tx, ids, ids.length > 1);
+      for (const [id, doubt] of doubts) if (doubt) await finish(tx, id, doubt, false);
+    });
     return false;
   });
 

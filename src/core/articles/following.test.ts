@@ -113,6 +113,14 @@ it.each(['/rye?utm_source=mail', '/rye#crumb'])('keeps the copy for %s, which is
   expect(await articles.open(id)).toMatchObject(WHOLE);
 });
 
+it('keeps the copy of a page that is gone when its link is only changed to https', async () => {
+  const { articles, library, id, waitAMinute } = await halfRead();
+  const opened = await library.bookmarks.get(id);
+  await library.edit.update(id, opened, { ...opened, url: opened.url.replace('http:', 'https:') });
+  await waitAMinute();
+  expect([await articles.open(id), await articles.states([id])]).toMatchObject([WHOLE, { [id]: 'kept' }]);
+});
+
 it("takes the server's archive of the new link, and not again that of the old", async () => {
   const { articles, library, archived, archive, site } = await shelf();
   const id = await archived(prose('rye'));

@@ -1,14 +1,14 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
-import { duplicateKey } from '@/core/links/duplicateKey';
+import { linkKey } from '@/core/library/linkKey';
 import { targetsWithOps } from '@/core/outbox';
 
 // A copy is made of a link, and is its bookmark's only while the bookmark has that link. After an edit it stays
 // on disk for a while, out of sight, so that it is back when the edit is undone or discarded.
 
-/** A fragment names a place in the page, unless the site routes by it. */
-const pageKey = (url: string): string => duplicateKey(url.replace(/#(?![!/]).*/s, ''));
+/** Twins in `www.` or https are one page. A fragment names a place in it, unless the site routes by it. */
+const pageKey = (url: string): number => linkKey(url.replace(/#(?![!/]).*/s, '')).link;
 
 export const isSamePage = (one: string, other: string): boolean => one === other || pageKey(one) === pageKey(other);
 

@@ -7,6 +7,15 @@ import { openPhone } from '@/core/testing/phone';
 import { createArticles } from '../articles';
 import { eventually, page, prose } from '../testing/shelf';
 
+function startArticles(phone) {
+  const { db, library, server, network } = phone;
+  const ports = { http: nodeHttp(), clock: nodeClock, network, startSandbox: startNodeSandbox };
+  const articles = createArticles({ ...ports, db, library, server });
+  onTestFinished(() => articles.stop().then(phone.close));
+  articles.start();
+  return articles;
+}
+
 it('fetches nothing unasked that someone else may have put in a share, whoever owns the folder', async () => {
   const site = await serve(() => html(200, page('Rye', prose('rye'))));
   const nextcloud = createNextcloud();
@@ -25,11 +34,7 @@ it('fetches nothing unasked that someone else may have put in a share, whoever o
   for (const title of ['Open', 'Received']) {
     await phone.add(`${site.url}/saved-in-${title}`, { tags, folderIds: [await phone.folderId(title)] });
   }
-  const { db, library, server, network } = phone;
-  const ports = { http: nodeHttp(), clock: nodeClock, network, startSandbox: startNodeSandbox };
-  const articles = createArticles({ ...ports, db, library, server });
-  onTestFinished(() => articles.stop().then(phone.close));
-  articles.start();
+  const articles = startArticles(phone);
 
   const fetched = () => site.heard.map(({ path }) => path).sort();
   await eventually(() => expect(articles.readLater.status()).toMatchObject({ missing: 1, failed: 1 }));
@@ -38,4 +43,32 @@ it('fetches nothing unasked that someone else may have put in a share, whoever o
   await articles.readLater.fetchMissing();
   await eventually(() => expect(articles.readLater.status().missing).toBe(0));
   expect(fetched()).toEqual(['/in-open', '/in-shown', '/saved-in-Open', '/saved-in-Received']);
+});
+
+it('follows a kept link in a share to where the user points it, and not to where its owner does', async () => {
+  const site = await serve(() => html(200, page('Rye', prose('rye'))));
+  const nextcloud = createNextcloud();
+  const bob = nextcloud.addUser('bob');
+  const folder = bob.addFolder('Received');
+  bob.share(folder, 'demo', { canWrite: true });
+  const theirs = bob.add({ url: `${site.url}/kept`, folders: [folder] });
+  const phone = await openPhone(nextcloud);
+  await phone.sync.syncNow();
+  const articles = startArticles(phone);
+  const { id } = await phone.library.bookmarks.findByUrl(theirs.url);
+  const isKept = () => eventually(async () => expect(await articles.states([id])).toEqual({ [id]: 'kept' }));
+  await articles.downloads.keep({ ids: [id] });
+  await isKept();
+  await phone.change(id, { url: `${site.url}/typed-here` });
+  await isKept();
+  await phone.sync.syncNow();
+
+  bob.edit(theirs.id, { url: `${site.url}/chosen-by-bob` });
+  await phone.sync.syncNow();
+  await eventually(async () =>
+    expect(await articles.downloads.failures(1)).toMatchObject([{ problem: 'sharedFolder' }]),
+  );
+  expect(site.heard.map(({ path }) => path)).toEqual(['/kept', '/typed-here']);
+  await articles.downloads.retryFailed();
+  await isKept();
 });

@@ -1,3 +1,4 @@
+import type { Bookmark } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import { readServerFolder } from '@/core/mirror';
@@ -5,7 +6,6 @@ import { listShares } from '@/core/nextcloud/sharing';
 import type { CopyProblem } from '../api';
 import type { Context } from '../context';
 import { isSamePage } from '../links';
-import type { Due } from './wanted';
 
 // Whoever may write to one of the user's folders can put any link in it, with any tag, and the server calls that
 // bookmark the user's own. Fetching it unasked would let them have this phone call any address.
@@ -27,7 +27,7 @@ const foldersAround = (db: Reader, id: number): Promise<number[]> =>
 type Doubt = Extract<CopyProblem, 'sharedFolder' | 'sharingUnknown'> | null;
 
 /** Gives the reason not to fetch a link unasked, if there is one. */
-export function createTrust({ db, server, clock }: Context): (due: Due) => Promise<Doubt> {
+export function createTrust({ db, server, clock }: Context): (link: Pick<Bookmark, 'id' | 'url'>) => Promise<Doubt> {
   const answers = new Map<number, { until: number; doubt: Promise<Doubt> }>();
 
   function doubtAbout(remoteId: number): Promise<Doubt> | null {

@@ -18,11 +18,13 @@ export const STANDING_COPIES = `
   CREATE INDEX standing_copies_due ON standing_copies (due) WHERE due IS NOT NULL;
   CREATE INDEX standing_copies_in_queue ON standing_copies (bookmark_id) WHERE in_queue;
 
-  -- Links that the user saved or asked for on this phone, and which are therefore fetched in a share too.
+  -- Links that the user saved, typed or asked for on this phone, and which are therefore fetched in a share too.
   CREATE TABLE chosen_links (bookmark_id INTEGER PRIMARY KEY, url TEXT NOT NULL);
   CREATE TRIGGER link_chosen AFTER INSERT ON outbox
-  WHEN new.kind = 'createBookmark' AND NOT new.bulk AND new.op ->> '$.content.url' NOTNULL BEGIN
-    INSERT INTO chosen_links VALUES (new.target, new.op ->> '$.content.url') ON CONFLICT DO NOTHING;
+  WHEN new.kind IN ('createBookmark', 'updateBookmark') AND NOT new.bulk BEGIN
+    INSERT INTO chosen_links
+    SELECT new.target, url FROM (SELECT coalesce(new.op ->> '$.content.url', new.op ->> '$.url.to') AS url)
+    WHERE url NOTNULL ON CONFLICT DO UPDATE SET url = excluded.url;
   END;
 
   -- 0 for the first downloads of a rule, whose copies are kept only while the rule covers them.
