@@ -60,6 +60,8 @@ export interface RepairReport {
   lostChanges: boolean;
   /** The same for offline articles, highlights, reading positions and notices. */
   lostReading: boolean;
+  /** And for pins, saved searches and what is kept offline. */
+  lostSettings: boolean;
 }
 
 export interface AccountSummary {
@@ -151,6 +153,8 @@ export interface Session {
   start(): Promise<void>;
   /** For the background: sends what waits in every account, and fetches nothing. */
   sendPending(): Promise<void>;
+  /** For when the app leaves the screen: fetches the pages just saved to Read later, in whichever account. */
+  fetchJustSaved(): Promise<void>;
   show(id: AccountId): Promise<void>;
   /** For saving into an account without showing it. Null if it cannot be opened. */
   workspaceOf(id: AccountId): Promise<Workspace | null>;

@@ -127,6 +127,9 @@ describe('a server that has moved', () => {
     expect(choose.mock.calls).toMatchObject([[{ unsent: 1, mayHaveMoved: true }]]);
     await vi.waitFor(() => expect(urlsOf(nextcloud.web)).toEqual([OLD, UNSENT]), 20_000);
     await vi.waitFor(() => expect(livePasswords(nextcloud)).not.toContain(oldPassword), 20_000);
+    const folderId = await app.workspace.library.edit.createFolder('Public', 0);
+    await app.workspace.sync.syncNow();
+    expect((await app.workspace.sharing.makePublicLink(folderId)).value.url).toContain(`${serverUrl}/`);
     await app.restart();
     expect(app.session.overview().accounts).toMatchObject([{ account: { serverUrl }, trouble: null }]);
   });

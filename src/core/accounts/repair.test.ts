@@ -4,7 +4,7 @@ import { expect, it, vi } from 'vitest';
 import { releasedInstallation } from './testing/released';
 
 const page = (name: string) => `https://example.org/${name}`;
-const WHOLE = { unsent: 13, lostChanges: false, lostReading: false };
+const WHOLE = { unsent: 13, lostChanges: false, lostReading: false, lostSettings: false };
 
 /** The released installation, offline, with the first page of one table overwritten. */
 async function damagedAt(table: string, { upgraded = true } = {}) {
@@ -47,9 +47,9 @@ it.each([
   ['the visible rows', 'bookmarks', true],
   ['the visible rows, which stops the upgrade,', 'bookmarks', false],
   ['the named values', 'named_values', true],
-])('damage to %s blocks the account, and a repair loses nothing', async (_, table, upgraded) => {
+])('damage to %s blocks the account, and a repair loses no change or article', async (_, table, upgraded) => {
   const { app, web } = await damagedAt(table, { upgraded });
-  expect(await repairedAndSynced(app, web)).toEqual(WHOLE);
+  expect(await repairedAndSynced(app, web)).toEqual({ ...WHOLE, lostSettings: table === 'named_values' });
   expect(web.find(page('edited'))).toMatchObject({ title: 'Edited offline' });
   expect(web.find(page('created'))).toMatchObject({ description: 'A note' });
 
@@ -78,13 +78,18 @@ it('edits and articles find their bookmarks again when the server’s state is l
 
 it('new bookmarks are rescued from the list when the outbox is lost, and the rest is reported', async () => {
   const { app, web } = await damagedAt('outbox');
-  expect(await repairedAndSynced(app, web)).toEqual({ unsent: 2, lostChanges: true, lostReading: false });
+  expect(await repairedAndSynced(app, web)).toEqual({ ...WHOLE, unsent: 2, lostChanges: true });
   expect(web.find(page('created'))).toMatchObject({ title: 'Made offline', description: 'A note', tags: ['new'] });
 });
 
 it('a file of which nothing can be read is downloaded again, with no new sign-in', async () => {
   const { app, web } = await damagedAt('the first page');
-  expect(await repairedAndSynced(app, web)).toEqual({ unsent: 0, lostChanges: true, lostReading: true });
+  expect(await repairedAndSynced(app, web)).toEqual({
+    unsent: 0,
+    lostChanges: true,
+    lostReading: true,
+    lostSettings: true,
+  });
 });
 
 it('a repair that runs out of space leaves the file as it was, and can be made again', async () => {
@@ -95,5 +100,5 @@ it('a repair that runs out of space leaves the file as it was, and can be made a
   expect(app.session.state()).toEqual({ kind: 'blocked', reason: 'diskFull' });
   expect(readFileSync(app.databasePath).equals(before)).toBe(true);
   await app.restart();
-  expect(await repairedAndSynced(app, web)).toEqual(WHOLE);
+  expect(await repairedAndSynced(app, web)).toEqual({ ...WHOLE, lostSettings: true });
 });

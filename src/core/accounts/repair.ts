@@ -11,9 +11,9 @@ import { mendReading } from '@/core/reading/fileRecords';
 import type { RepairReport } from './api';
 import type { DatabaseFiles } from './vault';
 
-/** Damage to these costs nothing that the user made. */
-const REPLACEABLE =
-  /^(server_|images|standing_copies|\w+_archives|slow_pages|reading_files|own_writes|undo|named_values|bookmarks$)/;
+/** Damage to these costs no copy, highlight, position or notice. */
+const HOLDS_NO_READING =
+  /^(server_|images|standing_copies|\w+_archives|slow_pages|reading_files|own_writes|undo|outbox|named_values|bookmarks$)/;
 
 /**
  * Builds a new database from all that can still be read, in the spare file, and then swaps it in. Until the swap the
@@ -53,7 +53,8 @@ export async function repair(
     unsent,
     lostChanges:
       !damaged || damaged.includes('outbox') || dropped > 0 || (unsent > 0 && damaged.includes('server_folders')),
-    lostReading: !damaged || damaged.some((name) => name !== 'outbox' && !REPLACEABLE.test(name)),
+    lostReading: !damaged || damaged.some((name) => !HOLDS_NO_READING.test(name)),
+    lostSettings: !damaged || damaged.includes('named_values'),
   };
 }
 

@@ -121,6 +121,10 @@ export function createSession(ports: Ports, log: Log, device: DeviceData): Sessi
       const busy = await inTurn(accounts.busy);
       await Promise.all(accounts.all().map((one) => (one.running() || busy.includes(one) ? sendPending(one) : null)));
     },
+    async fetchJustSaved() {
+      const fetches = accounts.all().map((account) => account.running()?.workspace.articles.readLater.fetchJustSaved());
+      await Promise.all(fetches).catch((error: unknown) => log.failure('fetching a page', error));
+    },
     show: (id) =>
       inTurn(async () => {
         const account = accounts.get(id);
@@ -132,6 +136,7 @@ export function createSession(ports: Ports, log: Log, device: DeviceData): Sessi
       const account = accounts.get(id);
       if (!account) return null;
       await open(account);
+      if (onScreen) account.running()?.start();
       await accounts.markBusy(account);
       const state = account.state();
       return state.kind === 'connected' ? state.workspace : null;

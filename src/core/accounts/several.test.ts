@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { faults } from '../../../stand-in';
+import { html, serve } from '@/core/testing/loopback';
 import { connected, livePasswords, standIn } from './testing/installation';
 import { releasedInstallation } from './testing/released';
 
@@ -154,5 +155,21 @@ it.each([1, 2, 3, 4, 5, 6, 7])(
     await app.session.show(HOME);
     expect(await app.workspace.library.pending.count()).toMatchObject({ total: 13 });
     expect(app.session.overview().accounts.map(({ account }) => account?.userId)).not.toContain(undefined);
+  },
+);
+
+it.each(['stays on screen', 'is left'])(
+  'a link for Read later is fetched in an account that is not on show, when the app %s',
+  async (how) => {
+    const site = await serve(() => html(200, '<p>Rye</p>'));
+    const { app } = await homeAndWork();
+    await app.quit();
+    await (how === 'is left' ? app.session.open() : app.session.start());
+    const { library, articles } = await app.session.workspaceOf(HOME);
+    onTestFinished(articles.stop);
+    const content = { url: `${site.url}/rye`, title: 'Rye', description: '', tags: ['read-later'], folderIds: [0] };
+    await library.edit.add(content, { titleTyped: true });
+    if (how === 'is left') await app.session.fetchJustSaved();
+    await eventually(() => expect(site.heard).toMatchObject([{ path: '/rye' }]));
   },
 );

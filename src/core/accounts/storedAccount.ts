@@ -117,7 +117,7 @@ export function createStoredAccount(ports: Ports, log: Log, id: AccountId, onCha
 
   function assemble(database: Database, first: Login): NonNullable<typeof running> {
     const server = createServer(ports.http, () => login ?? first, rememberRefusal);
-    const assembled = createWorkspace(ports, log, database, server, id, accountOf(first));
+    const assembled = createWorkspace(ports, log, database, server, id, () => accountOf(login ?? first));
     const { sync, readingSync } = assembled.workspace;
     const stopWatchingReading = readingSync.subscribe(onChange);
     const stopWatching = sync.subscribe(() => {

@@ -29,7 +29,7 @@ export function createWorkspace(
   db: Database,
   server: Server,
   accountId: AccountId,
-  account: Account,
+  account: () => Account,
 ): RunningWorkspace {
   const { http, clock, network, random } = ports;
   const library = createLibrary(db, clock);
@@ -56,13 +56,13 @@ export function createWorkspace(
     network,
     startSandbox: ports.startSandbox,
   });
-  const parts = { db, server, clock, network, random, log, userId: account.userId };
+  const parts = { db, server, clock, network, random, log, userId: account().userId };
   const { sync, readingSync } = withReading(createSync(parts), parts);
   let started = false;
   return {
     workspace: {
       accountId,
-      account,
+      account: account(),
       library,
       sync,
       sharing: createSharing({ db, server, clock, network, account }),

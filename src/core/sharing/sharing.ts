@@ -21,7 +21,8 @@ interface Context {
   server: Server;
   clock: Clock;
   network: Network;
-  account: { serverUrl: string; userId: string };
+  /** As it is now: the server may have moved. */
+  account(): { serverUrl: string; userId: string };
 }
 
 interface Current {
@@ -90,7 +91,7 @@ export function createSharing(context: Context): Sharing {
       online(async () => {
         const people = await searchPeople(server, search, signal);
         for (const person of people) named.add(keyOf(person));
-        return people.filter(({ kind, id }) => kind !== 'user' || id !== account.userId);
+        return people.filter(({ kind, id }) => kind !== 'user' || id !== account().userId);
       }),
     grant: (id, participant, rights) => withCurrent(id, (current) => grant(current, participant, rights)),
     end: (id, shareId) =>
@@ -103,12 +104,12 @@ export function createSharing(context: Context): Sharing {
     publicLink: (id) =>
       online(async () => {
         const found = await lookForLink(context, (await lineage(id))[0].remoteId);
-        return found && found !== 'unknown' ? { url: account.serverUrl + found.path } : found;
+        return found && found !== 'unknown' ? { url: account().serverUrl + found.path } : found;
       }),
     makePublicLink: (id) =>
       withCurrent(id, async ({ folder, sharing }) => {
         requireAllowed(mayGrant(sharing, folder.access === 'own') && sharing.rules.links === 'allowed');
-        return { url: account.serverUrl + (await repeatIfLost(() => postPublicLink(server, folder.remoteId))) };
+        return { url: account().serverUrl + (await repeatIfLost(() => postPublicLink(server, folder.remoteId))) };
       }),
     endPublicLink: (id) =>
       online(async () => {

@@ -58,7 +58,7 @@ export async function openPhone(target: Nextcloud | { url: string }, options: Ph
     library,
     edit: library.edit,
     sync,
-    sharing: createSharing({ db, server, clock, network, account: { serverUrl, userId } }),
+    sharing: createSharing({ db, server, clock, network, account: () => ({ serverUrl, userId }) }),
     server,
     network,
     credentials,

@@ -17,7 +17,7 @@ export function RepairNotice(): ReactNode {
   const { t } = useLingui();
   const { report } = useReport();
   if (!report) return null;
-  const { unsent, lostChanges, lostReading } = report;
+  const { unsent, lostChanges, lostReading, lostSettings } = report;
   return (
     <Sheet padded title={t`Repaired`} onDismiss={dismiss} footer={<Button label={t`Done`} onPress={dismiss} />}>
       <Text>{t`The next sync downloads your bookmarks again.`}</Text>
@@ -33,6 +33,9 @@ export function RepairNotice(): ReactNode {
       )}
       {lostReading && (
         <Banner tone="error" text={t`Offline articles, highlights or reading positions may have been lost`} />
+      )}
+      {lostSettings && (
+        <Banner tone="error" text={t`Pins, saved searches or settings for offline reading may have been lost`} />
       )}
     </Sheet>
   );

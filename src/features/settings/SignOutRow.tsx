@@ -16,7 +16,7 @@ export function SignOutRow(): ReactNode {
     const name = accountName(account);
     const erased = isLast
       ? t`This erases your bookmarks, offline articles and settings from this phone. Your server keeps its bookmarks.`
-      : t`This erases the bookmarks and offline articles of ${name} from this phone. Its server keeps its bookmarks, and your other accounts stay.`;
+      : t`This erases the bookmarks, offline articles and saved searches of ${name} from this phone. Its server keeps its bookmarks, and your other accounts stay.`;
     const { unsentHighlights: highlights = 0, unsentPositions: positions = 0 } = (await readingSync.count()) ?? {};
     const losses = [
       pending > 0 &&

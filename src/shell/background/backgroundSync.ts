@@ -3,7 +3,6 @@ import { defineBackgroundTask, scheduleBackgroundTask } from '@/device/app/backg
 import { forgetSharedFiles } from '@/device/storage/files';
 import { forgetSiteData } from '@/device/storage/traces';
 import { session } from '@/features/account/session';
-import { log } from '@/features/log/log';
 
 /** Ties sync to the app's comings and goings. None of it needs a screen, so it also works while locked. */
 export function startBackgroundSync(): void {
@@ -29,12 +28,7 @@ export function startBackgroundSync(): void {
     const state = session.state();
     if (presence === 'active' && wasAway && state.kind === 'connected') void state.workspace.sync.syncLightly();
     // Android holds timers back from here on, so neither a push nor a link for Read later can wait for one.
-    if (presence === 'background') void session.sendPending();
-    if (presence === 'background' && state.kind === 'connected') {
-      state.workspace.articles.readLater
-        .fetchJustSaved()
-        .catch((error: unknown) => log.failure('fetching a page', error));
-    }
+    if (presence === 'background') void Promise.all([session.sendPending(), session.fetchJustSaved()]);
     if (presence !== 'inactive') wasAway = presence === 'background';
   });
 }

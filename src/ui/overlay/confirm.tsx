@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { ConfirmDialog, type Question } from './ConfirmDialog';
 
@@ -17,5 +17,7 @@ export function confirm(question: Question): Promise<boolean> {
 
 export function ConfirmHost(): ReactNode {
   const { asked } = useAsked();
+  // Each account has a host of its own, and a yes must not act on another than the one that was asked about.
+  useEffect(() => () => answer(false), []);
   return asked && <ConfirmDialog {...asked.question} onConfirm={() => answer(true)} onDismiss={() => answer(false)} />;
 }
