@@ -134,6 +134,8 @@ export interface Undoable {
   changed: number;
   /** Read-only bookmarks, and those that would have crossed into or out of a shared folder. */
   skipped: number;
+  /** Nothing was changed, so there is nothing to undo, and the Undo of the change before still works. */
+  didNothing?: true;
   /** Resolves to false when a later undoable change has taken its place. */
   undo(): Promise<boolean>;
 }

@@ -1,4 +1,4 @@
 export * from './api';
 export { matchRanges } from './highlight';
-export { parseSearch } from './searchQuery';
+export { parseSearch, renameTagInSearch } from './searchQuery';
 export type { Shortcut } from './shortcuts';

@@ -64,3 +64,13 @@ function startOf(date: string): number | null {
   const start = new Date(year, (month || 1) - 1, day || 1);
   return start.getMonth() + 1 === (month || 1) ? start.getTime() / 1000 : null;
 }
+
+/** The same search, with each `tag:` and `#` that names one tag naming another. */
+export function renameTagInSearch(text: string, from: string, to: string): string {
+  return text.replace(TOKEN, (token, minus = '', operator?: string, quoted?: string, bare?: string) => {
+    const isHash = !operator && bare?.startsWith('#');
+    const name = isHash ? bare?.slice(1) : operator?.toLowerCase() === 'tag' ? (quoted ?? bare) : undefined;
+    if (name === undefined || fold(name) !== fold(from)) return token;
+    return minus + (/\s/.test(to) ? `tag:"${to}"` : isHash ? `#${to}` : `tag:${to}`);
+  });
+}

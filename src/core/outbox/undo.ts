@@ -19,6 +19,10 @@ export interface Select {
   params: SqlValue[];
 }
 
+/** It stays the same through an edit that queues nothing. */
+export const lastSeq = async (tx: Transaction): Promise<number | null> =>
+  (await tx.all<{ seq: number | null }>('SELECT max(seq) AS seq FROM outbox'))[0]!.seq;
+
 /** Forgets the change before, and returns the token that undoes this one. */
 export async function beginUndoable(tx: Transaction): Promise<number> {
   const token = (await undoToken.get(tx)) + 1;

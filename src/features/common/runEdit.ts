@@ -47,7 +47,7 @@ export function runUndoable(edit: () => Promise<Undoable>, describe: (changed: n
       one: '# skipped: it is read-only or shared',
       other: '# skipped: they are read-only or shared',
     });
-    if (skipped > 0 && changed === 0) return showToast(skippedText);
+    if (done.didNothing) return showToast(skipped > 0 ? skippedText : describe(0));
     const undo = async (): Promise<void> =>
       showToast((await done.undo()) ? t`Undone` : t`That can no longer be undone`);
     showToast(skipped > 0 ? `${describe(changed)}\n${skippedText}` : describe(changed), {

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useQueryClient } from '@tanstack/react-query';
-import { tagKey, uniqueTags, type Filter, type Shortcut } from '@/core';
+import { renameTagInSearch, tagKey, uniqueTags, type Filter, type Shortcut } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { runEdit } from '@/features/common/runEdit';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -19,7 +19,11 @@ const pins = (part: Filter) => (shortcut: Shortcut) =>
 export function withTagRenamed(shortcuts: Shortcut[], from: string, to: string): Shortcut[] {
   return shortcuts.map((shortcut) => {
     const tags = shortcut.filter.tags?.map((tag) => (tagKey(tag) === tagKey(from) ? to : tag));
-    return tags ? { ...shortcut, filter: { ...shortcut.filter, tags: uniqueTags(tags) } } : shortcut;
+    return {
+      ...shortcut,
+      ...(tags && { filter: { ...shortcut.filter, tags: uniqueTags(tags) } }),
+      ...(shortcut.search && { search: renameTagInSearch(shortcut.search, from, to) }),
+    };
   });
 }
 

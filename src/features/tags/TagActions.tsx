@@ -22,12 +22,14 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
   const { library, articles } = useWorkspace();
   const { edit, tags } = library;
   const offlineRules = useOfflineRules();
-  const { shortcuts, change, pinMenuItem } = useShortcuts();
+  const { change, pinMenuItem } = useShortcuts();
   const { name, count } = tag;
   const close = (): void => onChange(undefined);
 
   async function renameWithShortcuts(to: string): Promise<Undoable> {
     const renamed = await edit.renameTag(name, to);
+    if (renamed.didNothing) return renamed;
+    const shortcuts = await library.shortcuts.list();
     await change((all) => withTagRenamed(all, name, to));
     const unfollow = await articles.followRenamedTag(name, to);
     // Each goes back to what it was, as after a merge the new name is also that of shortcuts which never changed.

@@ -187,7 +187,7 @@ test('an import merges into known links without overwriting, and a second one ch
   expect(await library.ops()).toEqual(ops);
 });
 
-test('a change that is refused whole leaves the one before it to be undone', async () => {
+test('a change that is refused whole, or changes nothing, leaves the one before it to be undone', async () => {
   const library = await testLibrary();
   const [kept, other] = await library.pulled([{ title: 'Kept' }, { title: 'Other' }]);
   const removal = await library.edit.remove({ ids: [kept] });
@@ -195,6 +195,7 @@ test('a change that is refused whole leaves the one before it to be undone', asy
     changed: 0,
     skipped: 1,
   });
+  expect(await library.edit.changeTags({ ids: [other] }, { remove: ['absent'] })).toMatchObject({ didNothing: true });
   expect(await removal.undo()).toBe(true);
   expect((await library.titles()).sort()).toEqual(['Kept', 'Other']);
 });

@@ -1,4 +1,4 @@
-import { beginUndoable } from '@/core/outbox';
+import { beginUndoable, lastSeq } from '@/core/outbox';
 import type { Clock } from '@/core/ports';
 import type { Database } from '@/core/db/database';
 import { chunks } from '@/core/support/chunks';
@@ -38,10 +38,12 @@ export function createEdits(db: Database, clock: Clock, catchUp: () => Promise<v
     editCaughtUp(async (editing) => {
       await editing.tx.run('SAVEPOINT undoable');
       const token = await beginUndoable(editing.tx);
+      const before = await lastSeq(editing.tx);
       const change = await run(editing);
-      // One that was refused whole offers no Undo, so the Undo on offer must still work.
-      if (change.changed === 0 && change.skipped > 0) await editing.tx.run('ROLLBACK TO undoable');
-      return { ...change, undo: () => edit((later) => undo(later, token)) };
+      const didNothing = change.changed === 0 && (change.skipped > 0 || before === (await lastSeq(editing.tx)));
+      if (!didNothing) return { ...change, undo: () => edit((later) => undo(later, token)) };
+      await editing.tx.run('ROLLBACK TO undoable');
+      return { ...change, didNothing, undo: () => Promise.resolve(true) };
     });
 
   /** For an edit of so many links that reads must get a turn in between. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { fold } from '@/core/text/fold';
 import { matchRanges } from '../highlight';
-import { parseSearch } from '../searchQuery';
+import { parseSearch, renameTagInSearch } from '../searchQuery';
 import { testLibrary } from '../testing/testLibrary';
 
 const at = (year, month, day) => new Date(year, month - 1, day).getTime() / 1000;
@@ -269,4 +269,11 @@ test('tags are one whatever their case, and are suggested by use, at most 8', as
     'bread',
   ]);
   expect(await library.tags.find('READING')).toEqual({ name: 'reading', count: 2 });
+});
+
+test.each([
+  ['rye tag:Rye -#rye tag:"rye" #ryebread folder:rye', 'spelt', 'rye tag:spelt -#spelt tag:spelt #ryebread folder:rye'],
+  ['#rye -tag:rye', 'dark $& rye', 'tag:"dark $& rye" -tag:"dark $& rye"'],
+])('the search %s follows its tag to the name %s', (search, to, renamed) => {
+  expect(renameTagInSearch(search, 'rye', to)).toBe(renamed);
 });
