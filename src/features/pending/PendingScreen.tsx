@@ -6,6 +6,7 @@ import { Loaded } from '@/features/common/Loaded';
 import { runEdit } from '@/features/common/runEdit';
 import { syncTrouble } from './syncTrouble';
 import { useFolders } from '@/features/folders/useFolders';
+import { ReadingSyncNotice, useReadingStatus } from '@/features/highlights/ReadingSyncNotice';
 import type { ScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
@@ -38,7 +39,8 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
   const retryAll = (): Promise<boolean> =>
     runEdit(() => Promise.all(failed.map(({ seq }) => library.pending.retry(seq))));
   const dismissAll = (): Promise<boolean> => runEdit(() => library.notices.dismiss(notices.map(({ id }) => id)));
-  const unsent = status.pending;
+  const highlights = useReadingStatus()?.unsentHighlights ?? 0;
+  const unsent = status.pending + highlights;
 
   return (
     <Screen scroll title={t`Pending changes`} onBack={navigation.goBack}>
@@ -58,6 +60,16 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
           ]}
         />
       )}
+      {highlights > 0 && (
+        <Banner
+          icon="marker"
+          text={plural(highlights, {
+            one: '# change to highlights is not synced',
+            other: '# changes to highlights are not synced',
+          })}
+        />
+      )}
+      <ReadingSyncNotice />
       {failed.length > 0 && <SectionLabel>{t`Needs your attention`}</SectionLabel>}
       {failed.map(card)}
       {failed.length > 1 && <Button mode="tonal" label={t`Retry these`} onPress={retryAll} />}
@@ -73,7 +85,7 @@ export function PendingScreen({ navigation }: ScreenProps<'Pending'>): ReactNode
       )}
       <Loaded read={read} label={t`Loading`}>
         {() =>
-          changes.length + notices.length === 0 && (
+          changes.length + notices.length + highlights === 0 && (
             <EmptyState
               icon="cloud-check-outline"
               title={t`Nothing is waiting`}

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import {
-  READ_LATER_TAG,
   ImportRefused,
   MAX_IMPORT_BYTES,
   readImportFile,
@@ -62,7 +61,7 @@ export function useImport(): Import {
       report({ added: 0, merged: 0, unchanged: 0, highlights: 0 });
       const tally = await runImport(workspace, file, {
         into,
-        readLaterTag: READ_LATER_TAG,
+        readLaterTag: (await workspace.articles.readLater.settings()).tag,
         signal,
         onProgress: report,
       });

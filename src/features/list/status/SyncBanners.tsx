@@ -15,7 +15,7 @@ import { questionBanner } from './questionBanner';
 
 const MAX_NOTICES = 100;
 /** "Your edit was kept" would not be true of these. */
-const ABOUT_NO_EDIT: Notice['kind'][] = ['copyKept', 'datesLost'];
+const ABOUT_NO_EDIT: Notice['kind'][] = ['textKept', 'copyKept', 'datesLost'];
 
 /** What sync needs the user to know or decide, the most urgent first. */
 export const SyncBanners = memo(function SyncBanners(): ReactNode {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncStatus } from '@/core';
 import { useSyncStatus } from '@/features/account/workspace';
+import { useReadingStatus } from '@/features/highlights/ReadingSyncNotice';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
 
@@ -31,7 +32,11 @@ function describe({ activity, trouble, pending, parked, failing, question, lastS
 
 export function SyncIndicator(): ReactNode {
   const navigation = useListNavigation();
-  const { text, icon, tone } = describe(useSyncStatus());
+  const status = useSyncStatus();
+  const reading = useReadingStatus();
+  // Those that the server has no place for stay on the phone, and would hide for ever whether anything else waits.
+  const highlights = reading && !reading.refusal ? reading.unsentHighlights : 0;
+  const { text, icon, tone } = describe({ ...status, pending: status.pending + highlights });
   useAnnouncement(text);
   return (
     <Touchable
