@@ -10,6 +10,17 @@ test('a rename covers every spelling, those added elsewhere included', async () 
   expect(web.tags()).toEqual([{ name: 'Press', count: 2 }]);
 });
 
+test('a tag is renamed and deleted on a server that fails on its list of tags', async () => {
+  const { phone, web, nextcloud, synced, expectAgreement } = await worldWithBookmark({ tags: ['news', 'old'] });
+  web.add({ url: link('b'), title: 'B', description: '', tags: ['NEWS'] });
+  await synced();
+  nextcloud.intercept(faults.status(500), { when: /^GET tag/ });
+  await phone.edit.renameTag('news', 'Press');
+  await phone.edit.deleteTag('old');
+  await expectAgreement();
+  expect(web.tags()).toEqual([{ name: 'Press', count: 2 }]);
+});
+
 test('a rename that changes only the case does not remove the tag', async () => {
   const { phone, web, expectAgreement } = await worldWithBookmark({ tags: ['news'] });
   await phone.edit.renameTag('news', 'News');
@@ -82,7 +93,7 @@ test('a rename is not undone by a bulk edit that read the old name', async () =>
 test('undoing an unsent rename also restores the tag on bookmarks that were pulled meanwhile', async () => {
   const { phone, web, nextcloud, expectAgreement } = await worldWithBookmark({ tags: ['old'] });
   web.add({ url: link('b'), title: 'B', description: '', tags: ['old'] });
-  nextcloud.intercept(faults.status(500), { when: /^GET tag/, times: 1 });
+  nextcloud.intercept(faults.dropRequest, { when: /^GET tag/, times: 1 });
   const rename = await phone.edit.renameTag('old', 'new');
   await phone.sync.syncNow();
   expect((await phone.at(link('b'))).tags).toEqual(['new']);

@@ -1,18 +1,17 @@
 import type { TagOp } from '@/core/outbox';
 import { markStale } from '@/core/library/projection';
 import { tagKey } from '@/core/bookmark/tags';
-import { listBookmarks, tagCounts } from '@/core/nextcloud/reads';
+import { listBookmarks, optional, tagCounts } from '@/core/nextcloud/reads';
 import { findById } from '@/core/nextcloud/lookups';
 import { checkRows } from '@/core/nextcloud/replies';
 import { deleteTag, isDeletableTag, putBookmark, renameTag } from '@/core/nextcloud/writes';
-import { replaceTag } from '@/core/mirror';
+import { countTags, replaceTag } from '@/core/mirror';
 import type { Attempt, Result } from './attempt';
 
 export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
-  const { server, queued } = attempt;
-  const { op } = queued;
+  const { op } = attempt.queued;
   const name = op.kind === 'renameTag' ? op.from : op.name;
-  const onServer = (await tagCounts(server)).map((tag) => tag.name);
+  const onServer = await tagNames(attempt);
   // The name itself is sent even if the list lacks it, for the bookmarks in the trash.
   const spellings = [...new Set([name, ...onServer.filter((other) => tagKey(other) === tagKey(name))])];
 
@@ -26,6 +25,14 @@ export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
     const ids = await replaceTag(tx, attempt.userId, spellings, op.kind === 'renameTag' ? op.to : null);
     await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
   };
+}
+
+/** Where the server fails on its list of tags alone, the phone's will do. */
+async function tagNames({ db, server, view }: Attempt): Promise<string[]> {
+  const counts = await optional(tagCounts(server));
+  if (counts) return counts.map(({ name }) => name);
+  await view.tree();
+  return [...(await countTags(db)).keys()];
 }
 
 const PAGE = 100;
