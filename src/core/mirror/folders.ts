@@ -5,6 +5,7 @@ import { idsOf, IN_LIST, readList } from '@/core/db/lists';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import { holdsAny, replaceInColumn, type ServerRowState } from './bookmarks';
 import { noteManyWritten, noteWritten } from './fence';
+import { markMissing } from './presence';
 
 export interface ServerFolder {
   id: FolderId;
@@ -35,6 +36,11 @@ export async function writeFolders(tx: Transaction, folders: readonly ServerFold
        value ->> 'parentId', value ->> 'access' FROM json_each(?)`,
     [JSON.stringify(folders)],
   );
+}
+
+/** No list showed what was edited in these while they were in the trash, so the next pull must read it again. */
+export async function doubtContents(tx: Transaction, folderIds: readonly FolderId[]): Promise<void> {
+  if (folderIds.length > 0) await markMissing(tx, await bookmarksInFolders(tx, folderIds));
 }
 
 export async function dropFolders(tx: Transaction, ids: readonly FolderId[]): Promise<void> {
@@ -118,5 +124,6 @@ export async function setFolderState(tx: Transaction, id: FolderId, state: Serve
     [id, state],
   );
   await noteManyWritten(tx);
+  if (state === 'alive') await doubtContents(tx, idsOf(subtree));
   return state === 'gone' ? emptyFolders(tx, idsOf(subtree)) : bookmarksInFolders(tx, idsOf(subtree));
 }

@@ -59,7 +59,7 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
   const storedBefore = readPlacements(db);
   const guess = comparison === 'thorough' ? storedBefore.then(expectedTotal) : undefined;
   const maxShares = comparison === 'quick' ? MAX_REPAIRS : Infinity;
-  const [seenAfter, contents, counts, guessHolds] = await together([
+  const [look, contents, counts, guessHolds] = await together([
     downloadNewest(run, findings),
     optional(contentsWithShares(server, tree.folders, run.userId, { maxShares, endTask: () => endTask(db) })),
     comparison === 'quick' ? undefined : optional(tagCounts(server)),
@@ -100,11 +100,12 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     ? [...missing, ...(await db.read((reader) => serverBookmarksByRemoteId(reader, idsOf(unlisted))))]
     : missing.filter(({ remoteId }) => remoteId === null || (wholeView && !stillListed.has(remoteId)));
   const massDeletion = await removeVanished(db, idsOf(vanished), mark);
+  await look.settle();
   if (massDeletion) return massDeletion;
 
   // 4. A stored row that belongs among the newest, and was not among them, has been put back to an older version.
   if (comparison === 'thorough' && !findings.nameless) {
-    const [recent, written] = [await modifiedBetween(db, seenAfter, await horizon(run)), await exempt()];
+    const [recent, written] = [await modifiedBetween(db, look.seenAfter, await horizon(run)), await exempt()];
     if (recent.some((id) => !findings.seen.has(id) && !written.has(id))) return { kind: 'beyondRepair' };
   }
 

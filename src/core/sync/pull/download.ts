@@ -67,8 +67,15 @@ export class Findings {
   rewound = false;
 }
 
-/** Stores what was edited since the last look. Every row newer than the time that it returns has been seen. */
-export async function downloadNewest(run: Run, findings: Findings): Promise<number> {
+interface Look {
+  /** Every row newer than this has been seen. */
+  seenAfter: number;
+  /** Lets the next look start from this one. Call it once vanished rows are removed: they may hide an edit, and return. */
+  settle(): Promise<void>;
+}
+
+/** Stores what was edited since the last look. */
+export async function downloadNewest(run: Run, findings: Findings): Promise<Look> {
   const { db, pager, clock } = run;
   const [last, latest] = [await db.read(lastLook.get), await horizon(run)];
   if (last) pager.bytesPerRow = last.bytesPerRow;
@@ -97,8 +104,14 @@ export async function downloadNewest(run: Run, findings: Findings): Promise<numb
   );
   // `Date` may come from a proxy whose clock is ahead. The newest row's time is surely the server's own.
   const since = Math.min(at! - COMMIT_SECONDS, newest === undefined ? at! - DAY : newest + 1);
-  await db.write((tx) => lastLook.set(tx, { since, at, postdated, bytesPerRow: pager.bytesPerRow }));
-  return reached;
+  const look = { since, at, postdated, bytesPerRow: pager.bytesPerRow };
+  await db.write((tx) => lastLook.set(tx, { ...look, since: last?.since ?? since }));
+  return {
+    seenAfter: reached,
+    async settle() {
+      if (since !== last?.since) await db.write((tx) => lastLook.set(tx, look));
+    },
+  };
 }
 
 /** Goes by id, an order that no edit disturbs, and can carry on after any page. */

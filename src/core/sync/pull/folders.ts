@@ -1,8 +1,17 @@
 import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
 import { reserveIds } from '@/core/db/ids';
+import { idsOf } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
 import { refreshFolders } from '@/core/library/projection';
-import { fenced, readServerFolders, takeMark, writeFolders, type Mark, type ServerFolder } from '@/core/mirror';
+import {
+  doubtContents,
+  fenced,
+  readServerFolders,
+  takeMark,
+  writeFolders,
+  type Mark,
+  type ServerFolder,
+} from '@/core/mirror';
 import { folderTree, optional, type TreeFolder } from '@/core/nextcloud/reads';
 import { forEachShare, shareRights, shareRoots, shareTitle, type ShareRights } from '@/core/nextcloud/receivedShares';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
@@ -93,6 +102,7 @@ async function storeTree({ db, userId }: Run, { folders, mark }: Tree, titles?: 
     }
     if (changed.length === 0) return;
     await writeFolders(tx, changed);
+    await doubtContents(tx, idsOf(changed.filter(({ remoteId }) => known.get(remoteId)?.state === 'trashed')));
     await refreshFolders(tx);
   });
 }
