@@ -135,7 +135,8 @@ export interface Month {
 
 export type Notice =
   /** Both sides changed one field. The local edit won; `replaced` is the text that it overwrote. */
-  | { kind: 'textReplaced'; title: string; field: 'url' | 'title' | 'description'; replaced: string }
+  /** `unsure`: the change was discarded before the server's answer was known. */
+  | { kind: 'textReplaced'; title: string; field: 'url' | 'title' | 'description'; replaced: string; unsure?: true }
   /** A link went into a shared folder whose owner had it already. Their text stays; `unsent` is what the user typed. */
   | { kind: 'textKept'; title: string; field: 'title' | 'description'; unsent: string }
   /** An edit met a bookmark that had been deleted elsewhere. */

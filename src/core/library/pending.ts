@@ -75,7 +75,7 @@ export async function discard(tx: Transaction, seq: number): Promise<void> {
   await addNotices(
     tx,
     target,
-    notices.filter(({ kind }) => kind === 'textReplaced'),
+    notices.flatMap((notice) => (notice.kind === 'textReplaced' ? { ...notice, unsure: true } : [])),
   );
 
   const folder = creates && (await readLineage(tx, [target])).get(target);

@@ -79,14 +79,14 @@ test('a firewall that objects to a lookup holds up only that link', async () => 
   expect([web.bookmarks().length, phone.sync.status()]).toMatchObject([1, { trouble: null, failing: 1 }]);
 });
 
-test('a change that is discarded after a lost reply still shows the text that it replaced', async () => {
+test.each(['dropReply', 'dropRequest'])('a change discarded after %s shows what it may have replaced', async (how) => {
   const { phone, web, nextcloud, id, remoteId } = await worldWithBookmark();
   await phone.change(id, { description: 'Mine' });
   web.edit(remoteId, { description: 'Theirs' });
-  nextcloud.intercept(faults.dropReply, { when: /^PUT/ });
+  nextcloud.intercept(faults[how], { when: /^PUT/ });
   await phone.sync.sendPending();
   await phone.library.pending.discard((await phone.pending())[0].seq);
-  expect(await phone.notices()).toMatchObject([{ replaced: 'Theirs' }]);
+  expect(await phone.notices()).toMatchObject([{ replaced: 'Theirs', unsure: true }]);
 });
 
 test('a pull does not wait for a write that hangs', async () => {

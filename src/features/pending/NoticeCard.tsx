@@ -28,6 +28,7 @@ export function NoticeCard({ notice, onEdit }: Props): ReactNode {
   const { id, bookmarkId } = notice;
   const [icon, caption] = HEADINGS[notice.kind];
   const replaced = notice.kind === 'textReplaced' ? notice.replaced : '';
+  const isUnsure = notice.kind === 'textReplaced' && notice.unsure;
   const unsent = notice.kind === 'textKept' ? notice.unsent : '';
   return (
     <ItemCard
@@ -43,7 +44,9 @@ export function NoticeCard({ notice, onEdit }: Props): ReactNode {
       testID="notice"
     >
       <Text variant="detail">{describeNotice(notice)}</Text>
-      {!!replaced && <Text variant="detail">{t`It replaced this text:`}</Text>}
+      {!!replaced && (
+        <Text variant="detail">{isUnsure ? t`If so, it replaced this text:` : t`It replaced this text:`}</Text>
+      )}
       {!!unsent && <Text variant="detail">{t`You had typed:`}</Text>}
     </ItemCard>
   );

@@ -5,6 +5,7 @@ export function describeNotice(notice: Notice): string {
   const { title } = notice;
   switch (notice.kind) {
     case 'textReplaced':
+      if (notice.unsure) return t`The change to “${title}” that you discarded may have reached the server.`;
       return {
         url: t`The URL of “${title}” was also changed elsewhere. Yours was kept.`,
         title: t`The title of “${title}” was also changed elsewhere. Yours was kept.`,
