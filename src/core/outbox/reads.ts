@@ -99,8 +99,7 @@ export const opsSaving = async (
   );
 
 /** In the order of sending. */
-export const PRIORITIES = ['single', 'bulk', 'newLinks'] as const;
-export type Priority = (typeof PRIORITIES)[number];
+export type Priority = 'single' | 'bulk' | 'newLinks';
 
 const OF_PRIORITY: Record<Priority, string> = {
   single: 'bulk = 0',
@@ -108,8 +107,9 @@ const OF_PRIORITY: Record<Priority, string> = {
   newLinks: `bulk = 1 AND +kind = 'createBookmark'`,
 };
 
+/** With a bare `LIMIT ?`, SQLite would plan the query anew on every call. */
 export const opsAfter = (db: Reader, priority: Priority, seq: number, limit: number): Promise<QueuedOp[]> =>
-  read(db, `WHERE parked = ${WAITING} AND ${OF_PRIORITY[priority]} AND seq > ? ORDER BY seq LIMIT ?`, [seq, limit]);
+  read(db, `WHERE parked = ${WAITING} AND ${OF_PRIORITY[priority]} AND seq > ? ORDER BY seq LIMIT +?`, [seq, limit]);
 
 /**
  * The latest ops before `seq`. No index serves this, so `about` lets SQLite pass over most of those that name none of

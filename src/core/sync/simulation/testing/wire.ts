@@ -1,4 +1,4 @@
-import { faults } from '../../../../../stand-in';
+import { faults, type Interceptor } from '../../../../../stand-in';
 import { HttpFailure } from '@/core/ports';
 import { directHttp } from '@/core/testing/phone';
 
@@ -32,6 +32,7 @@ export class Wire {
   steps: (() => Promise<void> | void)[] = [];
   faultRate = 0;
   firewall?: string;
+  flaw: Interceptor = (_call, pass) => pass();
   /** Every route answers 500. */
   isDown = false;
   writes = 0;
@@ -52,15 +53,15 @@ export class Wire {
     const isStopped = this.firewall !== undefined && String(request.body).includes(FORBIDDEN);
     const chance = this.isDown ? '500' : dice.chance(this.faultRate) ? dice.pick(Object.keys(FAULTS)) : undefined;
     const fault = chance ?? (isStopped ? `firewall ${this.firewall}` : undefined);
-    const stop =
-      fault && nextcloud.intercept(isStopped && !this.isDown ? FIREWALLS[this.firewall] : FAULTS[fault], { times: 1 });
+    const harm = isStopped && !this.isDown ? FIREWALLS[this.firewall] : FAULTS[fault];
+    const stop = nextcloud.intercept(harm ? (call, pass) => harm(call, () => this.flaw(call, pass)) : this.flaw);
     const reply = await directHttp(nextcloud)
       .send(request)
       .catch((error) => error);
-    stop?.();
+    stop();
     this.world.note(() => {
       const body = typeof request.body === 'string' ? request.body.slice(0, 200) : '';
-      return `  ${device.name} ${request.method} ${request.url.split('/v2/')[1]} ${body} → ${fault ?? reply.status}`;
+      return `  ${device.name} ${request.method} ${request.url.split('/v2/')[1]} ${body} → ${fault ?? reply.status ?? 'no reply'}`;
     });
     if (request.method !== 'GET' && !isStopped) {
       this.writes++;

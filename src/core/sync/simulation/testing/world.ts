@@ -3,6 +3,7 @@ import { createNextcloud, RELEASES } from '../../../../../stand-in';
 import { readServerBookmarks } from '@/core/mirror';
 import { Device } from './device';
 import { Dice } from './dice';
+import { FLAWS, UNREADABLE } from './flaws';
 import { Model } from './model';
 import { actOnPhone, remoteIdsOn, screenOf } from './phoneActions';
 import { folderName, linkName, parentName, snapshotOf, urlOf } from './snapshot';
@@ -16,9 +17,17 @@ const DISTURBED_STEPS = 400;
 
 const quiet = () => new Promise(setImmediate);
 
+const sorted = (items): string[] => [...items].map((item) => JSON.stringify(item)).sort();
+
+async function lookAt(device: Device) {
+  const { rows, folders, nameOf } = await screenOf(device);
+  return { rows, all: sorted([...rows.values(), ...folders.map((f) => [f.title, nameOf(f.parentId)])]) };
+}
+
 /** After healing, only a change that cannot be made may be left, and those that wait for one. */
-function isExcused({ op, problem, parked, needsAttention, blocked }, shown): boolean {
+function isExcused({ op, problem, parked, needsAttention, blocked }, shown, flaw?: string): boolean {
   if (blocked) return true;
+  if (flaw === 'unreadableRow' && needsAttention && op.content?.url === urlOf(UNREADABLE.link)) return true;
   const isImpossible =
     ['urlTaken', 'urlInTrash', 'noPermission'].includes(problem?.kind) ||
     (problem?.kind === 'refused' && op.kind.endsWith('Folder'));
@@ -45,6 +54,7 @@ export class World {
   /** In some runs, the owner of two writable shares. */
   partner;
   readonly large: boolean;
+  readonly flaw?: string;
 
   constructor(
     seed: number,
@@ -57,7 +67,9 @@ export class World {
     this.devices = ['A', 'B'].map((name) => new Device(name, this.nextcloud, this.wire.send));
     this.model = new Model(snapshotOf(this.nextcloud.web));
     if (this.dice.chance(0.25)) this.wire.firewall = this.dice.pick(Object.keys(FIREWALLS));
-    this.note(() => `Bookmarks ${release}, firewall: ${this.wire.firewall}`);
+    if (this.dice.chance(0.35)) this.flaw = this.dice.pick(Object.keys(FLAWS));
+    if (this.flaw) this.wire.flaw = FLAWS[this.flaw](this.dice);
+    this.note(() => `Bookmarks ${release}, firewall: ${this.wire.firewall}, flaw: ${this.flaw}`);
   }
 
   note(line: () => string): void {
@@ -70,17 +82,34 @@ export class World {
 
   async run(): Promise<void> {
     const { dice, devices } = this;
+    this.stockServer();
+    for (const device of devices) await device.launch();
+    for (const device of devices) if (dice.chance(0.8)) await this.sync(device);
+
+    this.wire.faultRate = dice.pick([0, 0.03, 0.1, 0.25]);
+    for (let left = dice.between(6, 24); left > 0; left--) await this.step(dice.pick(devices));
+    await this.heal();
+    await this.check();
+    await this.checkAutomaticSync(dice.pick(devices));
+  }
+
+  private stockServer(): void {
+    const { dice, flaw } = this;
     const { web } = this.nextcloud;
+    if (flaw === 'unreadableRow')
+      web.add({ url: urlOf(UNREADABLE.link), title: dice.unique('text'), description: dice.unique('text') });
     const folder = web.addFolder(dice.unique('F'));
-    for (let left = this.large ? 40 : dice.between(0, 4); left > 0; left--) {
+    const isPostdated = dice.chance(0.1);
+    for (let left = this.large ? 40 : dice.between(0, flaw === 'largePages' ? 14 : 4); left > 0; left--) {
       const folders = [dice.pick([-1, folder])];
-      web.add({
+      const { id } = web.add({
         url: urlOf(dice.unique('L')),
         title: dice.unique('text'),
         description: '',
         tags: [dice.pick(TAGS)],
         folders,
       });
+      if (isPostdated && dice.chance(0.7)) web.patch(id, { lastmodified: Date.UTC(2100, 0) / 1000 });
     }
     if (dice.chance(0.3)) {
       const url = urlOf(dice.pick(CONTENDED));
@@ -102,13 +131,6 @@ export class World {
       }
     }
     this.observe();
-    for (const device of devices) await device.launch();
-    for (const device of devices) if (dice.chance(0.8)) await this.sync(device);
-
-    this.wire.faultRate = dice.pick([0, 0.03, 0.1, 0.25]);
-    for (let left = dice.between(6, 24); left > 0; left--) await this.step(dice.pick(devices));
-    await this.heal();
-    await this.check();
   }
 
   private async step(device: Device): Promise<void> {
@@ -121,7 +143,8 @@ export class World {
     if (step === 'fullDisk') device.writesLeft = dice.between(0, 30);
     if (step === 'wrongClock') device.clock.jump(dice.pick([-400 * DAY, -HOUR, HOUR, 400 * DAY]));
     if (step === 'outage') await this.outage(device);
-    if (['sync', 'crash', 'fullDisk'].includes(step)) await this.sync(device, 0.05);
+    if (['sync', 'crash', 'fullDisk'].includes(step))
+      await this.sync(device, dice.pick(['syncNow', 'syncLightly']), 0.05);
     await this.pass(dice.pick([0, 0, 1000, 10_000, 3 * MINUTE, HOUR]));
   }
 
@@ -140,10 +163,11 @@ export class World {
     this.note(() => `${device.name} ${done}`);
   }
 
-  private editOnTheWeb(busy: Set<string>): void {
+  private editOnTheWeb(busy: Set<string>): string | undefined {
     const done = busy.has('*') ? undefined : actOnTheWeb(this, busy);
     this.observe();
     this.note(() => `web ${done}: ${JSON.stringify([...this.model.server.live, ...this.model.server.folders])}`);
+    return done;
   }
 
   private async pass(ms: number): Promise<void> {
@@ -166,14 +190,14 @@ export class World {
   }
 
   /** Runs one sync a step at a time. Between any two steps, this phone's user or the web user may edit. */
-  private async sync(device: Device, interference = 0): Promise<void> {
+  private async sync(device: Device, how = 'syncNow', interference = 0): Promise<void> {
     const { dice, wire } = this;
     const { sync, library, credentials } = device.app;
     if (sync.status().activity === 'revoked') {
       this.nextcloud.addUser(credentials.loginName, (credentials.appPassword = dice.unique('password')));
       await sync.reconnected();
     }
-    void (sync.status().question ? sync.answer(true) : sync.syncNow());
+    void (sync.status().question ? sync.answer(true) : sync[how]());
     if (interference > 0 && dice.chance(0.2)) void sync.refreshTrash();
     for (let steps = 0; await quiet(), wire.steps.length > 0 && !device.dead; steps++) {
       if (steps > MAX_STEPS_OF_A_SYNC) throw new Error(`${device.name} never stops syncing`);
@@ -213,30 +237,44 @@ export class World {
     }
   }
 
-  private async check(): Promise<void> {
+  private expectSameAsServer(device: Device, all: string[], when: string): void {
     const { server } = this.model;
-    const sorted = (items) => [...items].map((item) => JSON.stringify(item)).sort();
+    const isUnreadable = (id: number) => this.flaw === 'unreadableRow' && id === UNREADABLE.id;
     const onServer = sorted([
-      ...server.live.values(),
+      ...[...server.live].filter(([id]) => !isUnreadable(id)).map(([, row]) => row),
       ...[...server.folders.values()].map((f) => [f.title, parentName(server, f)]),
     ]);
+    if ([...server.live.keys()].some(isUnreadable) && device.app.sync.status().unreadable !== 1)
+      throw new Error(`${device.name} hides an unreadable row ${when}`);
+    if (isDeepStrictEqual(all, onServer)) return;
+    const only = (a, b) => a.filter((item, at) => !b.includes(item) || a.indexOf(item) < at).join('\n  ');
+    throw new Error(
+      `${device.name} and the server disagree ${when}\nphone:\n  ${only(all, onServer)}\nserver:\n  ${only(onServer, all)}`,
+    );
+  }
+
+  /** Within the hour a sync goes by the hash, which must hide nothing but a renamed or deleted tag. */
+  private async checkAutomaticSync(device: Device): Promise<void> {
+    if (this.flaw === 'noChildOrder' || (await device.app.pending()).length > 0) return;
+    await this.sync(device, 'syncLightly');
+    await this.pass(this.dice.pick([0, 3 * MINUTE]));
+    const done = [this.editOnTheWeb(new Set()), this.editOnTheWeb(new Set())];
+    if (done.some((action) => action?.endsWith('Tag'))) await this.pass(2 * HOUR);
+    if (this.flaw === 'noTagCounts' && done.some((action) => action?.endsWith('Tag'))) await this.pass(DAY);
+    await this.sync(device, 'syncLightly');
+    if (!device.app.sync.status().question)
+      this.expectSameAsServer(device, (await lookAt(device)).all, 'after an automatic sync');
+  }
+
+  private async check(): Promise<void> {
     const shown = {};
     for (const device of this.devices) {
       const { name, app } = device;
-      const look = async () => {
-        const { rows, folders, nameOf } = await screenOf(device);
-        return { rows, all: sorted([...rows.values(), ...folders.map((f) => [f.title, nameOf(f.parentId)])]) };
-      };
-      const { rows, all } = await look();
+      const { rows, all } = await lookAt(device);
       const failed = await app.pending();
-      const unsent = failed.find((change) => !isExcused(change, rows.get(change.target)));
+      const unsent = failed.find((change) => !isExcused(change, rows.get(change.target), this.flaw));
       if (unsent) throw new Error(`${name} never sent what it could: ${JSON.stringify(unsent)}`);
-      if (failed.length === 0 && !isDeepStrictEqual(all, onServer)) {
-        const only = (a, b) => a.filter((item, at) => !b.includes(item) || a.indexOf(item) < at).join('\n  ');
-        throw new Error(
-          `${name} and the server disagree\nphone:\n  ${only(all, onServer)}\nserver:\n  ${only(onServer, all)}`,
-        );
-      }
+      if (failed.length === 0) this.expectSameAsServer(device, all, 'after healing');
       // A new link that could not be sent, and was then deleted, is in the phone's trash alone.
       const remoteIds = await remoteIdsOn(device);
       for (const { id, url } of await app.library.trash.bookmarks(999)) {
@@ -257,7 +295,7 @@ export class World {
 
       const writes = this.wire.writes;
       await this.sync(device);
-      if (this.wire.writes > writes || !isDeepStrictEqual((await look()).all, all))
+      if (this.wire.writes > writes || !isDeepStrictEqual((await lookAt(device)).all, all))
         throw new Error(`One more sync of ${name} wrote something`);
     }
     this.model.verdict(shown);
