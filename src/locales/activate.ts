@@ -28,7 +28,7 @@ export function activateLanguage(preferred: readonly string[]): void {
 // Production builds would otherwise show a message that is in no catalogue with its placeholders unfilled.
 const compiled = new Map<string, ReturnType<typeof compileMessage>>();
 i18n.setMessagesCompiler((message) => {
-  // Plain text, as all of it is up to the first cards, is not worth loading the parser for.
+  // Plain text is not worth the parser's time.
   if (!/[{']/.test(message)) return [message];
   const result = compiled.get(message) ?? compileMessage(message);
   compiled.set(message, result);

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchRanges, type Highlight } from '@/core';
-import { GUTTER, Highlighted, IconButton, Text, Touchable } from '@/ui';
+import { GUTTER, IconButton, Text, Touchable, withMatches } from '@/ui';
 import { Passage } from './Passage';
 
 interface HighlightRowProps {
@@ -22,7 +22,11 @@ export function HighlightRow({ highlight, search = '', remark, onPress, onEdit }
       <Touchable label={text} accessibilityHint={note} onPress={onPress} style={styles.main}>
         <View style={styles.words}>
           <Passage text={text} lines={6} search={search} />
-          {!!note && <Highlighted variant="detail" text={note} ranges={matchRanges(note, search)} numberOfLines={4} />}
+          {!!note && (
+            <Text variant="detail" numberOfLines={4}>
+              {withMatches(note, matchRanges(note, search))}
+            </Text>
+          )}
           {!!remark && <Text variant="detail">{remark}</Text>}
         </View>
       </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchRanges } from '@/core';
-import { Highlighted, HIGHLIGHTER } from '@/ui';
+import { HIGHLIGHTER, Text, withMatches } from '@/ui';
 
 interface PassageProps {
   text: string;
@@ -13,7 +13,7 @@ interface PassageProps {
 export function Passage({ text, lines, search = '' }: PassageProps): ReactNode {
   return (
     <View style={styles.passage}>
-      <Highlighted text={text} ranges={matchRanges(text, search)} numberOfLines={lines} />
+      <Text numberOfLines={lines}>{withMatches(text, matchRanges(text, search))}</Text>
     </View>
   );
 }

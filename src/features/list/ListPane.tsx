@@ -1,12 +1,12 @@
 import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { READ_LATER_TAG, type Bookmark, type BookmarkQuery } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
 import { useTabFrame } from '@/features/common/tabs';
 import { useFolders } from '@/features/folders/useFolders';
 import { useQueueTag } from '@/features/readLater/useReadLater';
-import { useLargeText } from '@/ui';
-import { ActiveScreen } from '@/ui';
+import { ActiveScreen, useLargeText } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkList, type BookmarkListProps } from './BookmarkList';
 import { CardContext } from './card/CardContext';
@@ -44,6 +44,8 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
   const { open, openId, setBarHidden } = useTabFrame();
   const folders = useFolders();
   const pager = usePager(query);
+  // Drawn before the first page, the header and the list would each be drawn several times while that waits its turn.
+  const answered = useStore(pager.results, (results) => results.query !== null || results.failed);
   const { picks, toggle, pickAll, clear } = useSelection(query);
   const [menuFor, setMenuFor] = useState<Bookmark | null>(null);
 
@@ -68,10 +70,10 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
   return (
     <View style={styles.pane}>
       {picks ? <SelectionBar picks={picks} onPickAll={pickAll} onClose={clear} /> : bar}
-      {header({ query, pager, onPickAll: pickAll })}
+      {answered && header({ query, pager, onPickAll: pickAll })}
       <CardContext value={cards}>
         <SwipeArea onSwiped={triage} style={styles.list}>
-          <BookmarkList pager={pager} {...list} />
+          {answered && <BookmarkList pager={pager} {...list} />}
         </SwipeArea>
       </CardContext>
       {picks ? (

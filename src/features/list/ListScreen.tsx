@@ -50,7 +50,7 @@ export function ListScreen(): ReactNode {
         bar={<SearchBar field={field} input={input} clear={clear} />}
         header={(list) => (
           <>
-            <FilterChips filter={filter} search={settled} onSearch={setSearch} folders={folders} pager={list.pager} />
+            <FilterChips filter={filter} search={settled} onSearch={setSearch} folders={folders} />
             <StatusRow {...list} indicator={INDICATOR} onSaveSearch={worthSaving ? startNaming : undefined} />
             <SyncBanners />
             <DownloadProgress style={styles.downloads} />

@@ -32,6 +32,17 @@ test('acceptance check 3: a shared article opens pre-filled, and Save puts it on
   expect(device.waitingShare).toBeNull();
 });
 
+test('a share that starts the app has its form before any list is drawn, and the list once it is closed', async () => {
+  await launchConnected();
+  await endApp();
+  device.share(ONE);
+  await launchApp();
+  await expectField('URL', ONE);
+  expect(screen.queryByTestId('tab-bookmarks', { includeHiddenElements: true })).toBeNull();
+  await press('Close');
+  await expectListOnly();
+});
+
 test('a cold share survives a PIN prompt that sends the app to the background', async () => {
   await launchConnected();
   await turnLockOn();

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps, TabRoutes } from '@/features/common/routes';
 import { TabFrameContext, TABS_ID } from '@/features/common/tabs';
+import { useShares } from '@/features/save/shares';
 import { ActiveScreen, IconButton, makeStyles, ToastFloor } from '@/ui';
 import { screenLayout } from '../ScreenLayout';
 import { ReaderBeside } from './ReaderBeside';
@@ -23,8 +24,16 @@ const SCREENS: Record<keyof TabRoutes, () => () => ReactNode> = {
   Browse: () => require('./BrowseStack').BrowseStack,
 };
 
-/** The three tabs over a bottom bar, or on a wide screen between a rail and the Reader. */
+/** When a share starts the app, its form is about to cover the tabs, so they are drawn only once that is done with. */
 export function TabsScreen({ navigation }: ScreenProps<'Tabs'>): ReactNode {
+  const [wanted, setWanted] = useState(false);
+  const due = useShares(({ shares }) => wanted || shares.length === 0);
+  if (due && !wanted) setWanted(true);
+  return due && <TabsAndReader navigation={navigation} />;
+}
+
+/** The three tabs over a bottom bar, or on a wide screen between a rail and the Reader. */
+function TabsAndReader({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const active = use(ActiveScreen);

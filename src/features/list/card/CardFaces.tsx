@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { matchRanges, type Bookmark } from '@/core';
 import { StoredImage } from '@/features/bookmark/StoredImage';
 import { usePicture } from '@/features/bookmark/useImage';
-import { Highlighted, Icon, makeStyles, RADIUS, Text, type TextProps } from '@/ui';
+import { Icon, makeStyles, RADIUS, Text, withMatches, type TextProps } from '@/ui';
 import { BUTTONS_WIDTH, CARD_INSET, FOOT_HEIGHT } from './cardStyles';
 import type { CardText } from './cardText';
 import type { Mark } from './marks';
@@ -23,8 +23,9 @@ export interface FaceProps extends CardText {
 /** A title this short leaves room beside the picture for more of the note. */
 const ONE_LINE = 24;
 
-const marked = (text: string, search: string, look: TextProps): ReactNode =>
-  search ? <Highlighted {...look} text={text} ranges={matchRanges(text, search)} /> : <Text {...look}>{text}</Text>;
+const marked = (text: string, search: string, look: TextProps): ReactNode => (
+  <Text {...look}>{search ? withMatches(text, matchRanges(text, search)) : text}</Text>
+);
 
 const drawMarks = (marks: Mark[]): ReactNode =>
   marks.map(({ testID, icon, tone }) => <Icon key={testID} testID={testID} name={icon} size={15} tone={tone} />);

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { matchRanges } from '@/core';
-import { Highlighted, makeStyles, Text, TOUCH_TARGET } from '@/ui';
+import { makeStyles, Text, TOUCH_TARGET, withMatches } from '@/ui';
 import { BUTTONS_WIDTH, CARD_INSET } from './cardStyles';
 
 interface Props {
@@ -24,13 +24,13 @@ export function CardTags({ tags, more, search, selecting, onTint, wraps, onPress
     <View style={[styles.tags, wraps && styles.wraps, selecting && styles.untouchable]}>
       {tags.map((tag, index) => {
         const plate = (pressed: boolean): ReactNode => (
-          <Highlighted
+          <Text
             numberOfLines={1}
             tone="primary"
-            text={tag}
-            ranges={search ? matchRanges(tag, search) : []}
             style={[styles.tag, onTint && styles.onTint, pressed && styles.pressed]}
-          />
+          >
+            {search ? withMatches(tag, matchRanges(tag, search)) : tag}
+          </Text>
         );
         return selecting ? (
           <View key={index} style={styles.target}>

@@ -11,14 +11,11 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Filter } from '@/core';
 import type { Folders } from '@/features/folders/useFolders';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { isSaved, useShortcuts } from '@/features/shortcuts/useShortcuts';
 import { Chip, GUTTER, IconButton, makeStyles } from '@/ui';
-import type { Pager } from '../paging/pager';
-import type { Row } from '../paging/usePager';
 import { AppliedChips } from './AppliedChips';
 import { choiceFor, folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { FilterSheet } from './FilterSheet';
@@ -33,19 +30,17 @@ interface Props {
   search: string;
   onSearch(text: string): void;
   folders: Folders | undefined;
-  pager: Pager<Row>;
 }
 
 /** All, the saved searches, the pinned chips and the most used. Several in use at once get a row of their own. */
-export const FilterChips = memo(function FilterChips({ filter, search, onSearch, folders, pager }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({ filter, search, onSearch, folders }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
   const [browsing, setBrowsing] = useState(false);
   const [tapped, setTapped] = useState<string>();
-  const listShown = useStore(pager.results, (results) => results.query !== null || results.failed);
   // They wait for the first cards.
-  const ready = useDeferredValue(listShown);
+  const ready = useDeferredValue(true, false);
   const mostUsed = useMostUsed(ready ? folders : undefined);
   const { shortcuts } = useShortcuts(ready);
   const isGone = useIsGone(
