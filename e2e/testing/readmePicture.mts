@@ -1,38 +1,50 @@
-// Takes the README's picture from the built preview: npm run picture
+// Takes the README's picture from the preview: npm run picture
+import { buildWebIfStale } from '../../scripts/build.mjs';
 import { launchChromium } from './browser';
-import { createPhone } from './phone';
+import { selectText } from './highlights';
+import { createPhone, type Phone } from './phone';
+import { openFromBrowse } from './steps';
 
+/** Long enough for a transition to end, and for the cards' pictures to arrive. */
+const SETTLE_MS = 3000;
+
+await buildWebIfStale();
 const chromium = await launchChromium();
-const shots: Buffer[] = [];
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  const phone = await createPhone(chromium, { browser: { colorScheme, deviceScaleFactor: 2 } });
-  const { page } = phone;
-  async function shoot() {
-    await page.mouse.move(0, 0);
-    await page.waitForTimeout(800);
-    shots.push(await page.screenshot());
-  }
-  await page.goto('/');
+async function connected(colorScheme: 'light' | 'dark') {
+  const phone = await createPhone(chromium, { icons: true, browser: { colorScheme, deviceScaleFactor: 2 } });
+  await phone.page.goto('/');
   await phone.connect();
-  if (colorScheme === 'light') {
-    await shoot();
-    await phone.share('https://example.org/pruning?utm_source=newsletter', 'A winter pruning guide');
-    await phone.field('Tags').fill('re');
-  } else {
-    await phone.field('Search').fill('train');
-    await shoot();
-    await phone.field('Search').fill('sourdough loaf');
-    await phone.cards.filter({ hasText: 'A first sourdough loaf' }).click();
-    await phone.button('Article view').click();
-  }
-  await shoot();
-  await phone.close();
+  return phone;
 }
 
+async function shoot({ page }: Phone) {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_MS);
+  return `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`;
+}
+
+const light = await connected('light');
+const list = await shoot(light);
+await light.share('https://example.org/rye-sourdough?utm_source=newsletter', 'A sourdough loaf with rye');
+await light.button('Save').waitFor();
+const save = await shoot(light);
+await light.close();
+
+const dark = await connected('dark');
+await openFromBrowse(dark);
+const browse = await shoot(dark);
+await dark.page.getByTestId('tab-read-later').click();
+await dark.cards.getByText('In praise of the night train').filter({ visible: true }).click();
+const article = dark.page.getByTestId('article');
+await article.getByText('couchette').first().waitFor();
+await selectText(article, 'No other way', 'days.');
+await dark.button('Highlight').tap();
+const reader = await shoot(dark);
+await dark.close();
+
 const sheet = await chromium.newPage({ viewport: { width: 1640, height: 876 } });
-const picture = (at: number) => `<img src="data:image/png;base64,${shots[at].toString('base64')}">`;
 await sheet.setContent(`<style>body { margin: 16px; display: flex; gap: 16px }
-  img { width: 390px; border-radius: 20px; outline: 1px solid #8aa0b8 }</style>${[0, 2, 1, 3].map(picture).join('')}`);
+  img { width: 390px; border-radius: 20px; outline: 1px solid #8aa0b8 }</style>${list}${browse}${save}${reader}`);
 await sheet.screenshot({ path: 'docs/images/screens.png', omitBackground: true });
 await chromium.close();

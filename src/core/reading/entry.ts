@@ -4,7 +4,7 @@ const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0), v.maxValue(2 **
 const Fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 const Hex = v.pipe(v.string(), v.regex(/^[0-9a-f]{8,40}$/));
 
-/** A highlight as phones exchange it. Merging needs no clock, and gives the same in any order: see docs/reading.md. */
+/** A highlight as phones exchange it. Merging needs no clock, and gives the same in any order: see docs/server.md. */
 export const HighlightEntry = v.pipe(
   v.object({
     id: Hex,
