@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { encodePng } from '../stand-in';
-import { connectedPhone, EMPTY_LIBRARY } from './testing';
+import { connectedPhone, EMPTY_LIBRARY, openPhone } from './testing';
 import { libraryOf } from './testing/libraries';
 import { listOf } from './testing/list';
 
@@ -51,7 +51,10 @@ test('Save pastes a link and shows its picture, which the card keeps until the U
 });
 
 test('a listed page is left alone, and once it has been read its card has a picture and a reading time', async () => {
-  const phone = await connectedPhone();
+  const phone = await openPhone();
+  // The queue is fetched unasked.
+  phone.nextcloud.web.deleteTag('read-later');
+  await phone.connect();
   expect(phone.requests.filter((url) => url.includes('/pages/'))).toEqual([]);
   await phone.cards.first().click();
   await expect.poll(() => phone.requests).toContain(`${phone.origin}/pages/sourdough.png`);

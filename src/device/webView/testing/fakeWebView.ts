@@ -1,4 +1,6 @@
 import { createElement, useEffect, useImperativeHandle, useState } from 'react';
+// Loaded up front: compiling it for the first time can take longer than a page is given.
+import { parseWithoutDom } from '@/sandbox/parseWithoutDom';
 
 const COMMANDS = ['goBack', 'goForward', 'reload', 'injectJavaScript'];
 
@@ -21,7 +23,7 @@ function RunningWebView({ ref, ...props }) {
       TextDecoder,
       performance,
       DOMParser: class {
-        parseFromString = require('@/sandbox/parseWithoutDom').parseWithoutDom;
+        parseFromString = parseWithoutDom;
       },
       ReactNativeWebView: { postMessage: (data) => setTimeout(() => props.onMessage({ nativeEvent: { data } })) },
     });
