@@ -2,7 +2,7 @@ import type { Transaction } from '@/core/db/database';
 import { IN_LIST, readList } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
 import type { SqlValue } from '@/core/ports';
-import type { NewOp } from './ops';
+import type { NewOp, QueuedOp } from './ops';
 import { ON_TAG } from './reads';
 import { appendOps } from './writes';
 
@@ -10,6 +10,9 @@ import { appendOps } from './writes';
 
 /** Up to this many ops are sent as promptly as a single edit. */
 const MAX_PROMPT_OPS = 25;
+
+/** In the place of the op that a row reverses, for one that reverses none. */
+const REQUEUED = 0;
 
 const undoToken = storedValue('undoToken', 0);
 
@@ -64,6 +67,15 @@ export async function appendWithInverse(
   return readList(tx, 'target', 'undo WHERE reverses = (SELECT max(seq) FROM outbox)');
 }
 
+/** For edits that a deletion made moot. If that deletion is undone, they are queued again. */
+export async function requeueOnUndo(tx: Transaction, deletion: QueuedOp, edits: readonly NewOp[]): Promise<void> {
+  await tx.run(
+    `INSERT INTO undo SELECT ${REQUEUED}, value ->> 'target', value -> 'op' FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM undo WHERE reverses = ?)`,
+    [JSON.stringify(edits), deletion.seq],
+  );
+}
+
 /** The targets of the change that this token undoes, or null if a later one has taken its place. */
 export const undoTargets = async (tx: Transaction, token: number): Promise<number[] | null> =>
   (await undoToken.get(tx)) === token ? readList(tx, 'target', 'undo') : null;
@@ -77,17 +89,24 @@ export async function undoLast(
   deleted: readonly number[],
   now: number,
 ): Promise<{ tookBackTagOp: boolean }> {
-  const retractable = `SELECT seq FROM outbox o WHERE seq IN (SELECT reverses FROM undo) AND NOT attempted
-    AND NOT EXISTS (SELECT 1 FROM outbox later WHERE later.target = o.target AND later.seq > o.seq)`;
+  const retractable = JSON.stringify(
+    await readList(
+      tx,
+      'seq',
+      `outbox o WHERE seq IN (SELECT reverses FROM undo) AND NOT attempted
+       AND NOT EXISTS (SELECT 1 FROM outbox later WHERE later.target = o.target AND later.seq > o.seq)`,
+    ),
+  );
   await tx.run(
     `INSERT INTO outbox (kind, target, op, created, bulk)
      SELECT op ->> 'kind', target, op, ?2, (SELECT count(*) FROM undo) > ${MAX_PROMPT_OPS} FROM undo
-     WHERE reverses NOT IN (${retractable}) AND op ->> 'kind' <> iif(target ${IN_LIST}, 'updateBookmark', 'deleteBookmark')
+     WHERE reverses = ${REQUEUED} OR reverses NOT IN (SELECT value FROM json_each(?3))
+       AND op ->> 'kind' <> iif(target ${IN_LIST}, 'updateBookmark', 'deleteBookmark')
      ORDER BY rowid`,
-    [JSON.stringify(deleted), now],
+    [JSON.stringify(deleted), now, retractable],
   );
-  const tagOps = await tx.all(`SELECT 1 FROM outbox WHERE ${ON_TAG} AND seq IN (${retractable})`);
-  await tx.run(`DELETE FROM outbox WHERE seq IN (${retractable})`);
+  const tagOps = await tx.all(`SELECT 1 FROM outbox WHERE ${ON_TAG} AND seq ${IN_LIST}`, [retractable]);
+  await tx.run(`DELETE FROM outbox WHERE seq ${IN_LIST}`, [retractable]);
   await beginUndoable(tx);
   tx.touch('outbox');
   return { tookBackTagOp: tagOps.length > 0 };

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { link, openWorld } from './push/testing/world';
+import { faults } from '../../../stand-in';
+import { link, openWorld, worldWithBookmark } from './push/testing/world';
 
 async function stocked() {
   const world = await openWorld();
@@ -107,4 +108,18 @@ test('a tag that is renamed offline can be taken off a bookmark and put on anoth
   await phone.edit.update(again.id, again, { ...again, tags: ['news'] });
   await expectAgreement();
   expect(onServer().map(([, , , tags]) => tags)).toEqual([['press', 'x'], ['news'], ['y']]);
+});
+
+test.each([true, false])('a refused edit is back when its bookmark’s deletion is undone (sent: %s)', async (isSent) => {
+  const { phone, web, nextcloud, id, remoteId } = await worldWithBookmark();
+  const heal = nextcloud.intercept(faults.status(400), { when: ({ method }) => method === 'PUT' });
+  await phone.change(id, { description: 'Typed with care' });
+  await phone.sync.syncNow();
+  expect(await phone.pending()).toMatchObject([{ needsAttention: true }]);
+  const { undo } = await phone.edit.remove({ ids: [id] });
+  heal();
+  if (isSent) await phone.sync.syncNow();
+  expect(await undo()).toBe(true);
+  await phone.sync.syncNow();
+  expect([web.find(remoteId), await phone.pending()]).toMatchObject([{ description: 'Typed with care' }, []]);
 });

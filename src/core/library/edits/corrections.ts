@@ -5,6 +5,7 @@ import {
   needsAttention,
   opsOn,
   removeOps,
+  requeueOnUndo,
   rewriteOp,
   tagOps,
   tagsAdded,
@@ -30,7 +31,15 @@ export async function applyCorrections(tx: Transaction): Promise<void> {
     if (!failed) continue;
     // What ends up deleted can do without the edit.
     const isMoot = isEdit(failed.op) && needsAttention(failed) && traitsOf(ops.at(-1)!.op).deletes;
-    if (isMoot) await discard(tx, failed.seq);
+    if (isMoot) {
+      await discard(tx, failed.seq);
+      // With those after it, which must still have the last word.
+      await requeueOnUndo(
+        tx,
+        ops.at(-1)!,
+        ops.slice(at).filter(({ op }) => isEdit(op)),
+      );
+    }
     for (let goOn = !isMoot; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
       goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!);
     }
