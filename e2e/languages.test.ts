@@ -3,16 +3,18 @@ import { generateLibrary } from '../stand-in';
 import { openPhone } from './testing';
 import { untranslated } from './testing/checks/untranslated';
 import { pseudoLanguage } from './testing/language';
-import { walk, WALK_TIMEOUT } from './testing/walk';
+import { STRETCHES, walk, WALK_TIMEOUT } from './testing/walk';
 
-test('every text and accessible name comes from the catalogue', { timeout: WALK_TIMEOUT }, async () => {
-  expect(await walk({ language: await pseudoLanguage() }, untranslated)).toEqual([]);
-});
+test.for(STRETCHES)(
+  '$name: every text and accessible name comes from the catalogue',
+  { timeout: WALK_TIMEOUT },
+  async (stretch) =>
+    walk(stretch, { language: await pseudoLanguage(), inspections: [{ fontScale: 1, inspect: untranslated }] }),
+);
 
 test('a text or name that bypasses the catalogue is found, also beside one that does not', async () => {
-  const [pseudo, phone] = [await pseudoLanguage(), await openPhone({ browser: { locale: 'de' } })];
-  await pseudo.install(phone.context);
-  await phone.page.reload();
+  const pseudo = await pseudoLanguage();
+  const phone = await openPhone({ browser: { locale: 'de' } }, pseudo.install);
   await phone.page.getByText(pseudo.say('Connect'), { exact: true }).evaluate((text) => {
     text.append(' now');
     text.closest('button').ariaLabel = 'Go';

@@ -2,22 +2,21 @@ import { expect, test } from 'vitest';
 import { openPhone, VIEWPORTS } from './testing';
 import { clipped } from './testing/checks/clipping';
 import { language } from './testing/language';
-import { walk, WALK_TIMEOUT } from './testing/walk';
+import { STRETCHES, walk, WALK_TIMEOUT } from './testing/walk';
 
-const { phone, smallPhone } = VIEWPORTS;
-
-test.for([
-  // Here a long German word is wider than the screen.
-  { locale: 'de', fontScale: 2, viewport: smallPhone, wholeWords: false },
-  { locale: 'en', fontScale: 2, viewport: phone, wholeWords: true },
-  { locale: 'de', fontScale: 1, viewport: smallPhone, wholeWords: true },
-])(
-  'nothing is clipped in $locale at $fontScale times the text size, $viewport.width dp wide',
+test.for(STRETCHES)(
+  '$name: nothing is clipped in German on a small phone, with text of twice the size or the usual one',
   { timeout: WALK_TIMEOUT },
-  async ({ locale, ...screen }) => {
-    const problems = await walk({ language: await language(locale), ...screen }, (stop) => clipped(stop, screen));
-    expect(problems).toEqual([]);
-  },
+  async (stretch) =>
+    walk(stretch, {
+      language: await language('de'),
+      viewport: VIEWPORTS.smallPhone,
+      inspections: [
+        // Here a long German word is wider than the screen.
+        { fontScale: 2, inspect: (stop) => clipped(stop, { fontScale: 2, wholeWords: false }) },
+        { fontScale: 1, inspect: clipped },
+      ],
+    }),
 );
 
 test.for([

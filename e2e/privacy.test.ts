@@ -1,22 +1,18 @@
 import { expect, it } from 'vitest';
 import { openPhone } from './testing';
-import { language } from './testing/language';
+import { strayRequests } from './testing/checks/strays';
 import { addBookmark } from './testing/steps';
-import { walk, WALK_TIMEOUT } from './testing/walk';
 
 const OPENED = 'https://opened.example/article';
 const TYPED = 'https://typed.example/recipe';
 const SHARED = 'https://shared.example/story';
 
-it("every screen talks only to the user's server and to the pages being saved", { timeout: WALK_TIMEOUT }, async () => {
-  // The walk saves links to the first of these, and keeps the second offline.
-  const pages = ['https://example.org/', 'https://www.sqlite.org/wal.html'];
-  const strays = await walk({ language: await language('en') }, async ({ phone: { requests, origin } }) =>
-    requests.filter(
-      (url) => /^(http|ws)/.test(url) && ![`${origin}/`, ...pages].some((start) => url.startsWith(start)),
-    ),
-  );
-  expect(strays).toEqual([]);
+it("the walks' check for requests to a third party finds one", async () => {
+  const phone = await openPhone();
+  expect(strayRequests(phone)).toEqual([]);
+  await phone.context.route(OPENED, (route) => route.fulfill({ body: '' }));
+  await phone.page.goto(OPENED);
+  expect(strayRequests(phone)).toEqual([OPENED]);
 });
 
 it('outside Read later, a page is asked for only when it is opened or being saved, and gets no credentials', async () => {

@@ -1,13 +1,14 @@
-import type { BrowserContext } from 'playwright-core';
+import type { BrowserContext, Page } from 'playwright-core';
 
 /**
  * Does what a phone's font size setting does, which page zoom does not: text and its line height grow, `fontScale` says so,
  * and boxes keep their size. Icons, whose size is an inline style, stay as they are on a phone too.
  */
 export async function scaleFonts(context: BrowserContext, scale: number) {
-  await context.addInitScript((factor) => {
+  await context.addInitScript((fontScale) => {
+    Object.assign(window, { fontScale });
     const scaled = (rule: string) =>
-      rule.replace(/\b(font|font-size|line-height):([\d.]+)px/g, (_, name, size) => `${name}:${size * factor}px`);
+      rule.replace(/\b(font|font-size|line-height):([\d.]+px)/g, `$1:calc($2 * var(--font-scale, ${fontScale}))`);
     const { insertRule } = CSSStyleSheet.prototype;
     CSSStyleSheet.prototype.insertRule = function (rule, index) {
       return insertRule.call(this, scaled(rule), index);
@@ -16,6 +17,15 @@ export async function scaleFonts(context: BrowserContext, scale: number) {
   // react-native-web has the number written into it.
   await context.route('**/_expo/static/js/**', async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${scale},`) });
+    const body = (await response.text()).replaceAll('fontScale:1,', 'fontScale:globalThis.fontScale,');
+    await route.fulfill({ response, body });
   });
 }
+
+/** Changes the setting under the running app, until the next load. It needs `scaleFonts`. */
+export const rescaleFonts = (page: Page, scale: number) =>
+  page.evaluate((fontScale) => {
+    Object.assign(window, { fontScale });
+    document.documentElement.style.setProperty('--font-scale', String(fontScale));
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, scale);

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Browser } from 'playwright-core';
+import axeCore from 'axe-core';
+import type { Browser, BrowserContext } from 'playwright-core';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { launchChromium } from './browser';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
@@ -10,7 +10,10 @@ let chromium: Promise<Browser> | undefined;
 afterAll(async () => (await chromium)?.close());
 
 /** The app as freshly installed. It closes with the test, which fails if a page threw, and leaves a picture if it fails. */
-export async function openPhone(options?: PhoneOptions): Promise<Phone> {
+export async function openPhone(
+  options?: PhoneOptions,
+  prepare?: (context: BrowserContext) => Promise<unknown>,
+): Promise<Phone> {
   const phone = await createPhone(await (chromium ??= launchChromium()), options);
   onTestFinished(async ({ task }) => {
     if (task.result?.state === 'fail')
@@ -18,6 +21,7 @@ export async function openPhone(options?: PhoneOptions): Promise<Phone> {
     await phone.close();
     expect(phone.errors).toEqual([]);
   });
+  await prepare?.(phone.context);
   await phone.page.goto('/');
   return phone;
 }
@@ -38,14 +42,21 @@ const END_FADES = '* { transition: none !important }';
 
 /** Of the app itself, by every rule unless some are named. A page in the Reader is not ours to mend. */
 export async function axeViolations({ page }: Phone, runOnly?: string[]): Promise<string[]> {
-  const style = await page.addStyleTag({ content: SHRINK_TOAST_LAYER + END_FADES });
-  const { violations } = await new AxeBuilder({ page })
-    // Otherwise each run opens a tab of its own, and describes all that passed.
-    .setLegacyMode()
-    .options({ iframes: false, resultTypes: ['violations'], ...(runOnly && { runOnly }) })
-    .analyze();
-  await style.evaluate((element: Element) => element.remove());
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axeCore.source);
+  return page.evaluate(
+    async ({ textContent, runOnly }) => {
+      const style = document.head.appendChild(Object.assign(document.createElement('style'), { textContent }));
+      const { axe } = window as unknown as { axe: typeof axeCore };
+      const { violations } = await axe.run({
+        iframes: false,
+        resultTypes: ['violations'],
+        ...(runOnly && { runOnly }),
+      });
+      style.remove();
+      return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    },
+    { textContent: SHRINK_TOAST_LAYER + END_FADES, runOnly },
+  );
 }
 
 export async function expectAccessible(phone: Phone) {

@@ -72,15 +72,15 @@ export async function createPhone(
         .waitFor({ timeout: 90_000 }),
     share: (text: string, subject = '') => page.goto(`/share?${new URLSearchParams({ text, subject })}`),
     setOffline: (offline: boolean) => context.setOffline(offline),
-    /** Until the next load, new timers of 10 s or more run long, so that a slow machine misses no Undo or deadline. */
-    stretchTimers: () =>
-      page.evaluate(() => {
+    /** Until the next load, new timers of `least` ms or more run long, so that a slow machine misses no Undo or deadline. */
+    stretchTimers: (least = 10_000) =>
+      page.evaluate((least) => {
         const start = window.setTimeout;
         Object.assign(window, {
           setTimeout: (run: TimerHandler, ms = 0, ...rest: unknown[]) =>
-            start(run, ms < 10_000 ? ms : ms * 10, ...rest),
+            start(run, ms < least ? ms : Math.max(ms, 10_000) * 10, ...rest),
         });
-      }),
+      }, least),
     toBackground: () => setVisibility('hidden'),
     toForeground: () => setVisibility('visible'),
     screenshot: (name: string) =>

@@ -74,7 +74,7 @@ const SMALLEST_FONT = 12;
 
 /** The app's own words must show in full. The user's may end in an ellipsis, as a long title does at any size. */
 export async function clipped(
-  { phone, usersWords }: Omit<Stop, 'name'>,
+  { phone, usersWords }: Stop,
   { fontScale = 1, wholeWords = true } = {},
 ): Promise<string[]> {
   return (await phone.page.evaluate(measureTexts)).flatMap(({ text, ...measured }) => {

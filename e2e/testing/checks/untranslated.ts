@@ -14,7 +14,7 @@ function shownOrSpoken(): string[] {
 }
 
 /** In the pseudo-language: texts and accessible names with words outside the brackets. */
-export async function untranslated({ phone, usersWords }: Omit<Stop, 'name'>): Promise<string[]> {
+export async function untranslated({ phone, usersWords }: Stop): Promise<string[]> {
   const texts = new Set(await phone.page.evaluate(shownOrSpoken));
   const withoutMessages = (text: string): string =>
     /⟦[^⟦⟧]*⟧/.test(text) ? withoutMessages(text.replace(/⟦[^⟦⟧]*⟧/g, ' ')) : text;

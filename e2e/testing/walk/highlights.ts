@@ -9,8 +9,9 @@ export async function highlight({ phone, stop, press, choose, type, tab, say, te
   await stop('Highlights, none', text('No highlights yet'));
 
   await tab('bookmarks');
-  await phone.setOffline(true);
   await type('Search', 'night train');
+  await phone.cards.filter({ hasText: 'In praise of the night train' }).getByTestId('mark-offline').waitFor();
+  await phone.setOffline(true);
   await phone.cards.getByText('In praise of the night train').click();
   await article.getByText(TYPED.passage).first().waitFor();
   await selectText(article, TYPED.passage);

@@ -1,82 +1,79 @@
+import { expect } from 'vitest';
 import { openPhone } from '..';
-import { scaleFonts } from '../fontScale';
+import { strayRequests } from '../checks/strays';
+import { rescaleFonts, scaleFonts } from '../fontScale';
 import type { Language } from '../language';
 import { VIEWPORTS, type Phone } from '../phone';
-import { connect, lock, signOut } from './account';
-import { explore, organise } from './browse';
-import { highlight } from './highlights';
-import { share, tidy } from './filing';
-import { browse, read, select } from './list';
-import { settings, transfer } from './settings';
-import { readOnly, save, syncTrouble } from './editing';
-import { cannotOpen, changeAccount, massChanges } from './rare';
+import { switchTheme } from '../theme';
+import type { Stretch } from './stretches';
 import { usersWords } from './usersWords';
-import { createWalker } from './walker';
+import { createWalker, rest } from './walker';
 
-/** For a test that takes the walk. */
-export const WALK_TIMEOUT = 600_000;
+export { STRETCHES } from './stretches';
 
-const EVERY_LEG = [
-  ...[
-    connect,
-    browse,
-    select,
-    read,
-    highlight,
-    explore,
-    tidy,
-    share,
-    save,
-    readOnly,
-    syncTrouble,
-    organise,
-    settings,
-    transfer,
-    lock,
-    signOut,
-  ],
-  ...[massChanges, changeAccount, cannotOpen],
-];
-
-/** What a wide screen lays out differently: the list with the Reader beside it. */
-export const TWO_PANE_LEGS = [connect, select, read, explore];
+/** For a test that walks a stretch. */
+export const WALK_TIMEOUT = 300_000;
+const STEP_TIMEOUT = 20_000;
 
 export interface Stop {
-  name: string;
   phone: Phone;
   usersWords: string[];
 }
 
+/** Returns the problems that it finds on the screen. */
+type Inspect = (stop: Stop) => Promise<string[]>;
+
 interface WalkOptions {
   language: Language;
   viewport?: { width: number; height: number };
-  fontScale?: number;
-  legs?: typeof EVERY_LEG;
+  /** What to look for at each size of text. The steps are taken at the first. */
+  inspections: { fontScale: number; inspect: Inspect }[];
 }
 
 /**
- * Goes through every screen, sheet, dialog and main state, and returns each problem that `inspect` finds, with the first
- * stop that had it. With SCREENSHOTS=1 it leaves a picture of every stop in e2e/output.
+ * Fails with each problem that an inspection finds, at the first stop that has it, and with any request to a third party.
+ * With SCREENSHOTS=1 it leaves pictures of every stop in e2e/output, in both themes.
  */
-export async function walk(
-  { language, viewport = VIEWPORTS.phone, fontScale = 1, legs = EVERY_LEG }: WalkOptions,
-  inspect: (stop: Stop) => Promise<string[]>,
-): Promise<string[]> {
-  const phone = await openPhone({ browser: { locale: language.locale, viewport } });
-  await language.install?.(phone.context);
-  if (fontScale !== 1) await scaleFonts(phone.context, fontScale);
-  await phone.page.reload();
+export async function walk(stretch: Stretch, { language, viewport = VIEWPORTS.phone, inspections }: WalkOptions) {
+  const walkingScale = inspections[0].fontScale;
+  const phone = await openPhone(
+    { library: stretch.library, browser: { locale: language.locale, viewport } },
+    async (context) => {
+      await language.install?.(context);
+      if (inspections.some(({ fontScale }) => fontScale !== 1)) await scaleFonts(context, walkingScale);
+    },
+  );
 
-  const words = usersWords(phone);
-  const firstSeenAt = new Map<string, string>();
+  let shownScale = walkingScale;
+  async function showAt(fontScale: number) {
+    if (fontScale === shownScale) return;
+    await rescaleFonts(phone.page, (shownScale = fontScale));
+    await rest(phone.page);
+  }
+
   let count = 0;
+  async function photograph(name: string) {
+    const file = `${stretch.name}-${String(count).padStart(2, '0')}-${name.replace(/\W+/g, '-')}`;
+    for (let side = 0; side < 2; side++)
+      await phone.screenshot(`${language.locale}-${viewport.width}-${shownScale}-${await switchTheme(phone)}/${file}`);
+  }
+
+  const stop = { phone, usersWords: usersWords(phone) };
+  const reported = new Set<string>();
   const walker = createWalker(phone, language, async (name) => {
-    const folder = `${language.locale}-${viewport.width}-${fontScale}`;
-    if (process.env.SCREENSHOTS)
-      await phone.screenshot(`${folder}/${String(++count).padStart(2, '0')}-${name.replace(/\W+/g, '-')}`);
-    for (const problem of await inspect({ name, phone, usersWords: words }))
-      if (!firstSeenAt.has(problem)) firstSeenAt.set(problem, name);
+    count++;
+    for (const { fontScale, inspect } of inspections) {
+      await showAt(fontScale);
+      const problems = (await inspect(stop)).filter((problem) => !reported.has(problem));
+      for (const problem of problems) reported.add(problem);
+      expect.soft(problems, [`${name}, text at ${fontScale * 100}%`, ...problems].join('\n  ')).toHaveLength(0);
+      if (process.env.SCREENSHOTS) await photograph(name);
+    }
+    await showAt(walkingScale);
   });
-  for (const leg of legs) await leg(walker);
-  return [...firstSeenAt].map(([problem, name]) => `${name}: ${problem}`);
+
+  if (!stretch.signedOut) await walker.signIn();
+  phone.context.setDefaultTimeout(STEP_TIMEOUT);
+  for (const leg of stretch.legs) await leg(walker);
+  expect(strayRequests(phone)).toEqual([]);
 }

@@ -1,4 +1,6 @@
 import { WALLS } from '@/core/articles/testing/walls';
+import { libraryOf } from '../libraries';
+import { listOf } from '../list';
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
@@ -24,7 +26,7 @@ export async function browse({ phone, stop, press, choose, type, text, field, di
     await choose(layout);
     await stop(layout, phone.cards);
   }
-  await type('Search', 'sourdough');
+  await type('Search', TYPED.search);
   await phone.cards.filter({ hasText: 'Write-Ahead' }).waitFor({ state: 'detached' });
   await stop('Search', phone.page.getByTestId('search-hint'));
   await press('List options');
@@ -70,6 +72,27 @@ export async function select({ phone, stop, press, choose, button, text, dialog 
   await stop('List, deleted', button('Undo'));
   await press('Undo');
   await text('Undone').waitFor();
+}
+
+/** Enough bookmarks and months for the fast scroller. */
+export const LONG_LIBRARY = libraryOf(
+  Array.from({ length: 120 }, (_, at) => ({
+    title: TYPED.title,
+    tags: ['bread'],
+    folders: [TYPED.folder],
+    added: Date.UTC(2023, 9, 20 - at) / 1000,
+  })),
+  [TYPED.folder],
+);
+
+export async function scroll({ phone, stop }: Walker) {
+  const { page } = phone;
+  const [list, handle] = [listOf(phone), page.getByTestId('fast-scroller')];
+  await phone.stretchTimers(1500);
+  await list.scroller.evaluate((element) => (element.scrollTop = 1500));
+  await stop('Fast scroller', handle);
+  const { x, y } = (await handle.boundingBox())!;
+  await list.drag(x + 10, y + 20, [0, 60], () => stop('Fast scroller, held', page.getByTestId('scroller-month')));
 }
 
 export async function read({ phone, say, stop, press, choose, type, text, field, dialog }: Walker) {

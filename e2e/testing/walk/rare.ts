@@ -2,7 +2,7 @@ import { damageTable } from '../damage';
 import { TYPED } from './usersWords';
 import type { Walker } from './walker';
 
-/** Starts from an empty library. */
+/** Leaves the library empty. */
 export async function massChanges({ phone, say, stop, press, tab, button, dialog }: Walker) {
   const { web } = phone.nextcloud;
   for (let at = 0; at < 60; at++) web.add({ url: `${TYPED.url}/${at % 30}?utm_source=${at}`, title: TYPED.title });
