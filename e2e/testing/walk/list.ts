@@ -76,13 +76,10 @@ export async function select({ phone, stop, press, choose, button, text, dialog 
 
 /** Enough bookmarks and months for the fast scroller. */
 export const LONG_LIBRARY = libraryOf(
-  Array.from({ length: 120 }, (_, at) => ({
-    title: TYPED.title,
-    tags: ['bread'],
-    folders: [TYPED.folder],
-    added: Date.UTC(2023, 9, 20 - at) / 1000,
-  })),
-  [TYPED.folder],
+  Array.from({ length: 120 }, (_, at) => {
+    const added = Date.UTC(2023, 9, 20 - at) / 1000;
+    return { title: TYPED.title, added, lastmodified: added };
+  }),
 );
 
 export async function scroll({ phone, stop }: Walker) {
