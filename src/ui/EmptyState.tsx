@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useAnnouncement } from './accessibility';
+import { ScrollView, View } from 'react-native';
+import { useAnnouncement, useLargeText } from './accessibility';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,17 +15,21 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Scrolls where it has too little room, as with large text. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const large = useLargeText();
   useAnnouncement(title);
   return (
-    <View style={styles.state}>
-      <View style={styles.drawing}>
-        <View style={[styles.sheet, styles.sheetBehind]} />
-        <View style={styles.sheet}>
-          <Icon name={icon} size={36} tone="primary" />
+    <ScrollView contentContainerStyle={styles.state} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+      {!large && (
+        <View style={styles.drawing}>
+          <View style={[styles.sheet, styles.sheetBehind]} />
+          <View style={styles.sheet}>
+            <Icon name={icon} size={36} tone="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="title" aria-live="polite" style={styles.centred}>
         {title}
       </Text>
@@ -36,7 +40,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
       )}
       {action && <Button {...action} mode="tonal" style={styles.action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -65,7 +69,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tonal,
     transform: [{ translateX: -10 }, { rotate: '-10deg' }],
   },
-  centred: { textAlign: 'center', maxWidth: 340 },
+  centred: { textAlign: 'center', maxWidth: 300 },
   message: { fontSize: 14, lineHeight: 20 },
   action: { marginTop: 12 },
 }));

@@ -54,8 +54,9 @@ export async function walk(stretch: Stretch, { language, viewport = VIEWPORTS.ph
   let count = 0;
   async function photograph(name: string) {
     const file = `${stretch.name}-${String(count).padStart(2, '0')}-${name.replace(/\W+/g, '-')}`;
-    for (let side = 0; side < 2; side++)
-      await phone.screenshot(`${language.locale}-${viewport.width}-${shownScale}-${await switchTheme(phone)}/${file}`);
+    const folder = `${language.locale}-${viewport.width}`;
+    if (shownScale !== 1) await phone.screenshot(`${folder}-large/${file}`);
+    else for (let side = 0; side < 2; side++) await phone.screenshot(`${folder}-${await switchTheme(phone)}/${file}`);
   }
 
   const stop = { phone, usersWords: usersWords(phone) };

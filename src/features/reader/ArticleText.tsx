@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { isWebLink, MATCH_ID, type Article, type Bookmark } from '@/core';
 import { ArticleView } from '@/device/webView/ArticleView';
@@ -71,12 +71,12 @@ export function ArticleText({
       {tool === 'find' && <FindBar channel={channel} onClose={() => onTool(null)} />}
       <ReadingProgress channel={channel} />
       {article.doubtful && (
-        <View style={styles.notice}>
+        <ScrollView style={styles.notice} contentContainerStyle={styles.padded} alwaysBounceVertical={false}>
           <Banner
             text={t`This may not be the article`}
             detail={t`It reads like a cookie notice or a paywall. Get past that on the live page for a new copy.`}
           />
-        </View>
+        </ScrollView>
       )}
       <ArticleView
         label={t`Article`}
@@ -122,4 +122,8 @@ function useRememberPosition(id: number): (position: number) => void {
   return useDebouncedCallback(store, REMEMBER_AFTER_MS, { flushOnExit: true });
 }
 
-const styles = StyleSheet.create({ notice: { padding: 8 } });
+const styles = StyleSheet.create({
+  // With large text it would leave no room for the article.
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  padded: { padding: 8 },
+});
