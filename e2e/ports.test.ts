@@ -17,7 +17,7 @@ async function bundleTwins() {
     export { CONTRACTS } from './src/device/testing/contracts';`;
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: process.cwd() },
-    resolveExtensions: ['.web.ts', '.ts', '.web.js', '.js'],
+    resolveExtensions: ['.web.ts', '.ts', '.web.js', '.js', '.web.json'],
     bundle: true,
     write: false,
     globalName: 'twins',
