@@ -1,5 +1,5 @@
 import { storedValue } from '@/core/db/values';
-import { abilities, Overtaken } from '@/core/mirror';
+import { abilities, missingBookmarks, Overtaken } from '@/core/mirror';
 import { findAbilities, optional } from '@/core/nextcloud/reads';
 import { together } from '@/core/support/together';
 import type { SyncQuestion } from '../api';
@@ -49,7 +49,8 @@ async function bringUpToDate(run: Run, depth: Depth): Promise<MassDeletion | nul
     const tree = await pullFolders(run);
     await downloadNewest(run, new Findings());
     await together([downloadAll(run), refreshShares(run, tree, asked), learnAbilities(run)]);
-    return finish(run, interrupted ? await check(run, 'afterDownload', asked) : { kind: 'agreed' }, true);
+    const inDoubt = interrupted || (await db.read(missingBookmarks)).length > 0;
+    return finish(run, inDoubt ? await check(run, 'afterDownload', asked) : { kind: 'agreed' }, true);
   }
 
   if (depth === 'afterSave' && !isOlderThan(run, last.at, A_MOMENT_MS)) return null;

@@ -42,3 +42,19 @@ test('an edit shows though its bookmark was in the trash during a pull that brok
   await synced();
   expect((await phone.at(link('a'))).title).toBe('New');
 });
+
+test('a first sync does not end with a bookmark that went to the trash after its first page', async () => {
+  const { phone, web, nextcloud } = await openWorld();
+  const { id } = web.add({ url: link('a'), title: 'T', description: '' });
+  nextcloud.intercept((_call, pass) => (web.trash(id), pass()), { when: /sortby=id/, times: 1 });
+  await phone.sync.syncNow();
+  expect(await phone.bookmarks()).toEqual([]);
+});
+
+test('a delete while an old release is probed does not make it seem to have no trash', async () => {
+  const { phone, web, nextcloud } = await openWorld({ release: '15.2' });
+  const { id } = web.add({ url: link('a'), title: 'T', description: '' });
+  nextcloud.intercept((_call, pass) => (web.trash(id), pass()), { when: /limit=1&.*deleted=true/, times: 1 });
+  await phone.sync.syncNow();
+  expect([web.trashed().length, phone.sync.status().hasTrash]).toEqual([1, true]);
+});
