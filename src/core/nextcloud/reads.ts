@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { together } from '@/core/support/together';
 import { windowAtEnd } from './pageWindow';
 import {
   checkRows,
@@ -113,7 +112,7 @@ export interface Abilities {
   listsTrashedFolders: boolean;
 }
 
-/** Null while an old release has no bookmark by which to tell. */
+/** Null while an old release has no bookmark by which to tell, or if its newest changed meanwhile. */
 export async function findAbilities(server: Server): Promise<Abilities | null> {
   if (await trashedFolders(server)) return { trash: true, listsTrashedFolders: true };
   async function topRow(filter: ListFilter): Promise<string> {
@@ -122,9 +121,11 @@ export async function findAbilities(server: Server): Promise<Abilities | null> {
       .bookmarks.flatMap(({ id, folders }) => [id, ...folders])
       .join();
   }
-  // A release with no trash ignores the filter.
-  const [alive, trashed] = await together([topRow({}), topRow({ trashed: true })]);
-  return alive + trashed === '' ? null : { trash: alive !== trashed, listsTrashedFolders: false };
+  // A release with no trash ignores the filter. A save or a delete between two replies would mimic the other kind.
+  const [alive, trashed, aliveAfter] = [await topRow({}), await topRow({ trashed: true }), await topRow({})];
+  return alive + trashed === '' || alive !== aliveAfter
+    ? null
+    : { trash: alive !== trashed, listsTrashedFolders: false };
 }
 
 /** Bookmark ids by folder id. It comes from a cache on the server, so it can be out of date. */
