@@ -20,6 +20,8 @@ export class Model {
   private readonly permits = new Set<string>();
   /** Text that a phone overwrote without its user having seen it. */
   private readonly overwritten: { phone: string; text: string }[] = [];
+  /** Which phone replaced each text, and heard that it had. No older reply may bring it back to that phone's screen. */
+  readonly replaced = new Map<string, string>();
   /** Links that were deleted for good, which two phones may bring back under two URLs. */
   readonly destroyed = new Set<string>();
   /** A link for a share, or with a date, is made bare and filled in by a second write. */
@@ -53,11 +55,22 @@ export class Model {
     // Until it is filled in, the phone does not record its id.
     if (phone) this.unheard.observe(phone, before, after, replyLost || bare.length > 0);
     if (phone) this.judge(phone, before, after);
+    this.noteReplaced(before, after, replyLost ? undefined : phone);
     for (const [id, row] of [...before.live, ...before.trashed]) {
       if (!after.live.has(id) && !after.trashed.has(id)) this.destroyed.add(linkName(row.url));
     }
     this.wishes = this.wishes.filter((wish) => !wish.holds(before) && !wish.holds(after));
     this.server = after;
+  }
+
+  private noteReplaced(before: Snapshot, after: Snapshot, phone?: string): void {
+    for (const [id, row] of after.live) {
+      for (const field of ['title', 'description']) {
+        const old = before.live.get(id)?.[field];
+        if (phone && old !== row[field] && old?.startsWith('text')) this.replaced.set(old, phone);
+        this.replaced.delete(row[field]);
+      }
+    }
   }
 
   private judge(phone: string, before: Snapshot, after: Snapshot): void {

@@ -110,6 +110,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
     discard: widely(async () => {
       const change = dice.maybePick(await pending.list(99));
       if (!change) return;
+      world.discarded.add(name);
       await pending.discard(change.seq);
       model.lostFolder ||= change.op.kind.endsWith('Folder');
     }),

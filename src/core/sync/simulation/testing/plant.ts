@@ -1,11 +1,11 @@
-// npm run simulate:planted [-- WORDS]    Runs seeds against each planted bug, or those with WORDS in their name.
+// npm run simulate:planted [-- MAX_SEEDS WORDS]    Runs seeds against each planted bug, or those that WORDS match.
 import { build } from 'esbuild';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { PLANTED_BUGS } from './plantedBugs';
 
-const MAX_SEEDS = 3000;
+const [maxSeeds = 3000, words = ''] = process.argv.slice(2);
 
 /** The simulation with one bug in it. The sources stay as they are. */
 async function plant([file, sound, broken]: string[]): Promise<(seed: number) => Promise<string | null>> {
@@ -33,11 +33,11 @@ async function plant([file, sound, broken]: string[]): Promise<(seed: number) =>
 }
 
 async function main(): Promise<void> {
-  for (const [name, bug] of Object.entries(PLANTED_BUGS).filter(([name]) => name.includes(process.argv[2] ?? ''))) {
+  for (const [name, bug] of Object.entries(PLANTED_BUGS).filter(([name]) => name.match(words))) {
     const simulate = await plant(bug);
     let failure = null;
-    for (let seed = 1; seed <= MAX_SEEDS && !failure; seed++) failure = await simulate(seed);
-    console.log(`${name}: ${failure?.split('\n')[0].slice(0, 100) ?? `NOT CAUGHT in ${MAX_SEEDS} seeds`}`);
+    for (let seed = 1; seed <= Number(maxSeeds) && !failure; seed++) failure = await simulate(seed);
+    console.log(`${name}: ${failure?.split('\n')[0].slice(0, 100) ?? `NOT CAUGHT in ${maxSeeds} seeds`}`);
     if (!failure) process.exitCode = 1;
   }
 }

@@ -51,6 +51,8 @@ export class World {
   readonly undo = {};
   readonly trashedFolders = [];
   purgedFolder = false;
+  /** The phones that have discarded a change. */
+  readonly discarded = new Set<string>();
   /** In some runs, the owner of two writable shares. */
   partner;
   readonly large: boolean;
@@ -213,6 +215,16 @@ export class World {
     if (library === device.app.library && (await library.pending.count()).total === 0) {
       this.busy[device.name].clear();
       this.retagged[device.name].clear();
+      await this.expectNoReplacedText(device);
+    }
+  }
+
+  private async expectNoReplacedText({ name, app }: Device): Promise<void> {
+    const { replaced, destroyed } = this.model;
+    if (replaced.size === 0 || this.discarded.has(name)) return;
+    for (const { url, title, description } of await app.bookmarks()) {
+      const old = [title, description].find((text) => replaced.get(text) === name);
+      if (old && !destroyed.has(linkName(url))) throw new Error(`${name} shows "${old}" again after replacing it`);
     }
   }
 
@@ -271,6 +283,7 @@ export class World {
     for (const device of this.devices) {
       const { name, app } = device;
       const { rows, all } = await lookAt(device);
+      if (!app.sync.status().hasTrash) throw new Error(`${name} thinks that the server has no trash`);
       const failed = await app.pending();
       const unsent = failed.find((change) => !isExcused(change, rows.get(change.target), this.flaw));
       if (unsent) throw new Error(`${name} never sent what it could: ${JSON.stringify(unsent)}`);
