@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { useStore, type StoreApi } from 'zustand';
 import type { BookmarkQuery, Month } from '@/core';
-import { FLOATING_SHADOW, Icon, makeStyles, RADIUS, Text, TOUCH_TARGET } from '@/ui';
+import { FLOATING_SHADOW, GUTTER, Icon, makeStyles, RADIUS, Text, TOUCH_TARGET } from '@/ui';
 import { ADD_BUTTON_SPACE } from '../AddButton';
 import type { Pager } from '../paging/pager';
 import type { Row } from '../paging/usePager';
@@ -94,10 +94,20 @@ export function FastScroller({ query, pager, firstSeen }: Props): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   track: { position: 'absolute', top: 4, bottom: ADD_BUTTON_SPACE + 4, start: 0, end: 0, pointerEvents: 'box-none' },
-  slider: { position: 'absolute', end: 0, height: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 24 },
+  slider: {
+    position: 'absolute',
+    start: GUTTER,
+    end: 0,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    gap: 24,
+    pointerEvents: 'box-none',
+  },
   month: {
+    flexShrink: 1,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: 13,
     borderRadius: RADIUS.button,
     backgroundColor: colors.inverse,
     boxShadow: FLOATING_SHADOW,
