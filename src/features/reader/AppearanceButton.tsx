@@ -49,7 +49,7 @@ export function AppearanceButton(): ReactNode {
 function Line({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <View role="group" aria-label={label} style={styles.line}>
-      <Text>{label}</Text>
+      <Text style={styles.label}>{label}</Text>
       <View style={styles.controls}>{children}</View>
     </View>
   );
@@ -94,5 +94,6 @@ const ROW = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', colu
 
 const styles = StyleSheet.create({
   line: { ...ROW, justifyContent: 'space-between', paddingHorizontal: 16 },
+  label: { paddingVertical: 8 },
   controls: { ...ROW, flexShrink: 1 },
 });

@@ -90,15 +90,19 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
       <View role="menu" aria-label={title || url}>
         {!large && !readOnly && (
           <View style={styles.tiles}>
-            {filing.map(({ label, icon, onPress }) => (
-              <Touchable key={label} role="menuitem" label={label} onPress={onPress} style={styles.tile}>
-                <>
-                  <Icon name={icon} tone="primary" />
-                  <Text variant="detail" tone="text" style={styles.label}>
-                    {label}
-                  </Text>
-                </>
-              </Touchable>
+            {[filing.slice(0, 2), filing.slice(2)].map((pair, at) => (
+              <View key={at} style={styles.pair}>
+                {pair.map(({ label, icon, onPress }) => (
+                  <Touchable key={label} role="menuitem" label={label} onPress={onPress} style={styles.tile}>
+                    <>
+                      <Icon name={icon} tone="primary" />
+                      <Text variant="detail" tone="text" style={styles.label}>
+                        {label}
+                      </Text>
+                    </>
+                  </Touchable>
+                ))}
+              </View>
             ))}
           </View>
         )}
@@ -114,6 +118,8 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
 
 const useStyles = makeStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
+  // Where four don't fit in a row, none is left alone in the next.
+  pair: { flexGrow: 1, flexDirection: 'row', gap: 8 },
   tile: {
     flexGrow: 1,
     minWidth: 60,

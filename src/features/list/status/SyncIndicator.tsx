@@ -56,7 +56,7 @@ export function SyncIndicator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: 8, borderRadius: RADIUS.button },
+  button: { maxWidth: '100%', paddingHorizontal: 8, borderRadius: RADIUS.button },
   content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { fontWeight: '600' },
+  text: { flexShrink: 1, fontWeight: '600' },
 });
