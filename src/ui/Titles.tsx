@@ -26,7 +26,7 @@ export function Titles({ title, subtitle, level, variant, lines, style }: Titles
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="detail" numberOfLines={large ? 4 : 2}>
+        <Text variant="detail" numberOfLines={large ? 3 : 2}>
           {subtitle}
         </Text>
       )}

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column } from '@/features/common/Column';
 import type { ScreenProps } from '@/features/common/routes';
 import { ListRow, Screen, Sheet, Text, VirtualList } from '@/ui';
 import notices from './notices.json';
@@ -12,23 +13,25 @@ export function LicencesScreen({ navigation }: ScreenProps<'Licences'>): ReactNo
   const [opened, setOpened] = useState<Notice>();
   return (
     <Screen title={t`Open-source licences`} onBack={navigation.goBack}>
-      <VirtualList
-        data={notices.packages}
-        keyExtractor={({ name, version }) => `${name} ${version}`}
-        ListHeaderComponent={
-          <Text tone="secondaryText" style={styles.introduction}>
-            {t`Tassel is free software, built with the work of these projects. Choose one to read its licence.`}
-          </Text>
-        }
-        renderItem={({ item }) => (
-          <ListRow
-            kind="link"
-            title={item.name}
-            detail={`${item.version} · ${item.licence}`}
-            onPress={() => setOpened(item)}
-          />
-        )}
-      />
+      <Column>
+        <VirtualList
+          data={notices.packages}
+          keyExtractor={({ name, version }) => `${name} ${version}`}
+          ListHeaderComponent={
+            <Text tone="secondaryText" style={styles.introduction}>
+              {t`Tassel is free software, built with the work of these projects. Choose one to read its licence.`}
+            </Text>
+          }
+          renderItem={({ item }) => (
+            <ListRow
+              kind="link"
+              title={item.name}
+              detail={`${item.version} · ${item.licence}`}
+              onPress={() => setOpened(item)}
+            />
+          )}
+        />
+      </Column>
       {opened && <LicenceSheet notice={opened} onDismiss={() => setOpened(undefined)} />}
     </Screen>
   );

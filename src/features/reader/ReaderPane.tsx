@@ -6,7 +6,7 @@ import { siteOf, type Bookmark, type BookmarkId, type CopyState, type ReaderView
 import { network } from '@/device/network/network';
 import type { WebPageHandle } from '@/device/webView/types';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
-import { makeStyles, showToast, TopBar } from '@/ui';
+import { makeStyles, showToast, TopBar, useLargeText } from '@/ui';
 import { ReadFailed } from '@/features/common/ReadFailed';
 import { isQueued } from '@/features/readLater/useReadLater';
 import type { ArticleTool } from './ArticleText';
@@ -72,6 +72,7 @@ function OpenBookmark(props: OpenBookmarkProps): ReactNode {
   const { bookmark, copy, copyBytes, view, lastView, match, onOpen, onClose } = props;
   const { t } = useLingui();
   const styles = useStyles();
+  const large = useLargeText();
   const page = useRef<WebPageHandle>(null);
   const queued = isQueued(bookmark, props.queueTag);
   const reading = useReading(bookmark.id, copyBytes !== null, view ?? (queued ? 'article' : lastView));
@@ -85,7 +86,8 @@ function OpenBookmark(props: OpenBookmarkProps): ReactNode {
   const link = { url: shown.url, title: shown.title || shown.url };
   const site = siteOf(link.url);
   const fellBack = hasText && status !== 'live' && status !== 'starting';
-  const articleSubtitle = fellBack ? t`${site} · Offline copy` : t`${site} · Article view`;
+  // The switch shows the view too, and in large text these words would take several lines from the article.
+  const articleSubtitle = fellBack ? t`${site} · Offline copy` : large ? site : t`${site} · Article view`;
 
   async function showPage(): Promise<void> {
     if ((await network.current()).online) reading.showPage();
