@@ -17,7 +17,7 @@ export function ClearCopiesDialog({ kept, onDismiss }: { kept: number; onDismiss
   return (
     <ConfirmDialog
       title={t`Clear offline copies?`}
-      message={t`Your bookmarks stay. A copy comes back when you open or keep its page.`}
+      message={t`The cards' pictures go too. Your bookmarks and highlights stay. A copy comes back when you open or keep its page.`}
       confirmLabel={t`Clear`}
       destructive
       onConfirm={() => void clear()}
