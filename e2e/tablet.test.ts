@@ -4,6 +4,7 @@ import { barriers } from './testing/checks/barriers';
 import { language } from './testing/language';
 import { STRETCHES, walk, WALK_TIMEOUT } from './testing/walk';
 
+// The others have nothing more to check here, but are worth a picture.
 test.for(STRETCHES.filter(({ twoPanes }) => twoPanes || process.env.SCREENSHOTS))(
   '$name: on a tablet, axe finds nothing in either theme, and every target is 48 dp',
   { timeout: WALK_TIMEOUT },

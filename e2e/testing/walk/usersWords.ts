@@ -21,6 +21,7 @@ export function usersWords({ nextcloud: { web } }: Phone): string[] {
     ...[
       'Tassel',
       'demo',
+      'read-later',
       `${TYPED.user} @`,
       'tag:',
       'folder:',
