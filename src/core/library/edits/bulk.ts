@@ -4,7 +4,8 @@ import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '@/core/bookmark/model';
 import { readServerBookmarks } from '@/core/mirror';
 import { opsOn, removeOps, targetsWithOps } from '@/core/outbox';
-import { destination, markChanged, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
+import { markChanged } from '../projection';
+import { destination, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
 
 const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = picked.value';
 const CONTENT = `json_object('url', b.url, 'title', b.title, 'description', b.description,

@@ -5,7 +5,7 @@ import { tagLabel } from '../labels';
 import type { FolderId } from '@/core/bookmark/model';
 import { appendSelected } from '@/core/outbox';
 import type { SqlValue } from '@/core/ports';
-import { markStale } from '../projection';
+import { markChanged } from '../projection';
 import { nearestAlive, readLineage } from '../projection/placement';
 
 /** One edit in progress. */
@@ -26,9 +26,6 @@ export interface Change {
   changed: number;
   skipped: number;
 }
-
-export const markChanged = (tx: Transaction, ids: readonly number[]): Promise<void> =>
-  markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
 
 /** Queues an op for each row of `sql`, whose columns are a bookmark's id, the op and its inverse, both as JSON. */
 export async function queueForEach({ tx, now }: Editing, sql: string, params: SqlValue[]): Promise<number> {

@@ -1,8 +1,8 @@
 import { tagLabel, withAnyLabel } from '../labels';
 import { appendWithInverse, type TagOp } from '@/core/outbox';
-import { markStale } from '../projection';
+import { markChanged, markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
-import { markChanged, queueForEach, type Change, type Editing } from './editing';
+import { queueForEach, type Change, type Editing } from './editing';
 
 const TAGGED = `(${withAnyLabel('json_array(?1)')}) tagged CROSS JOIN bookmarks b WHERE b.id = +tagged.id`;
 

@@ -1,7 +1,7 @@
 import { IN_LIST, readList } from '@/core/db/lists';
 import { undoLast, undoTargets } from '@/core/outbox';
-import { markAllStale, refreshFolders } from '../projection';
-import { markChanged, type Editing } from './editing';
+import { markAllStale, markChanged, refreshFolders } from '../projection';
+import type { Editing } from './editing';
 
 /** Resolves to false if a later change has taken this one's place. */
 export async function undo({ tx, now }: Editing, token: number): Promise<boolean> {

@@ -1,4 +1,4 @@
 export { DERIVED_TABLES, finishRebuild, markAllForRebuild } from './rebuild';
 export { refreshBookmarks } from './refreshBookmarks';
 export { refreshFolders } from './refreshFolders';
-export { markAllStale, markStale } from './stale';
+export { markAllStale, markChanged, markStale } from './stale';

@@ -7,7 +7,7 @@ import { bookmarksInFolders, readServerFolders } from '@/core/mirror';
 import { folderOps, targetsBoundFor } from '@/core/outbox';
 import { FOLDER_COLUMNS, type FolderRow } from './placement';
 import { projectFolders } from './projectFolders';
-import { markStale } from './stale';
+import { markChanged, markStale } from './stale';
 
 /** Brings the visible tree up to date. Call it in the transaction that changed a folder's ops or server state. */
 export async function refreshFolders(tx: Transaction): Promise<void> {
@@ -45,6 +45,6 @@ async function refreshContents(tx: Transaction, wasAlive: FolderId[], wasDead: F
   // Nothing carries the label of a folder that was not showing, so its bookmarks have to be looked for.
   if (wasDead.length > 0) {
     const ids = [...(await bookmarksInFolders(tx, wasDead)), ...(await targetsBoundFor(tx, wasDead))];
-    await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+    await markChanged(tx, ids);
   }
 }

@@ -21,6 +21,10 @@ export async function markStale(tx: Transaction, selectIds: string, params: read
   if (changes > 0 && (await refreshNewestStale(tx))) tx.touch('stale');
 }
 
+export async function markChanged(tx: Transaction, ids: readonly number[]): Promise<void> {
+  if (ids.length > 0) await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+}
+
 /** For a tag op that is taken back: it has also shown on whatever was pulled while it waited. */
 export const markAllStale = (tx: Transaction): Promise<void> =>
   markStale(tx, 'SELECT id FROM bookmarks UNION ALL SELECT id FROM trash');

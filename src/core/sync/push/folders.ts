@@ -1,6 +1,6 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import { rewriteOp, targetsWithOps, type OpOf } from '@/core/outbox';
-import { markStale, refreshFolders } from '@/core/library/projection';
+import { markChanged, refreshFolders } from '@/core/library/projection';
 import { trashedFolders } from '@/core/nextcloud/reads';
 import { REMOTE_ROOT, type RemoteFolder } from '@/core/nextcloud/replies';
 import {
@@ -21,7 +21,7 @@ import type { Tree } from './serverView';
 
 async function refresh(tx: Transaction, bookmarkIds: BookmarkId[]): Promise<void> {
   await refreshFolders(tx);
-  if (bookmarkIds.length > 0) await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(bookmarkIds)]);
+  await markChanged(tx, bookmarkIds);
 }
 
 const stored =

@@ -1,5 +1,5 @@
 import type { TagOp } from '@/core/outbox';
-import { markStale } from '@/core/library/projection';
+import { markChanged } from '@/core/library/projection';
 import { tagKey } from '@/core/bookmark/tags';
 import { listBookmarks, optional, tagCounts } from '@/core/nextcloud/reads';
 import { findById } from '@/core/nextcloud/lookups';
@@ -23,7 +23,7 @@ export async function changeTag(attempt: Attempt<TagOp>): Promise<Result> {
   }
   return async (tx) => {
     const ids = await replaceTag(tx, attempt.userId, spellings, op.kind === 'renameTag' ? op.to : null);
-    await markStale(tx, 'SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+    await markChanged(tx, ids);
   };
 }
 
