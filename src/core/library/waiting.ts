@@ -147,14 +147,16 @@ export async function locksOf(db: Reader, ops: readonly QueuedOp[]): Promise<Loc
 export const locksClash = (a: Locks, b: Locks): boolean =>
   a === 'everything' || b === 'everything' || [...a].some((key) => b.has(key));
 
-/** Another card of the same link, whose earlier op must go first, though only the server's answer shows that. */
+/**
+ * Another card of the same link, whose earlier op must go first, though only the server's answer shows that. One that
+ * is parked holds nothing up: Pending changes could not say what the later op waits for.
+ */
 export async function earlierOpOn(
   db: Reader,
   ids: readonly number[],
   { seq, target }: QueuedOp,
 ): Promise<number | null> {
-  return (
-    (await opsOn(db, ids)).find((other) => other.target !== target && other.seq < seq && !isShelved(other.op))?.seq ??
-    null
-  );
+  const earlier = (await opsOn(db, ids)).filter((other) => other.target !== target && other.seq < seq);
+  const stuck = new Set(earlier.filter(({ parked }) => parked).map((other) => other.target));
+  return earlier.find((other) => !stuck.has(other.target) && !isShelved(other.op))?.seq ?? null;
 }

@@ -153,3 +153,27 @@ test('many new links share one read of the folder tree', async () => {
   await phone.sync.sendPending();
   expect(requests().filter((request) => request === 'GET folder')).toHaveLength(1);
 });
+
+test('a save does not wait for a parked change to another card of its link', async () => {
+  const { phone, web, nextcloud, id, remoteId } = await worldWithBookmark();
+  nextcloud.intercept(faults.status(403), { when: /^PUT/ });
+  await phone.change(id, { url: link('moved') });
+  await phone.sync.sendPending();
+  await phone.add(link('a'), { tags: ['again'] });
+  await phone.sync.sendPending();
+  expect(web.find(remoteId).tags).toEqual(['again']);
+  expect(await phone.pending()).toMatchObject([{ parked: true, op: { url: { to: link('moved') } } }]);
+});
+
+test("a folder's deletion stops waiting for a refused edit whose bookmark has left the folder", async () => {
+  const { phone, web, nextcloud, synced } = await openWorld();
+  const { id } = web.add({ url: link('a'), title: 'T', description: '', folders: [web.addFolder('F')] });
+  await synced();
+  nextcloud.intercept(faults.proxyPage(406), { when: /^PUT/ });
+  await phone.change((await phone.at(link('a'))).id, { title: 'Refused' });
+  await phone.edit.deleteFolder(await phone.folderId('F'));
+  web.edit(id, { folders: [-1] });
+  await synced();
+  await synced();
+  expect(web.folders()).toEqual([]);
+});

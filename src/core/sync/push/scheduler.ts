@@ -38,7 +38,7 @@ interface Parts extends Omit<PushContext, 'view'> {
 /** Single edits go first, then bulk changes, then imported links. `library/waiting.ts` says what must wait. */
 export function createScheduler({ catchUp, onSent, ...parts }: Parts): Scheduler {
   const { db, clock } = parts;
-  /** Waits that were costly to find out about. Each holds until the op that is waited for has left. */
+  /** Waits that were costly to find out about. Each holds until its op has left, or until the next sync. */
   const waitsFor = new Map<number, number>();
   let triedEarly: Set<number> | null = null;
   let changed = false;
@@ -190,6 +190,7 @@ export function createScheduler({ catchUp, onSent, ...parts }: Parts): Scheduler
     },
     retryEarly() {
       triedEarly = new Set();
+      waitsFor.clear();
       changed = true;
     },
   };
