@@ -116,15 +116,16 @@ export async function actOnPhone(world, device: Device): Promise<string> {
     }),
     import: widely(() => {
       const folderPaths = [dice.pick([[], [dice.unique('F')]])];
-      const link = () => ({
-        url: anyLink(),
+      // Files are used only from 20 different links on.
+      const link = (_, index: number) => ({
+        url: index < 3 ? anyLink() : urlOf(dice.unique('L')),
         title: dice.unique('text'),
         description: '',
         tags: [tag],
         folderPaths,
         addedAt: 1.7e9,
       });
-      return edit.importLinks(Array.from({ length: world.large ? 60 : dice.chance(0.05) ? 28 : 3 }, link));
+      return edit.importLinks(Array.from({ length: world.large || dice.chance(0.07) ? 23 : 3 }, link));
     }),
     renameTag: widely(() => undoable(edit.renameTag(tag, newTag)).then(() => intents.retagged(tag, newTag))),
     deleteTag: widely(() => undoable(edit.deleteTag(tag)).then(() => intents.retagged(tag))),

@@ -29,7 +29,7 @@ export const FIREWALLS = {
 
 /** Holds every request and every reply until the simulation lets it through, in any order. */
 export class Wire {
-  steps: (() => Promise<void> | void)[] = [];
+  steps: { (): Promise<void> | void; isPage?: boolean }[] = [];
   faultRate = 0;
   firewall?: string;
   flaw: Interceptor = (_call, pass) => pass();
@@ -44,9 +44,18 @@ export class Wire {
       this.steps.push(async () => {
         if (device.dead) return reject(new HttpFailure('aborted'));
         const reply = await this.reachServer(device, request);
-        this.steps.push(() => (reply instanceof Error ? reject(reply) : resolve(reply)));
+        const deliver = () => (reply instanceof Error ? reject(reply) : resolve(reply));
+        this.steps.push(Object.assign(deliver, { isPage: request.url.includes('sortby=') }));
       });
     });
+
+  /** With `slowPages`, a page of a list arrives only when nothing else is under way. */
+  async step(slowPages: boolean): Promise<void> {
+    const quick = slowPages ? this.steps.filter(({ isPage }) => !isPage) : [];
+    const step = this.world.dice.pick(quick.length > 0 ? quick : this.steps);
+    this.steps.splice(this.steps.indexOf(step), 1);
+    await step();
+  }
 
   private async reachServer(device, request) {
     const { dice, nextcloud } = this.world;

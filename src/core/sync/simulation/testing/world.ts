@@ -201,13 +201,16 @@ export class World {
     }
     void (sync.status().question ? sync.answer(true) : sync[how]());
     if (interference > 0 && dice.chance(0.2)) void sync.refreshTrash();
+    const slowPages = interference > 0 && dice.chance(0.3);
     for (let steps = 0; await quiet(), wire.steps.length > 0 && !device.dead; steps++) {
       if (steps > MAX_STEPS_OF_A_SYNC) throw new Error(`${device.name} never stops syncing`);
       if (steps === DISTURBED_STEPS) interference = 0;
       const byWeb = dice.chance(interference);
+      const overtakes = slowPages && interference > 0 && wire.steps.every(({ isPage }) => isPage);
       if (byWeb) this.editOnTheWeb(this.busy[device.name]);
-      else if (dice.chance(interference)) await this.edit(device).then(() => void device.app.sync.sendPending());
-      else await wire.steps.splice(dice.between(0, wire.steps.length - 1), 1)[0]();
+      else if (dice.chance(overtakes ? 0.5 : interference))
+        await this.edit(device).then(() => void device.app.sync.sendPending());
+      else await wire.step(slowPages);
     }
     if (device.dead) return this.relaunch(device);
     this.model.unheard.syncEnded(device.name, device.writesLeft < 0);
