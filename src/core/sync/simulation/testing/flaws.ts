@@ -20,7 +20,7 @@ const reviving =
 export const UNREADABLE = { id: 1, link: 'C3' };
 
 /** What can be wrong with a server for good. Healing does not end it. */
-export const FLAWS: Record<string, (dice: Dice) => Interceptor> = {
+export const FLAWS: Record<string, (dice: Dice, now: () => number) => Interceptor> = {
   largePages(dice) {
     // A page must repeat a row of the last, so the one after row 60 cannot have fewer than 7.
     const [maxRows, overload] = [dice.pick([7, 9]), dice.pick(OVERLOADS)];
@@ -37,13 +37,13 @@ export const FLAWS: Record<string, (dice: Dice) => Interceptor> = {
   numbersAsText: () => reviving((_key, value) => (typeof value === 'number' ? String(value) : value)),
   unreadableRow: () =>
     reviving((_key, value) => (value?.id === UNREADABLE.id && 'url' in value ? { ...value, title: [] } : value)),
-  wrongDate(dice) {
+  wrongDate(dice, now) {
     const ms = dice.pick([-20, 20, 600]) * 60_000;
     return (_call, pass) => {
       const reply = pass();
       return {
         ...reply,
-        headers: { ...reply.headers, date: new Date(Date.parse(reply.headers.date) + ms).toUTCString() },
+        headers: { ...reply.headers, date: new Date(now() + ms).toUTCString() },
       };
     };
   },

@@ -34,7 +34,10 @@ export function intentsOf(model: Model, phone: string) {
     }
     for (const folder of after.folders.filter((name) => !before.folders.includes(name))) {
       permit(`file ${folder} ${link}`);
-      const mayMiss = (server: Snapshot) => folder === 'top' || (model.lostFolder && !folderCalled(server, folder));
+      // A folder that was made twice can be gone although its namesake is there.
+      const mayMiss = (server: Snapshot) =>
+        folder === 'top' ||
+        (model.lostFolder && (!folderCalled(server, folder) || model.unheard.madeTwice.has(folder)));
       wishOfRow(link, `folder ${folder}`, (row, server) => row.folders.includes(folder) || mayMiss(server));
     }
     for (const folder of before.folders.filter((name) => !after.folders.includes(name))) {

@@ -70,7 +70,7 @@ export class World {
     this.model = new Model(snapshotOf(this.nextcloud.web));
     if (this.dice.chance(0.25)) this.wire.firewall = this.dice.pick(Object.keys(FIREWALLS));
     if (this.dice.chance(0.35)) this.flaw = this.dice.pick(Object.keys(FLAWS));
-    if (this.flaw) this.wire.flaw = FLAWS[this.flaw](this.dice);
+    if (this.flaw) this.wire.flaw = FLAWS[this.flaw](this.dice, () => this.time);
     this.note(() => `Bookmarks ${release}, firewall: ${this.wire.firewall}, flaw: ${this.flaw}`);
   }
 
