@@ -115,14 +115,15 @@ export interface Abilities {
 /** Null while an old release has no bookmark by which to tell, or if its newest changed meanwhile. */
 export async function findAbilities(server: Server): Promise<Abilities | null> {
   if (await trashedFolders(server)) return { trash: true, listsTrashedFolders: true };
-  async function topRow(filter: ListFilter): Promise<string> {
-    const { rows } = await listBookmarks(server, { ...filter, sortBy: 'id', page: 0, limit: 1 });
+  // Several, since one bookmark can be in both lists: trashed from one of its folders, or deleted and restored.
+  async function topRows(filter: ListFilter): Promise<string> {
+    const { rows } = await listBookmarks(server, { ...filter, sortBy: 'id', page: 0, limit: 5 });
     return checkRows(rows)
       .bookmarks.flatMap(({ id, folders }) => [id, ...folders])
       .join();
   }
   // A release with no trash ignores the filter. A save or a delete between two replies would mimic the other kind.
-  const [alive, trashed, aliveAfter] = [await topRow({}), await topRow({ trashed: true }), await topRow({})];
+  const [alive, trashed, aliveAfter] = [await topRows({}), await topRows({ trashed: true }), await topRows({})];
   return alive + trashed === '' || alive !== aliveAfter
     ? null
     : { trash: alive !== trashed, listsTrashedFolders: false };

@@ -53,7 +53,7 @@ test('a first sync does not end with a bookmark that went to the trash after its
 test('a delete while an old release is probed does not make it seem to have no trash', async () => {
   const { phone, web, nextcloud } = await openWorld({ release: '15.2' });
   const { id } = web.add({ url: link('a'), title: 'T', description: '' });
-  nextcloud.intercept((_call, pass) => (web.trash(id), pass()), { when: /limit=1&.*deleted=true/, times: 1 });
+  nextcloud.intercept((_call, pass) => (web.trash(id), pass()), { when: /limit=5&.*deleted=true/, times: 1 });
   await phone.sync.syncNow();
   expect([web.trashed().length, phone.sync.status().hasTrash]).toEqual([1, true]);
 });

@@ -9,6 +9,11 @@ test.each([1, 51, 101, 151, 201, 251])('two phones and a web user lose nothing, 
   expect(failures.filter(Boolean)).toEqual([]);
 });
 
+test.each([
+  [68643, 'text for a share that another has filled in is kept in a notice'],
+  [68874, 'a folder is deleted and restored while an old release is asked for its trash'],
+])('seed %i: %s', async (seed) => expect(await simulate(seed)).toBeFalsy());
+
 test('a seed tells the same story every time', async () => {
   const [first, second] = [[], []];
   await simulate(7, first);

@@ -4,8 +4,8 @@ import { folderCalled, folderName, parentName, rowsOf, type Row, type Snapshot }
 /** Turns what one phone's user did, as seen on that phone, into the model's wishes and permits. */
 export function intentsOf(model: Model, phone: string) {
   const permit = (...permits: string[]) => model.permit(phone, ...permits);
-  const wishOfRow = (link: string, aspect: string, holds: (row: Row, server: Snapshot) => boolean) =>
-    model.wish(phone, link, aspect, (server) => rowsOf(server.live, link).some((row) => holds(row, server)));
+  const wishOfRow = (link: string, aspect: string, holds: (row: Row, server: Snapshot) => boolean, text?: string) =>
+    model.wish(phone, link, aspect, (server) => rowsOf(server.live, link).some((row) => holds(row, server)), text);
   const wishAbsent = (link: string, aspect: string, has: (row: Row) => boolean) =>
     model.wish(phone, link, aspect, ({ live }) => {
       // Where a link is on the server twice, the phone has edited only one of the two.
@@ -22,7 +22,7 @@ export function intentsOf(model: Model, phone: string) {
     if (JSON.stringify(before) !== JSON.stringify(after)) keep(link);
     for (const field of ['url', 'title', 'description'].filter((name) => before[name] !== after[name])) {
       permit(`write ${after[field]} in ${link}`, `saw ${before[field]}`, `saw ${after[field]}`);
-      wishOfRow(link, field, (row) => row[field] === after[field]);
+      wishOfRow(link, field, (row) => row[field] === after[field], after[field]);
     }
     for (const tag of after.tags.filter((name) => !before.tags.includes(name))) {
       permit(`tag ${tag} ${link}`);

@@ -9,6 +9,8 @@ interface Wish {
   /** A later wish of the same phone about the same aspect replaces this one. */
   aspect: string;
   holds(server: Snapshot): boolean;
+  /** Typed text. In a share it yields to what another has written meanwhile, if a notice keeps it. */
+  text?: string;
 }
 
 /**
@@ -32,9 +34,9 @@ export class Model {
 
   constructor(public server: Snapshot) {}
 
-  wish(phone: string, subject: string, aspect: string, holds: Wish['holds']): void {
+  wish(phone: string, subject: string, aspect: string, holds: Wish['holds'], text?: string): void {
     this.withdraw(phone, (wish) => wish.subject === subject && wish.aspect === aspect);
-    this.wishes.push({ phone, subject, aspect, holds });
+    this.wishes.push({ phone, subject, aspect, holds, text });
   }
 
   withdraw(phone: string, which: (wish: Wish) => boolean = () => true): void {
@@ -149,7 +151,8 @@ export class Model {
     const { live, folders } = this.server;
     const { madeTwice } = this.unheard;
     const told = (phone: string, text: string) => new RegExp(`${text}(?![\\w-])`).test(shown[phone]);
-    for (const { phone, subject, aspect, holds } of this.wishes) {
+    for (const { phone, subject, aspect, holds, text } of this.wishes) {
+      if (text && shown[phone].includes(`"unsent":${JSON.stringify(text)}`)) continue;
       if (!holds(this.server) && !madeTwice.has(subject) && !told(phone, `failed ${subject}`)) {
         throw new Error(`${phone}'s edit never reached the server: ${aspect} of ${subject}`);
       }
