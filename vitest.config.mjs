@@ -1,9 +1,18 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
+
+const isWalk = ({ moduleId }) => /e2e.(accessibility|largeText|languages|tablet)\./.test(moduleId);
+
+/** The walks are the shortest files and take longest, so by size they would start last. */
+class WalksFirst extends BaseSequencer {
+  sort = async (files) => (await super.sort(files)).sort((a, b) => isWalk(b) - isWalk(a));
+}
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    sequence: { sequencer: WalksFirst },
     projects: [
       {
         extends: true,

@@ -5,7 +5,11 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const ROOT = join(__dirname, '..');
-const PROGRAMS = { 'sandboxScript.json': 'sandbox/inWebView', 'sandboxScript.web.json': 'sandbox/inWorker', 'articleScript.json': 'device/webView/article/inWebView' };
+const PROGRAMS = {
+  'sandboxScript.json': 'sandbox/inWebView',
+  'sandboxScript.web.json': 'sandbox/inWorker',
+  'articleScript.json': 'device/webView/article/inWebView',
+};
 
 function bundleSandbox(entry) {
   const { outputFiles } = buildSync({

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { installPackages, installSqlite } from './install.mjs';
 import { ENVIRONMENT, readIfPresent, ROOT, stop } from './project.mjs';
@@ -23,7 +24,8 @@ const STEPS = {
   types: ['node_modules/typescript/bin/tsc'],
   core: vitest('core'),
   screens: ['node_modules/jest/bin/jest.js', '--json', `--outputFile=${reportOf('screens')}`],
-  browser: vitest('browser'),
+  // These tests often wait, for the login's poll above all.
+  browser: [...vitest('browser'), `--maxWorkers=${availableParallelism() + 1}`],
   bundles: ['scripts/bundles.mjs'],
 };
 
