@@ -96,8 +96,7 @@ function readAttributes(text: string): { attributes: Record<string, string>; end
   for (let found = ATTRIBUTE.exec(text); found; found = ATTRIBUTE.exec(text)) {
     const name = found[1]!.toLowerCase();
     let value = found[2] ?? found[3] ?? found[4]?.replace(/^["']|["']$/g, '') ?? '';
-    const overrun = /><\/a>|>[^]*<\/a>/i.test(value.slice(0, 2000)) && name === 'href';
-    if (overrun) {
+    if (name === 'href' && />[^]*<\/a>/i.test(value.slice(0, 2000))) {
       // The closing quotation mark is missing, and one in the note was taken for it.
       ATTRIBUTE.lastIndex = text.indexOf('>', end);
       value = value.slice(0, value.indexOf('>'));

@@ -20,11 +20,9 @@ const NO_CONTENT = /^(?:#(?!.*:\/\/)|\/\/\s|<!--|[-=*_|:\s]+$|:\w+:)/;
 export async function readList(text: string, pause: Pause): Promise<RawFile> {
   const file = new RawFile('list');
   const sample = text.slice(0, 100_000);
-  const heading = /\[\[https?:|^#\+\w/im.test(sample)
-    ? /^(\*+)\s+(.*)/
-    : /\]\(https?:|^\s*[-*] </m.test(sample)
-      ? /^(#+)\s+(.*)/
-      : null;
+  const isOrg = /\[\[https?:|^#\+\w/im.test(sample);
+  const isMarkdown = /\]\(https?:|^\s*[-*] </m.test(sample);
+  const heading = isOrg ? /^(\*+)\s+(.*)/ : isMarkdown ? /^(#+)\s+(.*)/ : null;
   // A document's only top heading is its title.
   const titled = sample.match(/^# /gm)?.length === 1 && /^##+ /m.test(sample);
   const headings: { level: number; path: string[] }[] = [];
@@ -49,7 +47,7 @@ export async function readList(text: string, pause: Pause): Promise<RawFile> {
       const path = headings[headings.length - 1]?.path ?? [];
       for (const link of links) file.addLink((previous = { ...link, folderPaths: [path] }));
     } else if (NO_CONTENT.test(line)) continue;
-    else if (heading && previous && (indent || line.startsWith('>') || heading.source.includes('*+'))) {
+    else if (heading && previous && (indent || line.startsWith('>') || isOrg)) {
       previous.note = `${previous.note ?? ''}\n${line.replace(/^>\s*/, '')}`.slice(0, 2 * MAX_URL_LENGTH);
     } else {
       const bare = line.replace(BULLET, '');
@@ -67,10 +65,6 @@ function linksOn(whole: string): RawLink[] {
   const line = whole.slice(bullet.length, whole.length - tagged.length);
   const filed = { tags: commented ?? org?.replace(/:/g, ','), unread: unread !== undefined };
 
-  // In a line of code or JSON, the quotation mark ends the link.
-  const found = findLinks(line).map(({ text, start }) => ({
-    text: line[start - 1] === '"' ? text.split('"')[0]! : text,
-  }));
   const [inOrg, orgUrl, orgTitle] = (line.includes('[[') && ORG_LINK.exec(line)) || [];
   const [inMarkdown, title, url] = (line.includes('](') && MARKDOWN_LINK.exec(line)) || [];
   const marked = inMarkdown ?? inOrg;
@@ -82,6 +76,8 @@ function linksOn(whole: string): RawLink[] {
     const others = findLinks(rest).length > 0 ? linksOn(rest) : [];
     return [others.length > 0 ? first : { ...first, note }, ...others.map((link) => ({ ...link, ...filed, note: '' }))];
   }
+  // In a line of code or JSON, the quotation mark ends the link.
+  const found = findLinks(line).map(({ text, start }) => (line[start - 1] === '"' ? text.split('"')[0]! : text));
   const beside = (url: string): string => {
     const words = line
       .replace(url, '\n')
@@ -89,5 +85,5 @@ function linksOn(whole: string): RawLink[] {
       .split('\n');
     return words.map((part) => trimEnds(part, AROUND_A_TITLE)).join(' ');
   };
-  return found.map(({ text: url }) => ({ ...filed, url, title: found.length === 1 ? beside(url) : '' }));
+  return found.map((url) => ({ ...filed, url, title: found.length === 1 ? beside(url) : '' }));
 }
