@@ -9,6 +9,8 @@ export type TagProblem = 'empty' | 'comma' | 'zero' | 'tooLong' | 'brokenCharact
 /** Equal for names that are one tag. Greek has two small sigmas for one capital. */
 export const tagKey = (name: string): string => name.trim().toLowerCase().normalize('NFC').replace(/ς/g, 'σ');
 
+export const hasTag = (tags: readonly string[], name: string): boolean => tags.map(tagKey).includes(tagKey(name));
+
 export function parseTag(typed: string): Checked<TagProblem> {
   const name = trimBlanks(typed);
   if (name === '') return refused('empty');

@@ -1,4 +1,4 @@
-import { addTags, tagKey } from '@/core/bookmark/tags';
+import { addTags, hasTag, tagKey } from '@/core/bookmark/tags';
 import { ROOT_FOLDER, type BookmarkContent, type FolderId } from '@/core/bookmark/model';
 import type { BookmarkOp, CreateBookmark, TagOp, UpdateBookmark } from '@/core/outbox';
 
@@ -63,8 +63,6 @@ function applyTagOp(tags: string[], op: TagOp): string[] {
   if (!hasTag(tags, name)) return tags;
   return changeTags(tags, op.kind === 'renameTag' ? [op.to] : [], [name]);
 }
-
-export const hasTag = (tags: readonly string[], name: string): boolean => tags.map(tagKey).includes(tagKey(name));
 
 export function changeTags(tags: readonly string[], add: readonly string[], remove: readonly string[]): string[] {
   const removed = new Set(remove.map(tagKey));

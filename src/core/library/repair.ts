@@ -1,6 +1,6 @@
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import type { Transaction } from '@/core/db/database';
-import { readList } from '@/core/db/lists';
+import { NO_LIMIT, readList } from '@/core/db/lists';
 import { knownToServer, readServerFolders } from '@/core/mirror';
 import { rememberLost } from '@/core/mirror/repair';
 import { appendOps, countOps, oldestOps, removeOps, traitsOf } from '@/core/outbox';
@@ -11,7 +11,6 @@ export const VISIBLE_TABLE = 'bookmarks';
 
 type Shown = BookmarkContent & { id: BookmarkId; owner: string };
 
-const NO_LIMIT = -1;
 const SHOWN = `json_object('id', id, 'owner', owner, 'url', url, 'title', title, 'description', description,
   'tags', json(tags), 'folderIds', json(folders))`;
 

@@ -1,3 +1,4 @@
+import { hasTag } from '@/core/bookmark/tags';
 import type { FolderId } from '@/core/bookmark/model';
 import type { Database, Reader } from '@/core/db/database';
 import { duplicateKey } from '@/core/links/duplicateKey';
@@ -18,7 +19,6 @@ import {
   type Op,
   type QueuedOp,
 } from '@/core/outbox';
-import { hasTag } from './applyOps';
 
 // What waits for what. An op waits for:
 // - an earlier op on the same bookmark or folder;

@@ -1,14 +1,12 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
-import { readList } from '@/core/db/lists';
+import { NO_LIMIT, readList } from '@/core/db/lists';
 import { parseSearch } from '@/core/library/searchQuery';
 import { siteOf } from '@/core/links/duplicateKey';
 import type { SqlValue } from '@/core/ports';
 import type { Highlight, HighlightedArticle, HighlightQuery } from './api';
 import { noteOf, type HighlightEntry } from './entry';
 import { BOOKMARK_WITH_LINK } from './highlightRows';
-
-const NO_LIMIT = -1;
 
 export function highlightOf(seen: HighlightEntry): Highlight {
   const { text, before, after, at } = seen.passage!;

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo } from 'react';
-import { tagKey, type Bookmark, type ReadLaterSettings, type Selection } from '@/core';
+import { hasTag, type Bookmark, type ReadLaterSettings, type Selection } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { runUndoable } from '@/features/common/runEdit';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -11,8 +11,7 @@ export const useReadLaterSettings = (): ReadLaterSettings | undefined =>
 /** Undefined until it has been read. */
 export const useQueueTag = (): string | undefined => useReadLaterSettings()?.tag;
 
-export const isQueued = ({ tags }: Pick<Bookmark, 'tags'>, queueTag: string): boolean =>
-  tags.some((name) => tagKey(name) === tagKey(queueTag));
+export const isQueued = ({ tags }: Pick<Bookmark, 'tags'>, queueTag: string): boolean => hasTag(tags, queueTag);
 
 export interface ReadLaterActions {
   tag: string | undefined;

@@ -1,3 +1,4 @@
+import { hasTag } from '@/core/bookmark/tags';
 import type { Transaction } from '@/core/db/database';
 import { readServerBookmarks } from '@/core/mirror';
 import {
@@ -15,7 +16,7 @@ import {
   type Op,
   type QueuedOp,
 } from '@/core/outbox';
-import { applyUpdate, hasTag } from '../applyOps';
+import { applyUpdate } from '../applyOps';
 import { discard } from '../pending';
 import { refreshBookmarks } from '../projection';
 import { coalesce } from './difference';

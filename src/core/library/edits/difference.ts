@@ -1,5 +1,5 @@
-import { uniqueTags } from '@/core/bookmark/tags';
-import { applyUpdate, changeTags, hasTag } from '../applyOps';
+import { hasTag, uniqueTags } from '@/core/bookmark/tags';
+import { applyUpdate, changeTags } from '../applyOps';
 import type { BookmarkContent } from '@/core/bookmark/model';
 import type { CreateBookmark, UpdateBookmark } from '@/core/outbox';
 

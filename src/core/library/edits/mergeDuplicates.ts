@@ -1,7 +1,7 @@
 import { proposeMerge } from '@/core/bookmark/merge';
 import { parseText } from '@/core/text/text';
 import { followMerges } from '@/core/db/merges';
-import { idsOf } from '@/core/db/lists';
+import { NO_LIMIT, idsOf } from '@/core/db/lists';
 import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
 import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
@@ -10,8 +10,6 @@ import { duplicateGroups } from '../queries/bookmarks';
 import { remove } from './bulk';
 import { difference } from './difference';
 import { queueForEach, type Change, type Editing } from './editing';
-
-const NO_LIMIT = -1;
 
 interface Merge {
   keep: Bookmark;

@@ -1,9 +1,9 @@
-import { uniqueTags } from '@/core/bookmark/tags';
+import { hasTag, uniqueTags } from '@/core/bookmark/tags';
 import { MAX_TEXT_BYTES, shortenToBytes } from '@/core/text/text';
 import type { Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import { EditRefused, type TrashedBookmark } from '../api';
-import { applyCreate, hasTag } from '../applyOps';
+import { applyCreate } from '../applyOps';
 import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import { addNotices } from '../notices';

@@ -1,7 +1,6 @@
-import { hasTag } from '@/core/library/applyOps';
 import { readByUrl } from '@/core/library/queries/bookmarkRows';
 import type { OpOf } from '@/core/outbox';
-import { splitTags } from '@/core/bookmark/tags';
+import { hasTag, splitTags } from '@/core/bookmark/tags';
 import type { BookmarkContent } from '@/core/bookmark/model';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { destroyBookmark, trashBookmark } from '@/core/nextcloud/writes';

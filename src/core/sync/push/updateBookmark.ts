@@ -1,5 +1,5 @@
-import { applyUpdate, hasTag } from '@/core/library/applyOps';
-import { splitTags } from '@/core/bookmark/tags';
+import { applyUpdate } from '@/core/library/applyOps';
+import { hasTag, splitTags } from '@/core/bookmark/tags';
 import type { FolderId } from '@/core/bookmark/model';
 import type { UpdateBookmark } from '@/core/outbox';
 import { findById, findByUrl } from '@/core/nextcloud/lookups';

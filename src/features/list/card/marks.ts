@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { STARRED_TAG, type Bookmark, type CopyState } from '@/core';
+import { hasTag, STARRED_TAG, type Bookmark, type CopyState } from '@/core';
 import type { IconName, Tone } from '@/ui';
-import { hasTag } from '../triage/triage';
 
 export interface Mark {
   icon: IconName;
@@ -28,7 +27,7 @@ export function marksOf(bookmark: Bookmark, copy: CopyState | undefined, queueTa
       'primary',
       t`Can be read offline`,
     );
-  if (hasTag(bookmark, queueTag)) add('mark-read-later', 'book-clock-outline', 'primary', t`Read later`);
-  if (hasTag(bookmark, STARRED_TAG)) add('mark-starred', 'star', 'star', t`Starred`);
+  if (hasTag(bookmark.tags, queueTag)) add('mark-read-later', 'book-clock-outline', 'primary', t`Read later`);
+  if (hasTag(bookmark.tags, STARRED_TAG)) add('mark-starred', 'star', 'star', t`Starred`);
   return marks;
 }

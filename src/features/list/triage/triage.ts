@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useRef } from 'react';
-import { STARRED_TAG, tagKey, type Bookmark } from '@/core';
+import { hasTag, STARRED_TAG, type Bookmark } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { runUndoable } from '@/features/common/runEdit';
@@ -11,16 +11,14 @@ import type { IconName } from '@/ui';
 export const TRIAGE = ['star', 'readLater', 'delete'] as const;
 export type Triage = (typeof TRIAGE)[number];
 
-export const hasTag = ({ tags }: Bookmark, name: string): boolean => tags.some((tag) => tagKey(tag) === tagKey(name));
-
 export function describeTriage(kind: Triage, bookmark: Bookmark, queueTag: string): { label: string; icon: IconName } {
   switch (kind) {
     case 'star':
-      return hasTag(bookmark, STARRED_TAG)
+      return hasTag(bookmark.tags, STARRED_TAG)
         ? { label: t`Unstar`, icon: 'star-off-outline' }
         : { label: t`Star`, icon: 'star-outline' };
     case 'readLater':
-      return hasTag(bookmark, queueTag)
+      return hasTag(bookmark.tags, queueTag)
         ? { label: t`Mark as read`, icon: 'book-check-outline' }
         : { label: t`Read later`, icon: 'book-clock-outline' };
     case 'delete':
@@ -39,8 +37,8 @@ export function useTriage(queueTag: string): (kind: Triage, bookmark: Bookmark) 
     (kind, bookmark) => {
       const selection = { ids: [bookmark.id] };
       if (kind === 'delete') return deleteBookmarks(selection, { ask: 'ifGrave' });
-      if (kind === 'readLater') return queue.current[hasTag(bookmark, queueTag) ? 'remove' : 'add'](selection);
-      const starred = hasTag(bookmark, STARRED_TAG);
+      if (kind === 'readLater') return queue.current[hasTag(bookmark.tags, queueTag) ? 'remove' : 'add'](selection);
+      const starred = hasTag(bookmark.tags, STARRED_TAG);
       return runUndoable(
         () => library.edit.changeTags(selection, { [starred ? 'remove' : 'add']: [STARRED_TAG] }),
         () => (starred ? t`Star removed` : t`Starred`),
