@@ -11,7 +11,6 @@ const MAX_PICTURES = 60;
 /** An article goes to the web view as one string, pictures and all. */
 const MAX_PICTURE_CHARACTERS = 10e6;
 const PICTURES_AT_ONCE = 4;
-const WITHIN_MS = 45_000;
 
 function problemOfType(contentType: string): CopyProblem | null {
   if (isHtml({ contentType })) return null;
@@ -24,7 +23,7 @@ export async function fetchSnapshot(
   url: string,
   signal: AbortSignal,
 ): Promise<PageSnapshot | CopyProblem> {
-  const result = await fetchPage(ports, url, { maxBytes: MAX_PAGE_BYTES, withinMs: WITHIN_MS, signal });
+  const result = await fetchPage(ports, url, { maxBytes: MAX_PAGE_BYTES, signal });
   if (!result.ok) {
     if (result.problem === 'status') return result.status === 401 ? 'loginWall' : 'errorPage';
     if (result.problem === 'notAWebLink') return 'notAPage';

@@ -1,7 +1,7 @@
 import type { BookmarkContent } from './model';
-import { accepted, refused, type Checked } from '@/core/text/checked';
-import { parseLink, type LinkProblem } from '@/core/links/link';
-import { linksAmongWords } from '@/core/links/sharedText';
+import { accepted, type Checked } from '@/core/text/checked';
+import { parseEnteredLink } from '@/core/links/enteredLink';
+import type { LinkProblem } from '@/core/links/link';
 import { enterTags, type TagDraft } from './tagDraft';
 import type { TagProblem } from './tags';
 import { parseText, type TextProblem } from '@/core/text/text';
@@ -28,8 +28,7 @@ export function draftOf({ url, title, description, tags, folderIds }: BookmarkCo
 
 /** The link as it will be saved. */
 export function draftLink({ url, keepTracking }: Pick<Draft, 'url' | 'keepTracking'>): Checked<LinkProblem> {
-  const [found, another] = linksAmongWords(url);
-  const link = another ? refused('severalLinks') : parseLink(found?.url ?? url);
+  const link = parseEnteredLink(url);
   return link.ok && !keepTracking ? accepted(removeTracking(link.value).url) : link;
 }
 

@@ -5,24 +5,22 @@ import { storedValue } from '@/core/db/values';
 import { readServerBookmarks } from '@/core/mirror';
 import { fetchServerPreview, makesPreviews } from '@/core/nextcloud/previews';
 import { Outage } from '@/core/nextcloud/server';
-import { toDataUri } from '@/core/pages/fetchPicture';
+import { toDataUri } from '@/core/pages/dataUri';
+import { areWithin, DAY, HOUR, MINUTE } from '@/core/support/time';
 import type { ImageKind, Wanted } from './api';
 import { MAX_BYTES, SHAPES, type Context } from './context';
-import { DAY, GOOD_FOR, HOUR, subjectOf, type StoredImage } from './store';
+import { GOOD_FOR, subjectOf, type StoredImage } from './store';
 
 /** The server counts refusals over half an hour. */
-const REST = { afterOutage: 60_000, afterRefusal: HOUR / 2 };
+const REST = { afterOutage: MINUTE, afterRefusal: HOUR / 2 };
 const LONGEST_MISS = 30 * DAY;
 
 const resting = storedValue('icons.resting', { from: 0, ms: 0 });
 const previews = storedValue('images.serverMakesThem', { asked: 0, makes: false });
 
-/** Either way, since the clock may have been set back. */
-export const isWithin = ({ clock }: Context, from: number, ms: number): boolean => Math.abs(clock.now() - from) < ms;
-
-async function isResting(context: Context): Promise<boolean> {
-  const { from, ms } = await context.db.read(resting.get);
-  return isWithin(context, from, ms);
+async function isResting({ db, clock }: Context): Promise<boolean> {
+  const { from, ms } = await db.read(resting.get);
+  return areWithin(ms, from, clock.now());
 }
 
 const rest = ({ db, clock }: Context, ms: number): Promise<void> =>
@@ -46,7 +44,7 @@ export async function kindsOnOffer(context: Context): Promise<ImageKind[]> {
   if (!online) return [];
   const makes = await unlessOutage(context, async () => {
     const known = await db.read(previews.get);
-    if (isWithin(context, known.asked, DAY)) return known.makes;
+    if (areWithin(DAY, known.asked, clock.now())) return known.makes;
     const answer = { asked: clock.now(), makes: await makesPreviews(server) };
     await db.write((tx) => previews.set(tx, answer));
     return answer.makes;

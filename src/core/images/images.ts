@@ -2,10 +2,11 @@ import pLimit from 'p-limit';
 import QuickLRU from 'quick-lru';
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Unsubscribe } from '@/core/ports';
+import { areWithin } from '@/core/support/time';
 import type { Images, Wanted } from './api';
 import type { Context } from './context';
 import { fromPage } from './fromPage';
-import { fromServer, isWithin, kindsOnOffer } from './fromServer';
+import { fromServer, kindsOnOffer } from './fromServer';
 import { GOOD_FOR, readImages, subjectOf, writeImage, type StoredImage } from './store';
 
 /** Cards that fly past in a scroll ask for nothing. */
@@ -48,7 +49,7 @@ export function createImages(context: Context): Images {
 
   function isDue(subject: string): boolean {
     const { tried, goodFor } = known.get(subject) ?? UNTRIED;
-    return !signal.aborted && watched.has(subject) && !isWithin(context, tried, goodFor);
+    return !signal.aborted && watched.has(subject) && !areWithin(goodFor, tried, clock.now());
   }
 
   async function ask(subject: string, wanted: Wanted): Promise<void> {

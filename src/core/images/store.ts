@@ -2,10 +2,9 @@ import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import { duplicateKey } from '@/core/links/duplicateKey';
+import { DAY } from '@/core/support/time';
 import type { ImageKind } from './api';
 
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
 /** Sites change their icons. A page's picture is the one that the user knows it by. */
 export const GOOD_FOR: Record<ImageKind, number> = { icon: 90 * DAY, picture: 36_500 * DAY };
 /** The row and its index entries. */

@@ -1,7 +1,7 @@
 import { duplicateKey } from './duplicateKey';
 import { findLinks } from './findLinks';
 import { parseLink } from './link';
-import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, trimEnds } from '@/core/text/text';
+import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimEnds } from '@/core/text/text';
 
 /** In characters: a long article with all its links. */
 export const MAX_SHARED_TEXT = 200_000;
@@ -72,7 +72,8 @@ function placeLinks(text: string): { links: Placed[]; rest: string } {
   return { links, rest: text.slice(used) };
 }
 
-function linksIn(text: string): SharedLink[] {
+/** Each distinct link, named by the words around it. */
+export function linksIn(text: string): SharedLink[] {
   const { links, rest } = placeLinks(text);
   const distinct = new Map<string, SharedLink>();
   for (const { url, before } of links) {
@@ -100,17 +101,4 @@ export function readShare({ text, subject = '' }: { text: string; subject?: stri
   // Browsers give the link itself as the subject of a page that has no title.
   const subjectTitle = inSubject[0]?.title ?? shortenToBytes(oneLine(subject), MAX_TEXT_BYTES);
   return { ok: true, first: subjectTitle ? { url: first.url, title: subjectTitle, guessed: false } : first, others };
-}
-
-const PROSE = /[\s，。！、；]/;
-// An address that goes on after a space, such as "https://example.org/my notes.pdf".
-const SPACE_IN_ADDRESS =
-  /^https?:\/\/[^:\n]*(?::\d[^:\n]*)?(?:\/|\.(?:pdf|docx?|xlsx?|pptx?|od[tsp]|txt|md|csv|epub|html?|php|aspx?|jpe?g|png|gif|svg|mp[34]|zip))$/i;
-const OTHER_SCHEME = /^[a-z-]+:(?!\s|https?:)\S*$/i;
-
-/** The links in what was entered as one address, if it has words around them. Empty for a plain address. */
-export function linksAmongWords(entered: string): SharedLink[] {
-  const text = trimBlanks(entered);
-  if (text.length > MAX_SHARED_TEXT || SPACE_IN_ADDRESS.test(text)) return [];
-  return !PROSE.test(text) && (parseLink(text).ok || OTHER_SCHEME.test(text)) ? [] : linksIn(text);
 }

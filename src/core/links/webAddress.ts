@@ -24,6 +24,12 @@ export function toUrl(address: string, base?: string): URL | null {
   }
 }
 
+/** Where a reference in a page leads, if that is an http(s) address. */
+export function toWebUrl(reference: string, base?: string): URL | null {
+  const url = toUrl(reference, base);
+  return url && isWebLink(url.href) ? url : null;
+}
+
 /** What links and server addresses have in common. Takes trimmed text, and adds `https://` if it names no scheme. */
 export function readWebAddress(text: string): URL | AddressProblem {
   if (text === '') return 'empty';

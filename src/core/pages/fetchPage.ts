@@ -1,6 +1,7 @@
 import { HttpFailure, type HttpResponse, type Ports } from '@/core/ports';
-import { isWebLink, toUrl } from '@/core/links/webAddress';
+import { toWebUrl } from '@/core/links/webAddress';
 
+const WITHIN_MS = 45_000;
 const MAX_REDIRECTS = 8;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 /** How many pages in a row may send the browser on with a `<meta>` refresh. */
@@ -11,7 +12,7 @@ export type PagePorts = Pick<Ports, 'http' | 'clock'>;
 export interface PageRequestOptions {
   maxBytes: number;
   /** For everything, redirects included, so that a page that trickles in cannot hold on for ever. */
-  withinMs: number;
+  withinMs?: number;
   /** The Accept header. HTML unless given. */
   accept?: string;
   signal?: AbortSignal;
@@ -32,8 +33,8 @@ export type PageResult =
   | { ok: false; problem: HttpFailure['kind'] | 'notAWebLink' | 'tooManyRedirects' };
 
 function requestable(address: string, base?: string): string | null {
-  const url = toUrl(address, base);
-  return url && isWebLink(url.href) ? url.origin + url.pathname + url.search : null;
+  const url = toWebUrl(address, base);
+  return url && url.origin + url.pathname + url.search;
 }
 
 async function follow(link: string, get: (url: string) => Promise<HttpResponse>): Promise<PageResult> {
@@ -54,7 +55,12 @@ export async function fetchPage(
   link: string,
   options: PageRequestOptions,
 ): Promise<PageResult> {
-  const { maxBytes, withinMs, accept = 'text/html,application/xhtml+xml;q=0.9,*/*;q=0.1', signal } = options;
+  const {
+    maxBytes,
+    withinMs = WITHIN_MS,
+    accept = 'text/html,application/xhtml+xml;q=0.9,*/*;q=0.1',
+    signal,
+  } = options;
   if (signal?.aborted) return { ok: false, problem: 'aborted' };
 
   const request = new AbortController();

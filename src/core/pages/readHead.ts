@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { isWebLink, toUrl } from '@/core/links/webAddress';
+import { toUrl, toWebUrl } from '@/core/links/webAddress';
 import { oneLine } from '@/core/text/text';
 
 /** What a page says about itself. Each is blank when it says nothing. */
@@ -59,10 +59,7 @@ export function readHead(html: string, url: string): PageHead {
   parser.write(html);
 
   const base = toUrl(named.get('<base>') ?? '', url)?.href ?? url;
-  const address = (reference = ''): string => {
-    const href = (reference && toUrl(reference, base)?.href) ?? '';
-    return isWebLink(href) ? href : '';
-  };
+  const address = (reference = ''): string => (reference && toWebUrl(reference, base)?.href) ?? '';
   const firstAddress = (names: string[]): string => names.map((name) => address(named.get(name))).find(Boolean) ?? '';
   const isBrief = characters <= BRIEF_CHARACTERS && tags < MAX_TAGS;
   const [, seconds, , quoted, bare] = REFRESH.exec(named.get('refresh') ?? '') ?? [];

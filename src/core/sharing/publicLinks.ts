@@ -3,6 +3,7 @@ import { storedValue } from '@/core/db/values';
 import { Outage, type Server } from '@/core/nextcloud/server';
 import { publicPath } from '@/core/nextcloud/sharing';
 import type { Clock } from '@/core/ports';
+import { areWithin, MINUTE } from '@/core/support/time';
 import { mayHaveActed, SharingFailed } from './problems';
 
 /**
@@ -10,7 +11,7 @@ import { mayHaveActed, SharingFailed } from './problems';
  * whole address. This leaves room for the web app, which asks in the same way.
  */
 const MAX_EMPTY_LOOKS = 6;
-const WINDOW_MS = 30 * 60_000;
+const WINDOW_MS = 30 * MINUTE;
 
 const emptyLooks = storedValue<number[]>('sharing.emptyLooks', []);
 
@@ -18,7 +19,7 @@ export async function lookForLink(
   { db, server, clock }: { db: Database; server: Server; clock: Clock },
   remoteId: number,
 ): Promise<{ path: string } | null | 'unknown'> {
-  const recent = (times: number[]): number[] => times.filter((time) => Math.abs(clock.now() - time) < WINDOW_MS);
+  const recent = (times: number[]): number[] => times.filter((time) => areWithin(WINDOW_MS, time, clock.now()));
   if (recent(await db.read(emptyLooks.get)).length >= MAX_EMPTY_LOOKS) return 'unknown';
   try {
     const path = await publicPath(server, remoteId);

@@ -1,7 +1,7 @@
 import { parseTag, tagKey, uniqueTags } from '@/core/bookmark/tags';
 import { duplicateKey } from '@/core/links/duplicateKey';
-import { parseLink, type LinkProblem } from '@/core/links/link';
-import { linksAmongWords } from '@/core/links/sharedText';
+import { parseEnteredLink } from '@/core/links/enteredLink';
+import type { LinkProblem } from '@/core/links/link';
 import { hasScheme } from '@/core/links/webAddress';
 import { MAX_HIGHLIGHT_LENGTH } from '@/core/reading/api';
 import { accepted, refused, type Checked } from '@/core/text/checked';
@@ -96,8 +96,7 @@ async function dateOrder(links: RawLink[], pause: Pause): Promise<DateOrder> {
 }
 
 function addressOf(written: string, own: boolean): Checked<LinkProblem> {
-  const [found, another] = linksAmongWords(written);
-  const link = another ? refused('severalLinks') : parseLink(found?.url ?? written);
+  const link = parseEnteredLink(written);
   // A library can hold what other clients stored, such as a bookmarklet.
   if (own && hasScheme(written) && (link.ok || link.problem === 'otherScheme')) {
     return accepted(withoutBrokenCharacters(written));

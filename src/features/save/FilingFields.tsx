@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { parseLink, ROOT_FOLDER, type BookmarkId } from '@/core';
+import { draftLink, ROOT_FOLDER, type BookmarkId } from '@/core';
 import { TagInput } from '@/features/tags/TagInput';
 import { useWorkspace } from '@/features/account/workspace';
 import { preferencesOf } from '@/features/common/preferences';
@@ -26,7 +26,7 @@ export function FilingFields({ control, raising, id }: Props): ReactNode {
   const { field: tags } = useController({ control, name: 'tags' });
   const { field: folderIds } = useController({ control, name: 'folderIds' });
   const { lastFolderId } = preferencesOf(useWorkspace().accountId);
-  const link = parseLink(useWatch({ control, name: 'url' }));
+  const link = draftLink({ url: useWatch({ control, name: 'url' }), keepTracking: false });
   const [url] = useDebounce(link.ok ? link.value : '', TYPING_PAUSE_MS);
   const [title] = useDebounce(useWatch({ control, name: 'title' }), TYPING_PAUSE_MS);
   const { data: suggested } = useLibraryQuery(

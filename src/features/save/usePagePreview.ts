@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { draftLink, linksAmongWords, siteOf, type BookmarkContent, type BookmarkId, type Draft } from '@/core';
+import { draftLink, linkAmongWords, siteOf, type BookmarkContent, type BookmarkId, type Draft } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import type { Opening } from './opening';
 import { completeLater, lookUpPage, type PageLookup } from './saveLinks';
@@ -40,8 +40,8 @@ export function usePagePreview(
   }
 
   function lookUp(): void {
-    const [found, another] = linksAmongWords(form.getValues('url'));
-    const pasted = another || form.getValues('url') === stored?.url ? undefined : found;
+    const entered = form.getValues('url');
+    const pasted = entered === stored?.url ? undefined : linkAmongWords(entered);
     if (pasted) form.setValue('url', pasted.url, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
     const url = currentLink();
     if (!url || url === lookup.current?.url || (!lookup.current && form.getValues('url') === stored?.url)) return;

@@ -1,11 +1,10 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST, readList } from '@/core/db/lists';
+import { DAY, HOUR, MINUTE } from '@/core/support/time';
 import type { CopyProblem, FailedDownload, PageSnapshot, QueueStatus } from '../api';
 
 // The table `standing_copies`: which copies are wanted, and how fetching each has gone.
-
-const [MINUTE, HOUR, DAY] = [60_000, 3_600_000, 86_400_000];
 
 /** The waits before each further try. What is not here would only fail the same way again. */
 const RETRIES: Partial<Record<CopyProblem, number[]>> = {
