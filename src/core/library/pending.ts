@@ -1,14 +1,17 @@
+import type { BookmarkId } from '@/core/bookmark/model';
 import type { Database, Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import { readServerBookmarks, readServerFolder, writeFolders } from '@/core/mirror';
 import {
   countOps,
+  heldNotices,
   oldestOps,
   opsNumbered,
   opsOn,
   removeOps,
   retryOp,
   tagsRemoved,
+  targetsOf,
   traitsOf,
   troubledOps,
   type QueuedOp,
@@ -38,10 +41,7 @@ async function listPending(db: Database, limit: number): Promise<PendingChange[]
   const blockers = stuck.size > 0 ? await findBlockers(db, others) : new Map<number, number>();
   for (const { seq } of others) if (stuck.has(blockers.get(seq) ?? 0)) stuck.add(seq);
 
-  const titles = await titlesOf(
-    db,
-    listed.flatMap(({ target }) => target ?? []),
-  );
+  const titles = await titlesOf(db, targetsOf(listed));
   return listed.map((queued) => ({
     ...queued,
     subject: titles.get(queued.target ?? 0) ?? subjectOf(queued),
@@ -63,20 +63,25 @@ const titlesOf = (db: Database, ids: number[]): Promise<Map<number, string>> =>
 
 const subjectOf = ({ op }: QueuedOp): string => ('content' in op ? op.content.title : (tagsRemoved(op)[0] ?? ''));
 
+/** Call before giving ops up. A write may have happened unheard, and its notice holds the only copy of the old text. */
+export async function keepReplacedTexts(tx: Transaction, id: BookmarkId | null, ops: QueuedOp[]): Promise<void> {
+  const replaced = (await heldNotices(tx, ops)).filter((notice) => notice.kind === 'textReplaced');
+  await addNotices(
+    tx,
+    id,
+    replaced.map((notice) => ({ ...notice, unsure: true })),
+  );
+}
+
 export async function discard(tx: Transaction, seq: number): Promise<void> {
   const [queued] = await opsNumbered(tx, [seq]);
   if (!queued) return;
   const { target, op } = queued;
   const { creates, subject } = traitsOf(op);
-  const notices = await removeOps(tx, creates ? await opsOn(tx, [target!]) : [queued]);
+  const ops = creates ? await opsOn(tx, [target!]) : [queued];
+  await keepReplacedTexts(tx, target, ops);
+  await removeOps(tx, ops);
   if (target === null) return markAllStale(tx);
-
-  // Its write may have happened all the same, and a notice then holds the only copy of the text that it replaced.
-  await addNotices(
-    tx,
-    target,
-    notices.flatMap((notice) => (notice.kind === 'textReplaced' ? { ...notice, unsure: true } : [])),
-  );
 
   const folder = creates && (await readLineage(tx, [target])).get(target);
   // Leaves the trace by which whatever was bound for this folder finds its parent.

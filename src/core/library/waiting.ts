@@ -7,13 +7,14 @@ import {
   folderOps,
   foldersEntered,
   foldersLeft,
-  isShelved,
   opsBefore,
+  opsNumbered,
   opsOn,
   opsSaving,
   reachingOps,
   tagsAdded,
   tagsRemoved,
+  targetsOf,
   traitsOf,
   urlOf,
   type Op,
@@ -22,6 +23,7 @@ import {
 
 // What waits for what. An op waits for:
 // - an earlier op on the same bookmark or folder;
+// - an earlier op on another card, once the server has shown that both are one bookmark;
 // - an earlier op that saves the URL that it needs;
 // - the op that makes a folder that it names;
 // - an earlier op with which it would interfere, where one of the two reaches beyond its target.
@@ -40,13 +42,17 @@ export async function findBlockers(database: Database, ops: readonly QueuedOp[])
     new Map(all.reverse().map((queued) => [key(queued), queued]));
   const targets = ops.flatMap(({ target, op }) => [...(target === null ? [] : [target]), ...foldersNamed(op)]);
   const urls = ops.flatMap(({ op }) => urlOf(op) ?? []);
+  const waits = ops.flatMap(({ waitsFor }) => waitsFor ?? []);
   const onTarget = firstBy(await opsOn(db, targets), ({ target }) => target);
   const savingUrl = firstBy(await opsSaving(db, urls), ({ op }) => urlOf(op));
+  const awaited = firstBy<number | null>(await opsNumbered(db, waits), ({ seq }) => seq);
 
   const blockers = new Map<number, number>();
-  for (const { seq, target, op } of ops) {
+  for (const { seq, target, op, waitsFor } of ops) {
     const blocker =
-      [onTarget.get(target), savingUrl.get(urlOf(op))].find((other) => other && other.seq < seq) ??
+      [onTarget.get(target), savingUrl.get(urlOf(op)), awaited.get(waitsFor)].find(
+        (other) => other && other.seq < seq,
+      ) ??
       // An edit can be merged into an op that is older than the folder it names.
       foldersNamed(op)
         .map((id) => onTarget.get(id))
@@ -105,10 +111,7 @@ async function reachedBy(
   const subtree = subtreeOf(await children(), wide.target!);
   // Moves in another order could put a folder inside itself.
   if (isMove(wide.op)) return ops.filter(({ op }) => isMove(op) && subtree.has(foldersEntered(op)[0]!));
-  const bookmarks = await readServerBookmarks(
-    db,
-    ops.flatMap(({ target }) => target ?? []),
-  );
+  const bookmarks = await readServerBookmarks(db, targetsOf(ops));
   const foldersOf = new Map(bookmarks.map(({ id, folderIds }) => [id, folderIds]));
   return ops.filter(({ target, op }) =>
     [target ?? 0, ...foldersNamed(op), ...(foldersOf.get(target ?? 0) ?? [])].some((id) => subtree.has(id)),
@@ -138,7 +141,7 @@ export type Locks = 'everything' | ReadonlySet<string | number>;
 export async function locksOf(db: Reader, ops: readonly QueuedOp[]): Promise<Locks> {
   // A bookmark's tags, read before a rename and written after it, would bring the old name back.
   if (ops.some(({ op }) => traitsOf(op).reach)) return 'everything';
-  const targets = ops.flatMap(({ target }) => target ?? []);
+  const targets = targetsOf(ops);
   // A link that is saved again while out of sight has two local rows, and one on the server.
   const urls = (await readServerBookmarks(db, targets)).map(({ url }) => url);
   return new Set([...targets, ...[...urls, ...ops.flatMap(({ op }) => urlOf(op) ?? [])].map(duplicateKey)]);
@@ -146,17 +149,3 @@ export async function locksOf(db: Reader, ops: readonly QueuedOp[]): Promise<Loc
 
 export const locksClash = (a: Locks, b: Locks): boolean =>
   a === 'everything' || b === 'everything' || [...a].some((key) => b.has(key));
-
-/**
- * Another card of the same link, whose earlier op must go first, though only the server's answer shows that. One that
- * is parked holds nothing up: Pending changes could not say what the later op waits for.
- */
-export async function earlierOpOn(
-  db: Reader,
-  ids: readonly number[],
-  { seq, target }: QueuedOp,
-): Promise<number | null> {
-  const earlier = (await opsOn(db, ids)).filter((other) => other.target !== target && other.seq < seq);
-  const stuck = new Set(earlier.filter(({ parked }) => parked).map((other) => other.target));
-  return earlier.find((other) => !stuck.has(other.target) && !isShelved(other.op))?.seq ?? null;
-}

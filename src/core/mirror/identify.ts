@@ -3,7 +3,7 @@ import type { Reader, Transaction } from '@/core/db/database';
 import { reserveIds } from '@/core/db/ids';
 import { idsOf, IN_LIST, readList } from '@/core/db/lists';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
-import { opsSaving, targetsBeingDeleted, targetsWithOps } from '@/core/outbox';
+import { opsSaving, targetsBeingDeleted, targetsOf, targetsWithOps } from '@/core/outbox';
 import {
   readServerBookmarks,
   serverBookmarksByRemoteId,
@@ -112,14 +112,7 @@ async function waitingFor(
 
   const saves = await opsSaving(tx, urls);
   if (saves.length === 0) return waiting;
-  const stored = new Set(
-    idsOf(
-      await readServerBookmarks(
-        tx,
-        saves.map(({ target }) => target!),
-      ),
-    ),
-  );
+  const stored = new Set(idsOf(await readServerBookmarks(tx, targetsOf(saves))));
   const shared = (await readServerFolders(tx)).filter(({ access }) => access !== 'own');
   for (const { target, op } of saves) {
     const owner = shared.find(({ id }) => id === op.content.folderIds[0])?.owner ?? userId;

@@ -11,6 +11,7 @@ export type {
   TextChange,
   UpdateBookmark,
 } from './ops';
+export { targetsOf } from './ops';
 export * from './reads';
 export * from './traits';
 export * from './undo';

@@ -103,4 +103,8 @@ export interface QueuedOp<O extends Op = Op> extends NewOp {
   /** It waits for the user to retry, correct or discard it. */
   parked: boolean;
   problem: OpProblem | null;
+  /** An earlier op, on another card that the server has shown to be the same bookmark. It may have left since. */
+  waitsFor: number | null;
 }
+
+export const targetsOf = (ops: readonly NewOp[]): number[] => ops.flatMap(({ target }) => target ?? []);

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { FolderId } from '@/core/bookmark/model';
+import type { FolderId, Notice } from '@/core/bookmark/model';
 import { tagKey } from '@/core/bookmark/tags';
 import type { Reader } from '@/core/db/database';
 import { IN_LIST, readList } from '@/core/db/lists';
@@ -33,6 +33,7 @@ interface Row {
   retry_at: number | null;
   parked: number;
   problem: string | null;
+  waits_for: number | null;
 }
 
 function parsed<T>(schema: v.GenericSchema<unknown, T>, json: string): T | null {
@@ -55,6 +56,7 @@ function queuedOf(row: Row): QueuedOp {
     retryAt: row.retry_at,
     parked: row.parked === PARKED,
     problem: row.problem === null ? null : parsed(StoredProblem, row.problem),
+    waitsFor: row.waits_for,
   };
 }
 
@@ -75,6 +77,10 @@ export const opsNumbered = (db: Reader, seqs: readonly number[]): Promise<Queued
 
 export const opsOn = (db: Reader, targets: readonly number[]): Promise<QueuedOp[]> =>
   read(db, `WHERE target ${IN_LIST}`, list(targets));
+
+/** What the user must be told once the writes of these ops have happened. */
+export const heldNotices = (db: Reader, ops: readonly QueuedOp[]): Promise<Notice[]> =>
+  readList(db, 'json(value)', `outbox, json_each(notices) WHERE seq ${IN_LIST}`, list(ops.map(({ seq }) => seq)));
 
 export const folderOps = async (db: Reader): Promise<QueuedOp<FolderOp>[]> =>
   readable(await read(db, `WHERE ${ON_FOLDER}`));

@@ -26,12 +26,9 @@ export async function appendOps(
   tx.touch('outbox');
 }
 
-/** Resolves to the notices that they held. */
-export async function removeOps(tx: Transaction, ops: Numbered): Promise<Notice[]> {
-  const sql = `DELETE FROM outbox WHERE seq ${IN_LIST} RETURNING notices`;
-  const rows = await tx.all<{ notices: string }>(sql, [listOf(ops)]);
+export async function removeOps(tx: Transaction, ops: Numbered): Promise<void> {
+  await tx.run(`DELETE FROM outbox WHERE seq ${IN_LIST}`, [listOf(ops)]);
   tx.touch('outbox');
-  return rows.flatMap(({ notices }) => JSON.parse(notices) as Notice[]);
 }
 
 /** The op starts afresh, in its old place in the queue. */
@@ -102,6 +99,11 @@ export async function deferOp(
     seq,
   ]);
   tx.touch('outbox', 'bookmarks');
+}
+
+export async function noteWait(tx: Transaction, seq: number, waitsFor: number): Promise<void> {
+  await tx.run('UPDATE outbox SET waits_for = ? WHERE seq = ?', [waitsFor, seq]);
+  tx.touch('outbox');
 }
 
 export async function retryOp(tx: Transaction, seq: number): Promise<void> {

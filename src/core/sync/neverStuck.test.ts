@@ -154,16 +154,58 @@ test('many new links share one read of the folder tree', async () => {
   expect(requests().filter((request) => request === 'GET folder')).toHaveLength(1);
 });
 
-test('a save does not wait for a parked change to another card of its link', async () => {
-  const { phone, web, nextcloud, id, remoteId } = await worldWithBookmark();
-  nextcloud.intercept(faults.status(403), { when: /^PUT/ });
+test.each([400, 403])('a save says that it waits for another card of its link, which got a %i', async (status) => {
+  const { phone, web, nextcloud, id } = await worldWithBookmark();
+  const heal = nextcloud.intercept(faults.status(status), { when: /^PUT/ });
   await phone.change(id, { url: link('moved') });
-  await phone.sync.sendPending();
   await phone.add(link('a'), { tags: ['again'] });
   await phone.sync.sendPending();
-  expect(web.find(remoteId).tags).toEqual(['again']);
-  expect(await phone.pending()).toMatchObject([{ parked: true, op: { url: { to: link('moved') } } }]);
+  const pending = await phone.pending();
+  expect(pending).toMatchObject([{ needsAttention: true }, { blocked: true }]);
+  heal();
+  await phone.library.pending.retry(pending[0].seq);
+  await phone.sync.sendPending();
+  expect([web.find(link('moved')).tags, web.find(link('a')).tags]).toEqual([[], ['again']]);
 });
+
+test('a delete for ever says that it waits for a refused save of its link', async () => {
+  const { phone, nextcloud, id } = await worldWithBookmark();
+  nextcloud.intercept(faults.status(400), BAD);
+  await phone.edit.remove({ ids: [id] });
+  await phone.add(link('a'), { title: 'DROP TABLE' });
+  await phone.edit.purge([id]);
+  await phone.sync.sendPending();
+  expect(await phone.pending()).toMatchObject([{ needsAttention: true }, { blocked: true }]);
+});
+
+test('a delete for ever does not wait for the edit that needs its URL', async () => {
+  const { phone, web, id } = await worldWithBookmark();
+  web.trash(web.add({ url: link('b') }).id);
+  await phone.change(id, { url: link('b') });
+  await phone.sync.sendPending();
+  await phone.sync.refreshTrash();
+  await phone.edit.purge([(await phone.library.trash.bookmarks(1))[0].id]);
+  await phone.sync.sendPending();
+  expect([web.trashed(), await phone.pending()]).toMatchObject([[], [{ problem: { kind: 'urlInTrash' } }]]);
+});
+
+test.each(['discarded', 'deleted', 'corrected'])(
+  'text that a save replaced unheard shows once that save, refused since, is %s',
+  async (end) => {
+    const { phone, web, nextcloud } = await openWorld();
+    const id = await phone.add(link('a'), { title: 'Mine' });
+    web.add({ url: link('a'), title: 'Theirs', description: '' });
+    nextcloud.intercept(faults.dropReply, { when: /^POST/, times: 1 });
+    await phone.sync.sendPending();
+    nextcloud.intercept(faults.status(403), BAD);
+    await phone.change(id, { title: 'DROP TABLE' });
+    await phone.sync.sendPending();
+    if (end === 'discarded') await phone.library.pending.discard((await phone.pending())[0].seq);
+    else await (end === 'deleted' ? phone.edit.remove({ ids: [id] }) : phone.change(id, { title: 'Harmless' }));
+    await phone.sync.sendPending();
+    expect(await phone.notices()).toContainEqual(expect.objectContaining({ replaced: 'Theirs' }));
+  },
+);
 
 test("a folder's deletion stops waiting for a refused edit whose bookmark has left the folder", async () => {
   const { phone, web, nextcloud, synced } = await openWorld();

@@ -7,6 +7,7 @@ import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
 import { PREPARED_COPIES } from './preparedCopies';
 import { STANDING_COPIES } from './standingCopies';
+import { WAITS } from './waits';
 
 /** Script N takes the database from format N to format N + 1. Each stands alone, and imports no live code. */
 export const MIGRATIONS: readonly string[] = [
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly string[] = [
   IMAGES,
   STANDING_COPIES,
   HIGHLIGHTS,
+  WAITS,
 ];

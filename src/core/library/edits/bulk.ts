@@ -4,6 +4,7 @@ import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '@/core/bookmark/model';
 import { readServerBookmarks } from '@/core/mirror';
 import { opsOn, removeOps, targetsWithOps } from '@/core/outbox';
+import { keepReplacedTexts } from '../pending';
 import { markChanged } from '../projection';
 import { destination, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
 
@@ -106,7 +107,9 @@ export async function purge(editing: Editing, ids: readonly BookmarkId[]): Promi
   const { tx } = editing;
   // A link that the server has never heard of just leaves the outbox.
   const unsent = await neverSent(editing, await readList(tx, 'id', `trash WHERE id ${IN_LIST}`, [JSON.stringify(ids)]));
-  await removeOps(tx, await opsOn(tx, unsent));
+  const ops = await opsOn(tx, unsent);
+  await keepReplacedTexts(tx, null, ops);
+  await removeOps(tx, ops);
   const cancelled = new Set(unsent);
   await queueForEach(editing, `SELECT id, json_object('kind', 'purgeBookmark'), NULL ${IN_TRASH}`, [
     JSON.stringify(ids.filter((id) => !cancelled.has(id))),

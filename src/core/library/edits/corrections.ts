@@ -17,7 +17,7 @@ import {
   type QueuedOp,
 } from '@/core/outbox';
 import { applyUpdate } from '../applyOps';
-import { discard } from '../pending';
+import { discard, keepReplacedTexts } from '../pending';
 import { refreshBookmarks } from '../projection';
 import { coalesce } from './difference';
 
@@ -74,6 +74,7 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
     return become({ ...op, ...next.op, kind: op.kind } as Op);
   } else if (next.op.kind === 'deleteBookmark' || next.op.kind === 'deleteFolder') {
     if (traitsOf(op).deletes || !needsAttention(failed) || !isKnownUndone || isEdit(op)) return false;
+    await keepReplacedTexts(tx, failed.target, [failed]);
     if ('content' in op && isNew) return become({ kind: 'deleteBookmark', refused: op.content });
     await (op.kind === 'createFolder' ? discard(tx, failed.seq) : removeOps(tx, [failed]));
   }

@@ -168,6 +168,21 @@ test.each([20, -20])("misses no edit when a proxy's clock is %i minutes off", as
   expect(phone.downloadedAll()).toBe(false);
 });
 
+test.each([400, -400])('misses no edit with no Date, on a server %i days ahead of the phone', async (days) => {
+  let serverTime = 1_800_000_000_000 + days * 86_400_000;
+  const phone = await pulling({ library: oldLibrary(60), now: () => (serverTime += 1000) });
+  phone.nc.intercept((_call, pass) => {
+    const reply = pass();
+    return { ...reply, headers: { ...reply.headers, date: 'none' } };
+  });
+  await phone.pull();
+  for (const edited of [60, 1, 30]) {
+    for (let name = 0; name < edited; name++) phone.web.edit(phone.idOf(name), { title: `One of ${edited}` });
+    await phone.pull();
+    await phone.expectSameAsServer();
+  }
+});
+
 test('passes over rows dated 2100, and still sees their edits and the others', async () => {
   const phone = await pulling({
     library: oldLibrary(600, (index) => (index % 6 ? { lastmodified: 4_102_444_800 } : {})),

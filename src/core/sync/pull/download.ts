@@ -82,6 +82,7 @@ export async function downloadNewest(run: Run, findings: Findings): Promise<Look
   const usualRows = Math.max(NEWEST.minRows, Math.min(NEWEST.maxRows, Math.floor(NEWEST.bytes / pager.bytesPerRow)));
   let at: number | undefined;
   let newest: number | undefined;
+  let hasDate = false;
   let postdated = 0;
   let reached = 0;
 
@@ -94,6 +95,7 @@ export async function downloadNewest(run: Run, findings: Findings): Promise<Look
     },
     async (page) => {
       await storePage(run, page, findings);
+      hasDate = page.serverTime !== null;
       at ??= page.serverTime ?? Math.floor(clock.now() / 1000);
       reached = page.end.last?.lastmodified ?? 0;
       if (newest !== undefined) return;
@@ -103,8 +105,10 @@ export async function downloadNewest(run: Run, findings: Findings): Promise<Look
     },
   );
   // `Date` may come from a proxy whose clock is ahead. The newest row's time is surely the server's own.
-  const since = Math.min(at! - COMMIT_SECONDS, newest === undefined ? at! - DAY : newest + 1);
-  const look = { since, at, postdated, bytesPerRow: pager.bytesPerRow };
+  const surelyPast = newest ?? (hasDate ? at! - DAY : 0);
+  const since = Math.min(at! - COMMIT_SECONDS, surelyPast + 1);
+  // Without `Date`, rows that seem postdated may be new edits, and the phone's clock behind. None is passed over then.
+  const look = { since, at, postdated: hasDate ? postdated : 0, bytesPerRow: pager.bytesPerRow };
   await db.write((tx) => lastLook.set(tx, { ...look, since: last?.since ?? since }));
   return {
     seenAfter: reached,

@@ -38,6 +38,16 @@ test('a change that is taken back is seen, though the hash is what it was', asyn
   await phone.expectSameAsServer();
 });
 
+test('a deleted tag that is put back, which the hash never missed, shows within the hour', async () => {
+  const phone = await synced();
+  phone.web.deleteTag('old');
+  await phone.pull();
+  phone.web.edit(phone.idOf(0), { tags: ['old'] });
+  phone.wait(60);
+  await phone.pull('quick');
+  await phone.expectSameAsServer();
+});
+
 test('saves that follow a check cost no request', async () => {
   const phone = await synced();
   phone.web.add({ url: link('saved') });

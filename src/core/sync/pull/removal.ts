@@ -16,7 +16,7 @@ import {
   type Mark,
   type ServerBookmark,
 } from '@/core/mirror';
-import { appendOps, targetsWithOps, type NewOp } from '@/core/outbox';
+import { appendOps, targetsOf, targetsWithOps, type NewOp } from '@/core/outbox';
 import { chunks } from '@/core/support/chunks';
 import type { SyncQuestion } from '../api';
 import { removeBookmarks } from '../store';
@@ -73,7 +73,7 @@ const stillMissing = async (db: Reader, ids: readonly BookmarkId[]): Promise<Ser
 async function uploadAgain(tx: Transaction, bookmarks: readonly ServerBookmark[], now: number): Promise<void> {
   const folders = new Map((await readServerFolders(tx)).map((folder) => [folder.id, folder]));
   const busy = await targetsWithOps(tx, [...folders.keys(), ...idsOf(bookmarks)]);
-  const ops: (NewOp & { target: number })[] = [];
+  const ops: NewOp[] = [];
 
   function bringBack(id: FolderId): void {
     const folder = folders.get(id);
@@ -90,7 +90,7 @@ async function uploadAgain(tx: Transaction, bookmarks: readonly ServerBookmark[]
     ops.push({ target: id, op: { kind: 'createBookmark', content, typed: [], addedAt: added } });
   }
 
-  const targets = ops.map(({ target }) => target);
+  const targets = targetsOf(ops);
   await dropFolders(tx, targets);
   await dropBookmarks(tx, targets);
   await appendOps(tx, ops, { now, bulk: true });

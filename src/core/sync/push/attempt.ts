@@ -1,9 +1,7 @@
-import type { Notice } from '@/core/bookmark/model';
-import type { Database, Reader, Transaction } from '@/core/db/database';
-import { idsOf } from '@/core/db/lists';
-import { earlierOpOn } from '@/core/library/waiting';
+import type { BookmarkId, Notice } from '@/core/bookmark/model';
+import type { Database, Transaction } from '@/core/db/database';
 import type { Server } from '@/core/nextcloud/server';
-import type { Op, OpProblem, QueuedOp } from '@/core/outbox';
+import { isShelved, opsOn, type Op, type OpProblem, type QueuedOp } from '@/core/outbox';
 import type { Clock } from '@/core/ports';
 import type { ServerView } from './serverView';
 
@@ -52,10 +50,8 @@ export class MustWait extends Error {
 }
 
 /** Throws `MustWait` if any of these other cards, which stand for the same link, has an earlier op. */
-export async function waitForCards(
-  { db, queued }: Attempt,
-  cards: (db: Reader) => Promise<{ id: number }[]>,
-): Promise<void> {
-  const seq = await db.read(async (reader) => earlierOpOn(reader, idsOf(await cards(reader)), queued));
-  if (seq !== null) throw new MustWait(seq);
+export async function waitForCards({ db, queued }: Attempt, cards: readonly BookmarkId[]): Promise<void> {
+  const ops = await db.read((reader) => opsOn(reader, cards));
+  const earlier = ops.find(({ seq, target, op }) => seq < queued.seq && target !== queued.target && !isShelved(op));
+  if (earlier) throw new MustWait(earlier.seq);
 }

@@ -1,7 +1,9 @@
 import { readByUrl } from '@/core/library/queries/bookmarkRows';
-import type { OpOf } from '@/core/outbox';
+import type { Reader } from '@/core/db/database';
+import { idsOf } from '@/core/db/lists';
+import { opsOn, targetsOf, type OpOf } from '@/core/outbox';
 import { hasTag, splitTags } from '@/core/bookmark/tags';
-import type { BookmarkContent } from '@/core/bookmark/model';
+import type { BookmarkContent, BookmarkId } from '@/core/bookmark/model';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { destroyBookmark, trashBookmark } from '@/core/nextcloud/writes';
 import { abilities } from '@/core/mirror';
@@ -43,12 +45,18 @@ function hasGained(row: RemoteBookmark, before: BookmarkContent): boolean {
   );
 }
 
+/** A save of this URL brings the trashed bookmark back, which is then spared. An edit to this URL needs it gone instead. */
+async function cardsThatRevive(db: Reader, url: string): Promise<BookmarkId[]> {
+  const ops = await opsOn(db, idsOf(await readByUrl(db, url)));
+  const movingIn = targetsOf(ops.filter(({ op }) => op.kind === 'updateBookmark' && op.url));
+  return targetsOf(ops).filter((id) => !movingIn.includes(id));
+}
+
 export async function purgeBookmark(attempt: Attempt): Promise<Result> {
-  const { server, target, userId } = attempt;
+  const { db, server, target, userId } = attempt;
   const known = await lastKnown(attempt);
   if (!known) return gone(target);
-  // An earlier save of this URL brings the bookmark back to life, and it is then spared.
-  await waitForCards(attempt, (db) => readByUrl(db, known.url));
+  await waitForCards(attempt, await db.read((reader) => cardsThatRevive(reader, known.url)));
   let trashed = await trashedAt(attempt, known);
   if (!trashed) {
     const { state, row } = await locate(attempt, known);

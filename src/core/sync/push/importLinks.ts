@@ -4,7 +4,7 @@ import { isWebLink, toUrl } from '@/core/links/webAddress';
 import { abilities, maybeUnreadable, serverBookmarksAt } from '@/core/mirror';
 import { trashedUrls } from '@/core/nextcloud/lookups';
 import { importFile, WriteRefused } from '@/core/nextcloud/writes';
-import { claimOps, removeOps, unchangedOps, type CreateBookmark, type QueuedOp } from '@/core/outbox';
+import { claimOps, removeOps, targetsOf, unchangedOps, type CreateBookmark, type QueuedOp } from '@/core/outbox';
 import { chunks } from '@/core/support/chunks';
 import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
@@ -104,10 +104,7 @@ export async function planImport(
     await db.write(async (tx) => {
       const done = await unchangedOps(tx, part);
       await removeOps(tx, done);
-      await refreshBookmarks(
-        tx,
-        done.map(({ target }) => target),
-      );
+      await refreshBookmarks(tx, targetsOf(done));
       plan.arrived += done.length;
     });
   }

@@ -1,3 +1,4 @@
+import { idsOf } from '@/core/db/lists';
 import { findById, findByUrl } from '@/core/nextcloud/lookups';
 import type { RemoteBookmark } from '@/core/nextcloud/replies';
 import { abilities, readServerBookmarks, serverBookmarksByRemoteId, type ServerBookmark } from '@/core/mirror';
@@ -17,8 +18,8 @@ export const findInTrash = async ({ db, server }: PushContext, url: string): Pro
   (await db.read(abilities.get)).trash ? findByUrl(server, url, 'trashed') : [];
 
 /** The URL that an op needs is held by another bookmark. If that one is about to be deleted or changed, it goes first. */
-export const waitForHolder = (attempt: Attempt, holder: RemoteBookmark): Promise<void> =>
-  waitForCards(attempt, (db) => serverBookmarksByRemoteId(db, [holder.id]));
+export const waitForHolder = async (attempt: Attempt, holder: RemoteBookmark): Promise<void> =>
+  waitForCards(attempt, idsOf(await attempt.db.read((reader) => serverBookmarksByRemoteId(reader, [holder.id]))));
 
 /** A server restored from a backup gives old ids to new bookmarks, so the id alone proves nothing. */
 export const isSame = (known: ServerBookmark, row: RemoteBookmark): boolean =>

@@ -82,9 +82,8 @@ export function createScheduler({ catchUp, onSent, ...parts }: Parts): Scheduler
         // It may have waited long for its turn.
         if (JSON.stringify(await read(queued.seq)) !== JSON.stringify(queued)) return;
         const outcome = await sendOp(context, queued, !single);
-        if (typeof outcome === 'object') waitsFor.set(queued.seq, outcome.waitsFor);
-        else if (outcome === 'sent') noteSent(1, !single);
-        else if (outcome !== 'superseded') triedEarly?.add(queued.seq);
+        if (outcome === 'sent') noteSent(1, !single);
+        else if (outcome !== 'superseded' && outcome !== 'waits') triedEarly?.add(queued.seq);
         if (outcome === 'serverError' && !single && queued.attempts === 0 && ++failures >= FAILURES_IN_A_ROW) {
           throw new UnexpectedReply(500);
         }

@@ -4,7 +4,18 @@ import { addNotices } from '@/core/library/notices';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { Outage, type OutageKind } from '@/core/nextcloud/server';
 import { WriteRefused } from '@/core/nextcloud/writes';
-import { claimOps, deferOp, isRefusal, opsNumbered, removeOps, traitsOf, unchangedOps, unclaimOp } from '@/core/outbox';
+import {
+  claimOps,
+  deferOp,
+  heldNotices,
+  isRefusal,
+  noteWait,
+  opsNumbered,
+  removeOps,
+  traitsOf,
+  unchangedOps,
+  unclaimOp,
+} from '@/core/outbox';
 import type { Op, OpOf, OpProblem, QueuedOp } from '@/core/outbox';
 import { backoffMs, isDue, LONGEST_DELAY_MS } from '../backoff';
 import { Hopeless, MustWait, Postponed, Superseded, type Attempt, type PushContext, type Result } from './attempt';
@@ -23,7 +34,7 @@ const SENDERS: { [Kind in Op['kind']]: (attempt: Attempt<OpOf<Kind>>) => Promise
   unreadable: () => Promise.reject(new Hopeless({ kind: 'unreadable' })),
 };
 
-export type Outcome = 'sent' | 'superseded' | 'postponed' | OpProblem['kind'] | { waitsFor: number };
+export type Outcome = 'sent' | 'superseded' | 'waits' | 'postponed' | OpProblem['kind'];
 
 /** Rejects when the fault is not this op's: an outage, or the phone's own. That costs no attempt. */
 export async function sendOp(context: PushContext, queued: QueuedOp, inBulk: boolean): Promise<Outcome> {
@@ -43,15 +54,20 @@ export async function sendOp(context: PushContext, queued: QueuedOp, inBulk: boo
       const isUnchanged = (await unchangedOps(tx, [queued])).length > 0;
       // Neither discarding nor correcting an op can call back a write that was on its way.
       if (!isUnchanged && writes === 0) return false;
-      if (isUnchanged)
-        await addNotices(tx, subject === 'bookmark' ? queued.target : null, await removeOps(tx, [queued]));
+      if (isUnchanged) {
+        await addNotices(tx, subject === 'bookmark' ? queued.target : null, await heldNotices(tx, [queued]));
+        await removeOps(tx, [queued]);
+      }
       await record(tx);
       return isUnchanged || (await opsNumbered(tx, [seq])).length === 0;
     });
     return isDone ? 'sent' : 'superseded';
   } catch (error) {
     if (error instanceof Superseded) return 'superseded';
-    if (error instanceof MustWait) return { waitsFor: error.seq };
+    if (error instanceof MustWait) {
+      await db.write((tx) => noteWait(tx, seq, error.seq));
+      return 'waits';
+    }
     if (error instanceof Postponed) {
       await db.write((tx) => deferOp(tx, seq, { ...queued, retryAt: clock.now() + LONGEST_DELAY_MS }));
       return 'postponed';

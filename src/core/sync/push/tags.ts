@@ -1,8 +1,9 @@
 import type { TagOp } from '@/core/outbox';
 import { markChanged } from '@/core/library/projection';
 import { tagKey } from '@/core/bookmark/tags';
-import { listBookmarks, optional, tagCounts } from '@/core/nextcloud/reads';
+import { optional, tagCounts } from '@/core/nextcloud/reads';
 import { findById } from '@/core/nextcloud/lookups';
+import { Pager } from '@/core/nextcloud/pager';
 import { checkRows } from '@/core/nextcloud/replies';
 import { deleteTag, isDeletableTag, putBookmark, renameTag } from '@/core/nextcloud/writes';
 import { countTags, replaceTag } from '@/core/mirror';
@@ -35,17 +36,13 @@ async function tagNames({ db, server, view }: Attempt): Promise<string[]> {
   return [...(await countTags(db)).keys()];
 }
 
-const PAGE = 100;
-
 /** One bookmark at a time where the server has no other way. */
 async function rename({ server, userId }: Attempt, from: string, to: string): Promise<void> {
   if (await renameTag(server, from, to)) return;
   const ids: number[] = [];
-  for (let page = 0, more = true; more; page++) {
-    const { rows } = await listBookmarks(server, { tag: from, sortBy: 'id', page, limit: PAGE });
+  await new Pager(server).read({ sortBy: 'id', filter: { tag: from }, firstRows: 100 }, async ({ rows }) => {
     ids.push(...checkRows(rows).bookmarks.flatMap(({ id, owner }) => (owner === userId ? id : [])));
-    more = rows.length === PAGE;
-  }
+  });
   for (const id of ids) {
     const tags = (await findById(server, id))?.tags.map((tag) => (tag === from ? to : tag));
     if (tags) await putBookmark(server, id, { tags: [...new Set(tags)] });

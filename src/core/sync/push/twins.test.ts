@@ -78,3 +78,18 @@ test('a link that was saved anew stays when its old card is edited and its new o
   await expectAgreement();
   expect(web.bookmarks()).toMatchObject([{ id: anew.id, tags: ['kept'] }]);
 });
+
+test.each([
+  [['first'], 1],
+  [['second'], 1],
+  [['first', 'second'], 0],
+])('deleting %j of two unsent cards for one link leaves %i on the server', async (deleted, left) => {
+  const { phone, web, expectAgreement } = await openWorld();
+  const first = await phone.add(link('a'));
+  const deletion = await phone.edit.remove({ ids: [first] });
+  const cards = { first, second: await phone.add(link('a')) };
+  await deletion.undo();
+  await phone.edit.remove({ ids: deleted.map((name) => cards[name]) });
+  await expectAgreement();
+  expect(web.bookmarks()).toHaveLength(left);
+});

@@ -66,7 +66,7 @@ export function intentsOf(model: Model, phone: string) {
     deleted(link: string, remoteId: number | undefined, keptAnotherCard: boolean, mustReachTrash: boolean): void {
       permit(`delete ${link}`);
       model.withdraw(phone, (wish) => wish.subject === link);
-      // Whoever edits one of a link's two cards and deletes the other wants the link.
+      // Whoever saves or edits one of a link's two cards and deletes the other wants the link.
       if (keptAnotherCard) return keep(link);
       model.wish(phone, link, 'existence', ({ live, trashed }) => {
         if (remoteId) return !live.has(remoteId);

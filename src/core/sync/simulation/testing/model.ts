@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { folderName, linkName, parentName, rowsOf, type Row, type Snapshot } from './snapshot';
+import { folderName, linkName, parentName, type Row, type Snapshot } from './snapshot';
 import { Unheard } from './unheard';
+import { CONTENDED } from './webActions';
 
 interface Wish {
   phone: string;
@@ -148,7 +149,7 @@ export class Model {
 
   /** After healing. `shown` is all that each phone's notices and failed changes say. */
   verdict(shown: Record<string, string>): void {
-    const { live, folders } = this.server;
+    const { live, folders, inShares } = this.server;
     const { madeTwice } = this.unheard;
     const told = (phone: string, text: string) => new RegExp(`${text}(?![\\w-])`).test(shown[phone]);
     for (const { phone, subject, aspect, holds, text } of this.wishes) {
@@ -160,9 +161,12 @@ export class Model {
     for (const { phone, text } of this.overwritten) {
       if (!told(phone, text)) throw new Error(`${phone} overwrote "${text}" unseen and without a notice`);
     }
-    for (const { url } of live.values()) {
+    for (const [id, { url }] of live) {
       const link = linkName(url);
-      if (rowsOf(live, link).length > 1 && !this.destroyed.has(link) && !madeTwice.has(link))
+      // A link that several sides save can rightly be both in a share and among one's own.
+      const isRival = (other: number) => !CONTENDED.includes(link) || inShares.has(other) === inShares.has(id);
+      const copies = [...live].filter(([other, row]) => isRival(other) && linkName(row.url) === link);
+      if (copies.length > 1 && !this.destroyed.has(link) && !madeTwice.has(link))
         throw new Error(`${link} is duplicated`);
     }
     const names = [...folders.values()].map((folder) => folderName(folder.title));

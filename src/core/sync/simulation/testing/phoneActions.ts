@@ -179,7 +179,7 @@ export async function actOnPhone(world, device: Device): Promise<string> {
 }
 
 const hasEditedCard = ({ bookmarks }, link: string): boolean =>
-  bookmarks.some(({ url, syncState }) => linkName(url) === link && syncState === 'pendingUpdate');
+  bookmarks.some(({ url, syncState }) => linkName(url) === link && syncState.startsWith('pending'));
 
 function recordDifference(world, phone: string, action: string, typed: string[], before, after): string[] {
   const { model } = world;

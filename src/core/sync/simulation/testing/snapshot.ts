@@ -17,6 +17,8 @@ export interface Snapshot {
   live: Map<number, Row>;
   trashed: Map<number, Row>;
   folders: Map<number, { title: string; parent: number }>;
+  /** The live bookmarks that belong to the partner. */
+  inShares: Set<number>;
 }
 
 export function snapshotOf(web): Snapshot {
@@ -29,7 +31,9 @@ export function snapshotOf(web): Snapshot {
         { url, title, description, tags: [...tags].sort(), folders: folders.flatMap(named).sort() },
       ]),
     );
-  return { live: rows(web.bookmarks()), trashed: rows(web.trashed()), folders };
+  const live = web.bookmarks();
+  const inShares = new Set(live.filter(({ userId }) => userId !== web.id).map(({ id }) => id));
+  return { live: rows(live), trashed: rows(web.trashed()), folders, inShares };
 }
 
 export const rowsOf = (rows: Map<number, Row>, link: string): Row[] =>

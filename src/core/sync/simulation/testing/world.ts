@@ -1,6 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createNextcloud, RELEASES } from '../../../../../stand-in';
 import { readServerBookmarks } from '@/core/mirror';
+import { libraryHash } from '@/core/nextcloud/reads';
+import { createServer } from '@/core/nextcloud/transport';
+import { directHttp } from '@/core/testing/phone';
 import { Device } from './device';
 import { Dice } from './dice';
 import { FLAWS, UNREADABLE } from './flaws';
@@ -268,13 +271,20 @@ export class World {
     );
   }
 
-  /** Within the hour a sync goes by the hash, which must hide nothing but a renamed or deleted tag. */
+  private hashOnServer({ app }: Device): Promise<string> {
+    const server = createServer(directHttp(this.nextcloud), () => app.credentials);
+    return libraryHash(server, MINUTE);
+  }
+
+  /** Within the hour a sync goes by the hash. That misses a renamed or deleted tag, and so its being put back. */
   private async checkAutomaticSync(device: Device): Promise<void> {
     if (this.flaw === 'noChildOrder' || (await device.app.pending()).length > 0) return;
     await this.sync(device, 'syncLightly');
     await this.pass(this.dice.pick([0, 3 * MINUTE]));
+    const hash = await this.hashOnServer(device);
     const done = [this.editOnTheWeb(new Set()), this.editOnTheWeb(new Set())];
-    if (done.some((action) => action?.endsWith('Tag'))) await this.pass(2 * HOUR);
+    const isPutBack = done.some((action) => action?.startsWith('tag ')) && hash === (await this.hashOnServer(device));
+    if (isPutBack || done.some((action) => action?.endsWith('Tag'))) await this.pass(2 * HOUR);
     if (this.flaw === 'noTagCounts' && done.some((action) => action?.endsWith('Tag'))) await this.pass(DAY);
     await this.sync(device, 'syncLightly');
     if (!device.app.sync.status().question)
@@ -306,13 +316,16 @@ export class World {
         const url = (rows.get(target) ?? known.find(({ id }) => id === target) ?? op.content)?.url;
         return `failed ${url ? linkName(url) : folderName(subject)}`;
       });
-      shown[name] = JSON.stringify([subjects, await app.notices()]);
-      this.note(() => `${name} shows ${shown[name]} ${JSON.stringify(failed)}`);
 
       const writes = this.wire.writes;
       await this.sync(device);
       if (this.wire.writes > writes || !isDeepStrictEqual((await lookAt(device)).all, all))
         throw new Error(`One more sync of ${name} wrote something`);
+
+      // A change that cannot be sent holds its notices until the user deals with it. They must all show then.
+      for (const { seq } of failed) await app.library.pending.discard(seq);
+      shown[name] = JSON.stringify([subjects, await app.notices()]);
+      this.note(() => `${name} shows ${shown[name]} ${JSON.stringify(failed)}`);
     }
     this.model.verdict(shown);
     if (this.nextcloud.throttle.refusals > 0) throw new Error('The server throttled the user');
