@@ -2,6 +2,7 @@ import { FORMAT_1 } from './format1';
 import { HELD_NOTICES } from './heldNotices';
 import { IMAGES } from './images';
 import { HIGHLIGHTS } from './highlights';
+import { LETTER_PAIRS } from './letterPairs';
 import { READING } from './reading';
 import { SERVER_FACTS } from './serverFacts';
 import { SEARCH_INDEXES } from './searchIndexes';
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly string[] = [
   STANDING_COPIES,
   HIGHLIGHTS,
   WAITS,
+  LETTER_PAIRS,
 ];

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 import { MIGRATIONS } from '@/core/db/migrations';
+import { LETTER_PAIRS } from '@/core/db/migrations/letterPairs';
 import { openDatabase } from '@/core/db/openDatabase';
 import { nodeStorage, openTestDatabase, TEST_KEY } from '@/core/testing/nodeStorage';
 import { temporaryFile } from '@/core/testing/temporaryFile';
@@ -67,6 +68,30 @@ test('a library of format 1 is indexed with progress, and goes on from where it 
   const library = await testLibrary(path);
   expect(await library.bookmarks.count({ search: "don't #x site:a.example is:unfiled" })).toBe(1200);
   expect(await library.bookmarks.totals()).toMatchObject({ all: 1200, duplicates: 0 });
+});
+
+test('a library that was indexed by trigram is indexed anew, and nothing is counted twice', async () => {
+  const path = temporaryFile('library.db');
+  const earlier = await openDatabase(
+    nodeStorage(path),
+    TEST_KEY,
+    MIGRATIONS.slice(0, MIGRATIONS.indexOf(LETTER_PAIRS)),
+  );
+  await earlier.write((tx) =>
+    tx.exec(`
+      INSERT INTO server_bookmarks VALUES (1, 1, 'alive', 'me', 'https://a.example/', 'Rye', '', '["x"]', '[0]', 1, 1, 0, 0);
+      INSERT INTO bookmarks SELECT id, 1, 1, 0, 0, '', 'a.example', 'rye', tags, folders, url, title, '', '["t:x","unfiled"]', 0, 0 FROM server_bookmarks;
+      INSERT INTO label_counts VALUES ('all', 1, null, null), ('t:x', 1, 'x', 'x');
+      INSERT INTO sites VALUES ('a.example', 1)`),
+  );
+  await earlier.close();
+
+  const db = await openTestDatabase(path);
+  await finishRebuild(db, () => {}).finally(db.close);
+  const library = await testLibrary(path);
+  expect(await library.titles({ search: 'rye y tag:x' })).toEqual(['Rye']);
+  expect(await library.bookmarks.totals()).toMatchObject({ all: 1 });
+  expect(await library.sites.list({ limit: 5 })).toEqual([{ name: 'a.example', count: 1 }]);
 });
 
 test('the file shrinks once everything has been deleted', async () => {

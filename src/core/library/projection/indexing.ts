@@ -2,14 +2,14 @@ import type { Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import { labelWords } from '../labels';
 import type { Entry } from './entry';
-import { searchText, spacedOut } from './searchText';
+import { letterPairs, letters, searchText } from './searchText';
 import type { VisibleRow } from './visibleRow';
 
 /**
- * Full-text tables whose rowid is the bookmark's id. `search` finds any three or more characters of a bookmark's text
- * and `short_search` any one or two. `words` finds its keywords, and `labels` its labels.
+ * Full-text tables whose rowid is the bookmark's id. `letter_pairs` finds any two or more characters of a bookmark's
+ * text, and `letters` any one. `words` finds its keywords, and `labels` its labels.
  */
-export const INDEXES = ['search', 'short_search', 'words', 'labels'] as const;
+export const INDEXES = ['letter_pairs', 'letters', 'words', 'labels'] as const;
 
 /** Entries are in the order of their ids. */
 export async function reindex(tx: Transaction, before: Entry[], after: Entry[]): Promise<void> {
@@ -17,13 +17,9 @@ export async function reindex(tx: Transaction, before: Entry[], after: Entry[]):
   const texts = text.fresh.map(
     ({ row, tags }) => [row.id, searchText(row.url, row.title, row.description, tags)] as const,
   );
-  await replace(tx, 'search', text.outdated, texts);
-  await replace(
-    tx,
-    'short_search',
-    text.outdated,
-    texts.map(([id, folded]) => [id, spacedOut(folded)]),
-  );
+  const tokens = (split: (text: string) => string) => texts.map(([id, folded]) => [id, split(folded)] as const);
+  await replace(tx, 'letter_pairs', text.outdated, tokens(letterPairs));
+  await replace(tx, 'letters', text.outdated, tokens(letters));
   await replace(
     tx,
     'words',

@@ -12,9 +12,10 @@ export function searchText(url: string, title: string, description: string, tags
   return fold([...new Set(fields)].map((field) => field.replace(/\s{2,}|[^\S ]/g, ' ')).join('\n'));
 }
 
-/** With a space around each character, every one or two of them make a trigram: " a " and "a b". */
-export const spacedOut = (text: string): string =>
-  ` ${text.split('').join(' ')} `.replace(/([\ud800-\udbff]) (?=[\udc00-\udfff])/g, '$1');
+/** One token a line: each character with the next. A field's last stands alone, which keeps a phrase within it. */
+export const letterPairs = (text: string): string => text.replace(/.(?=(.))/gu, '$&$1\n');
+
+export const letters = (text: string): string => [...new Set(text)].join('\n');
 
 export const decodeEscapes = (url: string): string => url.replace(ESCAPED_BYTES, unescaped);
 

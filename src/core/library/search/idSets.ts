@@ -1,7 +1,7 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { SqlValue } from '@/core/ports';
 import { withAnyLabel } from '../labels';
-import { spacedOut } from '../projection/searchText';
+import { letterPairs } from '../projection/searchText';
 
 /** Adds a parameter to the statement being built, and returns its placeholder. */
 export type Bind = (value: SqlValue) => string;
@@ -53,21 +53,22 @@ const found =
 
 export const phrase = (text: string): string => `"${text.replace(/"/g, '""')}"`;
 
-export const isShort = (text: string): boolean => [...text].length < 3;
+const isLetter = (text: string): boolean => [...text].length === 1;
 
-/** Bookmarks that hold one text of each group. Texts are folded, and none is short. */
+/** Without the last character alone, since the text may go on in a bookmark. */
+const pairsInOrder = (text: string): string => phrase(letterPairs(text).replace(/\n.$/u, ''));
+
+/** Bookmarks that hold one text of each group. Texts are folded, and of two characters or more. */
 export const containingOneOfEach = (groups: string[][]): IdSet =>
-  found('search', groups.map((texts) => `(${texts.map(phrase).join(' OR ')})`).join(' AND '));
+  found('letter_pairs', groups.map((texts) => `(${texts.map(pairsInOrder).join(' OR ')})`).join(' AND '));
 
 /** Bookmarks that hold every one of these folded texts: those that are in all of the sets. */
 export function containing(texts: string[]): IdSet[] {
-  const long = texts.filter((text) => !isShort(text));
-  const trigrams = texts
-    .filter(isShort)
-    .map((text) => ([...text].length > 1 ? spacedOut(text).slice(1, -1) : spacedOut(text)));
+  const longer = texts.filter((text) => !isLetter(text));
+  const letters = texts.filter(isLetter);
   return [
-    ...(long.length > 0 ? [containingOneOfEach(long.map((text) => [text]))] : []),
-    ...(trigrams.length > 0 ? [found('short_search', trigrams.map(phrase).join(' '))] : []),
+    ...(longer.length > 0 ? [containingOneOfEach(longer.map((text) => [text]))] : []),
+    ...(letters.length > 0 ? [found('letters', letters.map(phrase).join(' '))] : []),
   ];
 }
 

@@ -6,7 +6,7 @@ import { readBookmarks } from '../queries/bookmarkRows';
 import { parseSearch, type SearchTerm } from '../searchQuery';
 import { searchText } from '../projection/searchText';
 import { criteriaOf } from './criteria';
-import { containing, containingOneOfEach, isShort, matching } from './idSets';
+import { containing, containingOneOfEach, matching } from './idSets';
 import { anyMatch, newest } from './plan';
 import { brevity, ELSEWHERE, placeOf, RANKED, readCandidates } from './relevance';
 import { corrections, otherForms } from './spelling';
@@ -29,6 +29,8 @@ interface Word {
 type Step = <T>(job: (db: Reader) => Promise<T>) => Promise<T>;
 
 const NO_NEAR_MATCHES: NearMatches = { matches: [], more: false };
+
+const isShort = (text: string): boolean => [...text].length < 3;
 
 function isForgiven(term: SearchTerm): boolean {
   const { kind, negated, value } = term;
@@ -59,12 +61,6 @@ export async function nearMatches(
       query.filter,
     ),
   );
-  const find = async (): Promise<number[]> => {
-    if (words.every(({ readings }) => readings.size === 1)) return [];
-    const anyReading = containingOneOfEach(words.map(({ readings }) => [...readings.keys()]));
-    const criteria = { required: [anyReading, ...rest.required], excluded: [...rest.excluded, matching(exact)] };
-    return step((reader) => newest(reader, criteria, RANKED));
-  };
   const allow = async (word: Word, doubt: number, others: (reader: Reader) => Promise<string[]>): Promise<void> => {
     for (const other of await step(others))
       if (!isShort(other) && !word.readings.has(other)) word.readings.set(other, doubt);
@@ -78,9 +74,17 @@ export async function nearMatches(
     if (await step((reader) => anyMatch(reader, { required: containing([word.typed]), excluded: [] }))) known.add(word);
     else await allowOneEdit(word);
   }
+  const anyExact = known.size === words.length && (await step((reader) => anyMatch(reader, exact)));
+  const excluded = anyExact ? [...rest.excluded, matching(exact)] : rest.excluded;
+  const find = async (): Promise<number[]> => {
+    if (words.every(({ readings }) => readings.size === 1)) return [];
+    const anyReading = containingOneOfEach(words.map(({ readings }) => [...readings.keys()]));
+    const criteria = { required: [anyReading, ...rest.required], excluded };
+    return step((reader) => newest(reader, criteria, RANKED));
+  };
   let ids = await find();
   // Only rather than show nothing: a slip that happens to spell something, or two slips.
-  if (ids.length === 0 && !(await step((reader) => anyMatch(reader, exact)))) {
+  if (ids.length === 0 && !anyExact) {
     for (const word of words) {
       if (known.has(word)) await allowOneEdit(word);
       else if (word.typed.length >= LONG_ENOUGH_FOR_TWO_EDITS) {

@@ -56,6 +56,9 @@ describe('text as people type it', () => {
     ['-#linux', { title: 'linux' }, { tags: ['linux'] }],
     ['q', { title: 'Iraq' }],
     ['aq', { title: 'Iraq' }, { title: 'a q', description: 'q' }],
+    ['abc', { title: 'abc' }, { title: 'ab bc', description: 'xab', tags: ['bc'] }],
+    ['aht', { title: 'Naht' }, { title: 'ah', url: 'https://example.org/' }],
+    ['aaa', { title: 'baaad' }, { title: 'baad' }],
     ['🍞🍕', { title: '🍞🍕' }, { title: '🍞 🍕' }],
     ['before:2020', { added: at(2019, 12, 31) }, { added: at(2020, 1, 1) }],
     ['after:2020-03', { added: at(2020, 3, 1) }, { added: at(2020, 3, 1) - 1 }],
@@ -68,6 +71,18 @@ describe('text as people type it', () => {
     const library = await testLibrary();
     const [found] = await library.pulled([finds, misses]);
     expect(await library.bookmarks.ids({ query: { search } })).toEqual([found]);
+  });
+
+  test('no sign or control character is taken for another, alone or in a word', async () => {
+    const library = await testLibrary();
+    const signs = Array.from({ length: 160 }, (_, code) => String.fromCharCode(code)).filter((c) =>
+      /[^\sa-z\0]/i.test(c),
+    );
+    const ids = await library.pulled(signs.map((sign) => ({ url: 'z', title: `x${sign}y` })));
+    for (const [n, sign] of signs.entries()) {
+      for (const search of [sign, `x${sign}y`])
+        expect(await library.bookmarks.ids({ query: { search } })).toEqual([ids[n]]);
+    }
   });
 
   test('an operator without its value yet filters nothing', () => {
