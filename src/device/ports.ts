@@ -1,3 +1,4 @@
+import { uint8ArrayToHex } from 'uint8array-extras';
 import type { Clock, Ports, Random } from '@/core/ports';
 import { http } from './network/http';
 import { network } from './network/network';
@@ -15,9 +16,6 @@ const clock: Clock = {
   },
 };
 
-const random: Random = {
-  hex: (bytes) =>
-    Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, '0')).join(''),
-};
+const random: Random = { hex: (bytes) => uint8ArrayToHex(getRandomValues(new Uint8Array(bytes))) };
 
 export const devicePorts: Ports = { databases, http, secrets, clock, random, network, startSandbox };

@@ -1,3 +1,4 @@
+import { joinNotes } from '@/core/bookmark/merge';
 import { parseTag, tagKey, uniqueTags } from '@/core/bookmark/tags';
 import { duplicateKey } from '@/core/links/duplicateKey';
 import { parseEnteredLink } from '@/core/links/enteredLink';
@@ -7,10 +8,9 @@ import { MAX_HIGHLIGHT_LENGTH } from '@/core/reading/api';
 import { accepted, refused, type Checked } from '@/core/text/checked';
 import { MAX_TEXT_BYTES, oneLine, shortenToBytes, trimBlanks, withoutBrokenCharacters } from '@/core/text/text';
 import { orderOf, readDate, type DateOrder } from './dates';
+import { folderRegistry } from './folderRegistry';
 import {
-  checkDepth,
-  ImportRefused,
-  MAX_IMPORT_FOLDERS,
+  excerpt,
   MAX_TAGS_PER_LINK,
   type FileLink,
   type ImportFile,
@@ -24,8 +24,6 @@ const LINKS_PER_STEP = 200;
 const MAX_LEFT_OUT = 100;
 // The end of a wrapped line, or a word in the wrong column, that would pass for a host.
 const FILE_NAME = /^[^/]*\.(?:html?|php|aspx?|txt|md|pdf|js|css|json|csv|xml|png|jpe?g|gif)(?:[?#]|$)/i;
-
-const excerpt = (text: string): string => shortenToBytes(oneLine(text.slice(0, 400)), 200);
 
 interface Cleaning {
   own: boolean;
@@ -52,7 +50,7 @@ export async function cleanLinks(file: RawFile, pause: Pause): Promise<ImportFil
   links.reverse();
   for (let raw = links.pop(); raw; raw = links.pop()) {
     if (links.length % LINKS_PER_STEP === 0) await pause();
-    const url = addressOf(raw.url, own);
+    const url = raw.cutOff ? refused('cutOff') : addressOf(raw.url, own);
     if (!url.ok) {
       remarks.push({ kind: 'skipped', problem: url.problem, subject: excerpt(raw.url || raw.title || raw.note || '') });
       continue;
@@ -133,8 +131,8 @@ function addTo(link: FileLink, raw: RawLink, { own, order, remarks }: Cleaning):
   if (!own) title = /[\r\n]/.test(title) ? oneLine(title) : trimBlanks(title);
   if (!own) note = note.trim().replace(/\r\n?/g, '\n');
   link.title ||= fitted(title, 'titleShortened');
-  if (!link.description.includes(note)) {
-    link.description = fitted(link.description ? `${link.description}\n\n${note}` : note, 'noteShortened');
+  if (note && note !== link.description) {
+    link.description = fitted(link.description ? joinNotes([link.description, note]) : note, 'noteShortened');
   }
   link.tags = tags;
   link.addedAt ??= addedAt ?? undefined;
@@ -164,29 +162,4 @@ function withTags(known: string[], written: string | string[]): { tags: string[]
   const rest = tags.splice(MAX_TAGS_PER_LINK).join() + String(written).slice(names.join().length);
   if (/[^,\s]/.test(rest)) dropped.add(rest.replace(/^,/, ''));
   return { tags, dropped };
-}
-
-/** Gives equal paths as one array, and lists the folders that they need, parents first. */
-function folderRegistry(remarks: ImportRemark[]): { clean(path: string[]): string[]; all: string[][] } {
-  const top = { path: [] as string[], children: new Map<string, unknown>() };
-  const all: string[][] = [];
-  const cleaned = new WeakMap<string[], string[]>();
-  function walk(names: string[]): string[] {
-    checkDepth(names.length);
-    let folder = top;
-    for (const name of names.map(trimBlanks).filter(Boolean)) {
-      if (!folder.children.has(name)) {
-        const title = shortenToBytes(/[\r\n]/.test(name) ? oneLine(name) : name, MAX_TEXT_BYTES);
-        if (title.endsWith('…') && !name.endsWith('…'))
-          remarks.push({ kind: 'folderShortened', subject: excerpt(name) });
-        const path = title ? [...folder.path, title] : folder.path;
-        if (title && all.push(path) > MAX_IMPORT_FOLDERS) throw new ImportRefused('tooManyFolders');
-        folder.children.set(name, { path, children: new Map() });
-      }
-      folder = folder.children.get(name) as typeof top;
-    }
-    cleaned.set(names, folder.path);
-    return folder.path;
-  }
-  return { clean: (names) => cleaned.get(names) ?? walk(names), all };
 }

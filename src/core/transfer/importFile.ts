@@ -1,5 +1,6 @@
 import type { ImportedLink } from '@/core/library';
 import type { LinkProblem } from '@/core/links/link';
+import { oneLine, shortenToBytes } from '@/core/text/text';
 
 /** Packed or unpacked. Browsers put each site's icon into their exports, which makes a large one tens of megabytes. */
 export const MAX_IMPORT_BYTES = 100_000_000;
@@ -37,10 +38,13 @@ export class ImportRefused extends Error {
 
 /** What could not be taken over as it stood. */
 export type ImportRemark = { subject: string } & (
-  | { kind: 'skipped'; problem: LinkProblem }
+  | { kind: 'skipped'; problem: LinkProblem | 'cutOff' }
   | { kind: 'titleShortened' | 'noteShortened' | 'folderShortened' | 'highlightShortened' }
   | { kind: 'tagDropped' | 'dateUnread'; value: string }
 );
+
+/** As much of a text as a remark quotes. */
+export const excerpt = (text: string): string => shortenToBytes(oneLine(text.slice(0, 400)), 200);
 
 export interface ImportedHighlight {
   text: string;
@@ -69,6 +73,8 @@ export interface ImportFile {
 /** A link as its file has it, before any rule. */
 export interface RawLink {
   url: string;
+  /** The file breaks off within the address. */
+  cutOff?: boolean;
   title?: string;
   note?: string;
   /** Separated by commas, or a list of whole names. */

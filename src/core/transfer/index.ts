@@ -8,7 +8,6 @@ export {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_FOLDERS,
   MAX_IMPORT_LINKS,
-  type ImportedHighlight,
   type ImportFile,
   type ImportFormat,
   type ImportRemark,

@@ -254,10 +254,28 @@ describe('markup in text', () => {
     expect(await read(file)).toMatchObject({ links: [{ url: A }], remarks: [{ kind: 'skipped' }] });
   });
 
+  test('an address that is cut off is reported as it stands, and half a tag is no tag', async () => {
+    const file = `<DT><A HREF="https://b.exam\n<DT><A HREF="${A}" TAGS="sourd`;
+    expect(await read(file)).toMatchObject({
+      links: [{ url: A, tags: [] }],
+      remarks: [{ kind: 'skipped', problem: 'cutOff', subject: 'https://b.exam' }],
+    });
+  });
+
+  test('a repeated link keeps a note that is only part of a word in its other note', async () => {
+    const file = `url,note\n${A},unread\n${A},read\n${A},unread`;
+    expect(await links(file)).toMatchObject([{ description: 'unread\n\nread' }]);
+  });
+
   test.each([`// Mine\n[{"href":"${A}","description":"First"}]`, `\`\`\`json\n[{"href":"${A}"}]\n\`\`\`\n`])(
     'the text around the link in %j is no part of it',
     async (file) => expect(await links(file)).toMatchObject([{ url: A }]),
   );
+
+  test('every column of tags is split alike', async () => {
+    const file = `url,keywords,labels\n${A},rye; oat,slow|easy`;
+    expect(await links(file)).toMatchObject([{ tags: ['slow', 'easy', 'rye', 'oat'] }]);
+  });
 
   test('a comma that nobody quoted stays in its title', async () => {
     expect(await links(`title,url\nIntro, Next.dev,${A}`)).toMatchObject([{ url: A, title: 'Intro, Next.dev' }]);

@@ -1,3 +1,4 @@
+import { concatUint8Arrays } from 'uint8array-extras';
 import { HttpFailure, type Http, type HttpFailureKind, type HttpRequest, type HttpResponse } from '@/core/ports';
 
 type Reply = Pick<Response, 'status' | 'headers' | 'body'>;
@@ -61,12 +62,5 @@ async function readBody(
     chunks.push(value);
     length += value.length;
   }
-
-  const body = new Uint8Array(length);
-  let offset = 0;
-  for (const chunk of chunks) {
-    body.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return { body: body.subarray(0, maxBytes), truncated: length > maxBytes };
+  return { body: concatUint8Arrays(chunks, length).subarray(0, maxBytes), truncated: length > maxBytes };
 }

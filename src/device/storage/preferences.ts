@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { deleteItemAsync, getItem, setItem } from 'expo-secure-store';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { uint8ArrayToBase64 } from 'uint8array-extras';
 import { KEYCHAIN_OPTIONS } from './keychain';
 import { getRandomValues } from '../random';
 import type { Preferences } from '../types';
@@ -23,7 +24,7 @@ function storedKey(): string | null {
 
 function newKey(): string {
   // 24 bytes are 32 characters, where MMKV would silently cut a longer key.
-  unsavedKey = btoa(String.fromCharCode(...getRandomValues(new Uint8Array(24))));
+  unsavedKey = uint8ArrayToBase64(getRandomValues(new Uint8Array(24)));
   return unsavedKey;
 }
 

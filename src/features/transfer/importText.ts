@@ -73,6 +73,7 @@ export function remarkText(remark: ImportRemark): string {
   switch (remark.kind) {
     case 'skipped':
       if (remark.problem === 'otherScheme') return t`Skipped: not an http or https link`;
+      if (remark.problem === 'cutOff') return t`Skipped: the link is cut off`;
       if (remark.problem === 'severalLinks') return t`Skipped: several links in the place of one`;
       return remark.problem === 'tooLong' ? t`Skipped: longer than 4,096 characters` : t`Skipped: not a link`;
     case 'titleShortened':

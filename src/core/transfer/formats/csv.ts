@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { isWebLink } from '@/core/links/webAddress';
 import { ImportRefused, RawFile, type Pause, type RawLink } from '../importFile';
 import { CSV_COLUMNS, readFolderPaths, readTagList, unguardFormula } from './csvCells';
-import { fieldReader, namesLink, plainName } from './fields';
+import { fieldReader, namesLink, partNamed, plainName } from './fields';
 
 /** Pocket has no folders. Keeping what was archived apart keeps the one distinction that it made. */
 export const POCKET_ARCHIVE = ['Archive'];
@@ -51,7 +51,7 @@ function otherLink({ names, delimiter }: Header, file: RawFile): (cells: string[
   const plain = names.map(plainName);
   const [fromPocket, fromInstapaper] = [plain.includes('timeadded'), plain.includes('selection')];
   const [urlAt, titleAt] = [names.findIndex(namesLink), plain.indexOf('title')];
-  const tagsAt = plain.findIndex((name) => /^(?:tags?|labels|documenttags)$/.test(name));
+  const holdsTags = names.map((name) => partNamed(name) === 'tags');
 
   return (cells) => {
     // Delimiters that nobody quoted: in the links of a list under a lone heading, or in a title before its link.
@@ -61,7 +61,7 @@ function otherLink({ names, delimiter }: Header, file: RawFile): (cells: string[
     if (surplus > 0 && at >= 0) cells.splice(at, surplus + 1, cells.slice(at, at + surplus + 1).join(delimiter));
 
     const fields = Object.fromEntries(
-      names.map((name, index) => [name, index === tagsAt ? tagsIn(cells[index] ?? '') : cells[index]?.trim()]),
+      names.map((name, index) => [name, holdsTags[index] ? tagsIn(cells[index] ?? '') : cells[index]?.trim()]),
     );
     const { folder, ...link } = read(fields);
     if (fromInstapaper) {

@@ -31,7 +31,8 @@ const BOOKKEEPING = /^(?:\d*|u?u?id|guid|\w+id|type|typecode|index|cursor|hash|m
 const UNREAD_STATES = /^(?:unread|active|new|later|inbox|shortlist|reading)$/i;
 
 export const plainName = (name: string): string => name.toLowerCase().replace(/[\s_"-]/g, '');
-export const namesLink = (name: string): boolean => PARTS.get(plainName(name))?.part === 'url';
+export const partNamed = (name: string): Part | undefined => PARTS.get(plainName(name))?.part;
+export const namesLink = (name: string): boolean => partNamed(name) === 'url';
 
 export const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
 export const textOf = (value: unknown): string =>

@@ -50,7 +50,7 @@ export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
     const tag = found[1]!.toLowerCase();
     const list = lists[lists.length - 1] ?? top;
     const limit = nextEntry(structure.lastIndex);
-    const { attributes, end } = readAttributes(html.slice(structure.lastIndex, limit));
+    const { attributes, end, cutOff } = readAttributes(html.slice(structure.lastIndex, limit));
     const start = (structure.lastIndex += end);
 
     if (tag === 'dl') checkDepth(lists.push(heading ?? list) - 1);
@@ -71,6 +71,8 @@ export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
     else if (tag === 'h3') {
       const unread = list.unread || attributes.id === 'com.apple.ReadingList';
       heading = { path: file.addFolder([...list.path, title]), unread };
+    } else if (cutOff?.name === 'href') {
+      file.addLink({ url: cutOff.value, cutOff: true });
     } else if (attributes.href !== undefined) {
       if (attributes.time_added !== undefined) file.format = 'pocketHtml';
       const { [WHOLE_TAGS]: wholeTags = '', ...usual } = attributes;
@@ -89,8 +91,16 @@ export async function readHtml(html: string, pause: Pause): Promise<RawFile> {
   return file;
 }
 
-/** `text` follows a tag's name, and `end` is just past the tag. */
-function readAttributes(text: string): { attributes: Record<string, string>; end: number } {
+interface OpeningTag {
+  attributes: Record<string, string>;
+  /** Just past the tag. */
+  end: number;
+  /** The attribute within which the entry breaks off. */
+  cutOff?: { name: string; value: string };
+}
+
+/** `text` follows a tag's name. */
+function readAttributes(text: string): OpeningTag {
   const attributes: Record<string, string> = {};
   let end = (ATTRIBUTE.lastIndex = 0);
   for (let found = ATTRIBUTE.exec(text); found; found = ATTRIBUTE.exec(text)) {
@@ -102,12 +112,10 @@ function readAttributes(text: string): { attributes: Record<string, string>; end
       value = value.slice(0, value.indexOf('>'));
     }
     end = ATTRIBUTE.lastIndex;
-    const cutOff = found[4] !== undefined && text.slice(end, end + 100).trim() === '';
-    attributes[name] = cutOff
-      ? `… ${value.slice(0, 100).replace('://', ':')}`
-      : value.includes('&')
-        ? decodeHTMLAttribute(value)
-        : value;
+    if (found[4] !== undefined && text.slice(end, end + 100).trim() === '') {
+      return { attributes, end, cutOff: { name, value } };
+    }
+    attributes[name] = value.includes('&') ? decodeHTMLAttribute(value) : value;
   }
   return { attributes, end: end + (/^[\s/]*>/.exec(text.slice(end, end + 100))?.[0].length ?? 0) };
 }

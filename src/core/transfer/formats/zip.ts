@@ -1,8 +1,7 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { ImportRefused, MAX_IMPORT_BYTES, RawFile, type ImportedHighlight, type Pause } from '../importFile';
+import { strFromU8 } from 'fflate';
+import { ImportRefused, RawFile, type ImportedHighlight, type Pause } from '../importFile';
+import { namesIn, unpack } from './unzip';
 
-/** Deflate expands a thousandfold at most, which bounds one step's time and memory. */
-const BYTES_PER_STEP = 16_000;
 const READABLE = /(?:\.(?:[ct]sv|jsonl?|jsonlz4|html?|xml|xbel|opml|md|org|txt)|(?:^|\/)[^./]+)$/i;
 const ADDED_BY_SYSTEM = /\/$|(?:^|\/)(?:\.|__MACOSX\/)/;
 // Omnivore keeps each article and its highlights in files of their own.
@@ -65,49 +64,4 @@ function readHighlights(markdown: string): { highlights: ImportedHighlight[]; no
     index % 2 ? [] : { text: part.replace(/^> ?/gm, ''), note: parts[index + 1] ?? '' },
   );
   return { highlights, note: note.trim() };
-}
-
-/** From the directory at the archive's end, which a download that was cut short lacks. */
-function namesIn(bytes: Uint8Array): string[] {
-  const names: string[] = [];
-  try {
-    unzipSync(bytes, { filter: ({ name }) => !names.push(name) });
-  } catch {
-    throw new ImportRefused('brokenArchive');
-  }
-  return names;
-}
-
-/** Counts the bytes as they come, since the sizes that an archive states need not be true. */
-async function unpack(bytes: Uint8Array, wanted: Set<string>, pause: Pause): Promise<Map<string, Uint8Array>> {
-  const entries = new Map<string, Uint8Array>();
-  let total = 0;
-  const unzip = new Unzip((entry) => {
-    if (!wanted.has(entry.name)) return;
-    const parts: Uint8Array[] = [];
-    entry.ondata = (error, part, final) => {
-      if (error || (total += part.length) > MAX_IMPORT_BYTES) return;
-      parts.push(part);
-      if (final) entries.set(entry.name, joined(parts.splice(0)));
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < bytes.length && entries.size < wanted.size; start += BYTES_PER_STEP) {
-    try {
-      unzip.push(bytes.subarray(start, start + BYTES_PER_STEP), start + BYTES_PER_STEP >= bytes.length);
-    } catch {
-      break;
-    }
-    if (total > MAX_IMPORT_BYTES) throw new ImportRefused('tooLarge');
-    await pause();
-  }
-  if (entries.size < wanted.size) throw new ImportRefused('brokenArchive');
-  return entries;
-}
-
-function joined(parts: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  parts.reduce((at, part) => (whole.set(part, at), at + part.length), 0);
-  return whole;
 }

@@ -1,4 +1,5 @@
 import { fold } from '@/core/text/fold';
+import { screenTopOf, type ArticleDocument } from './document';
 import type { ArticleEvent } from './messages';
 import type { Place } from './place';
 import { mark, unmark, type Span } from './text';
@@ -21,7 +22,7 @@ function folded(original: string): { text: string; spans: Span[] } {
 }
 
 /** Find in page, without regard to case, accents or the tags that a phrase crosses. */
-export function finder(content: HTMLElement, scroller: HTMLElement, place: Place) {
+export function finder({ content, scroller }: ArticleDocument, place: Place) {
   let article: ReturnType<typeof folded> | undefined;
   let [sought, current, more] = ['', 0, false];
   let matches: HTMLElement[][] = [];
@@ -40,7 +41,7 @@ export function finder(content: HTMLElement, scroller: HTMLElement, place: Place
     }
     more = at >= 0;
     matches = mark(content, found, FOUND).filter((marks) => marks.length > 0);
-    const screenTop = Math.max(0, scroller.getBoundingClientRect().top);
+    const screenTop = screenTopOf(scroller);
     const ahead = matches.findIndex(([first]) => first && first.getBoundingClientRect().top >= screenTop);
     current = Math.max(0, ahead);
   }

@@ -1,19 +1,13 @@
 import { surroundings, quoteFinder, type Quote } from './anchor';
+import { screenTopOf, type ArticleDocument } from './document';
 import type { ArticleEvent, ShownHighlight } from './messages';
-import { mark, textNodes, type Span } from './text';
+import { mark, textNodes, unwrap, type Span } from './text';
 
 const BLOCK = 'p, div, li, dt, dd, h1, h2, h3, h4, h5, h6, pre, blockquote, figcaption, tr, section, article, summary';
 /** A selection changes with every move of its handles. */
 const SETTLE_MS = 120;
 /** The part of the screen's foot that the app's buttons may cover, in pixels. */
 const FOOT = 130;
-
-interface Page {
-  content: HTMLElement;
-  scroller: HTMLElement;
-  signal: AbortSignal;
-  post(event: ArticleEvent): void;
-}
 
 /** A stretch of the text as it reads: a line for each block, and the source's own spacing only in code. */
 function readable(content: HTMLElement, { start, end }: Span): string {
@@ -57,11 +51,11 @@ function selectedQuote(content: HTMLElement): Quote | null {
 }
 
 function reachesFoot(scroller: HTMLElement): boolean {
-  const bottom = Math.max(0, scroller.getBoundingClientRect().top) + scroller.clientHeight;
+  const bottom = screenTopOf(scroller) + scroller.clientHeight;
   return getSelection()!.getRangeAt(0).getBoundingClientRect().bottom > bottom - FOOT;
 }
 
-function reportSelection({ content, scroller, signal, post }: Page): void {
+function reportSelection({ content, scroller, signal, post }: ArticleDocument): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let [isPressed, reported] = [false, ''];
   function report(): void {
@@ -100,7 +94,7 @@ function layered<T extends Span>(spans: T[]): T[][] {
  * Reports selections and taps on highlights, and returns the way to paint them. A highlight's text is only ever
  * searched for: nothing of it is put into the document.
  */
-export function highlighter(page: Page): (highlights: ShownHighlight[]) => ArticleEvent {
+export function highlighter(page: ArticleDocument): (highlights: ShownHighlight[]) => ArticleEvent {
   const { content, signal, post } = page;
   /** Null for one that this text does not have. */
   const painted = new Map<string, HTMLElement[] | null>();
@@ -119,7 +113,7 @@ export function highlighter(page: Page): (highlights: ShownHighlight[]) => Artic
     const wanted = new Set(highlights.map(({ id }) => id));
     painted.forEach((marks, id) => {
       if (wanted.has(id)) return;
-      marks?.forEach((each) => each.replaceWith(...Array.from(each.childNodes)));
+      marks?.forEach(unwrap);
       painted.delete(id);
     });
     const fresh = highlights.flatMap(({ id, quote }) => {

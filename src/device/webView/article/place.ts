@@ -1,3 +1,4 @@
+import type { ArticleDocument } from './document';
 import type { Start } from './messages';
 import { textNodes } from './text';
 
@@ -25,7 +26,7 @@ function interpolate(points: Point[], from: keyof Point, to: keyof Point, value:
 
 /** Holds the reader's place while the layout changes, and reports it. */
 export function holdPlace(
-  { content, scroller, signal }: { content: HTMLElement; scroller: HTMLElement; signal: AbortSignal },
+  { content, scroller, signal }: ArticleDocument,
   start: Start,
   report: (position: number, moved: boolean) => void,
 ): Place {

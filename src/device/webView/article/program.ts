@@ -1,15 +1,8 @@
+import { screenTopOf, type ArticleDocument } from './document';
 import { finder } from './find';
 import { highlighter } from './highlights';
 import type { ArticleCommand, ArticleEvent, Start } from './messages';
 import { holdPlace } from './place';
-
-export interface ArticleDocument {
-  content: HTMLElement;
-  scroller: HTMLElement;
-  /** Ends the program. */
-  signal: AbortSignal;
-  post(event: ArticleEvent): void;
-}
 
 const titleOf = (heading: Element): string => (heading.textContent ?? '').replace(/\s+/g, ' ').trim();
 
@@ -17,7 +10,7 @@ const titleOf = (heading: Element): string => (heading.textContent ?? '').replac
 export function startArticle(page: ArticleDocument, start: Start): (command: ArticleCommand) => void {
   const { content, scroller, signal, post } = page;
   const place = holdPlace(page, start, (position, moved) => post({ type: 'position', position, moved }));
-  const find = finder(content, scroller, place);
+  const find = finder(page, place);
   const paint = highlighter(page);
   const headings = Array.from(content.querySelectorAll('h1, h2, h3, h4')).filter(
     (heading) => titleOf(heading) && !heading.closest('article > header'),
@@ -25,7 +18,7 @@ export function startArticle(page: ArticleDocument, start: Start): (command: Art
 
   function contents(): ArticleEvent {
     const levels = Array.from(new Set(headings.map((heading) => heading.tagName))).sort();
-    const line = Math.max(0, scroller.getBoundingClientRect().top) + scroller.clientHeight / 3;
+    const line = screenTopOf(scroller) + scroller.clientHeight / 3;
     return {
       type: 'contents',
       headings: headings.map((heading) => ({ title: titleOf(heading), depth: levels.indexOf(heading.tagName) })),

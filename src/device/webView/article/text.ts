@@ -37,7 +37,9 @@ export function mark(root: Element, spans: readonly Span[], className: string): 
   return marks;
 }
 
+export const unwrap = (element: Element): void => element.replaceWith(...Array.from(element.childNodes));
+
 export function unmark(root: Element, className: string): void {
-  root.querySelectorAll(`mark.${className}`).forEach((each) => each.replaceWith(...Array.from(each.childNodes)));
+  root.querySelectorAll(`mark.${className}`).forEach(unwrap);
   root.normalize();
 }
