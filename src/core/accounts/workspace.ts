@@ -1,7 +1,7 @@
 import { createArticles } from '@/core/articles/articles';
-import { evict } from '@/core/articles/copies';
 import { createRunner } from '@/core/articles/runner';
 import { articleSettings } from '@/core/articles/settings';
+import { evict } from '@/core/articles/space';
 import { createImages } from '@/core/images/images';
 import { createLibrary } from '@/core/library/library';
 import { fetchPreview } from '@/core/pages/fetchPreview';
@@ -54,6 +54,7 @@ export function createWorkspace(
     http,
     clock,
     network,
+    log,
     startSandbox: ports.startSandbox,
   });
   const parts = { db, server, clock, network, random, log, userId: account().userId };

@@ -24,9 +24,6 @@ export interface CopyDetails extends Pick<Article, 'position' | 'doubtful'> {
   /** Null for a moment after the server's archive has arrived. */
   minutes: number | null;
   bytes: number;
-  /** The addresses that the page gives for its own picture and icon, or blank. */
-  picture: string;
-  icon: string;
 }
 
 /** `kept` was asked for, or a rule covers it, and is never evicted; `cached` came from the server's archive or from reading. */

@@ -1,7 +1,7 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Transaction } from '@/core/db/database';
 import { collapseSpaces } from '@/core/text/text';
-import { roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
+import { roomLeft, SPACE_PER_TEXT_BYTE } from './space';
 import { textOf } from './text';
 
 export interface ArchivedPage {

@@ -6,15 +6,16 @@ import type { Articles } from './api';
 import { capturePage } from './capture';
 import { createChore } from './chore';
 import type { ArticlesOptions, Context } from './context';
-import { evict, markUsed } from './copies';
+import { markUsed, writeLastView } from './copies';
 import { createDownloads } from './downloads';
 import { openArticle } from './opening';
 import { prepareSome } from './preparing';
-import { readDetails, readLastView, readStates, readStorageUse } from './queries';
+import { readDetails, readLastView, readStates } from './queries';
 import { createRunner } from './runner';
 import { searchArticles } from './search';
-import { articleSettings, IS_KEPT } from './settings';
-import { createStanding } from './standing';
+import { articleSettings } from './settings';
+import { evict, IS_KEPT, readStorageUse } from './space';
+import { createStanding } from './standing/standing';
 import { sweep, SWEEP_AFTER_MS } from './sweep';
 
 /** Lets the first cards, and the next page of a pull, go first. */
@@ -29,7 +30,7 @@ export function createArticles(options: ArticlesOptions): Articles {
   const { downloads, downloading, following, change } = createDownloads(context);
   const { planning, fetching, waking, ...standing } = createStanding(context, change);
   const preparing = createChore(context, () => prepareSome(context));
-  const sweeping = createChore(context, () => db.write(sweep).then(() => false));
+  const sweeping = createChore(context, () => db.write(sweep));
   let subscriptions: Unsubscribe[] = [];
 
   /** Less stored, or other settings, may be what the downloads were waiting for. */
@@ -60,10 +61,7 @@ export function createArticles(options: ArticlesOptions): Articles {
         await markUsed(tx, id, clock.now());
       }),
     lastView: (id) => db.read((reader) => readLastView(reader, id)),
-    rememberView: (id, view) =>
-      db.write(
-        async (tx) => void (await tx.run('UPDATE articles SET last_view = ? WHERE bookmark_id = ?', [view, id])),
-      ),
+    rememberView: (id, view) => db.write((tx) => writeLastView(tx, id, view)),
     remove: (id) => makeRoom((tx) => tx.run('DELETE FROM articles WHERE bookmark_id = ?', [id])),
     async clear(which) {
       if (which === 'all') await downloads.cancel();

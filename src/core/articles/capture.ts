@@ -1,11 +1,12 @@
 import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
 import type { CopyProblem, PageSnapshot } from './api';
 import type { Context } from './context';
-import { addPictures, draftOf, evict, hasBody, markUsed, readPictures, storedCopy, writeCopy } from './copies';
-import { extractArticle } from './extracting';
+import { addPictures, draftOf, hasBody, markUsed, readPictures, storedCopy, writeCopy } from './copies';
+import { extractArticle, type FoundArticle } from './extracting';
 import { fetchPictures } from './fetching';
-import type { Extracted, Prepared } from './jobs';
+import type { Prepared } from './jobs';
 import { isSamePage } from './links';
+import { evict } from './space';
 
 interface Request {
   /** The user asked for it, so it is never evicted, and is tried although it took too long before. */
@@ -15,7 +16,7 @@ interface Request {
 
 /** Copies a bookmark's page: the text at once, then its pictures. Resolves to null when that worked. */
 export async function capturePage(context: Context, id: BookmarkId, request: Request): Promise<CopyProblem | null> {
-  const { db, library, images, signal } = context;
+  const { db, library } = context;
   const bookmark = await library.bookmarks.get(id);
   if (!bookmark) return 'notAPage';
   const link = [id, bookmark.url];
@@ -24,14 +25,22 @@ export async function capturePage(context: Context, id: BookmarkId, request: Req
   );
   if (slow.length > 0 && !request.keep) return 'tooSlow';
 
-  const article = await extractArticle(context, request.snapshot ?? bookmark.url);
+  const problem = await copyPage(context, bookmark, request);
+  if (problem === 'tooSlow') await db.write((tx) => tx.run('INSERT OR REPLACE INTO slow_pages VALUES (?, ?)', link));
+  return problem;
+}
+
+async function copyPage(context: Context, bookmark: Bookmark, request: Request): Promise<CopyProblem | null> {
+  const { images, signal } = context;
+  const { id, url } = bookmark;
+  const article = await extractArticle(context, request.snapshot ?? url);
   if (signal.aborted) return 'unreachable';
-  const stored = typeof article === 'string' ? article : await storeText(context, bookmark, article, request);
-  if (stored === 'tooSlow') await db.write((tx) => tx.run('INSERT OR REPLACE INTO slow_pages VALUES (?, ?)', link));
-  if (typeof stored === 'string' || typeof article === 'string') return stored as CopyProblem;
+  if (typeof article === 'string') return article;
+  const stored = await storeText(context, bookmark, article, request);
+  if (typeof stored === 'string') return stored;
   const [problem] = await Promise.all([
     storePictures(context, id, stored),
-    images?.fromPage(bookmark.url, article).then((found) => images.keep(id, found)),
+    images?.fromPage(url, article).then((found) => images.keep(id, found)),
   ]);
   return problem;
 }
@@ -39,7 +48,7 @@ export async function capturePage(context: Context, id: BookmarkId, request: Req
 async function storeText(
   context: Context,
   { id, url, title }: Bookmark,
-  article: Extracted & { url: string },
+  article: FoundArticle,
   request: Request,
 ): Promise<Prepared | CopyProblem> {
   const { db, run, clock } = context;

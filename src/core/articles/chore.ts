@@ -11,8 +11,8 @@ export interface Chore {
 const BREATH_MS = 10;
 const RETRY_MS = 60_000;
 
-/** Background work in small steps, one at a time, until `step` says that nothing is left or the context stops. */
-export function createChore({ clock, signal }: Context, step: () => Promise<boolean>): Chore {
+/** Background work in small steps, one at a time, for as long as `step` resolves to true and the context runs. */
+export function createChore({ clock, log, signal }: Context, step: () => Promise<boolean | void>): Chore {
   let cancel: (() => void) | undefined;
   let running: Promise<void> = Promise.resolve();
 
@@ -20,8 +20,9 @@ export function createChore({ clock, signal }: Context, step: () => Promise<bool
     if (signal.aborted) return;
     try {
       if (await step()) schedule(BREATH_MS);
-    } catch {
-      // Most likely a full disk. The work is still recorded in the database.
+    } catch (error) {
+      if (!signal.aborted) log.failure('work on offline copies', error);
+      // The work is still recorded in the database.
       schedule(RETRY_MS);
     }
   }
@@ -31,5 +32,10 @@ export function createChore({ clock, signal }: Context, step: () => Promise<bool
     if (!signal.aborted) cancel = clock.after(afterMs, () => void (running = running.then(run)));
   }
 
-  return { schedule, stop: () => (cancel?.(), running) };
+  function stop(): Promise<void> {
+    cancel?.();
+    return running;
+  }
+
+  return { schedule, stop };
 }

@@ -1,15 +1,15 @@
 import type { BookmarkId } from '@/core/bookmark/model';
-import type { Reader, Transaction } from '@/core/db/database';
+import type { Database, Reader, Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
-import { trimImages } from '@/core/images/store';
+import type { ReaderView } from './api';
 import type { Draft, Extracted, Prepared } from './jobs';
 import { isSamePage } from './links';
-import { articleSettings, IS_IN_QUEUE, IS_KEPT, roomLeft, SPACE_PER_TEXT_BYTE } from './settings';
+import { SPACE_PER_TEXT_BYTE } from './space';
 
 export type Heading = Pick<Extracted, 'title' | 'byline' | 'language'>;
 
 /** All that is known of a copy without reading its text. */
-export interface CopyRow extends Pick<Extracted, 'direction' | 'picture' | 'icon'> {
+export interface CopyRow extends Pick<Extracted, 'direction'> {
   id: BookmarkId;
   url: string;
   source: 'server' | 'page';
@@ -24,7 +24,6 @@ export interface CopyRow extends Pick<Extracted, 'direction' | 'picture' | 'icon
 export type Pictures = Map<string, string>;
 
 const COLUMNS = `bookmark_id AS id, articles.url, source, state, doubtful, bytes, minutes, direction,
-  articles.picture, articles.icon,
   kept OR EXISTS (SELECT 1 FROM standing_copies s WHERE s.bookmark_id = articles.bookmark_id AND by_rule) AS kept`;
 
 /** The copies that these bookmarks have. One in the trash has none, nor has one whose link was edited. */
@@ -61,17 +60,17 @@ export async function hasBody(db: Reader, id: BookmarkId, html: string): Promise
   return (await db.all('SELECT 1 FROM article_bodies WHERE bookmark_id = ? AND html = ?', [id, html])).length > 0;
 }
 
-export type NewCopy = Pick<CopyRow, 'id' | 'url' | 'source' | 'picture' | 'icon'> & Heading & Prepared;
+export type NewCopy = Pick<CopyRow, 'id' | 'url' | 'source'> & Heading & Prepared;
 
 /** Stores a text and indexes it. The pictures that it still shows stay. */
 export async function writeCopy(tx: Transaction, copy: NewCopy): Promise<void> {
-  const { id, url, source, minutes, direction, doubtful, picture, icon, title, byline, language, html } = copy;
+  const { id, url, source, minutes, direction, doubtful, title, byline, language, html } = copy;
   await tx.run(
-    `INSERT INTO articles (bookmark_id, bytes, state, url, source, minutes, direction, doubtful, picture, icon)
-     VALUES (?1, 0, 'ready', ?2, ?3, ?4, ?5, ?6, ?7, ?8)
-     ON CONFLICT DO UPDATE SET (state, url, source, minutes, direction, doubtful, picture, icon) =
-       ('ready', ?2, ?3, ?4, ?5, ?6, ?7, ?8)`,
-    [id, url, source, minutes, direction, Number(doubtful), picture, icon],
+    `INSERT INTO articles (bookmark_id, bytes, state, url, source, minutes, direction, doubtful)
+     VALUES (?1, 0, 'ready', ?2, ?3, ?4, ?5, ?6)
+     ON CONFLICT DO UPDATE SET (state, url, source, minutes, direction, doubtful) =
+       ('ready', ?2, ?3, ?4, ?5, ?6)`,
+    [id, url, source, minutes, direction, Number(doubtful)],
   );
   await tx.run('INSERT OR REPLACE INTO article_bodies VALUES (?, ?, ?, ?, ?)', [id, title, byline, language, html]);
   await tx.run('INSERT OR REPLACE INTO article_words (rowid, words) VALUES (?, ?)', [id, copy.words]);
@@ -111,21 +110,13 @@ export async function markUsed(tx: Transaction, id: BookmarkId, now: number): Pr
   await tx.run('UPDATE articles SET used = ? WHERE bookmark_id = ?', [now, id]);
 }
 
-const SHARE_FOR_IMAGES = 0.1;
-
-/** Removes the copies that nobody asked for, least recently used first and the queue's last, until the limit holds. */
-export async function evict(tx: Transaction): Promise<void> {
-  const { limitBytes } = await articleSettings.get(tx);
-  await trimImages(tx, Math.min(limitBytes * SHARE_FOR_IMAGES, await roomLeft(tx, 'kept')));
-  const excess = -(await roomLeft(tx, 'all'));
-  if (excess <= 0) return;
-  await tx.run(
-    `DELETE FROM articles WHERE bookmark_id IN (
-       SELECT bookmark_id FROM (
-         SELECT bookmark_id, sum(bytes) OVER (ORDER BY ${IS_IN_QUEUE}, used, bookmark_id) - bytes AS freed_before
-         FROM articles WHERE NOT ${IS_KEPT}
-       ) WHERE freed_before < ?)`,
-    [excess],
-  );
-  tx.touch('articles');
+export async function writeLastView(tx: Transaction, id: BookmarkId, view: ReaderView): Promise<void> {
+  await tx.run('UPDATE articles SET last_view = ? WHERE bookmark_id = ?', [view, id]);
 }
+
+/** A transaction of which the screens and the chores hear. */
+export const changeArticles = <T>(db: Database, job: (tx: Transaction) => Promise<T>): Promise<T> =>
+  db.write((tx) => {
+    tx.touch('articles');
+    return job(tx);
+  });

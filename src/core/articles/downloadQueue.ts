@@ -2,6 +2,7 @@ import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST } from '@/core/db/lists';
 import type { CopyProblem, DownloadStatus, FailedDownload } from './api';
+import { IS_WEB_LINK } from './links';
 
 const forgetFinished = (tx: Transaction): Promise<unknown> =>
   tx.run("DELETE FROM article_downloads WHERE NOT EXISTS (SELECT 1 FROM article_downloads WHERE state = 'queued')");
@@ -41,8 +42,7 @@ export async function addToQueue(
 ): Promise<BookmarkId[]> {
   const queued = await tx.all<{ id: BookmarkId }>(
     `INSERT OR REPLACE INTO article_downloads (bookmark_id, bulk, keeps)
-     SELECT bookmarks.id, ?2, ?3 FROM json_each(?1) JOIN bookmarks ON bookmarks.id = value
-     WHERE url LIKE 'http://%' OR url LIKE 'https://%'
+     SELECT b.id, ?2, ?3 FROM json_each(?1) JOIN bookmarks b ON b.id = value WHERE ${IS_WEB_LINK}
      RETURNING bookmark_id AS id`,
     [JSON.stringify(ids), Number(bulk), Number(keeps)],
   );

@@ -7,25 +7,13 @@ import type { CopyProblem, Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
 import { createChore, type Chore } from './chore';
 import type { Context } from './context';
-import { currentCopies } from './copies';
+import { changeArticles, currentCopies } from './copies';
 import { addToQueue, countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
 import { keptOfOldLinks, releaseOldLinks } from './links';
-import { articleSettings, roomLeft, type Counting } from './settings';
-import { createTrust } from './standing/trust';
-
-export const PAGES_AT_ONCE = 3;
+import { obstacleTo, PAGES_AT_ONCE } from './pacing';
+import { createTrust } from './trust';
 
 export type ChangeDownloads = <T>(job: (tx: Transaction) => Promise<T>) => Promise<T>;
-
-export async function obstacleTo(
-  { db, network }: Context,
-  { bulk, counting }: { bulk: boolean; counting: Counting },
-): Promise<DownloadStatus['waitingFor']> {
-  const { online, metered } = await network.current();
-  if (!online) return 'network';
-  if (bulk && metered && (await db.read(articleSettings.get)).wifiOnly) return 'wifi';
-  return (await db.read((reader) => roomLeft(reader, counting))) > 0 ? null : 'space';
-}
 
 export function createDownloads(context: Context): {
   downloads: Downloads;
@@ -54,7 +42,7 @@ export function createDownloads(context: Context): {
     await db.write(async (tx) => finish(tx, id, problem, (await currentCopies(tx, [id])).length > 0));
   }
 
-  const chore = createChore(context, async () => {
+  const downloading = createChore(context, async () => {
     batch = new AbortController();
     const next = await db.read((reader) => nextInQueue(reader, PAGES_AT_ONCE));
     const obstacle = next[0] ? await obstacleTo(context, { bulk: next[0].bulk === 1, counting: 'kept' }) : null;
@@ -66,9 +54,9 @@ export function createDownloads(context: Context): {
   });
 
   async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
-    const result = await db.write((tx) => (tx.touch('articles'), job(tx)));
+    const result = await changeArticles(db, job);
     await publish(null);
-    chore.schedule();
+    downloading.schedule();
     return result;
   }
 
@@ -76,14 +64,13 @@ export function createDownloads(context: Context): {
   const doubtAbout = createTrust(context);
   const following = createChore(context, async () => {
     const ids = await db.read(keptOfOldLinks);
-    if (ids.length === 0) return false;
+    if (ids.length === 0) return;
     const doubts = new Map<BookmarkId, CopyProblem | null>();
     for (const bookmark of await library.bookmarks.getMany(ids)) doubts.set(bookmark.id, await doubtAbout(bookmark));
     await change(async (tx) => {
       await addToQueue(tx, ids, ids.length > 1);
       for (const [id, doubt] of doubts) if (doubt) await finish(tx, id, doubt, false);
     });
-    return false;
   });
 
   const downloads: Downloads = {
@@ -113,5 +100,5 @@ export function createDownloads(context: Context): {
       abandon();
     },
   };
-  return { downloads, downloading: chore, following, change };
+  return { downloads, downloading, following, change };
 }

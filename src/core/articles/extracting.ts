@@ -7,14 +7,14 @@ import type { Extracted } from './jobs';
 
 const MAX_PAGES = 10;
 
-type Found = Extracted & { url: string };
+export type FoundArticle = Extracted & { url: string };
 
 /** One page's article. A page that is fetched may send on to another; one that the web view shows has arrived. */
 async function extractPage(
   context: Context,
   from: PageSnapshot | string,
   later?: { first: string; number: number },
-): Promise<Found | CopyProblem> {
+): Promise<FoundArticle | CopyProblem> {
   for (let refreshes = 0; refreshes <= MAX_REFRESHES; refreshes++) {
     const followRefresh: boolean = typeof from === 'string' || !!from.unrendered;
     const page: PageSnapshot | CopyProblem =
@@ -31,7 +31,10 @@ async function extractPage(
 }
 
 /** An article with its later pages. Where one cannot be had, the text ends in a link to it. */
-export async function extractArticle(context: Context, from: PageSnapshot | string): Promise<Found | CopyProblem> {
+export async function extractArticle(
+  context: Context,
+  from: PageSnapshot | string,
+): Promise<FoundArticle | CopyProblem> {
   const first = await extractPage(context, from);
   if (typeof first === 'string') return first;
 

@@ -12,6 +12,9 @@ const pageKey = (url: string): number => linkKey(url.replace(/#(?![!/]).*/s, '')
 
 export const isSamePage = (one: string, other: string): boolean => one === other || pageKey(one) === pageKey(other);
 
+/** A condition on the bookmark `b`: its link is one that can be copied. */
+export const IS_WEB_LINK = "(b.url LIKE 'http://%' OR b.url LIKE 'https://%')";
+
 async function outdated(db: Reader, condition: string): Promise<BookmarkId[]> {
   const rows = await db.all<{ id: BookmarkId; copied: string; url: string }>(
     `SELECT b.id, articles.url AS copied, b.url FROM articles CROSS JOIN bookmarks b ON b.id = bookmark_id

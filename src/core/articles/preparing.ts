@@ -1,7 +1,7 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import type { Context } from './context';
-import { draftOf, hasBody, storedCopy, writeCopy } from './copies';
+import { changeArticles, draftOf, hasBody, storedCopy, writeCopy } from './copies';
 import type { Subject } from './jobs';
 import { isSamePage } from './links';
 
@@ -11,7 +11,7 @@ import { isSamePage } from './links';
 const BYTES_PER_STEP = 200_000;
 const MAX_COPIES_PER_STEP = 50;
 
-const NO_PAGE = { title: '', byline: '', language: '', picture: '', icon: '' };
+const NO_HEADING = { title: '', byline: '', language: '' };
 
 type Outcome = (tx: Transaction) => Promise<void>;
 
@@ -28,6 +28,11 @@ async function prepareCopy({ db, run }: Context, id: BookmarkId): Promise<Outcom
     if (copy && prepared) await writeCopy(tx, { ...copy, ...prepared });
     else await tx.run("UPDATE articles SET state = 'givenUp' WHERE bookmark_id = ?", [id]);
   };
+}
+
+interface Rival {
+  url: string;
+  html: string;
 }
 
 async function judgeRival({ db, run }: Context, id: BookmarkId): Promise<void> {
@@ -47,14 +52,9 @@ async function judgeRival({ db, run }: Context, id: BookmarkId): Promise<void> {
   await db.write(async (tx) => {
     await tx.run('DELETE FROM rival_archives WHERE bookmark_id = ? AND html = ?', [id, html]);
     if (!old || !prepared?.wins || !(await hasBody(tx, id, old.html))) return;
-    await writeCopy(tx, { id, url, source: 'server', ...NO_PAGE, ...prepared });
+    await writeCopy(tx, { id, url, source: 'server', ...NO_HEADING, ...prepared });
     tx.touch('articles');
   });
-}
-
-interface Rival {
-  url: string;
-  html: string;
 }
 
 /** For a copy that is wanted now, ahead of its turn. */
@@ -64,8 +64,7 @@ export async function prepareOne(context: Context, id: BookmarkId): Promise<void
     reader.all("SELECT 1 FROM articles WHERE bookmark_id = ? AND state <> 'ready'", [id]),
   );
   if (unready.length === 0) return;
-  const outcome = await prepareCopy(context, id);
-  await db.write((tx) => (tx.touch('articles'), outcome(tx)));
+  await changeArticles(db, await prepareCopy(context, id));
 }
 
 /** Prepares a few copies, the newest first. Resolves to whether more may be waiting. */

@@ -1,19 +1,17 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
-import { imageBytes } from '@/core/images/store';
 import { readPositions } from '@/core/reading';
-import type { CopyDetails, CopyState, ReaderView, StorageUse } from './api';
+import type { CopyDetails, CopyState, ReaderView } from './api';
 import { currentCopies } from './copies';
 import { queuedAmong } from './downloadQueue';
-import { articleSettings, IS_KEPT } from './settings';
 
 export async function readDetails(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>> {
   const copies = await currentCopies(db, ids);
   const positions = await readPositions(db, ids);
   return Object.fromEntries(
-    copies.map(({ id, minutes, doubtful, bytes, picture, icon }) => [
+    copies.map(({ id, minutes, doubtful, bytes }) => [
       id,
-      { minutes, bytes, picture, icon, doubtful: doubtful === 1, position: positions.get(id) ?? 0 },
+      { minutes, bytes, doubtful: doubtful === 1, position: positions.get(id) ?? 0 },
     ]),
   );
 }
@@ -31,13 +29,4 @@ export async function readLastView(db: Reader, id: BookmarkId): Promise<ReaderVi
     [id],
   );
   return copy?.view ?? ((await readPositions(db, [id])).has(id) ? 'article' : 'page');
-}
-
-/** Copies of bookmarks in the trash count too, since they take up the room. */
-export async function readStorageUse(db: Reader): Promise<StorageUse> {
-  const [totals] = await db.all<Pick<StorageUse, 'bytes' | 'copies' | 'kept'>>(
-    `SELECT total(bytes) AS bytes, count(*) AS copies, total(${IS_KEPT}) AS kept FROM articles`,
-  );
-  const bytes = (totals?.bytes ?? 0) + (await imageBytes(db));
-  return { copies: 0, kept: 0, ...totals, bytes, ...(await articleSettings.get(db)) };
 }

@@ -66,3 +66,13 @@ it('holds it against no page when there is no sandbox', async () => {
   start = startNodeSandbox;
   expect(await articles.capture(id)).toBeNull();
 });
+
+it('notes in the log why a download gets nowhere, and takes it up again', async () => {
+  let start = () => Promise.reject(new TypeError('No web view'));
+  const { articles, saved, log, network } = await shelf({ startSandbox: (signal) => start(signal) });
+  await articles.downloads.keep({ ids: [await saved('/rye', prose('rye'))] });
+  await eventually(() => expect(log.entries()[0].text).toMatch(/^work on offline copies failed: bug, TypeError/));
+  start = startNodeSandbox;
+  network.set({ metered: true });
+  await eventually(() => expect(articles.downloads.status().saved).toBe(1));
+});

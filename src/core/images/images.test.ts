@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { faults } from '../../../stand-in';
-import { evict } from '@/core/articles/copies';
+import { evict } from '@/core/articles/space';
 import { articleSettings } from '@/core/articles/settings';
 import { sweep } from '@/core/articles/sweep';
 import { oldLibrary, pulling } from '@/core/sync/pull/testing/pulling';
@@ -129,11 +129,13 @@ test('takes an outage for no miss', async () => {
   expect(await phone.show([iconOf(0)])).not.toEqual([null]);
 });
 
-async function withPage() {
+async function withPage(iconStatus = 404) {
   const phone = await withSites({});
   const png = { status: 200, headers: { 'content-type': 'image/png' }, body: new Uint8Array([137, 80, 78, 71]) };
   const paths = [];
-  const site = await serve(({ path }) => (paths.push(path), path === '/picture' ? png : { ...png, status: 404 }));
+  const site = await serve(
+    ({ path }) => (paths.push(path), path === '/picture' ? png : { ...png, status: iconStatus }),
+  );
   const [bookmark] = phone.bookmarks;
   const addresses = { picture: `${site.url}/picture`, icon: `${site.url}/icon` };
   const open = async () => phone.images.keep(bookmark.id, await phone.images.fromPage(bookmark.url, addresses));
@@ -146,6 +148,12 @@ test('a page is asked once for its picture, and once for an icon that it lacks',
   await phone.open();
   expect(phone.paths.sort()).toEqual(['/icon', '/picture']);
   expect(await phone.show([pictureOf(phone.bookmark)], phone.start())).toEqual([expect.stringMatching(/#240$/)]);
+});
+
+test.each([429, 503])('a site that answers %i is asked again the next time', async (status) => {
+  const phone = await withPage(status);
+  await phone.open();
+  expect(phone.paths.sort()).toEqual(['/icon', '/icon', '/picture']);
 });
 
 test('a picture belongs to the link, whatever its tracking, and not to another that the URL is changed to', async () => {

@@ -29,7 +29,7 @@ export const HighlightEntry = v.pipe(
 export type HighlightEntry = v.InferOutput<typeof HighlightEntry>;
 
 type Notes = Record<string, [count: number, note: string | null]>;
-export type Passage = NonNullable<HighlightEntry['passage']>;
+type Passage = NonNullable<HighlightEntry['passage']>;
 
 /** `link` is the hash in library/linkKey.ts. */
 export const PositionEntry = v.object({

@@ -2,7 +2,7 @@ import type { FolderId } from '@/core/bookmark/model';
 import type { OutageKind } from '@/core/nextcloud/server';
 import type { Participant, Person, Rights, FolderShare, SharingRules } from '@/core/nextcloud/sharing';
 
-export type { Participant, Person, Rights, FolderShare, SharingRules };
+export type { Participant, Person, Rights, FolderShare };
 
 export type SharingProblem =
   | OutageKind

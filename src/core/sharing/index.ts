@@ -1,2 +1,2 @@
 export type * from './api';
-export { mayGrant, sameParticipant } from './rules';
+export { mayGrant, mayGrantTo, mayMakeLink, sameParticipant } from './rules';

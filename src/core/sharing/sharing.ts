@@ -14,7 +14,7 @@ import type { FolderSharing, Outcome, Participant, Rights, FolderShare, Sharing 
 import { readLineage, readSharing, sharesOf, type SentFolder } from './folderSharing';
 import { mayHaveActed, problemOf, SharingFailed } from './problems';
 import { lookForLink, repeatIfLost } from './publicLinks';
-import { mayGrant, sameParticipant } from './rules';
+import { mayGrantTo, mayMakeLink, sameParticipant } from './rules';
 
 interface Context {
   db: Database;
@@ -75,7 +75,7 @@ export function createSharing(context: Context): Sharing {
     const theirs = (share: FolderShare): boolean => sameParticipant(share.participant, participant);
     const old = sharing.shares.find(theirs);
     const gains = (right: keyof Rights): boolean => rights[right] && !old?.[right];
-    const allowed = mayGrant(sharing, folder.access === 'own') && (participant.kind === 'user' || sharing.rules.groups);
+    const allowed = mayGrantTo(sharing, folder, participant);
     const givesMore = !old || gains('canWrite') || gains('canShare');
     requireAllowed(sharing.manages && (allowed || !givesMore) && (sharing.rules.resharing || !gains('canShare')));
     if (!old && !named.has(keyOf(participant))) throw new SharingFailed('unknownPerson');
@@ -108,7 +108,7 @@ export function createSharing(context: Context): Sharing {
       }),
     makePublicLink: (id) =>
       withCurrent(id, async ({ folder, sharing }) => {
-        requireAllowed(mayGrant(sharing, folder.access === 'own') && sharing.rules.links === 'allowed');
+        requireAllowed(mayMakeLink(sharing, folder));
         return { url: account().serverUrl + (await repeatIfLost(() => postPublicLink(server, folder.remoteId))) };
       }),
     endPublicLink: (id) =>

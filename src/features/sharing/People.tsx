@@ -67,7 +67,7 @@ export function People({ folder, sharing }: { folder: Folder; sharing: FolderSha
           );
         })}
       </Card>
-      {mayGrant(sharing, isOwner) ? (
+      {mayGrant(sharing, folder) ? (
         <Button
           icon="account-plus-outline"
           label={sharing.rules.groups ? t`Share with a person or group` : t`Share with a person`}

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { mayGrant, type Folder, type FolderSharing, type PublicLink } from '@/core';
+import { mayMakeLink, type Folder, type FolderSharing, type PublicLink } from '@/core';
 import { linkActions } from '@/features/bookmark/linkActions';
 import { folderTitle } from '@/features/folders/folderNames';
 import { Banner, Button, Card, confirm, Divider, ListRow, SectionLabel, Text } from '@/ui';
@@ -35,7 +35,7 @@ export function PublicLinkSection({ folder, sharing }: Props): ReactNode {
   const read = useSharingRead('publicLink', folder.id);
   const { busy, failure, run } = useSharingChange('publicLink', folder.id);
   const name = folderTitle(folder);
-  const mayMake = !!sharing && mayGrant(sharing, folder.access === 'own') && sharing.rules.links === 'allowed';
+  const mayMake = !!sharing && mayMakeLink(sharing, folder);
 
   async function make(): Promise<void> {
     const agreed = await confirm({

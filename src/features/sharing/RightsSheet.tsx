@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { mayGrant, sameParticipant, type Folder, type FolderSharing, type Participant, type Rights } from '@/core';
+import { mayGrantTo, sameParticipant, type Folder, type FolderSharing, type Participant, type Rights } from '@/core';
 import { folderTitle } from '@/features/folders/folderNames';
 import { Banner, Button, confirm, ListRow, Sheet, Text } from '@/ui';
 import { useSharingChange } from './useSharing';
@@ -20,7 +20,7 @@ export function RightsSheet({ folder, sharing, participant, onDismiss }: Props):
   const [share] = useState(() => sharing.shares.find((each) => sameParticipant(each.participant, participant)));
   const [rights, setRights] = useState<Rights>({ canWrite: !!share?.canWrite, canShare: !!share?.canShare });
   const { name } = participant;
-  const grants = mayGrant(sharing, folder.access === 'own') && (participant.kind === 'user' || sharing.rules.groups);
+  const grants = mayGrantTo(sharing, folder, participant);
   const mayGive = { canWrite: folder.access !== 'sharedReadOnly', canShare: sharing.rules.resharing };
   const mayOverlap =
     sharing.inherited.some(({ shares }) => shares?.length !== 0) ||

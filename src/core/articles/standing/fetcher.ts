@@ -6,9 +6,9 @@ import { capturePage } from '../capture';
 import { createChore, type Chore } from '../chore';
 import type { Context } from '../context';
 import { currentCopies } from '../copies';
-import { obstacleTo, PAGES_AT_ONCE } from '../downloads';
 import { fetchSnapshot } from '../fetching';
-import { createTrust } from './trust';
+import { obstacleTo, PAGES_AT_ONCE } from '../pacing';
+import { createTrust } from '../trust';
 import {
   countMissing,
   heldPage,
@@ -65,7 +65,7 @@ export function createFetcher(context: Context): Fetcher {
     await together((await db.read((reader) => readDue(reader, clock.now(), MAX_JUST_SAVED))).map(holdPageOf));
   }
 
-  const waking = createChore(context, async () => (fetching.schedule(), false));
+  const waking = createChore(context, async () => fetching.schedule());
   const fetching = createChore(context, async () => {
     const now = clock.now();
     const [due, retry, counts] = await db.read(async (reader) => [

@@ -103,6 +103,15 @@ it('gives up on a page that fails, across restarts, until it is asked for', asyn
   await s.copied(gone);
 });
 
+it('tries a page again although the clock was a year ahead when it failed', async () => {
+  const s = await reading();
+  const id = await s.saved('/late', undefined, QUEUED);
+  await s.status({ failed: 1 });
+  s.routes['/late'] = html(200, page('Late', prose('late')));
+  s.later(-365 * 86_400_000);
+  await s.copied(id);
+});
+
 it('does not bring back a copy that was removed', async () => {
   const s = await reading();
   const id = await s.saved('/a', prose('a'), QUEUED);

@@ -3,6 +3,7 @@ import type { Reader, Transaction } from '@/core/db/database';
 import { idsOf, IN_LIST, readList } from '@/core/db/lists';
 import { DAY, HOUR, MINUTE } from '@/core/support/time';
 import type { CopyProblem, FailedDownload, PageSnapshot, QueueStatus } from '../api';
+import { IS_WEB_LINK } from '../links';
 
 // The table `standing_copies`: which copies are wanted, and how fetching each has gone.
 
@@ -13,13 +14,14 @@ const RETRIES: Partial<Record<CopyProblem, number[]>> = {
   errorPage: [DAY],
   notStored: [HOUR],
 };
+/** A try that is further off was planned by a clock that has since been set back. */
+const LONGEST_WAIT = 2 * DAY;
 
 /** More at once than this is an import or a whole folder, and waits for Wi-Fi. */
 export const MAX_JUST_SAVED = 10;
 /** Wide, since the server stamps a bookmark by its own clock. */
 const JUST_SAVED_MS = HOUR;
 
-const IS_WEB_LINK = "(b.url LIKE 'http://%' OR b.url LIKE 'https://%')";
 const IS_OWN = "(b.owner = '' OR b.id IN (SELECT bookmark_id FROM chosen_links))";
 const FETCHABLE = `json_each(?1) listed CROSS JOIN bookmarks b ON b.id = value WHERE ${IS_OWN} AND ${IS_WEB_LINK}`;
 const LACKS_A_COPY = 'bookmark_id NOT IN (SELECT bookmark_id FROM articles)';
@@ -89,8 +91,8 @@ export const readDue = (db: Reader, now: number, limit: number): Promise<Due[]> 
   db.all(
     `SELECT bookmark_id AS id, s.url, urgent, failures, problem, page_url NOTNULL AS hasPage
      FROM standing_copies s CROSS JOIN bookmarks b ON b.id = bookmark_id
-     WHERE due <= ? ORDER BY hasPage DESC, urgent DESC, in_queue DESC, added DESC LIMIT ?`,
-    [now, limit],
+     WHERE due <= ? OR due > ? ORDER BY hasPage DESC, urgent DESC, in_queue DESC, added DESC LIMIT ?`,
+    [now, now + LONGEST_WAIT, limit],
   );
 
 export async function holdPage(tx: Transaction, { id, url }: Due, page: PageSnapshot): Promise<void> {

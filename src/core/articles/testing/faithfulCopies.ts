@@ -42,7 +42,7 @@ export function testFaithfulCopies(openShelf: typeof shelf) {
     const problem = await kit.articles.capture(id);
     const details = (await kit.articles.details([id]))[id];
     const heard = kit.site.heard.map(({ path }) => path);
-    return { ...(await kit.articles.open(id)), problem, details, heard, site: kit.site.url };
+    return { ...(await kit.articles.open(id)), problem, details, heard, site: kit.site.url, images: kit.imagesNamed };
   }
 
   describe('public pages', () => {
@@ -76,11 +76,12 @@ export function testFaithfulCopies(openShelf: typeof shelf) {
     const head =
       '<head><base href="/other/"><meta property="og:image" content="top.jpg"><link rel="icon" href="/i.png">';
     const part = '<p><a href="b.html">next</a><img src="c.png"></p><p style="display: none">Hidden words</p>';
-    const { html, heard, site, details } = await copy(around(part).replace('<head>', head));
+    const { html, heard, site, details, images } = await copy(around(part).replace('<head>', head));
     expect(html).toContain(`href="${site}/other/b.html"`);
     expect(html).not.toContain('Hidden');
     expect(heard).toEqual(['/news/rye', '/other/c.png']);
-    expect(details).toMatchObject({ picture: `${site}/other/top.jpg`, icon: `${site}/i.png`, minutes: 1 });
+    expect(details).toMatchObject({ minutes: 1 });
+    expect(images).toEqual([{ picture: `${site}/other/top.jpg`, icon: `${site}/i.png` }]);
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
 import { testLibrary } from '@/core/library/testing/testLibrary';
+import { memoryLog } from '@/core/log/testing/memoryLog';
 import { HttpFailure, type Http } from '@/core/ports';
 import { html, serve, type Answer } from '@/core/testing/loopback';
 import { nodeHttp, switchableNetwork } from '@/core/testing/nodePorts';
@@ -59,8 +60,18 @@ export async function shelf({
         : Promise.reject(new HttpFailure('unknownHost')),
   };
 
+  const log = memoryLog();
+  const imagesNamed = [];
+  const images = {
+    async fromPage(_url, { picture, icon }) {
+      imagesNamed.push({ picture, icon });
+      return [];
+    },
+    async keep() {},
+  };
+
   function started() {
-    const articles = createArticles({ db, library, network, clock, http, startSandbox });
+    const articles = createArticles({ db, library, network, clock, http, startSandbox, log, images });
     articles.start();
     onTestFinished(articles.stop);
     return articles;
@@ -81,6 +92,8 @@ export async function shelf({
     clock,
     site,
     routes,
+    log,
+    imagesNamed,
     count,
     archive,
     /** A bookmark of a page of the site. */

@@ -16,9 +16,6 @@ export const PREPARED_COPIES = `
   ALTER TABLE articles ADD COLUMN direction TEXT NOT NULL DEFAULT 'ltr';
   -- It reads like a cookie notice, paywall or sign-in page.
   ALTER TABLE articles ADD COLUMN doubtful INTEGER NOT NULL DEFAULT 0;
-  -- Addresses that the page gives for its own picture and icon.
-  ALTER TABLE articles ADD COLUMN picture TEXT NOT NULL DEFAULT '';
-  ALTER TABLE articles ADD COLUMN icon TEXT NOT NULL DEFAULT '';
 
   -- Archives of bookmarks that have a copy already, until the two have been compared.
   CREATE TABLE rival_archives (bookmark_id INTEGER PRIMARY KEY, url TEXT NOT NULL, html TEXT NOT NULL);
@@ -34,10 +31,10 @@ export const PREPARED_COPIES = `
     WHERE bookmark_id = new.gone_id AND NOT EXISTS (SELECT 1 FROM articles WHERE bookmark_id = new.kept_id);
     INSERT OR IGNORE INTO article_bodies SELECT new.kept_id, title, byline, language, html FROM article_bodies
     WHERE bookmark_id = new.gone_id;
-    INSERT INTO articles (bookmark_id, url, source, kept, bytes, used, direction, doubtful, picture, icon)
+    INSERT INTO articles (bookmark_id, url, source, kept, bytes, used, direction, doubtful)
     SELECT new.kept_id, iif(url = (SELECT url FROM bookmarks WHERE id = new.gone_id),
         coalesce((SELECT url FROM bookmarks WHERE id = new.kept_id), url), url),
-      source, kept, bytes, used, direction, doubtful, picture, icon
+      source, kept, bytes, used, direction, doubtful
     FROM articles WHERE bookmark_id = new.gone_id
     ON CONFLICT DO UPDATE SET kept = kept OR excluded.kept;
   END`;

@@ -3,9 +3,10 @@ import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import { readServerFolder } from '@/core/mirror';
 import { listShares } from '@/core/nextcloud/sharing';
-import type { CopyProblem } from '../api';
-import type { Context } from '../context';
-import { isSamePage } from '../links';
+import { areWithin } from '@/core/support/time';
+import type { CopyProblem } from './api';
+import type { Context } from './context';
+import { isSamePage } from './links';
 
 // Whoever may write to one of the user's folders can put any link in it, with any tag, and the server calls that
 // bookmark the user's own. Fetching it unasked would let them have this phone call any address.
@@ -28,12 +29,12 @@ type Doubt = Extract<CopyProblem, 'sharedFolder' | 'sharingUnknown'> | null;
 
 /** Gives the reason not to fetch a link unasked, if there is one. */
 export function createTrust({ db, server, clock }: Context): (link: Pick<Bookmark, 'id' | 'url'>) => Promise<Doubt> {
-  const answers = new Map<number, { until: number; doubt: Promise<Doubt> }>();
+  const answers = new Map<number, { asked: number; doubt: Promise<Doubt> }>();
 
   function doubtAbout(remoteId: number): Promise<Doubt> | null {
     if (!server) return null;
     const known = answers.get(remoteId);
-    if (known && known.until > clock.now()) return known.doubt;
+    if (known && areWithin(FRESH_MS, known.asked, clock.now())) return known.doubt;
     const doubt = listShares(server, remoteId).then(
       (shares): Doubt => {
         if (typeof shares === 'string') return 'sharingUnknown';
@@ -41,7 +42,7 @@ export function createTrust({ db, server, clock }: Context): (link: Pick<Bookmar
       },
       (): Doubt => 'sharingUnknown',
     );
-    answers.set(remoteId, { until: clock.now() + FRESH_MS, doubt });
+    answers.set(remoteId, { asked: clock.now(), doubt });
     return doubt;
   }
 

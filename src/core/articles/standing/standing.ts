@@ -6,6 +6,7 @@ import { storedValue } from '@/core/db/values';
 import type { Articles, OfflineRule } from '../api';
 import { createChore, type Chore } from '../chore';
 import type { Context } from '../context';
+import { changeArticles } from '../copies';
 import { enqueueForRule } from '../downloadQueue';
 import type { ChangeDownloads } from '../downloads';
 import { readLaterSettings } from '../settings';
@@ -51,10 +52,10 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
       if (JSON.stringify(await storedRules.get(tx)) === JSON.stringify(rules)) await want(tx, wanted, clock.now());
     });
   }
-  const planning = createChore(context, () => plan().then(() => (fetching.schedule(), false)));
+  const planning = createChore(context, () => plan().then(() => fetching.schedule()));
 
   async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
-    const result = await db.write((tx) => (tx.touch('articles'), job(tx)));
+    const result = await changeArticles(db, job);
     planning.schedule();
     return result;
   }

@@ -1,16 +1,18 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { createNextcloud } from '../../../../stand-in';
+import { memoryLog } from '@/core/log/testing/memoryLog';
+import { createNextcloud } from '../../../stand-in';
 import { html, serve } from '@/core/testing/loopback';
 import { nodeClock, nodeHttp } from '@/core/testing/nodePorts';
 import { startNodeSandbox } from '@/core/testing/nodeSandbox';
 import { openPhone } from '@/core/testing/phone';
-import { createArticles } from '../articles';
-import { eventually, page, prose } from '../testing/shelf';
+import { createArticles } from './articles';
+import { eventually, page, prose } from './testing/shelf';
+import { createTrust } from './trust';
 
 function startArticles(phone) {
   const { db, library, server, network } = phone;
   const ports = { http: nodeHttp(), clock: nodeClock, network, startSandbox: startNodeSandbox };
-  const articles = createArticles({ ...ports, db, library, server });
+  const articles = createArticles({ ...ports, db, library, server, log: memoryLog() });
   onTestFinished(() => articles.stop().then(phone.close));
   articles.start();
   return articles;
@@ -71,4 +73,22 @@ it('follows a kept link in a share to where the user points it, and not to where
   expect(site.heard.map(({ path }) => path)).toEqual(['/kept', '/typed-here']);
   await articles.downloads.retryFailed();
   await isKept();
+});
+
+it('asks anew who can write to a folder after the clock was set back', async () => {
+  const nextcloud = createNextcloud();
+  nextcloud.addUser('bob');
+  const folder = nextcloud.web.addFolder('Mine');
+  const { url } = nextcloud.web.add({ url: 'https://example.org/rye', folders: [folder] });
+  const phone = await openPhone(nextcloud);
+  onTestFinished(phone.close);
+  await phone.sync.syncNow();
+  const bookmark = await phone.library.bookmarks.findByUrl(url);
+  let now = 1_900_000_000_000;
+  const doubtAbout = createTrust({ db: phone.db, server: phone.server, clock: { now: () => now } });
+  expect(await doubtAbout(bookmark)).toBeNull();
+
+  nextcloud.web.share(folder, 'bob', { canWrite: true });
+  now -= 86_400_000;
+  expect(await doubtAbout(bookmark)).toBe('sharedFolder');
 });
