@@ -117,6 +117,12 @@ const OF_PRIORITY: Record<Priority, string> = {
 export const opsAfter = (db: Reader, priority: Priority, seq: number, limit: number): Promise<QueuedOp[]> =>
   read(db, `WHERE parked = ${WAITING} AND ${OF_PRIORITY[priority]} AND seq > ? ORDER BY seq LIMIT +?`, [seq, limit]);
 
+const BACKLOG_OPS = 500;
+
+/** So many single edits wait that one more would take minutes to get its turn. */
+export const hasBacklog = async (db: Reader): Promise<boolean> =>
+  (await read(db, `WHERE parked = ${WAITING} AND ${OF_PRIORITY.single} LIMIT 1 OFFSET ${BACKLOG_OPS - 1}`)).length > 0;
+
 /**
  * The latest ops before `seq`. No index serves this, so `about` lets SQLite pass over most of those that name none of
  * some tags, or that are not on a folder.

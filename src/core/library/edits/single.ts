@@ -7,7 +7,7 @@ import { applyCreate } from '../applyOps';
 import { reserveIds } from '@/core/db/ids';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
 import { addNotices } from '../notices';
-import { appendOps, type CreateBookmark, type TextChange } from '@/core/outbox';
+import { appendOps, hasBacklog, type CreateBookmark, type TextChange } from '@/core/outbox';
 import { duplicateKey } from '@/core/links/duplicateKey';
 import { refreshBookmarks } from '../projection';
 import { readBookmarks, readByUrl } from '../queries/bookmarkRows';
@@ -42,8 +42,10 @@ export async function addBookmark(
   await refreshBookmarks(tx, await staleAmong(tx, await readByUrl(tx, draft.url)));
   const known = (await readByUrl(tx, draft.url)).find((match) => match.owner === owner && !match.readOnly);
   const id = known?.id ?? (await reserveIds(tx, 1));
+  // In bulk, new links share a request instead of taking three each.
+  const bulk = editing.bulk || (await hasBacklog(tx));
   if (known) await queueUpdate(editing, id, difference(known, applyCreate({ content: known, state: 'alive' }, op)));
-  else await appendOps(tx, [{ target: id, op }], editing);
+  else await appendOps(tx, [{ target: id, op }], { ...editing, bulk });
   await refreshBookmarks(tx, [id]);
   return id;
 }

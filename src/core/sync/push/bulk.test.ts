@@ -194,3 +194,14 @@ describe('imported links', () => {
     expect([writes(), phone.sync.status().pending]).toEqual([[], 20]);
   });
 });
+
+test('links that are saved behind a backlog go in files, and still merge with those that the server has', async () => {
+  const { phone, web, writes, synced, expectAgreement } = await openWorld();
+  await synced();
+  for (let n = 0; n < 550; n++) await phone.add(link(n), { title: 'Mine' });
+  web.add({ url: link(549), title: 'Theirs', description: 'Kept' });
+  await expectAgreement();
+  expect(writes().filter((request) => request !== 'POST bookmark')).toEqual(['POST folder/-1/import']);
+  expect([writes().length, web.find(link(549))]).toMatchObject([502, { title: 'Mine', description: 'Kept' }]);
+  expect(await phone.notices()).toMatchObject([{ replaced: 'Theirs' }]);
+});

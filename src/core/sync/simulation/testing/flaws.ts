@@ -16,6 +16,13 @@ const reviving =
     return { ...reply, body: Buffer.from(JSON.stringify(JSON.parse(Buffer.from(reply.body).toString(), revive))) };
   };
 
+const dating =
+  (date: () => string): Interceptor =>
+  (_call, pass) => {
+    const reply = pass();
+    return { ...reply, headers: { ...reply.headers, date: date() } };
+  };
+
 /** The server makes it first, so it has this id. */
 export const UNREADABLE = { id: 1, link: 'C3' };
 
@@ -39,12 +46,7 @@ export const FLAWS: Record<string, (dice: Dice, now: () => number) => Intercepto
     reviving((_key, value) => (value?.id === UNREADABLE.id && 'url' in value ? { ...value, title: [] } : value)),
   wrongDate(dice, now) {
     const ms = dice.pick([-20, 20, 600]) * 60_000;
-    return (_call, pass) => {
-      const reply = pass();
-      return {
-        ...reply,
-        headers: { ...reply.headers, date: new Date(now() + ms).toUTCString() },
-      };
-    };
+    return dating(() => new Date(now() + ms).toUTCString());
   },
+  noDate: () => dating(() => 'none'),
 };

@@ -42,6 +42,9 @@ export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: 
     'noteUnreadable(tx, unreadable,',
     'noteUnreadable(tx, [],',
   ],
+  "a proxy's Date is trusted": ['sync/pull/download.ts', ', surelyPast + 1)', ')'],
+  "without a Date, the phone's clock is trusted": ['sync/pull/download.ts', 'page.serverTime !== null', 'true'],
+  'a restored folder is not read again': ['mirror/folders.ts', 'if (folderIds.length > 0)', 'if (false)'],
   'any hash counts as unchanged': ['sync/pull/hash.ts', 'current === last.vouched', 'last.vouched !== null'],
   'the hash is trusted for ever': ['sync/pull/puller.ts', '|| isOlderThan(run, last.thoroughAt, HOUR_MS)', ''],
 };

@@ -18,6 +18,9 @@ const MAX_STEPS_OF_A_SYNC = 5000;
 /** Bulk edits can add work faster than a sync ends it, so the users stop after this many steps. */
 const DISTURBED_STEPS = 400;
 
+/** More than the first page of the newest rows holds. */
+const NEWER_EDITS = 14;
+
 const quiet = () => new Promise(setImmediate);
 
 const sorted = (items): string[] => [...items].map((item) => JSON.stringify(item)).sort();
@@ -96,6 +99,7 @@ export class World {
     await this.heal();
     await this.check();
     await this.checkAutomaticSync(dice.pick(devices));
+    if (dice.chance(this.flaw?.endsWith('Date') ? 0.5 : 0.04)) await this.checkBuriedEdit(dice.pick(devices));
   }
 
   private stockServer(): void {
@@ -278,7 +282,7 @@ export class World {
 
   /** Within the hour a sync goes by the hash. That misses a renamed or deleted tag, and so its being put back. */
   private async checkAutomaticSync(device: Device): Promise<void> {
-    if (this.flaw === 'noChildOrder' || (await device.app.pending()).length > 0) return;
+    if (this.flaw === 'noChildOrder') return;
     await this.sync(device, 'syncLightly');
     await this.pass(this.dice.pick([0, 3 * MINUTE]));
     const hash = await this.hashOnServer(device);
@@ -289,6 +293,31 @@ export class World {
     await this.sync(device, 'syncLightly');
     if (!device.app.sync.status().question)
       this.expectSameAsServer(device, (await lookAt(device)).all, 'after an automatic sync');
+  }
+
+  /** An edit must show though a page of newer ones follows it, and its folder was in the trash meanwhile. */
+  private async checkBuriedEdit(device: Device): Promise<void> {
+    const { dice } = this;
+    const { web } = this.nextcloud;
+    const name = dice.unique('F');
+    const add = (folder: number) =>
+      web.add({ url: urlOf(dice.unique('L')), title: dice.unique('text'), description: '', folders: [folder] });
+    const rows = [web.addFolder(name), ...Array(NEWER_EDITS).fill(-1)].map(add);
+    await this.sync(device);
+    if (device.app.sync.status().question) return;
+    for (const { id } of dice.chance(0.7) ? rows : rows.slice(0, 1)) {
+      await this.pass(20_000);
+      web.edit(id, { title: dice.unique('text') });
+    }
+    this.observe();
+    if (dice.chance(0.5)) {
+      this.model.permit(device.name, `delete ${name}`);
+      const deletion = await device.app.edit.deleteFolder(await device.app.folderId(name));
+      await this.sync(device);
+      await deletion.undo();
+    }
+    await this.sync(device);
+    this.expectSameAsServer(device, (await lookAt(device)).all, 'after a buried edit');
   }
 
   private async check(): Promise<void> {
