@@ -121,3 +121,16 @@ test('a parked folder holds what is bound for it, and nothing else', async () =>
   await expectAgreement();
   expect(web.find(link('inside'))!.folders).toEqual([web.folders()[0]!.id]);
 });
+
+test('a folder is known as made once the reply is in, however long that took', async () => {
+  const { phone, nextcloud, clock } = await openWorld();
+  const slowThenOffline = (_call, pass) => {
+    clock.jump(60_000);
+    nextcloud.intercept(faults.dropRequest, { when: /^GET/ });
+    return pass();
+  };
+  nextcloud.intercept(slowThenOffline, { when: /^POST folder/ });
+  await phone.edit.createFolder('New', 0);
+  await phone.sync.sendPending();
+  expect(await phone.pending()).toEqual([]);
+});

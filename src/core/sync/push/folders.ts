@@ -45,21 +45,28 @@ export async function createFolder(attempt: Attempt<OpOf<'createFolder'>>): Prom
     await attempt.db.write((tx) => rewriteOp(tx, queued.seq, { ...queued.op, parentId: parent.id }));
     throw new Superseded();
   }
-  let folder = await namesake(attempt, parent, title);
+  // Read before the write: a read that failed after it would lose the new folder's id.
+  const tree = await view.tree();
+  let folder = await namesake(attempt, tree, parent, title);
   if (!folder) {
     await attempt.claim();
     folder = await writeTo(attempt, { owner: parent.owner, folders: [parent.remoteId] }, () =>
       postFolder(server, title, parent.remoteId),
     );
-    (await view.tree()).set(folder.id, { ...folder, alsoIn: [] });
+    tree.set(folder.id, { ...folder, alsoIn: [] });
   }
   const { id: remoteId, owner } = folder;
   return stored(attempt, { remoteId, owner, title: folder.title, parentId: parent.id, access: parent.access });
 }
 
 /** The folder that a lost reply or another device made. One that is about to be renamed or deleted is not it. */
-async function namesake({ db, view, target }: Attempt, parent: Place, title: string): Promise<RemoteFolder | null> {
-  for (const folder of (await view.tree()).values()) {
+async function namesake(
+  { db, target }: Attempt,
+  tree: Tree,
+  parent: Place,
+  title: string,
+): Promise<RemoteFolder | null> {
+  for (const folder of tree.values()) {
     if (folder.parentId !== parent.remoteId || folder.title !== title || folder.owner !== parent.owner) continue;
     const others = (await db.read((reader) => serverFoldersByRemoteId(reader, [folder.id]))).filter(
       ({ id }) => id !== target,

@@ -20,7 +20,7 @@ export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: 
   ],
   'a folder is not looked up before it is made': [
     'sync/push/folders.ts',
-    'await namesake(attempt, parent, title)',
+    'await namesake(attempt, tree, parent, title)',
     'null',
   ],
   'a restored bookmark is purged': [
