@@ -45,7 +45,7 @@ it('opens an installation of format 1 whole', async () => {
   expect(await library.bookmarks.count({ filter: { folderId: 1 } })).toBe(4);
 
   const { id } = await library.bookmarks.findByUrl(page('article'));
-  expect(await articles.states([id])).toEqual({ [id]: 'kept' });
+  expect(await articles.details([id])).toMatchObject({ [id]: { copy: 'kept' } });
   expect(await articles.open(id)).toMatchObject({ html: expect.stringContaining('levain'), position: 0.4 });
   expect(await articles.storage()).toMatchObject({ limitBytes: 100e6, wifiOnly: false });
 });

@@ -19,11 +19,13 @@ export interface Article {
   doubtful: boolean;
 }
 
-/** What a card can say of a copy. Reading it touches no text. */
-export interface CopyDetails extends Pick<Article, 'position' | 'doubtful'> {
+/** What a card can say of a copy. Reading it touches no text. One that is only queued has nothing but its state. */
+export interface CopyDetails {
+  copy: CopyState;
   /** Null for a moment after the server's archive has arrived. */
-  minutes: number | null;
-  bytes: number;
+  minutes?: number | null;
+  position?: number;
+  bytes?: number;
 }
 
 /** `kept` was asked for, or a rule covers it, and is never evicted; `cached` came from the server's archive or from reading. */
@@ -158,10 +160,8 @@ export interface OfflineRules {
 export interface Articles {
   /** With a `match` from a search, the text has a mark with `MATCH_ID` around it. */
   open(id: BookmarkId, match?: string): Promise<Article | null>;
-  /** Bookmarks without a copy are left out. */
-  details(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>>;
   /** Bookmarks with neither a copy nor a queued download are left out. */
-  states(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>>;
+  details(ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>>;
   /** Bookmarks that pass the query's filter and operators, and have its words only in their article. */
   search(query: BookmarkQuery, limit: number): Promise<{ hits: ArticleHit[]; more: boolean }>;
   /** Copies a page that the user opened. Without a snapshot, it fetches the page. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { prose, shelf } from './testing/shelf';
+import { prose, shelf, statesOf } from './testing/shelf';
 
 it("shows the server's archive sanitised, and fetches none of its pictures", async () => {
   const { articles, archived, site, indexed } = await shelf();
@@ -50,7 +50,7 @@ it('stops at the limit, and takes the rest from a later pull once there is room'
   const { articles, archived, archive } = await shelf();
   await articles.configure({ limitBytes: prose('one').length * 2 });
   const [one, two] = [await archived(prose('one')), await archived(prose('two'))];
-  expect(await articles.states([one, two])).toEqual({ [one]: 'cached' });
+  expect(await statesOf(articles, [one, two])).toEqual({ [one]: 'cached' });
   await articles.configure({ limitBytes: 1e6 });
   await archive(two, prose('two'));
   expect(await articles.open(two)).not.toBeNull();

@@ -10,7 +10,7 @@ import { markUsed, writeLastView } from './copies';
 import { createDownloads } from './downloads';
 import { openArticle } from './opening';
 import { prepareSome } from './preparing';
-import { readDetails, readLastView, readStates } from './queries';
+import { readDetails, readLastView } from './queries';
 import { createRunner } from './runner';
 import { searchArticles } from './search';
 import { articleSettings } from './settings';
@@ -48,7 +48,6 @@ export function createArticles(options: ArticlesOptions): Articles {
     ...standing,
     open: (id, match) => openArticle(context, id, match),
     details: (ids) => db.read((reader) => readDetails(reader, ids)),
-    states: (ids) => db.read((reader) => readStates(reader, ids)),
     search: (query, limit) => searchArticles(context, query, limit),
     capture: (id, snapshot) =>
       capturePage(context, id, { keep: false, snapshot }).catch((error: unknown) => {

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import { expect, it } from 'vitest';
 import { html, redirect } from '@/core/testing/loopback';
 import { temporaryFile } from '@/core/testing/temporaryFile';
-import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
+import { eventually, page, PICTURE, prose, shelf, statesOf } from './testing/shelf';
 
 const typed = (type, body = 'x') => ({ status: 200, headers: { 'content-type': type }, body });
 
@@ -20,7 +20,7 @@ it('copies an opened page with its pictures, and asks for nothing else', async (
   expect(article).toMatchObject({ title: 'The page at /rye', language: 'en', direction: 'ltr', minutes: 2 });
   expect(article.pictures).toEqual({ [`${site.url}/loaf.png`]: 'data:image/png;base64,iVBO' });
   expect(article.html).not.toMatch(/Home|iframe|script/);
-  expect(await articles.states([id, 999])).toEqual({ [id]: 'cached' });
+  expect(await statesOf(articles, [id, 999])).toEqual({ [id]: 'cached' });
   expect(site.heard.map((request) => request.path).sort()).toEqual(['/gone.png', '/loaf.png', '/rye']);
 });
 

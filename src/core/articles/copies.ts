@@ -14,17 +14,14 @@ export interface CopyRow extends Pick<Extracted, 'direction'> {
   url: string;
   source: 'server' | 'page';
   state: 'raw' | 'ready' | 'givenUp';
-  kept: number;
   doubtful: number;
-  bytes: number;
   minutes: number | null;
 }
 
 /** Data URLs by the picture's address. */
 export type Pictures = Map<string, string>;
 
-const COLUMNS = `bookmark_id AS id, articles.url, source, state, doubtful, bytes, minutes, direction,
-  kept OR EXISTS (SELECT 1 FROM standing_copies s WHERE s.bookmark_id = articles.bookmark_id AND by_rule) AS kept`;
+const COLUMNS = 'bookmark_id AS id, articles.url, source, state, doubtful, minutes, direction';
 
 /** The copies that these bookmarks have. One in the trash has none, nor has one whose link was edited. */
 export async function currentCopies(db: Reader, ids: readonly BookmarkId[]): Promise<CopyRow[]> {

@@ -50,14 +50,6 @@ export async function addToQueue(
   return idsOf(queued);
 }
 
-export async function queuedAmong(db: Reader, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
-  return idsOf(
-    await db.all(`SELECT bookmark_id AS id FROM article_downloads WHERE bookmark_id ${IN_LIST} AND +state = 'queued'`, [
-      JSON.stringify(ids),
-    ]),
-  );
-}
-
 /** Single pages come before bulk ones. */
 export function nextInQueue(db: Reader, limit: number): Promise<{ id: BookmarkId; bulk: number; keeps: number }[]> {
   return db.all(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { html } from '@/core/testing/loopback';
-import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
+import { eventually, page, PICTURE, prose, shelf, statesOf } from './testing/shelf';
 
 async function withPages(count) {
   const all = await shelf();
@@ -18,7 +18,7 @@ it('keeps the web links of a tag, each once, and nothing else', async () => {
 
   expect(await downloads.keep(TRAIN)).toHaveLength(5);
   await reaches(downloads, { total: 5, saved: 5, failed: 0, waitingFor: null });
-  expect(Object.values(await articles.states(ids))).toEqual(Array(5).fill('kept'));
+  expect(Object.values(await statesOf(articles, ids))).toEqual(Array(5).fill('kept'));
   expect(await downloads.keep(TRAIN)).toEqual([]);
   expect(site.heard).toHaveLength(5);
 });
@@ -32,7 +32,7 @@ it('waits for Wi-Fi with several pages, but not with one', async () => {
   await downloads.keep({ ids: [single] });
   expect(await downloads.outcomeOf(single)).toBe('saved');
   expect(site.heard.map((request) => request.path)).toEqual(['/single']);
-  expect(Object.values(await articles.states(ids))).toEqual(['queued', 'queued']);
+  expect(Object.values(await statesOf(articles, ids))).toEqual(['queued', 'queued']);
 
   network.set({ metered: false });
   await reaches(downloads, { total: 3, saved: 3 });
@@ -98,7 +98,7 @@ it("adds pictures to the server's archive, and keeps the archive of a page that 
   await downloads.keep(TRAIN);
   await reaches(downloads, { saved: 2 });
   expect(Object.keys((await articles.open(ids[0])).pictures)).toHaveLength(1);
-  expect(Object.values(await articles.states(ids))).toEqual(['kept', 'kept']);
+  expect(Object.values(await statesOf(articles, ids))).toEqual(['kept', 'kept']);
 });
 
 it('waits for space rather than pass the limit further', async () => {
@@ -115,7 +115,7 @@ it('stops when told to, and skips a bookmark that was deleted meanwhile', async 
   network.set({ online: false });
   await downloads.keep(TRAIN);
   await downloads.cancel();
-  expect(await articles.states(ids)).toEqual({});
+  expect(await statesOf(articles, ids)).toEqual({});
 
   await downloads.keep(TRAIN);
   await library.edit.remove({ ids: [ids[0]] });
@@ -133,5 +133,5 @@ it('keeps a copy that arrived while its download waited, also when the download 
   network.set({ online: true });
   await reaches(articles.downloads, { saved: 1 });
   await articles.clear('cached');
-  expect(await articles.states([id])).toEqual({ [id]: 'kept' });
+  expect(await statesOf(articles, [id])).toEqual({ [id]: 'kept' });
 });

@@ -1,26 +1,37 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
 import { readPositions } from '@/core/reading';
-import type { CopyDetails, CopyState, ReaderView } from './api';
-import { currentCopies } from './copies';
-import { queuedAmong } from './downloadQueue';
+import type { CopyDetails, ReaderView } from './api';
+import { isSamePage } from './links';
 
-export async function readDetails(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>> {
-  const copies = await currentCopies(db, ids);
-  const positions = await readPositions(db, ids);
-  return Object.fromEntries(
-    copies.map(({ id, minutes, doubtful, bytes }) => [
-      id,
-      { minutes, bytes, doubtful: doubtful === 1, position: positions.get(id) ?? 0 },
-    ]),
-  );
+interface DetailsRow extends Required<Omit<CopyDetails, 'copy'>> {
+  id: BookmarkId;
+  /** Null without a copy. */
+  copiedUrl: string | null;
+  url: string;
+  kept: number;
+  queued: number;
 }
 
-export async function readStates(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyState>> {
-  const states: Record<BookmarkId, CopyState> = {};
-  for (const id of await queuedAmong(db, ids)) states[id] = 'queued';
-  for (const { id, kept } of await currentCopies(db, ids)) states[id] = kept ? 'kept' : 'cached';
-  return states;
+/** One statement, since every page of every list asks. */
+export async function readDetails(db: Reader, ids: readonly BookmarkId[]): Promise<Record<BookmarkId, CopyDetails>> {
+  const rows = await db.all<DetailsRow>(
+    `SELECT b.id, b.url, a.url AS copiedUrl, a.minutes, a.bytes, coalesce(p.position, 0) AS position,
+       a.kept OR s.by_rule AS kept, d.state = 'queued' AS queued
+     FROM json_each(?) listed CROSS JOIN bookmarks b ON b.id = listed.value
+     LEFT JOIN articles a ON a.bookmark_id = b.id
+     LEFT JOIN article_downloads d ON d.bookmark_id = b.id
+     LEFT JOIN standing_copies s ON s.bookmark_id = b.id
+     LEFT JOIN reading_positions p ON p.bookmark_id = b.id
+     WHERE copiedUrl IS NOT NULL OR queued`,
+    [JSON.stringify(ids)],
+  );
+  const details: Record<BookmarkId, CopyDetails> = {};
+  for (const { id, url, copiedUrl, kept, queued, ...rest } of rows) {
+    if (copiedUrl !== null && isSamePage(copiedUrl, url)) details[id] = { ...rest, copy: kept ? 'kept' : 'cached' };
+    else if (queued) details[id] = { copy: 'queued' };
+  }
+  return details;
 }
 
 export async function readLastView(db: Reader, id: BookmarkId): Promise<ReaderView> {

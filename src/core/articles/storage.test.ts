@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { PICTURE, prose, shelf } from './testing/shelf';
+import { PICTURE, prose, shelf, statesOf } from './testing/shelf';
 
 it('counts the bytes of a text, its share of the index, and its pictures', async () => {
   const { articles, archived, saved, routes } = await shelf();
@@ -19,9 +19,9 @@ it('evicts what was used longest ago, and never what the user kept', async () =>
   await articles.rememberPosition(read, 0.5);
 
   await articles.configure({ limitBytes: (await articles.storage()).bytes - 1 });
-  expect(await articles.states([kept, read, unread])).toEqual({ [kept]: 'kept', [read]: 'cached' });
+  expect(await statesOf(articles, [kept, read, unread])).toEqual({ [kept]: 'kept', [read]: 'cached' });
   await articles.configure({ limitBytes: 1 });
-  expect(await articles.states([kept, read, unread])).toEqual({ [kept]: 'kept' });
+  expect(await statesOf(articles, [kept, read, unread])).toEqual({ [kept]: 'kept' });
 });
 
 it('clears with or without the kept copies, and a pull does not bring them back', async () => {
@@ -36,7 +36,7 @@ it('clears with or without the kept copies, and a pull does not bring them back'
 
   await articles.clear('cached');
   await archive(cached, prose('rye', 2000));
-  expect(await articles.states([kept, cached])).toEqual({ [kept]: 'kept' });
+  expect(await statesOf(articles, [kept, cached])).toEqual({ [kept]: 'kept' });
   expect(await pages()).toBeLessThan(pagesBefore / 2);
   await articles.clear('all');
   expect([await count('articles'), await count('article_bodies'), await count('article_words')]).toEqual([0, 0, 0]);

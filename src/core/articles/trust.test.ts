@@ -6,7 +6,7 @@ import { nodeClock, nodeHttp } from '@/core/testing/nodePorts';
 import { startNodeSandbox } from '@/core/testing/nodeSandbox';
 import { openPhone } from '@/core/testing/phone';
 import { createArticles } from './articles';
-import { eventually, page, prose } from './testing/shelf';
+import { eventually, page, prose, statesOf } from './testing/shelf';
 import { createTrust } from './trust';
 
 function startArticles(phone) {
@@ -58,7 +58,7 @@ it('follows a kept link in a share to where the user points it, and not to where
   await phone.sync.syncNow();
   const articles = startArticles(phone);
   const { id } = await phone.library.bookmarks.findByUrl(theirs.url);
-  const isKept = () => eventually(async () => expect(await articles.states([id])).toEqual({ [id]: 'kept' }));
+  const isKept = () => eventually(async () => expect(await statesOf(articles, [id])).toEqual({ [id]: 'kept' }));
   await articles.downloads.keep({ ids: [id] });
   await isKept();
   await phone.change(id, { url: `${site.url}/typed-here` });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { html } from '@/core/testing/loopback';
-import { eventually, page, PICTURE, prose, shelf } from './testing/shelf';
+import { eventually, page, PICTURE, prose, shelf, statesOf } from './testing/shelf';
 import { WALLS } from './testing/walls';
 
 const PATH = '/2026/baking-with-sourdough';
@@ -93,7 +93,7 @@ it("keeps a wall's place among the kept pages for the archive, and then fetches 
   await articles.downloads.keep({ ids: [id] });
   await articles.downloads.outcomeOf(id);
   await copyBy.archive(ARTICLE);
-  expect(await articles.states([id])).toEqual({ [id]: 'kept' });
+  expect(await statesOf(articles, [id])).toEqual({ [id]: 'kept' });
   expect(await count('article_pictures')).toBe(0);
   expect(await articles.downloads.keep({ ids: [id] })).toEqual([id]);
 });

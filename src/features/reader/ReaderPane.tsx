@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { siteOf, type Bookmark, type BookmarkId, type CopyState, type ReaderView } from '@/core';
+import { siteOf, type Bookmark, type BookmarkId, type CopyDetails, type ReaderView } from '@/core';
 import { network } from '@/device/network/network';
 import type { WebPageHandle } from '@/device/webView/types';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -38,8 +38,7 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
     ['reader', bookmarkId, useId()],
     async ({ library, articles }) => ({
       bookmark: await library.bookmarks.get(bookmarkId),
-      copy: (await articles.states([bookmarkId]))[bookmarkId],
-      copyBytes: (await articles.details([bookmarkId]))[bookmarkId]?.bytes ?? null,
+      details: (await articles.details([bookmarkId]))[bookmarkId],
       lastView: await articles.lastView(bookmarkId),
       queueTag: (await articles.readLater.settings()).tag,
     }),
@@ -62,14 +61,14 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
 
 interface OpenBookmarkProps extends Omit<ReaderPaneProps, 'bookmarkId'> {
   bookmark: Bookmark;
-  copy: CopyState | undefined;
-  copyBytes: number | null;
+  details: CopyDetails | undefined;
   lastView: ReaderView;
   queueTag: string;
 }
 
 function OpenBookmark(props: OpenBookmarkProps): ReactNode {
-  const { bookmark, copy, copyBytes, view, lastView, match, onOpen, onClose } = props;
+  const { bookmark, view, lastView, match, onOpen, onClose } = props;
+  const { copy, bytes: copyBytes = null } = props.details ?? {};
   const { t } = useLingui();
   const styles = useStyles();
   const large = useLargeText();

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { html } from '@/core/testing/loopback';
-import { eventually, page, PICTURE, prose, shelf } from '../testing/shelf';
+import { eventually, page, PICTURE, prose, shelf, statesOf } from '../testing/shelf';
 
 const NOW = 1_900_000_000_000;
 const QUEUED = { tags: ['read-later'] };
@@ -11,7 +11,7 @@ async function reading() {
   let now = NOW;
   s.clock.now = () => now;
   const asked = (path: string) => s.site.heard.filter((request) => request.path === path).length;
-  const state = async (id: number) => (await s.articles.states([id]))[id];
+  const state = async (id: number) => (await statesOf(s.articles, [id]))[id];
   return {
     ...s,
     asked,

@@ -22,6 +22,9 @@ export const PICTURE = { status: 200, headers: { 'content-type': 'image/png' }, 
 
 export const eventually = (check: () => unknown) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
 
+export const statesOf = async (articles, ids: number[]) =>
+  Object.fromEntries(Object.entries(await articles.details(ids)).map(([id, { copy }]) => [id, copy]));
+
 /** Short waits pass at once. Those of ten seconds or more pass when the test says so. */
 function hastyClock() {
   const long = new Set<() => void>();

@@ -26,17 +26,13 @@ export function usePager(query: BookmarkQuery): Pager<Row> {
           { kind: 'picture', id, url },
           { kind: 'icon', site },
         ]);
-        const [copies, details] = await Promise.all([
-          articles.states(ids),
-          articles.details(ids),
-          images.preload(wanted),
-        ]);
+        const [details] = await Promise.all([articles.details(ids), images.preload(wanted)]);
         return {
           ...page,
           rows: bookmarks.map((bookmark) => ({
             id: bookmark.id,
             bookmark,
-            copy: copies[bookmark.id],
+            copy: details[bookmark.id]?.copy,
             minutes: details[bookmark.id]?.minutes,
             position: details[bookmark.id]?.position,
           })),
