@@ -1,6 +1,6 @@
 import { mendArticles } from '@/core/articles/repair';
-import type { Database, Transaction } from '@/core/db/database';
-import { reserveIds } from '@/core/db/ids';
+import type { Database } from '@/core/db/database';
+import { reserveUsedIds } from '@/core/db/ids';
 import { MIGRATIONS } from '@/core/db/migrations';
 import { openDatabase } from '@/core/db/openDatabase';
 import { openDamaged, salvageTable, tablesOf, type DamagedFile } from '@/core/db/salvage';
@@ -76,20 +76,4 @@ async function salvage(file: DamagedFile, db: Database, onProgress: (fraction: n
   }
   if (damaged.includes('named_values')) await db.write((tx) => reserveUsedIds(tx, stored));
   return damaged;
-}
-
-/** The next local id was lost. Giving out one that is in use would attach one bookmark's things to another. */
-async function reserveUsedIds(tx: Transaction, tables: readonly { name: string }[]): Promise<void> {
-  let last = 0;
-  for (const { name } of tables) {
-    const columns = await tx.all<{ name: string }>(
-      `SELECT name FROM pragma_table_info(?) WHERE type = 'INTEGER' AND name IN ('id', 'target', 'bookmark_id')`,
-      [name],
-    );
-    for (const column of columns) {
-      const [row] = await tx.all<{ id: number | null }>(`SELECT max(${column.name}) AS id FROM ${name}`);
-      last = Math.max(last, row?.id ?? 0);
-    }
-  }
-  await reserveIds(tx, last);
 }

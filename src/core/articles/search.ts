@@ -1,7 +1,7 @@
 import type { Bookmark, BookmarkId, BookmarkQuery } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import { searchText } from '@/core/library/projection/searchText';
+import { searchText } from '@/core/library/searchText';
 import { readBookmarks } from '@/core/library/queries/bookmarkRows';
 import { criteriaOf } from '@/core/library/search/criteria';
 import { containing, matching, meets, statement, type IdSet } from '@/core/library/search/idSets';

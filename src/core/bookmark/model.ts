@@ -5,7 +5,7 @@ export type FolderId = number;
 /** The top level, which the server calls -1. It has no row. */
 export const ROOT_FOLDER: FolderId = 0;
 
-export type SyncState = 'synced' | 'pendingCreate' | 'pendingUpdate' | 'pendingDelete' | 'conflict';
+export type SyncState = 'synced' | 'pendingCreate' | 'pendingUpdate' | 'conflict';
 
 /** The part of a bookmark that a user edits. */
 export interface BookmarkContent {

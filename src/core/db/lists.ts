@@ -19,3 +19,8 @@ export async function readList<T>(
   const [row] = await db.all<{ list: string }>(`SELECT json_group_array(${item}) AS list FROM ${from}`, params);
   return JSON.parse(row?.list ?? '[]') as T[];
 }
+
+export async function countRows(db: Reader, from: string, params: readonly SqlValue[] = []): Promise<number> {
+  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM ${from}`, params);
+  return row?.count ?? 0;
+}

@@ -123,7 +123,7 @@ export interface TrashedBookmark extends BookmarkContent {
 export interface TrashQueries {
   /** Newest first. None of these is alive in any folder. */
   bookmarks(limit: number): Promise<TrashedBookmark[]>;
-  /** By the duplicate rule, preferring the exact URL. */
+  /** By the duplicate rule, preferring the exact URL. It has the folders that restoring would put it in. */
   findByUrl(url: string): Promise<TrashedBookmark | null>;
   /** The user's own. The server keeps nothing of a share in their trash. */
   folders(): Promise<{ id: FolderId; title: string }[]>;

@@ -5,14 +5,14 @@ import { knownToServer, readServerFolders } from '@/core/mirror';
 import { rememberLost } from '@/core/mirror/repair';
 import { appendOps, countOps, oldestOps, removeOps, traitsOf } from '@/core/outbox';
 import { markAllForRebuild } from './projection';
+import { CONTENT_FIELDS } from './queries/bookmarkRows';
 
 /** The table of visible rows, a second witness to what damage took from the mirror or the outbox. */
 export const VISIBLE_TABLE = 'bookmarks';
 
 type Shown = BookmarkContent & { id: BookmarkId; owner: string };
 
-const SHOWN = `json_object('id', id, 'owner', owner, 'url', url, 'title', title, 'description', description,
-  'tags', json(tags), 'folderIds', json(folders))`;
+const SHOWN = `json_object('id', id, 'owner', owner, ${CONTENT_FIELDS})`;
 
 /**
  * Makes a library of what was salvaged, and marks it for `finishRebuild`. Resolves to how many changes are left to send,
@@ -23,7 +23,7 @@ export async function mendLibrary(
   { userId, now, mirrorIsWhole }: { userId: string; now: number; mirrorIsWhole: boolean },
 ): Promise<{ unsent: number; dropped: number }> {
   const ops = await oldestOps(tx, NO_LIMIT);
-  const shown = await readList<Shown>(tx, SHOWN, VISIBLE_TABLE);
+  const shown = await readList<Shown>(tx, SHOWN, `${VISIBLE_TABLE} b`);
   const named = [...shown.map(({ id }) => id), ...ops.flatMap(({ target }) => target ?? [])];
   const known = new Set([
     ROOT_FOLDER,

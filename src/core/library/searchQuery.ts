@@ -42,18 +42,17 @@ export function parseSearch(text: string): ParsedSearch {
 
 function toTerm(token: string, negated: boolean, operator: string | undefined, value: string): SearchTerm {
   if (operator === 'tag' || operator === 'folder' || operator === 'site') return { kind: operator, value, negated };
+  const asTyped: SearchTerm = { kind: 'text', value: fold(token), negated: false };
   if (operator === 'is') {
     const flag = FLAGS.find((name) => name === value.toLowerCase());
-    return flag ? { kind: 'is', value: flag, negated } : { kind: 'text', value: fold(token), negated: false };
+    return flag ? { kind: 'is', value: flag, negated } : asTyped;
   }
   if (operator === 'before' || operator === 'after') {
     const start = startOf(value);
-    return start === null
-      ? { kind: 'text', value: fold(token), negated: false }
-      : { kind: operator, value, seconds: start, negated };
+    return start === null ? asTyped : { kind: operator, value, seconds: start, negated };
   }
   // `--force` is a word that people look for, not the exclusion of `-force`.
-  if (token.startsWith('--')) return { kind: 'text', value: fold(token), negated: false };
+  if (token.startsWith('--')) return asTyped;
   return { kind: 'text', value: fold(value), negated };
 }
 

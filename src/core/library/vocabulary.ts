@@ -1,10 +1,13 @@
 import { fold } from '@/core/text/fold';
 import { splitWords } from '@/core/text/words';
-import { decodeEscapes } from './projection/searchText';
+import { decodeEscapes } from './searchText';
 
 const MAX_WORD_LENGTH = 24;
 /** What follows in a longer address or title is seldom words. */
 const MAX_TEXT_LENGTH = 300;
+
+/** The vocabulary's rows for a JSON list of words. */
+export const KNOWN_WORDS = 'json_each(?) CROSS JOIN vocabulary ON length = length(value) AND word = value';
 
 const wordsIn = (text: string): string[] =>
   splitWords(fold(text.slice(0, MAX_TEXT_LENGTH))).filter((word) => word.length <= MAX_WORD_LENGTH);

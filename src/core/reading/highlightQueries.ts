@@ -1,6 +1,6 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
-import { NO_LIMIT, readList } from '@/core/db/lists';
+import { countRows, NO_LIMIT, readList } from '@/core/db/lists';
 import { parseSearch } from '@/core/library/searchQuery';
 import { siteOf } from '@/core/links/duplicateKey';
 import type { SqlValue } from '@/core/ports';
@@ -30,8 +30,7 @@ function matching({ search = '', bookmarkId }: HighlightQuery): { where: string;
 
 export async function countHighlights(db: Reader, query: HighlightQuery): Promise<number> {
   const { where, params } = matching(query);
-  const [row] = await db.all<{ count: number }>(`SELECT count(*) AS count FROM highlights h WHERE ${where}`, params);
-  return row?.count ?? 0;
+  return countRows(db, `highlights h WHERE ${where}`, params);
 }
 
 type Row = [article: number, entry: HighlightEntry, url: string | null, title: string | null, isInTrash: number];

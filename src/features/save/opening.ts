@@ -22,14 +22,11 @@ import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 export type Stored = BookmarkContent & { id: BookmarkId; readOnly?: boolean; inTrash?: boolean };
 
 /** The user's own bookmark of this link. A copy in somebody else's read-only folder is not, and is saved anew. */
-export async function findStored({ bookmarks, trash, folders }: Library, url: string): Promise<Stored | null> {
+export async function findStored({ bookmarks, trash }: Library, url: string): Promise<Stored | null> {
   const alive = await bookmarks.findByUrl(url);
   if (alive && !alive.readOnly) return alive;
   const trashed = await trash.findByUrl(url);
-  if (!trashed) return null;
-  const folderIds = (await folders.tree()).map(({ id }) => id).filter((id) => trashed.folderIds.includes(id));
-  const atTop = folderIds.length === 0 || trashed.folderIds.includes(ROOT_FOLDER);
-  return { ...trashed, folderIds: atTop ? [ROOT_FOLDER, ...folderIds] : folderIds, inTrash: true };
+  return trashed && { ...trashed, inTrash: true };
 }
 
 /** What the form starts from. It is read once, so that a pull never changes a form that is open. */

@@ -1,16 +1,15 @@
 import { uniqueTags } from '@/core/bookmark/tags';
-import { IN_LIST, readList } from '@/core/db/lists';
+import { countRows, IN_LIST, readList } from '@/core/db/lists';
 import { tagLabel } from '../labels';
 import type { BookmarkId, FolderId } from '@/core/bookmark/model';
-import { readServerBookmarks } from '@/core/mirror';
-import { opsOn, removeOps, targetsWithOps } from '@/core/outbox';
-import { keepReplacedTexts } from '../pending';
+import { opsOn, removeOps } from '@/core/outbox';
 import { markChanged } from '../projection';
-import { destination, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
+import { CONTENT_FIELDS, SELECTED } from '../queries/bookmarkRows';
+import { RESTORED_CONTENT } from '../queries/trash';
+import { keepReplacedTexts } from './discard';
+import { destination, neverSent, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
 
-const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = picked.value';
-const CONTENT = `json_object('url', b.url, 'title', b.title, 'description', b.description,
-  'tags', json(b.tags), 'folderIds', json(b.folders))`;
+const CONTENT = `json_object(${CONTENT_FIELDS})`;
 
 const isAmong = (list: string): string => `b.id IN (SELECT value FROM json_each(${list}))`;
 
@@ -26,24 +25,8 @@ export const listChanges = (list: 'Tags' | 'Folders', select: string): string =>
 export const ownSpelling = (name: string): string =>
   `coalesce((SELECT own.value FROM json_each(b.tags) own WHERE own.value = (${name}) COLLATE NOCASE), ${name})`;
 
-/** Links that the server does not have, nor has on its way. No share's rules bind them. */
-export async function neverSent({ tx }: Editing, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
-  const waiting = [...(await targetsWithOps(tx, ids))];
-  const unsent = new Set(waiting);
-  for (const { id } of await readServerBookmarks(tx, waiting)) unsent.delete(id);
-  for (const { target, attempted, parked } of await opsOn(tx, [...unsent])) {
-    if (attempted && !parked) unsent.delete(target!);
-  }
-  return [...unsent];
-}
-
-async function countSkipped({ tx }: Editing, ids: string, free = '[]', owner: string | null = null): Promise<number> {
-  const [row] = await tx.all<{ count: number }>(
-    `SELECT count(*) AS count FROM ${SELECTED} WHERE (b.read_only OR b.owner <> ?2) AND NOT ${isAmong('?3')}`,
-    [ids, owner, free],
-  );
-  return row?.count ?? 0;
-}
+const countSkipped = ({ tx }: Editing, ids: string, free = '[]', owner: string | null = null): Promise<number> =>
+  countRows(tx, `${SELECTED} WHERE (b.read_only OR b.owner <> ?2) AND NOT ${isAmong('?3')}`, [ids, owner, free]);
 
 export async function changeTags(
   editing: Editing,
@@ -96,10 +79,7 @@ export async function remove(editing: Editing, ids: BookmarkId[], merged = false
 const IN_TRASH = `FROM trash WHERE id ${IN_LIST}`;
 
 export async function restore(editing: Editing, ids: readonly BookmarkId[]): Promise<void> {
-  // Its old folder may be in the trash too, or about to go there; then it comes back at the top level.
-  const liveFolders = `(SELECT iif(count(*), json_group_array(value), '[0]') FROM json_each(content, '$.folderIds')
-    WHERE value NOT IN (SELECT id FROM folders WHERE state <> 'alive'))`;
-  const op = `json_object('kind', 'restoreBookmark', 'content', json_set(content, '$.folderIds', json(${liveFolders})))`;
+  const op = `json_object('kind', 'restoreBookmark', 'content', ${RESTORED_CONTENT})`;
   await queueForEach(editing, `SELECT id, ${op}, NULL ${IN_TRASH}`, [JSON.stringify(ids)]);
 }
 

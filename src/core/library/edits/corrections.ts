@@ -17,9 +17,9 @@ import {
   type QueuedOp,
 } from '@/core/outbox';
 import { applyUpdate } from '../applyOps';
-import { discard, keepReplacedTexts } from '../pending';
 import { refreshBookmarks } from '../projection';
 import { coalesce } from './difference';
+import { discard, keepReplacedTexts } from './discard';
 
 const isEdit = (op: Op): boolean => op.kind === 'updateBookmark' || op.kind === 'updateFolder';
 

@@ -2,8 +2,9 @@ import type { Transaction } from '@/core/db/database';
 import { EditRefused } from '../api';
 import { noteChosen } from '../filing/recentFolders';
 import { tagLabel } from '../labels';
-import type { FolderId } from '@/core/bookmark/model';
-import { appendSelected } from '@/core/outbox';
+import type { BookmarkId, FolderId } from '@/core/bookmark/model';
+import { readServerBookmarks } from '@/core/mirror';
+import { appendSelected, opsOn, targetsWithOps } from '@/core/outbox';
 import type { SqlValue } from '@/core/ports';
 import { markChanged } from '../projection';
 import { nearestAlive, readLineage } from '../projection/placement';
@@ -58,4 +59,15 @@ export async function spelledAsKnown(tx: Transaction, tags: readonly string[]): 
     [JSON.stringify(tags.map((tag) => [tagLabel(tag), tag]))],
   );
   return rows.map((row) => row.name);
+}
+
+/** Links that the server does not have, nor has on its way. No share's rules bind them. */
+export async function neverSent({ tx }: Editing, ids: readonly BookmarkId[]): Promise<BookmarkId[]> {
+  const waiting = [...(await targetsWithOps(tx, ids))];
+  const unsent = new Set(waiting);
+  for (const { id } of await readServerBookmarks(tx, waiting)) unsent.delete(id);
+  for (const { target, attempted, parked } of await opsOn(tx, [...unsent])) {
+    if (attempted && !parked) unsent.delete(target!);
+  }
+  return [...unsent];
 }

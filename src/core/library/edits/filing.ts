@@ -2,7 +2,7 @@ import type { BookmarkId, FolderId } from '@/core/bookmark/model';
 import { addTags } from '@/core/bookmark/tags';
 import { readList } from '@/core/db/lists';
 import { EditRefused, type Filing } from '../api';
-import { readBookmarks } from '../queries/bookmarkRows';
+import { readBookmarks, SELECTED } from '../queries/bookmarkRows';
 import { difference } from './difference';
 import { destination, queueForEach, spelledAsKnown, type Change, type Editing } from './editing';
 import { addBookmark } from './single';
@@ -25,10 +25,7 @@ export async function file(editing: Editing, id: BookmarkId, { tags, folderId }:
 }
 
 const unmovable = ({ tx }: Editing, ids: readonly BookmarkId[], owner: string): Promise<BookmarkId[]> =>
-  readList(tx, 'b.id', 'json_each(?) CROSS JOIN bookmarks b ON b.id = value WHERE read_only OR owner <> ?', [
-    JSON.stringify(ids),
-    owner,
-  ]);
+  readList(tx, 'b.id', `${SELECTED} WHERE read_only OR owner <> ?2`, [JSON.stringify(ids), owner]);
 
 /** No text counts as typed, so a bookmark that already has the link keeps its own. */
 export async function copy(editing: Editing, ids: readonly BookmarkId[], folderId: FolderId): Promise<number> {

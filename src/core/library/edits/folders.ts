@@ -6,6 +6,7 @@ import { ROOT_FOLDER, type FolderId } from '@/core/bookmark/model';
 import { appendOps, appendWithInverse, type FolderOp } from '@/core/outbox';
 import { refreshFolders } from '../projection';
 import { readLineage, type FolderRow } from '../projection/placement';
+import { labelCount } from '../queries/totals';
 import { destination, type Change, type Editing } from './editing';
 
 async function queue(editing: Editing, target: FolderId, op: FolderOp): Promise<void> {
@@ -68,11 +69,11 @@ export async function deleteFolder(editing: Editing, id: FolderId): Promise<Chan
   if (folder?.state !== 'alive') return { changed: 0, skipped: 0 };
   // Deleting a share itself is leaving it, which takes no right.
   if ((lineage.get(folder.parentId)?.access ?? 'own') !== 'own') await writableFolder(tx, id);
-  const [inside] = await tx.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [folderLabel(id)]);
+  const changed = await labelCount(tx, folderLabel(id));
   const inverse = { sql: BACK_AS_IT_WAS, params: [id] };
   await appendWithInverse(tx, { target: id, op: { kind: 'deleteFolder' } }, inverse, editing.now);
   await refreshFolders(tx);
-  return { changed: inside?.count ?? 0, skipped: 0 };
+  return { changed, skipped: 0 };
 }
 
 /** Only the user's own: the server would destroy a folder in a share for its owner too. */

@@ -6,7 +6,7 @@ import { EditRefused } from '../api';
 import { applyCreate } from '../applyOps';
 import type { Bookmark, BookmarkId } from '@/core/bookmark/model';
 import { readBookmarks } from '../queries/bookmarkRows';
-import { duplicateGroups } from '../queries/bookmarks';
+import { duplicateGroups } from '../queries/duplicates';
 import { remove } from './bulk';
 import { difference } from './difference';
 import { queueForEach, type Change, type Editing } from './editing';

@@ -102,3 +102,14 @@ test('discarding a new bookmark drops its later edits, and a new folder leaves i
   await library.pending.discard(second.seq);
   expect([await library.ops(), await library.titles()]).toEqual([[], []]);
 });
+
+test('a link found in the trash has only the folders that are left, or else the top level', async () => {
+  const library = await testLibrary();
+  const folderIds = [await library.pulledFolder('First'), await library.pulledFolder('Second')];
+  const ids = await library.pulled([content({ folderIds })]);
+  await library.edit.remove({ ids });
+  await library.edit.deleteFolder(folderIds[0]);
+  expect(await library.trash.findByUrl(content().url)).toEqual(content({ id: ids[0], folderIds: [folderIds[1]] }));
+  await library.edit.deleteFolder(folderIds[1]);
+  expect(await library.trash.findByUrl(content().url)).toMatchObject({ folderIds: [0] });
+});

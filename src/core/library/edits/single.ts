@@ -12,9 +12,8 @@ import { duplicateKey } from '@/core/links/duplicateKey';
 import { refreshBookmarks } from '../projection';
 import { readBookmarks, readByUrl } from '../queries/bookmarkRows';
 import { readTrashedByUrl } from '../queries/trash';
-import { neverSent } from './bulk';
 import { difference } from './difference';
-import { destination, spelledAsKnown, type Editing } from './editing';
+import { destination, neverSent, spelledAsKnown, type Editing } from './editing';
 import { queueUpdate } from './queueUpdate';
 
 const fallbackTitle = (url: string): string => shortenToBytes(url, MAX_TEXT_BYTES);

@@ -1,4 +1,5 @@
 import { tagLabel, withAnyLabel } from '../labels';
+import { countRows } from '@/core/db/lists';
 import { appendWithInverse, type TagOp } from '@/core/outbox';
 import { markChanged, markStale } from '../projection';
 import { listChanges, ownSpelling } from './bulk';
@@ -20,13 +21,11 @@ export async function changeTag(editing: Editing, op: TagOp): Promise<Change> {
        FROM ${TAGGED} AND ${condition}`,
     );
 
-  const [readOnly] = await tx.all<{ count: number }>(`SELECT count(*) AS count FROM ${TAGGED} AND b.read_only`, [
-    tagLabel(name),
-  ]);
+  const skipped = await countRows(tx, `${TAGGED} AND b.read_only`, [tagLabel(name)]);
   const sql = `WITH own (id, op, inverse) AS (${changes(`b.owner = ''`)}) SELECT id, inverse FROM own`;
   const own = await appendWithInverse(tx, { target: null, op }, { sql, params }, editing.now);
   const shared = await queueForEach(editing, changes(`b.owner <> '' AND NOT b.read_only`), params);
   await markChanged(tx, own);
   await markStale(tx, 'SELECT id FROM trash');
-  return { changed: own.length + shared, skipped: readOnly?.count ?? 0 };
+  return { changed: own.length + shared, skipped };
 }

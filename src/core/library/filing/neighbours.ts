@@ -3,6 +3,7 @@ import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import { librarySize } from '../queries/totals';
 import { phrase } from '../search/idSets';
+import { KNOWN_WORDS } from '../vocabulary';
 
 /** The rarest words are looked up first, until they have listed this many bookmarks. Commoner ones say little anyway. */
 const MAX_LISTED = 20_000;
@@ -18,9 +19,10 @@ export interface Neighbour {
 
 /** In how many bookmarks each of these keywords is, the rarest first. Unknown words are left out. */
 export async function frequencies(db: Reader, words: string[]): Promise<Map<string, number>> {
-  const known = 'json_each(?) CROSS JOIN vocabulary ON length = length(value) AND word = value';
   return new Map(
-    await readList<[string, number]>(db, 'json_array(word, count) ORDER BY count', known, [JSON.stringify(words)]),
+    await readList<[string, number]>(db, 'json_array(word, count) ORDER BY count', KNOWN_WORDS, [
+      JSON.stringify(words),
+    ]),
   );
 }
 

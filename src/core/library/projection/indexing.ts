@@ -1,9 +1,9 @@
 import type { Transaction } from '@/core/db/database';
-import { IN_LIST } from '@/core/db/lists';
+import { idsOf, IN_LIST } from '@/core/db/lists';
 import { labelWords } from '../labels';
+import { letterPairs, letters, searchText } from '../searchText';
 import type { Entry } from './entry';
-import { letterPairs, letters, searchText } from './searchText';
-import type { VisibleRow } from './visibleRow';
+import { unchanged, type VisibleRow } from './visibleRow';
 
 /**
  * Full-text tables whose rowid is the bookmark's id. `letter_pairs` finds any two or more characters of a bookmark's
@@ -42,12 +42,12 @@ function changesIn(
   before: Entry[],
   after: Entry[],
 ): { outdated: number[]; fresh: Entry[] } {
-  const outdated = new Map(before.map(({ row }) => [row.id, row]));
-  const fresh = after.filter(({ row }) => {
-    const old = outdated.get(row.id);
-    return !(old && columns.every((column) => old[column] === row[column]) && outdated.delete(row.id));
-  });
-  return { outdated: [...outdated.keys()], fresh };
+  const rowsOf = (entries: Entry[]): VisibleRow[] => entries.map(({ row }) => row);
+  const same = unchanged(rowsOf(before), rowsOf(after), columns);
+  return {
+    outdated: idsOf(rowsOf(before)).filter((id) => !same.has(id)),
+    fresh: after.filter(({ row }) => !same.has(row.id)),
+  };
 }
 
 async function replace(

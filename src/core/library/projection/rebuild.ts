@@ -1,5 +1,6 @@
 import type { Database, Reader, Transaction } from '@/core/db/database';
 import { reserveIds } from '@/core/db/ids';
+import { countRows } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
 import { fold } from '@/core/text/fold';
 import { INDEXES } from './indexing';
@@ -57,9 +58,7 @@ export async function finishRebuild(db: Database, onProgress: (done: number, tot
   await reclaimSpace(db).catch(() => undefined);
 }
 
-async function countLeft(db: Reader): Promise<number> {
-  return (await db.all<{ count: number }>('SELECT count(*) AS count FROM stale_bookmarks'))[0]?.count ?? 0;
-}
+const countLeft = (db: Reader): Promise<number> => countRows(db, 'stale_bookmarks');
 
 async function refoldFolderNames(tx: Transaction): Promise<void> {
   const folders = await tx.all<{ id: number; title: string }>('SELECT id, title FROM folders');

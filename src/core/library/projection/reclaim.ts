@@ -1,5 +1,6 @@
 import type { Database, Reader, Transaction } from '@/core/db/database';
 import { storedValue } from '@/core/db/values';
+import { oneAtATime } from '@/core/support/oneAtATime';
 import { librarySize } from '../queries/totals';
 import { INDEXES } from './indexing';
 
@@ -17,19 +18,15 @@ export async function noteRemoved(tx: Transaction, count: number): Promise<void>
 
 /** Deleting changes the bookmarks or the trash, and so does sending the deletion, which frees its op. */
 export function keepCompact(db: Database): void {
-  let [running, changed] = [false, false];
-  async function run(): Promise<void> {
-    running = true;
-    while (changed) {
-      changed = false;
-      // Nothing depends on it, and the next change tries again.
-      await reclaimSpace(db).catch(() => undefined);
-    }
-    running = false;
-  }
+  // Nothing depends on it, and the next change tries again.
+  const reclaim = oneAtATime(() =>
+    reclaimSpace(db).then(
+      () => true,
+      () => false,
+    ),
+  );
   db.subscribe((topics) => {
-    changed ||= topics.has('trash') || topics.has('bookmarks');
-    if (changed && !running) void run();
+    if (topics.has('trash') || topics.has('bookmarks')) void reclaim();
   });
 }
 

@@ -2,7 +2,7 @@ import type { Transaction } from '@/core/db/database';
 import { IN_LIST } from '@/core/db/lists';
 import type { BookmarkId } from '@/core/bookmark/model';
 import { projectBookmarks, type Projected } from './projectBookmarks';
-import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
+import { unchanged, VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 import { writeRows } from './writeRows';
 
 const WITH_ID = `id ${IN_LIST}`;
@@ -14,12 +14,10 @@ export async function refreshBookmarks(tx: Transaction, ids: readonly BookmarkId
   const { alive, trashed } = await projectBookmarks(tx, [...new Set(ids)]);
   const stored = await tx.all<VisibleRow>(`SELECT ${VISIBLE_COLUMNS.join()} FROM bookmarks WHERE ${WITH_ID}`, [idList]);
 
-  const outdated = new Map(stored.map((row) => [row.id, row]));
-  const fresh = alive.filter((row) => {
-    const old = outdated.get(row.id);
-    return !(old && VISIBLE_COLUMNS.every((column) => old[column] === row[column]) && outdated.delete(row.id));
-  });
-  if (outdated.size > 0 || fresh.length > 0) await writeRows(tx, [...outdated.values()], fresh);
+  const same = unchanged(stored, alive, VISIBLE_COLUMNS);
+  const isChanged = ({ id }: VisibleRow): boolean => !same.has(id);
+  const [outdated, fresh] = [stored.filter(isChanged), alive.filter(isChanged)];
+  if (outdated.length > 0 || fresh.length > 0) await writeRows(tx, outdated, fresh);
   await writeTrash(tx, idList, trashed);
   await tx.run(`DELETE FROM stale_bookmarks WHERE ${WITH_ID}`, [idList]);
   // A row's sync state is read from the outbox, so its card can change where the row has not.

@@ -1,5 +1,6 @@
 import { BROKEN, directlyInLabel, folderLabel, tagLabel, UNFILED, UNTAGGED } from '../labels';
 import { ROOT_FOLDER, type BookmarkContent, type BookmarkId } from '@/core/bookmark/model';
+import { idsOf } from '@/core/db/lists';
 import { ancestry, type FolderMap } from './placement';
 
 /** The columns that decide whether a stored row is out of date. The rest follow from them. */
@@ -32,6 +33,17 @@ export const VISIBLE_COLUMNS = [
   'folders',
   'labels',
 ] as const satisfies (keyof VisibleRow)[];
+
+/** The ids of the rows that are in both lists, with no difference in these columns. */
+export function unchanged(
+  before: VisibleRow[],
+  after: VisibleRow[],
+  columns: readonly (keyof VisibleRow)[],
+): Set<BookmarkId> {
+  const old = new Map(before.map((row) => [row.id, row]));
+  const isSame = (row: VisibleRow): boolean => columns.every((column) => old.get(row.id)?.[column] === row[column]);
+  return new Set(idsOf(after.filter(isSame)));
+}
 
 export interface BookmarkFacts {
   id: BookmarkId;

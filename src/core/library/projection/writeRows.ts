@@ -4,7 +4,7 @@ import { recount } from './counts';
 import { entryOf, isIndexed, type Entry } from './entry';
 import { reindex } from './indexing';
 import { noteRemoved } from './reclaim';
-import { titleKey } from './searchText';
+import { titleKey } from './titleKey';
 import { VISIBLE_COLUMNS, type VisibleRow } from './visibleRow';
 
 const COLUMNS = [...VISIBLE_COLUMNS, 'site', 'link', 'variant', 'title_key'];

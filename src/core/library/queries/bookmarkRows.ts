@@ -10,15 +10,18 @@ const SYNC_STATE = `CASE WHEN EXISTS (SELECT 1 FROM notices WHERE bookmark_id = 
   CASE coalesce(${firstOpKind('b.id')}, '') WHEN '' THEN 'synced' WHEN 'createBookmark' THEN 'pendingCreate'
   ELSE 'pendingUpdate' END END`;
 
-/** The row `b` as a `Bookmark` in JSON. */
-const BOOKMARK_JSON = `json_object('id', b.id, 'url', b.url, 'title', b.title, 'description', b.description,
-  'tags', json(b.tags), 'folderIds', json(b.folders), 'site', b.site, 'addedAt', b.added, 'modifiedAt', b.modified,
+/** The rows `b` whose ids are in the first parameter's JSON list, in its order. */
+export const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = picked.value';
+
+/** What `json_object` needs to make a `BookmarkContent` of the row `b`. */
+export const CONTENT_FIELDS = `'url', b.url, 'title', b.title, 'description', b.description,
+  'tags', json(b.tags), 'folderIds', json(b.folders)`;
+
+const BOOKMARK_JSON = `json_object('id', b.id, ${CONTENT_FIELDS}, 'site', b.site, 'addedAt', b.added, 'modifiedAt', b.modified,
   'broken', ${flag('b.broken')}, 'readOnly', ${flag('b.read_only')}, 'syncState', ${SYNC_STATE})`;
 
 export const readBookmarks = (db: Reader, ids: readonly BookmarkId[]): Promise<Bookmark[]> =>
-  readList(db, BOOKMARK_JSON, 'json_each(?) wanted CROSS JOIN bookmarks b ON b.id = wanted.value', [
-    JSON.stringify(ids),
-  ]);
+  readList(db, BOOKMARK_JSON, SELECTED, [JSON.stringify(ids)]);
 
 /** The bookmarks that are this link by the duplicate rule, the best match first. */
 export const readByUrl = (db: Reader, url: string): Promise<(Bookmark & { owner: string })[]> =>

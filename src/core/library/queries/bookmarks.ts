@@ -1,13 +1,11 @@
-import type { BookmarkId, Copies } from '@/core/bookmark/model';
-import type { Database, Reader } from '@/core/db/database';
-import { readList } from '@/core/db/lists';
+import type { Database } from '@/core/db/database';
 import type { BookmarkQueries } from '../api';
 import { similar } from '../filing/similar';
 import { suggest } from '../filing/suggest';
 import { untidy } from '../filing/untidy';
-import { DUPLICATES } from '../search/idSets';
 import { nearMatches } from '../search/nearMatches';
 import { readBookmarks, readByUrl } from './bookmarkRows';
+import { duplicateGroups } from './duplicates';
 import { countMatches, readPage, selectedIds } from './matches';
 import { readMonths } from './months';
 import { readTotals } from './totals';
@@ -28,17 +26,4 @@ export function bookmarkQueries(db: Database): BookmarkQueries {
     untidy: () => db.read(untidy),
     duplicateGroups: (limit) => db.read((reader) => duplicateGroups(reader, limit)),
   };
-}
-
-export async function duplicateGroups(db: Reader, limit: number): Promise<Copies[]> {
-  const groups = await readList<BookmarkId[]>(
-    db,
-    'json(ids)',
-    `(SELECT json_group_array(id ORDER BY added, id) AS ids FROM ${DUPLICATES}
-      GROUP BY duplicated_links.link, duplicated_links.owner LIMIT ?)`,
-    [limit],
-  );
-  const bookmarks = await readBookmarks(db, groups.flat());
-  let end = 0;
-  return groups.map((ids) => bookmarks.slice(end, (end += ids.length)) as Copies);
 }

@@ -1,5 +1,6 @@
 import type { BookmarkId, BookmarkQuery, Cursor, Page, PageRequest, Selection } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
+import { countRows } from '@/core/db/lists';
 import { bestPositions } from '../search/bestMatch';
 import { criteriaOfQuery } from '../search/criteria';
 import { matching, statement } from '../search/idSets';
@@ -33,10 +34,7 @@ export async function readPage(db: Reader, query: BookmarkQuery, request: PageRe
 export async function countMatches(db: Reader, query: BookmarkQuery): Promise<number> {
   const criteria = await criteriaOfQuery(db, query);
   if (criteria.required.length + criteria.excluded.length === 0) return librarySize(db);
-  const [row] = await db.all<{ count: number }>(
-    ...statement((bind) => `SELECT count(*) AS count FROM (${matching(criteria)(bind)})`),
-  );
-  return row?.count ?? 0;
+  return countRows(db, ...statement((bind) => `(${matching(criteria)(bind)})`));
 }
 
 export async function selectedIds(db: Reader, selection: Selection): Promise<BookmarkId[]> {

@@ -1,17 +1,14 @@
 import { STARRED_TAG } from '@/core/bookmark/model';
 import type { Reader } from '@/core/db/database';
+import { countRows } from '@/core/db/lists';
 import type { Totals } from '../api';
 import { BROKEN, EVERYTHING, tagLabel, UNFILED, UNTAGGED } from '../labels';
 import { trashedFolders } from './trash';
 
-async function countOf(db: Reader, select: string, ...params: string[]): Promise<number> {
-  return (await db.all<{ count: number }>(select, params))[0]?.count ?? 0;
+export async function labelCount(db: Reader, label: string): Promise<number> {
+  const [row] = await db.all<{ count: number }>('SELECT count FROM label_counts WHERE label = ?', [label]);
+  return row?.count ?? 0;
 }
-
-const labelCount = (db: Reader, label: string): Promise<number> =>
-  countOf(db, 'SELECT count FROM label_counts WHERE label = ?', label);
-
-const rowCount = (db: Reader, from: string): Promise<number> => countOf(db, `SELECT count(*) AS count FROM ${from}`);
 
 export const librarySize = (db: Reader): Promise<number> => labelCount(db, EVERYTHING);
 
@@ -21,6 +18,6 @@ export const readTotals = async (db: Reader): Promise<Totals> => ({
   unfiled: await labelCount(db, UNFILED),
   untagged: await labelCount(db, UNTAGGED),
   broken: await labelCount(db, BROKEN),
-  duplicates: await rowCount(db, 'duplicated_links'),
-  trash: (await rowCount(db, 'trash')) + (await trashedFolders(db)).length,
+  duplicates: await countRows(db, 'duplicated_links'),
+  trash: (await countRows(db, 'trash')) + (await trashedFolders(db)).length,
 });

@@ -2,8 +2,16 @@ import { duplicateKey } from '@/core/links/duplicateKey';
 import { toUrl } from '@/core/links/webAddress';
 import { folderOps } from '@/core/outbox';
 import type { Database, Reader } from '@/core/db/database';
+import { readList } from '@/core/db/lists';
 import type { TrashedBookmark, TrashQueries } from '../api';
-import type { BookmarkContent, BookmarkId } from '@/core/bookmark/model';
+import type { BookmarkId } from '@/core/bookmark/model';
+
+/** What a row of the trash comes back as: without the folders that have gone too, and at the top level if all have. */
+export const RESTORED_CONTENT = `json_set(content, '$.folderIds', json((
+  SELECT iif(count(*), json_group_array(value), '[0]') FROM json_each(content, '$.folderIds')
+  WHERE value NOT IN (SELECT id FROM folders WHERE state <> 'alive'))))`;
+
+const withId = (content: string): string => `json_set(${content}, '$.id', id)`;
 
 export async function readTrashedByUrl(db: Reader, url: string): Promise<TrashedBookmark | null> {
   const host = toUrl(url)?.hostname.replace(/^www\./, '') ?? '';
@@ -14,21 +22,14 @@ export async function readTrashedByUrl(db: Reader, url: string): Promise<Trashed
   const key = duplicateKey(url);
   const id = rows.find((row) => duplicateKey(row.url) === key)?.id;
   if (id === undefined) return null;
-  const [row] = await db.all<{ content: string }>('SELECT content FROM trash WHERE id = ?', [id]);
-  return { id, ...(JSON.parse(row!.content) as BookmarkContent) };
+  return (await readList<TrashedBookmark>(db, withId(RESTORED_CONTENT), 'trash WHERE id = ?', [id]))[0]!;
 }
+
+const NEWEST = '(SELECT * FROM trash ORDER BY modified DESC, id DESC LIMIT ?)';
 
 export function trashQueries(db: Database): TrashQueries {
   return {
-    async bookmarks(limit) {
-      const rows = await db.read((reader) =>
-        reader.all<{ id: BookmarkId; content: string }>(
-          'SELECT id, content FROM trash ORDER BY modified DESC, id DESC LIMIT ?',
-          [limit],
-        ),
-      );
-      return rows.map(({ id, content }) => ({ id, ...(JSON.parse(content) as BookmarkContent) }));
-    },
+    bookmarks: (limit) => db.read((reader) => readList(reader, withId('content'), NEWEST, [limit])),
     findByUrl: (url) => db.read((reader) => readTrashedByUrl(reader, url)),
     folders: () => db.read(trashedFolders),
   };
@@ -37,9 +38,9 @@ export function trashQueries(db: Database): TrashQueries {
 export async function trashedFolders(reader: Reader): ReturnType<TrashQueries['folders']> {
   return reader.all(
     `SELECT f.id, f.title FROM folders f LEFT JOIN folders parent ON parent.id = f.parent_id
-           WHERE f.state IN ('deleting', 'trashed') AND coalesce(parent.state, 'alive') IN ('alive', 'gone')
-             AND f.access = 'own' AND f.id NOT IN (SELECT value FROM json_each(?))
-           ORDER BY f.title_key`,
+     WHERE f.state IN ('deleting', 'trashed') AND coalesce(parent.state, 'alive') IN ('alive', 'gone')
+       AND f.access = 'own' AND f.id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY f.title_key`,
     [JSON.stringify((await folderOps(reader)).flatMap(({ op, target }) => (op.kind === 'purgeFolder' ? target : [])))],
   );
 }

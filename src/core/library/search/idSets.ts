@@ -1,7 +1,7 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import type { SqlValue } from '@/core/ports';
 import { withAnyLabel } from '../labels';
-import { letterPairs } from '../projection/searchText';
+import { letterPairs } from '../searchText';
 
 /** Adds a parameter to the statement being built, and returns its placeholder. */
 export type Bind = (value: SqlValue) => string;

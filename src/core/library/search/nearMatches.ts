@@ -4,7 +4,7 @@ import { splitWords } from '@/core/text/words';
 import type { NearMatches } from '../api';
 import { readBookmarks } from '../queries/bookmarkRows';
 import { parseSearch, type SearchTerm } from '../searchQuery';
-import { searchText } from '../projection/searchText';
+import { searchText } from '../searchText';
 import { criteriaOf } from './criteria';
 import { containing, containingOneOfEach, matching } from './idSets';
 import { anyMatch, newest } from './plan';

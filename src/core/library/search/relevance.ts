@@ -3,6 +3,7 @@ import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
 import { fold } from '@/core/text/fold';
 import { splitWords } from '@/core/text/words';
+import { SELECTED } from '../queries/bookmarkRows';
 
 /** Only the newest matches are ranked, since each has to be read. */
 export const RANKED = 300;
@@ -21,7 +22,7 @@ export async function readCandidates(db: Reader, ids: readonly BookmarkId[]): Pr
   const rows = await readList<[BookmarkId, number, string, string]>(
     db,
     'json_array(b.id, modified, title, tags)',
-    'json_each(?) CROSS JOIN bookmarks b ON b.id = value',
+    SELECTED,
     [JSON.stringify(ids)],
   );
   return rows.map(([id, modified, title, tags]) => ({

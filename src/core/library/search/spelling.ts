@@ -1,7 +1,7 @@
 import editDistance from 'damerau-levenshtein';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
-import { letterBits } from '../vocabulary';
+import { KNOWN_WORDS, letterBits } from '../vocabulary';
 
 const MAX_CORRECTIONS = 12;
 
@@ -21,9 +21,7 @@ export function otherForms(db: Reader, word: string): Promise<string[]> {
   const forms = OTHER_ENDINGS.filter(([ending]) => ending.test(word)).map(([ending, other]) =>
     word.replace(ending, other),
   );
-  return readList(db, 'word', 'json_each(?) CROSS JOIN vocabulary ON length = length(value) AND word = value', [
-    JSON.stringify(forms),
-  ]);
+  return readList(db, 'word', KNOWN_WORDS, [JSON.stringify(forms)]);
 }
 
 /** The library's words that are exactly this many edits away, most used first. Two edits must spare the first letter. */

@@ -1,7 +1,8 @@
-import { findBlockers, locksClash, locksOf, type Locks } from '@/core/library/waiting';
+import { findBlockers } from '@/core/library/waiting';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { opsAfter, opsNumbered, traitsOf, type Priority, type QueuedOp } from '@/core/outbox';
 import { isDue } from '../backoff';
+import { locksClash, locksOf, type Locks } from './locks';
 import type { PushContext } from './attempt';
 import { planImport, sendFile } from './importLinks';
 import { sendOp } from './sendOp';

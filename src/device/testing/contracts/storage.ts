@@ -95,11 +95,13 @@ export const STORAGE = {
       return { failed: await fails(insert(1)), misspelt: await fails(db.all('SELEC')), ...(await insert(2)) };
     }),
   ],
-  'searches by trigram': [
+  'has a full-text index that keeps no text': [
     [{ rowid: 1 }],
     withConnection(async (db) => {
-      await db.exec(`CREATE VIRTUAL TABLE t USING fts5 (a, tokenize = trigram); INSERT INTO t VALUES ('sourdough')`);
-      return db.all('SELECT rowid FROM t WHERE t MATCH ?', ['doug']);
+      await db.exec(
+        `CREATE VIRTUAL TABLE t USING fts5 (a, content = '', contentless_delete = 1); INSERT INTO t VALUES ('sourdough')`,
+      );
+      return db.all('SELECT rowid FROM t WHERE t MATCH ?', ['sourdough']);
     }),
   ],
 };
