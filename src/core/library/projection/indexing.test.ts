@@ -49,7 +49,7 @@ test('a library of format 1 is indexed with progress, and goes on from where it 
   const released = await openDatabase(nodeStorage(path), TEST_KEY, MIGRATIONS.slice(0, 1));
   await released.write((tx) =>
     tx.exec(`
-      WITH RECURSIVE n (id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM n WHERE id < 1200)
+      WITH RECURSIVE n (id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM n WHERE id < 4100)
       INSERT INTO server_bookmarks SELECT id, id, 'alive', 'me', 'https://a.example/' || id, 'Don’t', '', '["x"]', '[0]', 1, 1, 0, 0 FROM n;
       INSERT INTO bookmarks SELECT id, id, 1, 1, 0, 0, '', 'a.example', url, 'don’t', tags, folders, '["t:x"]', url, title, '', '' FROM server_bookmarks`),
   );
@@ -64,10 +64,10 @@ test('a library of format 1 is indexed with progress, and goes on from where it 
   await finishRebuild(db, () => progress.push('again'));
   await db.close();
 
-  expect(progress).toEqual(['500/1200', '1000/1200', '1200/1200']);
+  expect(progress).toEqual(['2000/4100', '4000/4100', '4100/4100']);
   const library = await testLibrary(path);
-  expect(await library.bookmarks.count({ search: "don't #x site:a.example is:unfiled" })).toBe(1200);
-  expect(await library.bookmarks.totals()).toMatchObject({ all: 1200, duplicates: 0 });
+  expect(await library.bookmarks.count({ search: "don't #x site:a.example is:unfiled" })).toBe(4100);
+  expect(await library.bookmarks.totals()).toMatchObject({ all: 4100, duplicates: 0 });
 });
 
 test('a library that was indexed by trigram is indexed anew, and nothing is counted twice', async () => {

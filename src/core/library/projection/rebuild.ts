@@ -15,7 +15,7 @@ export const DERIVED_TABLES: readonly string[] = [
 ];
 
 /** Nothing else is waiting for its turn, so the steps are longer than those of catching up. */
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 2000;
 const STEPS_PER_COMMIT = 10;
 
 /** How many bookmarks were marked. It is 0 once all are done. */
