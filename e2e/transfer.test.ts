@@ -66,3 +66,14 @@ test.each(['light', 'dark'])('import offline, export, and find it all on the ser
     folders: [web.folders().find((folder) => folder.title === 'Küche').id],
   });
 });
+
+test("an export is named after the day on the phone's calendar", async () => {
+  const phone = await connectedPhone({ browser: { timezoneId: 'America/Los_Angeles' } });
+  await phone.page.clock.setFixedTime('2027-03-04T21:00:00-08:00');
+  await phone.button('Settings').click();
+  await phone.button('Export').click();
+  await phone.see('Export bookmarks');
+  const download = phone.page.waitForEvent('download');
+  await phone.button('Export').click();
+  expect((await download).suggestedFilename()).toBe('bookmarks-2027-03-04.html');
+});

@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import type { SyncStatus, Topic, Workspace } from '@/core';
+import type { ReadingStatus, SyncStatus, Topic, Workspace } from '@/core';
 import { watchLibrary } from '@/features/common/watchLibrary';
 import { log } from '@/features/log/log';
 import { OverlayProviders } from '@/ui';
@@ -62,4 +62,9 @@ export function useWorkspace(): Workspace {
 export function useSyncStatus(): SyncStatus {
   const { sync } = useWorkspace();
   return useSyncExternalStore(sync.subscribe, sync.status);
+}
+
+export function useReadingStatus(): ReadingStatus | null {
+  const { readingSync } = useWorkspace();
+  return useSyncExternalStore(readingSync.subscribe, readingSync.status);
 }

@@ -5,21 +5,27 @@ import { useFolders } from '@/features/folders/useFolders';
 import { GUTTER, Icon, Text, type IconName } from '@/ui';
 import { folderPath } from '@/features/folders/folderNames';
 
+interface BookmarkSummaryProps {
+  bookmark: BookmarkContent;
+  /** Nothing is cut short, and the text can be selected. */
+  whole?: boolean;
+}
+
 /** All that a bookmark holds, for reading. */
-export function BookmarkSummary({ bookmark }: { bookmark: BookmarkContent }): ReactNode {
+export function BookmarkSummary({ bookmark, whole }: BookmarkSummaryProps): ReactNode {
   const { url, title, description } = bookmark;
   return (
     <View style={styles.summary}>
       {!!title && title !== url && (
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" selectable={whole} numberOfLines={whole ? undefined : 2}>
           {title}
         </Text>
       )}
-      <Text variant="detail" tone="primary" numberOfLines={3}>
+      <Text variant="detail" tone="primary" selectable={whole} numberOfLines={whole ? undefined : 3}>
         {url}
       </Text>
       {!!description && (
-        <Text variant="detail" tone="text">
+        <Text variant="detail" tone="text" selectable={whole}>
           {description}
         </Text>
       )}

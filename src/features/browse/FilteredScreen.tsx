@@ -17,6 +17,10 @@ export function FilteredScreen({ route: { params }, navigation }: BrowseScreenPr
     return <Shelf {...shelf} title={params.title} empty={<EmptyState icon="magnify" title={t`Nothing matches`} />} />;
   const { title, icon, empty } = COLLECTIONS[params.collection];
   return (
-    <Shelf {...shelf} title={t(title)} empty={<EmptyState icon={icon} title={t(empty[0]!)} message={t(empty[1]!)} />} />
+    <Shelf
+      {...shelf}
+      title={t(title)}
+      empty={<EmptyState icon={icon} title={t(empty.title)} message={t(empty.message)} />}
+    />
   );
 }

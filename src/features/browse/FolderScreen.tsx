@@ -1,16 +1,17 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Folder } from '@/core';
 import { GroupedRow } from '@/features/common/GroupedRow';
 import type { BrowseScreenProps } from '@/features/common/routes';
+import { useCloseWhenGone } from '@/features/common/useCloseWhenGone';
 import { FolderActions, type FolderTask } from '@/features/folders/FolderActions';
 import { accessText, ancestry, folderIcon, folderTitle } from '@/features/folders/folderNames';
 import { useFolders } from '@/features/folders/useFolders';
 import { AddButton } from '@/features/list/AddButton';
 import { Shelf } from '@/features/list/Shelf';
-import { ActiveScreen, EmptyState, IconButton, ListRow } from '@/ui';
+import { EmptyState, IconButton, ListRow } from '@/ui';
 import { FolderPath } from './FolderPath';
 import { FolderRow, type FolderRowProps } from './FolderRow';
 import { useOpenFolder } from './useOpenFolder';
@@ -27,10 +28,7 @@ export function FolderScreen({ route, navigation }: BrowseScreenProps<'Folder'>)
   const query = useMemo(() => ({ filter: { folderId } }), [folderId]);
   const folder = folders?.byId.get(folderId);
 
-  const deleted = use(ActiveScreen) && !!folders && !folder;
-  useEffect(() => {
-    if (deleted) navigation.goBack();
-  }, [deleted, navigation]);
+  useCloseWhenGone(!!folders && !folder, navigation.goBack);
   if (!folders || !folder) return null;
 
   const name = folderTitle(folder);

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Checked } from '@/core';
 import { Button, TextField } from '@/ui';
-import type { SheetText } from './useSheetText';
+import { useSheetField, type SheetText } from './useSheetText';
 
 export interface NameFormProps<Problem extends string> {
   label: string;
@@ -19,7 +19,7 @@ export interface NameFormProps<Problem extends string> {
 export function NameForm<Problem extends string>(
   props: NameFormProps<Problem> & { text: SheetText<string> },
 ): ReactNode {
-  const [typed, setTyped] = useState(props.text.read);
+  const [typed, setTyped] = useSheetField(props.text);
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const name = props.parse(typed);
@@ -37,10 +37,7 @@ export function NameForm<Problem extends string>(
       <TextField
         label={props.label}
         value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          props.text.write(text);
-        }}
+        onChangeText={setTyped}
         error={tried && !name.ok ? props.problemText(name.problem, typed) : null}
         autoFocus
         autoCapitalize={props.lowerCase ? 'none' : 'sentences'}

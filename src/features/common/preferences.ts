@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { FIRST_ACCOUNT, FLAGS, SORTS, type AccountId, type Filter } from '@/core';
 import { preferences as stored } from '@/device/storage/preferences';
-import { log } from '@/features/log/log';
+import { storeJson } from './storeJson';
 
 const NAME = 'preferences';
 
@@ -66,11 +66,7 @@ export const usePreferences = create<Preferences>(() => {
 
 export function setPreferences(change: Partial<Preferences>): void {
   usePreferences.setState(change);
-  try {
-    stored.set(NAME, JSON.stringify(usePreferences.getState()));
-  } catch (error) {
-    log.failure('storing the settings', error);
-  }
+  storeJson(NAME, usePreferences.getState());
 }
 
 export function preferencesOf(id: AccountId): AccountPreferences {

@@ -56,3 +56,13 @@ export function runUndoable(edit: () => Promise<Undoable>, describe: (changed: n
     });
   });
 }
+
+/** The same edit, whose Undo also takes back what went with it. */
+export const alsoOnUndo = (done: Undoable, takeBack: () => unknown): Undoable => ({
+  ...done,
+  async undo() {
+    const undone = await done.undo();
+    if (undone) await takeBack();
+    return undone;
+  },
+});

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { confirmDiscard } from './confirmDiscard';
 
 export interface SheetText<Value> {
@@ -20,4 +20,14 @@ export function useSheetText<Value>(initial: Value, close: () => void): SheetTex
       else void confirmDiscard().then((yes) => yes && close());
     },
   };
+}
+
+/** The state inside the sheet. */
+export function useSheetField<Value>(text: SheetText<Value>): [Value, (value: Value) => void] {
+  const [value, setValue] = useState(text.read);
+  function change(next: Value): void {
+    setValue(next);
+    text.write(next);
+  }
+  return [value, change];
 }

@@ -5,7 +5,7 @@ import { hasOwnTitle, joinNotes, parseText, proposeMerge, uniqueTags, type Bookm
 import { Filing } from '@/features/bookmark/BookmarkSummary';
 import { textProblemText } from '@/features/bookmark/problemText';
 import { runEdit, runUndoable } from '@/features/common/runEdit';
-import { useSheetText, type SheetText } from '@/features/common/useSheetText';
+import { useSheetField, useSheetText, type SheetText } from '@/features/common/useSheetText';
 import { useWorkspace } from '@/features/account/workspace';
 import { Button, Sheet, showToast, Text, TextField } from '@/ui';
 import { OtherTitles, UrlChoice } from './MergeChoices';
@@ -35,7 +35,7 @@ export function MergeSheet({ copies, onDismiss }: MergeSheetProps): ReactNode {
 function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetText<Merge> }): ReactNode {
   const { t } = useLingui();
   const { library, sync } = useWorkspace();
-  const [merge, setMerge] = useState(text.read);
+  const [merge, setMerge] = useSheetField(text);
   const [proposedId] = useState(merge.keepId);
   const [seenNotes, setSeenNotes] = useState(() => new Set(copies.map((copy) => copy.description)));
   const [busy, setBusy] = useState(false);
@@ -55,10 +55,7 @@ function MergeForm({ copies, text, onDismiss }: MergeSheetProps & { text: SheetT
     [copies, proposedId],
   );
 
-  function change(part: Partial<Merge>): void {
-    setMerge({ ...merge, ...part });
-    text.write({ ...merge, ...part });
-  }
+  const change = (part: Partial<Merge>): void => setMerge({ ...merge, ...part });
 
   async function submit(): Promise<void> {
     if (!title.ok || !description.ok) return;

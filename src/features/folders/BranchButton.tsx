@@ -9,9 +9,9 @@ import type { Branches } from './useBranches';
 /** Opens and closes a branch. A leaf keeps the room, so that the rows line up. */
 export function BranchButton({ folder, branches }: { folder: Folder; branches: Branches }): ReactNode {
   const { t } = useLingui();
-  const { hasChildren, isOpen, toggle } = branches;
-  if (!hasChildren) return null;
-  if (!hasChildren.has(folder.id)) return <View style={styles.leaf} />;
+  const { children, isOpen, toggle } = branches;
+  if (!children) return null;
+  if (!children.has(folder.id)) return <View style={styles.leaf} />;
   const name = folderTitle(folder);
   const open = isOpen(folder.id);
   return (

@@ -7,7 +7,7 @@ import { FolderPicker } from './FolderPicker';
 import { NewFolderSheet } from './NewFolderSheet';
 import { useDeleteFolder } from './useDeleteFolder';
 import { folderNameProblemText } from '@/features/bookmark/problemText';
-import { RenameSheet } from '@/features/common/RenameSheet';
+import { RenameSheet } from '@/features/common/NameSheet';
 import type { ScreenProps } from '@/features/common/routes';
 import { runEdit } from '@/features/common/runEdit';
 import { useOfflineRules } from '@/features/offline/useOfflineRules';

@@ -21,7 +21,17 @@ export function FolderPicker({ title, onChoose, onDismiss, ...choices }: FolderP
     onDismiss();
   }
 
-  if (newName !== null) return <NewFolderSheet name={newName} onCreated={choose} onDismiss={() => setNewName(null)} />;
+  if (newName !== null) {
+    return (
+      <NewFolderSheet
+        name={newName}
+        moving={choices.moving}
+        ownOnly={choices.ownOnly}
+        onCreated={choose}
+        onDismiss={() => setNewName(null)}
+      />
+    );
+  }
   return (
     <Sheet title={title ?? t`Choose a folder`} tall onDismiss={onDismiss}>
       <FolderChoices {...choices} onChoose={choose} onNewFolder={setNewName} />

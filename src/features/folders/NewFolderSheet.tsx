@@ -8,10 +8,10 @@ import { NameForm } from '@/features/common/NameForm';
 import { folderNameProblemText } from '@/features/bookmark/problemText';
 import { runEdit } from '@/features/common/runEdit';
 import { useSheetText } from '@/features/common/useSheetText';
-import { FolderChoices } from './FolderChoices';
+import { FolderChoices, type FolderChoicesProps } from './FolderChoices';
 import { folderPath } from './folderNames';
 
-interface NewFolderSheetProps {
+interface NewFolderSheetProps extends Pick<FolderChoicesProps, 'moving' | 'ownOnly'> {
   name?: string;
   parentId?: FolderId;
   onCreated(id: FolderId): void;
@@ -37,6 +37,8 @@ export function NewFolderSheet({ name = '', onCreated, onDismiss, ...props }: Ne
       <Sheet key="parent" title={t`Create it inside`} tall onDismiss={() => setChoosingParent(false)}>
         <FolderChoices
           chosen={[parentId]}
+          moving={props.moving}
+          ownOnly={props.ownOnly}
           onChoose={(id) => {
             setParentId(id);
             setChoosingParent(false);

@@ -9,7 +9,7 @@ const COLLAPSED_FROM = 16;
 export interface Branches {
   shown: Folder[];
   /** Null for a tree that is small enough to show whole. */
-  hasChildren: Folders['children'] | null;
+  children: Folders['children'] | null;
   isOpen(id: FolderId): boolean;
   toggle(id: FolderId): void;
 }
@@ -30,7 +30,7 @@ export function useBranches(folders: Folders, reveal: readonly FolderId[]): Bran
   }, [tree, large, opened]);
   return {
     shown,
-    hasChildren: large ? folders.children : null,
+    children: large ? folders.children : null,
     isOpen: (id) => opened.has(id),
     toggle(id) {
       const next = new Set(opened);

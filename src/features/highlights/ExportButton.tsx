@@ -2,10 +2,10 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { highlightsAsMarkdown, type HighlightQuery } from '@/core';
-import { saveTextFile, shareTextFile } from '@/device/storage/files';
 import { useWorkspace } from '@/features/account/workspace';
 import { FAULT_TEXT } from '@/features/log/faultText';
 import { log } from '@/features/log/log';
+import { deliverExport, type ExportWay } from '@/features/transfer/deliverExport';
 import { ActionMenu, Button, IconButton, showToast } from '@/ui';
 
 interface ExportButtonProps {
@@ -21,16 +21,12 @@ export function ExportButton({ query, count, labelled }: ExportButtonProps): Rea
   const { highlights } = useWorkspace();
   const [isOpen, setIsOpen] = useState(false);
 
-  async function run(way: 'save' | 'share'): Promise<void> {
+  async function run(way: ExportWay): Promise<void> {
     try {
       const articles = await highlights.list(query);
       const exported = articles.reduce((sum, article) => sum + article.highlights.length, 0);
-      const name = `highlights-${new Date().toISOString().slice(0, 10)}.md`;
-      const file = { name, mimeType: 'text/markdown', text: highlightsAsMarkdown(articles) };
-      if (way === 'share') await shareTextFile(file);
-      else if (await saveTextFile(file)) {
-        showToast(plural(exported, { one: 'Exported # highlight', other: 'Exported # highlights' }));
-      }
+      const saved = plural(exported, { one: 'Exported # highlight', other: 'Exported # highlights' });
+      await deliverExport(way, { of: 'highlights', format: 'md', text: highlightsAsMarkdown(articles) }, saved);
     } catch (error) {
       showToast(`${t`Couldn't write the file`}\n${t(FAULT_TEXT[log.failure('export', error)])}`);
     }

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Highlight, HighlightedArticle } from '@/core';
+import { useReadingStatus } from '@/features/account/workspace';
 import { Column } from '@/features/common/Column';
 import { FindField } from '@/features/common/FindField';
 import { GroupedRow } from '@/features/common/GroupedRow';
@@ -14,7 +15,7 @@ import { EmptyState, GUTTER, heading, Screen, Text, VirtualList } from '@/ui';
 import { ExportButton } from './ExportButton';
 import { HighlightRow } from './HighlightRow';
 import { EditHighlightSheet } from './NoteSheet';
-import { ReadingSyncNotice, useReadingStatus } from './ReadingSyncNotice';
+import { ReadingSyncNotice } from './ReadingSyncNotice';
 
 const FIRST_PAGE = 100;
 

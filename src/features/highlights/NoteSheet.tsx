@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_HIGHLIGHT_LENGTH, type Highlight } from '@/core';
-import { useSheetText, type SheetText } from '@/features/common/useSheetText';
+import { useSheetField, useSheetText, type SheetText } from '@/features/common/useSheetText';
 import { Button, Sheet, TextField } from '@/ui';
 import { Passage } from './Passage';
 import { useHighlightEdits } from './useHighlightEdits';
@@ -29,7 +29,7 @@ export function NoteSheet(props: NoteSheetProps): ReactNode {
 
 function NoteForm({ typed, onSave, onDelete, onClose }: NoteSheetProps & { typed: SheetText<string> }): ReactNode {
   const { t, i18n } = useLingui();
-  const [note, setNote] = useState(typed.read);
+  const [note, setNote] = useSheetField(typed);
   const [busy, setBusy] = useState(false);
   const limit = i18n.number(MAX_HIGHLIGHT_LENGTH);
   const isTooLong = note.length > MAX_HIGHLIGHT_LENGTH;
@@ -48,10 +48,7 @@ function NoteForm({ typed, onSave, onDelete, onClose }: NoteSheetProps & { typed
         multiline
         autoFocus={!onDelete}
         value={note}
-        onChangeText={(text) => {
-          setNote(text);
-          typed.write(text);
-        }}
+        onChangeText={setNote}
         error={isTooLong ? t`A note can have up to ${limit} characters` : null}
       />
       <View style={styles.buttons}>

@@ -1,10 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ReadingStatus } from '@/core';
-import { useWorkspace } from '@/features/account/workspace';
+import { useReadingStatus, useWorkspace } from '@/features/account/workspace';
 import { Banner } from '@/ui';
 
 const REFUSALS: Record<NonNullable<ReadingStatus['refusal']>, MessageDescriptor> = {
@@ -12,11 +12,6 @@ const REFUSALS: Record<NonNullable<ReadingStatus['refusal']>, MessageDescriptor>
   noSpace: msg`Your Nextcloud storage is full.`,
   blocked: msg`A proxy or firewall in front of your server refuses Tassel's WebDAV requests.`,
 };
-
-export function useReadingStatus(): ReadingStatus | null {
-  const { readingSync } = useWorkspace();
-  return useSyncExternalStore(readingSync.subscribe, readingSync.status);
-}
 
 /** Says why highlights don't travel between phones, if anything stops them that won't pass by itself. */
 export function ReadingSyncNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {

@@ -46,7 +46,7 @@ export function DownloadProgress({ style }: { style?: StyleProp<ViewStyle> }): R
   }
   if (failed === 0 || done < total) return null;
 
-  const text = t`${plural(failed, { one: "# page couldn't be kept offline", other: "# pages couldn't be kept offline" })}`;
+  const text = plural(failed, { one: "# page couldn't be kept offline", other: "# pages couldn't be kept offline" });
   return (
     <View style={style}>
       <Banner

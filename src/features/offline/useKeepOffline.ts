@@ -26,7 +26,7 @@ export function useKeepOffline(): (selection: Selection) => void {
       const [first] = queued;
       const count = queued.length;
       if (first === undefined) return showToast(t`Nothing new to download`);
-      showToast(t`${plural(count, { one: 'Keeping # page offline', other: 'Keeping # pages offline' })}`);
+      showToast(plural(count, { one: 'Keeping # page offline', other: 'Keeping # pages offline' }));
       if (count === 1) await report(first);
     });
 }

@@ -8,7 +8,6 @@ import { showToast, type MenuItem } from '@/ui';
 interface RuleActions {
   rules: OfflineRule[];
   add(rule: OfflineRule): void;
-  end(rule: OfflineRule): void;
   /** "Keep offline", or the way to stop that. */
   menuItem(rule: OfflineRule, label?: string): MenuItem;
 }
@@ -46,7 +45,6 @@ export function useOfflineRules(): RuleActions {
   return {
     rules,
     add,
-    end,
     menuItem: (rule, label = t`Keep offline`) =>
       rules.some((one) => ruleKey(one) === ruleKey(rule))
         ? { label: t`Stop keeping offline`, icon: 'download-off-outline', onPress: () => end(rule) }

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo } from 'react';
-import { hasTag, type Bookmark, type ReadLaterSettings, type Selection } from '@/core';
+import { type ReadLaterSettings, type Selection } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { runUndoable } from '@/features/common/runEdit';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
@@ -11,12 +11,8 @@ export const useReadLaterSettings = (): ReadLaterSettings | undefined =>
 /** Undefined until it has been read. */
 export const useQueueTag = (): string | undefined => useReadLaterSettings()?.tag;
 
-export const isQueued = ({ tags }: Pick<Bookmark, 'tags'>, queueTag: string): boolean => hasTag(tags, queueTag);
-
-export interface ReadLaterActions {
-  tag: string | undefined;
-  has(bookmark: Pick<Bookmark, 'tags'>): boolean;
-  /** These two say what they did, with Undo, and resolve to whether it was saved. */
+/** Each says what it did, with Undo, and resolves to whether it was saved. */
+interface ReadLaterActions {
   add(selection: Selection): Promise<boolean>;
   remove(selection: Selection): Promise<boolean>;
 }
@@ -35,18 +31,14 @@ function removedText(count: number): string {
     : plural(count, { one: '# taken off Read later', other: '# taken off Read later' });
 }
 
-/** The same object until another tag is named. */
 export function useReadLater(): ReadLaterActions {
   const { library, articles } = useWorkspace();
-  const tag = useQueueTag();
   return useMemo(() => {
     const change = (selection: Selection, how: 'add' | 'remove') => async () =>
       library.edit.changeTags(selection, { [how]: [(await articles.readLater.settings()).tag] });
     return {
-      tag,
-      has: (bookmark) => tag !== undefined && isQueued(bookmark, tag),
       add: (selection) => runUndoable(change(selection, 'add'), addedText),
       remove: (selection) => runUndoable(change(selection, 'remove'), removedText),
     };
-  }, [articles, library, tag]);
+  }, [articles, library]);
 }

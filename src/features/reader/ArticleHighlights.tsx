@@ -104,7 +104,10 @@ export function ArticleHighlights(props: ArticleHighlightsProps): ReactNode {
           bookmarkId={bookmarkId}
           highlights={highlights ?? []}
           missing={missing}
-          onShow={({ id }) => (onCloseList(), show(id))}
+          onShow={({ id }) => {
+            onCloseList();
+            show(id);
+          }}
           onEdit={(highlight) => setOpen({ sheet: 'edit', highlight })}
           onClose={onCloseList}
         />

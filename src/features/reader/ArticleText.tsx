@@ -107,7 +107,10 @@ function useArticle(id: number, revision: number, match: string | undefined): Ar
     let wanted = true;
     void articles
       .open(id, match)
-      .catch((error: unknown) => (log.failure('opening a copy', error), null))
+      .catch((error: unknown) => {
+        log.failure('opening a copy', error);
+        return null;
+      })
       .then((opened) => wanted && setArticle(opened));
     return () => void (wanted = false);
   }, [articles, id, revision, match]);

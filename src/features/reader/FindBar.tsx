@@ -15,7 +15,7 @@ export function FindBar({ channel, onClose }: { channel: Channel; onClose(): voi
     if (event.type === 'ready') find(text);
   });
   useEffect(() => () => channel.send({ type: 'find', text: '', step: 0 }), [channel]);
-  useBackButton(onClose, true);
+  useBackButton(onClose);
 
   const [done, total] = [i18n.number(found.current), i18n.number(found.count) + (found.more ? '+' : '')];
   const tally = text.trim() && (found.count > 0 ? t`${done} of ${total}` : t`None`);
@@ -28,7 +28,10 @@ export function FindBar({ channel, onClose }: { channel: Channel; onClose(): voi
           hideLabel
           placeholder={t`Find`}
           value={text}
-          onChangeText={(typed) => (setText(typed), find(typed))}
+          onChangeText={(typed) => {
+            setText(typed);
+            find(typed);
+          }}
           onSubmitEditing={() => find(text, 1)}
           autoFocus
           autoCapitalize="none"

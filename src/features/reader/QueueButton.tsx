@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Bookmark, Undoable } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { usePreferences } from '@/features/common/preferences';
-import { runEdit, runUndoable } from '@/features/common/runEdit';
+import { alsoOnUndo, runEdit, runUndoable } from '@/features/common/runEdit';
 import { useReadLater } from '@/features/readLater/useReadLater';
 import { DoubleTapShield, Icon, IconButton, makeStyles, RADIUS, Text, Touchable, useLargeText } from '@/ui';
 
@@ -43,7 +43,7 @@ export function QueueButton({ bookmark, queued, onOpen, onClose }: QueueButtonPr
       next = await findNext();
       const done = await library.edit.changeTags({ ids }, { remove: [(await articles.readLater.settings()).tag] });
       goOn(next);
-      return { ...done, undo: async () => (await done.undo()) && (onOpen(bookmark), true) };
+      return alsoOnUndo(done, () => onOpen(bookmark));
     }
     await runUndoable(takeOff, () => (next ? t`Taken off Read later` : t`That was the last one in Read later`));
     finishing.current = false;

@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useId, useRef, useState, type ReactNode } from 'react';
+import { useId, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { siteOf, type Bookmark, type BookmarkId, type CopyDetails, type ReaderView } from '@/core';
+import { hasTag, siteOf, type Bookmark, type BookmarkId, type CopyDetails, type ReaderView } from '@/core';
 import { network } from '@/device/network/network';
 import type { WebPageHandle } from '@/device/webView/types';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { makeStyles, showToast, TopBar, useLargeText } from '@/ui';
 import { ReadFailed } from '@/features/common/ReadFailed';
-import { isQueued } from '@/features/readLater/useReadLater';
+import { useCloseWhenGone } from '@/features/common/useCloseWhenGone';
 import type { ArticleTool } from './ArticleText';
 import { QueueButton } from './QueueButton';
 import { ReaderContent } from './ReaderContent';
@@ -43,12 +42,7 @@ export function ReaderPane({ bookmarkId, ...pane }: ReaderPaneProps): ReactNode 
       queueTag: (await articles.readLater.settings()).tag,
     }),
   );
-
-  const deleted = useIsFocused() && data?.bookmark === null;
-  const close = useEffectEvent(pane.onClose);
-  useEffect(() => {
-    if (deleted) close();
-  }, [deleted]);
+  useCloseWhenGone(data?.bookmark === null, pane.onClose);
 
   if (data?.bookmark) return <OpenBookmark key={data.bookmark.url} {...pane} {...data} bookmark={data.bookmark} />;
   return (
@@ -73,7 +67,7 @@ function OpenBookmark(props: OpenBookmarkProps): ReactNode {
   const styles = useStyles();
   const large = useLargeText();
   const page = useRef<WebPageHandle>(null);
-  const queued = isQueued(bookmark, props.queueTag);
+  const queued = hasTag(bookmark.tags, props.queueTag);
   const reading = useReading(bookmark.id, copyBytes !== null, view ?? (queued ? 'article' : lastView));
   const [tool, setTool] = useState<ArticleTool | null>(null);
   const hasText = reading.view === 'article' && copyBytes !== null;

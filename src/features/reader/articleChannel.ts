@@ -17,7 +17,10 @@ export function createChannel(): Channel {
     attach: (handle) => void (view = handle),
     receive: (event) => listeners.forEach((listener) => listener(event)),
     send: (command) => view?.send(command),
-    subscribe: (listener) => (listeners.add(listener), () => void listeners.delete(listener)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
 }
 

@@ -14,6 +14,15 @@ it('keeps a title and a language as text', () => {
 });
 
 it.each([
+  ['Introduction', 'Introduction to rye', true],
+  ['1', '10 loaves', true],
+  ['Rye', 'Rye | The Bakery', false],
+  ['Rye', 'Rye – The Bakery', false],
+])('an opening heading %j under the title %j stays: %s', (heading, title, stays) => {
+  expect(page(`<h2>${heading}</h2>`, title).includes('<h2>')).toBe(stays);
+});
+
+it.each([
   ['<div><h2>Rye &amp; spelt</h2><p>a</p></div>', '<div><p>a</p></div>'],
   ['<h2>Flour</h2>', '<h2>Flour</h2>'],
   ['<img alt="A &lt;b&gt; loaf"><img>', '<span class="absent-picture">A &lt;b&gt; loaf</span>'],

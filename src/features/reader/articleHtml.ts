@@ -6,11 +6,14 @@ import { collapseSpaces, type Article } from '@/core';
 const OPENING_HEADING = /^((?:\s|<(?:div|section|article)\b[^>]*>)*)<h([12])\b[^>]*>([^<]*)<\/h\2>/;
 const PICTURE = /<img\b([^>]*)>/g;
 const SCROLLER = /<(?:pre|table)\b|<math(?=[^>]* display="block")/g;
+/** A page's title may go on with a subtitle or the site's name. */
+const END_OF_HEADLINE = /^(?:$| ?[:：|｜_]| [-–—·•»/] )/;
 
 function withoutRepeatedTitle(html: string, title: string): string {
-  return html.replace(OPENING_HEADING, (whole, wrappers: string, _level, text: string) =>
-    title.startsWith(collapseSpaces(decodeHTML(text))) ? wrappers : whole,
-  );
+  return html.replace(OPENING_HEADING, (whole, wrappers: string, _level, text: string) => {
+    const heading = collapseSpaces(decodeHTML(text));
+    return title.startsWith(heading) && END_OF_HEADLINE.test(title.slice(heading.length)) ? wrappers : whole;
+  });
 }
 
 /** What scrolls sideways can take the keyboard's focus. */

@@ -6,7 +6,7 @@ import { useWorkspace } from '@/features/account/workspace';
 import { log } from '@/features/log/log';
 
 /** One attempt to show a live page. */
-export interface Visit {
+interface Visit {
   number: number;
   /** A link followed from the article. Null for the bookmark's own page. */
   link: string | null;

@@ -14,7 +14,7 @@ export function ReadOnlyBookmark({ bookmark, onClose }: { bookmark: Bookmark; on
         detail={t`It is in a folder that was shared with you for reading only.`}
       />
       <Card>
-        <BookmarkSummary bookmark={bookmark} />
+        <BookmarkSummary bookmark={bookmark} whole />
       </Card>
     </Screen>
   );

@@ -38,6 +38,18 @@ test('a save that fails says so and keeps the form, and can be tried again', asy
   await waitFor(() => expect(server.web.find(LINK)?.title).toBe('Rye'));
 });
 
+test('a share can be filled in and saved while the settings cannot be written', async () => {
+  const { server } = await launchConnected();
+  const full = jest.spyOn(device.mmkv, 'set').mockImplementation((name) => {
+    throw new Error(`Failed to set value for key "${name}"!`);
+  });
+  await share(LINK, 'Rye');
+  await type('Description', 'half a thought');
+  await press('Save');
+  await waitFor(() => expect(server.web.find(LINK)).toMatchObject({ title: 'Rye', description: 'half a thought' }));
+  full.mockRestore();
+});
+
 test('a share opens over a half-filled form, which is still there after it is saved', async () => {
   const { server } = await launchConnected();
   await press('Add bookmark');

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ComponentProps, ReactNode } from 'react';
-import { Banner } from '@/ui';
-import type { Stored } from './opening';
+import type { ReactNode } from 'react';
+import { Banner, type BannerProps } from '@/ui';
+import type { Stored } from './stored';
 
-type Props = { stored: Stored } & Pick<ComponentProps<typeof Banner>, 'detail' | 'actions'>;
+type Props = { stored: Stored } & Pick<BannerProps, 'detail' | 'actions'>;
 
 export function StoredBanner({ stored, ...rest }: Props): ReactNode {
   const { t } = useLingui();

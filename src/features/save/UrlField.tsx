@@ -5,7 +5,7 @@ import { draftLink, removeTracking } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { pastedText } from '@/device/otherApps/clipboard';
 import { Banner, Button, showToast, TextField } from '@/ui';
-import { findStored, type Stored } from './opening';
+import { findStored, type Stored } from './stored';
 import { StoredBanner } from './StoredBanner';
 import type { DraftControl } from './useBookmarkForm';
 

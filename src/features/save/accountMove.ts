@@ -1,5 +1,6 @@
 import type { Draft, SharedLink } from '@/core';
-import { carryOver, type Opening } from './opening';
+import type { Opening } from './opening';
+import { carryOver } from './stored';
 import type { Entered } from './unfinished';
 
 /** What the user had entered for a new bookmark before choosing another account for it. */

@@ -1,14 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   draftOf,
-  joinNotes,
   ROOT_FOLDER,
-  addTags,
-  type BookmarkContent,
   type BookmarkId,
   type Draft,
   type FolderId,
-  type Library,
   type SharedLink,
   type Workspace,
 } from '@/core';
@@ -17,17 +13,7 @@ import { useFoldersRead } from '@/features/folders/useFolders';
 import { useWorkspace } from '@/features/account/workspace';
 import { preferencesOf } from '@/features/common/preferences';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
-
-/** A bookmark that the form changes. Saving one that is in the trash brings it back. */
-export type Stored = BookmarkContent & { id: BookmarkId; readOnly?: boolean; inTrash?: boolean };
-
-/** The user's own bookmark of this link. A copy in somebody else's read-only folder is not, and is saved anew. */
-export async function findStored({ bookmarks, trash }: Library, url: string): Promise<Stored | null> {
-  const alive = await bookmarks.findByUrl(url);
-  if (alive && !alive.readOnly) return alive;
-  const trashed = await trash.findByUrl(url);
-  return trashed && { ...trashed, inTrash: true };
-}
+import { findStored, type Stored } from './stored';
 
 /** What the form starts from. It is read once, so that a pull never changes a form that is open. */
 export interface Opening {
@@ -67,17 +53,4 @@ export function useOpening(
   return useLibraryQuery([], ['opening', visit, bookmarkId, link], read, {
     enabled: offered === ROOT_FOLDER || !!folders || noFolders,
   });
-}
-
-/** A stored bookmark with what the user entered for the same link added to it. Only a typed title replaces anything. */
-export function carryOver(stored: Stored, draft: Draft, entered: { title: boolean; folders: boolean }): Draft {
-  const chosen = entered.folders ? draft.folderIds.filter((id) => id !== ROOT_FOLDER) : [];
-  const kept = chosen.length > 0 ? stored.folderIds.filter((id) => id !== ROOT_FOLDER) : stored.folderIds;
-  return {
-    ...draftOf(stored),
-    title: (entered.title && draft.title.trim()) || stored.title,
-    description: draft.description.trim() ? joinNotes([stored.description, draft.description]) : stored.description,
-    tags: { ...draft.tags, tags: addTags(stored.tags, draft.tags.tags) },
-    folderIds: [...new Set([...kept, ...chosen])],
-  };
 }

@@ -4,6 +4,7 @@ import { onPresenceChange } from '@/device/app/appState';
 import { preferences } from '@/device/storage/preferences';
 import { onShare, returnToSharingApp } from '@/device/otherApps/shareIn';
 import type { Share } from '@/device/types';
+import { storeJson } from '@/features/common/storeJson';
 import { useLock } from '@/features/lock/lock';
 
 const STORED_AS = 'shares';
@@ -17,7 +18,7 @@ let justShared: Share | undefined;
 
 function store(shares: Share[]): void {
   useShares.setState({ shares });
-  if (shares.length > 0) preferences.set(STORED_AS, JSON.stringify(shares));
+  if (shares.length > 0) storeJson(STORED_AS, shares);
   else preferences.remove(STORED_AS);
 }
 
@@ -45,7 +46,7 @@ export function forgetShare(share: Share): void {
 /** The account that the user last chose for a share, if ever. */
 export const lastShareAccount = (): AccountId | null => Number(preferences.get(LAST_ACCOUNT)) || null;
 
-export const rememberShareAccount = (id: AccountId): void => preferences.set(LAST_ACCOUNT, String(id));
+export const rememberShareAccount = (id: AccountId): void => storeJson(LAST_ACCOUNT, id);
 
 /** A waiting share was meant for no account in particular, so after a sign-out the next one must not get it. */
 export function forgetSharesAfterSignOut(id: AccountId): void {

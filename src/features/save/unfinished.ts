@@ -1,6 +1,7 @@
 import type { AccountId, Draft, SharedLink } from '@/core';
 import { preferences } from '@/device/storage/preferences';
 import type { SharedText } from '@/device/types';
+import { storeJson } from '@/features/common/storeJson';
 import type { Opening } from './opening';
 
 const STORED_AS = 'unfinishedForms';
@@ -25,7 +26,7 @@ export const unfinishedForms = (shownId: AccountId): UnfinishedForm[] =>
   stored().filter(({ accountId, shared }) => accountId === shownId || shared);
 
 export function keepForm(form: UnfinishedForm): void {
-  preferences.set(STORED_AS, JSON.stringify([...stored().filter(({ id }) => id !== form.id), form]));
+  storeJson(STORED_AS, [...stored().filter(({ id }) => id !== form.id), form]);
 }
 
 export const forgetForm = (id: string): void => forget((form) => form.id === id);
@@ -35,5 +36,5 @@ export const forgetFormsOf = (id: AccountId): void => forget(({ accountId }) => 
 function forget(isDone: (form: UnfinishedForm) => boolean): void {
   const forms = stored();
   const others = forms.filter((form) => !isDone(form));
-  if (others.length < forms.length) preferences.set(STORED_AS, JSON.stringify(others));
+  if (others.length < forms.length) storeJson(STORED_AS, others);
 }

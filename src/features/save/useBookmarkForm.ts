@@ -22,8 +22,9 @@ import { mayReplaceTitle } from '@/features/sharing/mayReplaceTitle';
 import { showToast } from '@/ui';
 import type { Brought } from './accountMove';
 import { draftResolver } from './draftResolver';
-import { carryOver, findStored, type Opening, type Stored } from './opening';
-import { saveOtherLinks } from './saveLinks';
+import type { Opening } from './opening';
+import { saveOtherLinks } from './saveOtherLinks';
+import { carryOver, findStored, type Stored } from './stored';
 import type { Entered } from './unfinished';
 import { useKeptForm } from './useKeptForm';
 import { useLeaving } from './useLeaving';
@@ -101,10 +102,13 @@ export function useBookmarkForm(
       const draft = carriedOver(known);
       if (!(await mayReplaceTitle(workspace.library, known, draft.title))) draft.title = known.title;
       const merged = checkDraft(draft, known);
-      if (merged.ok) await update(known, merged.content);
-      else editKnown(known);
-      if (merged.ok) useLastSaved.setState({ id: known.id, accountId });
-      return merged.ok;
+      if (!merged.ok) {
+        editKnown(known);
+        return false;
+      }
+      await update(known, merged.content);
+      useLastSaved.setState({ id: known.id, accountId });
+      return true;
     }
     const id = await edit.add(content, { titleTyped: entered('title') && content.title !== '' });
     useLastSaved.setState({ id, accountId });

@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { draftLink, linkAmongWords, siteOf, type BookmarkContent, type BookmarkId, type Draft } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import type { Opening } from './opening';
-import { completeLater, lookUpPage, type PageLookup } from './saveLinks';
+import { completeLater, lookUpPage, type PageLookup } from './pageLookup';
 
 interface Lookup extends PageLookup {
   url: string;

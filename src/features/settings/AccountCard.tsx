@@ -3,10 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { accountName } from '@/features/account/accountName';
-import { ReadingSyncNotice, useReadingStatus } from '@/features/highlights/ReadingSyncNotice';
+import { ReadingSyncNotice } from '@/features/highlights/ReadingSyncNotice';
 import { describeUnreadable } from '@/features/pending/describeUnreadable';
 import { syncTrouble } from '@/features/pending/syncTrouble';
-import { useSyncStatus, useWorkspace } from '@/features/account/workspace';
+import { useReadingStatus, useSyncStatus, useWorkspace } from '@/features/account/workspace';
 import { Button, Card, Divider, Icon, ListRow, makeStyles, RADIUS, Text, useAnnouncement } from '@/ui';
 
 interface Props {

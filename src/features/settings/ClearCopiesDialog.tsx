@@ -25,7 +25,7 @@ export function ClearCopiesDialog({ kept, onDismiss }: { kept: number; onDismiss
     >
       {kept > 0 && (
         <ListRow
-          title={t`${plural(kept, { one: 'Leave the page that I kept', other: 'Leave the # pages that I kept' })}`}
+          title={plural(kept, { one: 'Leave the page that I kept', other: 'Leave the # pages that I kept' })}
           kind="checkbox"
           checked={spare}
           onPress={() => setSpare(!spare)}

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ArticleSettings } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
-import { Card, Divider, ListRow, ProgressBar, SectionLabel, Sheet, Text } from '@/ui';
+import { Card, Divider, ListRow, ProgressBar, SectionLabel, Text } from '@/ui';
 import { DownloadProgress } from '@/features/offline/DownloadProgress';
-import { OfflineRules } from '@/features/offline/OfflineRules';
-import { ReadLaterSettings } from '@/features/readLater/ReadLaterSettings';
 import { runEdit } from '@/features/common/runEdit';
+import { ChoiceSheet } from './ChoiceSheet';
 import { ClearCopiesDialog } from './ClearCopiesDialog';
 
 const LIMITS = [50e6, 100e6, 250e6, 500e6, 1e9, 2e9, 5e9];
@@ -38,7 +37,6 @@ export function OfflineStorageSettings(): ReactNode {
 
   return (
     <>
-      <ReadLaterSettings />
       <SectionLabel>{t`Offline reading`}</SectionLabel>
       <DownloadProgress />
       <Card>
@@ -69,32 +67,20 @@ export function OfflineStorageSettings(): ReactNode {
           onPress={() => setOpen('clear')}
         />
       </Card>
-      <OfflineRules />
-
       {open === 'limit' && (
-        <Sheet title={t`Storage limit`} onDismiss={close}>
-          <Text variant="detail" style={styles.note}>
-            {t`When the limit is reached, the copies that you read longest ago are removed. Pages that you chose to keep always stay.`}
-          </Text>
-          <View role="radiogroup" aria-label={t`Storage limit`}>
-            {LIMITS.map((choice) => (
-              <ListRow
-                key={choice}
-                title={size(choice)}
-                kind="radio"
-                checked={choice === limitBytes}
-                onPress={() => (close(), configure({ limitBytes: choice }))}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <ChoiceSheet
+          title={t`Storage limit`}
+          note={t`When the limit is reached, the copies that you read longest ago are removed. Pages that you chose to keep always stay.`}
+          choices={LIMITS}
+          chosen={limitBytes}
+          describe={size}
+          onChoose={(choice) => configure({ limitBytes: choice })}
+          onDismiss={close}
+        />
       )}
       {open === 'clear' && <ClearCopiesDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  use: { gap: 8, padding: 16 },
-  note: { paddingHorizontal: 16, paddingBottom: 8 },
-});
+const styles = StyleSheet.create({ use: { gap: 8, padding: 16 } });

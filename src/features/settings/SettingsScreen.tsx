@@ -12,7 +12,9 @@ import { AccountCard } from './AccountCard';
 import { Group } from './Group';
 import { LockRow } from './LockRow';
 import { LogRow } from './LogRow';
+import { OfflineRules } from './OfflineRules';
 import { OfflineStorageSettings } from './OfflineStorageSettings';
+import { ReadLaterSettings } from './ReadLaterSettings';
 import { SignOutRow } from './SignOutRow';
 
 const LIBRARY_SCREENS = [
@@ -72,7 +74,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onPress={() => setPreferences({ openExternally: !openExternally })}
         />
       </Group>
+      <ReadLaterSettings />
       <OfflineStorageSettings />
+      <OfflineRules />
       <Group title={t`About`}>
         <ListRow
           kind="link"

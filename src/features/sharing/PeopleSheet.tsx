@@ -16,11 +16,20 @@ interface Props {
   folder: Folder;
   sharing: FolderSharing;
   onChoose(person: Person): void;
-  onDismiss(): void;
 }
 
 /** A name cannot simply be typed: one that the server does not know would break the owner's lists of shares. */
-export function PeopleSheet({ folder, sharing: { rules, shares }, onChoose, onDismiss }: Props): ReactNode {
+export function PeopleSheet({ onDismiss, ...search }: Props & { onDismiss(): void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Sheet title={t`Share with`} tall onDismiss={onDismiss}>
+      <PeopleSearch {...search} />
+    </Sheet>
+  );
+}
+
+/** Apart from the sheet, so that the field's state is inside it: see `useSheetText`. */
+function PeopleSearch({ folder, sharing: { rules, shares }, onChoose }: Props): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
@@ -49,7 +58,7 @@ export function PeopleSheet({ folder, sharing: { rules, shares }, onChoose, onDi
   }
 
   return (
-    <Sheet title={t`Share with`} tall onDismiss={onDismiss}>
+    <>
       <View style={styles.inset}>
         <TextField
           label={t`Name or email address`}
@@ -64,7 +73,7 @@ export function PeopleSheet({ folder, sharing: { rules, shares }, onChoose, onDi
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!found.data?.ok && styles.inset}>
         {search !== '' && <Answered read={found}>{(people) => rows(people.filter(canHaveIt))}</Answered>}
       </ScrollView>
-    </Sheet>
+    </>
   );
 }
 

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import { use, useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { Folder } from '@/core';
 import { useSyncStatus } from '@/features/account/workspace';
 import type { ScreenProps } from '@/features/common/routes';
+import { useCloseWhenGone } from '@/features/common/useCloseWhenGone';
 import { folderTitle } from '@/features/folders/folderNames';
 import { useDeleteFolder } from '@/features/folders/useDeleteFolder';
 import { useFolders } from '@/features/folders/useFolders';
-import { ActiveScreen, Banner, Button, Screen } from '@/ui';
+import { Banner, Button, Screen } from '@/ui';
 import { Answered } from './Answered';
 import { People } from './People';
 import { PublicLinkSection } from './PublicLinkSection';
@@ -17,10 +18,7 @@ export function SharingScreen({ route, navigation }: ScreenProps<'Sharing'>): Re
   const { t } = useLingui();
   const folders = useFolders();
   const folder = folders?.byId.get(route.params.folderId);
-  const gone = use(ActiveScreen) && !!folders && !folder;
-  useEffect(() => {
-    if (gone) navigation.goBack();
-  }, [gone, navigation]);
+  useCloseWhenGone(!!folders && !folder, navigation.goBack);
   return (
     <Screen title={t`Sharing`} subtitle={folder && folderTitle(folder)} onBack={navigation.goBack} scroll>
       {folder && <Access folder={folder} />}

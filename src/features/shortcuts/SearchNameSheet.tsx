@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import type { Checked, Shortcut } from '@/core';
-import { NameForm } from '@/features/common/NameForm';
-import { useSheetText } from '@/features/common/useSheetText';
+import { NameSheet } from '@/features/common/NameSheet';
 import { useFolders } from '@/features/folders/useFolders';
 import { describeQuery } from '@/features/list/filter/choices';
-import { Sheet, showToast } from '@/ui';
+import { showToast } from '@/ui';
 import { useShortcuts } from './useShortcuts';
 
 /** Saves a search under a name or, if it has one, renames it. */
@@ -13,7 +12,6 @@ export function SearchNameSheet({ search, onDismiss }: { search: Shortcut; onDis
   const { t } = useLingui();
   const { shortcuts, change } = useShortcuts();
   const description = describeQuery(search, useFolders());
-  const text = useSheetText(search.name ?? description, onDismiss);
   const renaming = search.name !== undefined;
 
   function parse(typed: string): Checked<'empty' | 'taken'> {
@@ -34,15 +32,16 @@ export function SearchNameSheet({ search, onDismiss }: { search: Shortcut; onDis
   }
 
   return (
-    <Sheet title={renaming ? t`Rename search` : t`Save search`} subtitle={description} padded onDismiss={text.dismiss}>
-      <NameForm
-        text={text}
-        label={t`Name`}
-        submitLabel={renaming ? t`Rename` : t`Save`}
-        parse={parse}
-        problemText={(problem) => (problem === 'empty' ? t`Enter a name` : t`Another search has this name`)}
-        onSubmit={save}
-      />
-    </Sheet>
+    <NameSheet
+      title={renaming ? t`Rename search` : t`Save search`}
+      subtitle={description}
+      name={search.name ?? description}
+      label={t`Name`}
+      submitLabel={renaming ? t`Rename` : t`Save`}
+      parse={parse}
+      problemText={(problem) => (problem === 'empty' ? t`Enter a name` : t`Another search has this name`)}
+      onSubmit={save}
+      onDismiss={onDismiss}
+    />
   );
 }

@@ -3,8 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { parseTag, tagKey, type Tag, type Undoable } from '@/core';
 import { tagProblemText } from '@/features/bookmark/problemText';
-import { RenameSheet } from '@/features/common/RenameSheet';
-import { runEdit, runUndoable } from '@/features/common/runEdit';
+import { RenameSheet } from '@/features/common/NameSheet';
+import { alsoOnUndo, runEdit, runUndoable } from '@/features/common/runEdit';
 import { useOfflineRules } from '@/features/offline/useOfflineRules';
 import { useWorkspace } from '@/features/account/workspace';
 import { useShortcuts, withTagRenamed } from '@/features/shortcuts/useShortcuts';
@@ -36,7 +36,7 @@ export function TagActions({ tag, step, onChange }: TagTask & { onChange(task?: 
     const after = withTagRenamed(shortcuts, name, to).map((one) => JSON.stringify(one));
     const revert = () =>
       change((all) => all.map((one, at) => (JSON.stringify(one) === after[at] ? shortcuts[at]! : one)));
-    return { ...renamed, undo: async () => (await renamed.undo()) && unfollow().then(revert) };
+    return alsoOnUndo(renamed, () => unfollow().then(revert));
   }
 
   async function retag(to: string, done: string): Promise<void> {

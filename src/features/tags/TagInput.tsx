@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { enterTags, MAX_TAG_SUGGESTIONS, splitTags, tagKey, uniqueTags, type TagDraft } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
@@ -102,12 +103,12 @@ function useSuggestions(
 /** A chip appears at once, so that typing can go on, and then takes the spelling that the library has. */
 function useKnownSpelling(value: TagDraft, onChange: (value: TagDraft) => void): (name: string) => void {
   const { library } = useWorkspace();
-  const latest = useRef(value);
-  useEffect(() => void (latest.current = value));
+  const respell = useLatestCallback((from: string, to: string) =>
+    onChange({ ...value, tags: value.tags.map((tag) => (tag === from ? to : tag)) }),
+  );
   return (name) =>
     void library.tags.find(name).then((known) => {
-      if (!known || known.name === name) return;
-      onChange({ ...latest.current, tags: latest.current.tags.map((tag) => (tag === name ? known.name : tag)) });
+      if (known && known.name !== name) respell(name, known.name);
     });
 }
 

@@ -8,7 +8,7 @@ import {
   type Undoable,
   type Workspace,
 } from '@/core';
-import { runUndoable } from '@/features/common/runEdit';
+import { alsoOnUndo, runUndoable } from '@/features/common/runEdit';
 import { useLibraryQuery, type Read } from '@/features/common/useLibraryQuery';
 
 /** A bookmark, with suggestions for what it lacks. What it has is null. */
@@ -73,15 +73,7 @@ export function useRound(ids: readonly BookmarkId[]): Round {
     // The last turn stays on show until the next has been read.
     if (busy.current || turn.isPlaceholderData) return;
     busy.current = true;
-    async function changeAndReturn(): Promise<Undoable> {
-      const changed = await change();
-      async function undo(): Promise<boolean> {
-        const undone = await changed.undo();
-        if (undone) setFrom(at);
-        return undone;
-      }
-      return { ...changed, undo };
-    }
+    const changeAndReturn = async (): Promise<Undoable> => alsoOnUndo(await change(), () => setFrom(at));
     if (await runUndoable(changeAndReturn, done)) setFrom(at + 1);
     busy.current = false;
   }

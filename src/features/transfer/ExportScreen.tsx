@@ -3,47 +3,40 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { exportBookmarks, type ExportFormat, type Fault } from '@/core';
-import { saveTextFile, shareTextFile } from '@/device/storage/files';
-import type { TextFile } from '@/device/types';
 import type { ScreenProps } from '@/features/common/routes';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
 import { FAULT_TEXT } from '@/features/log/faultText';
 import { log } from '@/features/log/log';
-import { Banner, Button, Card, Divider, ListRow, Screen, SectionLabel, showToast, Text } from '@/ui';
+import { Banner, Button, Card, Divider, ListRow, Screen, SectionLabel, Text } from '@/ui';
+import { deliverExport, type ExportWay } from './deliverExport';
 import { pauseUnless } from './pause';
 
-const MIME_TYPES: Record<ExportFormat, string> = { html: 'text/html', csv: 'text/csv' };
-
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const { library } = useWorkspace();
   const selection = route.params?.selection;
   const [format, setFormat] = useState<ExportFormat>('html');
-  const [working, setWorking] = useState<'save' | 'share'>();
+  const [working, setWorking] = useState<ExportWay>();
   const [fault, setFault] = useState<Fault>();
   const { data: count } = useLibraryQuery(['bookmarks'], ['exportCount', selection], async ({ library }) =>
     selection ? (await library.bookmarks.ids(selection)).length : library.bookmarks.count({}),
   );
 
-  async function run(way: 'save' | 'share'): Promise<void> {
+  async function run(way: ExportWay): Promise<void> {
     setWorking(way);
     setFault(undefined);
     try {
       const { text, count } = await exportBookmarks(library, format, pauseUnless(), selection);
-      const name = `bookmarks-${new Date().toISOString().slice(0, 10)}.${format}`;
-      const file: TextFile = { name, mimeType: MIME_TYPES[format], text };
-      if (way === 'share') await shareTextFile(file);
-      else if (await saveTextFile(file)) {
-        showToast(plural(count, { one: 'Exported # bookmark', other: 'Exported # bookmarks' }));
-      }
+      const saved = plural(count, { one: 'Exported # bookmark', other: 'Exported # bookmarks' });
+      await deliverExport(way, { of: 'bookmarks', format, text }, saved);
     } catch (error) {
       setFault(log.failure('export', error));
     }
     setWorking(undefined);
   }
 
-  const button = (way: 'save' | 'share') => ({
+  const button = (way: ExportWay) => ({
     busy: working === way,
     disabled: count === 0 || (working !== undefined && working !== way),
     onPress: () => void run(way),
@@ -67,7 +60,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         </>
       }
     >
-      {fault && <Banner tone="error" text={t`Couldn't write the file`} detail={i18n._(FAULT_TEXT[fault])} />}
+      {fault && <Banner tone="error" text={t`Couldn't write the file`} detail={t(FAULT_TEXT[fault])} />}
       <SectionLabel>{t`Format`}</SectionLabel>
       <Card>
         <View role="radiogroup" aria-label={t`Format`}>

@@ -12,6 +12,7 @@ import { pickFile, readSharedFile } from '@/device/storage/files';
 import type { SharedFile } from '@/device/types';
 import { editFailureText } from '@/features/common/runEdit';
 import { useWorkspace } from '@/features/account/workspace';
+import { log } from '@/features/log/log';
 import { refusalText } from './importText';
 import { pauseUnless } from './pause';
 
@@ -50,7 +51,9 @@ export function useImport(): Import {
       setStep({ kind: 'reading' });
       setStep({ kind: 'found', name: picked.name, file: await readImportFile(picked.bytes, pauseUnless(signal)) });
     } catch (error) {
-      setStep({ kind: 'choosing', error: signal.aborted ? undefined : refusalText(error) });
+      if (signal.aborted) return setStep({ kind: 'choosing' });
+      if (!(error instanceof ImportRefused)) log.failure('reading a file', error);
+      setStep({ kind: 'choosing', error: refusalText(error) });
     }
   }, []);
 

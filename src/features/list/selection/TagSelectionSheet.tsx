@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { enterTags, uniqueTags, type Selection, type TagDraft } from '@/core';
 import { runUndoable } from '@/features/common/runEdit';
 import { TagInput } from '@/features/tags/TagInput';
-import { useSheetText, type SheetText } from '@/features/common/useSheetText';
+import { useSheetField, useSheetText, type SheetText } from '@/features/common/useSheetText';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useWorkspace } from '@/features/account/workspace';
 import { Button, Sheet } from '@/ui';
@@ -31,7 +31,7 @@ export function TagSelectionSheet({ onDismiss, ...props }: Props & { onDismiss()
 function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<TagDraft> }): ReactNode {
   const { t } = useLingui();
   const { library } = useWorkspace();
-  const [draft, setDraft] = useState(text.read);
+  const [draft, setDraft] = useSheetField(text);
   const [busy, setBusy] = useState(false);
   const adding = change === 'add';
   const { data: inUse = [] } = useLibraryQuery(
@@ -44,14 +44,9 @@ function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<
     { enabled: !adding },
   );
 
-  function edit(next: TagDraft): void {
-    text.write(next);
-    setDraft(next);
-  }
-
   async function apply(): Promise<void> {
     const entered = enterTags(draft);
-    edit(entered);
+    setDraft(entered);
     if (entered.problem) return;
     setBusy(true);
     const saved = await runUndoable(
@@ -67,7 +62,7 @@ function TagForm({ change, selection, onDone, text }: Props & { text: SheetText<
 
   return (
     <>
-      <TagInput value={draft} onChange={edit} among={adding ? undefined : inUse} autoFocus />
+      <TagInput value={draft} onChange={setDraft} among={adding ? undefined : inUse} autoFocus />
       <Button
         label={adding ? t`Add` : t`Remove`}
         onPress={() => void apply()}

@@ -2,8 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncStatus } from '@/core';
-import { useSyncStatus } from '@/features/account/workspace';
-import { useReadingStatus } from '@/features/highlights/ReadingSyncNotice';
+import { useReadingStatus, useSyncStatus } from '@/features/account/workspace';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ruleKey, type OfflineRule } from '@/core';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { useFolders } from '@/features/folders/useFolders';
-import { Group } from '@/features/settings/Group';
+import { useOfflineRules } from '@/features/offline/useOfflineRules';
 import { ListRow, MenuButton } from '@/ui';
-import { useOfflineRules } from './useOfflineRules';
+import { Group } from './Group';
 
 /** The folders and tags that are kept offline. Nothing when there are none. */
 export function OfflineRules(): ReactNode {

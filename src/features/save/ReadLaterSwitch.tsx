@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { addTags } from '@/core';
+import { addTags, hasTag, tagKey } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { setPreferencesOf } from '@/features/common/preferences';
-import type { DraftControl } from '@/features/save/useBookmarkForm';
+import { useQueueTag } from '@/features/readLater/useReadLater';
 import { Card, ListRow } from '@/ui';
-import { isQueued, useQueueTag } from './useReadLater';
+import type { DraftControl } from './useBookmarkForm';
 
 interface ReadLaterSwitchProps {
   control: DraftControl;
@@ -20,11 +20,11 @@ export function ReadLaterSwitch({ control, remember }: ReadLaterSwitchProps): Re
   const { accountId } = useWorkspace();
   const { value, onChange } = useController({ control, name: 'tags' }).field;
   const tag = useQueueTag();
-  const on = tag !== undefined && isQueued(value, tag);
+  const on = tag !== undefined && hasTag(value.tags, tag);
 
   function toggle(): void {
     if (tag === undefined) return;
-    const tags = on ? value.tags.filter((name) => !isQueued({ tags: [name] }, tag)) : addTags(value.tags, [tag]);
+    const tags = on ? value.tags.filter((name) => tagKey(name) !== tagKey(tag)) : addTags(value.tags, [tag]);
     onChange({ ...value, tags });
     if (remember) setPreferencesOf(accountId, { saveToReadLater: !on });
   }
