@@ -107,7 +107,7 @@ export function createDatabase(connection: SqlConnection, onDamage?: (error: unk
   async function finishBatch(batch: Batch): Promise<void> {
     await enqueue(commitBatch);
     // What one step wrote can wait in the log for an ordinary commit, and so can what this fails to copy.
-    if (batch.steps > 1) await enqueue(() => connection.exec('PRAGMA wal_checkpoint')).catch(() => undefined);
+    if (batch.steps > 1) await enqueue(() => connection.exec('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
   }
 
   async function transact<T>(job: (tx: Transaction) => Promise<T>, batch?: Batch): Promise<T> {

@@ -94,7 +94,7 @@ test('a library that was indexed by trigram is indexed anew, and nothing is coun
   expect(await library.sites.list({ limit: 5 })).toEqual([{ name: 'a.example', count: 1 }]);
 });
 
-test('the file shrinks once everything has been deleted', async () => {
+test('the file and its log shrink once everything has been deleted', async () => {
   const path = temporaryFile('library.db');
   const library = await testLibrary(path);
   const ids = await library.pulled(
@@ -103,5 +103,6 @@ test('the file shrinks once everything has been deleted', async () => {
   await all(library, 'PRAGMA wal_checkpoint');
   expect(statSync(path).size).toBeGreaterThan(4_000_000);
   await library.behindItsBack('DELETE FROM server_bookmarks', ids);
-  await vi.waitFor(() => expect(statSync(path).size).toBeLessThan(400_000), 10_000);
+  const withLog = () => statSync(path).size + statSync(`${path}-wal`).size;
+  await vi.waitFor(() => expect(withLog()).toBeLessThan(400_000), 10_000);
 });

@@ -1,4 +1,9 @@
-import initSqlite, { type Database, type PreparedStatement, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite, {
+  type Database,
+  type PreparedStatement,
+  type SAHPoolUtil,
+  type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/core/ports';
 import type { Call, Reply, TurnCalls, WorkerCalls } from './protocol';
 
@@ -53,7 +58,7 @@ function query(connection: Connection, sql: string, params: readonly SqlValue[] 
   }
 }
 
-function callsOn(pool: SAHPoolUtil): WorkerCalls {
+function callsOn({ capi }: Sqlite3Static, pool: SAHPoolUtil): WorkerCalls {
   const connections = new Map<string, Connection>();
   const to = (name: string): Connection => connections.get(name)!;
   const opening = new Set<string>();
@@ -70,7 +75,11 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
       db.exec('PRAGMA locking_mode = EXCLUSIVE');
       connections.set(name, { db, statements: new Map() });
     },
-    exec: async (name, script) => void to(name).db.exec(script),
+    async exec(name, script) {
+      const { db } = to(name);
+      // As on phones. `db.exec` stops each statement at its first row, and so would free only one page of a vacuum.
+      db.checkRc(capi.sqlite3_exec(db, script, 0, 0, 0));
+    },
     async run(name, sql, params) {
       query(to(name), sql, params);
       return { changes: to(name).db.changes() };
@@ -87,7 +96,7 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
 
 const ready = Promise.all([initSqlite(), turn]).then(async ([sqlite]) => {
   // By default a failed start deletes the database.
-  return callsOn(await sqlite.installOpfsSAHPoolVfs({ name: 'tassel', preserveOnInitFailure: true }));
+  return callsOn(sqlite, await sqlite.installOpfsSAHPoolVfs({ name: 'tassel', preserveOnInitFailure: true }));
 });
 
 const tell = (reply: Reply) => postMessage(reply);

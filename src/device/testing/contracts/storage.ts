@@ -87,6 +87,14 @@ export const STORAGE = {
       return { changes, returned, rows: await db.all('SELECT count(*) AS n FROM t') };
     }),
   ],
+  'runs each statement of a script to its end, so that all free pages are given back': [
+    [{ freelist_count: 0 }],
+    withConnection(async (db) => {
+      await db.exec(`PRAGMA auto_vacuum = INCREMENTAL; CREATE TABLE t AS SELECT zeroblob(100000); DELETE FROM t;
+        PRAGMA incremental_vacuum`);
+      return db.all('PRAGMA freelist_count');
+    }),
+  ],
   'rejects a failing statement and can run it again': [
     { failed: true, misspelt: true, changes: 1 },
     withConnection(async (db) => {
