@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { toggled } from './accessibility';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -17,7 +18,12 @@ export interface ChipProps extends Action {
 }
 
 /** Drawn 32 dp high inside a 48 dp target, so rows of chips need no gap between them. */
-export function Chip({ label, icon, trailingIcon, selected, accessibleName, onPress, testID }: ChipProps): ReactNode {
+export function Chip(props: ChipProps): ReactNode {
+  return <Drawn {...props} onPress={useLatestCallback(props.onPress)} />;
+}
+
+const Drawn = memo(function Drawn(props: ChipProps): ReactNode {
+  const { label, icon, trailingIcon, selected, accessibleName, onPress, testID } = props;
   const styles = useStyles();
   const iconTone = selected ? 'onPrimary' : 'primary';
   return (
@@ -40,7 +46,7 @@ export function Chip({ label, icon, trailingIcon, selected, accessibleName, onPr
       )}
     </Pressable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   target: {

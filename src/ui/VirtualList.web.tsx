@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useLayoutEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 /** Recycling leaves cells in any order in the document, which is the order that Tab and a screen reader follow. */
 export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
@@ -8,7 +8,9 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
 }
 
 const indexes = new WeakMap<Element, number>();
-const unsorted = new Set<Element>();
+const sortings = new WeakMap<Element, ReturnType<typeof setTimeout>>();
+/** A cell that is moved is laid out anew, so none is while the list scrolls. */
+const REST_MS = 100;
 
 function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: Ref<unknown> }): ReactNode {
   const cell = useRef<ComponentRef<typeof View> & HTMLElement>(null);
@@ -17,21 +19,20 @@ function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: 
     const list = cell.current?.parentElement;
     if (!cell.current || !list) return;
     indexes.set(cell.current, index);
-    if (!unsorted.has(list)) queueMicrotask(() => sortCells(list));
-    unsorted.add(list);
+    clearTimeout(sortings.get(list));
+    sortings.set(list, setTimeout(sortCells, list.querySelector(':focus-visible') ? 0 : REST_MS, list));
   }, [index]);
-  return <View {...view} ref={cell} />;
+  return <View {...view} ref={cell} style={[styles.cell, view.style]} />;
 }
+
+// A change in one cell then costs no work in the others.
+const styles = StyleSheet.create({ cell: { contain: 'content' } as object });
 
 const precedes = (a: Element, b: Element): boolean =>
   !!(a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING);
 
-/**
- * Works outwards from a cell that stays, because one that is moved loses the focus. It is also laid out anew, so a
- * cell that is on the right side of its neighbour is left alone.
- */
+/** Works outwards from a cell that stays, because one that is moved loses the focus. */
 function sortCells(list: Element): void {
-  unsorted.delete(list);
   const cells = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const stays = focused < 0 ? cells.length >> 1 : focused;

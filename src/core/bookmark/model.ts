@@ -22,6 +22,8 @@ export interface Bookmark extends BookmarkContent {
   id: BookmarkId;
   /** The host without `www.`, or blank for a link that has none. */
   site: string;
+  /** Of those of its folders that have one, which the top level has not. */
+  folderTitles: string[];
   /** Seconds since 1970. */
   addedAt: number;
   modifiedAt: number;

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { Folder, FolderId } from '@/core';
 import { useLibraryQuery, type Read } from '@/features/common/useLibraryQuery';
 
@@ -18,13 +17,19 @@ function indexed(tree: Folder[]): Folders {
   return { tree, byId: new Map(tree.map((folder) => [folder.id, folder])), children };
 }
 
-export function useFoldersRead(): Read<Folders> {
-  const { data: tree, isError } = useLibraryQuery(['folders', 'bookmarks'], ['folders'], ({ library }) =>
-    library.folders.tree(),
+/** Several parts of a screen use the same tree. */
+const indexes = new WeakMap<Folder[], Folders>();
+
+export function useFoldersRead(enabled = true): Read<Folders> {
+  const { data: tree, isError } = useLibraryQuery(
+    ['folders', 'bookmarks'],
+    ['folders'],
+    ({ library }) => library.folders.tree(),
+    { enabled },
   );
-  const data = useMemo(() => tree && indexed(tree), [tree]);
-  return { data, isError };
+  if (tree && !indexes.has(tree)) indexes.set(tree, indexed(tree));
+  return { data: tree && indexes.get(tree), isError };
 }
 
 /** For what can be shown without them: undefined until they have been read. */
-export const useFolders = (): Folders | undefined => useFoldersRead().data;
+export const useFolders = (enabled = true): Folders | undefined => useFoldersRead(enabled).data;

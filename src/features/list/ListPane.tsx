@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { READ_LATER_TAG, type Bookmark, type BookmarkQuery } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
 import { useTabFrame } from '@/features/common/tabs';
-import { useFolders } from '@/features/folders/useFolders';
 import { useQueueTag } from '@/features/readLater/useReadLater';
 import { ActiveScreen, useLargeText } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
@@ -42,7 +41,6 @@ interface Props extends Omit<BookmarkListProps, 'pager'> {
 /** The cards that match a query, with their paging, menus and selection. It goes inside a `Screen` in any tab. */
 export function ListPane({ query, bar, header, onTag, floating, ...list }: Props): ReactNode {
   const { open, openId, setBarHidden } = useTabFrame();
-  const folders = useFolders();
   const pager = usePager(query);
   // Drawn before the first page, the header and the list would each be drawn several times while that waits its turn.
   const answered = useStore(pager.results, (results) => results.query !== null || results.failed);
@@ -65,7 +63,7 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
   const compact = usePreferences((preferences) => preferences.compactCards);
   const large = useLargeText();
   const look = useMemo(() => ({ compact, large, queueTag }), [compact, large, queueTag]);
-  const cards = useMemo(() => ({ actions, look, folders, picks, openId }), [actions, look, folders, openId, picks]);
+  const cards = useMemo(() => ({ actions, look, picks, openId }), [actions, look, openId, picks]);
 
   return (
     <View style={styles.pane}>

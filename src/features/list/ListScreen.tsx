@@ -3,7 +3,6 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BookmarkQuery } from '@/core';
 import { ShownAccount } from '@/features/account/ShownAccount';
-import { useFolders } from '@/features/folders/useFolders';
 import { DownloadProgress } from '@/features/offline/DownloadProgress';
 import { SearchNameSheet } from '@/features/shortcuts/SearchNameSheet';
 import { GUTTER, heading, Screen, Text } from '@/ui';
@@ -29,8 +28,7 @@ export function ListScreen(): ReactNode {
   const { t } = useLingui();
   const search = useSearch();
   const { field, input, settled, clear } = search;
-  const folders = useFolders();
-  const filter = useFilter(folders);
+  const filter = useFilter();
   const sort = useSort(settled);
   const query = useMemo(() => ({ search: settled, filter, sort }), [filter, settled, sort]);
   const empty = useCallback((shown: BookmarkQuery) => <NothingToShow query={shown} onClearSearch={clear} />, [clear]);
@@ -50,7 +48,7 @@ export function ListScreen(): ReactNode {
         bar={<SearchBar field={field} input={input} clear={clear} />}
         header={(list) => (
           <>
-            <FilterChips filter={filter} search={settled} onSearch={setSearch} folders={folders} />
+            <FilterChips filter={filter} search={settled} onSearch={setSearch} />
             <StatusRow {...list} indicator={INDICATOR} onSaveSearch={worthSaving ? startNaming : undefined} />
             <SyncBanners />
             <DownloadProgress style={styles.downloads} />
@@ -62,7 +60,7 @@ export function ListScreen(): ReactNode {
         floating={
           <>
             <AddButton folderId={filter.folderId} />
-            <SearchHints search={search} folders={folders} />
+            <SearchHints search={search} />
           </>
         }
       />

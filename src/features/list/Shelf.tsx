@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BookmarkQuery, Filter } from '@/core';
-import { useFolders } from '@/features/folders/useFolders';
 import { EmptyState, GUTTER, IconButton, Screen, TopBar, useBackButton } from '@/ui';
 import { AppliedChips } from './filter/AppliedChips';
 import { hasPart, withoutPart, withPart } from './filter/parts';
@@ -45,7 +44,6 @@ export function Shelf({
   const { t } = useLingui();
   const search = useSearch();
   const { input, settled, clear } = search;
-  const folders = useFolders();
   const sort = useSort(settled);
   const [searching, setSearching] = useState(false);
   const [chosen, setChosen] = useState<Filter>({});
@@ -103,7 +101,7 @@ export function Shelf({
                 <SearchField {...search} autoFocus />
               </View>
             )}
-            <AppliedChips filter={chosen} folders={folders} onRemove={(part) => setChosen(withoutPart(chosen, part))} />
+            <AppliedChips filter={chosen} onRemove={(part) => setChosen(withoutPart(chosen, part))} />
             <StatusRow {...list} sortButton={sortButton}>
               {!narrowed && path}
             </StatusRow>
@@ -116,7 +114,7 @@ export function Shelf({
         floating={
           <>
             {floating}
-            {searching && <SearchHints search={search} folders={folders} />}
+            {searching && <SearchHints search={search} />}
           </>
         }
       />

@@ -32,7 +32,7 @@ export function useJustSaved(query: BookmarkQuery | null, toTop: () => unknown):
   }, [query, waiting]);
 
   const { data: bookmark } = useLibraryQuery(
-    ['bookmarks', 'outbox'],
+    ['bookmarks', 'folders', 'outbox'],
     ['just saved', saved, query],
     async ({ library: { bookmarks } }) => {
       if (!saved) return null;

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Animated, Easing, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 const RISE = 24;
 const SLOP = 8;
@@ -9,8 +10,7 @@ const FLICK = 1;
 
 /** A panel's offset from its place. It rises as it appears, and pulling `handle` down far or fast dismisses it. */
 export function useSlide(onDismiss: () => void): { offset: Animated.Value; handle: GestureResponderHandlers } {
-  const dismiss = useRef(onDismiss);
-  useEffect(() => void (dismiss.current = onDismiss));
+  const dismiss = useLatestCallback(onDismiss);
   const [{ offset, settle, handle }] = useState(() => {
     const offset = new Animated.Value(RISE);
     const settle = (): void =>
@@ -26,7 +26,7 @@ export function useSlide(onDismiss: () => void): { offset: Animated.Value; handl
       onPanResponderRelease(_event, { dy, vy }) {
         // Also when it is dismissed, since a form may ask first and stay.
         settle();
-        if (dy > FAR || (dy > SLOP && vy > FLICK)) dismiss.current();
+        if (dy > FAR || (dy > SLOP && vy > FLICK)) dismiss();
       },
       onPanResponderTerminate: settle,
     });

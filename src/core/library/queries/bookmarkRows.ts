@@ -17,8 +17,12 @@ export const SELECTED = 'json_each(?1) picked CROSS JOIN bookmarks b ON b.id = p
 export const CONTENT_FIELDS = `'url', b.url, 'title', b.title, 'description', b.description,
   'tags', json(b.tags), 'folderIds', json(b.folders)`;
 
+const FOLDER_TITLES = `json((SELECT json_group_array(f.title) FROM json_each(b.folders) filed
+  CROSS JOIN folders f ON f.id = filed.value WHERE f.state = 'alive'))`;
+
 const BOOKMARK_JSON = `json_object('id', b.id, ${CONTENT_FIELDS}, 'site', b.site, 'addedAt', b.added, 'modifiedAt', b.modified,
-  'broken', ${flag('b.broken')}, 'readOnly', ${flag('b.read_only')}, 'syncState', ${SYNC_STATE})`;
+  'broken', ${flag('b.broken')}, 'readOnly', ${flag('b.read_only')}, 'syncState', ${SYNC_STATE},
+  'folderTitles', ${FOLDER_TITLES})`;
 
 export const readBookmarks = (db: Reader, ids: readonly BookmarkId[]): Promise<Bookmark[]> =>
   readList(db, BOOKMARK_JSON, SELECTED, [JSON.stringify(ids)]);

@@ -25,7 +25,6 @@ export interface BookmarkCardProps {
   search: string;
   /** Set for what a search found beyond its ordinary matches. */
   hit?: { kind: 'article'; excerpt: string; match: string } | { kind: 'near' };
-  folder: string;
   /** Undefined while nothing is being selected. */
   picked: boolean | undefined;
   open: boolean;
@@ -42,7 +41,7 @@ function readingTime(whole: number, position: number): string {
 }
 
 export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps): ReactNode {
-  const { bookmark, search, hit, folder, minutes, position = 0, picked, look, actions } = props;
+  const { bookmark, search, hit, minutes, position = 0, picked, look, actions } = props;
   // The date and the marks' meanings follow the language.
   useLingui();
   const styles = useStyles();
@@ -50,6 +49,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
   const inArticle = hit?.kind === 'article' ? hit : undefined;
   const text = cardText(bookmark, search, { queueTag: look.queueTag, excerpt: inArticle?.excerpt });
   const marks = marksOf(bookmark, props.copy, look.queueTag);
+  const folder = bookmark.folderTitles.join(', ');
   const saved = dayText(bookmark.addedAt);
   const selecting = picked !== undefined;
   const editable = !selecting && !bookmark.readOnly;

@@ -10,14 +10,13 @@ import { CARD_INSET } from './cardStyles';
 export function BookmarkCell(
   props: Pick<BookmarkCardProps, 'bookmark' | 'copy' | 'minutes' | 'position' | 'search' | 'hit'>,
 ): ReactNode {
-  const { actions, look, folders, picks, openId } = use(CardContext)!;
-  const { id, folderIds } = props.bookmark;
+  const { actions, look, picks, openId } = use(CardContext)!;
+  const { id } = props.bookmark;
   return (
     <BookmarkCard
       {...props}
       actions={actions}
       look={look}
-      folder={folderIds.flatMap((folderId) => folders?.byId.get(folderId)?.title ?? []).join(', ')}
       picked={picks ? isPicked(picks, id) : undefined}
       open={id === openId}
     />

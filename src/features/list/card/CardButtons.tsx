@@ -1,29 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
-import { memo, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Bookmark } from '@/core';
 import { linkActions } from '@/features/bookmark/linkActions';
 import { Icon, IconButton } from '@/ui';
 import type { CardActions } from './CardContext';
 
-/** They look the same on every card, so they are not drawn again when the list reuses a card for another bookmark. */
 export function CardButtons({ bookmark, actions }: { bookmark: Bookmark; actions: CardActions }): ReactNode {
-  const shown = useRef(bookmark);
-  useLayoutEffect(() => {
-    shown.current = bookmark;
-  });
-  return <Buttons shown={shown} actions={actions} />;
-}
-
-const Buttons = memo(function Buttons({ shown, actions }: { shown: RefObject<Bookmark>; actions: CardActions }) {
   const { t } = useLingui();
   return (
     <View style={styles.buttons}>
-      <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(shown.current)} />
-      <IconButton icon="dots-vertical" label={t`More actions`} onPress={() => actions.showMenu(shown.current)} />
+      <IconButton icon="alarm" label={t`Add task`} onPress={() => linkActions.addTask(bookmark)} />
+      <IconButton icon="dots-vertical" label={t`More actions`} onPress={() => actions.showMenu(bookmark)} />
     </View>
   );
-});
+}
 
 /** In the buttons' place, so that nothing moves when a selection begins. */
 export function PickMark({ picked }: { picked: boolean }): ReactNode {

@@ -1,6 +1,5 @@
 import { createContext } from 'react';
 import type { Bookmark, BookmarkId } from '@/core';
-import type { Folders } from '@/features/folders/useFolders';
 import type { Picks } from '../selection/useSelection';
 import type { Triage } from '../triage/triage';
 
@@ -24,7 +23,6 @@ export interface CardLook {
 interface Cards {
   actions: CardActions;
   look: CardLook;
-  folders: Folders | undefined;
   picks: Picks | null;
   openId: BookmarkId | undefined;
 }

@@ -8,7 +8,8 @@ import { filterKey, partsOf } from './parts';
 
 interface Props {
   filter: Filter;
-  folders: Folders | undefined;
+  /** For a filter that may name one. */
+  folders?: Folders;
   onRemove(part: Filter): void;
 }
 

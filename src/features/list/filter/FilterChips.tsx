@@ -1,18 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentRef,
-  type ReactNode,
-} from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Filter } from '@/core';
-import type { Folders } from '@/features/folders/useFolders';
+import { useFolders, type Folders } from '@/features/folders/useFolders';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { isSaved, useShortcuts } from '@/features/shortcuts/useShortcuts';
 import { Chip, GUTTER, IconButton, makeStyles } from '@/ui';
@@ -20,7 +10,7 @@ import { AppliedChips } from './AppliedChips';
 import { choiceFor, folderChoice, mostUsedFirst, tagChoice, type Choice } from './choices';
 import { FilterSheet } from './FilterSheet';
 import { filterKey, hasPart, partsOf } from './parts';
-import { clearFilter, setFilter, toggleFilter, useIsGone } from './useFilter';
+import { clearFilter, setFilter, toggleFilter, useDropWhatIsGone, useIsGone } from './useFilter';
 
 const FOLDER_CHIPS = 15;
 const TAG_CHIPS = 25;
@@ -29,11 +19,10 @@ interface Props {
   filter: Filter;
   search: string;
   onSearch(text: string): void;
-  folders: Folders | undefined;
 }
 
 /** All, the saved searches, the pinned chips and the most used. Several in use at once get a row of their own. */
-export const FilterChips = memo(function FilterChips({ filter, search, onSearch, folders }: Props): ReactNode {
+export const FilterChips = memo(function FilterChips({ filter, search, onSearch }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const row = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -41,7 +30,9 @@ export const FilterChips = memo(function FilterChips({ filter, search, onSearch,
   const [tapped, setTapped] = useState<string>();
   // They wait for the first cards.
   const ready = useDeferredValue(true, false);
-  const mostUsed = useMostUsed(ready ? folders : undefined);
+  const folders = useFolders(ready);
+  useDropWhatIsGone(filter, folders);
+  const mostUsed = useMostUsed(folders);
   const { shortcuts } = useShortcuts(ready);
   const isGone = useIsGone(
     shortcuts.map((shortcut) => shortcut.filter),
@@ -64,17 +55,17 @@ export const FilterChips = memo(function FilterChips({ filter, search, onSearch,
     if (rewind) row.current?.scrollTo({ x: 0, animated: false });
   }, [rewind]);
 
-  const choose = useCallback((part: Filter) => {
-    setTapped(filterKey(part));
-    toggleFilter(part);
-  }, []);
   const toggleElsewhere = (part: Filter): void => {
     setTapped(undefined);
     toggleFilter(part);
   };
-  const chip = (choice: Choice): ReactNode => {
-    const key = filterKey(choice.filter);
-    return <ChoiceChip key={key} choice={choice} selected={key === active} onChoose={choose} />;
+  const chip = ({ filter: part, label, icon }: Choice): ReactNode => {
+    const key = filterKey(part);
+    function choose(): void {
+      setTapped(key);
+      toggleFilter(part);
+    }
+    return <Chip key={key} label={label} icon={icon} selected={key === active} onPress={choose} testID="filter-chip" />;
   };
 
   return (
@@ -133,20 +124,6 @@ function distinct(choices: Choice[]): Choice[] {
   const seen = new Set<string>();
   return choices.filter(({ filter }) => !seen.has(filterKey(filter)) && seen.add(filterKey(filter)));
 }
-
-interface ChoiceChipProps {
-  choice: Choice;
-  selected: boolean;
-  onChoose(filter: Filter): void;
-}
-
-/** Counts change with every save and every page of a sync, but a chip does not show them. */
-const ChoiceChip = memo(
-  function ChoiceChip({ choice: { filter, label, icon }, selected, onChoose }: ChoiceChipProps): ReactNode {
-    return <Chip label={label} icon={icon} selected={selected} onPress={() => onChoose(filter)} testID="filter-chip" />;
-  },
-  (a, b) => a.selected === b.selected && a.choice.label === b.choice.label && a.choice.icon === b.choice.icon,
-);
 
 function useMostUsed(folders: Folders | undefined): Choice[] {
   const { data: tags } = useLibraryQuery(

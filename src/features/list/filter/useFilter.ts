@@ -7,6 +7,8 @@ import { hasPart, joinParts, partsOf, withoutPart, withPart } from './parts';
 
 const current = (): Filter => usePreferences.getState().filter;
 
+/** The home screen's filter. */
+export const useFilter = (): Filter => usePreferences((preferences) => preferences.filter);
 export const setFilter = (filter: Filter): void => setPreferences({ filter });
 export const clearFilter = (): void => setFilter({});
 export const addToFilter = (part: Filter): void => setFilter(withPart(current(), part));
@@ -29,12 +31,10 @@ export function useIsGone(filters: readonly Filter[], folders: Folders | undefin
     (folderId !== undefined && folders?.byId.has(folderId) === false) || tags.some((tag) => unused?.includes(tag));
 }
 
-/** The home screen's filter. A tag or folder that vanishes is dropped from it, or the list would stay empty. */
-export function useFilter(folders: Folders | undefined): Filter {
-  const filter = usePreferences((preferences) => preferences.filter);
+/** A tag or folder that vanishes leaves the home screen's filter, or the list would stay empty. */
+export function useDropWhatIsGone(filter: Filter, folders: Folders | undefined): void {
   const isGone = useIsGone([filter], folders);
   useEffect(() => {
     if (isGone(filter)) setFilter(joinParts(partsOf(filter).filter((part) => !isGone(part))));
   });
-  return filter;
 }

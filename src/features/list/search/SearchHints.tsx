@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { fold } from '@/core';
-import type { Folders } from '@/features/folders/useFolders';
+import { useFolders } from '@/features/folders/useFolders';
 import { useLibraryQuery } from '@/features/common/useLibraryQuery';
 import { Chip, GUTTER, makeStyles, TOUCH_TARGET, useToastClearance } from '@/ui';
 import { ADD_BUTTON_SPACE } from '../AddButton';
@@ -13,21 +13,16 @@ import type { Search } from './useSearch';
 
 const MAX_VALUES = 8;
 
-interface Props {
-  search: Search;
-  folders: Folders | undefined;
-}
-
 /** Sits on the keyboard while the search has the focus: the operators, or the values for the one being typed. */
-export function SearchHints(props: Props): ReactNode {
-  return useStore(props.search.field, (state) => state.focused) && <Hints {...props} />;
+export function SearchHints({ search: { field } }: { search: Search }): ReactNode {
+  return useStore(field, (state) => state.focused) && <Hints field={field} />;
 }
 
-function Hints({ search: { field }, folders }: Props): ReactNode {
+function Hints({ field }: Pick<Search, 'field'>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const text = useStore(field, (state) => state.text);
-  const values = useValues(text, folders);
+  const values = useValues(text);
   useToastClearance(ADD_BUTTON_SPACE + TOUCH_TARGET);
 
   const operator = (label: string, term = label) => ({ label, result: appendTerm(text, term) });
@@ -60,7 +55,7 @@ function Hints({ search: { field }, folders }: Props): ReactNode {
   );
 }
 
-function useValues(text: string, folders: Folders | undefined): string[] {
+function useValues(text: string): string[] {
   const open = openOperator(text);
   const typed = open?.typed ?? '';
   const { data: tags = [] } = useLibraryQuery(
@@ -69,6 +64,7 @@ function useValues(text: string, folders: Folders | undefined): string[] {
     ({ library }) => library.tags.list({ containing: typed, limit: MAX_VALUES }),
     { enabled: open?.operator === 'tag', keepPrevious: true },
   );
+  const folders = useFolders(open?.operator === 'folder');
   if (!open) return [];
   if (open.operator === 'tag') return tags.map((tag) => tag.name);
   const wanted = fold(typed);

@@ -24,8 +24,8 @@ export interface Hits {
 
 /** What a search finds beyond its ordinary matches. Give it the query only once all of those have been read. */
 export function useFurtherHits(query: BookmarkQuery | null): Hits {
-  const inArticles = useSection('article hits', ['articles', 'bookmarks'], query, inArticleText);
-  const near = useSection('near matches', ['bookmarks'], query, nearMatches);
+  const inArticles = useSection('article hits', ['articles', 'bookmarks', 'folders'], query, inArticleText);
+  const near = useSection('near matches', ['bookmarks', 'folders'], query, nearMatches);
   const listed = new Set(inArticles.cards.map(({ bookmark }) => bookmark.id));
   // They come last, so they wait for what would push them down.
   const cards = inArticles.searching ? [] : near.cards.filter(({ bookmark }) => !listed.has(bookmark.id));

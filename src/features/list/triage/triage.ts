@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useCallback, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { hasTag, STARRED_TAG, type Bookmark } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
@@ -30,20 +30,14 @@ export function useTriage(queueTag: string): (kind: Triage, bookmark: Bookmark) 
   const { library } = useWorkspace();
   const deleteBookmarks = useDeleteBookmarks();
   const readLater = useReadLater();
-  // Its identity changes when the tag has been read, which would draw every card again.
-  const queue = useRef(readLater);
-  useEffect(() => void (queue.current = readLater));
-  return useCallback(
-    (kind, bookmark) => {
-      const selection = { ids: [bookmark.id] };
-      if (kind === 'delete') return deleteBookmarks(selection, { ask: 'ifGrave' });
-      if (kind === 'readLater') return queue.current[hasTag(bookmark.tags, queueTag) ? 'remove' : 'add'](selection);
-      const starred = hasTag(bookmark.tags, STARRED_TAG);
-      return runUndoable(
-        () => library.edit.changeTags(selection, { [starred ? 'remove' : 'add']: [STARRED_TAG] }),
-        () => (starred ? t`Star removed` : t`Starred`),
-      );
-    },
-    [deleteBookmarks, library, queueTag],
-  );
+  return useLatestCallback((kind: Triage, bookmark: Bookmark) => {
+    const selection = { ids: [bookmark.id] };
+    if (kind === 'delete') return deleteBookmarks(selection, { ask: 'ifGrave' });
+    if (kind === 'readLater') return readLater[hasTag(bookmark.tags, queueTag) ? 'remove' : 'add'](selection);
+    const starred = hasTag(bookmark.tags, STARRED_TAG);
+    return runUndoable(
+      () => library.edit.changeTags(selection, { [starred ? 'remove' : 'add']: [STARRED_TAG] }),
+      () => (starred ? t`Star removed` : t`Starred`),
+    );
+  });
 }
