@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LEAVES_FOCUS } from './accessibility';
 
 const DOUBLE_TAP_MS = 300;
 
@@ -10,7 +11,5 @@ export function DoubleTapShield(): ReactNode {
     const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  // In a browser a press on it would also take the focus from a field.
-  const keepFocus = { onMouseDown: (event: Event) => event.preventDefault() };
-  return up && <View collapsable={false} style={StyleSheet.absoluteFill} {...keepFocus} />;
+  return up && <View collapsable={false} style={StyleSheet.absoluteFill} {...LEAVES_FOCUS} />;
 }

@@ -2,7 +2,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
-import { useRoomForToasts, useToastClearance } from './overlay/toast';
+import { useRoomForToasts, useToastClearance } from './overlay/toastRoom';
 import { GUTTER, makeStyles, READABLE_WIDTH } from './theme';
 import { TopBar, type TopBarProps } from './TopBar';
 

@@ -12,6 +12,9 @@ export function toggled(on: boolean | undefined): object {
   return Platform.OS === 'web' ? { 'aria-pressed': on } : { 'aria-selected': on };
 }
 
+/** Props for a view on which, in a browser too, a press leaves the focus where it is. */
+export const LEAVES_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
+
 export function heading(level: 1 | 2): object {
   return { role: 'heading', 'aria-level': level };
 }

@@ -1,5 +1,5 @@
 // By name, since `export *` would evaluate every one of these at start-up.
-export { heading, setAnnouncementsMuted, toggled, useAnnouncement, useLargeText } from './accessibility';
+export { heading, LEAVES_FOCUS, setAnnouncementsMuted, toggled, useAnnouncement, useLargeText } from './accessibility';
 export { ActiveScreen } from './activeScreen';
 export { Banner, type BannerProps } from './Banner';
 export { Button, type Action } from './Button';
@@ -17,10 +17,12 @@ export { ConfirmDialog } from './overlay/ConfirmDialog';
 export { OverlayProviders } from './overlay/context';
 export { OverlayHost } from './overlay/OverlayHost';
 export { Sheet } from './overlay/Sheet';
-export { showToast, ToastFloor, useToastClearance } from './overlay/toast';
+export { showToast } from './overlay/toast';
+export { ToastFloor, useToastClearance } from './overlay/toastRoom';
 export { ProgressBar, Spinner } from './Progress';
 export { Screen } from './Screen';
 export { SectionLabel } from './SectionLabel';
+export { slide } from './slide';
 export { Text, type Tone, type TextProps } from './Text';
 export { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
 export {

@@ -6,7 +6,7 @@ import { storeJson } from './storeJson';
 
 const NAME = 'preferences';
 
-export const filterSchema: v.GenericSchema<Filter> = v.object({
+const filterSchema: v.GenericSchema<Filter> = v.object({
   folderId: v.optional(v.number()),
   withoutSubfolders: v.optional(v.boolean()),
   tags: v.optional(v.array(v.string())),

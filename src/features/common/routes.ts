@@ -3,8 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BookmarkId, BookmarkQuery, FolderId, Selection } from '@/core';
 import type { SharedFile, SharedText } from '@/device/types';
 
-export type { SharedText };
-
 export type BrowseRoutes = {
   Overview: undefined;
   Folder: { folderId: FolderId };

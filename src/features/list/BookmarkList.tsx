@@ -18,8 +18,8 @@ import { isByDate } from './time/dates';
 import { FastScroller } from './time/FastScroller';
 import { useJustSaved } from './useJustSaved';
 
-/** The list's default on a phone. In a browser it is double, which makes new results one long task. */
-const DRAW_AHEAD_DP = 250;
+/** New results wait for what is drawn ahead of them, while a fling soon uses it up. */
+const DRAW_AHEAD_DP = { atTop: 250, scrolled: 500 };
 /** A screenful. The default of two cards at a time lays the list out five times before it shows. */
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 /** A jump leaves many more behind, and each is measured whenever a row comes into view. */
@@ -48,6 +48,7 @@ export const BookmarkList = memo(function BookmarkList({
     useShallow(({ query, ids, complete, failed }) => ({ query, ids, complete, failed })),
   );
   const { list, key, startIndex, firstSeen, rowKey, report, toTop } = useViewport(pager);
+  const drawAhead = useStore(firstSeen, (index) => DRAW_AHEAD_DP[index > startIndex ? 'scrolled' : 'atTop']);
   useTabPressedAgain(() => toTop() || onSeek?.());
   const justSaved = useJustSaved(query, toTop);
   const above = (
@@ -98,7 +99,7 @@ export const BookmarkList = memo(function BookmarkList({
         testID="bookmark-list"
         data={ids}
         initialScrollIndex={startIndex || undefined}
-        drawDistance={DRAW_AHEAD_DP}
+        drawDistance={drawAhead}
         overrideProps={FIRST_DRAW}
         maxItemsInRecyclePool={SPARE_CELLS}
         keyExtractor={rowKey}
@@ -106,11 +107,7 @@ export const BookmarkList = memo(function BookmarkList({
         onScroll={report}
         onCommitLayoutEffect={report}
         ListHeaderComponent={above}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <FurtherHits {...further} />
-          </View>
-        }
+        ListFooterComponent={<View style={styles.footer}>{further.any && <FurtherHits {...further} />}</View>}
       />
       {query && isByDate(query.sort) && <FastScroller query={query} pager={pager} firstSeen={firstSeen} />}
     </>

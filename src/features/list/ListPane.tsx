@@ -5,7 +5,7 @@ import { READ_LATER_TAG, type Bookmark, type BookmarkQuery } from '@/core';
 import { usePreferences } from '@/features/common/preferences';
 import { useTabFrame } from '@/features/common/tabs';
 import { useQueueTag } from '@/features/readLater/useReadLater';
-import { ActiveScreen, useLargeText } from '@/ui';
+import { ActiveScreen, LEAVES_FOCUS, useLargeText } from '@/ui';
 import { ADD_BUTTON_SPACE } from './AddButton';
 import { BookmarkList, type BookmarkListProps } from './BookmarkList';
 import { CardContext } from './card/CardContext';
@@ -77,8 +77,8 @@ export function ListPane({ query, bar, header, onTag, floating, ...list }: Props
       {picks ? (
         <SelectionActions picks={picks} onDone={clear} />
       ) : (
-        // In a browser a press would blur the search field, and what is here would move before the click.
-        <View style={styles.floating} {...{ onMouseDown: (event: Event) => event.preventDefault() }}>
+        // What is here moves when the search field loses the focus.
+        <View style={styles.floating} {...LEAVES_FOCUS}>
           {floating}
         </View>
       )}

@@ -6,7 +6,7 @@ import { EmptyState } from '@/ui';
 import { clearFilter } from './filter/useFilter';
 
 interface Props {
-  query: BookmarkQuery | null;
+  query: BookmarkQuery;
   onClearSearch(): void;
 }
 
@@ -14,10 +14,10 @@ export function NothingToShow({ query, onClearSearch }: Props): ReactNode {
   const { t } = useLingui();
   const { sync } = useWorkspace();
   const { activity, trouble, lastSyncAt } = useSyncStatus();
-  const filtered = isFiltered(query?.filter);
+  const filtered = isFiltered(query.filter);
 
-  if (query?.search || filtered) {
-    const widen = query?.search ? t`Look everywhere` : t`Show everything`;
+  if (query.search || filtered) {
+    const widen = query.search ? t`Look everywhere` : t`Show everything`;
     return (
       <EmptyState
         icon="magnify"

@@ -8,3 +8,5 @@ export const FAULT_TEXT: Record<Fault, MessageDescriptor> = {
   damaged: msg`The copy on this phone is damaged and needs repair.`,
   bug: msg`This is a fault in Tassel. Its log helps to report it.`,
 };
+
+export const isFault = (trouble: string | null): trouble is Fault => trouble !== null && trouble in FAULT_TEXT;

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { SharedLink } from '@/core';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
@@ -80,7 +80,7 @@ export function BookmarkForm({
   );
 }
 
-function DraftText({
+const DraftText = memo(function DraftText({
   control,
   name,
   ...input
@@ -95,4 +95,4 @@ function DraftText({
       error={fieldState.error?.message}
     />
   );
-}
+});

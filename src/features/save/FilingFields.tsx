@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** Tags and folders, with those on offer that the library suggests for the link and its title. */
-export function FilingFields({ control, raising, id }: Props): ReactNode {
+export const FilingFields = memo(function FilingFields({ control, raising, id }: Props): ReactNode {
   const { field: tags } = useController({ control, name: 'tags' });
   const { field: folderIds } = useController({ control, name: 'folderIds' });
   const { lastFolderId } = preferencesOf(useWorkspace().accountId);
@@ -57,4 +57,4 @@ export function FilingFields({ control, raising, id }: Props): ReactNode {
       />
     </>
   );
-}
+});

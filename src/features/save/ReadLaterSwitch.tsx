@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { addTags, hasTag, tagKey } from '@/core';
 import { useWorkspace } from '@/features/account/workspace';
@@ -15,7 +15,7 @@ interface ReadLaterSwitchProps {
 }
 
 /** Gives a form's tags the queue's, or takes it away. */
-export function ReadLaterSwitch({ control, remember }: ReadLaterSwitchProps): ReactNode {
+export const ReadLaterSwitch = memo(function ReadLaterSwitch({ control, remember }: ReadLaterSwitchProps): ReactNode {
   const { t } = useLingui();
   const { accountId } = useWorkspace();
   const { value, onChange } = useController({ control, name: 'tags' }).field;
@@ -39,4 +39,4 @@ export function ReadLaterSwitch({ control, remember }: ReadLaterSwitchProps): Re
       />
     </Card>
   );
-}
+});

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { readShare, type AccountId, type Bookmark } from '@/core';
+import type { SharedText } from '@/device/types';
 import { InAccount } from '@/features/account/InAccount';
 import { useWorkspace } from '@/features/account/workspace';
 import { Loaded } from '@/features/common/Loaded';
-import type { ScreenProps, SharedText } from '@/features/common/routes';
+import type { ScreenProps } from '@/features/common/routes';
 import { EmptyState, Screen } from '@/ui';
 import { arrive, type Brought } from './accountMove';
 import { BookmarkForm } from './BookmarkForm';

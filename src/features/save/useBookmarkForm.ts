@@ -14,7 +14,7 @@ import { useLastSaved } from '@/features/bookmark/lastSaved';
 import { confirmDiscard } from '@/features/common/confirmDiscard';
 import { editFailureText } from '@/features/common/runEdit';
 import { setPreferencesOf } from '@/features/common/preferences';
-import type { SharedText } from '@/features/common/routes';
+import type { SharedText } from '@/device/types';
 import { finishShare } from './shares';
 import { useWorkspace } from '@/features/account/workspace';
 import { updateOrCopy } from '@/features/sharing/copyTo';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, type ComponentRef, type RefObject } from 'react';
 import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 export interface Raising {
@@ -17,13 +17,16 @@ export function useRaiseAboveKeyboard(): Raising {
     const subscription = Keyboard.addListener('keyboardDidShow', raise);
     return () => subscription.remove();
   }, [raise]);
-  return {
-    scrollRef,
-    onLayout: ({ nativeEvent }) => void (field.y = nativeEvent.layout.y),
-    onFocus() {
-      field.focused = true;
-      if (Keyboard.isVisible()) raise();
-    },
-    onBlur: () => void (field.focused = false),
-  };
+  return useMemo<Raising>(
+    () => ({
+      scrollRef,
+      onLayout: ({ nativeEvent }) => void (field.y = nativeEvent.layout.y),
+      onFocus() {
+        field.focused = true;
+        if (Keyboard.isVisible()) raise();
+      },
+      onBlur: () => void (field.focused = false),
+    }),
+    [field, raise],
+  );
 }

@@ -2,7 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '@/features/common/routes';
@@ -33,7 +33,7 @@ interface Props extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   children?: ReactNode;
 }
 
-export function TabBar({ state, navigation, insets, rail, onPress, children }: Props): ReactNode {
+export const TabBar = memo(function TabBar({ state, navigation, insets, rail, onPress, children }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const large = useLargeText();
@@ -81,7 +81,7 @@ export function TabBar({ state, navigation, insets, rail, onPress, children }: P
       {children}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },

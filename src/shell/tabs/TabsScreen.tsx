@@ -63,7 +63,7 @@ function TabsAndReader({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>):
     return listHidden;
   }
 
-  const tabs = (
+  const navigator = (
     <Tabs.Navigator
       id={TABS_ID}
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
@@ -72,9 +72,9 @@ function TabsAndReader({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>):
           {screenLayout(screen)}
         </View>
       )}
-      tabBar={(props) =>
+      tabBar={(tabs) =>
         (rail || bar) && (
-          <TabBar {...props} insets={insets} rail={rail} onPress={showList}>
+          <TabBar state={tabs.state} navigation={tabs.navigation} insets={insets} rail={rail} onPress={showList}>
             {reading && (
               <IconButton
                 icon={listHidden ? 'arrow-expand-right' : 'arrow-collapse-left'}
@@ -100,7 +100,7 @@ function TabsAndReader({ navigation }: Pick<ScreenProps<'Tabs'>, 'navigation'>):
           <TabFrameContext value={frame}>
             <SafeAreaInsetsContext value={inside}>
               <ToastFloor value={bar ? BAR_HEIGHT : 0}>
-                <ActiveScreen value={active && !listHidden}>{tabs}</ActiveScreen>
+                <ActiveScreen value={active && !listHidden}>{navigator}</ActiveScreen>
               </ToastFloor>
             </SafeAreaInsetsContext>
           </TabFrameContext>

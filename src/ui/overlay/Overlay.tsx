@@ -12,7 +12,7 @@ import { useBackButton } from '../useBackButton';
 import { OverlayProviders } from './context';
 import { focusPanel, releaseFocus } from './focus';
 import { useOverlayStack, useStackEntry } from './stack';
-import { useRoomForToasts } from './toast';
+import { useRoomForToasts } from './toastRoom';
 import { useSlide } from './useSlide';
 
 interface OverlayProps {

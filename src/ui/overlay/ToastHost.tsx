@@ -7,7 +7,8 @@ import { useAnnouncement, useLargeText } from '../accessibility';
 import { Text } from '../Text';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '../theme';
 import { useOverlayStack } from './stack';
-import { hideAllToasts, hideToast, useClearances, useToastHeight, useToasts, type Toast } from './toast';
+import { hideAllToasts, hideToast, useToasts, type Toast } from './toast';
+import { useClearances, useToastHeight } from './toastRoom';
 
 /** One toast often takes another's place, which a fade would turn into a flicker. */
 const AT_ONCE = { animation: { scale: 0 } };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
+import { Animated, PanResponder, type GestureResponderHandlers } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { slide } from '../slide';
 
 const RISE = 24;
 const SLOP = 8;
@@ -13,13 +14,7 @@ export function useSlide(onDismiss: () => void): { offset: Animated.Value; handl
   const dismiss = useLatestCallback(onDismiss);
   const [{ offset, settle, handle }] = useState(() => {
     const offset = new Animated.Value(RISE);
-    const settle = (): void =>
-      Animated.timing(offset, {
-        toValue: 0,
-        duration: 140,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
-      }).start();
+    const settle = (): void => void slide(offset, 0);
     const { panHandlers } = PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(dy, 0)),

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { BookmarkId } from '@/core';
-import { BookmarkCell, PlaceholderCard } from '../card/BookmarkCell';
+import { BookmarkCell } from '../card/BookmarkCell';
+import { PlaceholderCard } from '../card/PlaceholderCard';
 import { isSameMonth, monthOf, sortedDate } from '../time/dates';
 import { MonthHeading } from '../time/MonthHeading';
 import type { Pager, Results } from './pager';

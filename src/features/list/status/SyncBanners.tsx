@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FAULT_TEXT } from '@/features/log/faultText';
+import { FAULT_TEXT, isFault } from '@/features/log/faultText';
 import type { Notice } from '@/core';
 import { describeNotice } from '@/features/pending/describeNotice';
 import { describeUnreadable } from '@/features/pending/describeUnreadable';
@@ -34,7 +34,7 @@ export const SyncBanners = memo(function SyncBanners(): ReactNode {
     const reconnect = { label: t`Reconnect`, onPress: () => navigation.navigate('Connect') };
     banners.push({ tone: 'error', text: t`Session revoked — reconnect`, actions: [reconnect] });
   }
-  if (trouble === 'diskFull' || trouble === 'damaged' || trouble === 'bug') {
+  if (isFault(trouble)) {
     banners.push({ tone: 'error', text: t`Sync stopped on this phone`, detail: t(FAULT_TEXT[trouble]) });
   }
   if (question) banners.push(questionBanner(question, (yes) => void sync.answer(yes)));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SyncStatus } from '@/core';
 import { useReadingStatus, useSyncStatus } from '@/features/account/workspace';
+import { isFault } from '@/features/log/faultText';
 import { Icon, RADIUS, Text, Touchable, useAnnouncement, type IconName, type Tone } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
 
@@ -22,8 +23,7 @@ function describe({ activity, trouble, pending, parked, failing, question, lastS
     return { text, icon: cutOff ? 'cloud-off-outline' : 'cloud-upload-outline', tone: 'accent' };
   }
   if (activity === 'idle' && trouble !== null) {
-    const isOnPhone = trouble === 'diskFull' || trouble === 'damaged' || trouble === 'bug';
-    return { text: isOnPhone ? t`paused` : t`server error`, icon: 'cloud-alert-outline', tone: 'error' };
+    return { text: isFault(trouble) ? t`paused` : t`server error`, icon: 'cloud-alert-outline', tone: 'error' };
   }
   if (cutOff) return { text: t`offline`, icon: 'cloud-off-outline', tone: 'secondaryText' };
   return { text: t`synced`, icon: 'cloud-check-outline', tone: 'secondaryText' };

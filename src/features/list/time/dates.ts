@@ -3,13 +3,19 @@ import type { Bookmark, Month, Sort } from '@/core';
 
 export type YearMonth = Pick<Month, 'year' | 'month'>;
 
+const DATE_OF: Partial<Record<Sort, 'addedAt' | 'modifiedAt'>> = {
+  modified: 'modifiedAt',
+  added: 'addedAt',
+  oldest: 'addedAt',
+};
+
 /** The date that an order goes by, in seconds. Undefined in an order that is not by date. */
-export function sortedDate({ addedAt, modifiedAt }: Bookmark, sort: Sort = 'modified'): number | undefined {
-  if (sort === 'modified') return modifiedAt;
-  return sort === 'added' || sort === 'oldest' ? addedAt : undefined;
+export function sortedDate(bookmark: Bookmark, sort: Sort = 'modified'): number | undefined {
+  const field = DATE_OF[sort];
+  return field && bookmark[field];
 }
 
-export const isByDate = (sort: Sort = 'modified'): boolean => ['modified', 'added', 'oldest'].includes(sort);
+export const isByDate = (sort: Sort = 'modified'): boolean => sort in DATE_OF;
 
 export function monthOf(seconds: number): YearMonth {
   const date = new Date(seconds * 1000);

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
-import { Animated, Easing, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
 import type { Bookmark } from '@/core';
+import { slide } from '@/ui';
 import { Pan } from '../Pan';
 import type { Triage } from './triage';
 
@@ -28,16 +29,6 @@ function stageAt(distance: number): Pick<Swipe, 'kind' | 'armed'> {
   const kind = distance < 0 ? 'delete' : distance < FROM_DP.readLater ? 'star' : 'readLater';
   return { kind, armed: Math.abs(distance) >= FROM_DP[kind] };
 }
-
-const slide = (offset: Animated.Value, toValue: number): Promise<unknown> =>
-  new Promise((resolve) =>
-    Animated.timing(offset, {
-      toValue,
-      duration: 160,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start(resolve),
-  );
 
 interface Props {
   onSwiped(kind: Triage, bookmark: Bookmark): Promise<unknown>;
