@@ -11,9 +11,11 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
 }
 
 const indexes = new WeakMap<Element, number>();
-const sortings = new WeakMap<Element, ReturnType<typeof setTimeout>>();
-/** A cell that is moved is laid out anew, so none is while the list scrolls. */
+const unsorted = new Set<Element>();
+
 const REST_MS = 100;
+let scrolledAt = -Infinity;
+addEventListener('scroll', () => (scrolledAt = performance.now()), true);
 
 function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: Ref<unknown> }): ReactNode {
   const cell = useRef<ComponentRef<typeof View> & HTMLElement>(null);
@@ -22,8 +24,8 @@ function OrderedCell({ index, ref, ...view }: ViewProps & { index: number; ref: 
     const list = cell.current?.parentElement;
     if (!cell.current || !list) return;
     indexes.set(cell.current, index);
-    clearTimeout(sortings.get(list));
-    sortings.set(list, setTimeout(sortCells, list.querySelector(':focus-visible') ? 0 : REST_MS, list));
+    if (!unsorted.has(list)) queueMicrotask(() => sortAtRest(list));
+    unsorted.add(list);
   }, [index]);
   return <View {...view} ref={cell} style={[styles.cell, view.style]} />;
 }
@@ -34,8 +36,16 @@ const styles = StyleSheet.create({ cell: { contain: 'content' } as object });
 const precedes = (a: Element, b: Element): boolean =>
   !!(a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING);
 
+/** A cell that is moved is laid out anew, so none is in a scroll, unless the keyboard is what scrolls. */
+function sortAtRest(list: Element): void {
+  if (performance.now() - scrolledAt < REST_MS && !list.querySelector(':focus-visible'))
+    setTimeout(() => sortAtRest(list), REST_MS);
+  else sortCells(list);
+}
+
 /** Works outwards from a cell that stays, because one that is moved loses the focus. */
 function sortCells(list: Element): void {
+  unsorted.delete(list);
   const cells = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const stays = focused < 0 ? cells.length >> 1 : focused;
