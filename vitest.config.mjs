@@ -2,9 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
 
-const isWalk = ({ moduleId }) => /e2e.(accessibility|largeText|languages|tablet)\./.test(moduleId);
+const isWalk = ({ moduleId }) => moduleId.includes('/e2e/walks/');
 
-/** The walks are the shortest files and take longest, so by size they would start last. */
+/** The walks are short files that take longest, so by size they would start late. */
 class WalksFirst extends BaseSequencer {
   sort = async (files) => (await super.sort(files)).sort((a, b) => isWalk(b) - isWalk(a));
 }
@@ -27,6 +27,8 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
+          // A worker keeps its browser from one file to the next.
+          isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,
           globalSetup: 'e2e/testing/globalSetup.ts',

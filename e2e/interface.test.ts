@@ -56,7 +56,7 @@ test('cards are in the document in the order in which they are shown', async () 
 });
 
 test('a double tap opens a menu, and neither chooses from it nor closes it', async () => {
-  const phone = await connectedPhone({ library: links(8) });
+  const phone = await connectedPhone({ library: links(8), privateWindow: true });
   const { page } = phone;
   await phone.button('More actions').nth(6).waitFor();
   await stopTime(phone);
@@ -118,7 +118,7 @@ test('in a low window the add button covers no banner', async () => {
 });
 
 test('a double tap on Connect does not cancel', async () => {
-  const phone = await openPhone();
+  const phone = await openPhone({ privateWindow: true });
   const { x, y } = await phone.button('Connect').boundingBox();
   await stopTime(phone);
   await phone.page.mouse.click(x + 24, y + 24);

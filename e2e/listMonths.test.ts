@@ -46,10 +46,7 @@ test('the handle appears with scrolling, names the month and takes the list ther
   const handle = phone.page.getByTestId('fast-scroller');
   expect(await handle.count()).toBe(0);
   // It would go away again before a slow machine has reached it.
-  await phone.page.evaluate(() => {
-    const start = setTimeout;
-    Object.assign(window, { setTimeout: (run, ms) => start(run, ms > 1000 ? 60_000 : ms) });
-  });
+  await phone.stretchTimers(1500);
   await list.scroller.evaluate((element) => (element.scrollTop = 300));
   const { x, y } = await handle.boundingBox();
   await list.drag(x + 10, y + 20, [0, 550], () =>

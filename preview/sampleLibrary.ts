@@ -24,7 +24,9 @@ export function sampleLibrary(origin: string): Library {
   return { folders: foldersAt(sample.folders), bookmarks: bookmarks.reverse() };
 }
 
+const painted: Record<string, Buffer> = {};
+
 export function samplePicture(url: string): Buffer | undefined {
   const scene = sample.bookmarks.find((link) => new URL(link.url, url).href === url)?.picture;
-  return scene ? paint(SCENES[scene as keyof typeof SCENES]) : undefined;
+  return scene ? (painted[scene] ??= paint(SCENES[scene as keyof typeof SCENES])) : undefined;
 }

@@ -1,3 +1,4 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import {
   Cores,
   createNextcloud,
@@ -17,28 +18,34 @@ import { sampleLibrary, samplePicture } from './sampleLibrary';
 const NEXTCLOUD = '/nextcloud';
 const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/;
 
-export interface PreviewOptions extends Omit<NextcloudOptions, 'basePath'> {
-  port?: number;
+export interface SiteOptions extends Omit<NextcloudOptions, 'basePath'> {
   /** A real Nextcloud, which then answers in the stand-in's place. */
   server?: string;
   /** Adds the second user, as `npm start` does. */
   partner?: boolean;
 }
 
+interface Site {
+  nextcloud: Nextcloud;
+  serve(request: IncomingMessage, response: ServerResponse): Promise<void>;
+}
+
 export interface Preview extends Listening {
   nextcloud: Nextcloud;
 }
 
-/** Serves the web build, the sample articles and a Nextcloud from one origin. Without a `library`, it has the sample one. */
-export async function startPreview({ port = 0, server, partner, ...options }: PreviewOptions = {}): Promise<Preview> {
+/** The web build, the sample articles and a Nextcloud at one origin. Without a `library`, it has the sample one. */
+export function createSite(origin: string, { server, partner, ...options }: SiteOptions = {}): Site {
   const nextcloud = createNextcloud({
     pictures: options.library ? null : samplePicture,
     ...options,
     basePath: NEXTCLOUD,
   });
+  if (!options.library) nextcloud.web.load(sampleLibrary(origin));
+  if (partner) addPartner(nextcloud);
   const cores = new Cores();
   const passwords = new Passwords();
-  const listening = await listenOnLoopback(port, async (request, response) => {
+  const serve: Site['serve'] = async (request, response) => {
     // A site whose name is made to point at this machine would otherwise count as the preview's own page.
     if (!LOOPBACK_HOST.test(request.headers.host ?? ''))
       return sendText(response, 403, 'Open the preview at 127.0.0.1.');
@@ -57,8 +64,12 @@ export async function startPreview({ port = 0, server, partner, ...options }: Pr
       return sendFile(response, PAGES, name);
     }
     return sendFile(response, WEB_BUILD, pathname === '/' || pathname === '/share' ? 'index.html' : pathname);
-  });
-  if (!options.library) nextcloud.web.load(sampleLibrary(listening.origin));
-  if (partner) addPartner(nextcloud);
-  return { ...listening, nextcloud };
+  };
+  return { nextcloud, serve };
+}
+
+export async function startPreview({ port = 0, ...options }: SiteOptions & { port?: number } = {}): Promise<Preview> {
+  const listening = await listenOnLoopback(port, (request, response) => site.serve(request, response));
+  const site: Site = createSite(listening.origin, options);
+  return { ...listening, nextcloud: site.nextcloud };
 }

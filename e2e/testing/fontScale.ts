@@ -1,11 +1,11 @@
-import type { BrowserContext, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 /**
  * Does what a phone's font size setting does, which page zoom does not: text and its line height grow, `fontScale` says so,
  * and boxes keep their size. Icons, whose size is an inline style, stay as they are on a phone too.
  */
-export async function scaleFonts(context: BrowserContext, scale: number) {
-  await context.addInitScript((fontScale) => {
+export async function scaleFonts(page: Page, scale: number) {
+  await page.addInitScript((fontScale) => {
     Object.assign(window, { fontScale });
     const scaled = (rule: string) =>
       rule.replace(/\b(font|font-size|line-height):([\d.]+px)/g, `$1:calc($2 * var(--font-scale, ${fontScale}))`);
@@ -13,13 +13,16 @@ export async function scaleFonts(context: BrowserContext, scale: number) {
     CSSStyleSheet.prototype.insertRule = function (rule, index) {
       return insertRule.call(this, scaled(rule), index);
     };
+
+    // react-native-web has the number written into it, so its module is edited as Metro's `__d` defines it.
+    let define;
+    function defineEdited(factory, ...rest) {
+      const source = String(factory);
+      const edited = source.replaceAll('fontScale:1,', 'fontScale:window.fontScale,');
+      define(edited === source ? factory : window.eval(`(${edited})`), ...rest);
+    }
+    Object.defineProperty(window, '__d', { get: () => define && defineEdited, set: (metros) => (define = metros) });
   }, scale);
-  // react-native-web has the number written into it.
-  await context.route('**/_expo/static/js/**', async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replaceAll('fontScale:1,', 'fontScale:globalThis.fontScale,');
-    await route.fulfill({ response, body });
-  });
 }
 
 /** Changes the setting under the running app, until the next load. It needs `scaleFonts`. */

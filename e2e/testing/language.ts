@@ -2,41 +2,44 @@ import { getCatalogs } from '@lingui/cli/api';
 import { getConfig } from '@lingui/conf';
 import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
-import type { BrowserContext } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 export interface Language {
-  /** The browser's language. */
   locale: string;
   /** What the app shows for an English message. */
   say(message: string, values?: object): string;
-  install?(context: BrowserContext): Promise<unknown>;
+  install?(page: Page): Promise<unknown>;
 }
+
+/** Characters of no width. */
+export const [OPEN, CLOSE] = ['\u2063', '\u2064'];
 
 const [catalogue] = await getCatalogs(getConfig());
+const [english, german] = await Promise.all([catalogue.read('en'), catalogue.read('de')]);
 
-export async function language(locale: string): Promise<Language> {
-  const entries = Object.values(await catalogue.read(locale));
-  const messages = Object.fromEntries(entries.map(({ message, translation }) => [message, translation]));
+function speaker(locale: string, entries: typeof english): Language['say'] {
+  const messages = Object.fromEntries(Object.values(entries).map(({ message, translation }) => [message, translation]));
   const i18n = setupI18n({ locale, messages: { [locale]: messages } });
-  return { locale, say: (message, values) => i18n._(message, values) };
+  return (message, values) => i18n._(message, values);
 }
 
-/** English with every message ⟦in brackets⟧. The app ships no such catalogue: it is handed over as the German one is read. */
-export async function pseudoLanguage(): Promise<Language> {
-  const english = await language('en');
-  const entries = Object.entries(await catalogue.read('en'));
-  const messages = Object.fromEntries(entries.map(([id, { message }]) => [id, compileMessage(`⟦${message}⟧`)]));
-  return {
-    locale: 'de',
-    say: (message, values) => `⟦${english.say(message, values)}⟧`,
-    install: (context) =>
-      context.addInitScript((pseudo) => {
-        const { parse } = JSON;
-        const [anId] = Object.keys(pseudo);
-        JSON.parse = (...args) => {
-          const value = parse(...args);
-          return value?.[anId] ? pseudo : value;
-        };
-      }, messages),
-  };
-}
+export const ENGLISH: Language = { locale: 'en', say: speaker('en', english) };
+
+const sayInGerman = speaker('de', german);
+const marked = Object.entries(german).map(([id, { translation }]) => [id, compileMessage(OPEN + translation + CLOSE)]);
+
+/** German with every message between `OPEN` and `CLOSE`. The app ships no such catalogue: it is handed over as the German one is read. */
+export const MARKED_GERMAN: Language = {
+  locale: 'de',
+  say: (message, values) => OPEN + sayInGerman(message, values) + CLOSE,
+  install: (page) =>
+    page.addInitScript((messages) => {
+      Object.defineProperty(navigator, 'languages', { value: ['de'] });
+      const { parse } = JSON;
+      const [anId] = Object.keys(messages);
+      JSON.parse = (...args) => {
+        const value = parse(...args);
+        return value?.[anId] ? messages : value;
+      };
+    }, Object.fromEntries(marked)),
+};

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import type { Browser, BrowserContextOptions } from 'playwright-core';
-import { startPreview, type PreviewOptions } from '../../preview/server';
+import type { Browser, BrowserContext, BrowserContextOptions } from 'playwright-core';
+import { startPreview, type Preview, type SiteOptions } from '../../preview/server';
 
 export const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -10,16 +10,21 @@ export const VIEWPORTS = {
 
 export const EMPTY_LIBRARY = { folders: [], bookmarks: [] };
 
-export type PhoneOptions = PreviewOptions & { browser?: BrowserContextOptions };
+export const SCREEN = { viewport: VIEWPORTS.phone, hasTouch: true, colorScheme: 'light', locale: 'en-US' } as const;
+
+const LOGIN_POLL_MS = 2000;
+
+export type PhoneOptions = SiteOptions & { browser?: BrowserContextOptions };
 
 /** A preview of its own and a fresh browser profile, with the app not yet opened. */
-export async function createPhone(
-  chromium: Pick<Browser, 'newContext'>,
-  { browser, ...previewOptions }: PhoneOptions = {},
-) {
-  const preview = await startPreview(previewOptions);
-  const screen = { viewport: VIEWPORTS.phone, hasTouch: true, colorScheme: 'light', locale: 'en-US' } as const;
-  const context = await chromium.newContext({ ...screen, baseURL: preview.origin, ...browser });
+export async function createPhone(chromium: Pick<Browser, 'newContext'>, { browser, ...site }: PhoneOptions = {}) {
+  const preview = await startPreview(site);
+  const context = await chromium.newContext({ ...SCREEN, baseURL: preview.origin, ...browser });
+  return phoneIn(context, { ...preview, close: () => context.close().then(preview.close) });
+}
+
+/** A new tab, and the ways of using the app in it. */
+export async function phoneIn(context: BrowserContext, { origin, nextcloud, close }: Preview) {
   context.setDefaultTimeout(30_000);
   const errors: Error[] = [];
   const requests: string[] = [];
@@ -36,8 +41,14 @@ export async function createPhone(
       document.dispatchEvent(new Event('visibilitychange'));
     }, state);
 
-  /** Presses a button that starts the login flow, and grants access in the tab that it opens. */
+  /** Presses a button that starts the login flow, and grants access in the tab that it opens. The app is made to ask for the result sooner. */
   async function approveLogin(buttonName: string | RegExp = 'Connect') {
+    await page.evaluate((pollMs) => {
+      const start = window.setTimeout;
+      Object.assign(window, {
+        setTimeout: (run: TimerHandler, ms = 0, ...rest: unknown[]) => start(run, ms === pollMs ? 200 : ms, ...rest),
+      });
+    }, LOGIN_POLL_MS);
     const [tab] = await Promise.all([context.waitForEvent('page'), button(buttonName).click()]);
     await tab.getByRole('button', { name: 'Grant access', exact: true }).click({ noWaitAfter: true });
     await page.bringToFront();
@@ -46,8 +57,8 @@ export async function createPhone(
   return {
     page,
     context,
-    origin: preview.origin,
-    nextcloud: preview.nextcloud,
+    origin,
+    nextcloud,
     /** Exceptions that no code in a page caught. */
     errors,
     /** The address of every request from any tab or frame. */
@@ -88,10 +99,7 @@ export async function createPhone(
         path: fileURLToPath(new URL(`../output/${name}.png`, import.meta.url)),
         animations: 'disabled',
       }),
-    async close() {
-      await context.close();
-      await preview.close();
-    },
+    close,
   };
 }
 

@@ -1,6 +1,6 @@
-import { axeViolations } from '..';
 import { switchTheme } from '../theme';
-import type { Stop } from '../walk';
+import type { Stop } from '../walk/passes';
+import { axeViolations } from './axe';
 import { smallTargets } from './targets';
 
 /** The themes differ in nothing but their colours. */

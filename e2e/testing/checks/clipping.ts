@@ -1,4 +1,4 @@
-import type { Stop } from '../walk';
+import type { Stop } from '../walk/passes';
 import { hasAppWords } from './usersText';
 
 interface Measured {

@@ -1,5 +1,8 @@
-import type { Stop } from '../walk';
+import { CLOSE, OPEN } from '../language';
+import type { Stop } from '../walk/passes';
 import { hasAppWords } from './usersText';
+
+const MESSAGE = new RegExp(`${OPEN}[^${OPEN}${CLOSE}]*${CLOSE}`);
 
 function shownOrSpoken(): string[] {
   const names = ['aria-label', 'aria-valuetext', 'placeholder', 'title', 'alt'];
@@ -13,10 +16,10 @@ function shownOrSpoken(): string[] {
   ]);
 }
 
-/** In the pseudo-language: texts and accessible names with words outside the brackets. */
+/** In marked German: texts and accessible names with words outside the marks. */
 export async function untranslated({ phone, usersWords }: Stop): Promise<string[]> {
   const texts = new Set(await phone.page.evaluate(shownOrSpoken));
   const withoutMessages = (text: string): string =>
-    /⟦[^⟦⟧]*⟧/.test(text) ? withoutMessages(text.replace(/⟦[^⟦⟧]*⟧/g, ' ')) : text;
+    MESSAGE.test(text) ? withoutMessages(text.replace(MESSAGE, ' ')) : text;
   return [...texts].filter((text) => hasAppWords(withoutMessages(text), usersWords));
 }

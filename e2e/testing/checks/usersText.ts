@@ -1,6 +1,6 @@
 const ADDRESS = /\w+:\/\/\S*|[\w.-]+\.([a-z]{2,}|\d+)\b\S*/;
 const MONTH = /\b(Jan|Feb|M[aä]r|Apr|Ma[iy]|Jun|Jul|Aug|Sep|O[ck]t|Nov|De[cz])[a-z]*\.?/.source;
-/** The system words dates. The pseudo-language takes German's place. */
+/** The system words dates. */
 const DATE = new RegExp(`${MONTH} \\d+|\\d+\\. ${MONTH}`);
 const EXCERPT = /^….*/;
 

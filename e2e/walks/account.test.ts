@@ -1,7 +1,7 @@
-import { faults } from '../../../stand-in';
-import type { Walker } from './walker';
+import { faults } from '../../stand-in';
+import { walk, type Walker } from '../testing/walk';
 
-export async function connect({ phone, stop, press, button, text, field }: Walker) {
+async function connect({ phone, stop, press, button, text, field }: Walker) {
   await stop('Connect', field('Server address'));
   await press('Add a header for an access proxy');
   await field('Header {number} name', { number: 1 }).fill('a b');
@@ -21,7 +21,7 @@ export async function connect({ phone, stop, press, button, text, field }: Walke
   await button('synced').waitFor();
 }
 
-export async function lock({ phone, say, stop, press, button, control }: Walker) {
+async function lock({ phone, say, stop, press, button, control }: Walker) {
   await press('Settings');
   await control('switch', say('App lock')).click();
   await phone.button('Approve').click();
@@ -35,7 +35,7 @@ export async function lock({ phone, say, stop, press, button, control }: Walker)
   await press('Back');
 }
 
-export async function signOut({ phone, say, stop, press, text, dialog }: Walker) {
+async function signOut({ phone, say, stop, press, text, dialog }: Walker) {
   phone.nextcloud.revoke();
   await phone.page.reload();
   await stop('List, session revoked', text('Session revoked — reconnect'));
@@ -52,3 +52,5 @@ export async function signOut({ phone, say, stop, press, text, dialog }: Walker)
   await phone.approveLogin(say('Connect'));
   await stop('List, empty', text('No bookmarks yet — share a link here or tap +'));
 }
+
+walk({ name: 'account', legs: [connect, lock, signOut], signedOut: true, twoPanes: true });

@@ -1,8 +1,7 @@
-import { selectText } from '../highlights';
-import { TYPED } from './usersWords';
-import type { Walker } from './walker';
+import { selectText } from '../testing/highlights';
+import { TYPED, walk, type Walker } from '../testing/walk';
 
-export async function highlight({ phone, stop, press, choose, type, tab, say, text, button, dialog }: Walker) {
+async function highlight({ phone, stop, press, choose, type, tab, say, text, button, dialog }: Walker) {
   const article = phone.page.getByTestId('article');
   await tab('browse');
   await press('Highlights');
@@ -45,3 +44,5 @@ export async function highlight({ phone, stop, press, choose, type, tab, say, te
   await press('Back');
   await tab('bookmarks');
 }
+
+walk({ name: 'highlights', legs: [highlight] });

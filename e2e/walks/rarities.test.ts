@@ -1,9 +1,28 @@
-import { damageTable } from '../damage';
-import { TYPED } from './usersWords';
-import type { Walker } from './walker';
+import { damageTable } from '../testing/damage';
+import { libraryOf } from '../testing/libraries';
+import { listOf } from '../testing/list';
+import { TYPED, walk, type Walker } from '../testing/walk';
+
+/** Enough bookmarks and months for the fast scroller. */
+const LONG_LIBRARY = libraryOf(
+  Array.from({ length: 120 }, (_, at) => {
+    const added = Date.UTC(2023, 9, 20 - at) / 1000;
+    return { title: TYPED.title, added, lastmodified: added };
+  }),
+);
+
+async function scroll({ phone, stop }: Walker) {
+  const { page } = phone;
+  const [list, handle] = [listOf(phone), page.getByTestId('fast-scroller')];
+  await phone.stretchTimers(1500);
+  await list.scroller.evaluate((element) => (element.scrollTop = 1500));
+  await stop('Fast scroller', handle);
+  const { x, y } = (await handle.boundingBox())!;
+  await list.drag(x + 10, y + 20, [0, 60], () => stop('Fast scroller, held', page.getByTestId('scroller-month')));
+}
 
 /** Leaves the library empty. */
-export async function massChanges({ phone, say, stop, press, tab, button, dialog }: Walker) {
+async function massChanges({ phone, say, stop, press, tab, button, dialog }: Walker) {
   const { web } = phone.nextcloud;
   for (let at = 0; at < 60; at++) web.add({ url: `${TYPED.url}/${at % 30}?utm_source=${at}`, title: TYPED.title });
   await phone.page.reload();
@@ -22,7 +41,7 @@ export async function massChanges({ phone, say, stop, press, tab, button, dialog
   await press('Remove from phone');
 }
 
-export async function changeAccount({ phone, say, stop, press, text, dialog }: Walker) {
+async function changeAccount({ phone, say, stop, press, text, dialog }: Walker) {
   const { nextcloud } = phone;
   nextcloud.revoke();
   await phone.share(TYPED.url, TYPED.title);
@@ -64,7 +83,7 @@ export async function changeAccount({ phone, say, stop, press, text, dialog }: W
   await text('No bookmarks yet — share a link here or tap +').waitFor();
 }
 
-export async function cannotOpen({ phone, say, stop, press, button, dialog }: Walker) {
+async function cannotOpen({ phone, say, stop, press, button, dialog }: Walker) {
   await phone.page.getByRole('button', { name: say('synced') }).waitFor();
   await damageTable(phone, 'sqlite_schema');
   await stop('Damaged', button('Repair'));
@@ -77,3 +96,5 @@ export async function cannotOpen({ phone, say, stop, press, button, dialog }: Wa
   await press('Start over');
   await stop('Start over?', dialog);
 }
+
+walk({ name: 'rarities', legs: [scroll, massChanges, changeAccount, cannotOpen], library: LONG_LIBRARY });

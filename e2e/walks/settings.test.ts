@@ -1,7 +1,6 @@
-import { TYPED } from './usersWords';
-import type { Walker } from './walker';
+import { TYPED, walk, type Walker } from '../testing/walk';
 
-export async function settings({ phone, stop, press, button, dialog }: Walker) {
+async function settings({ phone, stop, press, button, dialog }: Walker) {
   await press('Settings');
   await stop('Settings', button('Storage limit'));
   await press('Its tag');
@@ -30,7 +29,7 @@ export async function settings({ phone, stop, press, button, dialog }: Walker) {
   await press('Back');
 }
 
-export async function transfer({ phone, stop, press, button, text }: Walker) {
+async function transfer({ phone, stop, press, button, text }: Walker) {
   async function chooseFile(pressing: string, content: string) {
     const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), press(pressing)]);
     await chooser.setFiles({ name: TYPED.file, mimeType: 'text/html', buffer: Buffer.from(content) });
@@ -48,3 +47,5 @@ export async function transfer({ phone, stop, press, button, text }: Walker) {
   await stop('Import, finished', button('Show bookmarks'));
   await press('Show bookmarks');
 }
+
+walk({ name: 'settings', legs: [settings, transfer] });

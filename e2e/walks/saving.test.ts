@@ -1,8 +1,7 @@
-import { faults } from '../../../stand-in';
-import { TYPED } from './usersWords';
-import type { Walker } from './walker';
+import { faults } from '../../stand-in';
+import { TYPED, walk, type Walker } from '../testing/walk';
 
-export async function save({ phone, say, stop, press, type, button, text, field, dialog }: Walker) {
+async function save({ phone, say, stop, press, type, button, text, field, dialog }: Walker) {
   await press('Add bookmark');
   await stop('Save', field('URL'));
   await press('Save');
@@ -43,7 +42,7 @@ export async function save({ phone, say, stop, press, type, button, text, field,
   await press('Close');
 }
 
-export async function readOnly({ phone, stop, press, choose, type, field, text }: Walker) {
+async function readOnly({ phone, stop, press, choose, type, field, text }: Walker) {
   const [url, owner] = ['https://example.org/routes', phone.nextcloud.addUser('other')];
   const folder = owner.addFolder(TYPED.folder);
   owner.add({ url, title: TYPED.folder, folders: [folder] });
@@ -63,7 +62,7 @@ export async function readOnly({ phone, stop, press, choose, type, field, text }
   owner.unshare(folder);
 }
 
-export async function syncTrouble({ phone, say, stop, press, type, control, button, text, dialog }: Walker) {
+async function syncTrouble({ phone, say, stop, press, type, control, button, text, dialog }: Walker) {
   const { web } = phone.nextcloud;
   async function writeNote(note: string) {
     await phone.share(TYPED.url);
@@ -94,3 +93,5 @@ export async function syncTrouble({ phone, say, stop, press, type, control, butt
   await stop('Pending, nothing', text('Nothing is waiting'));
   await press('Back');
 }
+
+walk({ name: 'saving', legs: [save, readOnly, syncTrouble] });
