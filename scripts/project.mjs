@@ -9,6 +9,9 @@ export const ENVIRONMENT = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETR
 
 export const readIfPresent = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : null);
 
+/** Null if there is no such file. */
+export const readJson = (path) => JSON.parse(readIfPresent(path));
+
 /** Runs a command in the project's root, and says whether it succeeded. Its output goes to standard error. */
 export function attempt(command, args, options = {}) {
   const shell = process.platform === 'win32' && command === 'npm';
