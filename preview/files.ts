@@ -37,6 +37,7 @@ export async function sendFile(response: ServerResponse, folder: string, path: s
 /** The name gives the type, and whether a browser may keep the file. */
 export function sendBody(response: ServerResponse, name: string, body: Buffer): void {
   const isNamedByContent = /[.-][0-9a-f]{32}\./.test(name);
+  // File servers go by size and date, and npm packs every release's files with the same date.
   const etag = `"${createHash('sha1').update(body).digest('hex')}"`;
   // The browser keeps a file's compiled code for as long as it keeps the file.
   if (response.req.headers['if-none-match'] === etag) return void response.writeHead(304, { etag }).end();

@@ -8,8 +8,7 @@ import { ENVIRONMENT, readIfPresent, ROOT } from './project.mjs';
 
 const SOURCES = [
   ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'],
-  ...['lingui.config.js', 'tsconfig.json', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSqlWorker.mjs'],
-  'scripts/buildSandbox.cjs',
+  ...['lingui.config.js', 'tsconfig.json', 'package-lock.json', 'scripts/build.mjs', 'scripts/buildSandbox.cjs'],
 ];
 const NOT_IN_THE_BUILD = /\.test\.|[\\/]testing[\\/]|^public[\\/]sql|(?:sandbox|article)Script.*\.json$/;
 const WEB = join(ROOT, 'dist/web');
@@ -35,7 +34,24 @@ const BUILD_ENVIRONMENT = {
   EXPO_NO_BUNDLE_SPLITTING: '1',
 };
 
-const node = (...args) => promisify(execFile)(process.execPath, args, { cwd: ROOT, env: BUILD_ENVIRONMENT });
+const expo = (...args) =>
+  promisify(execFile)(process.execPath, ['node_modules/expo/bin/cli', ...args], { cwd: ROOT, env: BUILD_ENVIRONMENT });
+
+/** Metro cannot bundle SQLite's WebAssembly build, so the browser's database worker is built apart, into public/. */
+const bundleSqlWorker = () =>
+  build({
+    absWorkingDir: ROOT,
+    entryPoints: {
+      worker: './src/device/storage/browserSql/worker.ts',
+      sqlite3: '@sqlite.org/sqlite-wasm/sqlite3.wasm',
+    },
+    loader: { '.wasm': 'copy' },
+    outdir: 'public/sql',
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    logLevel: 'warning',
+  });
 
 /** Makes the production web build in dist/web, unless the one there is of the same sources. */
 export async function buildWebIfStale() {
@@ -45,8 +61,8 @@ export async function buildWebIfStale() {
   // Built aside and then swapped in, so that a preview that is running never serves half a build.
   const fresh = join(ROOT, `.cache/web-${process.pid}`);
   try {
-    await node('scripts/buildSqlWorker.mjs');
-    await node('node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', fresh);
+    await bundleSqlWorker();
+    await expo('export', '--platform', 'web', '--output-dir', fresh);
     writeFileSync(join(fresh, 'fingerprint'), current);
     rmSync(WEB, { recursive: true, force: true });
     mkdirSync(join(ROOT, 'dist'), { recursive: true });

@@ -1,24 +1,18 @@
 // Exports the Android and iOS bundles, which catches imports that only the web accepts.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { NOTICES } from './dependencies.mjs';
-import { attempt, ROOT, stop } from './project.mjs';
+import { attempt, readJson, ROOT, stop } from './project.mjs';
 
 const OUTPUT = join(ROOT, '.cache/bundles');
 const PLATFORMS = ['android', 'ios'];
 // On Linux, Hermes's compiler is shipped only for x86-64.
 const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
-const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
-
 function bundledPackages(platform) {
   const folder = join(OUTPUT, '_expo/static/js', platform);
-  const { sources } = readJson(
-    join(
-      folder,
-      readdirSync(folder).find((name) => name.endsWith('.map')),
-    ),
-  );
+  const map = readdirSync(folder).find((name) => name.endsWith('.map'));
+  const { sources } = readJson(join(folder, map));
   return sources.flatMap((source) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []);
 }
 

@@ -1,13 +1,13 @@
 // Runs before anything is installed, so it imports only what Node brings.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { attempt, readIfPresent, ROOT, stop } from './project.mjs';
+import { attempt, readJson, ROOT, stop } from './project.mjs';
 
 const SQLITE = 'better-sqlite3-multiple-ciphers';
 
 function hasLockedPackages() {
-  const { packages } = JSON.parse(readFileSync(join(ROOT, 'package-lock.json'), 'utf8'));
-  const installed = JSON.parse(readIfPresent(join(ROOT, 'node_modules/.package-lock.json')) ?? '{}').packages ?? {};
+  const { packages } = readJson(join(ROOT, 'package-lock.json'));
+  const installed = readJson(join(ROOT, 'node_modules/.package-lock.json'))?.packages ?? {};
   const needed = Object.entries(packages).filter(([path, { optional }]) => path && !optional);
   return needed.every(([path, { version }]) => installed[path]?.version === version && existsSync(join(ROOT, path)));
 }

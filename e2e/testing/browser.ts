@@ -1,5 +1,20 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
-import { findChromium } from '../../scripts/chromium.mjs';
+
+// The shell has no window to draw for each test, which makes it much the quicker.
+const NAMES = ['chromium-headless-shell', 'chrome-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
+const onPath = (name: string) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+
+/** The browser that CHROMIUM names, one on PATH, or else Playwright's own. */
+export function findChromium(): string {
+  const path = process.env.CHROMIUM ?? [...NAMES.flatMap(onPath), chromium.executablePath()].find(existsSync);
+  if (path) return path;
+  throw new Error(
+    'The browser tests need Chromium. Put it on PATH, name it in CHROMIUM, or run "npx playwright-core install chromium".',
+  );
+}
 
 /** No name but the machine's own resolves, so a test can never reach the internet. */
 export const launchOptions = () => ({

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildWebIfStale } from '../../scripts/build.mjs';
-import { findChromium } from '../../scripts/chromium.mjs';
+import { findChromium } from './browser';
 
 export async function setup() {
   findChromium();
