@@ -15,8 +15,8 @@ const READ_FAILED = "Couldn't read the library on this phone";
 const CRASHED = "Tassel couldn't show this";
 
 /** From the next load on, SQLite refuses every statement that the pattern in session storage matches. */
-async function breakableDatabase({ context, page }: Phone) {
-  await context.addInitScript(() => {
+async function breakableDatabase({ page }: Phone) {
+  await page.addInitScript(() => {
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (call) {
       const failing =

@@ -110,10 +110,14 @@ describe('in the browser build', () => {
       Worker.prototype.postMessage = function (message, ...rest) {
         if (message?.name !== 'extract') return send.call(this, message, ...rest);
         window.setTimeout = (run, ms) => start(run, ms === 1000 ? 10 : ms);
+        this.terminate = () => {
+          Worker.prototype.terminate.call(this);
+          Object.assign(window, { setTimeout: start, stuckWorkerEnded: true });
+        };
       };
     });
     await keep();
     await phone.see('took more than ten seconds');
-    await expect.poll(() => phone.page.workers().filter((worker) => worker.url().startsWith('blob:'))).toEqual([]);
+    expect(await phone.page.evaluate('window.stuckWorkerEnded')).toBe(true);
   });
 });

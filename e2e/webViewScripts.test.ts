@@ -15,7 +15,8 @@ async function webView() {
     page.evaluate('window.posted = []; window.ReactNativeWebView = { postMessage: (m) => posted.push(m) }');
   const posted = () => page.evaluate('posted');
   const events = async () => (await posted()).map((message) => JSON.parse(message));
-  const ask = async (command) => (await page.evaluate(commandScript(command)), (await events()).at(-1));
+  // In one go, before the place that it scrolls to is reported.
+  const ask = async (command) => JSON.parse(await page.evaluate(`${commandScript(command)}; posted.at(-1)`));
   return { phone, page, listen, posted, events, ask };
 }
 
