@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { generateLibrary } from '../stand-in';
 import { openPhone } from './testing';
 

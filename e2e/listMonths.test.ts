@@ -15,9 +15,10 @@ const library = libraryOf(
 const firstInView = ({ page }: Phone) =>
   page.getByTestId('bookmark-list').evaluate((list) => {
     const { top } = list.getBoundingClientRect();
-    const card = [...list.querySelectorAll('[data-testid=bookmark-card]')].find(
-      (one) => one.getBoundingClientRect().bottom > top + 30,
-    );
+    // While the list scrolls, its cells are not in the document's order.
+    const [card] = [...list.querySelectorAll('[data-testid=bookmark-card]')]
+      .filter((one) => one.getBoundingClientRect().bottom > top + 30)
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
     return Number(card?.firstElementChild.ariaLabel.slice('Link '.length));
   });
 

@@ -5,7 +5,7 @@ import { chromium } from 'playwright-core';
 // The shell has no window to draw for each test, which makes it much the quicker.
 const NAMES = ['chromium-headless-shell', 'chrome-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-const onPath = (name: string) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+const onPath = (name: string) => (process.env.PATH ?? '').split(delimiter).map((folder: string) => join(folder, name));
 
 /** The browser that CHROMIUM names, one on PATH, or else Playwright's own. */
 export function findChromium(): string {
