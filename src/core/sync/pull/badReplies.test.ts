@@ -5,7 +5,7 @@ import { countUnreadable, maybeUnreadable } from '@/core/mirror';
 import { UnexpectedReply } from '@/core/nextcloud/replies';
 import { Outage } from '@/core/nextcloud/server';
 import { link, oldLibrary, pulling } from './testing/pulling';
-import { rewriting } from './testing/rewriting';
+import { dating, rewriting } from './testing/rewriting';
 
 const junk = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
@@ -153,13 +153,7 @@ test.each([
 
 test.each([20, -20])("misses no edit when a proxy's clock is %i minutes off", async (minutes) => {
   const phone = await pulling({ library: oldLibrary(60) });
-  phone.nc.intercept((_call, pass) => {
-    const reply = pass();
-    return {
-      ...reply,
-      headers: { ...reply.headers, date: new Date(phone.clock.now() + minutes * 60_000).toUTCString() },
-    };
-  });
+  phone.nc.intercept(dating(() => new Date(phone.clock.now() + minutes * 60_000).toUTCString()));
   await phone.pull();
   phone.wait(1);
   for (let name = 0; name < 30; name++) phone.web.edit(phone.idOf(name), { title: 'Edited' });
@@ -168,13 +162,21 @@ test.each([20, -20])("misses no edit when a proxy's clock is %i minutes off", as
   expect(phone.downloadedAll()).toBe(false);
 });
 
+test("misses no edit made in the second of the last look, when a proxy's clock is ahead", async () => {
+  const phone = await pulling({ library: oldLibrary(30) });
+  phone.nc.intercept(dating(() => new Date(phone.clock.now() + 20 * 60_000).toUTCString()));
+  await phone.pull();
+  for (const title of ['Seen', 'Edited again']) {
+    for (let name = 0; name < 30; name++) phone.web.edit(phone.idOf(name), { title });
+    await phone.puller.pull('thorough');
+    await phone.expectSameAsServer();
+  }
+});
+
 test.each([400, -400])('misses no edit with no Date, on a server %i days ahead of the phone', async (days) => {
   let serverTime = 1_800_000_000_000 + days * 86_400_000;
   const phone = await pulling({ library: oldLibrary(60), now: () => (serverTime += 1000) });
-  phone.nc.intercept((_call, pass) => {
-    const reply = pass();
-    return { ...reply, headers: { ...reply.headers, date: 'none' } };
-  });
+  phone.nc.intercept(dating(() => 'none'));
   await phone.pull();
   for (const edited of [60, 1, 30]) {
     for (let name = 0; name < edited; name++) phone.web.edit(phone.idOf(name), { title: `One of ${edited}` });

@@ -33,11 +33,18 @@ export const downloadProgress = storedValue<{ position: Position; meteredBytes: 
 
 const lastDownload = storedValue('pull.lastSweep', { at: 0 });
 
-/** Every edit from before `since` has been stored. The list begins with `postdated` rows, dated past the `horizon`. */
-const lastLook = storedValue<{ since: number; bytesPerRow: number; at?: number; postdated?: number } | null>(
-  'pull.lastLook',
-  null,
-);
+interface LastLook {
+  /** Every edit from before this has been stored. */
+  since: number;
+  bytesPerRow: number;
+  at?: number;
+  /** The list begins with this many rows that are dated past the `horizon`. */
+  postdated?: number;
+  /** The time of the newest other row, and of the first look that saw it. */
+  top?: { time: number; seenAt: number };
+}
+
+const lastLook = storedValue<LastLook | null>('pull.lastLook', null);
 
 const DAY = 24 * 3600;
 const FIRST_EVER_ROWS = 100;
@@ -104,11 +111,14 @@ export async function downloadNewest(run: Run, findings: Findings): Promise<Look
       newest = sortKeyOf(page.rows[index])?.lastmodified;
     },
   );
-  // `Date` may come from a proxy whose clock is ahead. The newest row's time is surely the server's own.
-  const surelyPast = newest ?? (hasDate ? at! - DAY : 0);
-  const since = Math.min(at! - COMMIT_SECONDS, surelyPast + 1);
+  // `Date` may come from a proxy whose clock is ahead. The newest row's time is surely the server's own,
+  // but more edits can get that time until it is known to be over.
+  const time = newest ?? (hasDate ? at! - DAY : 0);
+  const top = last?.top?.time === time ? last.top : { time, seenAt: at! };
+  const isOver = at! - top.seenAt > COMMIT_SECONDS || (hasDate && at! - time > DAY);
+  const since = Math.min(at! - COMMIT_SECONDS, isOver ? time + 1 : time - COMMIT_SECONDS);
   // Without `Date`, rows that seem postdated may be new edits, and the phone's clock behind. None is passed over then.
-  const look = { since, at, postdated: hasDate ? postdated : 0, bytesPerRow: pager.bytesPerRow };
+  const look = { since, at, top, postdated: hasDate ? postdated : 0, bytesPerRow: pager.bytesPerRow };
   await db.write((tx) => lastLook.set(tx, { ...look, since: last?.since ?? since }));
   return {
     seenAfter: reached,

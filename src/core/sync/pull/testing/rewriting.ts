@@ -10,3 +10,11 @@ export const rewriting =
       body: Buffer.from(JSON.stringify(change(JSON.parse(Buffer.from(reply.body).toString()))) ?? ''),
     };
   };
+
+/** Replaces the `Date` header, as a proxy may. */
+export const dating =
+  (date: () => string): Interceptor =>
+  (_call, pass) => {
+    const reply = pass();
+    return { ...reply, headers: { ...reply.headers, date: date() } };
+  };

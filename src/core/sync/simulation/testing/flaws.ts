@@ -1,4 +1,5 @@
 import { faults, type Interceptor } from '../../../../../stand-in';
+import { dating } from '../../pull/testing/rewriting';
 import type { Dice } from './dice';
 
 const OVERLOADS = [faults.proxyPage(502), faults.proxyPage(504), faults.proxyPage(200), faults.hang];
@@ -14,13 +15,6 @@ const reviving =
     const reply = pass();
     if (!reply.headers['content-type']?.includes('json')) return reply;
     return { ...reply, body: Buffer.from(JSON.stringify(JSON.parse(Buffer.from(reply.body).toString(), revive))) };
-  };
-
-const dating =
-  (date: () => string): Interceptor =>
-  (_call, pass) => {
-    const reply = pass();
-    return { ...reply, headers: { ...reply.headers, date: date() } };
   };
 
 /** The server makes it first, so it has this id. */

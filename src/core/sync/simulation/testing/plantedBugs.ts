@@ -42,7 +42,7 @@ export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: 
     'noteUnreadable(tx, unreadable,',
     'noteUnreadable(tx, [],',
   ],
-  "a proxy's Date is trusted": ['sync/pull/download.ts', ', surelyPast + 1)', ')'],
+  "a proxy's Date is trusted": ['sync/pull/download.ts', 'isOver ? time + 1 : time - COMMIT_SECONDS', 'Infinity'],
   "without a Date, the phone's clock is trusted": ['sync/pull/download.ts', 'page.serverTime !== null', 'true'],
   'a restored folder is not read again': ['mirror/folders.ts', 'if (folderIds.length > 0)', 'if (false)'],
   'any hash counts as unchanged': ['sync/pull/hash.ts', 'current === last.vouched', 'last.vouched !== null'],
