@@ -27,7 +27,7 @@ export class WebUser {
         ? this.store.bookmarks.get(idOrUrl)
         : (this.store.byUrl(this.id).get(idOrUrl) ??
           liveBookmarks(this.store, this.id).find(({ url }) => url === idOrUrl));
-    return found && isListed(found, this.id) ? this.row(found) : undefined;
+    return found && isListed(this.store, found, this.id) ? this.row(found) : undefined;
   }
 
   /** Each row names the folders that it was trashed from. */
@@ -38,7 +38,7 @@ export class WebUser {
   /** The live folders, as a flat list. */
   folders(): FolderRow[] {
     return [...this.store.folders.values()]
-      .filter((folder) => folder.parent && isReachable(folder, this.id))
+      .filter((folder) => folder.parent && isReachable(this.store, folder, this.id))
       .map((folder) => {
         const mount = mountsOf(folder).find(({ user, parent, trashed }) => user === this.id && parent && !trashed);
         return folderRow(this.store, this.id, mount ?? folder);

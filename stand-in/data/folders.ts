@@ -1,4 +1,3 @@
-import { isBefore } from '../releases';
 import { unplace, updateRow } from './rows';
 import { allMounts, endShare, isSharedWith, mountOf, unmount } from './shares';
 import { fail, isWithin, mountsOf, type Folder, type Mount, type Store } from './store';
@@ -11,7 +10,8 @@ export const targetOf = (entry: Folder | Mount): Folder => (entry.type === 'moun
 
 /** Marks all inside it too, so restoring a folder revives what was trashed there before. */
 export function setFolderTrashed(store: Store, entry: Folder | Mount, trashed: boolean): void {
-  store.changed(entry.type === 'folder' ? entry : entry.parent);
+  if (entry.type === 'mount') store.mountChanged(entry);
+  else store.changed(entry);
   const mark = (marked: Folder | Mount) => {
     marked.trashed = trashed;
     if (marked.type === 'mount') return;
@@ -26,7 +26,7 @@ export function setFolderTrashed(store: Store, entry: Folder | Mount, trashed: b
 
 export function destroyFolder(store: Store, entry: Folder | Mount): void {
   if (entry.type === 'mount') return unmount(store, entry);
-  store.changed(entry.parent);
+  store.changed(entry);
   entry.parent?.children.delete(entry);
   for (const child of [...entry.children]) {
     if (child.type === 'bookmark') unplace(store, child.bookmark, [entry]);
@@ -48,7 +48,7 @@ export function emptyTrash(store: Store, user: string): void {
 /** Renaming a mount refreshes no cache, so the tree goes on showing its old title. */
 export function renameFolder(store: Store, entry: Folder | Mount, title: string): void {
   if (entry.type === 'folder') {
-    const followers = isBefore(store.switches.release, '16.2') ? [] : mountsOf(entry);
+    const followers = store.isBefore('16.2') ? [] : mountsOf(entry);
     for (const mount of followers) if (mount.title === entry.title) mount.title = title;
     store.changed(entry);
   }

@@ -95,5 +95,6 @@ export function importFile(
     ...top.groups.map((group) => importGroup(into, group)),
     ...top.links.flatMap((link) => importLink(into, link)),
   ];
+  store.changed(into);
   return { imported, errors, links };
 }

@@ -1,7 +1,7 @@
 import { targetOf } from './folders';
 import { parentsOf } from './rows';
 import { allMounts } from './shares';
-import { mountsOf, type Bookmark, type Folder, type Store } from './store';
+import { mountsOf, type Bookmark, type Folder, type Mount, type Store } from './store';
 
 type Order = (a: Bookmark, b: Bookmark) => number;
 
@@ -24,29 +24,29 @@ export function sortBookmarks(bookmarks: Bookmark[], sortBy = ''): Bookmark[] {
 const SHARES_A_LIST_ENTERS = 1;
 
 /** Whether a path without a trashed folder, and through at most so many shares, leads from the user's root to this one. */
-export function isReachable(folder: Folder | null, user: string, shares = Infinity): boolean {
-  if (!folder || folder.trashed) return false;
+export function isReachable(store: Store, folder: Folder | null, user: string, shares = Infinity): boolean {
+  if (!folder) return false;
   if (folder.parent === null) return folder.owner === user;
-  if (isReachable(folder.parent, user, shares)) return true;
-  return (
-    shares > 0 && mountsOf(folder).some(({ trashed, parent }) => !trashed && isReachable(parent, user, shares - 1))
-  );
+  if (!folder.trashed && isReachable(store, folder.parent, user, shares)) return true;
+  const leadsThere = (mount: Mount) =>
+    !mount.trashed && !store.isWithdrawn(mount) && isReachable(store, mount.parent, user, shares - 1);
+  return shares > 0 && mountsOf(folder).some(leadsThere);
 }
 
-export const isListed = (bookmark: Bookmark, user: string): boolean =>
-  parentsOf(bookmark).some((folder) => isReachable(folder, user, SHARES_A_LIST_ENTERS));
+export const isListed = (store: Store, bookmark: Bookmark, user: string): boolean =>
+  parentsOf(bookmark).some((folder) => isReachable(store, folder, user, SHARES_A_LIST_ENTERS));
 
 /** The user's own bookmark with this URL, and those in shares. */
 export function listedAt(store: Store, user: string, url: string, sortBy = ''): Bookmark[] {
   const owners = new Set([user, ...allMounts(store).map(({ share }) => share.folder.owner)]);
   const holders = [...owners].flatMap((owner) => store.byUrl(owner).get(url) ?? []);
-  return sortBookmarks(holders, sortBy).filter((bookmark) => isListed(bookmark, user));
+  return sortBookmarks(holders, sortBy).filter((bookmark) => isListed(store, bookmark, user));
 }
 
 interface Scope {
   /** Placements in the trash instead of live ones. */
   trashed?: boolean;
-  /** Also into shares that the user has left, but never into one whose owner has trashed it. */
+  /** Also into shares that the user has left, but never into a withdrawn one. */
   intoTrashedFolders?: boolean;
   intoShares?: boolean;
   recursive?: boolean;
@@ -61,7 +61,7 @@ export function bookmarksUnder(store: Store, top: Folder, scope: Scope = {}): Bo
         if (child.trashed === trashed && store.bookmarks.has(child.bookmark.id)) found.add(child.bookmark);
       } else if (recursive && (intoTrashedFolders || !child.trashed)) {
         if (child.type === 'folder') visit(child, shares);
-        else if (shares > 0 && !targetOf(child).trashed) visit(targetOf(child), shares - 1);
+        else if (shares > 0 && !store.isWithdrawn(child)) visit(targetOf(child), shares - 1);
       }
     }
   };
@@ -78,3 +78,13 @@ export function liveBookmarks(store: Store, user: string, sortBy = ''): Bookmark
 
 export const trashedBookmarks = (store: Store, user: string): Bookmark[] =>
   sortBookmarks(bookmarksUnder(store, store.root(user), { trashed: true }));
+
+/** Before Bookmarks 16.2.2, tags are counted in a share's topmost folder alone, and even once the user has left it. */
+export function bookmarksInTagCounts(store: Store, user: string): Bookmark[] {
+  if (!store.isBefore('16.2')) return liveBookmarks(store, user);
+  return [...store.bookmarks.values()].filter((bookmark) =>
+    parentsOf(bookmark).some(
+      (folder) => bookmark.owner === user || mountsOf(folder).some((mount) => mount.user === user),
+    ),
+  );
+}

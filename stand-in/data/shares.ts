@@ -1,4 +1,3 @@
-import { isBefore } from '../releases';
 import { fail, isWithin, mountsOf, type Folder, type Mount, type Share, type Store } from './store';
 
 export type Terms = Pick<Share, 'participant' | 'isGroup' | 'canWrite' | 'canShare'>;
@@ -32,7 +31,7 @@ function recipients(store: Store, folder: Folder, { participant, isGroup }: Term
 /** Nothing checks that a user of that name exists. */
 export function shareFolder(store: Store, folder: Folder, terms: Terms): Share {
   const isRepeat = folder.shares.some((old) => old.participant === terms.participant && old.isGroup === terms.isGroup);
-  if (isRepeat && !isBefore(store.switches.release, '16.2')) fail('exists');
+  if (isRepeat && !store.isBefore('16.2')) fail('exists');
   const users = recipients(store, folder, terms);
   const id = ++store.lastId.share;
   const share: Share = { id, folder, owner: folder.owner, ...terms, createdAt: store.seconds(), mounts: [] };
@@ -50,7 +49,7 @@ export function shareFolder(store: Store, folder: Folder, terms: Terms): Share {
 
 /** Takes the folder out of the user's tree for good. Their rights stay. */
 export function unmount(store: Store, mount: Mount): void {
-  store.changed(mount.parent);
+  store.mountChanged(mount);
   mount.parent?.children.delete(mount);
   mount.parent = null;
 }

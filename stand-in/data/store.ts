@@ -1,4 +1,5 @@
 import type { People } from '../platform/people';
+import { isBefore, type Release } from '../releases';
 import type { Switches } from '../switches';
 
 export const ROOT = -1;
@@ -100,6 +101,10 @@ export class Store {
     readonly people: People,
   ) {}
 
+  isBefore(release: Release): boolean {
+    return isBefore(this.switches.release, release);
+  }
+
   seconds(): number {
     return Math.floor(this.nowMs() / 1000);
   }
@@ -151,6 +156,16 @@ export class Store {
     if (folder.cache.size) folder.cache.clear();
     this.changed(folder.parent);
     for (const { mounts } of folder.shares) for (const { parent } of mounts) this.changed(parent);
+  }
+
+  /** Before Bookmarks 16.2.6, a share that ends, is left or is taken back refreshes no cache. */
+  mountChanged({ parent }: Mount): void {
+    this.changed(this.isBefore('16.2') ? null : parent);
+  }
+
+  /** Before Bookmarks 16.2.2, a share stays with its recipients when its owner trashes it. */
+  isWithdrawn({ share }: Mount): boolean {
+    return share.folder.trashed && !this.isBefore('16.2');
   }
 
   dropCaches(): void {

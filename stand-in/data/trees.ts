@@ -27,7 +27,7 @@ export function folderTree(store: Store, folder: Folder, layers = -1, trashed = 
     for (const child of folder.children) {
       if (child.trashed !== trashed) continue;
       if (child.type === 'folder') own.push(child);
-      else if (child.type === 'mount' && !targetOf(child).trashed) shared.push(child);
+      else if (child.type === 'mount' && !store.isWithdrawn(child)) shared.push(child);
     }
     return [...own, ...shared].map((entry) => ({
       ...folderRow(store, folder.owner, entry),
@@ -37,15 +37,15 @@ export function folderTree(store: Store, folder: Folder, layers = -1, trashed = 
 }
 
 /**
- * Every share in a folder comes out as the first one whose owner has not trashed it, so a second share is never listed.
+ * Every share in a folder comes out as the first one that is not withdrawn, so a second share is never listed.
  * Where there is none, it comes out as a folder with the id 0.
  */
 export function childOrder(store: Store, folder: Folder, layers: number): Child[] {
   return layered(store, folder, 'order', layers, () => {
     const entries = liveChildren(folder);
-    const firstShared = entries
-      .flatMap((child) => (child.type === 'mount' ? targetOf(child) : []))
-      .find(({ trashed }) => !trashed);
+    const [firstShared] = entries.flatMap((child) =>
+      child.type === 'mount' && !store.isWithdrawn(child) ? targetOf(child) : [],
+    );
     return entries.map((child): Child => {
       if (child.type === 'bookmark') return { type: 'bookmark', id: child.bookmark.id };
       const target = child.type === 'folder' ? child : firstShared;

@@ -44,7 +44,8 @@ export function handleOcs(call: Call, accounts: Accounts, switches: Switches): R
   if (call.headers['ocs-apirequest'] !== 'true') return json({ message: 'CSRF check failed' }, 412);
   if (route === 'GET cloud/user') {
     const { id, email, displayName } = accounts.people.find(caller.user)!;
-    return envelope(call, 200, 'OK', { enabled: true, id, email, displayname: displayName });
+    const groups = accounts.people.groupsOf(id);
+    return envelope(call, 200, 'OK', { enabled: true, id, email, displayname: displayName, groups });
   }
   const params = new Params(call);
   const search = params.text('search') ?? '';

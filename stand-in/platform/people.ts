@@ -15,6 +15,10 @@ export class People {
     this.users.set(id, { id, displayName: id, email: null, ...this.users.get(id), ...details });
   }
 
+  groupsOf(id: string): string[] {
+    return [...this.groups].filter(([, members]) => members.includes(id)).map(([name]) => name);
+  }
+
   /** In any case, as the server looks users up. */
   find(id: string): Person | undefined {
     return this.users.get(id) ?? [...this.users.values()].find((user) => user.id.toLowerCase() === id.toLowerCase());

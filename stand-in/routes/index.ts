@@ -38,6 +38,10 @@ function routesOf(release: Release) {
 /** The first that matches answers. */
 const ROUTES_BY_RELEASE = new Map(RELEASES.map((release) => [release, routesOf(release)]));
 
+/** What throttling counts by. Bookmarks 15 keeps one count for its routes on folders, shares and pictures. */
+const actionOf = ({ name }: Route, store: Store): string =>
+  store.isBefore('16.1.3') && /folder|share|favicon|image/.test(name) ? 'any' : name;
+
 function run(route: Route, context: Context): Reply {
   try {
     return route.run(context);
@@ -55,9 +59,10 @@ export function handleBookmarks(call: Call, user: string, store: Store, throttle
   const found = ROUTES_BY_RELEASE.get(store.switches.release)?.find(({ pattern }) => pattern.test(line));
   if (!found || (found.route.needsTrash && !store.switches.trash)) return empty(405);
   const { route, pattern } = found;
-  const tooMany = () => (throttle.refuses(call.ip, route.name) ? page(429, 'Too many requests') : undefined);
+  const action = actionOf(route, store);
+  const tooMany = () => (throttle.refuses(call.ip, action) ? page(429, 'Too many requests') : undefined);
   let spentMs = 0;
-  let penaltyMs = throttle.penaltyMs(call.ip, route.name);
+  let penaltyMs = throttle.penaltyMs(call.ip, action);
   const context: Context = {
     store,
     user,
@@ -65,8 +70,8 @@ export function handleBookmarks(call: Call, user: string, store: Store, throttle
     path: pattern.exec(line)?.slice(1) ?? [],
     spend: (work, times = 1) => void (spentMs += times * costMs(work, store.bookmarks.size)),
     suspicious(reply) {
-      throttle.countFailure(call.ip, route.name);
-      penaltyMs += throttle.penaltyMs(call.ip, route.name);
+      throttle.countFailure(call.ip, action);
+      penaltyMs += throttle.penaltyMs(call.ip, action);
       return tooMany() ?? reply;
     },
   };

@@ -22,7 +22,7 @@ function candidates(context: Context): Bookmark[] {
     return url === undefined ? liveBookmarks(store, user, sortBy) : listedAt(store, user, url, sortBy);
   }
   const folder = folderId === undefined ? store.root(user) : store.folder(user, folderId);
-  if (!trashed && !isReachable(folder, folder.owner)) return [];
+  if (!trashed && !isReachable(store, folder, folder.owner)) return [];
   const recursive = folderId === undefined || params.flag('recursive');
   const inside = bookmarksUnder(store, folder, {
     trashed,

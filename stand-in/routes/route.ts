@@ -22,7 +22,7 @@ export interface Context {
 export type Refusal = [status: number, message: string];
 
 export interface Route {
-  /** Such as `PUT bookmark/{id}`. Throttling counts each route by itself. */
+  /** Such as `PUT bookmark/{id}`. */
   name: string;
   run(context: Context): Reply;
   failures?: Partial<Record<FailureKind, Refusal>>;

@@ -1,4 +1,4 @@
-import { liveBookmarks } from '../data/listing';
+import { bookmarksInTagCounts } from '../data/listing';
 import { countTags, renameTag } from '../data/tags';
 import { json, type Reply } from '../protocol';
 import { refuse, success, type Context, type Route } from './route';
@@ -22,7 +22,7 @@ export const tagRoutes: Route[] = [
     name: 'GET tag',
     run({ store, user, params, spend }: Context): Reply {
       spend('tags');
-      const counts = countTags(liveBookmarks(store, user));
+      const counts = countTags(bookmarksInTagCounts(store, user));
       return json(params.flag('count') ? counts : counts.map(({ name }) => name).sort());
     },
   },

@@ -44,23 +44,28 @@ export async function readPlacements(db: Database): Promise<Map<number, Set<numb
   return placements;
 }
 
-export async function countTags(db: Database): Promise<Map<string, number>> {
+const NOT_DEEP_IN_SHARE = `EXISTS (SELECT 1 FROM json_each(b.folders) WHERE value NOT IN (
+  SELECT f.id FROM server_folders f JOIN server_folders parent ON parent.id = f.parent_id WHERE parent.access <> 'own'))`;
+
+export async function countTags(db: Database, { inSharedSubfolders = true } = {}): Promise<Map<string, number>> {
   const parts = await inSlices<[string, number]>(
     db,
     `SELECT json_array(t.value, count(*)) AS item FROM server_bookmarks b, json_each(b.tags) t
-     WHERE ${IN_SLICE} AND ${IS_LISTED} GROUP BY t.value`,
+     WHERE ${IN_SLICE} AND ${IS_LISTED} ${inSharedSubfolders ? '' : `AND ${NOT_DEEP_IN_SHARE}`} GROUP BY t.value`,
   );
   const counts = new Map<string, number>();
   for (const [name, uses] of parts) counts.set(name, (counts.get(name) ?? 0) + uses);
   return counts;
 }
 
-export const bookmarksTagged = (db: Reader, name: string): Promise<BookmarkId[]> =>
+/** One list for each owner. */
+export const bookmarksTagged = (db: Reader, name: string): Promise<BookmarkId[][]> =>
   readList(
     db,
-    'id',
-    `server_bookmarks b WHERE instr(tags, json_quote(?1)) AND ?1 IN (SELECT value FROM json_each(tags))
-       AND NOT missing AND ${IS_LISTED}`,
+    'json(ids)',
+    `(SELECT json_group_array(id) AS ids FROM server_bookmarks b
+      WHERE instr(tags, json_quote(?1)) AND ?1 IN (SELECT value FROM json_each(tags)) AND NOT missing AND ${IS_LISTED}
+      GROUP BY owner)`,
     [name],
   );
 

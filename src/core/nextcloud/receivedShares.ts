@@ -4,16 +4,27 @@ import { together } from '@/core/support/together';
 import { folderContents, get, isOverload, type FolderContents, type TreeFolder } from './reads';
 import { Flag, FolderItem, Integer, Name, parseReply, REMOTE_ROOT, UnexpectedReply } from './replies';
 import { BOOKMARKS_API, Outage, type Server } from './server';
+import { dropCaches } from './writes';
 
 // Folders that others share with the user. The server's summaries get them wrong, so each takes requests of its own.
 
+const ownFolders = (tree: readonly TreeFolder[], userId: string): Set<number> =>
+  new Set([REMOTE_ROOT, ...tree.filter(({ owner }) => owner === userId).map(({ id }) => id)]);
+
 /** The topmost folder of each share. */
 export function shareRoots(tree: readonly TreeFolder[], userId: string): Set<number> {
-  const own = new Set([REMOTE_ROOT, ...tree.filter(({ owner }) => owner === userId).map(({ id }) => id)]);
+  const own = ownFolders(tree, userId);
   const roots = tree.filter(
     ({ id, parentId, alsoIn }) => !own.has(id) && [parentId, ...alsoIn].some((p) => own.has(p)),
   );
   return new Set(roots.map(({ id }) => id));
+}
+
+/** Before Bookmarks 16.2.6, the server's summaries keep a share for up to a month after it has ended or been left. */
+export async function uncacheShares(server: Server, tree: readonly TreeFolder[], userId: string): Promise<void> {
+  const own = ownFolders(tree, userId);
+  const shares = tree.filter(({ id, parentId }) => !own.has(id) && own.has(parentId));
+  for (const id of new Set(shares.map(({ parentId }) => parentId))) await dropCaches(server, id);
 }
 
 const AT_ONCE = 3;

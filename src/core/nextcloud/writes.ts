@@ -160,3 +160,8 @@ export async function importFile(server: Server, folderId: number, html: string)
   });
   return { idsByUrl: new Map(parseAs(ImportReply, json).data.map(({ url, id }) => [url, id])), serverTime };
 }
+
+/** Importing no links changes nothing, but makes the server forget its caches for this folder, the user's own. */
+export async function dropCaches(server: Server, folderId: number): Promise<void> {
+  await importFile(server, folderId, '<DL></DL>');
+}

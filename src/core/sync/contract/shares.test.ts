@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ROOT_FOLDER } from '@/core/bookmark/model';
-import { link, onEachServer } from './testing/suite';
+import { findAbilities, tagCounts } from '@/core/nextcloud/reads';
+import { GROUP, link, onEachServer } from './testing/suite';
 
 onEachServer(
   (scene) => {
@@ -112,6 +113,38 @@ onEachServer(
       expect([await phone.bookmarks(), await titles()]).toMatchObject([[{ url: row.url }], ['In Team', 'Team']]);
     });
 
+    test('a tag that is added deep in a share does not make a sync download everything', async ({ skip }) => {
+      const { phone, friend } = scene;
+      const { row } = await known({ folders: [(await receive('Team')).inner] }, friend);
+      await friend.call('PUT', `bookmark/${row.id}`, { tags: ['deep'] });
+      const [counts, { listsTrashedFolders }] = [await tagCounts(phone.server), await findAbilities(phone.server)];
+      skip(listsTrashedFolders && counts.length === 0, 'Bookmarks 16.1 to 16.2.1 pass for releases that count it');
+      scene.requests.length = 0;
+      await sync();
+      expect(await phone.bookmarks()).toMatchObject([{ tags: ['deep'] }]);
+      expect(scene.requests.filter((line) => /limit=\d{3,}&sortby=id$/.test(line))).toEqual([]);
+    });
+
+    test('a tag that is deleted on the web stays on the bookmarks deep in a share', async () => {
+      const { phone, friend, other } = scene;
+      scene.buryInThePast((await known({ url: link('mine'), tags: ['both'] })).row.id);
+      const { row } = await known({ tags: ['both'], folders: [(await receive('Team')).inner] }, friend);
+      scene.buryInThePast(row.id);
+      await sync();
+      await other.call('DELETE', 'tag/both');
+      await sync();
+      expect([(await phone.at(link('mine'))).tags, (await phone.at(link('a'))).tags]).toEqual([[], ['both']]);
+    });
+
+    test('a share that is left on the web leaves the phone', async () => {
+      const { phone, friend, other } = scene;
+      const { top } = await receive('Team');
+      await known({ tags: ['x'], folders: [top] }, friend);
+      await other.call('DELETE', `folder/${top}`);
+      await sync();
+      expect([await phone.bookmarks(), await titles()]).toEqual([[], []]);
+    });
+
     test('a received share keeps the name that it is given, and its owner’s stays', async () => {
       const { phone, friend } = scene;
       await receive('Team');
@@ -131,30 +164,43 @@ onEachServer(
       await sync();
       expect(await friend.bookmarks()).toMatchObject([{ title: 'Theirs', description: 'Note' }]);
     });
-  },
-  { accounts: 2 },
-);
 
-// These need a group or a third user, which only the stand-in can be given.
-onEachServer(
-  (scene) => {
+    test('a save into a share that its owner has trashed stays in sight', async () => {
+      const { phone, friend, other } = scene;
+      const { top } = await receive('Team');
+      await known({ folders: [top] }, friend);
+      await phone.add(link('b'), { title: 'New', folderIds: [await phone.folderId('Team')] });
+      await friend.call('DELETE', `folder/${top}`);
+      await sync();
+      // Before Bookmarks 16.2.2 the share stays, emptied.
+      const [{ id } = { id: -1 }] = await other.folders();
+      expect(await other.bookmarks()).toMatchObject([{ title: 'New', folders: [id] }]);
+    });
+
     test.for([
-      ['read-only', 'writable', false],
-      ['writable', 'read-only', true],
-    ] as const)('a %s share with a group outranks a later %s one with the user', async ([, , canWrite], { skip }) => {
-      const { standIn, phone, friend, other } = scene;
-      if (!standIn) return skip();
-      standIn.addGroup('family', [other.login.userId]);
+      { canWrite: false, canShare: false },
+      { canWrite: true, canShare: false },
+      { canWrite: false, canShare: true },
+      { canWrite: true, canShare: true },
+    ])('a share with a group outranks a later one with the user: %o', async ({ canWrite, canShare }, { skip }) => {
+      const { phone, friend, other } = scene;
+      skip(!(await other.groups()).includes(GROUP), `the account is not in the group ${GROUP}`);
       const folder = await friend.addFolder('Team');
-      await friend.call('POST', `folder/${folder}/shares`, { participant: 'family', type: 1, canWrite });
-      await friend.share(folder, other, !canWrite);
-      await scene.known({ folders: [folder] }, friend);
+      const share = (terms: object) => friend.call('POST', `folder/${folder}/shares`, { ...terms, canShare });
+      await share({ participant: GROUP, type: 1, canWrite });
+      await share({ participant: other.login.userId, type: 0, canWrite: !canWrite });
+      const row = await friend.add({ url: link('a'), folders: [folder] });
+      await phone.sync.syncNow();
       expect(await phone.bookmarks()).toMatchObject([{ readOnly: !canWrite }]);
+      // Without the right to share on, the server fails to list the shares, and Tassel probes.
+      expect(scene.writes()).toEqual(canShare ? [] : [expect.stringMatching(/bookmarks\/0\/undelete$/)]);
+      const [edit] = await Promise.allSettled([other.call('PUT', `bookmark/${row.id}`, { title: 'Mine' })]);
+      expect(edit.status).toBe(canWrite ? 'fulfilled' : 'rejected');
     });
 
     test('a share inside a share does not make each sync download everything', async ({ skip }) => {
       const { standIn, phone, friend, other } = scene;
-      if (!standIn) return skip();
+      if (!standIn) return skip('it needs a third account');
       const third = standIn.addUser('third');
       const inner = third.addFolder('Inner');
       onTestFinished(() => third.destroyFolder(inner));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { ROOT_FOLDER } from '@/core/bookmark/model';
+import { BOOKMARKS_API } from '@/core/nextcloud/server';
 import { link, onEachServer } from './testing/suite';
 
 const VIEW = { canWrite: false, canShare: false };
@@ -9,8 +10,7 @@ onEachServer(
     const { known, sync } = scene;
 
     async function ownFolder() {
-      await scene.other.addFolder('Recipes');
-      await sync();
+      await known({ folders: [await scene.other.addFolder('Recipes')] });
       return scene.phone.folderId('Recipes');
     }
 
@@ -34,12 +34,12 @@ onEachServer(
       expect((await sharing.read(folderId)).value).toMatchObject({ manages: true, rules: { users: true }, shares: [] });
       const [share] = (await sharing.grant(folderId, person, VIEW)).value.shares;
       expect(share).toMatchObject({ ...VIEW, participant: { kind: 'user', id: person.id } });
-      expect(await scene.friend.folders()).toMatchObject([{ title: 'Recipes' }]);
+      expect(await scene.friend.bookmarks()).toMatchObject([{ url: link('a') }]);
 
       const rights = { canWrite: true, canShare: true };
       expect((await sharing.grant(folderId, person, rights)).value.shares).toEqual([{ ...share, ...rights }]);
       expect((await sharing.end(folderId, share.id)).value.shares).toEqual([]);
-      expect(await scene.friend.folders()).toEqual([]);
+      expect(await scene.friend.bookmarks()).toEqual([]);
     });
 
     test('a share whose reply is lost is made once, and reported as made', async () => {
@@ -48,15 +48,28 @@ onEachServer(
       expect((await scene.phone.sharing.grant(folderId, person, VIEW)).value.shares).toHaveLength(1);
     });
 
-    test('a public link is made and ended, also when the replies are lost', async () => {
+    test('a public link shows notes to anyone until it is ended, also when the replies are lost', async () => {
       const { sharing } = scene.phone;
       const folderId = await ownFolder();
       scene.loseNextReply = true;
       const { value } = await sharing.makePublicLink(folderId);
-      expect([(await fetch(value.url)).status, (await sharing.publicLink(folderId)).value]).toEqual([200, value]);
+      const visit = () => fetch(`${scene.other.url}${BOOKMARKS_API}/bookmark?token=${value.url.split('/').pop()}`);
+      expect((await (await visit()).json()).data).toMatchObject([{ description: 'Note' }]);
+      expect((await sharing.publicLink(folderId)).value).toEqual(value);
       scene.loseNextReply = true;
       expect(await sharing.endPublicLink(folderId)).toEqual({ ok: true, value: null });
-      expect([(await fetch(value.url)).status, (await sharing.publicLink(folderId)).value]).toEqual([404, null]);
+      expect([(await visit()).ok, (await sharing.publicLink(folderId)).value]).toEqual([false, null]);
+    });
+
+    test('a folder has one public link, which opens a page', async ({ skip }) => {
+      const { sharing } = scene.phone;
+      const folderId = await ownFolder();
+      const { value } = await sharing.makePublicLink(folderId);
+      expect((await sharing.makePublicLink(folderId)).value).toEqual(value);
+      const { status } = await fetch(value.url);
+      skip(status === 500, 'Bookmarks 16.1.0 to 16.1.3 fail on every public page');
+      await sharing.endPublicLink(folderId);
+      expect([status, (await fetch(value.url)).status]).toEqual([200, 404]);
     });
 
     test('a recipient sees their own share, and can change nothing', async () => {

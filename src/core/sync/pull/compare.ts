@@ -1,6 +1,7 @@
 import { idsOf } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
 import {
+  abilities,
   countTags,
   fenced,
   missingBookmarks,
@@ -109,14 +110,15 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     if (recent.some((id) => !findings.seen.has(id) && !written.has(id))) return { kind: 'beyondRepair' };
   }
 
-  // 5. Renaming or deleting a tag changes no date either.
-  let miscounted = counts ? findMiscounted(counts, await countTags(db)) : [];
+  // 5. Renaming or deleting a tag changes no date either. Old releases count none in the subfolders of a share.
+  const inSharedSubfolders = (await db.read(abilities.get)).listsTrashedFolders;
+  let miscounted = counts ? findMiscounted(counts, await countTags(db, { inSharedSubfolders })) : [];
   const toMend = miscounted.filter(needsRepair);
   if (counts && toMend.length > 0) {
     if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
     if (toMend.length > MAX_REPAIRS && mayDownload) return { kind: 'beyondRepair' };
     await repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark);
-    miscounted = findMiscounted(counts, await countTags(db));
+    miscounted = findMiscounted(counts, await countTags(db, { inSharedSubfolders }));
     const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
     if (lostTag && mayDownload) return { kind: 'mismatch' };
   }

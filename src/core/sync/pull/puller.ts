@@ -1,6 +1,7 @@
 import { storedValue } from '@/core/db/values';
 import { abilities, missingBookmarks, Overtaken } from '@/core/mirror';
 import { findAbilities, optional } from '@/core/nextcloud/reads';
+import { uncacheShares } from '@/core/nextcloud/receivedShares';
 import { together } from '@/core/support/together';
 import type { SyncQuestion } from '../api';
 import { compare, type Comparison, type Outcome } from './compare';
@@ -72,6 +73,7 @@ async function check(run: Run, comparison: Comparison, asked: boolean): Promise<
   // Alone, so that a revoked password costs one failed login and not four.
   const tree = await pullFolders(run);
   const [outcome] = await together([compare(run, tree, comparison), refreshShares(run, tree, asked)]);
+  if (outcome.kind === 'mismatch') await optional(uncacheShares(run.server, tree.folders, run.userId));
   const doubtful = outcome.kind === 'mismatch' || outcome.kind === 'raced' || outcome.kind === 'noSummary';
   return doubtful ? compare(run, await pullFolders(run), comparison) : outcome;
 }

@@ -107,23 +107,28 @@ export function findMiscounted(counts: readonly TagCount[], stored: ReadonlyMap<
 
 /** Reading a tag's new name also mends its old one. A tag that is left with no count has been deleted. */
 export async function repairTags(run: Run, tags: readonly Miscounted[], findings: Findings, mark: Mark): Promise<void> {
-  const { db, pager, server } = run;
+  const { db, pager } = run;
   for (const { name } of tags.filter(({ listed }) => listed > 0)) {
     await pager.read({ sortBy: 'id', filter: { tag: name } }, (page) => storePage(run, page, findings));
   }
   for (const { name } of tags.filter(({ listed }) => listed === 0)) {
-    const ids = await db.read((reader) => bookmarksTagged(reader, name));
-    const [sample] = await db.read((reader) => readServerBookmarks(reader, ids.slice(0, 1)));
-    // Counts can't tell a deleted tag from one renamed to a name that was freed for it. One of its bookmarks can.
-    const remote = sample && (await findByUrl(server, sample.url, 'alive')).find(({ id }) => id === sample.remoteId);
-    if (!remote?.tags.every((tag) => tag !== name && sample!.tags.includes(tag))) continue;
-    await db.batch(async (write) => {
-      for (const chunk of chunks(ids, CHUNK_ROWS)) {
-        await write(async (tx) => {
-          await removeTag(tx, chunk, name, [...(await fenced(tx, 'bookmark', mark))]);
-          await refreshBookmarks(tx, chunk);
-        });
-      }
-    });
+    for (const ids of await db.read((reader) => bookmarksTagged(reader, name)))
+      await removeIfDeleted(run, name, ids, mark);
   }
+}
+
+/** `ids` have one owner, since nobody's deletion of a tag reaches another's bookmarks. */
+async function removeIfDeleted({ db, server }: Run, name: string, ids: number[], mark: Mark): Promise<void> {
+  const [sample] = await db.read((reader) => readServerBookmarks(reader, ids.slice(0, 1)));
+  // Counts can't tell a deleted tag from one renamed to a name that was freed for it. One of its bookmarks can.
+  const remote = sample && (await findByUrl(server, sample.url, 'alive')).find(({ id }) => id === sample.remoteId);
+  if (!remote?.tags.every((tag) => tag !== name && sample!.tags.includes(tag))) return;
+  await db.batch(async (write) => {
+    for (const chunk of chunks(ids, CHUNK_ROWS)) {
+      await write(async (tx) => {
+        await removeTag(tx, chunk, name, [...(await fenced(tx, 'bookmark', mark))]);
+        await refreshBookmarks(tx, chunk);
+      });
+    }
+  });
 }

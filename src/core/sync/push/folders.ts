@@ -1,10 +1,11 @@
 import type { BookmarkId } from '@/core/bookmark/model';
 import { rewriteOp, targetsWithOps, type OpOf } from '@/core/outbox';
 import { markChanged, refreshFolders } from '@/core/library/projection';
-import { trashedFolders } from '@/core/nextcloud/reads';
+import { optional, trashedFolders } from '@/core/nextcloud/reads';
 import { REMOTE_ROOT, type RemoteFolder } from '@/core/nextcloud/replies';
 import {
   destroyFolder,
+  dropCaches,
   postFolder,
   putFolder,
   trashFolder,
@@ -105,6 +106,12 @@ function isInside(tree: Tree, id: number, ancestor: number): boolean {
   return id === ancestor;
 }
 
+/** Before Bookmarks 16.2.6, the server's tree misses that a share in this folder was left or taken back. */
+async function showShareChange({ server, view, userId }: Attempt, parentId: number): Promise<void> {
+  const isOwn = parentId === REMOTE_ROOT || (await view.folder(parentId))?.owner === userId;
+  if (isOwn) await optional(dropCaches(server, parentId));
+}
+
 export async function deleteFolder(attempt: Attempt): Promise<Result> {
   const { db, server, view, target, userId } = attempt;
   const remoteId = (await readFolder(attempt, target))?.remoteId ?? null;
@@ -115,6 +122,7 @@ export async function deleteFolder(attempt: Attempt): Promise<Result> {
     if (isInShare) await requirePermission(attempt, [folder.id]);
     await attempt.claim();
     await trashFolder(server, folder.id);
+    if (folder.owner !== userId) await showShareChange(attempt, folder.parentId);
   }
   const state = remoteId !== null && (await db.read(abilities.get)).trash ? 'trashed' : 'gone';
   return async (tx) => refresh(tx, await setFolderState(tx, target, state));
@@ -153,6 +161,7 @@ export async function restoreFolder(attempt: Attempt): Promise<Result> {
     await untrashFolder(server, remoteId).catch((error: unknown) => {
       throw error instanceof WriteRefused && error.status === 404 ? notFound() : error;
     });
+    if (known.access !== 'own') await showShareChange(attempt, parent.remoteId);
     // For a share that was left for good, the server answers 200 and does nothing.
     view.forgetTree();
     folder = await view.folder(remoteId);

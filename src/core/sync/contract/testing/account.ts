@@ -66,6 +66,10 @@ export async function openEmptyAccount(address: string, loginName: string, appPa
     bookmarks,
     trash,
     folders,
+    async groups(): Promise<string[]> {
+      const reply = await send('GET', 'ocs/v2.php/cloud/user?format=json', { 'ocs-apirequest': 'true' });
+      return (await reply.json()).ocs.data.groups;
+    },
     add: async (fields: Partial<Row>) =>
       (await call<{ item: Row }>('POST', 'bookmark', { title: 'Title', description: 'Note', ...fields })).item,
     async addFolder(title: string, parent = -1) {

@@ -9,6 +9,8 @@ import { openEmptyAccount, type Account, type Row } from './account';
 /** The address, then a login and an app password for each account. */
 const GIVEN: string[] | undefined = JSON.parse(process.env.TASSEL_TEST_ACCOUNT || 'null') ?? undefined;
 const FRIEND = 'friend';
+/** Shares with a group are tried only if the first account is in this one. */
+export const GROUP = 'tassel-test';
 const LONG_AGO = 1_600_000_000;
 
 export const link = (name: string) => `https://example.org/${name}`;
@@ -70,6 +72,7 @@ function setUp(scene: Scene, release: Release | undefined, accounts: number) {
   beforeAll(async () => {
     scene.standIn = release && (await startStandIn({ release }));
     scene.standIn?.addUser(FRIEND);
+    scene.standIn?.addGroup(GROUP, [DEMO.loginName]);
     const [url, ...logins] = GIVEN ?? [scene.standIn!.url, DEMO.loginName, DEMO.appPassword, FRIEND, FRIEND];
     scene.other = await openEmptyAccount(url, logins[0], logins[1]);
     if (accounts === 2) scene.friend = await openEmptyAccount(url, logins[2], logins[3]);
