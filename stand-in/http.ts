@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Cores } from './cores';
 import { createNextcloud, type Nextcloud, type NextcloudOptions } from './nextcloud';
 
@@ -32,7 +31,7 @@ export async function listenOnLoopback(port: number, handle: Handler): Promise<L
   };
 }
 
-/** Carries one HTTP request to the stand-in, and acts out its reply's cost, delay and faults. */
+/** Carries one HTTP request to the stand-in, and acts out its reply's cost and faults. */
 export async function serveNextcloud(
   nextcloud: Nextcloud,
   cores: Cores,
@@ -48,7 +47,6 @@ export async function serveNextcloud(
       body,
     }),
   );
-  if (reply.delayMs > 0) await sleep(reply.delayMs, undefined, { ref: false });
   await reply.heldUntil;
   if (reply.connection === 'silent') return;
   if (reply.connection === 'dropped') return void response.destroy();

@@ -26,7 +26,7 @@ describe('signing in and out', () => {
   test('credentials are handed out once, after approval, under the name of the client', () => {
     const { nextcloud, send } = setUp({ basePath: '/cloud' });
     const { page, poll } = startLogin(send, '/cloud');
-    expect(send(`GET ${page}`).text).toContain('Tassel &#60;1&#62;');
+    expect(send(`GET ${page}`).text).toContain('Tassel &lt;1&gt;');
     expect(poll().status).toBe(404);
 
     send(`POST ${page}`);
@@ -91,6 +91,16 @@ describe('signing in and out', () => {
     clock.ms += 30 * 60_000;
     expect(send('GET tag').status).toBe(200);
   });
+});
+
+test.for([
+  ['15.2', 429],
+  ['16.2', 200],
+])('after eleven looks for a missing public link, Bookmarks %s answers %i for the folder tree', ([release, status]) => {
+  const { web, send } = setUp({ release });
+  const id = web.addFolder('F');
+  for (let looks = 0; looks < 11; looks++) send(`GET folder/${id}/publictoken`);
+  expect([send('GET folder').status, send('GET bookmark').status]).toEqual([status, 200]);
 });
 
 describe('requests that lose data', () => {

@@ -25,8 +25,6 @@ export interface Reply {
   status: number;
   headers: Record<string, string>;
   body: Uint8Array;
-  /** How long the reply is under way. Whoever carries it does the waiting. */
-  delayMs: number;
   /** With `realCosts`, how long it keeps one of the server's cores busy. */
   costMs?: number;
   /** The reply is held back until this settles. */
@@ -37,16 +35,14 @@ export interface Reply {
 
 export const HTML = 'text/html; charset=UTF-8';
 
-export function reply(status: number, contentType: string, body: string): Reply {
-  return { status, headers: { 'content-type': contentType }, body: Buffer.from(body), delayMs: 0 };
+export function reply(status: number, contentType: string, body: string | Uint8Array): Reply {
+  return { status, headers: { 'content-type': contentType }, body: Buffer.from(body) };
 }
 
 export const json = (value: unknown, status = 200): Reply =>
   reply(status, 'application/json; charset=utf-8', JSON.stringify(value));
 
 export const empty = (status: number): Reply => reply(status, HTML, '');
-
-export const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 const PAGE_STYLE = `body{font:17px/1.5 system-ui;margin:0;min-height:100vh;display:grid;place-items:center;background:#00679e}
 main{background:#fff;color:#222;border-radius:16px;padding:8px 28px 24px;margin:20px;max-width:22em}

@@ -41,8 +41,13 @@ const SCRIPTS: Record<string, Script> = {
   'share-bad-participant': {},
   'share-copy-in': {},
   'share-copy-out': {},
-  'share-disabled': { before: { 5: set({ publicLinks: false }), 8: set({ publicLinks: true, sharing: false }) } },
+  // These two skip the Files app's search for people, which Tassel does not use.
+  'share-disabled': {
+    skip: [12],
+    before: { 5: set({ publicLinks: false }), 8: set({ publicLinks: true, sharing: false }) },
+  },
   'share-find-people': {
+    skip: range(0, 4),
     before: {
       0(nextcloud) {
         nextcloud.addUser('bob', 'bob', { displayName: 'Bob Baker', email: 'bob@example.org' });

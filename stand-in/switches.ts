@@ -32,8 +32,6 @@ export interface Switches {
   realCosts: boolean;
   /** Multiplies those costs, for a smaller machine. */
   slowdown: number;
-  /** Added to every reply. */
-  delayMs: number;
   /** The origin that login replies name, as behind a badly set up proxy. */
   reportedOrigin: string | null;
 }
@@ -57,6 +55,5 @@ export const DEFAULT_SWITCHES: Switches = {
   caches: 'real',
   realCosts: false,
   slowdown: 1,
-  delayMs: 0,
   reportedOrigin: null,
 };

@@ -131,10 +131,6 @@ export class WebUser {
     return this.folder(folderId).shares.map((share) => shareRow(this.store, share));
   }
 
-  changeShare(shareId: number, rights: { canWrite?: boolean; canShare?: boolean }): void {
-    Object.assign(this.store.shares.get(shareId)!, rights);
-  }
-
   /** With one participant, or else with all. */
   unshare(folderId: number, participant?: string): void {
     for (const share of this.folder(folderId).shares) {

@@ -46,7 +46,7 @@ function refusalToWrite({ files, switches, path }: Target, bytes: number, noPare
 function get({ call, switches, entry }: Target): Reply {
   if (!entry) return davError(404);
   if (!entry.content) return page(200, 'This is the WebDAV interface');
-  const whole = withHeaders({ ...reply(200, 'text/plain;charset=UTF-8', ''), body: entry.content }, etags(entry));
+  const whole = withHeaders(reply(200, 'text/plain;charset=UTF-8', entry.content), etags(entry));
   if (!switches.compressesFiles || !call.headers['accept-encoding']?.includes('gzip')) return whole;
   const compressed = { 'content-encoding': 'gzip', etag: `W/${quoted(entry)}` };
   return withHeaders({ ...whole, body: gzipSync(entry.content) }, compressed);

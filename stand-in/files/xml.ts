@@ -1,3 +1,4 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
 import { reply, type Reply } from '../protocol';
 import type { FileEntry } from './files';
 
@@ -36,8 +37,10 @@ const PROPERTIES: Record<string, (entry: FileEntry) => string | undefined> = {
 
 /** A PROPFIND that names none gets the usual ones. */
 export function askedProperties(body: string): string[] {
-  const asked = /<(?:\w+:)?prop[\s>](.*)<\/(?:\w+:)?prop>/s.exec(body)?.[1];
-  return asked ? Array.from(asked.matchAll(/<(?:\w+:)?([\w-]+)/g), ([, name = '']) => name) : Object.keys(PROPERTIES);
+  const localName = ({ name }: { name: string }) => name.slice(name.indexOf(':') + 1);
+  const { children } = parseDocument(body, { xmlMode: true });
+  const asked = DomUtils.findOne((element) => localName(element) === 'prop', children);
+  return asked ? DomUtils.findAll(() => true, asked.children).map(localName) : Object.keys(PROPERTIES);
 }
 
 function propstat(properties: string[], status: string) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { empty, escapeHtml, json, page, type Call, type Reply } from '../protocol';
+import { escapeUTF8 as escapeHtml } from 'entities';
+import { empty, json, page, type Call, type Reply } from '../protocol';
 import type { Accounts, AppPassword } from './accounts';
 import { Params } from './params';
 

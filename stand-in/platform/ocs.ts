@@ -2,7 +2,7 @@ import { json, reply, type Call, type Reply } from '../protocol';
 import type { Switches } from '../switches';
 import { sessionCookie, type Accounts } from './accounts';
 import { Params } from './params';
-import { autocomplete, sharees, USERS } from './peopleSearch';
+import { autocomplete } from './peopleSearch';
 
 const VERSION = { major: 32, minor: 0, micro: 5, string: '32.0.5', edition: '', extendedSupport: false };
 const BOOKMARKS = { 'javascript-bookmarks': true, 'hash-functions': ['xxh32', 'murmur3a', 'sha256'] };
@@ -47,14 +47,9 @@ export function handleOcs(call: Call, accounts: Accounts, switches: Switches): R
     const groups = accounts.people.groupsOf(id);
     return envelope(call, 200, 'OK', { enabled: true, id, email, displayname: displayName, groups });
   }
-  const params = new Params(call);
-  const search = params.text('search') ?? '';
   if (route === 'GET core/autocomplete/get') {
-    return envelope(call, 200, 'OK', autocomplete(accounts.people, search, params.list('shareTypes') ?? [USERS]));
-  }
-  if (route === 'GET apps/files_sharing/api/v1/sharees') {
-    if (params.text('itemType') === undefined) return envelope(call, 400, 'Missing itemType');
-    return envelope(call, 200, 'OK', sharees(accounts.people, search, params.list('shareType') ?? [USERS]));
+    const params = new Params(call);
+    return envelope(call, 200, 'OK', autocomplete(accounts.people, params.text('search'), params.list('shareTypes')));
   }
   if (route !== 'DELETE core/apppassword') return envelope(call, 404, 'Invalid query');
   // A session cookie outranks the credentials, so a shared cookie jar signs out someone else.

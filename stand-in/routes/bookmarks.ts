@@ -49,7 +49,7 @@ function imageRoute(name: string, draw: (url: string, switches: Switches) => Buf
       if (!mayUseBookmark(store, user, idAt(context), 'read')) return context.suspicious(none);
       const bookmark = store.bookmarks.get(idAt(context));
       const body = bookmark && store.switches.icons && draw(bookmark.url, store.switches);
-      return body ? withHeaders({ ...reply(200, 'image/png', ''), body }, { 'cache-control': A_WEEK }) : none;
+      return body ? withHeaders(reply(200, 'image/png', body), { 'cache-control': A_WEEK }) : none;
     },
   };
 }

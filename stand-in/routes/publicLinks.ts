@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { escapeUTF8 as escapeHtml } from 'entities';
 import { bookmarksUnder, sortBookmarks } from '../data/listing';
 import { ROOT, type Folder, type Store } from '../data/store';
 import { bookmarkListRow } from '../data/wire';
-import { escapeHtml, page, type Reply } from '../protocol';
+import { page, type Reply } from '../protocol';
 import { idAt, refuse, success, type Context, type Route } from './route';
 import { folderToShare } from './shares';
 
@@ -52,6 +53,7 @@ export function publicList(store: Store, token: string): Reply {
 
 /** What the link opens in a browser. */
 export function publicPage(store: Store, token: string): Reply {
+  if (store.switches.release === '16.1.3') return page(500, 'Internal Server Error');
   const folder = linkedFolder(store, token);
   if (!folder) return page(404, 'Page not found');
   const items = exposedRows(store, folder).map(({ url, title, description, tags }) => {

@@ -1,8 +1,7 @@
-import * as v from 'valibot';
 import { toUrl } from '@/core/links/webAddress';
 import { Pager } from './pager';
 import { get } from './reads';
-import { BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
+import { BookmarkReply, BookmarkRow, checkRows, List, parseAs, parseReply, type RemoteBookmark } from './replies';
 import type { Server } from './server';
 
 // The reads that come before a write. The server has no conditional writes.
@@ -30,12 +29,10 @@ export async function findByUrl(server: Server, url: string, among: 'alive' | 't
   return exact ? rows : rows.filter((row) => row.url === url || row.url === toUrl(url)?.href);
 }
 
-const Item = v.object({ item: BookmarkRow });
-
 /** A miss counts towards throttling. A trashed bookmark comes with no folders. */
 export async function findById(server: Server, id: number): Promise<RemoteBookmark | null> {
   const reply = await get(server, `bookmark/${id}`);
-  return reply.status === 404 ? null : parseReply(Item, reply).item;
+  return reply.status === 404 ? null : parseReply(BookmarkReply, reply).item;
 }
 
 /** The URL of everything in the trash, by id. Each row comes with its archive, so `findByUrl` is better for a few. */

@@ -1,7 +1,9 @@
+import * as v from 'valibot';
 import { jsonOf } from './exchange';
 import { BOOKMARKS_API, Outage, type Server } from './server';
 
 const SCRAPING = 'privacy.enableScraping';
+const ScrapingOff = v.object({ [SCRAPING]: v.literal('false') });
 
 export type PreviewReply =
   | { kind: 'image'; body: Uint8Array; contentType: string }
@@ -13,9 +15,8 @@ export type PreviewReply =
 export async function makesPreviews(server: Server): Promise<boolean> {
   const path = `/index.php/apps/bookmarks/settings/${SCRAPING}`;
   const reply = await server.download({ method: 'GET', path, maxBytes: 100_000 });
-  const setting = jsonOf(reply) as Record<string, unknown> | null | undefined;
   // One that does not say is given the benefit of the doubt.
-  return setting?.[SCRAPING] !== 'false';
+  return !v.is(ScrapingOff, jsonOf(reply));
 }
 
 /** Rejects only with an `Outage`. */

@@ -15,7 +15,7 @@ import {
 import { BOOKMARKS_API, Outage, type OutageKind, type Server, type ServerReply, type ServerRequest } from './server';
 
 /** The server goes through the whole library for each of these, which can take a small machine minutes. */
-export const WHOLE_LIBRARY = { timeoutMs: 180_000 };
+const WHOLE_LIBRARY = { timeoutMs: 180_000 };
 
 export const get = (
   server: Server,

@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
-import * as v from 'valibot';
 import { together } from '@/core/support/together';
 import { folderContents, get, isOverload, type FolderContents, type TreeFolder } from './reads';
-import { Flag, FolderItem, Integer, Name, parseReply, REMOTE_ROOT, UnexpectedReply } from './replies';
+import { FolderReply, parseReply, REMOTE_ROOT, SHARE_TYPES, SharesReply, UnexpectedReply } from './replies';
 import { BOOKMARKS_API, Outage, type Server } from './server';
+import { fetchGroups } from './user';
 import { dropCaches } from './writes';
 
 // Folders that others share with the user. The server's summaries get them wrong, so each takes requests of its own.
@@ -93,7 +93,7 @@ export async function contentsWithShares(
 
 /** The name that the user gave a share. The tree can keep the old one for a month. */
 export async function shareTitle(server: Server, rootId: number): Promise<string> {
-  return parseReply(v.object({ item: FolderItem }), await get(server, `folder/${rootId}`)).item.title;
+  return parseReply(FolderReply, await get(server, `folder/${rootId}`)).item.title;
 }
 
 /** Where several shares reach a folder, the server goes by the oldest: the one with the lowest id. */
@@ -103,24 +103,21 @@ export interface ShareRights {
   writable: boolean;
 }
 
-const Share = v.object({ id: Integer, type: Integer, participant: Name, canWrite: Flag, canShare: Flag });
-const Groups = v.object({ ocs: v.object({ data: v.object({ groups: v.array(Name) }) }) });
-const [USER, GROUP] = [0, 1];
-
 /** Only for the topmost folder of a share: any other counts towards throttling. Null if the server won't say. */
 export async function shareRights(server: Server, rootId: number, userId: string): Promise<ShareRights | null> {
   const reply = await get(server, `folder/${rootId}/shares`);
   if (reply.status === 500) return tryWriting(server, rootId);
   if (reply.status !== 200) return null;
-  let shares = parseReply(v.object({ data: v.array(Share) }), reply).data;
+  let shares = parseReply(SharesReply, reply).data;
   // Only someone whose own share lets them share it on is told of everybody's.
   if (shares.length > 1) {
-    shares = shares.filter(({ type, participant, canShare }) => canShare && (type !== USER || participant === userId));
+    shares = shares.filter(
+      ({ type, participant, canShare }) => canShare && (type !== SHARE_TYPES.user || participant === userId),
+    );
   }
-  if (shares.length > 1 && shares.some(({ type }) => type === GROUP)) {
-    const user = await server.request({ method: 'GET', path: '/ocs/v2.php/cloud/user?format=json' });
-    const { groups } = parseReply(Groups, user).ocs.data;
-    shares = shares.filter(({ type, participant }) => type !== GROUP || groups.includes(participant));
+  if (shares.length > 1 && shares.some(({ type }) => type === SHARE_TYPES.group)) {
+    const groups = await fetchGroups(server);
+    shares = shares.filter(({ type, participant }) => type !== SHARE_TYPES.group || groups.includes(participant));
   }
   const [oldest] = shares.sort((a, b) => a.id - b.id);
   return oldest ? { shareId: oldest.id, writable: oldest.canWrite } : null;

@@ -90,13 +90,36 @@ export const BookmarkRow: v.GenericSchema<unknown, RemoteBookmark> = v.pipe(
 
 const folderFields = { id: Id, userId: Name, title: Text };
 
-export const FolderItem: v.GenericSchema<unknown, RemoteFolder> = v.pipe(
+const FolderRow: v.GenericSchema<unknown, RemoteFolder> = v.pipe(
   v.object({ ...folderFields, parent_folder: Integer }),
   v.transform((row) => ({ id: row.id, owner: row.userId, title: row.title, parentId: row.parent_folder })),
 );
 
 /** Children stay unchecked until they are visited, so that no depth of nesting can overflow the stack. */
 export const FolderNode = v.object({ ...folderFields, children: v.optional(v.array(v.unknown()), []) });
+
+export const BookmarkReply = v.object({ item: BookmarkRow });
+export const FolderReply = v.object({ item: FolderRow });
+
+/** There are others, such as a team's. */
+export const SHARE_TYPES = { user: 0, group: 1 };
+
+export const SharesReply = v.object({
+  data: v.array(
+    v.object({
+      id: Id,
+      type: Integer,
+      participant: Name,
+      participantDisplayName: v.nullish(Name),
+      canWrite: Flag,
+      canShare: Flag,
+    }),
+  ),
+});
+
+/** The envelope of Nextcloud's own routes. */
+export const ocsReply = <T>(data: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, { ocs: { data: T } }> =>
+  v.object({ ocs: v.object({ data }) });
 
 export const List = v.object({ status: v.literal('success'), data: v.array(v.unknown()) });
 

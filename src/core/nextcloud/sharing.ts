@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { get } from './reads';
-import { Flag, Id, Integer, Name, parseAs, parseReply } from './replies';
+import { Flag, Name, ocsReply, parseReply, SHARE_TYPES, SharesReply } from './replies';
 import type { Server } from './server';
 import { write, WriteRefused } from './writes';
 
@@ -38,13 +38,11 @@ export interface SharingRules {
   links: 'allowed' | 'off' | 'guarded';
 }
 
-const TYPES = { user: 0, group: 1 };
 const MAX_PEOPLE = 25;
 
-const ocs = <T>(data: v.GenericSchema<unknown, T>) => v.object({ ocs: v.object({ data }) });
 const Switch = v.optional(Flag, false);
 const Demand = v.optional(v.object({ enforced: Switch }), {});
-const Capabilities = ocs(
+const Capabilities = ocsReply(
   v.object({
     capabilities: v.object({
       files_sharing: v.optional(
@@ -76,13 +74,13 @@ export async function sharingRules(server: Server): Promise<SharingRules> {
   };
 }
 
-const Found = ocs(
+const Found = ocsReply(
   v.array(v.object({ id: Name, label: Name, source: v.string(), shareWithDisplayNameUnique: v.nullish(Name, '') })),
 );
 
 /** The user is among them. */
 export async function searchPeople(server: Server, search: string, signal?: AbortSignal): Promise<Person[]> {
-  const types = Object.values(TYPES).map((type) => `shareTypes%5B%5D=${type}`);
+  const types = Object.values(SHARE_TYPES).map((type) => `shareTypes%5B%5D=${type}`);
   const query = [
     'format=json&itemType=&itemId=',
     ...types,
@@ -100,19 +98,6 @@ export async function searchPeople(server: Server, search: string, signal?: Abor
     }));
 }
 
-const Shares = v.object({
-  data: v.array(
-    v.object({
-      id: Id,
-      type: Integer,
-      participant: Name,
-      participantDisplayName: v.nullish(Name),
-      canWrite: Flag,
-      canShare: Flag,
-    }),
-  ),
-});
-
 /**
  * All of them for someone who may share the folder, and otherwise the one that reaches the user.
  * `unseen` counts towards throttling, and is also the answer inside a received folder that may not be shared on.
@@ -125,9 +110,9 @@ export async function listShares(
   const reply = await get(server, `folder/${folderId}/shares`);
   if (reply.status === 404) return 'unseen';
   if (reply.status === 500) return reply.json === undefined ? 'broken' : 'ambiguous';
-  return parseReply(Shares, reply).data.map(({ type, participant: id, participantDisplayName, ...share }) => ({
+  return parseReply(SharesReply, reply).data.map(({ type, participant: id, participantDisplayName, ...share }) => ({
     ...share,
-    participant: { kind: type === TYPES.user ? 'user' : 'group', id, name: participantDisplayName || id },
+    participant: { kind: type === SHARE_TYPES.user ? 'user' : 'group', id, name: participantDisplayName || id },
   }));
 }
 
@@ -138,7 +123,7 @@ export async function postShare(
   { kind, id }: Participant,
   rights: Rights,
 ): Promise<void> {
-  const json = { participant: id, type: TYPES[kind], canWrite: rights.canWrite, canShare: rights.canShare };
+  const json = { participant: id, type: SHARE_TYPES[kind], canWrite: rights.canWrite, canShare: rights.canShare };
   await write(server, { method: 'POST', path: `folder/${folderId}/shares`, json });
 }
 
@@ -162,9 +147,8 @@ export async function publicPath(server: Server, folderId: number): Promise<stri
 
 /** Safe to repeat: a folder has one link. */
 export async function postPublicLink(server: Server, folderId: number): Promise<string> {
-  return pathOf(
-    parseAs(Token, (await write(server, { method: 'POST', path: `folder/${folderId}/publictoken` })).json).item,
-  );
+  const reply = await write(server, { method: 'POST', path: `folder/${folderId}/publictoken` });
+  return pathOf(parseReply(Token, reply).item);
 }
 
 /** Safe to repeat. Only for someone who may share the folder: anyone else is told that it has no link. */

@@ -1,18 +1,28 @@
 import * as v from 'valibot';
 import type { Http } from '@/core/ports';
 import { LoginRefused } from './loginStart';
-import { BOOKMARKS_API, Outage, type Server } from './server';
+import { Name, ocsReply, parseReply } from './replies';
+import { BOOKMARKS_API, Outage, type Server, type ServerReply } from './server';
 import { createServer, type Credentials } from './transport';
 
 const REVOKE_TIMEOUT_MS = 8000;
 
-const WhoAmI = v.object({ ocs: v.object({ data: v.object({ id: v.string() }) }) });
+const WhoAmI = ocsReply(v.object({ id: v.string() }));
+const Groups = ocsReply(v.object({ groups: v.array(Name) }));
+
+const askForUser = (server: Server, signal?: AbortSignal): Promise<ServerReply> =>
+  server.request({ method: 'GET', path: '/ocs/v2.php/cloud/user?format=json', signal });
 
 /** A login name may be an email address or differ in case; the id is the same however the user signs in. */
 export async function fetchUserId(server: Server, signal: AbortSignal): Promise<string> {
-  const { json } = await server.request({ method: 'GET', path: '/ocs/v2.php/cloud/user?format=json', signal });
-  if (!v.is(WhoAmI, json)) throw new LoginRefused('serverError');
-  return json.ocs.data.id;
+  const { json } = await askForUser(server, signal);
+  const user = v.safeParse(WhoAmI, json);
+  if (!user.success) throw new LoginRefused('serverError');
+  return user.output.ocs.data.id;
+}
+
+export async function fetchGroups(server: Server): Promise<string[]> {
+  return parseReply(Groups, await askForUser(server)).ocs.data.groups;
 }
 
 export async function requireAddon(server: Server, signal: AbortSignal): Promise<void> {

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 import {
+  BookmarkReply,
   BookmarkRow,
-  FolderItem,
+  FolderReply,
   Id,
   parseAs,
+  parseReply,
   UnexpectedReply,
   type RemoteBookmark,
   type RemoteFolder,
@@ -24,9 +26,7 @@ const IMPORT_TIMEOUT_MS = 120_000;
 
 const Success = v.object({ status: v.literal('success') });
 const Failure = v.object({ data: v.array(v.string()) });
-const BookmarkReply = v.object({ item: BookmarkRow });
 const EditReply = v.object({ item: v.nullable(BookmarkRow) });
-const FolderReply = v.object({ item: FolderItem });
 const ImportReply = v.object({ data: v.array(v.object({ id: Id, url: v.string() })) });
 
 export async function write(server: Server, request: ServerRequest): Promise<ServerReply> {
@@ -53,7 +53,7 @@ export interface BookmarkFields {
  * Leaving a text out would make the server fetch the page.
  */
 export async function postBookmark(server: Server, fields: BookmarkFields): Promise<RemoteBookmark> {
-  return parseAs(BookmarkReply, (await write(server, { method: 'POST', path: 'bookmark', json: fields })).json).item;
+  return parseReply(BookmarkReply, await write(server, { method: 'POST', path: 'bookmark', json: fields })).item;
 }
 
 /**
@@ -62,7 +62,7 @@ export async function postBookmark(server: Server, fields: BookmarkFields): Prom
  */
 export async function postBareLink(server: Server, url: string, folders: FolderList): Promise<RemoteBookmark> {
   const json = { url, folders };
-  return parseAs(BookmarkReply, (await write(server, { method: 'POST', path: 'bookmark', json })).json).item;
+  return parseReply(BookmarkReply, await write(server, { method: 'POST', path: 'bookmark', json })).item;
 }
 
 /** Send only what changes: its own URL destroys a trashed bookmark. Null means that the server has deleted it. */
@@ -71,7 +71,7 @@ export async function putBookmark(
   id: number,
   changes: Partial<BookmarkFields>,
 ): Promise<RemoteBookmark | null> {
-  return parseAs(EditReply, (await write(server, { method: 'PUT', path: `bookmark/${id}`, json: changes })).json).item;
+  return parseReply(EditReply, await write(server, { method: 'PUT', path: `bookmark/${id}`, json: changes })).item;
 }
 
 /** Safe to repeat. A server with no trash removes it from the folder for good. */
@@ -87,7 +87,7 @@ export async function destroyBookmark(server: Server, id: number): Promise<void>
 /** Makes another folder each time. */
 export async function postFolder(server: Server, title: string, parentId: number): Promise<RemoteFolder> {
   const json = { title, parent_folder: parentId };
-  return parseAs(FolderReply, (await write(server, { method: 'POST', path: 'folder', json })).json).item;
+  return parseReply(FolderReply, await write(server, { method: 'POST', path: 'folder', json })).item;
 }
 
 export async function putFolder(

@@ -2,6 +2,7 @@ import { parseServerAddress } from '@/core/links/serverAddress';
 import { BOOKMARKS_API, type ServerRequest } from '@/core/nextcloud/server';
 import { createServer } from '@/core/nextcloud/transport';
 import { fetchUserId } from '@/core/nextcloud/user';
+import { dropCaches } from '@/core/nextcloud/writes';
 import { nodeHttp } from '@/core/testing/nodePorts';
 
 export interface Row {
@@ -82,7 +83,9 @@ export async function openEmptyAccount(address: string, loginName: string, appPa
       const terms = { participant: login.userId, type: 0, canWrite };
       return (await call<{ item: { id: number } }>('POST', `folder/${folder}/shares`, terms)).item.id;
     },
+    dropCaches: () => dropCaches(server, -1),
     async wipe() {
+      await dropCaches(server, -1);
       const own = [...(await bookmarks()), ...(await trash())].filter((row) => row.userId === userId);
       for (const id of new Set(own.map((row) => row.id))) {
         await call('DELETE', `bookmark/${id}`);

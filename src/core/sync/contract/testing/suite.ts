@@ -85,6 +85,8 @@ function setUp(scene: Scene, release: Release | undefined, accounts: number) {
     await scene.phone?.close();
     await scene.friend?.wipe();
     await scene.other?.wipe();
+    // An old release still shows the friend what was shared with them.
+    await scene.friend?.dropCaches();
   }, 60_000);
   afterAll(() => scene.standIn?.close());
 }
