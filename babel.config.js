@@ -2,6 +2,6 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    plugins: [['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }]],
+    plugins: ['@lingui/babel-plugin-lingui-macro'],
   };
 };

@@ -1,11 +1,9 @@
 import { i18n, type Messages } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
 import './pluralRules';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Only the catalogue in use is evaluated, before the first frame. */
 const CATALOGUES: Record<string, () => Messages> = {
-  // The English text stands in the source.
-  en: () => ({}),
+  en: () => require('./en.po').messages,
   de: () => require('./de.po').messages,
   es: () => require('./es.po').messages,
   fr: () => require('./fr.po').messages,
@@ -24,13 +22,3 @@ export function activateLanguage(preferred: readonly string[]): void {
   // which has no Intl.Locale and so matches nothing else.
   i18n.loadAndActivate({ locale, locales: [regional, locale], messages: CATALOGUES[locale]?.() ?? {} });
 }
-
-// Production builds would otherwise show a message that is in no catalogue with its placeholders unfilled.
-const compiled = new Map<string, ReturnType<typeof compileMessage>>();
-i18n.setMessagesCompiler((message) => {
-  // Plain text is not worth the parser's time.
-  if (!/[{']/.test(message)) return [message];
-  const result = compiled.get(message) ?? compileMessage(message);
-  compiled.set(message, result);
-  return result;
-});

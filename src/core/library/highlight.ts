@@ -6,9 +6,10 @@ export interface MatchRange {
   end: number;
 }
 
-/** Where the search's words stand in the text, in order and without overlaps. */
-export function matchRanges(text: string, search: string): MatchRange[] {
-  const { words } = parseSearch(search);
+export const matchRanges = (text: string, search: string): MatchRange[] => wordRanges(text, parseSearch(search).words);
+
+/** Where these folded words stand in the text, in order and without overlaps. */
+export function wordRanges(text: string, words: readonly string[]): MatchRange[] {
   if (words.length === 0) return [];
   const { folded, sources } = foldWithSources(text);
   const found: MatchRange[] = [];

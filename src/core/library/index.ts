@@ -1,4 +1,4 @@
 export * from './api';
-export { matchRanges } from './highlight';
+export { matchRanges, wordRanges } from './highlight';
 export { parseSearch, renameTagInSearch } from './searchQuery';
 export type { Shortcut } from './shortcuts';

@@ -149,7 +149,6 @@ function Overview({ folders, onNewFolder }: { folders: Folders; onNewFolder(): v
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <>{item.draw()}</>}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={foundFolders ? null : <Tiles />}
         ListEmptyComponent={found && <EmptyState icon="magnify" title={t`Nothing matches`} />}

@@ -49,7 +49,6 @@ export function CountedList({ of, findLabel, none, row }: Props): ReactNode {
               )}
               onEndReached={() => entries.length === limit && setLimit(limit * 2)}
               keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={styles.rows}
               ListEmptyComponent={<EmptyState icon="magnify" title={t`Nothing matches`} />}
             />

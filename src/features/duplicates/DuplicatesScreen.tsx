@@ -54,7 +54,6 @@ export function DuplicatesScreen({ navigation }: BrowseScreenProps<'Duplicates'>
                 keyExtractor={({ copies: [first] }) => String(first.id)}
                 renderItem={({ item }) => <Group {...item} onReview={() => setMerging(item.copies)} />}
                 onEndReached={() => groups.length === limit && setLimit(limit * 2)}
-                maintainVisibleContentPosition={{ disabled: true }}
               />
             )
           }

@@ -53,7 +53,6 @@ export function FolderTree({ folders, row, header, reveal = [] }: FolderTreeProp
         keyExtractor={({ id }) => String(id)}
         renderItem={renderFolder}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header?.(search)}
         ListEmptyComponent={found && <EmptyState icon="folder-search-outline" title={t`Nothing matches`} />}
       />

@@ -41,7 +41,6 @@ export function ArticleHighlightsSheet({ bookmarkId, highlights, missing, onShow
             <Divider />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<ReadingSyncNotice style={styles.notice} />}
         ListEmptyComponent={
           <EmptyState icon="marker" title={t`No highlights yet`} message={t`Select text to highlight it.`} />

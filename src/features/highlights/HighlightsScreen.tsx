@@ -84,7 +84,6 @@ export function HighlightsScreen({ navigation }: BrowseScreenProps<'Highlights'>
                 )}
                 onEndReached={() => count > limit && setLimit(limit * 2)}
                 keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.rows}
                 ListHeaderComponent={<ReadingSyncNotice style={styles.notice} />}
                 ListEmptyComponent={

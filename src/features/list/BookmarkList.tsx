@@ -24,6 +24,7 @@ const DRAW_AHEAD_DP = { atTop: 250, scrolled: 500 };
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 /** A jump leaves many more behind, and each is measured whenever a row comes into view. */
 const SPARE_CELLS = 6;
+const HOLDS_ITS_PLACE = { disabled: false };
 
 export interface BookmarkListProps {
   pager: Pager<Row>;
@@ -102,6 +103,7 @@ export const BookmarkList = memo(function BookmarkList({
         drawDistance={drawAhead}
         overrideProps={FIRST_DRAW}
         maxItemsInRecyclePool={SPARE_CELLS}
+        maintainVisibleContentPosition={HOLDS_ITS_PLACE}
         keyExtractor={rowKey}
         renderItem={renderItem}
         onScroll={report}

@@ -64,7 +64,6 @@ export function TrashScreen({ navigation }: BrowseScreenProps<'Trash'>): ReactNo
         )}
         contentContainerStyle={styles.rows}
         onEndReached={() => items.length >= limit && setLimit(limit * 2)}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     );
   }

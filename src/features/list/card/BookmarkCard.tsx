@@ -89,7 +89,6 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         <Face
           {...text}
           bookmark={bookmark}
-          search={search}
           folder={folder}
           saved={saved}
           time={time}
@@ -101,7 +100,7 @@ export const BookmarkCard = memo(function BookmarkCard(props: BookmarkCardProps)
         <CardTags
           tags={text.tags}
           more={text.moreTags}
-          search={search}
+          words={text.words}
           selecting={selecting}
           onTint={props.open || !!picked}
           wraps={look.large}

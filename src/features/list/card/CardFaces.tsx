@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { matchRanges, type Bookmark } from '@/core';
+import { wordRanges, type Bookmark } from '@/core';
 import { StoredImage } from '@/features/bookmark/StoredImage';
 import { usePicture } from '@/features/bookmark/useImage';
 import { Icon, makeStyles, RADIUS, Text, withMatches, type TextProps } from '@/ui';
@@ -11,7 +11,6 @@ import { SiteIcon } from './SiteIcon';
 
 export interface FaceProps extends CardText {
   bookmark: Bookmark;
-  search: string;
   folder: string;
   saved: string;
   time: string;
@@ -23,8 +22,8 @@ export interface FaceProps extends CardText {
 /** A title this short leaves room beside the picture for more of the note. */
 const ONE_LINE = 24;
 
-const marked = (text: string, search: string, look: TextProps): ReactNode => (
-  <Text {...look}>{search ? withMatches(text, matchRanges(text, search)) : text}</Text>
+const marked = (text: string, words: string[], look: TextProps): ReactNode => (
+  <Text {...look}>{withMatches(text, wordRanges(text, words))}</Text>
 );
 
 const drawMarks = (marks: Mark[]): ReactNode =>
@@ -33,14 +32,14 @@ const drawMarks = (marks: Mark[]): ReactNode =>
 const joined = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
 
 export function FullFace(props: FaceProps): ReactNode {
-  const { bookmark, title, address, note, folder, tags, search, large } = props;
+  const { bookmark, title, address, note, folder, tags, words, large } = props;
   const styles = useStyles();
   const picture = usePicture(bookmark);
   return (
     <>
       <View style={[styles.line, large && styles.wraps]}>
         <SiteIcon site={bookmark.site} title={title} size="small" />
-        {marked(joined(address, folder), search, {
+        {marked(joined(address, folder), words, {
           variant: 'detail',
           numberOfLines: large ? 2 : 1,
           style: large ? styles.wholeLine : styles.fills,
@@ -50,9 +49,9 @@ export function FullFace(props: FaceProps): ReactNode {
       </View>
       <View style={[styles.body, tags.length > 0 || picture || large ? styles.aboveFoot : styles.besideButtons]}>
         <View style={styles.fills}>
-          {marked(title, search, { variant: 'title', numberOfLines: large ? 4 : 2, style: styles.words })}
+          {marked(title, words, { variant: 'title', numberOfLines: large ? 4 : 2, style: styles.title })}
           {!!note &&
-            marked(note, search, {
+            marked(note, words, {
               variant: 'detail',
               numberOfLines: large || props.explains || (picture && title.length < ONE_LINE) ? 2 : 1,
               style: styles.note,
@@ -65,7 +64,7 @@ export function FullFace(props: FaceProps): ReactNode {
 }
 
 export function CompactFace(props: FaceProps): ReactNode {
-  const { bookmark, title, address, note, folder, tags, search, large } = props;
+  const { bookmark, title, address, note, folder, tags, words, large } = props;
   const styles = useStyles();
   const details = joined(address, folder, tags.map((tag) => `#${tag}`).join(' '));
   const numberOfLines = large ? 2 : 1;
@@ -74,11 +73,11 @@ export function CompactFace(props: FaceProps): ReactNode {
       <SiteIcon site={bookmark.site} title={title} />
       <View style={styles.fills}>
         <View style={styles.line}>
-          {marked(title, search, { variant: 'title', numberOfLines, style: styles.fills })}
+          {marked(title, words, { variant: 'title', numberOfLines, style: styles.fills })}
           {drawMarks(props.marks)}
         </View>
-        {props.explains && marked(note, search, { variant: 'detail', numberOfLines })}
-        {marked(details, search, { variant: 'detail', numberOfLines, style: styles.details })}
+        {props.explains && marked(note, words, { variant: 'detail', numberOfLines })}
+        {marked(details, words, { variant: 'detail', numberOfLines, style: styles.details })}
       </View>
     </View>
   );
@@ -93,7 +92,7 @@ const useStyles = makeStyles((colors) => ({
   body: { flexDirection: 'row', gap: 12, paddingTop: 5 },
   aboveFoot: { paddingBottom: FOOT_HEIGHT },
   besideButtons: { minHeight: FOOT_HEIGHT, paddingEnd: BUTTONS_WIDTH - CARD_INSET, paddingBottom: 12 },
-  words: { textAlign: 'left' },
+  title: { textAlign: 'left' },
   note: { paddingTop: 2, textAlign: 'left' },
   picture: {
     width: 80,

@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { matchRanges } from '@/core';
+import { wordRanges } from '@/core';
 import { makeStyles, Text, TOUCH_TARGET, withMatches } from '@/ui';
 import { BUTTONS_WIDTH, CARD_INSET } from './cardStyles';
 
 interface Props {
   tags: string[];
   more: number;
-  search: string;
+  words: string[];
   selecting: boolean;
   /** The card has the colour that tags usually have. */
   onTint: boolean;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Lies over the foot of the card's own target, since a button cannot hold others. Between the tags, that takes a press. */
-export function CardTags({ tags, more, search, selecting, onTint, wraps, onPress }: Props): ReactNode {
+export function CardTags({ tags, more, words, selecting, onTint, wraps, onPress }: Props): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   return (
@@ -29,7 +29,7 @@ export function CardTags({ tags, more, search, selecting, onTint, wraps, onPress
             tone="primary"
             style={[styles.tag, onTint && styles.onTint, pressed && styles.pressed]}
           >
-            {search ? withMatches(tag, matchRanges(tag, search)) : tag}
+            {withMatches(tag, wordRanges(tag, words))}
           </Text>
         );
         return selecting ? (

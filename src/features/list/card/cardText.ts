@@ -1,4 +1,4 @@
-import { fold, matchRanges, parseSearch, READ_LATER_TAG, STARRED_TAG, tagKey, type Bookmark } from '@/core';
+import { fold, parseSearch, READ_LATER_TAG, STARRED_TAG, tagKey, wordRanges, type Bookmark } from '@/core';
 
 const MAX_TAGS = 3;
 const LEAD_IN = 24;
@@ -12,6 +12,8 @@ export interface CardText {
   /** The start of the description, or the part of it or of the URL that explains a match which the rest does not. */
   note: string;
   explains: boolean;
+  /** Those of the search, to be marked. */
+  words: string[];
 }
 
 export function cardText(
@@ -35,12 +37,12 @@ export function cardText(
   const excerpts = [description, url].flatMap((source) => unseen.map((word) => excerptAround(source, word)));
   const explanation = excerpt ?? excerpts.find((found) => found !== null);
   const note = explanation ?? description.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ').trim();
-  return { ...text, note, explains: explanation !== undefined };
+  return { ...text, words, note, explains: explanation !== undefined };
 }
 
 function excerptAround(source: string, word: string): string | null {
   const text = source.replace(/\s+/g, ' ');
-  const [match] = matchRanges(text, /["“”«»]/.test(word) ? word : `"${word}"`);
+  const [match] = wordRanges(text, [word]);
   if (!match) return null;
   if (match.start <= LEAD_IN) return text.slice(0, EXCERPT_LENGTH);
   // From the start of a word, or else of a whole character.

@@ -93,7 +93,6 @@ function Browser({ filter, folders, onChoose }: Props): ReactNode {
           data={entries}
           keyExtractor={(entry) => filterKey(entry.filter)}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={() => tags?.length === limit && setLimit(2 * limit)}
           renderItem={({ item }) => (
             <ListRow

@@ -1,14 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useLayoutEffect, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-/** Rows that are drawn together share one layout and one paint. Android would drop the last event of a scroll. */
-const FOLLOW_MS = 48;
-
-/** Recycling leaves cells in any order in the document, which is the order that Tab and a screen reader follow. */
-export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
-  return <FlashList {...props} scrollEventThrottle={FOLLOW_MS} CellRendererComponent={OrderedCell} />;
-}
+export const PLATFORM_LIST = {
+  // Recycling leaves cells in any order in the document, which is the order that Tab and a screen reader follow.
+  CellRendererComponent: OrderedCell,
+  // Rows that are drawn together share one layout and one paint. Android could drop the last event of a scroll.
+  scrollEventThrottle: 48,
+};
 
 const indexes = new WeakMap<Element, number>();
 const unsorted = new Set<Element>();

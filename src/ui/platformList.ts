@@ -1,0 +1,2 @@
+/** What a list needs on this platform. */
+export const PLATFORM_LIST = {};
