@@ -63,7 +63,7 @@ export function OfflineStorageSettings(): ReactNode {
           icon="broom"
           title={t`Clear`}
           detail={t`Remove offline copies from this phone`}
-          disabled={copies === 0}
+          disabled={bytes === 0}
           onPress={() => setOpen('clear')}
         />
       </Card>

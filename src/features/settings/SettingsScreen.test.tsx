@@ -27,6 +27,21 @@ test('shows the account and the last sync, syncs on request, and keeps its choic
   expect(screen.getByRole('switch', { name: 'Open links in the browser' })).toBeChecked();
 });
 
+test("cards' pictures can be cleared when there is no offline copy", async () => {
+  const url = 'https://example.org/rye';
+  const { workspace } = await launchConnected({ prepare: (web) => web.add({ url }) });
+  const { id } = await workspace.library.bookmarks.findByUrl(url);
+  const dataUri = `data:image/jpeg;base64,${'A'.repeat(20_000)}`;
+  await workspace.images.keep(id, [{ kind: 'picture', subject: url, address: `${url}.jpg`, dataUri }]);
+  await press('Settings');
+  await screen.findByText('20 kB of 500 MB used');
+  expect(screen.getByRole('button', { name: 'Clear' })).toBeEnabled();
+  await press('Clear');
+  await screen.findByText('Clear offline copies?');
+  await press('Clear');
+  await screen.findByText('0 kB of 500 MB used');
+});
+
 test('signing out leaves no database, key, setting, cached file or cookie', async () => {
   const { server } = await launchConnected();
   await turnLockOn();

@@ -169,6 +169,18 @@ it('follows a renamed tag, and back', async () => {
   expect(await names()).toEqual(['read-later', [{ tag: 'read-later' }]]);
 });
 
+it('keeps what was chosen between the renaming of a tag and its undoing', async () => {
+  const { articles } = await reading();
+  for (const tag of ['rye', 'spelt', 'oat']) await articles.rules.add({ tag });
+  const undo = await articles.followRenamedTag('rye', 'spelt');
+  await articles.rules.end({ tag: 'oat' });
+  await articles.rules.add({ tag: 'barley' });
+  await articles.readLater.configure({ tag: 'soon' });
+  await undo();
+  expect(await articles.rules.list()).toEqual([{ tag: 'rye' }, { tag: 'spelt' }, { tag: 'barley' }]);
+  expect((await articles.readLater.settings()).tag).toBe('soon');
+});
+
 it('sorts by reading time, a page at a time, with the unknown last', async () => {
   const s = await reading();
   const unknown = await s.saved('/unknown', undefined, QUEUED);

@@ -1,8 +1,6 @@
 import type { BookmarkId, BookmarkQuery } from '@/core/bookmark/model';
-import { tagKey } from '@/core/bookmark/tags';
 import type { Reader, Transaction } from '@/core/db/database';
 import { IN_LIST, readList } from '@/core/db/lists';
-import { storedValue } from '@/core/db/values';
 import type { Articles, OfflineRule } from '../api';
 import { createChore, type Chore } from '../chore';
 import type { Context } from '../context';
@@ -11,15 +9,8 @@ import { enqueueForRule } from '../downloadQueue';
 import type { ChangeDownloads } from '../downloads';
 import { readLaterSettings } from '../settings';
 import { createFetcher } from './fetcher';
+import { renameTag, ruleKey, storedRules, unique } from './rules';
 import { askAgainForQueue, leaveToDownloads, readQueueFailures, want, type Wanted } from './wanted';
-
-const storedRules = storedValue<OfflineRule[]>('offlineRules', []);
-
-export const ruleKey = (rule: OfflineRule): string => ('tag' in rule ? `#${tagKey(rule.tag)}` : `${rule.folderId}`);
-
-const unique = (rules: OfflineRule[]): OfflineRule[] => [
-  ...new Map(rules.map((rule) => [ruleKey(rule), rule])).values(),
-];
 
 const queryOf = (rule: OfflineRule): BookmarkQuery => ({ filter: 'tag' in rule ? { tags: [rule.tag] } : rule });
 
@@ -106,21 +97,10 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
       add: async (rule) => setRules((rules) => unique([...rules, rule]), await idsIn(queryOf(rule))),
       end: async (rule) => void (await setRules((rules) => rules.filter((one) => ruleKey(one) !== ruleKey(rule)), [])),
     },
-    followRenamedTag: (from, to) =>
-      change(async (tx) => {
-        const [settings, rules] = [await readLaterSettings.get(tx), await storedRules.get(tx)];
-        const store = async (into: Transaction, tag: string, list: OfflineRule[]): Promise<void> => {
-          await readLaterSettings.set(into, { ...(await readLaterSettings.get(into)), tag });
-          await storedRules.set(into, unique(list));
-        };
-        const renamed = (tag: string): string => (tagKey(tag) === tagKey(from) ? to : tag);
-        await store(
-          tx,
-          renamed(settings.tag),
-          rules.map((rule) => ('tag' in rule ? { tag: renamed(rule.tag) } : rule)),
-        );
-        return () => change((later) => store(later, settings.tag, rules));
-      }),
+    async followRenamedTag(from, to) {
+      const revert = await change((tx) => renameTag(tx, from, to));
+      return () => change(revert);
+    },
   };
 }
 
