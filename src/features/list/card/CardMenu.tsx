@@ -1,15 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { isWebLink, type Bookmark, type FolderId } from '@/core';
-import { useWorkspace } from '@/features/account/workspace';
+import { isWebLink, type Bookmark } from '@/core';
 import { linkActions } from '@/features/bookmark/linkActions';
-import { FolderPicker } from '@/features/folders/FolderPicker';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
-import { copyBookmarks, moveOrCopy } from '@/features/sharing/copyTo';
 import { SimilarSheet } from '@/features/similar/SimilarSheet';
 import { Icon, ListRow, makeStyles, RADIUS, Sheet, Text, Touchable, useLargeText, type MenuItem } from '@/ui';
-import { TagSelectionSheet } from '../selection/TagSelectionSheet';
+import { FilingSheet, type FilingChange } from '../selection/FilingSheet';
 import { describeTriage, type Triage } from '../triage/triage';
 import { useListNavigation } from '../useListNavigation';
 import type { CardActions } from './CardContext';
@@ -26,23 +23,17 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
   const styles = useStyles();
   const large = useLargeText();
   const navigation = useListNavigation();
-  const { library } = useWorkspace();
   const keepOffline = useKeepOffline();
-  const [step, setStep] = useState<'menu' | 'move' | 'copy' | 'tag' | 'similar'>('menu');
+  const [step, setStep] = useState<'menu' | 'similar' | FilingChange>('menu');
   const { id, url, title, readOnly } = bookmark;
   const selection = { ids: [id] };
   const onTheWeb = isWebLink(url);
 
-  const move = (folderId: FolderId): void =>
-    void moveOrCopy(library, selection, folderId, (changed) =>
-      changed > 0 ? t`Bookmark moved` : t`It is in that folder already`,
-    );
-  if (step === 'move') return <FolderPicker title={t`Move to`} onChoose={move} onDismiss={onDismiss} />;
-  const copy = (folderId: FolderId): void => void copyBookmarks(library, selection, folderId);
-  if (step === 'copy') return <FolderPicker title={t`Copy to`} onChoose={copy} onDismiss={onDismiss} />;
   if (step === 'similar') return <SimilarSheet bookmark={bookmark} onOpen={actions.open} onDismiss={onDismiss} />;
-  if (step === 'tag')
-    return <TagSelectionSheet change="add" selection={selection} onDone={onDismiss} onDismiss={onDismiss} />;
+  if (step !== 'menu') {
+    const describeMove = (moved: number): string => (moved > 0 ? t`Bookmark moved` : t`It is in that folder already`);
+    return <FilingSheet change={step} selection={selection} describeMove={describeMove} onDismiss={onDismiss} />;
+  }
 
   const closing = (act: () => unknown) => (): void => {
     onDismiss();
@@ -58,7 +49,7 @@ export function CardMenu({ bookmark, actions, queueTag, onDismiss }: Props): Rea
         triage('star'),
         triage('readLater'),
         { label: t`Move`, icon: 'folder-move-outline', onPress: () => setStep('move') },
-        { label: t`Tag`, icon: 'tag-plus-outline', onPress: () => setStep('tag') },
+        { label: t`Tag`, icon: 'tag-plus-outline', onPress: () => setStep('add') },
       ];
   const rows: (MenuItem | false)[] = [
     ...(large ? filing : []),

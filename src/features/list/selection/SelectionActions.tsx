@@ -2,9 +2,6 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { FolderId } from '@/core';
-import { FolderPicker } from '@/features/folders/FolderPicker';
-import { copyBookmarks, moveOrCopy } from '@/features/sharing/copyTo';
 import { useDeleteBookmarks } from '@/features/bookmark/useDeleteBookmarks';
 import { useKeepOffline } from '@/features/offline/useKeepOffline';
 import { useWorkspace } from '@/features/account/workspace';
@@ -20,8 +17,8 @@ import {
   useLargeText,
 } from '@/ui';
 import { useListNavigation } from '../useListNavigation';
+import { FilingSheet, type FilingChange } from './FilingSheet';
 import { shareSelection } from './shareSelection';
-import { TagSelectionSheet } from './TagSelectionSheet';
 import { useAllReadOnly } from './useAllReadOnly';
 import { selectionOf, type Picks } from './useSelection';
 
@@ -34,17 +31,11 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   const navigation = useListNavigation();
   const deleteBookmarks = useDeleteBookmarks();
   const keepOffline = useKeepOffline();
-  const [sheet, setSheet] = useState<'add' | 'remove' | 'move' | 'copy' | 'more' | null>(null);
+  const [sheet, setSheet] = useState<FilingChange | 'more' | null>(null);
   const selection = selectionOf(picks);
   const readOnly = useAllReadOnly(picks);
   const close = () => setSheet(null);
-  const doneIf = (worked: boolean) => worked && onDone();
   useToastClearance(height);
-
-  const move = (folderId: FolderId) =>
-    moveOrCopy(library, selection, folderId, (changed) =>
-      plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' }),
-    ).then(doneIf);
 
   const edits: MenuItem[] = [
     { label: t`Add tags`, icon: 'tag-plus-outline', onPress: () => setSheet('add') },
@@ -84,14 +75,12 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
           </View>
         </Touchable>
       ))}
-      {(sheet === 'add' || sheet === 'remove') && (
-        <TagSelectionSheet change={sheet} selection={selection} onDone={onDone} onDismiss={close} />
-      )}
-      {sheet === 'move' && <FolderPicker title={t`Move to`} onChoose={(id) => void move(id)} onDismiss={close} />}
-      {sheet === 'copy' && (
-        <FolderPicker
-          title={t`Copy to`}
-          onChoose={(id) => void copyBookmarks(library, selection, id).then(doneIf)}
+      {sheet && sheet !== 'more' && (
+        <FilingSheet
+          change={sheet}
+          selection={selection}
+          describeMove={(changed) => plural(changed, { one: '# bookmark moved', other: '# bookmarks moved' })}
+          onDone={onDone}
           onDismiss={close}
         />
       )}
