@@ -17,7 +17,10 @@ export interface ChipProps extends Action {
   testID?: string;
 }
 
-/** Drawn 32 dp high inside a 48 dp target, so rows of chips need no gap between them. */
+/**
+ * Drawn 32 dp high inside a 48 dp target, so rows of chips need no gap between them. Paper's chip is pressed only where
+ * it is drawn, and does not tell a browser that it is on.
+ */
 export function Chip(props: ChipProps): ReactNode {
   return <Drawn {...props} onPress={useLatestCallback(props.onPress)} />;
 }

@@ -24,7 +24,11 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A portal and not a native modal, whose separate window would show above the lock screen. */
+/**
+ * A portal and not a native modal, whose separate window would show above the lock screen. Paper's dialog has an English
+ * name on its backdrop, and neither takes the focus nor avoids the keyboard. Users of `@gorhom/bottom-sheet` report
+ * sheets that never open with Reanimated 4.
+ */
 export function Overlay(props: OverlayProps): ReactNode {
   return use(ActiveScreen) && <OpenOverlay {...props} />;
 }
