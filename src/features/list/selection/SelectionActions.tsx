@@ -40,7 +40,11 @@ export function SelectionActions({ picks, onDone }: { picks: Picks; onDone(): vo
   const edits: MenuItem[] = [
     { label: t`Add tags`, icon: 'tag-plus-outline', onPress: () => setSheet('add') },
     { label: t`Move`, icon: 'folder-move-outline', onPress: () => setSheet('move') },
-    { label: t`Delete`, icon: 'trash-can-outline', onPress: () => void deleteBookmarks(selection).then(doneIf) },
+    {
+      label: t`Delete`,
+      icon: 'trash-can-outline',
+      onPress: () => void deleteBookmarks(selection).then((done) => done && onDone()),
+    },
     { label: t`More`, icon: 'dots-horizontal', onPress: () => setSheet('more') },
   ];
   const untag: MenuItem = { label: t`Remove tags`, icon: 'tag-minus-outline', onPress: () => setSheet('remove') };
