@@ -81,11 +81,13 @@ test('a link can be saved while the folders cannot be read', async () => {
 
 test('a screen or sheet that throws while it is drawn leaves the rest of the app working', async () => {
   const phone = await connectedPhone({ library: LIBRARY });
+  // With the next click, or a late count would bring down the screen that is to be clicked.
   const breakNumbers = (broken: boolean) =>
     phone.page.evaluate((value) => {
       const numbers = Intl.NumberFormat.prototype;
       window.format ??= Object.getOwnPropertyDescriptor(numbers, 'format');
-      Object.defineProperty(numbers, 'format', value ? { get: () => undefined } : window.format);
+      const change = () => Object.defineProperty(numbers, 'format', value ? { get: () => undefined } : window.format);
+      addEventListener('click', change, { capture: true, once: true });
     }, broken);
 
   await openFromBrowse(phone);
