@@ -14,7 +14,7 @@ jobs:
   test:
     runs-on: ubuntu-latest
     container: node:22-bookworm
-    timeout-minutes: 45
+    timeout-minutes: 60
     steps:
       - uses: actions/checkout@v4
         with:
