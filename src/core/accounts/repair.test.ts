@@ -6,15 +6,20 @@ import { releasedInstallation } from './testing/released';
 const page = (name: string) => `https://example.org/${name}`;
 const WHOLE = { unsent: 13, lostChanges: false, lostReading: false, lostSettings: false };
 
-/** The released installation, offline, with the first page of one table overwritten. */
-async function damagedAt(table: string, { upgraded = true } = {}) {
+/** The released installation, offline, with the first page of these tables overwritten. */
+async function damagedAt(table: string | string[], { upgraded = true } = {}) {
   const { app, nextcloud } = await releasedInstallation();
   app.ports.network.set({ online: false });
   if (upgraded) await app.session.open().then(app.quit);
   const db = await app.storage.open(app.ports.secrets.values.get('databaseKey'));
-  const [{ rootpage = 1 } = {}] = await db.all('SELECT rootpage FROM sqlite_schema WHERE name = ?', [table]);
+  const pages = await db.all(
+    'SELECT coalesce(rootpage, 1) * 4096 AS end FROM json_each(?) LEFT JOIN sqlite_schema ON name = value',
+    [JSON.stringify([table].flat())],
+  );
   await app.quit();
-  writeFileSync(app.databasePath, readFileSync(app.databasePath).fill(7, rootpage * 4096 - 300, rootpage * 4096 - 200));
+  const bytes = readFileSync(app.databasePath);
+  for (const { end } of pages) bytes.fill(7, end - 300, end - 200);
+  writeFileSync(app.databasePath, bytes);
   await app.session.start();
   app.ports.network.set({ online: table === 'server_bookmarks' });
   if (app.session.state().kind === 'connected') {
@@ -80,6 +85,15 @@ it('new bookmarks are rescued from the list when the outbox is lost, and the res
   const { app, web } = await damagedAt('outbox');
   expect(await repairedAndSynced(app, web)).toEqual({ ...WHOLE, unsent: 2, lostChanges: true });
   expect(web.find(page('created'))).toMatchObject({ title: 'Made offline', description: 'A note', tags: ['new'] });
+});
+
+it('a bookmark rescued from the list shows, and keeps its id to itself, when the next id is lost too', async () => {
+  const { app } = await damagedAt(['outbox', 'named_values']);
+  await app.session.repair();
+  const { bookmarks, edit } = app.workspace.library;
+  const rescued = await bookmarks.findByUrl(page('created'));
+  expect(rescued).toMatchObject({ title: 'Made offline' });
+  expect(await edit.createFolder('New', 0)).toBeGreaterThan(rescued.id);
 });
 
 it('a file of which nothing can be read is downloaded again, with no new sign-in', async () => {

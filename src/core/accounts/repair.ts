@@ -67,13 +67,8 @@ async function salvage(file: DamagedFile, db: Database, onProgress: (fraction: n
     onProgress(index / stored.length);
     if (!(await salvageTable(file, db, table))) damaged.push(table.name);
   }
-  if (damaged.includes('outbox') || damaged.includes('server_bookmarks')) {
-    await salvageTable(
-      file,
-      db,
-      all.find(({ name }) => name === VISIBLE_TABLE)!,
-    );
-  }
-  if (damaged.includes('named_values')) await db.write((tx) => reserveUsedIds(tx, stored));
+  const visible = all.find(({ name }) => name === VISIBLE_TABLE)!;
+  if (damaged.includes('outbox') || damaged.includes('server_bookmarks')) await salvageTable(file, db, visible);
+  if (damaged.includes('named_values')) await db.write((tx) => reserveUsedIds(tx, [...stored, visible]));
   return damaged;
 }
