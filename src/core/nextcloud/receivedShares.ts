@@ -24,7 +24,7 @@ export function shareRoots(tree: readonly TreeFolder[], userId: string): Set<num
 export async function uncacheShares(server: Server, tree: readonly TreeFolder[], userId: string): Promise<void> {
   const own = ownFolders(tree, userId);
   const shares = tree.filter(({ id, parentId }) => !own.has(id) && own.has(parentId));
-  for (const id of new Set(shares.map(({ parentId }) => parentId))) await dropCaches(server, id);
+  await forEachShare([...new Set(shares.map(({ parentId }) => parentId))], (id) => dropCaches(server, id));
 }
 
 const AT_ONCE = 3;

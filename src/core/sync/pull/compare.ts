@@ -117,7 +117,9 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
   if (counts && toMend.length > 0) {
     if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
     if (toMend.length > MAX_REPAIRS && mayDownload) return { kind: 'beyondRepair' };
-    await repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark);
+    // These requests carry a tag's name or a link, to which a firewall may object.
+    const failed = (await optional(repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark))) === null;
+    if (failed && mayDownload) return { kind: 'mismatch' };
     miscounted = findMiscounted(counts, await countTags(db, { inSharedSubfolders }));
     const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
     if (lostTag && mayDownload) return { kind: 'mismatch' };

@@ -73,7 +73,7 @@ async function check(run: Run, comparison: Comparison, asked: boolean): Promise<
   // Alone, so that a revoked password costs one failed login and not four.
   const tree = await pullFolders(run);
   const [outcome] = await together([compare(run, tree, comparison), refreshShares(run, tree, asked)]);
-  if (outcome.kind === 'mismatch') await optional(uncacheShares(run.server, tree.folders, run.userId));
+  if (outcome.kind === 'mismatch') await uncacheShares(run.server, tree.folders, run.userId);
   const doubtful = outcome.kind === 'mismatch' || outcome.kind === 'raced' || outcome.kind === 'noSummary';
   return doubtful ? compare(run, await pullFolders(run), comparison) : outcome;
 }

@@ -30,6 +30,16 @@ test.each([
   expect(phone.asked()).toEqual([]);
 });
 
+test('settles counts that disagree, when a firewall drops the upload that refreshes the caches', async () => {
+  const phone = await sharing(true);
+  await phone.pull();
+  phone.nc.intercept(faults.dropRequest, { when: /import$/ });
+  phone.nc.intercept(faults.status(500), { when: /childorder/ });
+  phone.bob.trash(phone.bob.find(link('his'))!.id);
+  await phone.pull();
+  expect(await phone.shown()).toEqual([]);
+});
+
 test('notices a changed permission within the hour', async () => {
   const phone = await sharing(false);
   await phone.pull();
