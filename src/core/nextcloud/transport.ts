@@ -1,3 +1,4 @@
+import { stringToBase64 } from 'uint8array-extras';
 import type { Http, HttpResponse } from '@/core/ports';
 import { exchange, isRedirect, jsonOf } from './exchange';
 import { BOOKMARKS_API, Outage, type OutageKind, type Server, type ServerReply, type ServerRequest } from './server';
@@ -40,7 +41,7 @@ export function createServer(
         ...headers,
         ...request.headers,
         Accept: accept,
-        Authorization: basicAuthorization(loginName, appPassword),
+        Authorization: `Basic ${stringToBase64(`${loginName}:${appPassword}`)}`,
         ...(content && { 'Content-Type': content.contentType }),
         ...(NEEDS_OCS_HEADER.test(path) && { 'OCS-APIRequest': 'true' }),
       },
@@ -74,9 +75,6 @@ export function createServer(
     download: async (request) => replyOf(await send(request, '*/*'), undefined),
   };
 }
-
-const basicAuthorization = (loginName: string, password: string): string =>
-  `Basic ${btoa(String.fromCharCode(...new TextEncoder().encode(`${loginName}:${password}`)))}`;
 
 /** Replies carry a `ticket` that works as a password and outlives its revocation. */
 function withoutTicket(json: unknown): unknown {
