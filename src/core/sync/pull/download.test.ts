@@ -138,6 +138,27 @@ test('asks before passing 20 MB on a metered network, and waits or goes on as to
   await phone.expectSameAsServer();
 }, 30_000);
 
+test('does not spend the allowance again on edits that it has stopped at', async () => {
+  const phone = await pulling({ library: archived(1100) });
+  await phone.pull();
+  for (const { id } of phone.web.bookmarks()) phone.web.edit(id, { title: 'Edited' });
+  phone.network.set({ metered: true });
+  const question = (await phone.puller.pull('quick'))!;
+  expect(question).toMatchObject({ kind: 'meteredDownload' });
+  expect(await phone.restart().pull('afterSave')).toEqual(question);
+
+  await phone.puller.answer(question, false);
+  phone.wait(1);
+  phone.web.add({ url: link('new') });
+  expect([await phone.pull(), phone.puller.waitsForWifi()]).toEqual([null, true]);
+  expect(phone.downloaded()).toBeLessThan(1_500_000);
+  expect(await phone.shownAt('new')).toBeDefined();
+
+  phone.network.set({ metered: false });
+  await phone.pull();
+  await phone.expectSameAsServer();
+}, 60_000);
+
 test('leaves the occasional full pull for an unmetered network', async () => {
   const phone = await pulling({ library: oldLibrary(30) });
   await phone.pull();

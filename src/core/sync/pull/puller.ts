@@ -9,7 +9,7 @@ import { downloadAge, downloadAll, downloadNewest, downloadProgress, Findings, i
 import { pullFolders, refreshShares } from './folders';
 import { askHash } from './hash';
 import { answerMassDeletion, dropGone, type MassDeletion } from './removal';
-import { AllowanceReached, HOUR_MS, isOlderThan, startRun, type PullContext, type Run } from './run';
+import { ALLOWANCE, AllowanceReached, HOUR_MS, isOlderThan, startRun, type PullContext, type Run } from './run';
 import { pullTrash } from './trash';
 
 export { isComplete };
@@ -38,6 +38,9 @@ const DOWNLOAD_EVERY_MS = 14 * DAY_MS;
 
 /** By the phone's clock. */
 const lastCheck = storedValue('pull.lastCheck', { at: 0, thoroughAt: 0 });
+
+/** What a pull had downloaded when it stopped at the allowance. Null once one has finished. */
+const stoppedAtBytes = storedValue<number | null>('pull.stoppedAtBytes', null);
 
 /** A pull, from top to bottom. */
 async function bringUpToDate(run: Run, depth: Depth): Promise<MassDeletion | null> {
@@ -102,6 +105,7 @@ async function learnAbilities(run: Run): Promise<void> {
 }
 
 export function createPuller(context: PullContext): Puller {
+  const { db } = context;
   /** Holds until the download is done or the network changes. */
   let meteredAnswer: boolean | undefined;
   let waitsForWifi = false;
@@ -110,17 +114,24 @@ export function createPuller(context: PullContext): Puller {
   return {
     async pull(depth) {
       if (!(await context.network.current()).metered) meteredAnswer = undefined;
-      const run = startRun(context, meteredAnswer === true);
+      const stoppedAt = await db.read(stoppedAtBytes.get);
+      const allowance = stoppedAt === null ? ALLOWANCE.usual : ALLOWANCE.afterStop;
+      const run = startRun(context, meteredAnswer ? Infinity : allowance);
+      // The check of a moment ago is known to be out of date.
+      if (stoppedAt !== null && depth === 'afterSave') depth = 'quick';
       try {
         massDeletion = await untilNotOvertaken(() => bringUpToDate(run, depth));
         await learnAbilities(run);
+        if (stoppedAt !== null) await db.write((tx) => stoppedAtBytes.set(tx, null));
         meteredAnswer = undefined;
         waitsForWifi = false;
         return massDeletion?.question ?? null;
       } catch (error) {
         if (!(error instanceof AllowanceReached)) throw error;
         waitsForWifi = true;
-        return meteredAnswer === false ? null : { kind: 'meteredDownload', downloadedBytes: run.meteredBytes };
+        if (stoppedAt === null) await db.write((tx) => stoppedAtBytes.set(tx, run.meteredBytes));
+        const downloadedBytes = stoppedAt ?? run.meteredBytes;
+        return meteredAnswer === false ? null : { kind: 'meteredDownload', downloadedBytes };
       }
     },
     async answer(question, yes) {
@@ -128,7 +139,7 @@ export function createPuller(context: PullContext): Puller {
       else await answerMassDeletion(context, massDeletion?.ids ?? [], yes);
     },
     async refreshTrash() {
-      const run = startRun(context, false);
+      const run = startRun(context, ALLOWANCE.usual);
       await learnAbilities(run);
       return untilNotOvertaken(() => pullTrash(run)).then(
         () => true,

@@ -30,19 +30,21 @@ export const HOUR_MS = 3_600_000;
 export const isOlderThan = ({ clock }: PullContext, time: number, ms: number): boolean =>
   Math.abs(clock.now() - time) > ms;
 
-const METERED = { allowance: 20_000_000, smallestPage: 1_000_000 };
+/** For a pull on a metered network, in bytes. Once one has stopped, the next would only fetch the same rows again. */
+export const ALLOWANCE = { usual: 20_000_000, afterStop: 1_000_000 };
+const SMALLEST_PAGE_BYTES = 1_000_000;
 
 export class AllowanceReached extends Error {}
 
-/** Its pager throws `AllowanceReached` rather than pass the allowance for a metered network, unless it is `unlimited`. */
-export function startRun(context: PullContext, unlimited: boolean): Run {
+/** Its pager throws `AllowanceReached` rather than pass the allowance on a metered network. */
+export function startRun(context: PullContext, allowance: number): Run {
   let metered = false;
   const pager = new Pager(context.server, {
     mark: () => context.db.read(takeMark),
     async allow(bytes) {
       ({ metered } = await context.network.current());
-      const left = metered && !unlimited ? METERED.allowance - run.meteredBytes : Infinity;
-      if (left < Math.min(bytes, METERED.smallestPage)) throw new AllowanceReached();
+      const left = metered ? allowance - run.meteredBytes : Infinity;
+      if (left < Math.min(bytes, SMALLEST_PAGE_BYTES)) throw new AllowanceReached();
       return Math.min(bytes, left);
     },
     count: (bytes) => void (run.meteredBytes += metered ? bytes : 0),
