@@ -205,3 +205,20 @@ test('links that are saved behind a backlog go in files, and still merge with th
   expect([writes().length, web.find(link(549))]).toMatchObject([502, { title: 'Mine', description: 'Kept' }]);
   expect(await phone.notices()).toMatchObject([{ replaced: 'Theirs' }]);
 });
+
+test('links whose replies were lost still tell of the text that they replaced', async () => {
+  const { phone, web, nextcloud, synced, wait } = await openWorld();
+  await synced();
+  for (let n = 0; n < 25; n++) {
+    await phone.add(link(n), { title: 'T', description: 'Mine' });
+    web.add({ url: link(n), title: 'T', description: 'Theirs' });
+  }
+  // As behind a backlog.
+  await phone.db.write((tx) => tx.run('UPDATE outbox SET bulk = 1'));
+  const heal = nextcloud.intercept(faults.dropReply, { when: /^POST/ });
+  await phone.sync.sendPending();
+  heal();
+  await wait(60_000);
+  await phone.sync.syncNow();
+  expect(await phone.notices()).toHaveLength(25);
+});

@@ -1,10 +1,19 @@
 import { applyCreate } from '@/core/library/applyOps';
+import { addNotices } from '@/core/library/notices';
 import { refreshBookmarks } from '@/core/library/projection';
 import { isWebLink, toUrl } from '@/core/links/webAddress';
 import { abilities, maybeUnreadable, serverBookmarksAt } from '@/core/mirror';
 import { trashedUrls } from '@/core/nextcloud/lookups';
 import { importFile, WriteRefused } from '@/core/nextcloud/writes';
-import { claimOps, removeOps, targetsOf, unchangedOps, type CreateBookmark, type QueuedOp } from '@/core/outbox';
+import {
+  claimOps,
+  heldNotices,
+  removeOps,
+  targetsOf,
+  unchangedOps,
+  type CreateBookmark,
+  type QueuedOp,
+} from '@/core/outbox';
 import { chunks } from '@/core/support/chunks';
 import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
@@ -103,6 +112,7 @@ export async function planImport(
   for (const part of chunks(arrived, ROWS_PER_TRANSACTION)) {
     await db.write(async (tx) => {
       const done = await unchangedOps(tx, part);
+      for (const link of done) await addNotices(tx, link.target, await heldNotices(tx, [link]));
       await removeOps(tx, done);
       await refreshBookmarks(tx, targetsOf(done));
       plan.arrived += done.length;
