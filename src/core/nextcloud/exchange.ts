@@ -1,11 +1,12 @@
 import { isCrowdedJson } from '@/core/text/crowding';
 import { HttpFailure, type Http, type HttpRequest, type HttpResponse } from '@/core/ports';
+import { HOUR } from '@/core/support/time';
 import { Outage, type OutageKind } from './server';
 
 const TIMEOUT_MS = 20_000;
 /** No reply is read past this, so that a wrong server cannot use up the phone's memory. */
 const MAX_REPLY_BYTES = 64_000_000;
-const MAX_RETRY_AFTER_MS = 3_600_000;
+const MAX_RETRY_AFTER_MS = HOUR;
 
 export type Exchange = Omit<HttpRequest, 'timeoutMs'> & { timeoutMs?: number };
 

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import type { Clock, Ports } from '@/core/ports';
+import { MINUTE } from '@/core/support/time';
 import { exchange, jsonOf } from './exchange';
 import { isTurnedAway, LOGIN_PATH, LoginRefused, type LoginAttempt } from './loginStart';
 import type { Credentials } from './transport';
 
 const POLL_EVERY_MS = 2000;
-export const POLL_FOR_MS = 20 * 60_000;
+export const POLL_FOR_MS = 20 * MINUTE;
 /** Nextcloud's "not yet" is a 404. A firewall's refusal may pass, but not after half a minute. */
 const MAX_REFUSALS_IN_A_ROW = 15;
 

@@ -31,11 +31,15 @@ export const isOverload = (error: unknown): boolean =>
     ? OVERLOADS.includes(error.kind)
     : error instanceof UnexpectedReply && (error.status === 200 || error.status >= 500);
 
+/** Mostly the network's fault, but a firewall can also drop one request alone. */
+export const isDropped = (error: unknown): boolean => error instanceof Outage && error.kind === 'unreachable';
+
 /** For a request that sync can do without. Null when the server refuses it or fails on it. */
-export const optional = <T>(request: Promise<T>): Promise<T | null> =>
-  request.catch((error: unknown) =>
-    error instanceof UnexpectedReply || isOverload(error) ? null : Promise.reject(error),
-  );
+export const optional = <T>(request: Promise<T>, { evenIfDropped = false } = {}): Promise<T | null> =>
+  request.catch((error: unknown) => {
+    if (error instanceof UnexpectedReply || isOverload(error) || (evenIfDropped && isDropped(error))) return null;
+    throw error;
+  });
 
 export interface ListFilter {
   /** Only a folder that is known to exist: a missing one counts towards throttling. */

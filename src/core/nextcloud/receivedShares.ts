@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { together } from '@/core/support/together';
-import { folderContents, get, isOverload, type FolderContents, type TreeFolder } from './reads';
+import { folderContents, get, isDropped, isOverload, type FolderContents, type TreeFolder } from './reads';
 import { FolderReply, parseReply, REMOTE_ROOT, SHARE_TYPES, SharesReply, UnexpectedReply } from './replies';
-import { BOOKMARKS_API, Outage, type Server } from './server';
+import { BOOKMARKS_API, type Server } from './server';
 import { fetchGroups } from './user';
 import { dropCaches } from './writes';
 
@@ -45,7 +45,7 @@ export async function forEachShare(
       if ((await ask(id))?.refused) refusals++;
       failures = 0;
     } catch (error) {
-      if (isOverload(error) || (error instanceof Outage && error.kind === 'unreachable')) failures++;
+      if (isOverload(error) || isDropped(error)) failures++;
       else if (error instanceof UnexpectedReply) refusals++;
       else {
         refusals = MAX_REFUSALS;

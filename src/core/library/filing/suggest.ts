@@ -2,6 +2,7 @@ import { MAX_TAG_SUGGESTIONS, STARRED_TAG, type FolderId } from '@/core/bookmark
 import { tagKey } from '@/core/bookmark/tags';
 import type { Reader } from '@/core/db/database';
 import { readList } from '@/core/db/lists';
+import { DAY_SECONDS } from '@/core/support/time';
 import type { LinkToFile, Suggestions } from '../api';
 import { IS_TAG } from '../labels';
 import { keywords } from '../vocabulary';
@@ -12,7 +13,7 @@ import { writableFolders } from './recentFolders';
 const CLOSEST = { read: 100, voting: 30 };
 /** Together the latest have half the say of the closest, and each a little less than the one after it. */
 const LATEST = { voting: 30, say: 0.5, decay: 0.85 };
-const YEAR = 365 * 86_400;
+const YEAR = 365 * DAY_SECONDS;
 const MAX_FOLDERS = 3;
 
 type Voter = Pick<Neighbour, 'tags' | 'folderIds'> & { weight: number };

@@ -118,12 +118,14 @@ test.each([
   ['the new name of a tag', /tags%5B%5D=/, (web) => web.renameTag('old', '/etc/passwd')],
   ['the link that would show a tag to be deleted', /url=/, (web) => web.deleteTag('old')],
 ])('falls back to the list when a firewall objects to %s', async (_name, when, change) => {
-  const phone = await pulling({ library: oldLibrary(40, (index) => ({ tags: index < 3 ? ['old'] : [] })) });
-  await phone.pull();
-  phone.nc.intercept(faults.proxyPage(403), { when });
-  change(phone.web);
-  await phone.pull();
-  await phone.expectSameAsServer();
+  for (const objection of [faults.proxyPage(403), faults.dropRequest]) {
+    const phone = await pulling({ library: oldLibrary(40, (index) => ({ tags: index < 3 ? ['old'] : [] })) });
+    await phone.pull();
+    phone.nc.intercept(objection, { when });
+    change(phone.web);
+    await phone.pull();
+    await phone.expectSameAsServer();
+  }
 });
 
 test('reads numbers that arrive as text, and text that arrives as numbers', async () => {

@@ -16,11 +16,13 @@ import { listHasTotal, optional, tagCounts, type FolderContents } from '@/core/n
 import { contentsWithShares } from '@/core/nextcloud/receivedShares';
 import { together } from '@/core/support/together';
 import { endTask } from '../endTask';
-import { countKnown, downloadNewest, Findings, horizon } from './download';
+import { countKnown, downloadNewest } from './download';
 import type { Tree } from './folders';
+import { horizon } from './lastLook';
 import { removeVanished, type MassDeletion } from './removal';
 import { findMiscounted, findMisplaced, MAX_REPAIRS, readMisplaced, repairTags } from './repair';
 import type { Run } from './run';
+import { Findings } from './storePage';
 
 /**
  * `quick` looks for what the hash can show. `thorough` adds the tag counts and the total, which come from no cache.
@@ -31,7 +33,7 @@ export type Comparison = 'quick' | 'thorough' | 'afterDownload';
 export type Outcome =
   | { kind: 'agreed'; hashIsBlind?: boolean }
   /** The counts differ, as they also do when somebody edits between two requests. */
-  | { kind: 'mismatch' }
+  | { kind: 'mismatch'; of: 'total' | 'tags' }
   /** This phone wrote in the meantime, so the summaries say nothing sure. */
   | { kind: 'raced' }
   /** Nothing was found amiss, but the server failed to give a summary. */
@@ -94,7 +96,8 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
   else if (inDoubt || comparison === 'thorough' || (!wholeView && mayDownload))
     totalAgrees = await listHasTotal(server, total);
   const raced = (await db.read(takeMark)) !== mark;
-  if (!totalAgrees && (raced || mayDownload)) return { kind: raced ? 'raced' : 'mismatch' };
+  if (!totalAgrees && raced) return { kind: 'raced' };
+  if (!totalAgrees && mayDownload) return { kind: 'mismatch', of: 'total' };
 
   const stillListed = new Set<number | null>(idsOf(misplaced));
   const vanished = totalAgrees
@@ -118,11 +121,12 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
     if (toMend.length > MAX_REPAIRS && mayDownload) return { kind: 'beyondRepair' };
     // These requests carry a tag's name or a link, to which a firewall may object.
-    const failed = (await optional(repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark))) === null;
-    if (failed && mayDownload) return { kind: 'mismatch' };
+    const repair = repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark);
+    const failed = (await optional(repair, { evenIfDropped: true })) === null;
+    if (failed && mayDownload) return { kind: 'mismatch', of: 'tags' };
     miscounted = findMiscounted(counts, await countTags(db, { inSharedSubfolders }));
     const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
-    if (lostTag && mayDownload) return { kind: 'mismatch' };
+    if (lostTag && mayDownload) return { kind: 'mismatch', of: 'tags' };
   }
 
   const removed = new Set(vanished.map(({ remoteId }) => remoteId));

@@ -16,7 +16,8 @@ import { folderTree, optional, type TreeFolder } from '@/core/nextcloud/reads';
 import { forEachShare, shareRights, shareRoots, shareTitle, type ShareRights } from '@/core/nextcloud/receivedShares';
 import { REMOTE_ROOT } from '@/core/nextcloud/replies';
 import { folderOps } from '@/core/outbox';
-import { HOUR_MS, isOlderThan, type Run } from './run';
+import { HOUR } from '@/core/support/time';
+import { isOlderThan, type Run } from './run';
 
 export interface Tree {
   folders: TreeFolder[];
@@ -46,7 +47,7 @@ export async function refreshShares(run: Run, tree: Tree, asked: boolean): Promi
   const roots = [...shareRoots(tree.folders, userId)];
   const known = { ...(await db.read(knownRights.get)) };
   const due = roots
-    .filter((id) => known[id] && ((asked && known[id].shareId) || isOlderThan(run, known[id].checkedAt, HOUR_MS)))
+    .filter((id) => known[id] && ((asked && known[id].shareId) || isOlderThan(run, known[id].checkedAt, HOUR)))
     .sort((a, b) => known[a]!.checkedAt - known[b]!.checkedAt);
   const toAsk = [...roots.filter((id) => !known[id]), ...due.slice(0, RECHECKS_PER_PULL)];
   if (toAsk.length === 0) return;

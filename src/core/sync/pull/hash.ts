@@ -1,8 +1,8 @@
 import { storedValue } from '@/core/db/values';
 import { takeMark } from '@/core/mirror';
 import { libraryHash, optional } from '@/core/nextcloud/reads';
-import { Outage } from '@/core/nextcloud/server';
-import { HOUR_MS, isOlderThan, type Run } from './run';
+import { HOUR } from '@/core/support/time';
+import { isOlderThan, type Run } from './run';
 
 // From the server's cache, the hash of the library takes a tenth of a second. Without it, longer than any check.
 
@@ -24,15 +24,13 @@ export interface Hash {
 export async function askHash(run: Run, userWaits: boolean): Promise<Hash> {
   const { db, clock, server } = run;
   const last = await db.read(memory.get);
-  const restMs = REST_HOURS[Math.min(last.misses, REST_HOURS.length - 1)]! * HOUR_MS;
+  const restMs = REST_HOURS[Math.min(last.misses, REST_HOURS.length - 1)]! * HOUR;
   if (!last.vouched && (userWaits || (restMs > 0 && !isOlderThan(run, last.askedAt, restMs)))) {
     return { isUnchanged: false, settle: async () => undefined };
   }
 
   const [mark, askedAt] = [await db.read(takeMark), clock.now()];
-  const hash = await optional(libraryHash(server, TIMEOUT_MS)).catch((error: unknown) =>
-    error instanceof Outage && error.kind === 'unreachable' ? null : Promise.reject(error),
-  );
+  const hash = await optional(libraryHash(server, TIMEOUT_MS), { evenIfDropped: true });
   const misses = hash === null || clock.now() - askedAt > SLOW_MS ? last.misses + 1 : 0;
   const current = hash === null || REST_HOURS[misses] !== 0 ? null : `${hash} ${mark}`;
   const isUnchanged = current !== null && current === last.vouched;

@@ -3,13 +3,16 @@ import { abilities, missingBookmarks, Overtaken } from '@/core/mirror';
 import { findAbilities, optional } from '@/core/nextcloud/reads';
 import { uncacheShares } from '@/core/nextcloud/receivedShares';
 import { together } from '@/core/support/together';
+import { DAY, HOUR, MINUTE } from '@/core/support/time';
 import type { SyncQuestion } from '../api';
 import { compare, type Comparison, type Outcome } from './compare';
-import { downloadAge, downloadAll, downloadNewest, downloadProgress, Findings, isComplete } from './download';
+import { downloadAll, downloadNewest, downloadProgress, isComplete } from './download';
 import { pullFolders, refreshShares } from './folders';
 import { askHash } from './hash';
+import { downloadAge } from './lastLook';
 import { answerMassDeletion, dropGone, type MassDeletion } from './removal';
-import { ALLOWANCE, AllowanceReached, HOUR_MS, isOlderThan, startRun, type PullContext, type Run } from './run';
+import { ALLOWANCE, AllowanceReached, isOlderThan, startRun, type PullContext, type Run } from './run';
+import { Findings } from './storePage';
 import { pullTrash } from './trash';
 
 export { isComplete };
@@ -31,10 +34,9 @@ export interface Puller {
   waitsForWifi(): boolean;
 }
 
-const A_MOMENT_MS = 2 * 60_000;
-const DAY_MS = 24 * HOUR_MS;
+const A_MOMENT_MS = 2 * MINUTE;
 /** A few changes show in no summary, such as two tags of equal count swapping names. */
-const DOWNLOAD_EVERY_MS = 14 * DAY_MS;
+const DOWNLOAD_EVERY_MS = 14 * DAY;
 
 /** By the phone's clock. */
 const lastCheck = storedValue('pull.lastCheck', { at: 0, thoroughAt: 0 });
@@ -58,7 +60,7 @@ async function bringUpToDate(run: Run, depth: Depth): Promise<MassDeletion | nul
   }
 
   if (depth === 'afterSave' && !isOlderThan(run, last.at, A_MOMENT_MS)) return null;
-  const thorough = asked || isOlderThan(run, last.thoroughAt, HOUR_MS);
+  const thorough = asked || isOlderThan(run, last.thoroughAt, HOUR);
   const hash = await askHash(run, asked);
   if (hash.isUnchanged && !thorough) return null;
 
@@ -76,7 +78,7 @@ async function check(run: Run, comparison: Comparison, asked: boolean): Promise<
   // Alone, so that a revoked password costs one failed login and not four.
   const tree = await pullFolders(run);
   const [outcome] = await together([compare(run, tree, comparison), refreshShares(run, tree, asked)]);
-  if (outcome.kind === 'mismatch') await uncacheShares(run.server, tree.folders, run.userId);
+  if (outcome.kind === 'mismatch' && outcome.of === 'total') await uncacheShares(run.server, tree.folders, run.userId);
   const doubtful = outcome.kind === 'mismatch' || outcome.kind === 'raced' || outcome.kind === 'noSummary';
   return doubtful ? compare(run, await pullFolders(run), comparison) : outcome;
 }
@@ -84,7 +86,7 @@ async function check(run: Run, comparison: Comparison, asked: boolean): Promise<
 async function needsDownload(run: Run, { kind }: Outcome, asked: boolean): Promise<boolean> {
   if (kind === 'mismatch' || kind === 'beyondRepair' || (kind === 'noSummary' && asked)) return true;
   if (kind === 'raced' || kind === 'massDeletion' || (await run.network.current()).metered) return false;
-  return (await run.db.read(downloadAge)) > (kind === 'noSummary' ? DAY_MS : DOWNLOAD_EVERY_MS);
+  return (await run.db.read(downloadAge)) > (kind === 'noSummary' ? DAY : DOWNLOAD_EVERY_MS);
 }
 
 async function finish({ db, clock }: Run, outcome: Outcome, thorough: boolean): Promise<MassDeletion | null> {
@@ -99,7 +101,7 @@ async function finish({ db, clock }: Run, outcome: Outcome, thorough: boolean): 
 }
 
 async function learnAbilities(run: Run): Promise<void> {
-  if (!isOlderThan(run, (await run.db.read(abilities.get)).learnedAt, DAY_MS)) return;
+  if (!isOlderThan(run, (await run.db.read(abilities.get)).learnedAt, DAY)) return;
   const found = await optional(findAbilities(run.server));
   if (found) await run.db.write((tx) => abilities.set(tx, { ...found, learnedAt: run.clock.now() }));
 }

@@ -6,9 +6,9 @@ import type { FolderContents, TagCount } from '@/core/nextcloud/reads';
 import type { Contents } from '@/core/nextcloud/receivedShares';
 import { REMOTE_ROOT, UnexpectedReply } from '@/core/nextcloud/replies';
 import { chunks } from '@/core/support/chunks';
-import { storePage, type Findings } from './download';
 import type { Tree } from './folders';
 import { CHUNK_ROWS, type Run } from './run';
+import { storePage, type Findings } from './storePage';
 
 /** Past this many listings by folder or by tag, downloading everything is quicker. */
 export const MAX_REPAIRS = 12;

@@ -24,8 +24,6 @@ export interface Run extends PullContext {
 /** Few enough rows that checking and storing them holds up neither the screen nor its queries. */
 export const CHUNK_ROWS = 200;
 
-export const HOUR_MS = 3_600_000;
-
 /** A clock that was set back must not stretch the wait. */
 export const isOlderThan = ({ clock }: PullContext, time: number, ms: number): boolean =>
   Math.abs(clock.now() - time) > ms;

@@ -20,9 +20,10 @@ import {
 import { listHasTotal, trashedFolders } from '@/core/nextcloud/reads';
 import { checkRows, type RemoteFolder } from '@/core/nextcloud/replies';
 import { chunks } from '@/core/support/chunks';
+import { DAY } from '@/core/support/time';
 import { removeBookmarks } from '../store';
-import { storeRows } from './download';
-import { CHUNK_ROWS, HOUR_MS, isOlderThan, type Run } from './run';
+import { CHUNK_ROWS, isOlderThan, type Run } from './run';
+import { storeRows } from './storePage';
 
 /** Rows come with their archives. A trash heavier than this is read again only once a day, or when its total is off. */
 const HEAVY_BYTES = 2_000_000;
@@ -39,7 +40,7 @@ export async function pullTrash(run: Run): Promise<void> {
   if (folders) await db.write((tx) => storeTrashedFolders(tx, folders, mark));
 
   const last = await db.read(lastHeavyRead.get);
-  if (!isOlderThan(run, last.at, 24 * HOUR_MS)) {
+  if (!isOlderThan(run, last.at, DAY)) {
     const stored = await db.read((reader) => bookmarksThatAre(reader, 'trashed'));
     if (await listHasTotal(server, stored.length + last.unstored, { trashed: true })) return;
   }

@@ -17,6 +17,7 @@ import {
 import { chunks } from '@/core/support/chunks';
 import { byteLength, MAX_TEXT_BYTES } from '@/core/text/text';
 import { writeBrowserHtml } from '@/core/transfer/browserHtmlWriter';
+import { DAY_SECONDS } from '@/core/support/time';
 import { endTask } from '../endTask';
 import type { PushContext } from './attempt';
 import { sameContent, sendableDate, sendableTags, sendableText } from './merge';
@@ -38,7 +39,6 @@ const LINKS_PER_FILE = [250, 25];
 const MIN_LINKS_FOR_FILES = 20;
 const LINKS_PER_TASK = 500;
 const ROWS_PER_TRANSACTION = 100;
-const DAY_SECONDS = 86_400;
 
 // eslint-disable-next-line no-control-regex -- the server's HTML parser drops these
 const UNSAFE_IN_HTML = /[\0-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]/u;

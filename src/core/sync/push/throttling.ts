@@ -1,4 +1,5 @@
 import { storedValue } from '@/core/db/values';
+import { MINUTE } from '@/core/support/time';
 import type { PushContext } from './attempt';
 
 /**
@@ -6,7 +7,7 @@ import type { PushContext } from './attempt';
  * This leaves room for requests that are already under way, and for the user's other devices.
  */
 export const MAX_MISSES = 4;
-const WINDOW_MS = 30 * 60_000;
+const WINDOW_MS = 30 * MINUTE;
 
 const times = storedValue<number[]>('sync.strikes', []);
 const recent = (all: number[], now: number): number[] => all.filter((time) => Math.abs(now - time) < WINDOW_MS);

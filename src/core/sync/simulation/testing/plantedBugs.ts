@@ -1,6 +1,6 @@
 /** Each replaces one piece of the engine's source, under `src/core`. The simulation must catch them all. */
 export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: string]> = {
-  'a pull ignores what a push has just written': ['sync/pull/download.ts', '!written.has(id)', 'true'],
+  'a pull ignores what a push has just written': ['sync/pull/storePage.ts', '!written.has(id)', 'true'],
   'a pull ignores a renamed tag or deleted folder that overtook it': [
     'mirror/fence.ts',
     'throw new Overtaken()',
@@ -38,7 +38,7 @@ export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: 
   'pages never shrink': ['nextcloud/pager.ts', '!isOverload(error) ||', 'true ||'],
   'numbers must be numbers': ['nextcloud/replies.ts', 'v.transform(Number)', 'v.transform(String)'],
   'an unreadable row goes uncounted': [
-    'sync/pull/download.ts',
+    'sync/pull/storePage.ts',
     'noteUnreadable(tx, unreadable,',
     'noteUnreadable(tx, [],',
   ],
@@ -46,5 +46,5 @@ export const PLANTED_BUGS: Record<string, [file: string, sound: string, broken: 
   "without a Date, the phone's clock is trusted": ['sync/pull/download.ts', 'page.serverTime !== null', 'true'],
   'a restored folder is not read again': ['mirror/folders.ts', 'if (folderIds.length > 0)', 'if (false)'],
   'any hash counts as unchanged': ['sync/pull/hash.ts', 'current === last.vouched', 'last.vouched !== null'],
-  'the hash is trusted for ever': ['sync/pull/puller.ts', '|| isOlderThan(run, last.thoroughAt, HOUR_MS)', ''],
+  'the hash is trusted for ever': ['sync/pull/puller.ts', '|| isOlderThan(run, last.thoroughAt, HOUR)', ''],
 };
