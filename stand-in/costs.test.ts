@@ -23,8 +23,8 @@ describe('real costs', () => {
     expectCost(HASH, 95);
     nextcloud.dropCaches();
     expectCost(HASH, 4000);
-    Object.assign(nextcloud.switches, { caches: 'off', slowdown: 3 });
-    expectCost(HASH, 12_000);
+    nextcloud.switches.caches = 'off';
+    expectCost(HASH, 4000);
   });
 
   test.for([
@@ -41,23 +41,16 @@ describe('real costs', () => {
 describe('the cores', () => {
   afterEach(() => vi.useRealTimers());
 
-  async function finishTimes(costs, speed?) {
+  async function finishTimes(costs) {
     vi.useFakeTimers();
-    const cores = new Cores(speed);
-    const runs = costs.map((ms) => cores.run(() => ({ ...empty(200), costMs: ms })).then(() => cores.clock()));
+    const cores = new Cores();
+    const runs = costs.map((ms) => cores.run(() => ({ ...empty(200), costMs: ms })).then(() => performance.now()));
     await vi.runAllTimersAsync();
-    return { cores, times: await Promise.all(runs) };
+    return Promise.all(runs);
   }
 
   test('take four requests side by side, and share themselves among more', async () => {
-    expect((await finishTimes([100, 100, 100, 100])).times).toEqual([100, 100, 100, 100]);
-    expect((await finishTimes([...Array(7).fill(100), 300])).times).toEqual([...Array(7).fill(200), 400]);
-  });
-
-  test('with a speed skip the server’s time, and count the client’s as it is', async () => {
-    const { cores, times } = await finishTimes([60_000], 100);
-    expect([times, performance.now()]).toEqual([[60_000], 600]);
-    vi.advanceTimersByTime(50);
-    expect(cores.clock()).toBe(60_050);
+    expect(await finishTimes([100, 100, 100, 100])).toEqual([100, 100, 100, 100]);
+    expect(await finishTimes([...Array(7).fill(100), 300])).toEqual([...Array(7).fill(200), 400]);
   });
 });

@@ -63,23 +63,16 @@ export async function serveNextcloud(
 export interface StandIn extends Nextcloud, Listening {
   /** The server's address, base path included. */
   url: string;
-  /** Milliseconds, with the time that `speed` skipped put back. */
-  clock(): number;
 }
 
 export interface StandInOptions extends NextcloudOptions {
   port?: number;
-  /** With `realCosts`, the server works them off this many times faster. Time the client by `clock`. */
-  speed?: number;
 }
 
-export async function startStandIn({ port = 0, speed, ...options }: StandInOptions = {}): Promise<StandIn> {
-  const [nextcloud, cores] = [createNextcloud(options), new Cores(speed)];
+export async function startStandIn({ port = 0, ...options }: StandInOptions = {}): Promise<StandIn> {
+  const [nextcloud, cores] = [createNextcloud(options), new Cores()];
   const listening = await listenOnLoopback(port, (request, response) =>
     serveNextcloud(nextcloud, cores, request, response),
   );
-  return Object.assign(nextcloud, listening, {
-    url: listening.origin + nextcloud.basePath,
-    clock: () => cores.clock(),
-  });
+  return Object.assign(nextcloud, listening, { url: listening.origin + nextcloud.basePath });
 }

@@ -92,8 +92,7 @@ export class Nextcloud extends Traffic {
     const call = this.toCall(request);
     const reply = this.carry(call, () => this.answer(call));
     reply.headers.date ??= new Date(this.now()).toUTCString();
-    const { realCosts, slowdown } = this.switches;
-    reply.costMs = realCosts ? (reply.costMs ?? LEAST_MS) * slowdown : 0;
+    reply.costMs = this.switches.realCosts ? (reply.costMs ?? LEAST_MS) : 0;
     return reply;
   }
 

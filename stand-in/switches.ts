@@ -30,8 +30,6 @@ export interface Switches {
   caches: 'real' | 'frozen' | 'off';
   /** Each request costs what it cost the real server. */
   realCosts: boolean;
-  /** Multiplies those costs, for a smaller machine. */
-  slowdown: number;
   /** The origin that login replies name, as behind a badly set up proxy. */
   reportedOrigin: string | null;
 }
@@ -54,6 +52,5 @@ export const DEFAULT_SWITCHES: Switches = {
   compressesFiles: false,
   caches: 'real',
   realCosts: false,
-  slowdown: 1,
   reportedOrigin: null,
 };
