@@ -147,6 +147,11 @@ it('keeps a page offline from its card, counts it in Settings and clears it', as
   await phone.button('Settings').click();
   await phone.see('4 articles, 1 kept by you');
   await phone.button('Clear').click();
+  await phone.page.getByRole('checkbox', { name: 'Leave the page that I kept' }).click();
+  await pressInDialog(phone, 'Clear');
+  await phone.see('1 article, 1 kept by you');
+  await phone.button('Clear').click();
+  await phone.see('Leave the page that I kept');
   await expectAccessible(phone);
   await pressInDialog(phone, 'Clear');
   await phone.see('0 kB of 500 MB used');

@@ -78,7 +78,7 @@ export function OfflineStorageSettings(): ReactNode {
           onDismiss={close}
         />
       )}
-      {open === 'clear' && <ClearCopiesDialog kept={kept < copies ? kept : 0} onDismiss={close} />}
+      {open === 'clear' && <ClearCopiesDialog kept={kept} onDismiss={close} />}
     </>
   );
 }
