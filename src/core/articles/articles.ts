@@ -4,7 +4,7 @@ import { clearImages } from '@/core/images/store';
 import { writePosition } from '@/core/reading';
 import type { Articles } from './api';
 import { capturePage } from './capture';
-import { createChore } from './chore';
+import { createBackgroundJob } from './backgroundJob';
 import type { ArticlesOptions, Context } from './context';
 import { markUsed, writeLastView } from './copies';
 import { createDownloads } from './downloads';
@@ -16,12 +16,12 @@ import { searchArticles } from './search';
 import { articleSettings } from './settings';
 import { evict, IS_KEPT, readStorageUse } from './space';
 import { createStanding } from './standing/standing';
-import { sweep, SWEEP_AFTER_MS } from './sweep';
+import { removeLeftovers, CLEAN_UP_AFTER_MS } from './leftovers';
 
 /** Lets the first cards, and the next page of a pull, go first. */
-const CHORES_AFTER_MS = 300;
-/** No Undo survives a restart, so the first sweep only has to stay clear of start-up. */
-const FIRST_SWEEP_AFTER_MS = 10_000;
+const JOBS_AFTER_MS = 300;
+/** No Undo survives a restart, so the first clean-up only has to stay clear of start-up. */
+const FIRST_CLEAN_UP_AFTER_MS = 10_000;
 
 export function createArticles(options: ArticlesOptions): Articles {
   const { db, clock, network } = options;
@@ -29,8 +29,8 @@ export function createArticles(options: ArticlesOptions): Articles {
   const context: Context = { ...options, run: createRunner(options, lifetime.signal), signal: lifetime.signal };
   const { downloads, downloading, following, change } = createDownloads(context);
   const { planning, fetching, waking, ...standing } = createStanding(context, change);
-  const preparing = createChore(context, () => prepareSome(context));
-  const sweeping = createChore(context, () => db.write(sweep));
+  const preparing = createBackgroundJob(context, () => prepareSome(context));
+  const cleaningUp = createBackgroundJob(context, () => db.write(removeLeftovers));
   let subscriptions: Unsubscribe[] = [];
 
   /** Less stored, or other settings, may be what the downloads were waiting for. */
@@ -79,21 +79,21 @@ export function createArticles(options: ArticlesOptions): Articles {
       }),
     start() {
       subscriptions = [
-        network.subscribe(() => [downloading, fetching].forEach((chore) => chore.schedule())),
+        network.subscribe(() => [downloading, fetching].forEach((job) => job.schedule())),
         db.subscribe((topics) => {
-          if (topics.has('articles')) [preparing, fetching].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
-          if (topics.has('bookmarks')) [following, planning].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
-          if (topics.has('bookmarks') || topics.has('trash')) sweeping.schedule(SWEEP_AFTER_MS);
+          if (topics.has('articles')) [preparing, fetching].forEach((job) => job.schedule(JOBS_AFTER_MS));
+          if (topics.has('bookmarks')) [following, planning].forEach((job) => job.schedule(JOBS_AFTER_MS));
+          if (topics.has('bookmarks') || topics.has('trash')) cleaningUp.schedule(CLEAN_UP_AFTER_MS);
         }),
       ];
-      [downloading, preparing, following, planning].forEach((chore) => chore.schedule(CHORES_AFTER_MS));
-      sweeping.schedule(FIRST_SWEEP_AFTER_MS);
+      [downloading, preparing, following, planning].forEach((job) => job.schedule(JOBS_AFTER_MS));
+      cleaningUp.schedule(FIRST_CLEAN_UP_AFTER_MS);
     },
     async stop() {
       lifetime.abort();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await Promise.all(
-        [downloading, preparing, following, sweeping, planning, fetching, waking].map((chore) => chore.stop()),
+        [downloading, preparing, following, cleaningUp, planning, fetching, waking].map((job) => job.stop()),
       );
     },
   };

@@ -1,6 +1,6 @@
 import type { Context } from './context';
 
-export interface Chore {
+export interface BackgroundJob {
   /** Runs the steps after this long without another call. A call during a run causes another run. */
   schedule(afterMs?: number): void;
   /** For when the context has stopped. Resolves once the step in hand has ended. */
@@ -12,7 +12,10 @@ const BREATH_MS = 10;
 const RETRY_MS = 60_000;
 
 /** Background work in small steps, one at a time, for as long as `step` resolves to true and the context runs. */
-export function createChore({ clock, log, signal }: Context, step: () => Promise<boolean | void>): Chore {
+export function createBackgroundJob(
+  { clock, log, signal }: Context,
+  step: () => Promise<boolean | void>,
+): BackgroundJob {
   let cancel: (() => void) | undefined;
   let running: Promise<void> = Promise.resolve();
 

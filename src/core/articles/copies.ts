@@ -111,7 +111,7 @@ export async function writeLastView(tx: Transaction, id: BookmarkId, view: Reade
   await tx.run('UPDATE articles SET last_view = ? WHERE bookmark_id = ?', [view, id]);
 }
 
-/** A transaction of which the screens and the chores hear. */
+/** A transaction of which the screens and the background jobs hear. */
 export const changeArticles = <T>(db: Database, job: (tx: Transaction) => Promise<T>): Promise<T> =>
   db.write((tx) => {
     tx.touch('articles');

@@ -5,7 +5,7 @@ import type { Transaction } from '@/core/db/database';
 import { together } from '@/core/support/together';
 import type { CopyProblem, Downloads, DownloadStatus } from './api';
 import { capturePage } from './capture';
-import { createChore, type Chore } from './chore';
+import { createBackgroundJob, type BackgroundJob } from './backgroundJob';
 import type { Context } from './context';
 import { changeArticles, currentCopies } from './copies';
 import { addToQueue, countQueue, enqueue, finish, nextInQueue, readFailures, readOutcome } from './downloadQueue';
@@ -17,8 +17,8 @@ export type ChangeDownloads = <T>(job: (tx: Transaction) => Promise<T>) => Promi
 
 export function createDownloads(context: Context): {
   downloads: Downloads;
-  downloading: Chore;
-  following: Chore;
+  downloading: BackgroundJob;
+  following: BackgroundJob;
   change: ChangeDownloads;
 } {
   const { db, library, network, signal } = context;
@@ -42,7 +42,7 @@ export function createDownloads(context: Context): {
     await db.write(async (tx) => finish(tx, id, problem, (await currentCopies(tx, [id])).length > 0));
   }
 
-  const downloading = createChore(context, async () => {
+  const downloading = createBackgroundJob(context, async () => {
     batch = new AbortController();
     const next = await db.read((reader) => nextInQueue(reader, PAGES_AT_ONCE));
     const obstacle = next[0] ? await obstacleTo(context, { bulk: next[0].bulk === 1, counting: 'kept' }) : null;
@@ -62,7 +62,7 @@ export function createDownloads(context: Context): {
 
   // What was kept is asked for again when its link is edited, unless someone else may have chosen the new link.
   const doubtAbout = createTrust(context);
-  const following = createChore(context, async () => {
+  const following = createBackgroundJob(context, async () => {
     const ids = await db.read(keptOfOldLinks);
     if (ids.length === 0) return;
     const doubts = new Map<BookmarkId, CopyProblem | null>();

@@ -22,7 +22,7 @@ async function halfRead(fields = async (_library) => ({})) {
     },
     editOnTheWeb: (path) =>
       library.behindItsBack(`UPDATE server_bookmarks SET url = '${site.url + path}' WHERE id = ${id}`, [id]),
-    /** The position of a bookmark that never was shows when the sweep has run. */
+    /** The position of a bookmark that never was shows when the clean-up has run. */
     async waitAMinute() {
       await articles.rememberPosition(-1, 1);
       clock.passLongWaits();

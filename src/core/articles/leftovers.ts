@@ -3,10 +3,10 @@ import { forgetDeleted, removeDeletedForEver } from '@/core/reading';
 import { removeOfOldLinks } from './links';
 
 /** Longer than any offer of Undo. */
-export const SWEEP_AFTER_MS = 60_000;
+export const CLEAN_UP_AFTER_MS = 60_000;
 
 /** Removes what belongs to bookmarks that were deleted for ever, and the copies of links that were edited. */
-export async function sweep(tx: Transaction): Promise<void> {
+export async function removeLeftovers(tx: Transaction): Promise<void> {
   for (const table of [
     'articles',
     'seen_archives',

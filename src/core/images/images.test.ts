@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { faults } from '../../../stand-in';
 import { evict } from '@/core/articles/space';
 import { articleSettings } from '@/core/articles/settings';
-import { sweep } from '@/core/articles/sweep';
+import { removeLeftovers } from '@/core/articles/leftovers';
 import { oldLibrary, pulling } from '@/core/sync/pull/testing/pulling';
 import { serve } from '@/core/testing/loopback';
 import { nodeHttp } from '@/core/testing/nodePorts';
@@ -167,9 +167,9 @@ test('pictures go with "Clear", and with a bookmark that is deleted for ever', a
   await phone.db.write(clearImages);
   expect(phone.images.get(pictureOf(phone.bookmark))).toBeNull();
   await phone.open();
-  await phone.db.write(sweep);
+  await phone.db.write(removeLeftovers);
   expect(await phone.db.read(imageBytes)).toBeGreaterThan(0);
-  await phone.db.write((tx) => tx.run('UPDATE images SET bookmark_id = 99999').then(() => sweep(tx)));
+  await phone.db.write((tx) => tx.run('UPDATE images SET bookmark_id = 99999').then(() => removeLeftovers(tx)));
   expect(await phone.db.read(imageBytes)).toBe(0);
 });
 

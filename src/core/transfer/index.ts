@@ -13,7 +13,7 @@ export {
   type ImportRemark,
   type Pause,
 } from './importFile';
-export { runImport, type ImportTally } from './runImport';
+export { runImport, type ImportCounts } from './runImport';
 
 // Loaded on first use, to keep their parsers out of start-up.
 export const readImportFile: typeof readFile = async (...args) =>

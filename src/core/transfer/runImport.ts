@@ -8,14 +8,14 @@ import type { FileLink, ImportFile } from './importFile';
 const linksPerStep = (total: number): number => Math.min(Math.max(500, Math.ceil(total / 20)), 5000);
 const TOP: string[][] = [[]];
 
-export type ImportTally = Record<ImportOutcome | 'highlights', number>;
+export type ImportCounts = Record<ImportOutcome | 'highlights', number>;
 
 export interface ImportOptions {
   /** One of the user's own folders. The file's folders are made inside it. */
   into?: FolderId;
   readLaterTag: string;
   signal: AbortSignal;
-  onProgress(tally: ImportTally): void;
+  onProgress(counts: ImportCounts): void;
 }
 
 /** A cancelled import keeps what it has done. Importing the same file again finishes it. */
@@ -23,8 +23,8 @@ export async function runImport(
   { library, highlights }: { library: Library; highlights: Highlights },
   { links, folders }: ImportFile,
   { into = ROOT_FOLDER, readLaterTag, signal, onProgress }: ImportOptions,
-): Promise<ImportTally> {
-  const tally: ImportTally = { added: 0, merged: 0, unchanged: 0, highlights: 0 };
+): Promise<ImportCounts> {
+  const counts: ImportCounts = { added: 0, merged: 0, unchanged: 0, highlights: 0 };
   const filed = ({ unread, favourite, highlights: _, ...link }: FileLink): ImportedLink => ({
     ...link,
     tags: addTags(link.tags, [...(unread ? [readLaterTag] : []), ...(favourite ? [STARRED_TAG] : [])]),
@@ -33,11 +33,11 @@ export async function runImport(
   await library.edit.importFolders(folders, into);
   for (const step of chunks(oldestFirst(links), linksPerStep(links.length))) {
     if (signal.aborted) break;
-    for (const outcome of await library.edit.importLinks(step.map(filed), into)) tally[outcome]++;
-    tally.highlights += await highlights.import(step);
-    onProgress({ ...tally });
+    for (const outcome of await library.edit.importLinks(step.map(filed), into)) counts[outcome]++;
+    counts.highlights += await highlights.import(step);
+    onProgress({ ...counts });
   }
-  return tally;
+  return counts;
 }
 
 /** The indexes grow fastest in the order of dates. A typed array sorts with no call into JavaScript. */

@@ -18,8 +18,8 @@ export function FindBar({ channel, onClose }: { channel: Channel; onClose(): voi
   useBackButton(onClose);
 
   const [done, total] = [i18n.number(found.current), i18n.number(found.count) + (found.more ? '+' : '')];
-  const tally = text.trim() && (found.count > 0 ? t`${done} of ${total}` : t`None`);
-  useAnnouncement(tally);
+  const position = text.trim() && (found.count > 0 ? t`${done} of ${total}` : t`None`);
+  useAnnouncement(position);
   return (
     <View style={styles.bar}>
       <View style={[styles.field, large && styles.ownLine]}>
@@ -40,8 +40,8 @@ export function FindBar({ channel, onClose }: { channel: Channel; onClose(): voi
           submitBehavior="submit"
           blurOnSubmit={false}
           trailing={
-            <Text variant="detail" role="status" style={!!tally && styles.tally}>
-              {tally}
+            <Text variant="detail" role="status" style={!!position && styles.position}>
+              {position}
             </Text>
           }
         />
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 140 },
   ownLine: { flexBasis: '100%', paddingEnd: 8 },
   buttons: { flexDirection: 'row' },
-  tally: { paddingEnd: GUTTER },
+  position: { paddingEnd: GUTTER },
 });

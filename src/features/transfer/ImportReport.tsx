@@ -56,10 +56,10 @@ function Summary({ step, children }: { step: Step; children: ReactNode }): React
           [t`Repeated in the file`, repeats],
         ]
       : [
-          [t`Added`, step.tally.added],
-          [t`Merged into saved bookmarks`, step.tally.merged],
-          [t`Already saved`, step.tally.unchanged],
-          ...(among.highlights > 0 ? [[t`New highlights`, step.tally.highlights] as [string, number]] : []),
+          [t`Added`, step.counts.added],
+          [t`Merged into saved bookmarks`, step.counts.merged],
+          [t`Already saved`, step.counts.unchanged],
+          ...(among.highlights > 0 ? [[t`New highlights`, step.counts.highlights] as [string, number]] : []),
         ];
   return (
     <View style={styles.summary}>
@@ -79,7 +79,7 @@ function Summary({ step, children }: { step: Step; children: ReactNode }): React
           {step.kind === 'importing' && (
             <ProgressBar
               label={t`Importing`}
-              fraction={(step.tally.added + step.tally.merged + step.tally.unchanged) / Math.max(linkCount, 1)}
+              fraction={(step.counts.added + step.counts.merged + step.counts.unchanged) / Math.max(linkCount, 1)}
             />
           )}
         </View>

@@ -6,7 +6,7 @@ import {
   runImport,
   type FolderId,
   type ImportFile,
-  type ImportTally,
+  type ImportCounts,
 } from '@/core';
 import { pickFile, readSharedFile } from '@/device/storage/files';
 import type { SharedFile } from '@/device/types';
@@ -25,7 +25,7 @@ export type ImportStep =
   | { kind: 'choosing'; error?: string }
   | { kind: 'reading' }
   | (ChosenFile & { kind: 'found'; error?: string })
-  | (ChosenFile & { kind: 'importing' | 'done' | 'cancelled'; tally: ImportTally });
+  | (ChosenFile & { kind: 'importing' | 'done' | 'cancelled'; counts: ImportCounts });
 
 interface Import {
   step: ImportStep;
@@ -59,16 +59,16 @@ export function useImport(): Import {
 
   async function start({ name, file }: ChosenFile, into: FolderId): Promise<void> {
     const { signal } = (job.current = new AbortController());
-    const report = (tally: ImportTally): void => setStep({ kind: 'importing', name, file, tally });
+    const report = (counts: ImportCounts): void => setStep({ kind: 'importing', name, file, counts });
     try {
       report({ added: 0, merged: 0, unchanged: 0, highlights: 0 });
-      const tally = await runImport(workspace, file, {
+      const counts = await runImport(workspace, file, {
         into,
         readLaterTag: (await workspace.articles.readLater.settings()).tag,
         signal,
         onProgress: report,
       });
-      setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, tally });
+      setStep({ kind: signal.aborted ? 'cancelled' : 'done', name, file, counts });
     } catch (error) {
       setStep({ kind: 'found', name, file, error: editFailureText(error) });
     }

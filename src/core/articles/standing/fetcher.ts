@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { together } from '@/core/support/together';
 import type { CopyProblem, QueueStatus } from '../api';
 import { capturePage } from '../capture';
-import { createChore, type Chore } from '../chore';
+import { createBackgroundJob, type BackgroundJob } from '../backgroundJob';
 import type { Context } from '../context';
 import { currentCopies } from '../copies';
 import { fetchSnapshot } from '../fetching';
@@ -23,8 +23,8 @@ import {
 
 interface Fetcher {
   status: StoreApi<QueueStatus>;
-  fetching: Chore;
-  waking: Chore;
+  fetching: BackgroundJob;
+  waking: BackgroundJob;
   holdUrgentPages(): Promise<void>;
 }
 
@@ -65,8 +65,8 @@ export function createFetcher(context: Context): Fetcher {
     await together((await db.read((reader) => readDue(reader, clock.now(), MAX_JUST_SAVED))).map(holdPageOf));
   }
 
-  const waking = createChore(context, async () => fetching.schedule());
-  const fetching = createChore(context, async () => {
+  const waking = createBackgroundJob(context, async () => fetching.schedule());
+  const fetching = createBackgroundJob(context, async () => {
     const now = clock.now();
     const [due, retry, counts] = await db.read(async (reader) => [
       await readDue(reader, now, PAGES_AT_ONCE),

@@ -2,7 +2,7 @@ import type { BookmarkId, BookmarkQuery } from '@/core/bookmark/model';
 import type { Reader, Transaction } from '@/core/db/database';
 import { IN_LIST, readList } from '@/core/db/lists';
 import type { Articles, OfflineRule } from '../api';
-import { createChore, type Chore } from '../chore';
+import { createBackgroundJob, type BackgroundJob } from '../backgroundJob';
 import type { Context } from '../context';
 import { changeArticles } from '../copies';
 import { enqueueForRule } from '../downloadQueue';
@@ -15,9 +15,9 @@ import { askAgainForQueue, leaveToDownloads, readQueueFailures, want, type Wante
 const queryOf = (rule: OfflineRule): BookmarkQuery => ({ filter: 'tag' in rule ? { tags: [rule.tag] } : rule });
 
 interface Standing extends Pick<Articles, 'readLater' | 'rules' | 'followRenamedTag'> {
-  planning: Chore;
-  fetching: Chore;
-  waking: Chore;
+  planning: BackgroundJob;
+  fetching: BackgroundJob;
+  waking: BackgroundJob;
 }
 
 /** Keeps Read later, and the folders and tags that have a rule, on the phone as their bookmarks come and go. */
@@ -43,7 +43,7 @@ export function createStanding(context: Context, changeDownloads: ChangeDownload
       if (JSON.stringify(await storedRules.get(tx)) === JSON.stringify(rules)) await want(tx, wanted, clock.now());
     });
   }
-  const planning = createChore(context, () => plan().then(() => fetching.schedule()));
+  const planning = createBackgroundJob(context, () => plan().then(() => fetching.schedule()));
 
   async function change<T>(job: (tx: Transaction) => Promise<T>): Promise<T> {
     const result = await changeArticles(db, job);
