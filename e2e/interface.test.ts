@@ -51,8 +51,9 @@ test('cards are in the document in the order in which they are shown', async () 
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(0, 2000);
   await list.card('Link 30').waitFor();
-  const tops = await phone.cards.evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().top));
-  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  const tops = () => phone.cards.evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().top));
+  // They are put in order when the scroll has ended.
+  await expect.poll(async () => (await tops()).filter((top, at, all) => top < all[at - 1])).toEqual([]);
 });
 
 test('a double tap opens a menu, and neither chooses from it nor closes it', async () => {
