@@ -41,14 +41,16 @@ export async function phoneIn(context: BrowserContext, { origin, nextcloud, clos
       document.dispatchEvent(new Event('visibilitychange'));
     }, state);
 
+  /** `delay` runs in the page, so it sees only its arguments. */
+  const changeTimers = (delay: (ms: number, given: number) => number, given: number) =>
+    page.evaluate(`{
+      const start = setTimeout;
+      void (window.setTimeout = (run, ms = 0, ...rest) => start(run, (${delay})(ms, ${given}), ...rest));
+    }`);
+
   /** Presses a button that starts the login flow, and grants access in the tab that it opens. The app is made to ask for the result sooner. */
   async function approveLogin(buttonName: string | RegExp = 'Connect') {
-    await page.evaluate((pollMs) => {
-      const start = window.setTimeout;
-      Object.assign(window, {
-        setTimeout: (run: TimerHandler, ms = 0, ...rest: unknown[]) => start(run, ms === pollMs ? 200 : ms, ...rest),
-      });
-    }, LOGIN_POLL_MS);
+    await changeTimers((ms, pollMs) => (ms === pollMs ? 200 : ms), LOGIN_POLL_MS);
     const [tab] = await Promise.all([context.waitForEvent('page'), button(buttonName).click()]);
     await tab.getByRole('button', { name: 'Grant access', exact: true }).click({ noWaitAfter: true });
     await page.bringToFront();
@@ -85,13 +87,7 @@ export async function phoneIn(context: BrowserContext, { origin, nextcloud, clos
     setOffline: (offline: boolean) => context.setOffline(offline),
     /** Until the next load, new timers of `least` ms or more run long, so that a slow machine misses no Undo or deadline. */
     stretchTimers: (least = 10_000) =>
-      page.evaluate((least) => {
-        const start = window.setTimeout;
-        Object.assign(window, {
-          setTimeout: (run: TimerHandler, ms = 0, ...rest: unknown[]) =>
-            start(run, ms < least ? ms : Math.max(ms, 10_000) * 10, ...rest),
-        });
-      }, least),
+      changeTimers((ms, least) => (ms < least ? ms : Math.max(ms, 10_000) * 10), least),
     toBackground: () => setVisibility('hidden'),
     toForeground: () => setVisibility('visible'),
     screenshot: (name: string) =>
