@@ -10,6 +10,8 @@ test.each([1, 51, 101, 151, 201, 251])('two phones and a web user lose nothing, 
 });
 
 test.each([
+  [3758, 'tag counts that an old release gets wrong cause no write'],
+  [28153, 'a card that comes back fills the blanks of its successor in the trash'],
   [68643, 'text for a share that another has filled in is kept in a notice'],
   [68874, 'a folder is deleted and restored while an old release is asked for its trash'],
 ])('seed %i: %s', async (seed) => expect(await simulate(seed)).toBeFalsy());

@@ -20,6 +20,7 @@ export function intentsOf(model: Model, phone: string) {
 
   function changed(link: string, before: Row, after: Row): void {
     if (JSON.stringify(before) !== JSON.stringify(after)) keep(link);
+    permit(`carry ${after.title}`, `carry ${after.description}`);
     for (const field of ['url', 'title', 'description'].filter((name) => before[name] !== after[name])) {
       permit(`write ${after[field]} in ${link}`, `saw ${before[field]}`, `saw ${after[field]}`);
       wishOfRow(link, field, (row) => row[field] === after[field], after[field]);

@@ -105,6 +105,11 @@ export class Model {
     for (const [id, old] of before.trashed) {
       const { url } = old;
       const back = after.live.get(id);
+      // An edited card that was deleted for good comes back whole, so it fills the blanks of a successor in the trash.
+      if (back && this.destroyed.has(linkName(url))) {
+        const carried = [back.title, back.description].filter((text) => may(`carry ${text}`));
+        this.permit(phone, ...carried.map((text) => `fill ${text} in ${linkName(url)}`));
+      }
       if (back && !folderCame)
         this.judgeRow(phone, { ...back, title: old.title, description: old.description }, back, may, need);
       if (!after.trashed.has(id) && !after.live.has(id) && !folderWent)
