@@ -58,15 +58,16 @@ export async function countTags(db: Database, { inSharedSubfolders = true } = {}
   return counts;
 }
 
-/** One list for each owner. */
-export const bookmarksTagged = (db: Reader, name: string): Promise<BookmarkId[][]> =>
+/** One list for each owner, without those whose remote ids are in `except`. */
+export const bookmarksTagged = (db: Reader, name: string, except: readonly number[]): Promise<BookmarkId[][]> =>
   readList(
     db,
     'json(ids)',
     `(SELECT json_group_array(id) AS ids FROM server_bookmarks b
       WHERE instr(tags, json_quote(?1)) AND ?1 IN (SELECT value FROM json_each(tags)) AND NOT missing AND ${IS_LISTED}
+        AND remote_id NOT IN (SELECT value FROM json_each(?2))
       GROUP BY owner)`,
-    [name],
+    [name, JSON.stringify(except)],
   );
 
 export async function removeTag(

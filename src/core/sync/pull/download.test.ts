@@ -81,14 +81,18 @@ test('finishes on a server that takes over a minute for each list', async () => 
   expect(phone.lists()).toHaveLength(2);
 });
 
-test('carries on after an interruption, and catches what changed meanwhile', async () => {
-  const phone = await pulling({ library: archived(330) });
+async function pullOnePage(phone) {
   let pages = 0;
   const heal = phone.nc.intercept(faults.cutConnection, {
     when: (call) => FULL_PAGE.test(`GET bookmark${call.url.search}`) && ++pages > 1,
   });
   await expect(phone.pull()).rejects.toMatchObject({ kind: 'unreachable' });
   heal();
+}
+
+test('carries on after an interruption, and catches what changed meanwhile', async () => {
+  const phone = await pulling({ library: archived(330) });
+  await pullOnePage(phone);
   phone.web.edit(phone.idOf(300), { title: 'Edited' });
   phone.web.destroy(phone.idOf(301));
   phone.web.add({ url: link('new') });
@@ -97,6 +101,18 @@ test('carries on after an interruption, and catches what changed meanwhile', asy
   await phone.restart().pull('thorough');
   await phone.expectSameAsServer();
   expect(phone.downloaded()).toBeLessThan(200 * 21_000);
+});
+
+test('catches a tag that was deleted and used again during an interruption', async () => {
+  const phone = await pulling({ library: archived(330) });
+  const id = phone.idOf(329);
+  phone.web.edit(id, { tags: ['red'] });
+  phone.web.patch(id, { lastmodified: 1_000_000_000 });
+  await pullOnePage(phone);
+  phone.web.deleteTag('red');
+  phone.web.add({ url: link('new'), tags: ['red'] });
+  await phone.restart().pull('thorough');
+  await phone.expectSameAsServer();
 });
 
 test('misses no row when deletions move the list up between two pages', async () => {

@@ -105,14 +105,14 @@ export function findMiscounted(counts: readonly TagCount[], stored: ReadonlyMap<
     .map((tag) => ({ ...tag, key: `${tag.listed - tag.stored} more tagged ${tag.name}` }));
 }
 
-/** Reading a tag's new name also mends its old one. A tag that is left with no count has been deleted. */
+/** Reading a tag's new name also mends its old one. From rows that no listing has shown, the tag was deleted. */
 export async function repairTags(run: Run, tags: readonly Miscounted[], findings: Findings, mark: Mark): Promise<void> {
   const { db, pager } = run;
   for (const { name } of tags.filter(({ listed }) => listed > 0)) {
     await pager.read({ sortBy: 'id', filter: { tag: name } }, (page) => storePage(run, page, findings));
   }
-  for (const { name } of tags.filter(({ listed }) => listed === 0)) {
-    for (const ids of await db.read((reader) => bookmarksTagged(reader, name)))
+  for (const { name } of tags.filter(({ listed, stored }) => listed < stored)) {
+    for (const ids of await db.read((reader) => bookmarksTagged(reader, name, [...findings.seen])))
       await removeIfDeleted(run, name, ids, mark);
   }
 }
