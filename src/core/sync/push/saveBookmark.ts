@@ -114,7 +114,10 @@ async function save(attempt: Attempt, op: CreateBookmark, notices: Notice[] = []
     await attempt.claim();
     const placed = await placeInShare(attempt, content.url, { owner, folders });
     content.url = placed.row.url;
-    if (!placed.isNew) {
+    if (placed.isNew) {
+      // If its text is refused, a correction or a delete must know that the link is there.
+      await attempt.db.write(aliveAs(attempt.target, placed.row));
+    } else {
       row = placed.row;
       await waitForHolder(attempt, row);
     }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { faults } from '../../../../stand-in';
 import { ROOT_FOLDER } from '@/core/bookmark/model';
 import { link, openWorld } from './testing/world';
 
@@ -115,6 +116,25 @@ test.each(['the form', 'Move'])('a link that a share refused can be filed elsewh
   await (way === 'Move' ? phone.edit.move({ ids: [id] }, ROOT_FOLDER) : phone.change(id, { folderIds: [ROOT_FOLDER] }));
   await phone.sync.syncNow();
   expect([web.find(link('new')), await phone.pending()]).toMatchObject([{ userId: 'demo', description: 'Note' }, []]);
+});
+
+test('a link whose text a share refused leaves no bare copy once it is corrected or deleted', async () => {
+  const { phone, bob, nextcloud } = await withShare();
+  nextcloud.intercept(faults.status(400), { when: ({ body }) => String(body).includes('Refused') });
+  const folderIds = [await phone.folderId('Shared')];
+  for (const name of ['corrected', 'deleted']) await phone.add(link(name), { title: 'Refused', folderIds });
+  await phone.sync.sendPending();
+  expect(await phone.pending()).toMatchObject([{ parked: true }, { parked: true }]);
+
+  await phone.change((await phone.at(link('corrected'))).id, { url: link('right'), title: 'Mine' });
+  await phone.edit.remove({ ids: [(await phone.at(link('deleted'))).id] });
+  await phone.sync.syncNow();
+  expect(
+    bob
+      .bookmarks()
+      .map(({ url, title }) => `${title} ${url}`)
+      .sort(),
+  ).toEqual([`Bob ${link(0)}`, `Mine ${link('right')}`]);
 });
 
 test.each([
