@@ -14,6 +14,7 @@ test.each([
   [28153, 'a card that comes back fills the blanks of its successor in the trash'],
   [68643, 'text for a share that another has filled in is kept in a notice'],
   [68874, 'a folder is deleted and restored while an old release is asked for its trash'],
+  [85520, "the server's tree hides a folder that came back"],
 ])('seed %i: %s', async (seed) => expect(await simulate(seed)).toBeFalsy());
 
 test('a seed tells the same story every time', async () => {
