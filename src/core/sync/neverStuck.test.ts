@@ -219,3 +219,17 @@ test("a folder's deletion stops waiting for a refused edit whose bookmark has le
   await synced();
   expect(web.folders()).toEqual([]);
 });
+
+test('a refused save with two refused corrections behind it is not sent again and again', async () => {
+  const { phone, web, nextcloud } = await openWorld();
+  nextcloud.intercept(faults.proxyPage(403), { ...BAD, times: 20 });
+  const id = await phone.add(link('a'), { description: 'DROP TABLE' });
+  web.add({ url: link('a'), title: 'Theirs', tags: ['old'] });
+  await phone.sync.syncNow();
+  await phone.change(id, { description: 'DROP TABLE one' });
+  // Keeps the two from becoming one op.
+  await phone.edit.deleteTag('old');
+  await phone.change(id, { description: 'DROP TABLE two' });
+  await phone.sync.syncNow();
+  expect(await phone.pending()).toContainEqual(expect.objectContaining({ needsAttention: true }));
+});

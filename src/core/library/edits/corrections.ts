@@ -42,16 +42,17 @@ export async function applyCorrections(tx: Transaction): Promise<void> {
       );
     }
     for (let goOn = !isMoot; goOn && ops[at + 1]; ops = await opsOn(tx, [target])) {
-      goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops[at + 1]!);
+      goOn = await correct(tx, { ...failed, op: ops[at]!.op }, ops.slice(at + 1));
     }
-    if (!isMoot && ops[at]?.seq === failed.seq) await takeLatestText(tx, ops[at], ops.slice(at + 1));
+    if (!isMoot && ops[at]?.seq === failed.seq) await amend(tx, ops[at], ops[at].op, ops.slice(at + 1));
     if (traitsOf(failed.op).subject === 'bookmark') await refreshBookmarks(tx, [target]);
   }
 }
 
-/** Resolves to whether the op after `next` may correct it too. */
-async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promise<boolean> {
+/** By the first of the later ops. Resolves to whether the one after that may correct it too. */
+async function correct(tx: Transaction, failed: QueuedOp, later: readonly QueuedOp[]): Promise<boolean> {
   const { op } = failed;
+  const next = later[0]!;
   const isKnownUndone = !failed.attempted || failed.parked;
   const isNew = (await readServerBookmarks(tx, [failed.target!])).length === 0;
   const become = async (corrected: Op): Promise<true> => {
@@ -67,8 +68,7 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
     if (op.kind === 'updateBookmark' || (op.kind === 'createBookmark' && isNew)) return become(coalesce(op, next.op));
     if (!('content' in op)) return false;
     // These only add to what the server has, so the edit stays as well.
-    const amended = { ...op, content: { ...applyUpdate(op.content, next.op), url: op.content.url } };
-    if (JSON.stringify(amended) !== JSON.stringify(op)) await rewriteOp(tx, failed.seq, amended);
+    await amend(tx, failed, { ...op, content: { ...applyUpdate(op.content, next.op), url: op.content.url } }, later);
   } else if (next.op.kind === 'updateFolder') {
     if (op.kind !== 'updateFolder' && !(op.kind === 'createFolder' && isKnownUndone)) return false;
     return become({ ...op, ...next.op, kind: op.kind } as Op);
@@ -81,9 +81,12 @@ async function correct(tx: Transaction, failed: QueuedOp, next: QueuedOp): Promi
   return false;
 }
 
-/** The latest text is right whether or not the server has the old, so it needs no word on what became of the op. */
-async function takeLatestText(tx: Transaction, { seq, op }: QueuedOp, later: readonly QueuedOp[]): Promise<void> {
-  let amended = op;
+/**
+ * The latest text is right whether or not the server has the old, so it needs no word on what became of the op.
+ * A rewritten op is sent again at once, so one that comes out the same is left alone.
+ */
+async function amend(tx: Transaction, { seq, op }: QueuedOp, corrected: Op, later: readonly QueuedOp[]): Promise<void> {
+  let amended = corrected;
   for (const { op: edit } of later) {
     for (const field of ['title', 'description'] as const) {
       const to = edit.kind === 'updateBookmark' ? edit[field]?.to : undefined;
