@@ -15,6 +15,7 @@ test.each([
   [68643, 'text for a share that another has filled in is kept in a notice'],
   [68874, 'a folder is deleted and restored while an old release is asked for its trash'],
   [85520, "the server's tree hides a folder that came back"],
+  [89551, 'a bookmark that comes back unseen by the hash shows within the hour'],
 ])('seed %i: %s', async (seed) => expect(await simulate(seed)).toBeFalsy());
 
 test('a seed tells the same story every time', async () => {

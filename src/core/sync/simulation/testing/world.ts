@@ -281,16 +281,19 @@ export class World {
     return createServer(directHttp(this.nextcloud), () => app.credentials);
   }
 
-  /** Within the hour a sync goes by the hash. That misses a renamed or deleted tag, and so its being put back. */
+  /**
+   * Within the hour a sync goes by the hash. That misses a renamed or deleted tag, and so its being put back,
+   * and what comes back in the subfolders of a restored folder.
+   */
   private async checkAutomaticSync(device: Device): Promise<void> {
     if (this.flaw === 'noChildOrder') return;
     await this.sync(device, 'syncLightly');
     await this.pass(this.dice.pick([0, 3 * MINUTE]));
     const hash = await libraryHash(this.serverOf(device), MINUTE);
     const done = [this.editOnTheWeb(new Set()), this.editOnTheWeb(new Set())];
-    const isPutBack =
-      done.some((action) => action?.startsWith('tag ')) && hash === (await libraryHash(this.serverOf(device), MINUTE));
-    if (isPutBack || done.some((action) => action?.endsWith('Tag'))) await this.pass(2 * HOUR);
+    const mayHide = done.some((action) => /^(tag|trashFolder) /.test(action));
+    const isHidden = mayHide && hash === (await libraryHash(this.serverOf(device), MINUTE));
+    if (isHidden || done.some((action) => action?.endsWith('Tag'))) await this.pass(2 * HOUR);
     if (this.flaw === 'noTagCounts' && done.some((action) => action?.endsWith('Tag'))) await this.pass(DAY);
     await this.sync(device, 'syncLightly');
     if (!device.app.sync.status().question)
