@@ -1,8 +1,6 @@
 import { idsOf } from '@/core/db/lists';
 import { storedValue } from '@/core/db/values';
 import {
-  abilities,
-  countTags,
   fenced,
   missingBookmarks,
   modifiedBetween,
@@ -113,9 +111,8 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     if (recent.some((id) => !findings.seen.has(id) && !written.has(id))) return { kind: 'beyondRepair' };
   }
 
-  // 5. Renaming or deleting a tag changes no date either. Old releases count none in the subfolders of a share.
-  const inSharedSubfolders = (await db.read(abilities.get)).listsTrashedFolders;
-  let miscounted = counts ? findMiscounted(counts, await countTags(db, { inSharedSubfolders })) : [];
+  // 5. Renaming or deleting a tag changes no date either.
+  let miscounted = counts ? await findMiscounted(run, counts) : [];
   const toMend = miscounted.filter(needsRepair);
   if (counts && toMend.length > 0) {
     if ((await db.read(takeMark)) !== mark) return { kind: 'raced' };
@@ -124,7 +121,7 @@ export async function compare(run: Run, tree: Tree, comparison: Comparison): Pro
     const repair = repairTags(run, toMend.slice(0, MAX_REPAIRS), findings, mark);
     const failed = (await optional(repair, { evenIfDropped: true })) === null;
     if (failed && mayDownload) return { kind: 'mismatch', of: 'tags' };
-    miscounted = findMiscounted(counts, await countTags(db, { inSharedSubfolders }));
+    miscounted = await findMiscounted(run, counts);
     const lostTag = miscounted.some(({ key, listed, stored }) => stored > listed && !lasting.has(key));
     if (lostTag && mayDownload) return { kind: 'mismatch', of: 'tags' };
   }

@@ -1,6 +1,14 @@
 import { idsOf } from '@/core/db/lists';
 import { refreshBookmarks } from '@/core/library/projection';
-import { bookmarksTagged, fenced, readServerBookmarks, removeTag, type Mark } from '@/core/mirror';
+import {
+  abilities,
+  bookmarksTagged,
+  countTags,
+  fenced,
+  readServerBookmarks,
+  removeTag,
+  type Mark,
+} from '@/core/mirror';
 import { findByUrl } from '@/core/nextcloud/lookups';
 import type { FolderContents, TagCount } from '@/core/nextcloud/reads';
 import type { Contents } from '@/core/nextcloud/receivedShares';
@@ -91,18 +99,27 @@ interface Miscounted {
   stored: number;
 }
 
-export function findMiscounted(counts: readonly TagCount[], stored: ReadonlyMap<string, number>): Miscounted[] {
+export async function findMiscounted({ db }: Run, counts: readonly TagCount[]): Promise<Miscounted[]> {
+  // Old releases count none in the subfolders of a share, and only those before 16.1 can be recognised.
+  const stored = await countTags(db, { inSharedSubfolders: (await db.read(abilities.get)).listsTrashedFolders });
   // Rows come with such a tag split at its commas, so only a lower bound is known for each part.
   const split = new Set(counts.flatMap(({ name }) => (name.includes(',') ? [name, ...name.split(',')] : [])));
   const listed = new Map(counts.map(({ name, count }) => [name, count]));
-  return [...new Set([...listed.keys(), ...stored.keys()])]
+  const tags = [...new Set([...listed.keys(), ...stored.keys()])]
     .map((name) => ({
       name,
       listed: listed.get(name) ?? 0,
       stored: Math.min(...name.split(',').map((part) => stored.get(part) ?? 0)),
     }))
-    .filter((tag) => (split.has(tag.name) ? tag.stored < tag.listed : tag.stored !== tag.listed))
-    .map((tag) => ({ ...tag, key: `${tag.listed - tag.stored} more tagged ${tag.name}` }));
+    .filter((tag) => (split.has(tag.name) ? tag.stored < tag.listed : tag.stored !== tag.listed));
+  if (tags.length === 0) return [];
+
+  // By both ways of counting, so that a real loss cannot pass for the difference between them.
+  const fewer = await countTags(db, { inSharedSubfolders: false });
+  return tags.map((tag) => ({
+    ...tag,
+    key: `${tag.listed - tag.stored} or ${tag.listed - (fewer.get(tag.name) ?? 0)} more tagged ${tag.name}`,
+  }));
 }
 
 /** Reading a tag's new name also mends its old one. From rows that no listing has shown, the tag was deleted. */

@@ -219,3 +219,17 @@ test('with 200 shares on a flaky link, cards come first and no answer is asked f
   expect((await phone.shown()).filter(({ readOnly }) => !readOnly)).toHaveLength(200);
   expect(answered).toHaveLength(new Set(answered).size);
 });
+
+test("a deleted tag does not pass for 16.1's miscount of a share's subfolder", async () => {
+  const library = oldLibrary(40, (index) => ({ tags: index === 5 ? ['red'] : [] }));
+  const phone = await pulling({ library, release: '16.1.3' });
+  const bob = phone.nc.addUser('bob');
+  const shared = bob.addFolder('Shared');
+  const { id } = bob.add({ url: link('his'), title: 'His', tags: ['red'], folders: [bob.addFolder('Sub', shared)] });
+  bob.share(shared, 'demo');
+  for (let pulls = 0; pulls < 4; pulls++) await phone.pull();
+  bob.edit(id, { tags: [] });
+  phone.web.deleteTag('red');
+  await phone.pull();
+  await phone.expectSameAsServer();
+});
